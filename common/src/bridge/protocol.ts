@@ -1,0 +1,80 @@
+import type { FileExtension } from "../mimeTypes";
+import type { InputInfo } from "../model/files";
+import type { OptionValues, StepProgress } from "../model/job";
+import type { ToolId } from "../tools/toolIds";
+
+/** The long-lived worker that holds open PDFs. */
+export const DOCUMENT_WORKER = "document";
+
+/** A file that one task may access. `id` is opaque: the engine sees no paths. */
+export interface FileHandle {
+  id: string;
+  sizeBytes: number;
+}
+
+export interface OperationRequest {
+  toolId: ToolId;
+  inputs: InputInfo[];
+  attachments: InputInfo[];
+  options: OptionValues;
+  /** The BCP 47 tag for dates and text that an operation writes. */
+  locale: string;
+}
+
+export interface OutputProperties {
+  extension: FileExtension;
+  pageCount?: number;
+  /** Replaces the tool's suffix in the output's name: `Notes (1-3).pdf`. */
+  label?: string;
+  /** The input that the output is named after. Defaults to 0. */
+  inputIndex?: number;
+}
+
+export interface OperationOutput extends OutputProperties {
+  file: FileHandle;
+}
+
+export interface OperationResult {
+  outputs: OperationOutput[];
+  /** Tool-specific JSON for the Result screen. It is stored, so it holds no secret. */
+  report: unknown;
+}
+
+export interface QueryRequest {
+  queryName: string;
+  file: InputInfo;
+  params: unknown;
+}
+
+export interface ArchiveRequest {
+  entries: { name: string; file: FileHandle }[];
+}
+
+/** What the app calls on the engine page. */
+export interface EngineMethods {
+  /** Starts a worker ahead of its first use. */
+  prepareWorker(params: { workerName: string }): void;
+  runOperation(
+    params: OperationRequest & { workerName: string },
+  ): OperationResult;
+  runQuery(params: QueryRequest & { workerName: string }): unknown;
+  createArchive(params: ArchiveRequest): FileHandle;
+  cancelTask(params: null): void;
+  closeFile(params: { fileId: string }): void;
+}
+
+/** What the engine page calls on the app. */
+export interface HostMethods {
+  reportReady(params: { userAgent: string }): void;
+  reportProgress(params: StepProgress): void;
+  openAsset(params: { assetName: string }): FileHandle;
+  readChunk(params: { fileId: string; position: number; length: number }): {
+    base64: string;
+  };
+  createFile(params: { extension: FileExtension; base64: string }): {
+    fileId: string;
+  };
+  appendChunk(params: { fileId: string; base64: string }): void;
+  /** Copies a file natively, so that its bytes do not cross the bridge. */
+  copyFile(params: { file: FileHandle; extension: FileExtension }): FileHandle;
+}

@@ -1,0 +1,17 @@
+import { ToolError } from "../errors/ToolError";
+import type { ToolDefinition } from "./ToolDefinition";
+import { TOOL_IDS } from "./toolIds";
+
+const definitions: ToolDefinition[] = [];
+
+/** Every tool, in display order. */
+export const TOOLS: readonly ToolDefinition[] = definitions.sort(
+  (first, second) => TOOL_IDS.indexOf(first.id) - TOOL_IDS.indexOf(second.id),
+);
+
+export function getTool(toolId: string): ToolDefinition {
+  const tool = TOOLS.find(({ id }) => id === toolId);
+  if (!tool)
+    throw new ToolError("UNKNOWN_TOOL", `no tool has toolId "${toolId}"`);
+  return tool;
+}

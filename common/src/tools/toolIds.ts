@@ -1,0 +1,110 @@
+/** Every tool id, in display order. History entries store these ids. */
+const TOOL_IDS_BY_CATEGORY = {
+  pdfTools: [
+    "merge",
+    "split",
+    "compress",
+    "organize",
+    "extract-pages",
+    "remove-pages",
+    "add-pages",
+    "rotate",
+    "crop",
+    "resize",
+    "page-numbers",
+    "header-footer",
+    "watermark",
+    "n-up",
+    "compare",
+    "repair",
+    "flatten",
+    "web-optimize",
+    "reverse-pages",
+  ],
+  editAndSign: [
+    "edit",
+    "sign",
+    "fill-forms",
+    "remove-annotations",
+    "redact",
+    "edit-metadata",
+    "remove-hidden-data",
+    "protect",
+    "unlock",
+  ],
+  convertToPdf: [
+    "word-to-pdf",
+    "excel-to-pdf",
+    "powerpoint-to-pdf",
+    "jpg-to-pdf",
+    "png-to-pdf",
+    "webp-to-pdf",
+    "heic-to-pdf",
+    "camera-to-pdf",
+    "svg-to-pdf",
+    "text-to-pdf",
+    "html-to-pdf",
+    "markdown-to-pdf",
+    "csv-to-pdf",
+    "json-to-pdf",
+    "any-to-pdf",
+  ],
+  convertFromPdf: [
+    "pdf-to-word",
+    "pdf-to-excel",
+    "pdf-to-powerpoint",
+    "pdf-to-jpg",
+    "pdf-to-png",
+    "pdf-to-webp",
+    "pdf-to-text",
+    "pdf-to-html",
+    "pdf-to-csv",
+    "pdf-to-json",
+    "pdf-to-xml",
+    "pdf-to-markdown",
+    "pdf-to-base64",
+    "extract-text",
+    "extract-images",
+  ],
+  readAndListen: ["view", "listen", "ocr"],
+  image: [
+    "compress-image",
+    "resize-image",
+    "crop-image",
+    "circle-crop",
+    "rotate-image",
+    "upscale-image",
+    "image-filters",
+    "adjust-image",
+    "text-on-image",
+    "watermark-image",
+    "image-to-jpg",
+    "image-to-png",
+    "image-to-webp",
+    "remove-image-metadata",
+    "image-to-text",
+  ],
+  utilities: [
+    "qr-code",
+    "unit-converter",
+    "ip-location",
+    "dns-lookup",
+    "user-agent",
+    "url-parser",
+  ],
+} as const;
+
+export type ToolCategory = keyof typeof TOOL_IDS_BY_CATEGORY;
+export type ToolId = (typeof TOOL_IDS_BY_CATEGORY)[ToolCategory][number];
+
+export const TOOL_CATEGORIES = Object.keys(
+  TOOL_IDS_BY_CATEGORY,
+) as ToolCategory[];
+
+export const TOOL_IDS: ToolId[] = Object.values(TOOL_IDS_BY_CATEGORY).flat();
+
+export const CATEGORY_BY_TOOL_ID = Object.fromEntries(
+  TOOL_CATEGORIES.flatMap((category) =>
+    TOOL_IDS_BY_CATEGORY[category].map((toolId) => [toolId, category]),
+  ),
+) as Record<ToolId, ToolCategory>;
