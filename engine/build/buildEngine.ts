@@ -1,0 +1,91 @@
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from "node:fs";
+import path from "node:path";
+import {
+  getModuleAssetName,
+  getWorkerAssetName,
+  PAGE_MODULE_GLOBAL,
+} from "../src/messaging/bundleNames";
+import {
+  ASSET_DIRECTORY,
+  getAssetFileName,
+  ROOT_DIRECTORY,
+} from "./assetPaths";
+import { bundleScript } from "./bundleScript";
+import { createEnginePage } from "./createEnginePage";
+import { STATIC_ASSETS } from "./staticAssets";
+
+interface Asset {
+  name: string;
+  content: Buffer;
+}
+
+const SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, "engine/src");
+
+async function buildPage(): Promise<Asset> {
+  const script = await bundleScript(
+    path.join(SOURCE_DIRECTORY, "webview/main.ts"),
+  );
+  return {
+    name: "engine.html",
+    content: Buffer.from(createEnginePage(script)),
+  };
+}
+
+/** Bundles each file of `directory` as a separate entry point. */
+function buildEntries(
+  directory: string,
+  getAssetName: (entryName: string) => string,
+  globalName?: string,
+): Promise<Asset>[] {
+  const entryDirectory = path.join(SOURCE_DIRECTORY, directory);
+  return readdirSync(entryDirectory).map(async (fileName) => ({
+    name: getAssetName(path.parse(fileName).name),
+    content: Buffer.from(
+      await bundleScript(path.join(entryDirectory, fileName), globalName),
+    ),
+  }));
+}
+
+function readStaticAssets(): Asset[] {
+  return Object.entries(STATIC_ASSETS).map(([name, modulePath]) => ({
+    name,
+    content: readFileSync(
+      path.join(ROOT_DIRECTORY, "node_modules", modulePath),
+    ),
+  }));
+}
+
+function createManifest(assets: Asset[]): Buffer {
+  const entries = assets.map(
+    ({ name }) => `  "${name}": require("./${getAssetFileName(name)}"),\n`,
+  );
+  return Buffer.from(
+    `export const ENGINE_ASSETS: Record<string, number> = {\n${entries.join("")}};\n`,
+  );
+}
+
+// Rewriting an unchanged file would make a running Metro reload the app.
+function writeIfChanged(fileName: string, content: Buffer): void {
+  const outputPath = path.join(ASSET_DIRECTORY, fileName);
+  if (existsSync(outputPath) && readFileSync(outputPath).equals(content))
+    return;
+  writeFileSync(outputPath, content);
+}
+
+const bundles = await Promise.all([
+  buildPage(),
+  ...buildEntries("workers", getWorkerAssetName),
+  ...buildEntries("webview/modules", getModuleAssetName, PAGE_MODULE_GLOBAL),
+]);
+const assets = [...bundles, ...readStaticAssets()];
+
+mkdirSync(ASSET_DIRECTORY, { recursive: true });
+for (const { name, content } of assets)
+  writeIfChanged(getAssetFileName(name), content);
+writeIfChanged("engineAssets.ts", createManifest(assets));

@@ -1,0 +1,31 @@
+import type { FileHandle, HostMethods } from "@sheaf/common/bridge/protocol";
+
+/** The bytes in one bridge message. A multiple of 3, so base64 has no padding. */
+export const CHUNK_BYTES = 1.5 * 1024 * 1024;
+
+export interface FunctionCall {
+  functionName: string;
+  params: unknown;
+}
+
+/** What the page calls on a worker. */
+export interface WorkerMethods {
+  runFunction(params: FunctionCall): unknown;
+  /** Returns a cached file's bytes, so that they do not cross the bridge twice. */
+  exportFileBytes(params: {
+    fileId: string;
+    shouldDetach: boolean;
+  }): ArrayBuffer | null;
+  closeFile(params: { fileId: string }): void;
+}
+
+/** What a worker calls on the page. */
+export interface PageMethods {
+  loadAsset(params: { assetName: string }): ArrayBuffer;
+  loadWasmModule(params: { assetName: string }): WebAssembly.Module;
+  readFile(params: { file: FileHandle }): ArrayBuffer;
+  appendChunk(params: { fileId: string; buffer: ArrayBuffer }): void;
+  callHost(params: { method: keyof HostMethods; params: unknown }): unknown;
+  callPageModule(params: FunctionCall & { bundleName: string }): unknown;
+  callPoolWorker(params: FunctionCall & { bundleName: string }): unknown;
+}

@@ -1,0 +1,86 @@
+import type { Rect } from "@sheaf/common/geometry/types";
+import type { Raster } from "../messaging/Raster";
+import type { PdfDocument } from "./PdfDocument";
+import { withAllocation, withFloats } from "./runtime";
+
+const BYTES_PER_PIXEL = 4;
+const OPAQUE_WHITE = 0xffffffff;
+const FPDF_BITMAP_BGRX = 3;
+const FPDF_ANNOT = 0x1;
+const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const EPDF_RENDER_WIDGETS = 0x8000;
+
+export interface RasterizeOptions {
+  pixelsPerPoint: number;
+  /** `pixelsPerPoint` is reduced until the raster fits. */
+  maxPixelCount: number;
+  /** Defaults to the whole page. */
+  region?: Rect;
+  /** Whether annotations and form fields are drawn. Defaults to true. */
+  includesAnnotations?: boolean;
+}
+
+/** Renders a page on white. */
+export function rasterizePage(
+  document: PdfDocument,
+  pageIndex: number,
+  options: RasterizeOptions,
+): Raster {
+  const { runtime } = document;
+  const pageSize = document.getPageSize(pageIndex);
+  const {
+    region = { x: 0, y: 0, w: pageSize.width, h: pageSize.height },
+    includesAnnotations = true,
+    maxPixelCount,
+  } = options;
+  const scale = Math.min(
+    options.pixelsPerPoint,
+    Math.sqrt(maxPixelCount / (region.w * region.h)),
+  );
+  const width = Math.max(1, Math.round(region.w * scale));
+  const height = Math.max(
+    1,
+    Math.min(Math.round(region.h * scale), Math.floor(maxPixelCount / width)),
+  );
+  const [scaleX, scaleY] = [width / region.w, height / region.h];
+  const userUnit = document.getUserUnit(pageIndex);
+  const matrix = [
+    scaleX * userUnit,
+    0,
+    0,
+    scaleY * userUnit,
+    -region.x * scaleX,
+    -region.y * scaleY,
+  ];
+  const flags =
+    FPDF_REVERSE_BYTE_ORDER |
+    (includesAnnotations ? FPDF_ANNOT | EPDF_RENDER_WIDGETS : 0);
+  const stride = width * BYTES_PER_PIXEL;
+
+  return document.withPage(pageIndex, (page) =>
+    withAllocation(runtime, stride * height, (pixels) => {
+      const bitmap = runtime.fn.FPDFBitmap_CreateEx(
+        width,
+        height,
+        FPDF_BITMAP_BGRX,
+        pixels,
+        stride,
+      );
+      runtime.fn.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+      withFloats(runtime, matrix, (matrixPointer) =>
+        withFloats(runtime, [0, 0, width, height], (clip) =>
+          runtime.fn.FPDF_RenderPageBitmapWithMatrix(
+            bitmap,
+            page,
+            matrixPointer,
+            clip,
+            flags,
+          ),
+        ),
+      );
+      runtime.fn.FPDFBitmap_Destroy(bitmap);
+      const { buffer } = runtime.mem.readBytes(pixels, stride * height);
+      return { width, height, buffer: buffer as ArrayBuffer };
+    }),
+  );
+}
