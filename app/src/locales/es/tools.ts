@@ -1,0 +1,3 @@
+import type { ToolStringsById } from "../ToolStrings";
+
+export const tools: ToolStringsById = {};

@@ -1,0 +1,67 @@
+import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
+import type { HostHandlers } from "./EngineConnection";
+import type { EngineServices } from "./EngineServices";
+import type { EngineTask } from "./EngineTask";
+
+/** Answers the calls that the engine makes on the app. */
+export function createHostHandlers(
+  services: EngineServices,
+  tasks: ReadonlyMap<string, EngineTask>,
+): HostHandlers {
+  const { files } = services;
+  const assetUris = new Map<string, string>();
+
+  function getTask(taskId: string): EngineTask {
+    const task = tasks.get(taskId);
+    if (!task) throw new ToolError("CANCELLED", `task ${taskId} has ended`);
+    return task;
+  }
+
+  return {
+    reportProgress: (progress, taskId) =>
+      tasks.get(taskId)?.options.onProgress?.(progress),
+
+    async openAsset({ assetName }) {
+      try {
+        const uri = await services.loadEngineAsset(assetName);
+        const sizeBytes = await files.getSize(uri);
+        if (!sizeBytes) throw new Error(`asset "${assetName}" is missing`);
+        assetUris.set(assetName, uri);
+        return { id: assetName, sizeBytes };
+      } catch (error) {
+        throw toToolError(error, "ENGINE_UNAVAILABLE");
+      }
+    },
+
+    async readChunk({ fileId, position, length }, taskId) {
+      const uri =
+        assetUris.get(fileId) ?? getTask(taskId).getReadableUri(fileId);
+      try {
+        return { base64: await files.readBase64(uri, position, length) };
+      } catch (error) {
+        throw toToolError(error, "FILE_UNREADABLE");
+      }
+    },
+
+    async createFile({ extension, base64 }, taskId) {
+      const task = getTask(taskId);
+      const fileId = task.allocateFileId(extension);
+      await task.writeFile(fileId, (uri) => files.appendBase64(uri, base64));
+      return { fileId };
+    },
+
+    appendChunk: ({ fileId, base64 }, taskId) =>
+      getTask(taskId).writeFile(fileId, (uri) =>
+        files.appendBase64(uri, base64),
+      ),
+
+    async copyFile({ file, extension }, taskId) {
+      const task = getTask(taskId);
+      const fileId = task.allocateFileId(extension);
+      await task.writeFile(fileId, (uri) =>
+        files.copyFile(task.getReadableUri(file.id), uri),
+      );
+      return { id: fileId, sizeBytes: file.sizeBytes };
+    },
+  };
+}
