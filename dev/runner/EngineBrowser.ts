@@ -1,0 +1,6 @@
+/** A desktop browser that stands in for the phone's web view. */
+export interface EngineBrowser {
+  /** Replaces the current page. */
+  loadPage(url: string, onCrash: () => void): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,47 @@
+import fs from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
+import { pathToFileURL } from "node:url";
+import { FileIntake } from "@sheaf/app/features/intake/services/FileIntake";
+import type { JobServices } from "@sheaf/app/features/jobs/services/runJob";
+import { EngineClient } from "@sheaf/app/services/engine/EngineClient";
+import type { EngineServices } from "@sheaf/app/services/engine/EngineServices";
+import { getAssetPath } from "@sheaf/engine/build/assetPaths";
+import type { EngineBrowser } from "./EngineBrowser";
+import { hostEnginePage } from "./hostEnginePage";
+import { createNodeFileStorage } from "./nodeFileStorage";
+
+/** The app's intake and Job code with no screens, on the engine in a desktop browser. */
+export interface HeadlessApp extends JobServices {
+  intake: FileIntake;
+  close(): Promise<void>;
+}
+
+export async function startHeadlessApp(
+  browser: EngineBrowser,
+  overrides: Partial<EngineServices> = {},
+): Promise<HeadlessApp> {
+  const sandboxDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "sheaf-"));
+  const services: EngineServices = {
+    files: createNodeFileStorage(sandboxDirectory),
+    loadEngineAsset: async (assetName) =>
+      pathToFileURL(getAssetPath(assetName)).href,
+    ...overrides,
+  };
+  const engine = new EngineClient(services);
+  const closeSocket = await hostEnginePage(
+    browser,
+    engine.connection,
+    sandboxDirectory,
+  );
+  return {
+    files: services.files,
+    engine,
+    intake: new FileIntake(services.files, engine),
+    async close() {
+      closeSocket();
+      await browser.close();
+      await fs.rm(sandboxDirectory, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { existsSync } from "node:fs";
+import { chromium, type LaunchOptions } from "playwright-core";
+import which from "which";
+import type { EngineBrowser } from "./EngineBrowser";
+
+const EXECUTABLE_NAMES = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "chrome",
+];
+const MACOS_CHROME_PATH =
+  "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome";
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const candidates = [
+    process.env.CHROMIUM_PATH,
+    ...EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })),
+    MACOS_CHROME_PATH,
+  ];
+  const executablePath = candidates.find(
+    (candidate) => candidate && existsSync(candidate),
+  );
+  if (!executablePath)
+    throw new Error("Chromium is not on PATH: install it or set CHROMIUM_PATH");
+  return { executablePath, args: ["--disable-gpu", "--disable-quic"] };
+}
+
+export async function launchChromium(): Promise<EngineBrowser> {
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  const context = await browser.newContext();
+  return {
+    async loadPage(url, onCrash) {
+      await Promise.all(context.pages().map((page) => page.close()));
+      const page = await context.newPage();
+      page.on("crash", onCrash);
+      if (process.env.ENGINE_LOG) {
+        page.on("console", (message) => console.error(message.text()));
+        page.on("pageerror", (error) => console.error(error));
+      }
+      await page.goto(url);
+    },
+    close: () => browser.close(),
+  };
+}

@@ -1,0 +1,76 @@
+import fs from "node:fs/promises";
+import path from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
+import type { FileStorage } from "@sheaf/app/services/files/FileStorage";
+import { ToolError } from "@sheaf/common/errors/ToolError";
+
+function rethrowWriteError(error: NodeJS.ErrnoException): never {
+  throw error.code === "ENOSPC"
+    ? new ToolError("STORAGE_FULL", error.message)
+    : error;
+}
+
+async function getEntrySize(entryPath: string): Promise<number | null> {
+  const stats = await fs.stat(entryPath).catch(() => null);
+  if (!stats?.isDirectory()) return stats?.size ?? null;
+  const sizes = await Promise.all(
+    (await fs.readdir(entryPath)).map((name) =>
+      getEntrySize(path.join(entryPath, name)),
+    ),
+  );
+  return sizes.reduce<number>((total, size) => total + (size ?? 0), 0);
+}
+
+/** A FileStorage whose sandbox is a directory on this computer. */
+export function createNodeFileStorage(sandboxDirectory: string): FileStorage {
+  return {
+    documentDirectoryUri: pathToFileURL(
+      path.join(sandboxDirectory, "documents"),
+    ).href,
+    cacheDirectoryUri: pathToFileURL(path.join(sandboxDirectory, "cache")).href,
+    getSize: (uri) => getEntrySize(fileURLToPath(uri)),
+    listDirectory: (uri) => fs.readdir(fileURLToPath(uri)).catch(() => []),
+    async createDirectory(uri) {
+      await fs
+        .mkdir(fileURLToPath(uri), { recursive: true })
+        .catch(rethrowWriteError);
+    },
+    async copyFile(sourceUri, targetUri) {
+      await fs
+        .copyFile(
+          fileURLToPath(sourceUri),
+          fileURLToPath(targetUri),
+          fs.constants.COPYFILE_FICLONE,
+        )
+        .catch(rethrowWriteError);
+      // A copy inherits the mode of a read-only source.
+      await fs.chmod(fileURLToPath(targetUri), 0o644);
+    },
+    moveFile: (sourceUri, targetUri) =>
+      fs.rename(fileURLToPath(sourceUri), fileURLToPath(targetUri)),
+    deleteEntry: (uri) =>
+      fs.rm(fileURLToPath(uri), { recursive: true, force: true }),
+    async readBase64(uri, position, length) {
+      const file = await fs.open(fileURLToPath(uri));
+      try {
+        const { buffer, bytesRead } = await file.read(
+          Buffer.allocUnsafe(length),
+          0,
+          length,
+          position,
+        );
+        return buffer.toString("base64", 0, bytesRead);
+      } finally {
+        await file.close();
+      }
+    },
+    appendBase64: (uri, base64) =>
+      fs
+        .appendFile(fileURLToPath(uri), base64, "base64")
+        .catch(rethrowWriteError),
+    readText: (uri) => fs.readFile(fileURLToPath(uri), "utf8"),
+    writeText: (uri, text) =>
+      fs.writeFile(fileURLToPath(uri), text).catch(rethrowWriteError),
+    getImageUri: (uri) => uri,
+  };
+}
