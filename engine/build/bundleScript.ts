@@ -16,6 +16,8 @@ export async function bundleScript(
     target: ["safari16.4", "chrome100"],
     // Emscripten reads import.meta.url at load, even when given its binary.
     define: { "import.meta.url": '"file:///engine.html"' },
+    // Emscripten requires these only when it runs in Node.
+    external: ["crypto", "fs", "path"],
     logLevel: "error",
   });
   return outputFiles.map((file) => file.text).join("");
