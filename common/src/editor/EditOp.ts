@@ -1,0 +1,143 @@
+import * as z from "zod";
+import { formValuePayloadSchema } from "../forms/formValuePayload";
+import { signaturePayloadSchema } from "../signatures/signaturePayload";
+import { FONT_FAMILIES, TEXT_ALIGNMENTS } from "../text/textStyle";
+import {
+  colorSchema,
+  editOpBaseSchema,
+  pointSchema,
+  rectSchema,
+} from "./editOpBase";
+
+export const INK_SHAPES = [
+  "freehand",
+  "line",
+  "arrow",
+  "rectangle",
+  "ellipse",
+] as const;
+export const HIGHLIGHT_STYLES = [
+  "highlight",
+  "underline",
+  "strikeout",
+] as const;
+export const CHECK_MARKS = ["tick", "cross", "dot"] as const;
+
+const BLACK = "#000000";
+const MAX_FONT_SIZE = 1000;
+const MAX_STROKE_WIDTH = 1000;
+
+const strokeWidthSchema = z.number().positive().max(MAX_STROKE_WIDTH);
+
+/** Text starts at the top of `rect` and wraps at its width. Its height does not clip. */
+const textOpSchema = editOpBaseSchema.extend({
+  type: z.literal("text"),
+  payload: z.object({
+    text: z.string(),
+    fontFamily: z.enum(FONT_FAMILIES).default("sans"),
+    fontSize: z.number().positive().max(MAX_FONT_SIZE).default(12),
+    bold: z.boolean().default(false),
+    italic: z.boolean().default(false),
+    color: colorSchema.default(BLACK),
+    align: z.enum(TEXT_ALIGNMENTS).default("left"),
+    /** The page's own text in this area is removed. Its background stays. */
+    replacedArea: editOpBaseSchema.nullable().default(null),
+    /** Whether the editor fits the width of `rect` to the text as it is typed. */
+    hasAutoWidth: z.boolean().default(false),
+  }),
+});
+
+/** The picture fills `rect`, and is then rotated about its centre. */
+const imageOpSchema = editOpBaseSchema.extend({
+  type: z.literal("image"),
+  payload: z.object({
+    attachmentName: z.string(),
+    /** Clockwise, in degrees. */
+    rotation: z.number().default(0),
+    opacity: z.number().min(0).max(1).default(1),
+  }),
+});
+
+/** `points` alone give the position. Shapes span the first and the last point. */
+const inkOpSchema = editOpBaseSchema.extend({
+  type: z.literal("ink"),
+  payload: z.object({
+    points: z.array(pointSchema).min(1),
+    shape: z.enum(INK_SHAPES).default("freehand"),
+    color: colorSchema.default(BLACK),
+    strokeWidth: strokeWidthSchema.default(2),
+  }),
+});
+
+/** Marks the freehand `points` if there are any, else `lineRects`, else `rect`. */
+const highlightOpSchema = editOpBaseSchema.extend({
+  type: z.literal("highlight"),
+  payload: z.object({
+    style: z.enum(HIGHLIGHT_STYLES).default("highlight"),
+    color: colorSchema.default("#ffe94d"),
+    lineRects: z.array(rectSchema).default([]),
+    points: z.array(pointSchema).default([]),
+    strokeWidth: strokeWidthSchema.default(14),
+  }),
+});
+
+const whiteoutOpSchema = editOpBaseSchema.extend({
+  type: z.literal("whiteout"),
+  payload: z.object({
+    /** Null takes the colour of the surrounding paper. */
+    color: colorSchema.nullable().default(null),
+  }),
+});
+
+const checkOpSchema = editOpBaseSchema.extend({
+  type: z.literal("check"),
+  payload: z.object({
+    mark: z.enum(CHECK_MARKS).default("tick"),
+    color: colorSchema.default(BLACK),
+  }),
+});
+
+const signatureOpSchema = editOpBaseSchema.extend({
+  type: z.literal("signature"),
+  payload: signaturePayloadSchema,
+});
+
+/** `page` and `rect` locate the edited widget for the editor only. */
+const formValueOpSchema = editOpBaseSchema.extend({
+  type: z.literal("formValue"),
+  payload: formValuePayloadSchema,
+});
+
+/** Deletes an annotation of the input file, by its index in the page's /Annots. */
+const deleteAnnotationOpSchema = editOpBaseSchema.extend({
+  type: z.literal("deleteAnnotation"),
+  payload: z.object({ annotationIndex: z.int().min(0) }),
+});
+
+export const editOpSchema = z.discriminatedUnion("type", [
+  textOpSchema,
+  imageOpSchema,
+  inkOpSchema,
+  highlightOpSchema,
+  whiteoutOpSchema,
+  checkOpSchema,
+  signatureOpSchema,
+  formValueOpSchema,
+  deleteAnnotationOpSchema,
+]);
+
+/** One edit, with defaults applied. Later EditOps are drawn over earlier ones. */
+export type EditOp = z.infer<typeof editOpSchema>;
+
+export type EditOpOf<Type extends EditOp["type"]> = Extract<
+  EditOp,
+  { type: Type }
+>;
+
+/** Whether saving `editOp` must rewrite the file, so that no revision keeps what it covers. */
+export function removesPageContent(editOp: EditOp): boolean {
+  return (
+    editOp.type === "whiteout" ||
+    (editOp.type === "text" && editOp.payload.replacedArea !== null)
+  );
+}

@@ -1,0 +1,75 @@
+import { invertMatrix, transformRect, type Matrix } from "./matrix";
+import type { Rect, Size } from "./types";
+
+/** `[left, bottom, right, top]` in PDF space, whose y axis points up. */
+export type PdfBox = readonly [number, number, number, number];
+
+export type PageRotation = 0 | 90 | 180 | 270;
+
+/** What decides where a page's PDF space is displayed. */
+export interface PageGeometry {
+  /** The visible area: the crop box, clipped to the media box. */
+  cropBox: PdfBox;
+  /** Clockwise. */
+  rotation: PageRotation;
+  /** Points per PDF unit. */
+  userUnit: number;
+}
+
+/** Reduces any /Rotate value, such as -90 or 450, to a quarter turn. */
+export function normalizeRotation(degrees: number): PageRotation {
+  return ((((Math.trunc(degrees / 90) % 4) + 4) % 4) * 90) as PageRotation;
+}
+
+export function getDisplayedSize({
+  cropBox,
+  rotation,
+  userUnit,
+}: PageGeometry): Size {
+  const [left, bottom, right, top] = cropBox;
+  const width = (right - left) * userUnit;
+  const height = (top - bottom) * userUnit;
+  return rotation % 180 === 0
+    ? { width, height }
+    : { width: height, height: width };
+}
+
+/** Maps displayed points (origin at the top left, y down) to PDF space. */
+export function getDisplayToPdfMatrix({
+  cropBox,
+  rotation,
+  userUnit,
+}: PageGeometry): Matrix {
+  const [left, bottom, right, top] = cropBox;
+  const scale = 1 / userUnit;
+  switch (rotation) {
+    case 0:
+      return [scale, 0, 0, -scale, left, top];
+    case 90:
+      return [0, scale, scale, 0, left, bottom];
+    case 180:
+      return [-scale, 0, 0, scale, right, bottom];
+    case 270:
+      return [0, -scale, -scale, 0, right, top];
+  }
+}
+
+export function getPdfToDisplayMatrix(geometry: PageGeometry): Matrix {
+  return invertMatrix(getDisplayToPdfMatrix(geometry));
+}
+
+export function toPdfBox(rect: Rect, geometry: PageGeometry): PdfBox {
+  const { x, y, w, h } = transformRect(rect, getDisplayToPdfMatrix(geometry));
+  return [x, y, x + w, y + h];
+}
+
+/** Accepts any two opposite corners, as a PDF rectangle does. */
+export function toDisplayedRect(
+  [left, bottom, right, top]: PdfBox,
+  geometry: PageGeometry,
+): Rect {
+  return transformRect(
+    { x: left, y: bottom, w: right - left, h: top - bottom },
+    getPdfToDisplayMatrix(geometry),
+  );
+}

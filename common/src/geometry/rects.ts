@@ -1,0 +1,74 @@
+import type { Point, Rect } from "./types";
+
+export function getRectCenter({ x, y, w, h }: Rect): Point {
+  "worklet";
+  return { x: x + w / 2, y: y + h / 2 };
+}
+
+/** Returns the top-left, top-right, bottom-right and bottom-left corners. */
+export function getRectCorners({
+  x,
+  y,
+  w,
+  h,
+}: Rect): [Point, Point, Point, Point] {
+  "worklet";
+  return [
+    { x, y },
+    { x: x + w, y },
+    { x: x + w, y: y + h },
+    { x, y: y + h },
+  ];
+}
+
+/** `points` must not be empty. */
+export function getBoundingRect(points: readonly Point[]): Rect {
+  "worklet";
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, w: right - left, h: bottom - top };
+}
+
+/** `rects` must not be empty. */
+export function getUnionRect(rects: readonly Rect[]): Rect {
+  "worklet";
+  return getBoundingRect(rects.flatMap((rect) => getRectCorners(rect)));
+}
+
+/** Moves every edge outwards by `margin`, or inwards if it is negative. */
+export function inflateRect({ x, y, w, h }: Rect, margin: number): Rect {
+  "worklet";
+  return { x: x - margin, y: y - margin, w: w + 2 * margin, h: h + 2 * margin };
+}
+
+export function containsPoint({ x, y, w, h }: Rect, point: Point): boolean {
+  "worklet";
+  return point.x >= x && point.x <= x + w && point.y >= y && point.y <= y + h;
+}
+
+/** Returns the shared area, or null if there is none. */
+export function intersectRects(first: Rect, second: Rect): Rect | null {
+  "worklet";
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const w = Math.min(first.x + first.w, second.x + second.w) - x;
+  const h = Math.min(first.y + first.h, second.y + second.h) - y;
+  return w > 0 && h > 0 ? { x, y, w, h } : null;
+}
+
+/** Returns 0 for a point inside the rectangle. */
+export function getDistanceToRect(point: Point, { x, y, w, h }: Rect): number {
+  "worklet";
+  return Math.hypot(
+    Math.max(x - point.x, 0, point.x - x - w),
+    Math.max(y - point.y, 0, point.y - y - h),
+  );
+}

@@ -1,0 +1,46 @@
+export const TEXT_FONT_FAMILIES = ["sans", "serif", "mono"] as const;
+export const SIGNATURE_FONT_FAMILIES = [
+  "dancingScript",
+  "greatVibes",
+  "caveat",
+] as const;
+/** Same metrics as Calibri and Cambria. */
+const OFFICE_FONT_FAMILIES = ["carlito", "caladea"] as const;
+
+export const FONT_FAMILIES = [
+  ...TEXT_FONT_FAMILIES,
+  ...OFFICE_FONT_FAMILIES,
+  ...SIGNATURE_FONT_FAMILIES,
+] as const;
+export type FontFamily = (typeof FONT_FAMILIES)[number];
+
+export const TEXT_ALIGNMENTS = ["left", "center", "right"] as const;
+export type TextAlignment = (typeof TEXT_ALIGNMENTS)[number];
+
+/** The distance between baselines, in font sizes, for every font. */
+export const LINE_HEIGHT_RATIO = 1.2;
+
+/** The distance from the top of a line to its baseline, in font sizes. */
+export const BASELINE_RATIO = 0.94;
+
+export interface FontStyle {
+  fontFamily: FontFamily;
+  bold?: boolean;
+  italic?: boolean;
+}
+
+export interface TextStyle extends FontStyle {
+  fontSize: number;
+  align?: TextAlignment;
+}
+
+/** Returns the engine asset that holds a style's font. Signature fonts have one style. */
+export function getFontAssetName({
+  fontFamily,
+  bold,
+  italic,
+}: FontStyle): string {
+  if (SIGNATURE_FONT_FAMILIES.some((family) => family === fontFamily))
+    return `${fontFamily}.ttf`;
+  return `${fontFamily}${bold ? "Bold" : ""}${italic ? "Italic" : ""}.ttf`;
+}

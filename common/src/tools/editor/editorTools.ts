@@ -1,0 +1,52 @@
+import * as z from "zod";
+import { DOCUMENT_WORKER } from "../../bridge/protocol";
+import { editOpSchema, removesPageContent } from "../../editor/EditOp";
+import { MIME_TYPES } from "../../mimeTypes";
+import type { InputInfo } from "../../model/files";
+import { parsePageSelection } from "../../pages/pageRanges";
+import {
+  defineTool,
+  type OptionIssue,
+  type ToolDefinition,
+} from "../ToolDefinition";
+import type { ToolId } from "../toolIds";
+import { captureIssue } from "../validateOptions";
+
+const optionsSchema = z.object({
+  editOps: z.array(editOpSchema).min(1),
+  locksForm: z.boolean().default(false),
+});
+
+export type EditorOptions = z.infer<typeof optionsSchema>;
+
+function findIssues(
+  { editOps }: EditorOptions,
+  [input]: readonly InputInfo[],
+): OptionIssue[] {
+  const pageCount = input?.pageCount;
+  if (!pageCount) return [];
+  const lastPage = editOps.reduce(
+    (maximum, { page }) => Math.max(maximum, page),
+    1,
+  );
+  return captureIssue("editOps", () =>
+    parsePageSelection(String(lastPage), pageCount),
+  );
+}
+
+function defineEditorTool(id: ToolId): ToolDefinition<EditorOptions> {
+  return defineTool({
+    id,
+    workerName: DOCUMENT_WORKER,
+    attachmentTypes: Object.values(MIME_TYPES).filter((type) =>
+      type.startsWith("image/"),
+    ),
+    optionsSchema,
+    findIssues,
+    invalidatesSignature: ({ editOps }) => editOps.some(removesPageContent),
+  });
+}
+
+export const editorTools = (["edit", "sign", "fill-forms"] as const).map(
+  defineEditorTool,
+);
