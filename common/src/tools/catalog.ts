@@ -1,8 +1,9 @@
 import { ToolError } from "../errors/ToolError";
+import { editorTools } from "./editor/editorTools";
 import type { ToolDefinition } from "./ToolDefinition";
 import { TOOL_IDS } from "./toolIds";
 
-const definitions: ToolDefinition[] = [];
+const definitions: ToolDefinition[] = [...editorTools];
 
 /** Every tool, in display order. */
 export const TOOLS: readonly ToolDefinition[] = definitions.sort(
