@@ -7,9 +7,11 @@ import type { JobServices } from "@sheaf/app/features/jobs/services/runJob";
 import { EngineClient } from "@sheaf/app/services/engine/EngineClient";
 import type { EngineServices } from "@sheaf/app/services/engine/EngineServices";
 import { getAssetPath } from "@sheaf/engine/build/assetPaths";
+import { ChromiumPrintEngine } from "../system/ChromiumPrintEngine";
 import type { EngineBrowser } from "./EngineBrowser";
 import { hostEnginePage } from "./hostEnginePage";
 import { createNodeFileStorage } from "./nodeFileStorage";
+import { createNodePrinter, nodeImageManipulator } from "./nodeSystemServices";
 
 /** The app's intake and Job code with no screens, on the engine in a desktop browser. */
 export interface HeadlessApp extends JobServices {
@@ -22,8 +24,11 @@ export async function startHeadlessApp(
   overrides: Partial<EngineServices> = {},
 ): Promise<HeadlessApp> {
   const sandboxDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "sheaf-"));
+  const printEngine = new ChromiumPrintEngine();
   const services: EngineServices = {
     files: createNodeFileStorage(sandboxDirectory),
+    imageManipulator: nodeImageManipulator,
+    printer: createNodePrinter(printEngine),
     loadEngineAsset: async (assetName) =>
       pathToFileURL(getAssetPath(assetName)).href,
     ...overrides,
@@ -40,7 +45,7 @@ export async function startHeadlessApp(
     intake: new FileIntake(services.files, engine),
     async close() {
       closeSocket();
-      await browser.close();
+      await Promise.all([browser.close(), printEngine.close()]);
       await fs.rm(sandboxDirectory, { recursive: true, force: true });
     },
   };

@@ -1,3 +1,5 @@
+import type { Size } from "../geometry/types";
+import type { ImageEncoding } from "../images/imageTypes";
 import type { FileExtension } from "../mimeTypes";
 import type { InputInfo } from "../model/files";
 import type { OptionValues, StepProgress } from "../model/job";
@@ -50,6 +52,11 @@ export interface ArchiveRequest {
   entries: { name: string; file: FileHandle }[];
 }
 
+/** A paper size and its uniform margin, in points. */
+export interface PrintLayout extends Size {
+  margin: number;
+}
+
 /** What the app calls on the engine page. */
 export interface EngineMethods {
   /** Starts a worker ahead of its first use. */
@@ -77,4 +84,8 @@ export interface HostMethods {
   appendChunk(params: { fileId: string; base64: string }): void;
   /** Copies a file natively, so that its bytes do not cross the bridge. */
   copyFile(params: { file: FileHandle; extension: FileExtension }): FileHandle;
+  /** Re-encodes a picture upright with the system's codecs: HEIC in, WEBP out. */
+  convertImage(params: ImageEncoding & { file: FileHandle }): FileHandle;
+  /** Lays out a sanitized HTML file as a PDF with the system's print engine. */
+  printHtml(params: { file: FileHandle; layout: PrintLayout }): FileHandle;
 }

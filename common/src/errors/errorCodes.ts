@@ -13,6 +13,13 @@ export const ERROR_CODES = [
   "STORAGE_FULL",
   "WRITE_FAILED",
 
+  // Pictures
+  "IMAGE_TOO_LARGE",
+  "IMAGE_UNREADABLE",
+
+  // Converting to PDF
+  "PRINT_FAILED",
+
   // Jobs
   "UNKNOWN_TOOL",
   "TOO_FEW_INPUTS",

@@ -1,4 +1,7 @@
+import type { FileHandle } from "@sheaf/common/bridge/protocol";
+import type { ErrorCode } from "@sheaf/common/errors/errorCodes";
 import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
+import type { FileExtension } from "@sheaf/common/mimeTypes";
 import type { HostHandlers } from "./EngineConnection";
 import type { EngineServices } from "./EngineServices";
 import type { EngineTask } from "./EngineTask";
@@ -15,6 +18,24 @@ export function createHostHandlers(
     const task = tasks.get(taskId);
     if (!task) throw new ToolError("CANCELLED", `task ${taskId} has ended`);
     return task;
+  }
+
+  /** Has a device service write a new file of `task`. */
+  async function produceFile(
+    task: EngineTask,
+    extension: FileExtension,
+    errorCode: ErrorCode,
+    write: (targetUri: string) => Promise<void>,
+  ): Promise<FileHandle> {
+    const id = task.allocateFileId(extension);
+    try {
+      await task.writeFile(id, write);
+      const sizeBytes = await files.getSize(task.getReadableUri(id));
+      if (!sizeBytes) throw new Error(`file ${id} is empty`);
+      return { id, sizeBytes };
+    } catch (error) {
+      throw toToolError(error, errorCode);
+    }
   }
 
   return {
@@ -62,6 +83,22 @@ export function createHostHandlers(
         files.copyFile(task.getReadableUri(file.id), uri),
       );
       return { id: fileId, sizeBytes: file.sizeBytes };
+    },
+
+    convertImage({ file, ...encoding }, taskId) {
+      const task = getTask(taskId);
+      const sourceUri = task.getReadableUri(file.id);
+      return produceFile(task, encoding.format, "IMAGE_UNREADABLE", (uri) =>
+        services.imageManipulator.convertImage(sourceUri, uri, encoding),
+      );
+    },
+
+    async printHtml({ file, layout }, taskId) {
+      const task = getTask(taskId);
+      const html = await files.readText(task.getReadableUri(file.id));
+      return produceFile(task, "pdf", "PRINT_FAILED", (uri) =>
+        services.printer.printToPdf(html, layout, uri),
+      );
     },
   };
 }

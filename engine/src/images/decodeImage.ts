@@ -1,0 +1,49 @@
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
+import type { Raster } from "../messaging/Raster";
+import type * as imageDecoderModule from "../webview/modules/imageDecoder";
+import { createPageModuleClient } from "../worker/remoteClients";
+import type { TaskContext } from "../worker/TaskContext";
+import type { EncodedImage } from "./loadImage";
+
+const callImageDecoder =
+  createPageModuleClient<typeof imageDecoderModule>("imageDecoder");
+
+interface DecodeOptions {
+  /** In upright pixels. Defaults to the whole picture. */
+  region?: Rect;
+  maxSidePixels?: number;
+  /** Defaults to MAX_CANVAS_PIXELS, the largest Raster that encodeRaster takes. */
+  maxPixelCount?: number;
+}
+
+function getBoundedSize(
+  { w, h }: Rect,
+  {
+    maxSidePixels = Infinity,
+    maxPixelCount = MAX_CANVAS_PIXELS,
+  }: DecodeOptions,
+): Size {
+  const areaScale = Math.sqrt(maxPixelCount / (w * h));
+  const sideScale = Math.min(1, maxSidePixels / Math.max(w, h));
+  const boundLength = (length: number): number =>
+    Math.max(
+      1,
+      Math.min(Math.round(length * sideScale), Math.floor(length * areaScale)),
+    );
+  return { width: boundLength(w), height: boundLength(h) };
+}
+
+/** Decodes to upright 8-bit sRGB with alpha, reduced to fit the limits and never enlarged. */
+export function decodeImage(
+  image: EncodedImage,
+  options: DecodeOptions,
+  context: TaskContext,
+): Promise<Raster> {
+  const { region = { x: 0, y: 0, w: image.width, h: image.height } } = options;
+  return callImageDecoder(
+    "decodeRegion",
+    { image, region, size: getBoundedSize(region, options) },
+    context,
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  PdfArray,
+  PdfDict,
+  PDFImage,
+  PdfName,
+  PdfNumber,
+  PdfStream,
+  type PdfRef,
+} from "@libpdf/core";
+import type { Raster } from "../messaging/Raster";
+import { callRasterModule } from "../worker/remoteClients";
+import type { TaskContext } from "../worker/TaskContext";
+import { decodeImage } from "./decodeImage";
+import { embedRaster } from "./embedRaster";
+import { registerJpeg, registerPng, type ObjectRegistry } from "./imageStreams";
+import { isOpaquePhoto, type EncodedImage } from "./loadImage";
+import {
+  getPdfUprightMatrix,
+  orientSize,
+  UPRIGHT,
+  type ExifOrientation,
+} from "./orientation";
+
+const PHOTO_QUALITY = 0.9;
+
+/** Wraps an image in a form XObject that draws it upright in the same unit square. */
+function turnUpright(
+  registry: ObjectRegistry,
+  imageRef: PdfRef,
+  orientation: ExifOrientation,
+): PdfRef {
+  if (orientation === UPRIGHT) return imageRef;
+  const entries = {
+    Type: PdfName.of("XObject"),
+    Subtype: PdfName.of("Form"),
+    BBox: new PdfArray([0, 0, 1, 1].map(PdfNumber.of)),
+    Resources: PdfDict.of({ XObject: PdfDict.of({ Image: imageRef }) }),
+  };
+  const content = `${getPdfUprightMatrix(orientation).join(" ")} cm /Image Do`;
+  return registry.register(
+    PdfStream.fromDict(entries, new TextEncoder().encode(content)),
+  );
+}
+
+function registerWithoutDecoding(
+  registry: ObjectRegistry,
+  image: EncodedImage,
+): PdfRef | null {
+  const { format, bytes, orientation } = image;
+  const registerData = { jpg: registerJpeg, png: registerPng }[format];
+  const ref = registerData?.(registry, bytes, orientSize(image, orientation));
+  return ref ? turnUpright(registry, ref, orientation) : null;
+}
+
+/** Encodes opaque pixels as a JPEG that `embedImage` stores unchanged. */
+export async function encodePhoto(
+  raster: Raster,
+  context: TaskContext,
+  quality: number = PHOTO_QUALITY,
+): Promise<EncodedImage> {
+  const buffer = await callRasterModule(
+    "encodeRaster",
+    { raster, format: "jpg", quality },
+    context,
+  );
+  return {
+    width: raster.width,
+    height: raster.height,
+    format: "jpg",
+    orientation: UPRIGHT,
+    bytes: new Uint8Array(buffer),
+  };
+}
+
+/**
+ * Adds a picture to a document. The result's `ref` is an XObject that fills
+ * the unit square upright, so `page.drawImage` and a plain `Do` both work.
+ */
+export async function embedImage(
+  registry: ObjectRegistry,
+  image: EncodedImage,
+  context: TaskContext,
+): Promise<PDFImage> {
+  let ref = registerWithoutDecoding(registry, image);
+  if (!ref) {
+    const raster = await decodeImage(image, {}, context);
+    ref = isOpaquePhoto(image)
+      ? (
+          await embedImage(
+            registry,
+            await encodePhoto(raster, context),
+            context,
+          )
+        ).ref
+      : await embedRaster(registry, raster);
+  }
+  return new PDFImage(ref, image.width, image.height);
+}

@@ -1,0 +1,115 @@
+import { concatBytes } from "../concatBytes";
+import { createDataView, readAscii } from "./binary";
+
+const MARKER_PREFIX = 0xff;
+const START_OF_SCAN = 0xda;
+const END_OF_IMAGE = 0xd9;
+const FIRST_APPLICATION_MARKER = 0xe0;
+/** Baseline, extended and progressive Huffman coding: what DCTDecode reads. */
+const HUFFMAN_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+
+const EXIF_SIGNATURE = "Exif\0";
+const ICC_SIGNATURE = "ICC_PROFILE\0";
+const ADOBE_SIGNATURE = "Adobe";
+/** The application segments that change how samples are interpreted. */
+const COLOR_SIGNATURES = ["JFIF\0", ICC_SIGNATURE, ADOBE_SIGNATURE];
+
+export interface JpegSegment {
+  marker: number;
+  /** From the marker on. A scan includes its entropy-coded data. */
+  bytes: Uint8Array;
+  payload: Uint8Array;
+}
+
+interface JpegColorInfo {
+  componentCount: number;
+  /** Adobe's encoders store CMYK samples inverted. */
+  isInverted: boolean;
+  iccProfile: Uint8Array;
+}
+
+/** Skips fill bytes, stuffed zeros and restart markers. */
+function findNextMarker(bytes: Uint8Array, startOffset: number): number {
+  let offset = bytes.indexOf(MARKER_PREFIX, startOffset);
+  while (offset !== -1) {
+    const code = bytes[offset + 1] ?? 0;
+    const isRestart = code >= 0xd0 && code <= 0xd7;
+    if (code !== 0 && code !== MARKER_PREFIX && !isRestart) return offset;
+    offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
+  }
+  throw new Error("JPEG data ends before its EOI marker");
+}
+
+/** Returns the segments between the SOI marker and the first EOI marker. */
+export function readJpegSegments(bytes: Uint8Array): JpegSegment[] {
+  const view = createDataView(bytes);
+  const segments: JpegSegment[] = [];
+  let offset = findNextMarker(bytes, 2);
+  while (bytes[offset + 1] !== END_OF_IMAGE) {
+    const marker = view.getUint8(offset + 1);
+    const payloadEnd = offset + 2 + view.getUint16(offset + 2);
+    const nextOffset = findNextMarker(bytes, payloadEnd);
+    segments.push({
+      marker,
+      bytes: bytes.subarray(
+        offset,
+        marker === START_OF_SCAN ? nextOffset : payloadEnd,
+      ),
+      payload: bytes.subarray(offset + 4, payloadEnd),
+    });
+    offset = nextOffset;
+  }
+  return segments;
+}
+
+function hasSignature(segment: JpegSegment, signature: string): boolean {
+  return (
+    segment.marker >= FIRST_APPLICATION_MARKER &&
+    readAscii(segment.payload, 0, signature.length) === signature
+  );
+}
+
+export function findJpegExif(bytes: Uint8Array): Uint8Array | undefined {
+  return readJpegSegments(bytes)
+    .find((segment) => hasSignature(segment, EXIF_SIGNATURE))
+    ?.payload.subarray(EXIF_SIGNATURE.length + 1);
+}
+
+/**
+ * Drops EXIF, XMP, IPTC and comments without re-encoding. Data after EOI goes
+ * too: phones append previews and videos that carry their own location.
+ */
+export function stripJpegMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
+  const keptSegments = readJpegSegments(bytes).filter(
+    (segment) =>
+      segment.marker < FIRST_APPLICATION_MARKER ||
+      COLOR_SIGNATURES.some((signature) => hasSignature(segment, signature)),
+  );
+  return concatBytes([
+    bytes.subarray(0, 2),
+    ...keptSegments.map((segment) => segment.bytes),
+    Uint8Array.of(MARKER_PREFIX, END_OF_IMAGE),
+  ]);
+}
+
+/** Returns null for a JPEG that PDF readers cannot decode. */
+export function readJpegColorInfo(bytes: Uint8Array): JpegColorInfo | null {
+  const segments = readJpegSegments(bytes);
+  const frame = segments.find(({ marker }) =>
+    HUFFMAN_FRAME_MARKERS.includes(marker),
+  );
+  const bitsPerSample = frame?.payload[0];
+  const componentCount = frame?.payload[5];
+  if (bitsPerSample !== 8 || !componentCount) return null;
+  return {
+    componentCount,
+    isInverted:
+      componentCount === 4 &&
+      segments.some((segment) => hasSignature(segment, ADOBE_SIGNATURE)),
+    iccProfile: concatBytes(
+      segments
+        .filter((segment) => hasSignature(segment, ICC_SIGNATURE))
+        .map(({ payload }) => payload.subarray(ICC_SIGNATURE.length + 2)),
+    ),
+  };
+}
