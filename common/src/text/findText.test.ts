@@ -1,0 +1,41 @@
+import { createTextFinder } from "./findText";
+
+const findMatches = (text, searchTerm) =>
+  createTextFinder(searchTerm)(text).map(({ start, end }) =>
+    text.slice(start, end),
+  );
+
+test.each([
+  ["case", "An INVOICE is due", "invoice", "INVOICE"],
+  ["accents in the text", "Un café, señor", "senor", "señor"],
+  ["accents in the term", "A resume", "résumé", "resume"],
+  ["combining accents", "cafe\u0301 noir", "cafe", "cafe\u0301"],
+  ["TeX accents", "Schr¨odinger", "schrödinger", "Schr¨odinger"],
+  ["ligatures", "ﬁrst oﬃce", "office", "oﬃce"],
+  ["the sharp s", "Die Straße", "strasse", "Straße"],
+  ["curly quotes", "O’Brien", "o'brien", "O’Brien"],
+  ["a line break", "Jane\nDoe", "jane doe", "Jane\nDoe"],
+  ["hyphenation", "the compi-\nler", "compiler", "compi-\nler"],
+  ["a wrap after a hyphen", "well-\nknown", "well-known", "well-\nknown"],
+  ["a wrap in an address", "a@b.\ncom", "a@b.com", "a@b.\ncom"],
+  ["a wrap in Chinese", "你好\n世界", "好世", "好\n世"],
+  ["earlier emoji", "😀 done", "done", "done"],
+])("search ignores %s", (_difference, text, searchTerm, expected) => {
+  expect(findMatches(text, searchTerm)).toEqual([expected]);
+});
+
+test("a match that ends inside a ligature covers the ligature", () => {
+  expect(findMatches("oﬃce", "of")).toEqual(["oﬃ"]);
+});
+
+test("a term does not match across a space that it lacks", () => {
+  expect(findMatches("an other", "another")).toEqual([]);
+});
+
+test("regular expression syntax in a term is literal", () => {
+  expect(findMatches("a.c (abc)", "a.c (")).toEqual(["a.c ("]);
+});
+
+test("a blank term matches nothing", () => {
+  expect(findMatches("a b", " ")).toEqual([]);
+});

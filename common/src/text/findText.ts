@@ -1,0 +1,53 @@
+import { foldText, getSourceOffsets } from "./foldText";
+import type { TextRange } from "./PageText";
+
+/** Thai, kana and Han wrap at any character, with no hyphen. */
+const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3000-\u30ff\u3400-\u9fff]/;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+export type TextFinder = (text: string) => TextRange[];
+
+function escapeRegExp(text: string): string {
+  return text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+}
+
+/** Returns the pattern of a line break that may follow `character` inside a word. */
+function getWrapPattern(character: string): string {
+  const wrapsWithHyphen =
+    LETTER_OR_DIGIT.test(character) && !UNSPACED_SCRIPT.test(character);
+  return wrapsWithHyphen ? "(?:-\\n)?" : "\\n?";
+}
+
+function createWordPattern(word: string): string {
+  return Array.from(word)
+    .map(
+      (character, index, { length }) =>
+        escapeRegExp(character) +
+        (index < length - 1 ? getWrapPattern(character) : ""),
+    )
+    .join("");
+}
+
+/**
+ * Returns a function that finds every occurrence of `searchTerm` in a text,
+ * ignoring case, accents, ligatures, line breaks and hyphenation.
+ */
+export function createTextFinder(searchTerm: string): TextFinder {
+  const words = foldText(searchTerm).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return () => [];
+  const pattern = new RegExp(words.map(createWordPattern).join("\\s+"), "g");
+
+  return (text) => {
+    const matches = [...foldText(text).matchAll(pattern)];
+    if (matches.length === 0) return [];
+    const sourceOffsets = getSourceOffsets(text);
+    const getOffset = (index: number): number =>
+      sourceOffsets[index] ?? text.length;
+    return matches.map(({ index, 0: { length } }) => {
+      // A match that ends inside a ligature covers all of it.
+      let endIndex = index + length;
+      while (getOffset(endIndex) === getOffset(endIndex - 1)) endIndex++;
+      return { start: getOffset(index), end: getOffset(endIndex) };
+    });
+  };
+}

@@ -1,0 +1,75 @@
+import { getRectCenter, getUnionRect } from "@sheaf/common/geometry/rects";
+import { getMedian } from "@sheaf/common/getMedian";
+import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import type { PageText } from "@sheaf/common/text/PageText";
+import type { Glyph } from "./readGlyphs";
+
+/** Limits between the centres of two neighbours on a line, in font sizes. */
+const MAX_ADVANCE = 3;
+const MAX_BASELINE_SHIFT = 0.75;
+
+/** Text on a curve, as on a seal, turns a little at each character. */
+const MAX_TURN_DEGREES = 20;
+
+/** Right-to-left scripts, whose logical order jumps at numbers and Latin words. */
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufefc]/;
+
+export interface PositionedGlyph {
+  glyph: Glyph;
+  /** The offset in `PageText.text`. */
+  start: number;
+}
+
+function isOnSameLine(previous: Glyph, glyph: Glyph): boolean {
+  const turn = Math.abs(previous.angle - glyph.angle);
+  if (Math.min(turn, 360 - turn) > MAX_TURN_DEGREES) return false;
+  const [from, to] = [getRectCenter(previous.rect), getRectCenter(glyph.rect)];
+  const radians = (glyph.angle * Math.PI) / 180;
+  const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+  const advance = (to.x - from.x) * cos + (to.y - from.y) * sin;
+  const shift = (to.y - from.y) * cos - (to.x - from.x) * sin;
+  const fontSize = Math.max(previous.fontSize, glyph.fontSize);
+  return (
+    Math.abs(shift) <= MAX_BASELINE_SHIFT * fontSize &&
+    (Math.abs(advance) <= MAX_ADVANCE * fontSize ||
+      RIGHT_TO_LEFT.test(previous.text + glyph.text))
+  );
+}
+
+/** Groups glyphs into lines. `glyphsByLine` locates each glyph in the text. */
+export function buildPageText(glyphs: readonly Glyph[]): {
+  pageText: PageText;
+  glyphsByLine: PositionedGlyph[][];
+} {
+  const { characterRects, lines }: Omit<PageText, "text"> = {
+    characterRects: [],
+    lines: [],
+  };
+  const glyphsByLine = groupConsecutive(glyphs, isOnSameLine).map((line) => {
+    if (lines.length > 0) characterRects.push(null);
+    const start = characterRects.length;
+    let text = "";
+    const positionedGlyphs = line.map((glyph) => {
+      if (glyph.followsSpace && text !== "") {
+        text += " ";
+        characterRects.push(null);
+      }
+      const positionedGlyph = { glyph, start: characterRects.length };
+      text += glyph.text;
+      while (characterRects.length < start + text.length)
+        characterRects.push(glyph.rect);
+      return positionedGlyph;
+    });
+    lines.push({
+      text,
+      start,
+      end: characterRects.length,
+      rect: getUnionRect(line.map(({ rect }) => rect)),
+      angle: line[0].angle,
+      fontSize: getMedian(line.map(({ fontSize }) => fontSize)),
+    });
+    return positionedGlyphs;
+  });
+  const text = lines.map((line) => line.text).join("\n");
+  return { pageText: { text, characterRects, lines }, glyphsByLine };
+}

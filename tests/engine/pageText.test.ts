@@ -1,0 +1,117 @@
+import {
+  getPageTextQuery,
+  getStyledPageTextQuery,
+  searchTextQuery,
+} from "@sheaf/common/queries/textQueries";
+import { getWords } from "@sheaf/common/text/textBoxes";
+import { degrees, PDFName, PDFNumber, rgb, StandardFonts } from "pdf-lib";
+import { createPdf } from "../support/createPdf";
+import { expect, test } from "../support/engineTest";
+import { findPixelBounds } from "../support/pixels";
+import { renderPdfPage } from "../support/readPdf";
+
+const FIRST_PAGE = { pageIndex: 0 };
+
+function createTextPdf(text, modifyPage = () => {}) {
+  return createPdf((document, font) => {
+    const page = document.addPage([400, 300]);
+    page.drawText(text, { x: 100, y: 200, size: 20, font });
+    return modifyPage(page, document);
+  });
+}
+
+for (const rotation of [0, 90, 180, 270]) {
+  test(`a word's box covers its ink on a cropped UserUnit page rotated by ${rotation}`, async ({
+    app,
+    importFile,
+  }) => {
+    const bytes = await createTextPdf("Highway", (page) => {
+      page.setRotation(degrees(rotation));
+      page.setCropBox(40, 30, 300, 250);
+      page.node.set(PDFName.of("UserUnit"), PDFNumber.of(2));
+    });
+    const file = await importFile(bytes);
+
+    const pageText = await app.engine.runQuery(
+      getPageTextQuery,
+      file,
+      FIRST_PAGE,
+    );
+
+    const ink = findPixelBounds(
+      await renderPdfPage(bytes),
+      ([red]) => red < 128,
+    );
+    const [{ rect }] = getWords(pageText);
+    for (const key of ["x", "y", "w", "h"])
+      expect(Math.abs(rect[key] - ink[key])).toBeLessThan(12);
+    expect(pageText.lines).toMatchObject([{ angle: rotation, fontSize: 40 }]);
+  });
+}
+
+test("text outside the crop box is omitted", async ({ app, importFile }) => {
+  const file = await importFile(
+    await createTextPdf("visible\ncropped", (page) =>
+      page.setCropBox(0, 195, 400, 105),
+    ),
+  );
+
+  const { text } = await app.engine.runQuery(
+    getPageTextQuery,
+    file,
+    FIRST_PAGE,
+  );
+
+  expect(text).toBe("visible");
+});
+
+test("a line has one run per style", async ({ app, importFile }) => {
+  const file = await importFile(
+    await createTextPdf("Total", async (page, document) => {
+      const font = await document.embedFont(StandardFonts.TimesRomanBold);
+      page.drawText("due now", {
+        x: 152,
+        y: 200,
+        size: 18,
+        font,
+        color: rgb(1, 0, 0),
+      });
+    }),
+  );
+
+  const { lines, runs } = await app.engine.runQuery(
+    getStyledPageTextQuery,
+    file,
+    FIRST_PAGE,
+  );
+
+  expect(lines).toMatchObject([{ text: "Total due now" }]);
+  expect(runs).toMatchObject([
+    { text: "Total", fontSize: 20, isBold: false, origin: { x: 100, y: 100 } },
+    {
+      text: "due now",
+      fontSize: 18,
+      isBold: true,
+      isSerif: true,
+      color: "#ff0000",
+    },
+  ]);
+});
+
+test("a hyphenated match has a rectangle on each line", async ({
+  app,
+  importFile,
+}) => {
+  const file = await importFile(
+    await createTextPdf("The CAFÉ compi-\nler runs"),
+  );
+
+  const { matches } = await app.engine.runQuery(searchTextQuery, file, {
+    searchTerm: "cafe compiler",
+    startPageIndex: 0,
+  });
+
+  expect(matches).toHaveLength(1);
+  expect(matches[0].rects).toHaveLength(2);
+  expect(matches[0].snippet).toMatchObject({ before: "The ", after: " runs" });
+});
