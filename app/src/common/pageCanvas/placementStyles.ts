@@ -1,0 +1,31 @@
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import type { ViewStyle } from "react-native";
+
+/** Lays a view out at `size` and stretches it over `target`. Unlike layout, a transform is not rounded to pixels. */
+export function getStretchStyle(size: Size, target: Rect): ViewStyle {
+  const { width, height } = size;
+  return {
+    position: "absolute",
+    left: 0,
+    top: 0,
+    width,
+    height,
+    transform: [
+      { translateX: target.x + (target.w - width) / 2 },
+      { translateY: target.y + (target.h - height) / 2 },
+      { scaleX: target.w / width },
+      { scaleY: target.h / height },
+    ],
+  };
+}
+
+/** Places a view of a page overlay on `rect`. `scale` is the overlay's. */
+export function getOverlayRectStyle(rect: Rect, scale: number): ViewStyle {
+  return {
+    position: "absolute",
+    left: rect.x * scale,
+    top: rect.y * scale,
+    width: rect.w * scale,
+    height: rect.h * scale,
+  };
+}

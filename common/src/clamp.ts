@@ -1,0 +1,5 @@
+/** `min` wins when it exceeds `max`. */
+export function clamp(value: number, min: number, max: number): number {
+  "worklet";
+  return Math.max(min, Math.min(max, value));
+}
