@@ -1,5 +1,16 @@
+import { OCR_LANGUAGES } from "@sheaf/common/text/ocrLanguages";
+
 /** Files that the engine loads on first use: asset name to path in node_modules. */
 export const STATIC_ASSETS: Record<string, string> = {
   "pdfium.wasm": "@embedpdf/engine-runtime-wasm32/lib/embedpdf.wasm",
+  "tesseract-simd.wasm": "tesseract.js-core/tesseract-core-simd-lstm.wasm",
+  "tesseract-relaxedsimd.wasm":
+    "tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm",
+  ...Object.fromEntries(
+    OCR_LANGUAGES.map((language) => [
+      `${language}.traineddata.gz`,
+      `@tesseract.js-data/${language}/4.0.0_best_int/${language}.traineddata.gz`,
+    ]),
+  ),
   "qpdf.wasm": "@neslinesli93/qpdf-wasm/dist/qpdf.wasm",
 };
