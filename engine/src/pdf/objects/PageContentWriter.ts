@@ -1,0 +1,111 @@
+import {
+  PdfArray,
+  PdfDict,
+  PdfStream,
+  type PDF,
+  type PdfObject,
+  type PdfRef,
+} from "@libpdf/core";
+import type { Matrix } from "@sheaf/common/geometry/matrix";
+import { strToU8 } from "fflate";
+import { concatBytes } from "../../concatBytes";
+import { measureStateDepth } from "./measureStateDepth";
+import {
+  decodeStream,
+  findInherited,
+  getResolver,
+  registerObject,
+  resolveObject,
+} from "./readObjects";
+import { formatNumber } from "./serializeObject";
+
+const STREAM_SEPARATOR = strToU8("\n");
+
+type ResourceCategory = "ExtGState" | "Font" | "Properties" | "XObject";
+
+export function formatMatrix(matrix: Matrix): string {
+  return `${matrix.map(formatNumber).join(" ")} cm`;
+}
+
+function getContentRefs(pdf: PDF, page: PdfDict): PdfObject[] {
+  const contents = page.get("Contents");
+  const resolved = resolveObject(pdf, contents);
+  if (resolved instanceof PdfArray) return resolved.toArray();
+  return contents && resolved instanceof PdfStream ? [contents] : [];
+}
+
+export function getContentStreams(pdf: PDF, page: PdfDict): PdfStream[] {
+  return getContentRefs(pdf, page)
+    .map((ref) => resolveObject(pdf, ref))
+    .filter((stream) => stream instanceof PdfStream);
+}
+
+/** Returns the decoded content of all of a page's streams. */
+export function readPageContent(pdf: PDF, page: PdfDict): Uint8Array {
+  return concatBytes(
+    getContentStreams(pdf, page).flatMap((stream) => [
+      decodeStream(pdf, stream),
+      STREAM_SEPARATOR,
+    ]),
+  );
+}
+
+/** Adds content to pages and leaves their existing streams untouched. */
+export class PageContentWriter {
+  private readonly streamByContent = new Map<string, PdfRef>();
+
+  constructor(private readonly pdf: PDF) {}
+
+  /** Draws `content` on top, in the default graphics state, whatever state the page ends in. */
+  appendContent(page: PdfDict, content: string): void {
+    this.wrapContent(page, "", `q\n${content}\nQ\n`);
+  }
+
+  /** Puts the page's content, with its `q` and `Q` operators balanced, between `prefix` and `suffix`. */
+  wrapContent(page: PdfDict, prefix: string, suffix: string): void {
+    const depth = measureStateDepth(readPageContent(this.pdf, page));
+    const saveCount = 1 - depth.minimum;
+    const restoreCount = saveCount + depth.final;
+    page.set(
+      "Contents",
+      new PdfArray([
+        this.getStream(prefix + "q\n".repeat(saveCount)),
+        ...getContentRefs(this.pdf, page),
+        this.getStream(`\n${"Q\n".repeat(restoreCount)}${suffix}`),
+      ]),
+    );
+  }
+
+  /** Returns a name for `ref` that no other resource of the page has. */
+  addResource(page: PdfDict, category: ResourceCategory, ref: PdfRef): string {
+    const entries = this.getResourceEntries(page, category);
+    let name = `Sheaf${ref.objectNumber}`;
+    while (entries.has(name) && entries.get(name) !== ref) name += "_";
+    entries.set(name, ref);
+    return name;
+  }
+
+  /** Returns a dictionary of the page's resources, which other pages may share. */
+  getResourceEntries(page: PdfDict, category: ResourceCategory): PdfDict {
+    const inherited = resolveObject(
+      this.pdf,
+      findInherited(this.pdf, page, "Resources"),
+    );
+    const resources = inherited instanceof PdfDict ? inherited : new PdfDict();
+    if (resources !== inherited) page.set("Resources", resources);
+    const existingEntries = resources.getDict(category, getResolver(this.pdf));
+    if (existingEntries) return existingEntries;
+    const entries = new PdfDict();
+    resources.set(category, entries);
+    return entries;
+  }
+
+  private getStream(content: string): PdfRef {
+    let ref = this.streamByContent.get(content);
+    if (!ref) {
+      ref = registerObject(this.pdf, new PdfStream([], strToU8(content, true)));
+      this.streamByContent.set(content, ref);
+    }
+    return ref;
+  }
+}

@@ -1,0 +1,156 @@
+import { PdfStream, type PDF, type PdfObject, type PdfRef } from "@libpdf/core";
+import { strToU8, zlibSync } from "fflate";
+import {
+  formatXrefStream,
+  formatXrefTable,
+  type XrefEntry,
+} from "./formatXref";
+import {
+  serializeEntries,
+  serializeObject,
+  type SerializeHooks,
+} from "./serializeObject";
+import { SourceNames } from "./SourceNames";
+
+/** Below this size, deflate costs more time than it saves space. */
+const MIN_DEFLATED_BYTES = 512;
+
+export interface ObjectId {
+  objectNumber: number;
+  generation: number;
+}
+
+interface RevisionOptions {
+  sourceBytes: Uint8Array;
+  /** The file offset of the revision's first byte. */
+  startOffset: number;
+  formatRef(ref: PdfRef): string;
+}
+
+/**
+ * Writes the objects and cross-reference section of one revision, encrypted
+ * like the source. docs/pdf-objects.md lists why `PDF.save` is not used.
+ */
+export class RevisionWriter {
+  private readonly xrefEntries: XrefEntry[] = [];
+  private readonly sourceNames: SourceNames;
+  private readonly chunks: Uint8Array[] = [];
+  private pendingText = "";
+  private offset: number;
+
+  constructor(
+    private readonly pdf: PDF,
+    private readonly options: RevisionOptions,
+  ) {
+    this.offset = options.startOffset;
+    this.sourceNames = new SourceNames(pdf, options.sourceBytes);
+  }
+
+  /** Returns the bytes written since the last call. Stream data is not copied. */
+  takeChunks(): Uint8Array[] {
+    this.flushText();
+    return this.chunks.splice(0);
+  }
+
+  writeText(text: string): void {
+    this.pendingText += text;
+    this.offset += text.length;
+  }
+
+  /** For what is never encrypted on its own: object stream members, the trailer and /Encrypt. */
+  serializeUnencrypted(object: PdfObject, sourceNumber = 0): string {
+    return serializeObject(object, this.createHooks(sourceNumber, null));
+  }
+
+  /** `sourceNumber` is the object's number in the source file. */
+  writeObject(id: ObjectId, object: PdfObject, sourceNumber: number): void {
+    const hooks = this.createHooks(sourceNumber, id);
+    if (!(object instanceof PdfStream))
+      return this.writeSerialized(id, serializeObject(object, hooks));
+
+    const type = object.getName("Type")?.value;
+    let { data } = object;
+    let entries = serializeEntries(object, hooks);
+    // PDF/A requires XMP that is readable without decoding.
+    const isCompressible = !object.has("Filter") && type !== "Metadata";
+    if (isCompressible && data.length >= MIN_DEFLATED_BYTES) {
+      data = zlibSync(data);
+      entries += "/Filter/FlateDecode";
+    }
+    const { securityHandler } = this.pdf.context.info;
+    if (securityHandler?.shouldEncryptStream(type))
+      data = securityHandler.encryptStream(
+        data,
+        id.objectNumber,
+        id.generation,
+      );
+    this.writeStream(id, entries, data);
+  }
+
+  writeSerialized(id: ObjectId, body: string): void {
+    this.beginObject(id);
+    this.writeText(`${body}\nendobj\n`);
+  }
+
+  addXrefEntry(entry: XrefEntry): void {
+    this.xrefEntries.push(entry);
+  }
+
+  /** `objectCount` is one more than the highest object number. */
+  writeXrefTable(trailerEntries: string, objectCount: number): void {
+    const xrefOffset = this.offset;
+    this.writeText(formatXrefTable(this.xrefEntries));
+    this.writeText(`trailer\n<<${trailerEntries}/Size ${objectCount}>>\n`);
+    this.writeText(`startxref\n${xrefOffset}\n%%EOF\n`);
+  }
+
+  writeXrefStream(trailerEntries: string, objectCount: number): void {
+    const id = { objectNumber: objectCount, generation: 0 };
+    const xrefOffset = this.offset;
+    const { entries, data } = formatXrefStream([
+      ...this.xrefEntries,
+      { kind: "inUse", ...id, offset: xrefOffset },
+    ]);
+    this.writeStream(
+      id,
+      `${entries}${trailerEntries}/Size ${objectCount + 1}`,
+      data,
+    );
+    this.writeText(`startxref\n${xrefOffset}\n%%EOF\n`);
+  }
+
+  private beginObject({ objectNumber, generation }: ObjectId): void {
+    const { offset } = this;
+    this.addXrefEntry({ kind: "inUse", objectNumber, generation, offset });
+    this.writeText(`${objectNumber} ${generation} obj\n`);
+  }
+
+  private writeStream(id: ObjectId, entries: string, data: Uint8Array): void {
+    this.beginObject(id);
+    this.writeText(`<<${entries}/Length ${data.length}>>\nstream\n`);
+    this.flushText();
+    this.chunks.push(data);
+    this.offset += data.length;
+    this.writeText("\nendstream\nendobj\n");
+  }
+
+  private flushText(): void {
+    this.chunks.push(strToU8(this.pendingText, true));
+    this.pendingText = "";
+  }
+
+  private createHooks(
+    sourceNumber: number,
+    id: ObjectId | null,
+  ): SerializeHooks {
+    const { securityHandler } = this.pdf.context.info;
+    return {
+      formatRef: this.options.formatRef,
+      findNameToken: (name) => this.sourceNames.findToken(name, sourceNumber),
+      encryptString: (bytes) =>
+        id && securityHandler
+          ? securityHandler.encryptString(bytes, id.objectNumber, id.generation)
+          : bytes,
+    };
+  }
+}

@@ -1,0 +1,82 @@
+import {
+  PdfArray,
+  PdfDict,
+  PdfNumber,
+  PdfStream,
+  type PDF,
+  type PdfObject,
+  type PdfRef,
+} from "@libpdf/core";
+
+/** Bounds a walk along /Parent, which is cyclic in some files. */
+const MAX_PARENT_DEPTH = 64;
+
+/** Returns the second argument of libpdf's `dict.getDict(key, resolver)` and its siblings. */
+export function getResolver(pdf: PDF): (ref: PdfRef) => PdfObject | null {
+  return (ref) => pdf.getObject(ref);
+}
+
+export function resolveObject(
+  pdf: PDF,
+  object: PdfObject | undefined,
+): PdfObject | undefined {
+  return object?.type === "ref" ? (pdf.getObject(object) ?? undefined) : object;
+}
+
+/** Returns the resolved items of an array, or none if `object` is not one. */
+export function readArray(
+  pdf: PDF,
+  object: PdfObject | undefined,
+): PdfObject[] {
+  const array = resolveObject(pdf, object);
+  if (!(array instanceof PdfArray)) return [];
+  return array.toArray().flatMap((item) => resolveObject(pdf, item) ?? []);
+}
+
+export function readDicts(pdf: PDF, object: PdfObject | undefined): PdfDict[] {
+  return readArray(pdf, object).filter((item) => item instanceof PdfDict);
+}
+
+export function readNumbers(pdf: PDF, object: PdfObject | undefined): number[] {
+  return readArray(pdf, object)
+    .filter((item) => item instanceof PdfNumber)
+    .map(({ value }) => value);
+}
+
+export function createNumberArray(values: readonly number[]): PdfArray {
+  return new PdfArray(values.map((value) => PdfNumber.of(value)));
+}
+
+/** Returns the unresolved value of `key` in a page or field, or in its nearest ancestor. */
+export function findInherited(
+  pdf: PDF,
+  dict: PdfDict,
+  key: string,
+): PdfObject | undefined {
+  let node: PdfDict | undefined = dict;
+  for (let depth = 0; node && depth < MAX_PARENT_DEPTH; depth++) {
+    const value = node.get(key);
+    if (value && value.type !== "null") return value;
+    node = node.getDict("Parent", getResolver(pdf));
+  }
+  return undefined;
+}
+
+/** Unlike `getDecodedData`, follows an indirect /Filter or /DecodeParms. */
+export function decodeStream(pdf: PDF, stream: PdfStream): Uint8Array {
+  const directStream = new PdfStream([], stream.data);
+  for (const key of ["Filter", "DecodeParms"]) {
+    const value = resolveObject(pdf, stream.get(key));
+    if (!value) continue;
+    directStream.set(
+      key,
+      value instanceof PdfArray ? new PdfArray(readArray(pdf, value)) : value,
+    );
+  }
+  return directStream.getDecodedData();
+}
+
+/** Makes `object` an indirect object of the document. */
+export function registerObject(pdf: PDF, object: PdfObject): PdfRef {
+  return pdf.context.register(object);
+}

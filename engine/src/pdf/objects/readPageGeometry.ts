@@ -1,0 +1,57 @@
+import {
+  PdfNumber,
+  type PDF,
+  type PdfDict,
+  type PdfObject,
+} from "@libpdf/core";
+import {
+  normalizeRotation,
+  type PageGeometry,
+  type PdfBox,
+} from "@sheaf/common/geometry/pageTransform";
+import {
+  findInherited,
+  getResolver,
+  readNumbers,
+  resolveObject,
+} from "./readObjects";
+
+const LETTER_BOX: PdfBox = [0, 0, 612, 792];
+
+function rejectEmptyBox(box: PdfBox): PdfBox | null {
+  return box[2] > box[0] && box[3] > box[1] ? box : null;
+}
+
+/** Returns a rectangle with its corners in order, or null if it is missing or empty. */
+export function readBox(
+  pdf: PDF,
+  object: PdfObject | undefined,
+): PdfBox | null {
+  const [x1 = 0, y1 = 0, x2 = x1, y2 = y1] = readNumbers(pdf, object);
+  return rejectEmptyBox([
+    Math.min(x1, x2),
+    Math.min(y1, y2),
+    Math.max(x1, x2),
+    Math.max(y1, y2),
+  ]);
+}
+
+/** Applies the defaults that PDFium does, so that it agrees with the rendered page. */
+export function readPageGeometry(pdf: PDF, page: PdfDict): PageGeometry {
+  const mediaBox =
+    readBox(pdf, findInherited(pdf, page, "MediaBox")) ?? LETTER_BOX;
+  const cropBox = readBox(pdf, findInherited(pdf, page, "CropBox")) ?? mediaBox;
+  const rotate = resolveObject(pdf, findInherited(pdf, page, "Rotate"));
+  const userUnit = page.getNumber("UserUnit", getResolver(pdf))?.value ?? 1;
+  const visibleBox = rejectEmptyBox([
+    Math.max(mediaBox[0], cropBox[0]),
+    Math.max(mediaBox[1], cropBox[1]),
+    Math.min(mediaBox[2], cropBox[2]),
+    Math.min(mediaBox[3], cropBox[3]),
+  ]);
+  return {
+    cropBox: visibleBox ?? mediaBox,
+    rotation: normalizeRotation(rotate instanceof PdfNumber ? rotate.value : 0),
+    userUnit: userUnit > 0 ? userUnit : 1,
+  };
+}

@@ -1,0 +1,70 @@
+import type { PDF } from "@libpdf/core";
+import type {
+  FileHandle,
+  OutputProperties,
+} from "@sheaf/common/bridge/protocol";
+import { concatBytes } from "../../concatBytes";
+import type { OperationContext } from "../../worker/OperationContext";
+import type { TaskContext } from "../../worker/TaskContext";
+import { writeChunks } from "../../worker/writeChunks";
+import { getPdfSource } from "./openPdfObjects";
+import { serializeRevision } from "./serializeRevision";
+import { serializeRewrite, type RewriteOptions } from "./serializeRewrite";
+
+/** Returns a rewritten file: one revision, no unreachable object, the same password and permissions. */
+export function savePdfObjects(
+  pdf: PDF,
+  options: RewriteOptions = {},
+): Uint8Array<ArrayBuffer> {
+  return concatBytes([
+    ...serializeRewrite(pdf, getPdfSource(pdf).bytes, options),
+  ]);
+}
+
+/** Streams the result of `savePdfObjects` to a file. */
+export function writeRewrittenFile(
+  pdf: PDF,
+  context: TaskContext,
+  options: RewriteOptions = {},
+): Promise<FileHandle> {
+  return writeChunks(
+    serializeRewrite(pdf, getPdfSource(pdf).bytes, options),
+    "pdf",
+    context,
+  );
+}
+
+/** Outputs a rewritten file, in which nothing that the operation removed remains. */
+export async function writeRewrittenOutput(
+  pdf: PDF,
+  context: OperationContext,
+  properties: Omit<OutputProperties, "extension"> = {},
+): Promise<void> {
+  context.addOutput(await writeRewrittenFile(pdf, context), {
+    extension: "pdf",
+    pageCount: pdf.getPageCount(),
+    ...properties,
+  });
+}
+
+/**
+ * Outputs a native copy of `input` plus one revision, which keeps signed bytes
+ * intact. A file that needed repair has no valid revision to extend, so it is rewritten.
+ */
+export async function writeAppendedOutput(
+  pdf: PDF,
+  input: FileHandle,
+  context: OperationContext,
+): Promise<void> {
+  const source = getPdfSource(pdf);
+  if (source.lastXrefOffset === null) return writeRewrittenOutput(pdf, context);
+  const file = { id: input.id, sizeBytes: input.sizeBytes };
+  const [copy, chunks] = await Promise.all([
+    context.callHost("copyFile", { file, extension: "pdf" }),
+    serializeRevision(pdf, source),
+  ]);
+  context.addOutput(await context.appendFile(copy, concatBytes(chunks)), {
+    extension: "pdf",
+    pageCount: pdf.getPageCount(),
+  });
+}

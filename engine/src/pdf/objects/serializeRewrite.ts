@@ -1,0 +1,175 @@
+import {
+  PdfArray,
+  PdfDict,
+  PdfName,
+  PdfNumber,
+  PdfStream,
+  PdfString,
+  type PDF,
+  type PdfObject,
+  type PdfRef,
+} from "@libpdf/core";
+import { strToU8 } from "fflate";
+import { resolveObject } from "./readObjects";
+import { RevisionWriter, type ObjectId } from "./RevisionWriter";
+
+const OBJECT_STREAM_VERSION = "1.5";
+const MEMBERS_PER_OBJECT_STREAM = 200;
+const FILE_ID_BYTES = 16;
+
+export interface RewriteOptions {
+  /** Raises a version below 1.5, which has no object streams, for a smaller file. */
+  forcesObjectStreams?: boolean;
+}
+
+interface QueuedObject {
+  id: ObjectId;
+  object: PdfObject;
+  sourceNumber: number;
+}
+
+/** libpdf decrypts this dictionary's strings like any others, so they are restored. */
+function readEncryptDict(pdf: PDF): PdfDict | null {
+  const { trailer, securityHandler } = pdf.context.info;
+  const dict = resolveObject(pdf, trailer.get("Encrypt"));
+  if (!securityHandler || !(dict instanceof PdfDict)) return null;
+  const { encryption } = securityHandler;
+  const strings = {
+    O: encryption.ownerHash,
+    U: encryption.userHash,
+    OE: encryption.ownerEncryptionKey,
+    UE: encryption.userEncryptionKey,
+    Perms: encryption.permsValue,
+  };
+  for (const [key, bytes] of Object.entries(strings))
+    if (bytes) dict.set(key, PdfString.fromBytes(bytes));
+  return dict;
+}
+
+function createFileId(): PdfArray {
+  const id = PdfString.fromBytes(
+    crypto.getRandomValues(new Uint8Array(FILE_ID_BYTES)),
+  );
+  return PdfArray.of(id, id);
+}
+
+/** Numbers each object at its first reference, so unreachable objects are never written. */
+class Rewriter {
+  private readonly writer: RevisionWriter;
+  private readonly queue: QueuedObject[] = [];
+  private readonly refBySourceNumber = new Map<number, string>();
+  private readonly members: { objectNumber: number; body: string }[] = [];
+  private objectCount = 1;
+
+  constructor(
+    private readonly pdf: PDF,
+    sourceBytes: Uint8Array,
+  ) {
+    this.writer = new RevisionWriter(pdf, {
+      sourceBytes,
+      startOffset: 0,
+      formatRef: (ref) => this.formatRef(ref),
+    });
+  }
+
+  *serialize(version: string): Generator<Uint8Array> {
+    const { writer, members } = this;
+    const usesObjectStreams = version >= OBJECT_STREAM_VERSION;
+    writer.writeText(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
+    writer.addXrefEntry({ kind: "free", objectNumber: 0 });
+    const trailerEntries = this.serializeTrailerEntries();
+
+    for (const { id, object, sourceNumber } of this.queue) {
+      if (usesObjectStreams && !(object instanceof PdfStream)) {
+        const body = writer.serializeUnencrypted(object, sourceNumber);
+        members.push({ objectNumber: id.objectNumber, body });
+      } else writer.writeObject(id, object, sourceNumber);
+      if (members.length === MEMBERS_PER_OBJECT_STREAM)
+        this.writeObjectStream();
+      if (object instanceof PdfStream) yield* writer.takeChunks();
+    }
+
+    if (members.length > 0) this.writeObjectStream();
+    if (usesObjectStreams)
+      writer.writeXrefStream(trailerEntries, this.objectCount);
+    else writer.writeXrefTable(trailerEntries, this.objectCount);
+    yield* writer.takeChunks();
+  }
+
+  private allocateId(): ObjectId {
+    return { objectNumber: this.objectCount++, generation: 0 };
+  }
+
+  private formatRef(ref: PdfRef): string {
+    const sourceNumber = ref.objectNumber;
+    const knownRef = this.refBySourceNumber.get(sourceNumber);
+    if (knownRef) return knownRef;
+    const object = this.pdf.getObject(ref);
+    if (!object) return "null";
+    const id = this.allocateId();
+    this.queue.push({ id, object, sourceNumber });
+    this.refBySourceNumber.set(sourceNumber, `${id.objectNumber} 0 R`);
+    return `${id.objectNumber} 0 R`;
+  }
+
+  private serializeTrailerEntries(): string {
+    const { pdf, writer } = this;
+    const { trailer } = pdf.context.info;
+    const values = {
+      Root: trailer.get("Root"),
+      Info: resolveObject(pdf, trailer.get("Info")) && trailer.get("Info"),
+      ID: resolveObject(pdf, trailer.get("ID")) ?? createFileId(),
+    };
+    const entries = Object.entries(values).map(([key, value]) =>
+      value ? `/${key} ${writer.serializeUnencrypted(value)}` : "",
+    );
+    const encryptDict = readEncryptDict(pdf);
+    if (encryptDict) {
+      const id = this.allocateId();
+      writer.writeSerialized(id, writer.serializeUnencrypted(encryptDict));
+      entries.push(`/Encrypt ${id.objectNumber} 0 R`);
+    }
+    return entries.join("");
+  }
+
+  private writeObjectStream(): void {
+    const id = this.allocateId();
+    const members = this.members.splice(0);
+    let [index, bodies] = ["", ""];
+    members.forEach(({ objectNumber, body }, memberIndex) => {
+      const streamNumber = id.objectNumber;
+      this.writer.addXrefEntry({
+        kind: "compressed",
+        objectNumber,
+        streamNumber,
+        memberIndex,
+      });
+      index += `${objectNumber} ${bodies.length} `;
+      bodies += `${body}\n`;
+    });
+    const entries = {
+      Type: PdfName.of("ObjStm"),
+      N: PdfNumber.of(members.length),
+      First: PdfNumber.of(index.length),
+    };
+    const stream = PdfStream.fromDict(entries, strToU8(index + bodies, true));
+    this.writer.writeObject(id, stream, 0);
+  }
+}
+
+/** Yields a complete file in chunks, so that no second copy of it is in memory. */
+export function serializeRewrite(
+  pdf: PDF,
+  sourceBytes: Uint8Array,
+  { forcesObjectStreams = false }: RewriteOptions,
+): Generator<Uint8Array> {
+  pdf.fonts.finalize(true);
+  // Its signatures cover the old bytes, and Acrobat locks a form whose usage rights fail.
+  pdf.getCatalog().delete("Perms");
+  const raisesVersion =
+    (forcesObjectStreams || pdf.usesXRefStreams) &&
+    pdf.version < OBJECT_STREAM_VERSION;
+  return new Rewriter(pdf, sourceBytes).serialize(
+    raisesVersion ? OBJECT_STREAM_VERSION : pdf.version,
+  );
+}
