@@ -12,7 +12,7 @@ const ARROW_HEAD_STROKE_RATIO = 4;
 /** Some renderers draw no caps on a segment of zero length. */
 const DOT_LENGTH = 0.02;
 
-function formatPoint({ x, y }: Point): string {
+export function formatPoint({ x, y }: Point): string {
   "worklet";
   return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }

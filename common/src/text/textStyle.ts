@@ -34,13 +34,16 @@ export interface TextStyle extends FontStyle {
   align?: TextAlignment;
 }
 
+export function isSignatureFont(fontFamily: FontFamily): boolean {
+  return SIGNATURE_FONT_FAMILIES.some((family) => family === fontFamily);
+}
+
 /** Returns the engine asset that holds a style's font. Signature fonts have one style. */
 export function getFontAssetName({
   fontFamily,
   bold,
   italic,
 }: FontStyle): string {
-  if (SIGNATURE_FONT_FAMILIES.some((family) => family === fontFamily))
-    return `${fontFamily}.ttf`;
+  if (isSignatureFont(fontFamily)) return `${fontFamily}.ttf`;
   return `${fontFamily}${bold ? "Bold" : ""}${italic ? "Italic" : ""}.ttf`;
 }

@@ -1,0 +1,59 @@
+import { LineBreaker } from "linebreak";
+import type { Cluster } from "./Font";
+import type { ShapedParagraph } from "./shapeParagraph";
+
+const THAI_PAIR = /^\p{sc=Thai}{2}$/u;
+
+export function getTotalAdvance(clusters: readonly Cluster[]): number {
+  return clusters.reduce((total, { advance }) => total + advance, 0);
+}
+
+/** Returns the indexes before which a line may break. Thai has no spaces, so it needs a dictionary. */
+function findBreakIndexes(text: string): Set<number> {
+  const breakIndexes = new Set(
+    Array.from(new LineBreaker(text), ({ position }) => position),
+  );
+  for (const { index } of new Intl.Segmenter("th", {
+    granularity: "word",
+  }).segment(text)) {
+    if (THAI_PAIR.test(text.slice(index - 1, index + 1)))
+      breakIndexes.add(index);
+  }
+  return breakIndexes;
+}
+
+function isSpace(cluster: Cluster | undefined): boolean {
+  return cluster?.glyph.text === " ";
+}
+
+/** Fills each line greedily up to `maxAdvance` font units. A longer word breaks between clusters. */
+export function wrapParagraph(
+  { text, clusters }: ShapedParagraph,
+  maxAdvance: number,
+): Cluster[][] {
+  if (getTotalAdvance(clusters) <= maxAdvance) return [clusters];
+  const breakIndexes = findBreakIndexes(text);
+  let line: Cluster[] = [];
+  const lines = [line];
+  let lineAdvance = 0;
+  let wordStart = 0;
+  for (const cluster of clusters) {
+    if (breakIndexes.has(cluster.textIndex)) wordStart = line.length;
+    while (
+      line.length > 0 &&
+      !isSpace(cluster) &&
+      lineAdvance + cluster.advance > maxAdvance
+    ) {
+      line = wordStart > 0 ? line.splice(wordStart) : [];
+      lines.push(line);
+      lineAdvance = getTotalAdvance(line);
+      wordStart = 0;
+    }
+    line.push(cluster);
+    lineAdvance += cluster.advance;
+  }
+  for (const wrappedLine of lines) {
+    while (isSpace(wrappedLine.at(-1))) wrappedLine.pop();
+  }
+  return lines;
+}
