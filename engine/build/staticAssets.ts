@@ -1,5 +1,7 @@
 import { OCR_LANGUAGES } from "@sheaf/common/text/ocrLanguages";
 
+import { FONT_ASSETS } from "./fontAssets";
+
 /** Files that the engine loads on first use: asset name to path in node_modules. */
 export const STATIC_ASSETS: Record<string, string> = {
   "pdfium.wasm": "@embedpdf/engine-runtime-wasm32/lib/embedpdf.wasm",
@@ -13,4 +15,6 @@ export const STATIC_ASSETS: Record<string, string> = {
     ]),
   ),
   "qpdf.wasm": "@neslinesli93/qpdf-wasm/dist/qpdf.wasm",
+  "harfbuzz.wasm": "harfbuzzjs/dist/harfbuzz.wasm",
+  ...FONT_ASSETS,
 };
