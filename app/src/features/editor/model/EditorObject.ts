@@ -1,0 +1,52 @@
+import { createUuid } from "@sheaf/common/createUuid";
+import {
+  editOpSchema,
+  type EditOp,
+  type EditOpOf,
+} from "@sheaf/common/editor/EditOp";
+import type { ShapeOp } from "@sheaf/common/editor/shapes";
+import type * as z from "zod";
+
+export type ObjectType = EditOp["type"];
+
+/** An EditOp with the identity that selection and undo need. A Job ignores `id`. */
+export type EditorObject<Type extends ObjectType = ObjectType> =
+  EditOpOf<Type> & { id: string };
+
+export type PayloadOf<Type extends ObjectType> = EditOpOf<Type>["payload"];
+
+/** Applies the schema's defaults to the payload. */
+export function createObject<Type extends ObjectType>(
+  editOp: z.input<typeof editOpSchema> & { type: Type },
+): EditorObject<Type> {
+  return {
+    ...(editOpSchema.parse(editOp) as EditOpOf<Type>),
+    id: createUuid(),
+  };
+}
+
+export function withPayload<Type extends ObjectType>(
+  object: EditorObject<Type>,
+  changes: Partial<PayloadOf<Type>>,
+): EditorObject<Type> {
+  "worklet";
+  return { ...object, payload: { ...object.payload, ...changes } };
+}
+
+export function isShape(editOp: EditOp): editOp is ShapeOp {
+  "worklet";
+  return ["ink", "highlight", "whiteout", "check"].includes(editOp.type);
+}
+
+/** Whether the user sees `editOp` on that page as something to select. */
+export function isDrawnOnPage(editOp: EditOp, pageIndex: number): boolean {
+  switch (editOp.type) {
+    case "formValue":
+    case "deleteAnnotation":
+      return false;
+    case "signature":
+      return editOp.payload.repeatsOnEveryPage || editOp.page === pageIndex + 1;
+    default:
+      return editOp.page === pageIndex + 1;
+  }
+}
