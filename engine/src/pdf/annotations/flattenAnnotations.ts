@@ -1,0 +1,144 @@
+import {
+  AnnotationFlags,
+  PdfDict,
+  PdfName,
+  type PDF,
+  type PdfRef,
+  type PdfStream,
+} from "@libpdf/core";
+import {
+  getRectToRectMatrix,
+  getRotationMatrix,
+  IDENTITY_MATRIX,
+} from "@sheaf/common/geometry/createMatrix";
+import {
+  multiplyMatrices,
+  transformRect,
+  type Matrix,
+} from "@sheaf/common/geometry/matrix";
+import { formatMatrix, PageContentWriter } from "../objects/PageContentWriter";
+import {
+  getResolver,
+  readNumbers,
+  registerObject,
+} from "../objects/readObjects";
+import {
+  readBox,
+  readPageGeometry,
+  toBoxRect,
+} from "../objects/readPageGeometry";
+import {
+  findAppearance,
+  getSubtype,
+  hasAnyFlag,
+  isDisplayed,
+  isFlattenable,
+  readAnnotations,
+} from "./readAnnotations";
+import { removeAnnotations } from "./removeAnnotations";
+
+export interface FlattenOptions {
+  flattensFields: boolean;
+  flattensAnnotations: boolean;
+}
+
+function readFormMatrix(pdf: PDF, form: PdfStream): Matrix {
+  const values = readNumbers(pdf, form.get("Matrix"));
+  return values.length === IDENTITY_MATRIX.length
+    ? (values as [...Matrix])
+    : IDENTITY_MATRIX;
+}
+
+/** ISO 32000, 12.5.5: the appearance's transformed box is fitted to the annotation's rectangle. */
+function getPlacementMatrix(
+  pdf: PDF,
+  page: PdfDict,
+  annotation: PdfDict,
+  appearance: PdfStream,
+): Matrix | null {
+  const box = readBox(pdf, annotation.get("Rect"));
+  const formBox = readBox(pdf, appearance.get("BBox"));
+  if (!box || !formBox) return null;
+  const formRect = transformRect(
+    toBoxRect(formBox),
+    readFormMatrix(pdf, appearance),
+  );
+  if (formRect.w === 0 || formRect.h === 0) return null;
+  const matrix = getRectToRectMatrix(formRect, toBoxRect(box));
+  if (!hasAnyFlag(pdf, annotation, AnnotationFlags.NoRotate)) return matrix;
+  const { rotation } = readPageGeometry(pdf, page);
+  return multiplyMatrices(
+    matrix,
+    getRotationMatrix(rotation, { x: box[0], y: box[3] }),
+  );
+}
+
+/** Readers supply these entries for an appearance, but not for a form in page content. */
+function completeFormEntries(pdf: PDF, appearance: PdfStream): void {
+  appearance.set("Subtype", PdfName.of("Form"));
+  const defaultResources = pdf
+    .getCatalog()
+    .getDict("AcroForm", getResolver(pdf))
+    ?.get("DR");
+  if (defaultResources && !appearance.has("Resources"))
+    appearance.set("Resources", defaultResources);
+}
+
+class AppearancePainter {
+  private readonly writer: PageContentWriter;
+  private multiplyState?: PdfRef;
+
+  constructor(private readonly pdf: PDF) {
+    this.writer = new PageContentWriter(pdf);
+  }
+
+  paintAnnotations(page: PdfDict, annotations: readonly PdfDict[]): void {
+    const content = annotations
+      .map((annotation) => this.formatAnnotation(page, annotation))
+      .join("");
+    if (content) this.writer.appendContent(page, content);
+  }
+
+  private formatAnnotation(page: PdfDict, annotation: PdfDict): string {
+    const { pdf, writer } = this;
+    const appearance = findAppearance(pdf, annotation);
+    const matrix =
+      appearance &&
+      getPlacementMatrix(pdf, page, annotation, appearance.stream);
+    if (!appearance || !matrix || !isDisplayed(pdf, annotation)) return "";
+    completeFormEntries(pdf, appearance.stream);
+
+    let content = `${formatMatrix(matrix)} /${writer.addResource(page, "XObject", appearance.ref)} Do`;
+    if (getSubtype(pdf, annotation) === "Highlight") {
+      this.multiplyState ??= registerObject(
+        pdf,
+        PdfDict.of({ BM: PdfName.of("Multiply") }),
+      );
+      content = `/${writer.addResource(page, "ExtGState", this.multiplyState)} gs ${content}`;
+    }
+    const layer = annotation.getRef("OC");
+    if (layer)
+      content = `/OC /${writer.addResource(page, "Properties", layer)} BDC ${content} EMC`;
+    return `q ${content} Q\n`;
+  }
+}
+
+/**
+ * Draws annotations and fields into the page content as they are displayed, then
+ * removes them. Returns their count. Load `pdf` with `loadWithAppearances`.
+ */
+export function flattenAnnotations(
+  pdf: PDF,
+  { flattensFields, flattensAnnotations }: FlattenOptions,
+): number {
+  const isMatch = (annotation: PdfDict): boolean =>
+    getSubtype(pdf, annotation) === "Widget"
+      ? flattensFields
+      : flattensAnnotations && isFlattenable(pdf, annotation);
+  const painter = new AppearancePainter(pdf);
+  for (const { dict: page } of pdf.getPages())
+    painter.paintAnnotations(page, readAnnotations(pdf, page).filter(isMatch));
+  const flattenedCount = removeAnnotations(pdf, isMatch);
+  if (flattensFields) pdf.getCatalog().delete("AcroForm");
+  return flattenedCount;
+}

@@ -1,0 +1,80 @@
+import {
+  AnnotationFlags,
+  PdfDict,
+  PdfName,
+  PdfStream,
+  type PDF,
+  type PdfRef,
+} from "@libpdf/core";
+import {
+  findInherited,
+  getResolver,
+  readDicts,
+  resolveObject,
+} from "../objects/readObjects";
+
+/**
+ * Flattening would discard a file or a recording, or make an unapplied
+ * redaction mark look applied. A popup goes with its parent.
+ */
+const UNFLATTENABLE_SUBTYPES = new Set([
+  "3D",
+  "FileAttachment",
+  "Link",
+  "Movie",
+  "Popup",
+  "Redact",
+  "RichMedia",
+  "Screen",
+  "Sound",
+]);
+
+export function readAnnotations(pdf: PDF, page: PdfDict): PdfDict[] {
+  return readDicts(pdf, page.get("Annots"));
+}
+
+export function getSubtype(pdf: PDF, annotation: PdfDict): string {
+  return annotation.getName("Subtype", getResolver(pdf))?.value ?? "";
+}
+
+export function hasAnyFlag(
+  pdf: PDF,
+  annotation: PdfDict,
+  flags: number,
+): boolean {
+  return (
+    ((annotation.getNumber("F", getResolver(pdf))?.value ?? 0) & flags) !== 0
+  );
+}
+
+export function isDisplayed(pdf: PDF, annotation: PdfDict): boolean {
+  return !hasAnyFlag(
+    pdf,
+    annotation,
+    AnnotationFlags.Hidden | AnnotationFlags.NoView,
+  );
+}
+
+export function isFlattenable(pdf: PDF, annotation: PdfDict): boolean {
+  return !UNFLATTENABLE_SUBTYPES.has(getSubtype(pdf, annotation));
+}
+
+/** Returns the normal appearance stream for the annotation's current state. */
+export function findAppearance(
+  pdf: PDF,
+  annotation: PdfDict,
+): { ref: PdfRef; stream: PdfStream } | null {
+  let entry = annotation.getDict("AP", getResolver(pdf))?.get("N");
+  const states = resolveObject(pdf, entry);
+  if (states instanceof PdfDict && !(states instanceof PdfStream)) {
+    const state = resolveObject(
+      pdf,
+      annotation.get("AS") ?? findInherited(pdf, annotation, "V"),
+    );
+    entry = states.get(state instanceof PdfName ? state : "Off");
+  }
+  const stream = resolveObject(pdf, entry);
+  return entry?.type === "ref" && stream instanceof PdfStream
+    ? { ref: entry, stream }
+    : null;
+}
