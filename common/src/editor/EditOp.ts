@@ -40,6 +40,10 @@ const textOpSchema = editOpBaseSchema.extend({
     italic: z.boolean().default(false),
     color: colorSchema.default(BLACK),
     align: z.enum(TEXT_ALIGNMENTS).default("left"),
+    /** On a printed comb, the width of the cell that each character is centred in. */
+    cellWidth: rectSchema.shape.w.positive().nullable().default(null),
+    /** The comb's cells that already hold a separator, such as a date's slashes. */
+    printedCellIndexes: z.array(z.int().min(0)).default([]),
     /** The page's own text in this area is removed. Its background stays. */
     replacedArea: editOpBaseSchema.nullable().default(null),
     /** Whether the editor fits the width of `rect` to the text as it is typed. */

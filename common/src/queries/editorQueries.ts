@@ -1,9 +1,9 @@
 import type { Point, Rect, Size } from "../geometry/types";
-import type { TextStyle } from "../text/textStyle";
+import type { CombOptions, TextStyle } from "../text/textStyle";
 import type { PreviewImage, RenderPageParams } from "./documentQueries";
 import { defineQuery } from "./QueryDefinition";
 
-export interface LayoutTextParams extends TextStyle {
+export interface LayoutTextParams extends TextStyle, CombOptions {
   text: string;
   /** Lines wrap and align within this width. Without it, only line feeds break. */
   boxWidth?: number;
@@ -35,7 +35,15 @@ export interface ReplaceableText extends Required<TextStyle> {
   replacedRect: Rect;
 }
 
+/** A row of printed boxes that take one character each. */
+export interface Comb {
+  rect: Rect;
+  cellWidth: number;
+  printedCellIndexes: number[];
+}
+
 export type TextTarget =
+  | ({ kind: "comb" } & Comb)
   | { kind: "ruledLine"; line: RuledLine }
   | { kind: "existingText"; line: ReplaceableText };
 
@@ -86,8 +94,3 @@ export const renderEditedPageQuery = defineQuery<
   RenderEditedPageParams,
   PreviewImage
 >("renderEditedPage");
-
-/** Returns an upright, screen-sized copy of a picture file, with its transparency. */
-export const preparePictureQuery = defineQuery<null, PreviewImage>(
-  "preparePicture",
-);

@@ -34,6 +34,13 @@ export interface TextStyle extends FontStyle {
   align?: TextAlignment;
 }
 
+/** Sets text on one line, one character to a cell. */
+export interface CombOptions {
+  cellWidth?: number | null;
+  /** Cells that the text skips. */
+  printedCellIndexes?: readonly number[];
+}
+
 export function isSignatureFont(fontFamily: FontFamily): boolean {
   return SIGNATURE_FONT_FAMILIES.some((family) => family === fontFamily);
 }

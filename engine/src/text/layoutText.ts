@@ -3,6 +3,7 @@ import type { Size } from "@sheaf/common/geometry/types";
 import {
   BASELINE_RATIO,
   LINE_HEIGHT_RATIO,
+  type CombOptions,
   type TextAlignment,
 } from "@sheaf/common/text/textStyle";
 import type { Cluster } from "./Font";
@@ -13,6 +14,7 @@ import {
   shapeParagraph,
   type TextDirection,
 } from "./shapeParagraph";
+import { spreadOverCells } from "./spreadOverCells";
 import { getTotalAdvance, wrapParagraph } from "./wrapParagraph";
 
 const PARAGRAPH_SEPARATOR = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
@@ -26,7 +28,7 @@ const FREE_SPACE_RATIOS: Record<TextAlignment, number> = {
   right: 1,
 };
 
-export interface LayoutOptions {
+export interface LayoutOptions extends CombOptions {
   fontSize: number;
   /** Lines wrap and align within this width. Without it, they align within the longest line. */
   boxWidth?: number;
@@ -51,24 +53,49 @@ export interface TextLayout extends Size {
   missingCharacters: string[];
 }
 
+function layoutParagraph(
+  text: string,
+  fonts: FontSet,
+  options: LayoutOptions,
+): Omit<LayoutLine, "baselineY">[] {
+  const {
+    boxWidth = Infinity,
+    cellWidth,
+    printedCellIndexes = [],
+    direction = "auto",
+  } = options;
+  const scale = options.fontSize / UNITS_PER_EM;
+  const printableText = text
+    .replaceAll("\t", TAB_SPACES)
+    .replace(CONTROL_CHARACTERS, "");
+  const paragraph = shapeParagraph(printableText, fonts, direction);
+  if (cellWidth) {
+    const { x, width, clusters } = spreadOverCells(
+      reorderLine(paragraph, paragraph.clusters),
+      cellWidth / scale,
+      printedCellIndexes,
+    );
+    return [{ x: x * scale, width: width * scale, clusters }];
+  }
+  return wrapParagraph(paragraph, (boxWidth + WRAP_TOLERANCE) / scale).map(
+    (clusters) => ({
+      x: 0,
+      width: getTotalAdvance(clusters) * scale,
+      clusters: reorderLine(paragraph, clusters),
+    }),
+  );
+}
+
 export function layoutText(
   text: string,
   fonts: FontSet,
   options: LayoutOptions,
 ): TextLayout {
-  const { fontSize, boxWidth, align = "left", direction = "auto" } = options;
-  const scale = fontSize / UNITS_PER_EM;
-  const maxAdvance = ((boxWidth ?? Infinity) + WRAP_TOLERANCE) / scale;
-  const lines = text.split(PARAGRAPH_SEPARATOR).flatMap((paragraphText) => {
-    const printableText = paragraphText
-      .replaceAll("\t", TAB_SPACES)
-      .replace(CONTROL_CHARACTERS, "");
-    const paragraph = shapeParagraph(printableText, fonts, direction);
-    return wrapParagraph(paragraph, maxAdvance).map((clusters) => ({
-      clusters: reorderLine(paragraph, clusters),
-      width: getTotalAdvance(clusters) * scale,
-    }));
-  });
+  const { fontSize, boxWidth, cellWidth, align = "left" } = options;
+  const lines = text
+    .split(PARAGRAPH_SEPARATOR)
+    .flatMap((paragraphText) => layoutParagraph(paragraphText, fonts, options));
+  const freeSpaceRatio = cellWidth ? 0 : FREE_SPACE_RATIOS[align];
   const width = lines.reduce(
     (maximum, line) => Math.max(maximum, line.width),
     0,
@@ -79,7 +106,7 @@ export function layoutText(
     height: lines.length * LINE_HEIGHT_RATIO * fontSize,
     lines: lines.map((line, lineIndex) => ({
       ...line,
-      x: ((boxWidth ?? width) - line.width) * FREE_SPACE_RATIOS[align],
+      x: line.x + ((boxWidth ?? width) - line.width) * freeSpaceRatio,
       baselineY: (lineIndex * LINE_HEIGHT_RATIO + BASELINE_RATIO) * fontSize,
     })),
     missingCharacters: [...new Set(text)].filter(

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { DOCUMENT_WORKER } from "../../bridge/protocol";
 import { editOpSchema, removesPageContent } from "../../editor/EditOp";
-import { MIME_TYPES } from "../../mimeTypes";
+import { IMAGE_MIME_TYPES } from "../../images/imageTypes";
 import type { InputInfo } from "../../model/files";
 import { parsePageSelection } from "../../pages/pageRanges";
 import {
@@ -38,9 +38,7 @@ function defineEditorTool(id: ToolId): ToolDefinition<EditorOptions> {
   return defineTool({
     id,
     workerName: DOCUMENT_WORKER,
-    attachmentTypes: Object.values(MIME_TYPES).filter((type) =>
-      type.startsWith("image/"),
-    ),
+    attachmentTypes: IMAGE_MIME_TYPES,
     optionsSchema,
     findIssues,
     invalidatesSignature: ({ editOps }) => editOps.some(removesPageContent),
