@@ -1,0 +1,10 @@
+/** Splits `items` into consecutive arrays of `chunkSize`. The last may be shorter. */
+export function chunkItems<Item>(
+  items: readonly Item[],
+  chunkSize: number,
+): Item[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / chunkSize) },
+    (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
