@@ -2,8 +2,9 @@ import { ToolError } from "../errors/ToolError";
 import { editorTools } from "./editor/editorTools";
 import type { ToolDefinition } from "./ToolDefinition";
 import { TOOL_IDS } from "./toolIds";
+import { toPdfTools } from "./toPdf/toPdfTools";
 
-const definitions: ToolDefinition[] = [...editorTools];
+const definitions: ToolDefinition[] = [...editorTools, ...toPdfTools];
 
 /** Every tool, in display order. */
 export const TOOLS: readonly ToolDefinition[] = definitions.sort(

@@ -1,3 +1,6 @@
 import type { ToolStringsById } from "../ToolStrings";
+import { toPdfTools } from "./tools/toPdf";
 
-export const tools: ToolStringsById = {};
+export const tools: ToolStringsById = {
+  ...toPdfTools,
+};

@@ -1,4 +1,5 @@
 import { printToFileAsync } from "expo-print";
+import { Platform } from "react-native";
 import type { FileStorage } from "../files/FileStorage";
 import type { Printer } from "./Printer";
 
@@ -6,12 +7,14 @@ import type { Printer } from "./Printer";
 const PRINT_TIMEOUT_MS = 180_000;
 // Android would otherwise scale printed text by the user's font size setting.
 const UNSCALED_TEXT_ZOOM = 100;
+// A WebKit that honours the `@page` margin would add it to the `margins` option.
+const IOS_STYLE_OVERRIDE = "<style>@page { margin: 0 !important }</style>";
 
 export function createExpoPrinter(files: FileStorage): Printer {
   return {
     async printToPdf(html, { width, height, margin }, targetUri) {
       const printed = printToFileAsync({
-        html,
+        html: Platform.OS === "ios" ? html + IOS_STYLE_OVERRIDE : html,
         // Android reads both as integers.
         width: Math.round(width),
         height: Math.round(height),

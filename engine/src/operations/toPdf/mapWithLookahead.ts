@@ -1,0 +1,18 @@
+const LOOKAHEAD_COUNT = 2;
+
+/** Yields the results in order, and starts the next few while the consumer handles each one. */
+export async function* mapWithLookahead<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Promise<Result>,
+): AsyncGenerator<Result> {
+  const pendingResults: Promise<Result>[] = [];
+  for (const [index, item] of items.entries()) {
+    const result = mapItem(item, index);
+    // The consumer receives the rejection when it reaches this result.
+    result.catch(() => undefined);
+    pendingResults.push(result);
+    if (pendingResults.length > LOOKAHEAD_COUNT)
+      yield* pendingResults.splice(0, 1);
+  }
+  yield* pendingResults;
+}

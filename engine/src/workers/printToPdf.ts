@@ -1,0 +1,27 @@
+import {
+  csvToPdfTool,
+  htmlToPdfTool,
+  jsonToPdfTool,
+  markdownToPdfTool,
+  svgToPdfTool,
+  textToPdfTool,
+} from "@sheaf/common/tools/toPdf/printTools";
+import {
+  convertCsv,
+  convertHtml,
+  convertJson,
+  convertMarkdown,
+  convertSvg,
+  convertText,
+} from "../operations/toPdf/print/printOperations";
+import { bindOperation } from "../worker/bindings";
+import { serveWorker } from "../worker/serveWorker";
+
+serveWorker({
+  ...bindOperation(textToPdfTool, convertText),
+  ...bindOperation(jsonToPdfTool, convertJson),
+  ...bindOperation(htmlToPdfTool, convertHtml),
+  ...bindOperation(markdownToPdfTool, convertMarkdown),
+  ...bindOperation(csvToPdfTool, convertCsv),
+  ...bindOperation(svgToPdfTool, convertSvg),
+});
