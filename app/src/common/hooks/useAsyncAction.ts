@@ -1,0 +1,51 @@
+import { toToolError } from "@sheaf/common/errors/ToolError";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useServices } from "../../app/ServicesContext";
+import { translateError } from "../formatting/translateError";
+import { showSnackbar } from "../snackbar/snackbarStore";
+
+export interface AsyncAction<Params extends unknown[]> {
+  run(...params: Params): void;
+  isRunning: boolean;
+}
+
+/** Runs `action` one call at a time, and shows its failure in a snackbar. */
+export function useAsyncAction<Params extends unknown[]>(
+  action: (...params: Params) => Promise<void>,
+): AsyncAction<Params> {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useServices();
+  const [isRunning, setIsRunning] = useState(false);
+  // State would not stop a second tap that arrives before the next render.
+  const isLocked = useRef(false);
+
+  function showFailure(thrown: unknown): void {
+    const error = toToolError(thrown);
+    if (error.code === "CANCELLED") return;
+    const settingsAction = {
+      label: t("common.openSettings"),
+      onPress: openSystemSettings,
+    };
+    showSnackbar({
+      text: translateError(t, error).message,
+      action: error.code === "PERMISSION_DENIED" ? settingsAction : undefined,
+    });
+  }
+
+  function setLock(value: boolean): void {
+    isLocked.current = value;
+    setIsRunning(value);
+  }
+
+  return {
+    isRunning,
+    run(...params) {
+      if (isLocked.current) return;
+      setLock(true);
+      void action(...params)
+        .catch(showFailure)
+        .finally(() => setLock(false));
+    },
+  };
+}

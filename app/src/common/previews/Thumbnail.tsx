@@ -1,0 +1,90 @@
+import type { Size } from "@sheaf/common/geometry/types";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { createStylesHook } from "../../app/theme/theme";
+import { RADII } from "../../app/theme/tokens";
+import { Icon, type IconName } from "../components/Icon";
+import { LocalImage } from "./LocalImage";
+
+export const LIST_THUMBNAIL_SIZE: Size = { width: 42, height: 54 };
+
+export interface ThumbnailLayout {
+  /** The box that the picture is fitted into. */
+  size: Size;
+  /** Styles the picture's frame, as for a selection outline. */
+  frameStyle?: StyleProp<ViewStyle>;
+  /** Overlaps the frame's bottom-right corner. */
+  badge?: ReactNode;
+}
+
+interface ThumbnailProps extends ThumbnailLayout {
+  /** With neither `image` nor `icon`, the thumbnail is a loading placeholder. */
+  image?: { uri: string } & Partial<Size>;
+  icon?: IconName;
+}
+
+/** A page or photo in a frame of its own aspect ratio, or a file-type icon. */
+export function Thumbnail({
+  image,
+  icon,
+  size,
+  frameStyle,
+  badge,
+}: ThumbnailProps): ReactElement {
+  const styles = useStyles();
+  const [decodedSize, setDecodedSize] = useState(LIST_THUMBNAIL_SIZE);
+  const { width, height } = image
+    ? { ...decodedSize, ...image }
+    : LIST_THUMBNAIL_SIZE;
+  const scale = Math.min(size.width / width, size.height / height);
+  return (
+    <View aria-hidden style={[styles.centered, size]}>
+      <View>
+        <View
+          style={[
+            styles.centered,
+            styles.frame,
+            icon && styles.iconFrame,
+            image && styles.paper,
+            { width: width * scale, height: height * scale },
+            frameStyle,
+          ]}
+        >
+          {image && (
+            <LocalImage
+              uri={image.uri}
+              recyclingKey={image.uri}
+              contentFit="cover"
+              onLoad={
+                image.width ? undefined : ({ source }) => setDecodedSize(source)
+              }
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {icon && !image && (
+            <Icon
+              name={icon}
+              size={Math.min(width * scale * 0.55, 56)}
+              color="primary"
+            />
+          )}
+        </View>
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  centered: { alignItems: "center", justifyContent: "center" },
+  frame: {
+    overflow: "hidden",
+    borderWidth: 1,
+    borderRadius: RADII.small,
+    borderColor: colors.border,
+    backgroundColor: colors.border,
+  },
+  badge: { position: "absolute", right: -14, bottom: -10 },
+  iconFrame: { backgroundColor: colors.tint },
+  paper: { backgroundColor: colors.paper },
+}));

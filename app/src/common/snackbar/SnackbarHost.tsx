@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Portal, Snackbar } from "react-native-paper";
+import { MAX_CONTENT_WIDTH, RADII } from "../../app/theme/tokens";
+import {
+  expireSnackbar,
+  runSnackbarAction,
+  useSnackbarStore,
+} from "./snackbarStore";
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
+
+export function SnackbarHost(): ReactElement | null {
+  const { message, messageCount, bottomOffset } = useSnackbarStore();
+  if (!message) return null;
+
+  // Paper also dismisses after the action, which may have shown the next message.
+  function dismissMessage(): void {
+    if (useSnackbarStore.getState().message === message) expireSnackbar();
+  }
+
+  return (
+    // A new Portal is drawn above the sheets that are already open.
+    <Portal key={messageCount}>
+      <Snackbar
+        visible
+        duration={message.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+        action={
+          message.action && {
+            label: message.action.label,
+            onPress: runSnackbarAction,
+          }
+        }
+        onDismiss={dismissMessage}
+        wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
+        style={styles.snackbar}
+      >
+        {message.text}
+      </Snackbar>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: {
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    paddingHorizontal: 8,
+    paddingBottom: 0,
+  },
+  snackbar: { borderRadius: RADII.badge },
+});
