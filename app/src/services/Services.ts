@@ -1,0 +1,17 @@
+import type { ComponentType } from "react";
+import type { AdSlotProps } from "./ads/AdSlot";
+import type { EngineServices } from "./engine/EngineServices";
+import type { EngineViewProps } from "./engine/EngineView";
+import type { FileExporter } from "./export/FileExporter";
+import type { FilePicker, PickedFile } from "./pickers/FilePicker";
+
+/** Everything that the app needs from the device. An entry point supplies it. */
+export interface Services extends EngineServices {
+  picker: FilePicker;
+  exporter: FileExporter;
+  EngineView: ComponentType<EngineViewProps>;
+  AdSlot: ComponentType<AdSlotProps>;
+  subscribeToIncomingFiles(onFile: (file: PickedFile) => void): () => void;
+  checkConnection(): Promise<boolean>;
+  openSystemSettings(): void;
+}

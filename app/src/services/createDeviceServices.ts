@@ -1,0 +1,29 @@
+import * as Linking from "expo-linking";
+import { TipsAdSlot } from "./ads/TipsAdSlot";
+import { DeviceEngineView } from "./engine/DeviceEngineView";
+import { loadEngineAsset } from "./engine/loadEngineAsset";
+import { createDeviceFileExporter } from "./export/deviceFileExporter";
+import { createDeviceFileStorage } from "./files/deviceFileStorage";
+import { createExpoImageManipulator } from "./images/expoImageManipulator";
+import { subscribeToIncomingFiles } from "./incoming/incomingFiles";
+import { checkConnection } from "./network/checkConnection";
+import { deviceFilePicker } from "./pickers/deviceFilePicker";
+import { createExpoPrinter } from "./printing/expoPrinter";
+import type { Services } from "./Services";
+
+export function createDeviceServices(): Services {
+  const files = createDeviceFileStorage();
+  return {
+    files,
+    picker: deviceFilePicker,
+    exporter: createDeviceFileExporter(files),
+    imageManipulator: createExpoImageManipulator(files),
+    printer: createExpoPrinter(files),
+    EngineView: DeviceEngineView,
+    AdSlot: TipsAdSlot,
+    loadEngineAsset,
+    subscribeToIncomingFiles,
+    checkConnection,
+    openSystemSettings: () => void Linking.openSettings(),
+  };
+}

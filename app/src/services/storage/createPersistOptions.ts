@@ -1,0 +1,18 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type * as z from "zod";
+import { createJSONStorage, type PersistOptions } from "zustand/middleware";
+
+/** Persists a zustand store under `key`. Give each field of `schema` a `catch`, so that one bad value resets only itself. */
+export function createPersistOptions<State>(
+  key: string,
+  formatVersion: number,
+  schema: z.ZodType<State>,
+): PersistOptions<State> {
+  return {
+    name: key,
+    version: formatVersion,
+    storage: createJSONStorage(() => AsyncStorage),
+    merge: (stored, current) => schema.safeParse(stored).data ?? current,
+    skipHydration: true,
+  };
+}
