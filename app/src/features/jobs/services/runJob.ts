@@ -37,7 +37,7 @@ export interface JobRequest {
 }
 
 export interface JobResult {
-  outputs: OutputFile[];
+  outputs: [OutputFile, ...OutputFile[]];
   report: unknown;
 }
 
@@ -113,10 +113,11 @@ export async function runJob(
       workDirectoryUri,
       controls,
     );
+    const [firstOutput, ...otherOutputs] = result.outputs;
+    if (!firstOutput) throw new Error(`${request.tool.id} produced no output`);
     await files.createDirectory(getDocumentUri(files, outputsPath));
-    const outputs: OutputFile[] = [];
-    for (const output of result.outputs)
-      outputs.push(await commitOutput(output));
+    const outputs: JobResult["outputs"] = [await commitOutput(firstOutput)];
+    for (const output of otherOutputs) outputs.push(await commitOutput(output));
     if (controls.signal?.aborted)
       throw new ToolError("CANCELLED", "signal was aborted");
     return { outputs, report: result.report };

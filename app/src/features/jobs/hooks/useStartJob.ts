@@ -1,0 +1,33 @@
+import { getLocales } from "expo-localization";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { useAppNavigation } from "../../../app/navigation/routes";
+import { useServices } from "../../../app/ServicesContext";
+import { playHaptic } from "../../../common/haptics";
+import { useToolStrings } from "../../tools/hooks/useToolStrings";
+import { startJob, useJobStore, type StartRequest } from "../services/jobStore";
+
+type StartJob = (request: Omit<StartRequest, "locale" | "nameSuffix">) => void;
+
+/** Returns a function that starts a Job and shows its Progress screen. */
+export function useStartJob(): StartJob {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const getStrings = useToolStrings();
+  const { language } = useTranslation().i18n;
+
+  return (request) => {
+    if (useJobStore.getState().active) return;
+    const locale =
+      getLocales().find(({ languageCode }) => languageCode === language)
+        ?.languageTag ?? language;
+    Keyboard.dismiss();
+    playHaptic("impact");
+    void startJob(services, {
+      ...request,
+      locale,
+      nameSuffix: getStrings(request.tool.id).nameSuffix ?? "",
+    });
+    navigation.navigate("Progress");
+  };
+}

@@ -1,0 +1,94 @@
+import { useIsFocused } from "@react-navigation/native";
+import { getTotalBytes } from "@sheaf/common/model/files";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../common/components/Button";
+import { PrivacyNote } from "../../../common/components/PrivacyNote";
+import { Screen } from "../../../common/components/Screen";
+import {
+  joinCaption,
+  useFormatters,
+} from "../../../common/formatting/useFormatters";
+import { InputCard } from "../../intake/components/InputCard";
+import { IntakeFailures } from "../../intake/components/IntakeFailures";
+import { PendingFileCard } from "../../intake/components/PendingFileCard";
+import { getPickerKind } from "../services/getPickerKind";
+import type { ToolView, ToolViewProps } from "../ToolView";
+import { InputOrderSheet } from "./InputOrderSheet";
+import { InputsSummaryCard } from "./InputsSummaryCard";
+import { OptionFields } from "./OptionFields";
+import { RunButton } from "./RunButton";
+import { ToolHeader, ToolHeading } from "./ToolHeader";
+
+/** The Tool screen once it has a file. */
+export function OptionsStep({
+  Form,
+  ...viewProps
+}: ToolViewProps & Pick<ToolView, "Form">): ReactElement {
+  const { tool, file, selection, form } = viewProps;
+  const { inputs, failures, pendingImport } = selection;
+  const { t } = useTranslation();
+  const { describeFile } = useFormatters();
+  const isFocused = useIsFocused();
+  const takesSeveralInputs = tool.maxInputs > 1;
+  const hasOptions = Form !== undefined || tool.fields.length > 0;
+  const [isOrdering, setIsOrdering] = useState(
+    takesSeveralInputs && !hasOptions,
+  );
+
+  const fileCountText = t("common.fileCount", { count: inputs.length });
+  const pageCount = inputs.reduce(
+    (total, input) => total + (input.pageCount ?? 0),
+    0,
+  );
+  const totalsText = describeFile({
+    pageCount: pageCount || null,
+    sizeBytes: getTotalBytes(inputs),
+  });
+
+  const footer = (
+    <>
+      {!tool.remote && <PrivacyNote fileCount={inputs.length} />}
+      <RunButton {...viewProps} />
+    </>
+  );
+
+  return (
+    <Screen header={<ToolHeader tool={tool} />} footer={!isOrdering && footer}>
+      <ToolHeading tool={tool} />
+      {!isOrdering && <IntakeFailures failures={failures} />}
+      {takesSeveralInputs ? (
+        <InputsSummaryCard
+          inputs={inputs}
+          title={inputs.length === 1 ? file.name : fileCountText}
+          description={totalsText}
+          onPress={() => setIsOrdering(true)}
+        />
+      ) : (
+        <InputCard file={file}>
+          <Button
+            isCompact
+            variant="text"
+            label={t("common.change")}
+            onPress={() => selection.pickFiles(getPickerKind(tool))}
+          />
+        </InputCard>
+      )}
+      {!isOrdering && pendingImport && <PendingFileCard {...pendingImport} />}
+      {Form ? (
+        <Form {...viewProps} />
+      ) : (
+        <OptionFields tool={tool} form={form} inputs={inputs} />
+      )}
+      <InputOrderSheet
+        tool={tool}
+        form={form}
+        selection={selection}
+        summary={joinCaption(fileCountText, totalsText)}
+        hasOptions={hasOptions}
+        isVisible={isOrdering && isFocused}
+        onClose={() => setIsOrdering(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { MIME_TYPES } from "@sheaf/common/mimeTypes";
+import type { ToolDefinition } from "@sheaf/common/tools/ToolDefinition";
+import type { TFunction } from "i18next";
+import { joinCaption } from "../../../common/formatting/useFormatters";
+import { getPickerKind } from "./getPickerKind";
+
+const MAX_LISTED_TYPE_COUNT = 5;
+
+function listTypeNames(inputTypes: readonly string[]): string {
+  const extensions = inputTypes.flatMap(
+    (inputType) =>
+      Object.entries(MIME_TYPES).find(
+        ([, mimeType]) => mimeType === inputType,
+      )?.[0] ?? [],
+  );
+  const listed = extensions
+    .slice(0, MAX_LISTED_TYPE_COUNT)
+    .join(", ")
+    .toUpperCase();
+  return extensions.length > MAX_LISTED_TYPE_COUNT ? `${listed}…` : listed;
+}
+
+function getTitle(t: TFunction, tool: ToolDefinition): string {
+  const { minInputs, maxInputs } = tool;
+  if (getPickerKind(tool) === "photos")
+    return t("tool.startWithPhoto", { count: maxInputs });
+  if (minInputs === maxInputs)
+    return t("tool.startWithFile", { count: maxInputs });
+  return t("tool.startWithRange", { minInputs, maxInputs });
+}
+
+/** Tells users what a tool takes: "Start with a file", "PDF · up to 200 MB". */
+export function describeInputs(
+  t: TFunction,
+  tool: ToolDefinition,
+): { title: string; caption: string } {
+  return {
+    title: getTitle(t, tool),
+    caption: joinCaption(
+      listTypeNames(tool.inputTypes),
+      t("tool.sizeLimit", { count: tool.maxInputs }),
+    ),
+  };
+}

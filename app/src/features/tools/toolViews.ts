@@ -1,0 +1,3 @@
+import type { ToolViews } from "./ToolView";
+
+export const TOOL_VIEWS: ToolViews = {};

@@ -1,0 +1,16 @@
+export const intake = {
+  opening: "Opening",
+  password: "Password",
+  passwordTitle: "Enter the password",
+  passwordMessage: "“{{fileName}}” is protected.",
+  failure: "“{{fileName}}”: {{message}}",
+  repair: "Repair this file",
+  convertRemotely: "Use Any File to PDF",
+  legacyOffice: {
+    title: "An older Office format",
+    message:
+      "Sheaf can't read .doc or .xls on this device. Save it as .docx or .xlsx, or convert it online.",
+  },
+  removeFile: "Remove {{fileName}}",
+  moveFile: "Move {{fileName}}",
+};

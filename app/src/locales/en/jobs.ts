@@ -1,0 +1,13 @@
+export const jobs = {
+  steps: {
+    reading: "Reading",
+    processing: "Working on it",
+    writing: "Saving the result",
+  },
+  pagePosition: "Page {{current, number}} of {{total, number}}",
+  filePosition: "File {{current}} of {{total}}",
+  continueAnyway: "Continue anyway",
+  goBack: "Go back",
+  filesReady: "{{count, number}} files are ready",
+  totalSize: "{{size}} in total",
+};

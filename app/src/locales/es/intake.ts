@@ -1,0 +1,18 @@
+import type { intake as english } from "../en/intake";
+
+export const intake: typeof english = {
+  opening: "Abriendo",
+  password: "Contraseña",
+  passwordTitle: "Escribe la contraseña",
+  passwordMessage: "«{{fileName}}» está protegido.",
+  failure: "«{{fileName}}»: {{message}}",
+  repair: "Reparar este archivo",
+  convertRemotely: "Usar Cualquier archivo a PDF",
+  legacyOffice: {
+    title: "Formato antiguo de Office",
+    message:
+      "Sheaf no lee .doc ni .xls en este dispositivo. Guárdalo como .docx o .xlsx, o conviértelo en línea.",
+  },
+  removeFile: "Quitar {{fileName}}",
+  moveFile: "Mover {{fileName}}",
+};

@@ -1,0 +1,15 @@
+import type { jobs as english } from "../en/jobs";
+
+export const jobs: typeof english = {
+  steps: {
+    reading: "Leyendo",
+    processing: "Procesando",
+    writing: "Guardando el resultado",
+  },
+  pagePosition: "Página {{current, number}} de {{total, number}}",
+  filePosition: "Archivo {{current}} de {{total}}",
+  continueAnyway: "Continuar de todos modos",
+  goBack: "Volver",
+  filesReady: "{{count, number}} archivos listos",
+  totalSize: "{{size}} en total",
+};

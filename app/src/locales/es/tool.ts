@@ -1,0 +1,25 @@
+import type { tool as english } from "../en/tool";
+
+export const tool: typeof english = {
+  run: "Ejecutar",
+  chooseFile_one: "Elegir archivo",
+  chooseFile_other: "Elegir archivos",
+  choosePhoto_one: "Elegir foto",
+  choosePhoto_other: "Elegir fotos",
+  chooseTool: "Elige una herramienta",
+  startWithFile_one: "Empieza con un archivo",
+  startWithFile_other: "Empieza con {{count}} archivos",
+  startWithPhoto_one: "Empieza con una foto",
+  startWithPhoto_other: "Empieza con una o varias fotos",
+  startWithRange: "Empieza con entre {{minInputs}} y {{maxInputs}} archivos",
+  sizeLimit_one: "Hasta 200 MB",
+  sizeLimit_other: "Hasta 200 MB por archivo",
+  addFiles: "Añadir archivos",
+  addPhotos: "Añadir fotos",
+  arrange: "Ordenar",
+  order: "Orden de los archivos",
+  mergeOrder: "Orden de unión",
+  dragToReorder: "Arrastra para ordenar",
+  addFavorite: "Añadir a favoritas",
+  removeFavorite: "Quitar de favoritas",
+};
