@@ -6,7 +6,8 @@ import type { ProgressStep } from "@sheaf/common/model/job";
 import { CHUNK_BYTES, type FunctionCall } from "../messaging/workerProtocol";
 import type { AssetLoader } from "./AssetLoader";
 import type { WorkerFactory } from "./EngineWorker";
-import { encodeBase64, readHostFile, type Host } from "./hostTransfer";
+import { encodeBase64 } from "./base64";
+import { readHostFile, type Host } from "./hostTransfer";
 import { WorkerPool } from "./WorkerPool";
 
 interface PageEnvironment {

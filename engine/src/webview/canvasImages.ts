@@ -2,7 +2,7 @@ import type { Size } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import type { PreviewImage } from "@sheaf/common/queries/documentQueries";
-import { getDataUrlPayload } from "./hostTransfer";
+import { getDataUrlPayload } from "./base64";
 import type { PageTask } from "./PageTask";
 
 /** The formats that the canvas of every supported web view can encode. */

@@ -7,7 +7,7 @@ import type { SvgOptions } from "@sheaf/common/tools/toPdf/printTools";
 import DOMPurify from "dompurify";
 import type { PrintableDocument } from "../../operations/toPdf/print/printDocument";
 import { POINTS_PER_PIXEL } from "../../operations/toPdf/print/printStyles";
-import { encodeBase64 } from "../hostTransfer";
+import { encodeBase64 } from "../base64";
 
 const SVG_NAMESPACE = "http://www.w3.org/2000/svg";
 /** SVG copied out of a web page has no namespace, without which nothing is drawn. */

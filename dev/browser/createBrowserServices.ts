@@ -1,0 +1,28 @@
+import { loadEngineAsset } from "@sheaf/app/services/engine/loadEngineAsset";
+import { createExpoImageManipulator } from "@sheaf/app/services/images/expoImageManipulator";
+import { createExpoPrinter } from "@sheaf/app/services/printing/expoPrinter";
+import type { Services } from "@sheaf/app/services/Services";
+import { createBrowserFileExporter } from "./browserFileExporter";
+import {
+  browserFilePicker,
+  subscribeToDroppedFiles,
+} from "./browserFilePicker";
+import { createBrowserFileStorage } from "./browserFileStorage";
+import { IframeEngineView } from "./IframeEngineView";
+
+export function createBrowserServices(): Omit<Services, "AdSlot"> {
+  const files = createBrowserFileStorage();
+  return {
+    files,
+    picker: browserFilePicker,
+    exporter: createBrowserFileExporter(files),
+    imageManipulator: createExpoImageManipulator(files),
+    printer: createExpoPrinter(files),
+    EngineView: IframeEngineView,
+    loadEngineAsset,
+    subscribeToIncomingFiles: subscribeToDroppedFiles,
+    checkConnection: async () => navigator.onLine,
+    openSystemSettings: () =>
+      console.info("A phone would open its settings now."),
+  };
+}
