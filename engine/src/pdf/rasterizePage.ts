@@ -1,5 +1,6 @@
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { Raster } from "../messaging/Raster";
+import { hideText } from "./pageObjects";
 import type { PdfDocument } from "./PdfDocument";
 import { withAllocation, withFloats } from "./runtime";
 
@@ -18,6 +19,8 @@ export interface RasterizeOptions {
   region?: Rect;
   /** Whether annotations and form fields are drawn. Defaults to true. */
   includesAnnotations?: boolean;
+  /** Whether the text of the page's content is drawn. Defaults to true. */
+  includesText?: boolean;
 }
 
 /** Renders a page on white. */
@@ -31,6 +34,7 @@ export function rasterizePage(
   const {
     region = { x: 0, y: 0, w: pageSize.width, h: pageSize.height },
     includesAnnotations = true,
+    includesText = true,
     maxPixelCount,
   } = options;
   const scale = Math.min(
@@ -59,6 +63,7 @@ export function rasterizePage(
 
   return document.withPage(pageIndex, (page) =>
     withAllocation(runtime, stride * height, (pixels) => {
+      if (!includesText) hideText({ runtime, pointer: page });
       const bitmap = runtime.fn.FPDFBitmap_CreateEx(
         width,
         height,

@@ -9,7 +9,6 @@ import {
 import {
   getRectToRectMatrix,
   getRotationMatrix,
-  IDENTITY_MATRIX,
 } from "@sheaf/common/geometry/createMatrix";
 import {
   multiplyMatrices,
@@ -17,13 +16,10 @@ import {
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
 import { formatMatrix, PageContentWriter } from "../objects/PageContentWriter";
-import {
-  getResolver,
-  readNumbers,
-  registerObject,
-} from "../objects/readObjects";
+import { getResolver, registerObject } from "../objects/readObjects";
 import {
   readBox,
+  readFormMatrix,
   readPageGeometry,
   toBoxRect,
 } from "../objects/readPageGeometry";
@@ -40,13 +36,6 @@ import { removeAnnotations } from "./removeAnnotations";
 export interface FlattenOptions {
   flattensFields: boolean;
   flattensAnnotations: boolean;
-}
-
-function readFormMatrix(pdf: PDF, form: PdfStream): Matrix {
-  const values = readNumbers(pdf, form.get("Matrix"));
-  return values.length === IDENTITY_MATRIX.length
-    ? (values as [...Matrix])
-    : IDENTITY_MATRIX;
 }
 
 /** ISO 32000, 12.5.5: the appearance's transformed box is fitted to the annotation's rectangle. */
@@ -84,7 +73,7 @@ function completeFormEntries(pdf: PDF, appearance: PdfStream): void {
     appearance.set("Resources", defaultResources);
 }
 
-class AppearancePainter {
+export class AppearancePainter {
   private readonly writer: PageContentWriter;
   private multiplyState?: PdfRef;
 

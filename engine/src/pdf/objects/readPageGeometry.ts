@@ -4,6 +4,8 @@ import {
   type PdfDict,
   type PdfObject,
 } from "@libpdf/core";
+import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
+import type { Matrix } from "@sheaf/common/geometry/matrix";
 import {
   normalizeRotation,
   type PageGeometry,
@@ -60,4 +62,11 @@ export function readPageGeometry(pdf: PDF, page: PdfDict): PageGeometry {
     rotation: normalizeRotation(rotate instanceof PdfNumber ? rotate.value : 0),
     userUnit: userUnit > 0 ? userUnit : 1,
   };
+}
+
+export function readFormMatrix(pdf: PDF, form: PdfDict): Matrix {
+  const values = readNumbers(pdf, form.get("Matrix"));
+  return values.length === IDENTITY_MATRIX.length
+    ? (values as [...Matrix])
+    : IDENTITY_MATRIX;
 }

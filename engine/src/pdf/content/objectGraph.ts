@@ -1,0 +1,77 @@
+import {
+  PdfArray,
+  PdfDict,
+  PdfStream,
+  type PDF,
+  type PdfObject,
+} from "@libpdf/core";
+import { getResolver, resolveObject } from "../objects/readObjects";
+
+export type PdfContainer = PdfDict | PdfArray;
+
+/** Returns the dictionary or stream at a path of keys. */
+export function getChild(
+  pdf: PDF,
+  dict: PdfDict | undefined,
+  ...keys: string[]
+): PdfDict | undefined {
+  return keys.reduce((parent, key) => {
+    const child = resolveObject(pdf, parent?.get(key));
+    return child instanceof PdfDict ? child : undefined;
+  }, dict);
+}
+
+/** Returns the values of `dict` that are dictionaries or streams. */
+export function getChildren(pdf: PDF, dict: PdfDict | undefined): PdfDict[] {
+  return [...(dict ?? [])]
+    .map(([, value]) => resolveObject(pdf, value))
+    .filter((child) => child instanceof PdfDict);
+}
+
+export function isImage(pdf: PDF, object: PdfObject): boolean {
+  return (
+    object instanceof PdfStream &&
+    object.getName("Subtype", getResolver(pdf))?.value === "Image"
+  );
+}
+
+/** Returns every dictionary, stream and array that a rewrite would save. */
+export function listContainers(pdf: PDF): PdfContainer[] {
+  const containers = new Set<PdfContainer>();
+  const addValue = (value: PdfObject | undefined): void => {
+    const object = resolveObject(pdf, value);
+    if (object instanceof PdfDict || object instanceof PdfArray)
+      containers.add(object);
+  };
+  addValue(pdf.getCatalog());
+  addValue(pdf.context.info.trailer.get("Info"));
+  for (const container of containers) {
+    if (container instanceof PdfArray) container.toArray().forEach(addValue);
+    else for (const [, value] of container) addValue(value);
+  }
+  return [...containers];
+}
+
+/** Replaces each direct value of `containers` for which `getReplacement` returns one. */
+export function replaceValues(
+  containers: readonly PdfContainer[],
+  getReplacement: (value: PdfObject) => PdfObject | undefined,
+): void {
+  for (const container of containers) {
+    if (container instanceof PdfArray) {
+      container.toArray().forEach((value, index) => {
+        const replacement = getReplacement(value);
+        if (replacement) container.set(index, replacement);
+      });
+      continue;
+    }
+    for (const [key, value] of container) {
+      const replacement = getReplacement(value);
+      if (replacement) container.set(key, replacement);
+    }
+  }
+}
+
+export function clearDict(dict: PdfDict): void {
+  for (const key of [...dict.keys()]) dict.delete(key);
+}

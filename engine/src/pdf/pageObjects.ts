@@ -1,0 +1,102 @@
+import type { PdfRuntimeModule, Ptr } from "@embedpdf/engine-runtime";
+import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
+import {
+  multiplyMatrices,
+  transformRect,
+  type Matrix,
+} from "@sheaf/common/geometry/matrix";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { readOutputs } from "./readOutputs";
+import { readFloats } from "./runtime";
+
+export const TEXT_OBJECT = 1;
+const FORM_OBJECT = 5;
+
+export interface OpenPage {
+  runtime: PdfRuntimeModule;
+  pointer: Ptr;
+}
+
+/** A text run, path, image, shading or form that a page draws. */
+export interface PageObject {
+  pointer: Ptr;
+  type: number;
+  /** In the page's PDF space. */
+  bounds: Rect;
+  /** The form that draws the object; null if the page does. */
+  parent: PageObject | null;
+  /** From the parent's space to the page's. */
+  parentMatrix: Matrix;
+}
+
+/** Returns the transform from the object's own space to the page's. */
+export function getObjectMatrix(
+  { runtime }: OpenPage,
+  object: PageObject,
+): Matrix {
+  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = readFloats(
+    runtime,
+    6,
+    (output) => runtime.fn.FPDFPageObj_GetMatrix(object.pointer, output),
+  );
+  return multiplyMatrices([a, b, c, d, e, f], object.parentMatrix);
+}
+
+function readBounds(runtime: PdfRuntimeModule, pointer: Ptr): Rect {
+  const [left = 0, bottom = 0, right = 0, top = 0] = readOutputs(
+    runtime,
+    "f32",
+    4,
+    (at) =>
+      runtime.fn.FPDFPageObj_GetBounds(pointer, at(0), at(1), at(2), at(3)),
+  );
+  return { x: left, y: bottom, w: right - left, h: top - bottom };
+}
+
+export function listRootPointers({
+  runtime: { fn },
+  pointer,
+}: OpenPage): Ptr[] {
+  return Array.from({ length: fn.FPDFPage_CountObjects(pointer) }, (_, index) =>
+    fn.FPDFPage_GetObject(pointer, index),
+  );
+}
+
+/** Returns every object that is not a form, those inside forms included. */
+export function listLeafObjects(page: OpenPage): PageObject[] {
+  const { runtime } = page;
+  const { fn } = runtime;
+
+  function listLeaves(
+    pointer: Ptr,
+    parent: PageObject | null,
+    parentMatrix: Matrix,
+  ): PageObject[] {
+    const type = fn.FPDFPageObj_GetType(pointer);
+    const bounds = transformRect(readBounds(runtime, pointer), parentMatrix);
+    const object = { pointer, type, bounds, parent, parentMatrix };
+    if (type !== FORM_OBJECT) return [object];
+    const matrix = getObjectMatrix(page, object);
+    return Array.from(
+      { length: fn.FPDFFormObj_CountObjects(pointer) },
+      (_, index) => fn.FPDFFormObj_GetObject(pointer, index),
+    ).flatMap((child) => listLeaves(child, object, matrix));
+  }
+
+  return listRootPointers(page).flatMap((pointer) =>
+    listLeaves(pointer, null, IDENTITY_MATRIX),
+  );
+}
+
+/** Hides all text until the page is closed. */
+export function hideText(page: OpenPage): void {
+  for (const { type, pointer } of listLeafObjects(page)) {
+    if (type === TEXT_OBJECT)
+      page.runtime.fn.FPDFPageObj_SetIsActive(pointer, false);
+  }
+}
+
+/** Returns the object itself, or its outermost form. */
+export function getRootPointer({ parent, pointer }: PageObject): Ptr {
+  return parent ? getRootPointer(parent) : pointer;
+}

@@ -1,0 +1,56 @@
+import { PdfDict, PdfStream, type PDF } from "@libpdf/core";
+import { multiplyMatrices, transformRect } from "@sheaf/common/geometry/matrix";
+import {
+  getDisplayToPdfMatrix,
+  getPdfToDisplayMatrix,
+} from "@sheaf/common/geometry/pageTransform";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
+import { strToU8 } from "fflate";
+import { embedRaster } from "../../images/embedRaster";
+import { formatMatrix } from "../objects/PageContentWriter";
+import { registerObject } from "../objects/readObjects";
+import { readPageGeometry, toBoxRect } from "../objects/readPageGeometry";
+import type { PdfDocument } from "../PdfDocument";
+import { rasterizePage } from "../rasterizePage";
+import type { PageRemoval } from "./ContentRemoval";
+import { listPixelRows } from "./listPixelRows";
+
+const PIXELS_PER_POINT = 200 / 72;
+const WHITE = 255;
+/** Entries of a page that can hold a copy of its content. */
+const COPY_KEYS = ["Thumb", "PieceInfo", "Metadata", "StructParents"];
+
+/** Replaces a page of `output` with a picture of that page in `source`, less the rectangles. */
+export async function replacePageWithRaster(
+  output: PDF,
+  source: PdfDocument,
+  { pageIndex, all, text, outside }: PageRemoval,
+): Promise<void> {
+  const page = output.getPage(pageIndex)!.dict;
+  const geometry = readPageGeometry(output, page);
+  const toDisplayed = (rect: Rect): Rect =>
+    transformRect(rect, getPdfToDisplayMatrix(geometry));
+  const region = toDisplayed(outside[0] ?? toBoxRect(geometry.cropBox));
+  const raster = rasterizePage(source, pageIndex, {
+    region,
+    pixelsPerPoint: PIXELS_PER_POINT,
+    maxPixelCount: MAX_CANVAS_PIXELS,
+    includesAnnotations: false,
+  });
+  for (const rect of [...all, ...text]) {
+    for (const row of listPixelRows(raster, region, toDisplayed(rect)))
+      row.fill(WHITE);
+  }
+
+  const { x, y, w, h } = region;
+  const matrix = multiplyMatrices(
+    [w, 0, 0, -h, x, y + h],
+    getDisplayToPdfMatrix(geometry),
+  );
+  const content = strToU8(`q ${formatMatrix(matrix)} /Page Do Q`);
+  const images = PdfDict.of({ Page: await embedRaster(output, raster) });
+  page.set("Contents", registerObject(output, new PdfStream([], content)));
+  page.set("Resources", PdfDict.of({ XObject: images }));
+  for (const key of COPY_KEYS) page.delete(key);
+}
