@@ -1,0 +1,189 @@
+import { strToU8 } from "fflate";
+import { ENTRY_TYPES, type CrossReference } from "./crossReferences";
+import type { Encryption, ObjectCipher } from "./encryption";
+import { createCompressedStream } from "./filters";
+import { formatValue } from "./formatValue";
+import type { PdfFile } from "./parseFile";
+import {
+  Dictionary,
+  Stream,
+  toIndirectObject,
+  type IndirectObject,
+  type PdfValue,
+} from "./values";
+
+const OBJECTS_PER_STREAM = 500;
+const CROSS_REFERENCE_WIDTHS = [1, 4, 2];
+const CROSS_REFERENCE_BYTES = 7;
+const FREE_ENTRY: CrossReference = [ENTRY_TYPES.free, 0, 0xffff];
+// The bytes above 127 mark the file as binary.
+const BINARY_COMMENT = "%\xe2\xe3\xcf\xd3";
+
+export interface OutputPdf extends PdfFile {
+  encryption?: Encryption;
+  /** Returns the object to write in place of `object`, or null to omit it. */
+  substituteObject(object: IndirectObject): IndirectObject | null;
+}
+
+/** Writes the objects that a trailer reaches, and no others. Stream data is not copied. */
+export class FileSerializer {
+  private readonly objectNumbers = new Map<IndirectObject, number>();
+  private readonly entries: CrossReference[] = [FREE_ENTRY];
+  private pendingObjects: { objectNumber: number; text: string }[] = [];
+  private position = 0;
+
+  constructor(private readonly file: OutputPdf) {}
+
+  *generateChunks(): Generator<Uint8Array> {
+    const { version, trailer } = this.file;
+    yield this.emitText(`%PDF-${version}\n${BINARY_COMMENT}\n`);
+    // Formatting a value adds the objects that it refers to, and a Map iterates over later additions.
+    this.formatValue(trailer);
+    for (const [{ value }, objectNumber] of this.objectNumbers) {
+      if (value instanceof Stream)
+        yield* this.emitStream(
+          objectNumber,
+          value,
+          this.createCipher(objectNumber),
+        );
+      else
+        this.pendingObjects.push({
+          objectNumber,
+          text: this.formatValue(value),
+        });
+      if (this.pendingObjects.length === OBJECTS_PER_STREAM)
+        yield* this.emitObjectStream();
+    }
+    if (this.pendingObjects.length > 0) yield* this.emitObjectStream();
+    yield* this.emitTrailer();
+  }
+
+  protected getStreamBytes(stream: Stream, cipher?: ObjectCipher): Uint8Array {
+    const bytes = stream.getEncodedBytes();
+    return cipher?.transformStream(bytes, stream.dictionary) ?? bytes;
+  }
+
+  private allocateNumber(): number {
+    return this.entries.push(FREE_ENTRY) - 1;
+  }
+
+  private getObjectNumber(object: IndirectObject): number {
+    const objectNumber =
+      this.objectNumbers.get(object) ?? this.allocateNumber();
+    this.objectNumbers.set(object, objectNumber);
+    return objectNumber;
+  }
+
+  private createCipher(objectNumber: number): ObjectCipher | undefined {
+    return this.file.encryption?.createEncryptor(objectNumber, 0);
+  }
+
+  private readonly formatReference = (object: IndirectObject): string => {
+    const target = this.file.substituteObject(object);
+    return target ? `${this.getObjectNumber(target)} 0 R` : "null";
+  };
+
+  private formatValue(value: PdfValue, cipher?: ObjectCipher): string {
+    return formatValue(value, {
+      formatReference: this.formatReference,
+      cipher,
+    });
+  }
+
+  private emitBytes(bytes: Uint8Array): Uint8Array {
+    this.position += bytes.length;
+    return bytes;
+  }
+
+  private emitText(text: string): Uint8Array {
+    return this.emitBytes(strToU8(text, true));
+  }
+
+  private emitObjectStart(objectNumber: number, text: string): Uint8Array {
+    this.entries[objectNumber] = [ENTRY_TYPES.uncompressed, this.position, 0];
+    return this.emitText(`${objectNumber} 0 obj\n${text}\n`);
+  }
+
+  private *emitStream(
+    objectNumber: number,
+    stream: Stream,
+    cipher?: ObjectCipher,
+  ): Generator<Uint8Array> {
+    const bytes = this.getStreamBytes(stream, cipher);
+    const dictionary = new Dictionary(stream.dictionary).set(
+      "Length",
+      bytes.length,
+    );
+    yield this.emitObjectStart(
+      objectNumber,
+      `${this.formatValue(dictionary, cipher)}\nstream`,
+    );
+    yield this.emitBytes(bytes);
+    yield this.emitText("\nendstream\nendobj\n");
+  }
+
+  private emitObjectStream(): Generator<Uint8Array> {
+    const streamNumber = this.allocateNumber();
+    let header = "";
+    let body = "";
+    this.pendingObjects.forEach(({ objectNumber, text }, index) => {
+      this.entries[objectNumber] = [
+        ENTRY_TYPES.compressed,
+        streamNumber,
+        index,
+      ];
+      header += `${objectNumber} ${body.length} `;
+      body += `${text}\n`;
+    });
+    const stream = createCompressedStream(
+      { Type: "ObjStm", N: this.pendingObjects.length, First: header.length },
+      strToU8(header + body, true),
+    );
+    this.pendingObjects = [];
+    return this.emitStream(
+      streamNumber,
+      stream,
+      this.createCipher(streamNumber),
+    );
+  }
+
+  private packEntries(): Uint8Array {
+    const view = new DataView(
+      new ArrayBuffer(this.entries.length * CROSS_REFERENCE_BYTES),
+    );
+    this.entries.forEach(([type, location, generation], objectNumber) => {
+      const offset = objectNumber * CROSS_REFERENCE_BYTES;
+      view.setUint8(offset, type);
+      view.setUint32(offset + 1, location);
+      view.setUint16(offset + 5, generation);
+    });
+    return new Uint8Array(view.buffer);
+  }
+
+  // A reader needs both of these objects before it can decrypt, so neither has a cipher.
+  private *emitTrailer(): Generator<Uint8Array> {
+    const { trailer, encryption } = this.file;
+    const encryptObject = encryption && toIndirectObject(encryption.dictionary);
+    if (encryptObject)
+      yield this.emitObjectStart(
+        this.getObjectNumber(encryptObject),
+        `${this.formatValue(encryptObject.value)}\nendobj`,
+      );
+
+    const startOffset = this.position;
+    const streamNumber =
+      this.entries.push([ENTRY_TYPES.uncompressed, startOffset, 0]) - 1;
+    const entries = {
+      ...Object.fromEntries(trailer),
+      Type: "XRef",
+      Size: this.entries.length,
+      W: CROSS_REFERENCE_WIDTHS,
+      Encrypt: encryptObject,
+    };
+    yield* this.emitStream(
+      streamNumber,
+      createCompressedStream(entries, this.packEntries()),
+    );
+    yield this.emitText(`startxref\n${startOffset}\n%%EOF\n`);
+  }
+}

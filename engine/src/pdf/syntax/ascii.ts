@@ -1,0 +1,14 @@
+export const BACKSLASH = 0x5c;
+export const CARRIAGE_RETURN = 0x0d;
+export const DIGIT_NINE = 0x39;
+export const DIGIT_ZERO = 0x30;
+export const GREATER_THAN = 0x3e;
+export const LEFT_BRACKET = 0x5b;
+export const LEFT_PARENTHESIS = 0x28;
+export const LESS_THAN = 0x3c;
+export const LINE_FEED = 0x0a;
+export const LOWERCASE_E = 0x65;
+export const PERCENT = 0x25;
+export const RIGHT_PARENTHESIS = 0x29;
+export const SLASH = 0x2f;
+export const SPACE = 0x20;
