@@ -33,6 +33,13 @@ export const ERROR_CODES = [
   "OFFICE_FILE_TOO_LARGE",
   "OFFICE_FILE_UNREADABLE",
 
+  // Splitting and organizing
+  "SINGLE_PAGE",
+  "NO_BOOKMARKS",
+  "PAGES_PER_PART_INVALID",
+  "PART_SIZE_TOO_SMALL",
+  "NO_PAGES_LEFT",
+
   // Jobs
   "UNKNOWN_TOOL",
   "TOO_FEW_INPUTS",

@@ -1,10 +1,15 @@
 import { ToolError } from "../errors/ToolError";
+import { assemblyTools } from "./assembly/assemblyTools";
 import { editorTools } from "./editor/editorTools";
 import type { ToolDefinition } from "./ToolDefinition";
 import { TOOL_IDS } from "./toolIds";
 import { toPdfTools } from "./toPdf/toPdfTools";
 
-const definitions: ToolDefinition[] = [...editorTools, ...toPdfTools];
+const definitions: ToolDefinition[] = [
+  ...assemblyTools,
+  ...editorTools,
+  ...toPdfTools,
+];
 
 /** Every tool, in display order. */
 export const TOOLS: readonly ToolDefinition[] = definitions.sort(
