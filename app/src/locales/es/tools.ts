@@ -1,8 +1,10 @@
 import type { ToolStringsById } from "../ToolStrings";
+import { editorTools } from "./tools/editor";
 import { assemblyTools } from "./tools/assembly";
 import { toPdfTools } from "./tools/toPdf";
 
 export const tools: ToolStringsById = {
+  ...editorTools,
   ...assemblyTools,
   ...toPdfTools,
 };
