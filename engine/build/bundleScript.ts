@@ -1,4 +1,5 @@
 import { build } from "esbuild";
+import { classicOfficeWorkers } from "./classicOfficeWorkers";
 
 /** Bundles a classic script: WebKit loads no module script from file://. */
 export async function bundleScript(
@@ -18,6 +19,7 @@ export async function bundleScript(
     define: { "import.meta.url": '"file:///engine.html"' },
     // Emscripten requires these only when it runs in Node.
     external: ["crypto", "fs", "path"],
+    plugins: [classicOfficeWorkers],
     logLevel: "error",
   });
   return outputFiles.map((file) => file.text).join("");

@@ -16,5 +16,8 @@ export const STATIC_ASSETS: Record<string, string> = {
   ),
   "qpdf.wasm": "@neslinesli93/qpdf-wasm/dist/qpdf.wasm",
   "harfbuzz.wasm": "harfbuzzjs/dist/harfbuzz.wasm",
+  "docx.wasm": "@silurus/ooxml/dist/docx_parser_bg.wasm",
+  "xlsx.wasm": "@silurus/ooxml/dist/xlsx_parser_bg.wasm",
+  "mathjax.js": "@silurus/ooxml/dist/mathjax-stix2.js",
   ...FONT_ASSETS,
 };

@@ -30,12 +30,16 @@ export class AssetLoader {
     return URL.createObjectURL(new Blob([source], { type: "text/javascript" }));
   });
 
-  readonly loadPageModule = memoizeAsync(async (moduleName: string) => {
-    const source = await this.loadBytes(getModuleAssetName(moduleName));
+  async evaluateScript(assetName: string): Promise<void> {
+    const source = await this.loadBytes(assetName);
     const script = document.createElement("script");
     script.text = new TextDecoder().decode(source);
     document.head.append(script);
     script.remove();
+  }
+
+  readonly loadPageModule = memoizeAsync(async (moduleName: string) => {
+    await this.evaluateScript(getModuleAssetName(moduleName));
     return Reflect.get(window, PAGE_MODULE_GLOBAL) as PageModule;
   });
 }
