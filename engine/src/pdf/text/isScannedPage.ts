@@ -1,45 +1,37 @@
-import { readOutputs } from "../readOutputs";
+import { listLeafObjects } from "../pageObjects";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "./TextPage";
 
 /** A page with no more text than this may be a scan with a stamp, header or page number. */
-export const MAX_STAMP_CHARACTER_COUNT = 500;
+const MAX_STAMP_CHARACTER_COUNT = 500;
+/** A logo covers less of a page than this, and a photographed receipt more. */
+const MIN_PICTURE_COVERAGE = 0.1;
+const IMAGE_OBJECT = 3;
 
-const MIN_SCAN_COVERAGE = 0.5;
-const PAGE_OBJECT_TEXT = 1;
-const PAGE_OBJECT_IMAGE = 3;
-const PAGE_OBJECT_FORM = 5;
+function getPictureCoverage({ runtime, page, geometry }: TextPage): number {
+  const [left, bottom, right, top] = geometry.cropBox;
+  const pictureArea = listLeafObjects({ runtime, pointer: page })
+    .filter(({ type }) => type === IMAGE_OBJECT)
+    .reduce((total, { bounds }) => total + bounds.w * bounds.h, 0);
+  return pictureArea / ((right - left) * (top - bottom));
+}
 
-/** Whether a page is mostly a picture, with little text and no OCR layer. */
+function hasOcrLayer({
+  runtime: { fn },
+  pointer,
+  characterCount,
+}: TextPage): boolean {
+  return Array.from({ length: characterCount }, (_, index) =>
+    fn.FPDFTextObj_GetTextRenderMode(fn.FPDFText_GetTextObject(pointer, index)),
+  ).includes(INVISIBLE_RENDER_MODE);
+}
+
+/** Whether a page needs OCR: it is not blank and has no text, or a picture and very little text. */
 export function isScannedPage(textPage: TextPage): boolean {
-  const { runtime, page, characterCount, geometry } = textPage;
-  if (characterCount > MAX_STAMP_CHARACTER_COUNT) return false;
-  const { fn } = runtime;
-  const objects = Array.from(
-    { length: fn.FPDFPage_CountObjects(page) },
-    (_, index) => fn.FPDFPage_GetObject(page, index),
+  const { runtime, page, characterCount } = textPage;
+  if (characterCount === 0) return runtime.fn.FPDFPage_CountObjects(page) > 0;
+  return (
+    characterCount <= MAX_STAMP_CHARACTER_COUNT &&
+    getPictureCoverage(textPage) >= MIN_PICTURE_COVERAGE &&
+    !hasOcrLayer(textPage)
   );
-  if (characterCount === 0) return objects.length > 0;
-
-  const getArea = ([
-    left = 0,
-    bottom = 0,
-    right = 0,
-    top = 0,
-  ]: readonly number[]): number => (right - left) * (top - bottom);
-  let pictureArea = 0;
-  for (const object of objects) {
-    const type = fn.FPDFPageObj_GetType(object);
-    if (
-      type === PAGE_OBJECT_TEXT &&
-      fn.FPDFTextObj_GetTextRenderMode(object) === INVISIBLE_RENDER_MODE
-    )
-      return false;
-    if (type !== PAGE_OBJECT_IMAGE && type !== PAGE_OBJECT_FORM) continue;
-    pictureArea += getArea(
-      readOutputs(runtime, "f32", 4, (at) =>
-        fn.FPDFPageObj_GetBounds(object, at(0), at(1), at(2), at(3)),
-      ),
-    );
-  }
-  return pictureArea >= MIN_SCAN_COVERAGE * getArea(geometry.cropBox);
 }

@@ -1,0 +1,99 @@
+import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
+import type { PageText } from "@sheaf/common/text/PageText";
+import type { OcrLanguageChoice } from "@sheaf/common/text/ocrLanguages";
+import { mapConcurrently } from "../mapConcurrently";
+import { getPoolSize } from "../messaging/poolSize";
+import type { PdfDocument } from "../pdf/PdfDocument";
+import { rasterizePage } from "../pdf/rasterizePage";
+import { readPageText } from "../pdf/text/readPageText";
+import type { OperationContext } from "../worker/OperationContext";
+import type { TaskContext } from "../worker/TaskContext";
+import {
+  filterLines,
+  transformParagraphs,
+  type Recognition,
+  type RecognizedParagraph,
+} from "./Recognition";
+import { recognizeRaster } from "./recognizeRaster";
+
+const PIXELS_PER_POINT = 300 / 72;
+/** A small page, such as a receipt, often holds a picture of a higher resolution. */
+const MIN_LONG_SIDE_PIXELS = 2000;
+/** A4 and Letter at 300 dpi. */
+const MAX_PIXEL_COUNT = 9_000_000;
+const MAX_LAYER_SIZE_RATIO = 2;
+
+export interface PageRecognition extends Recognition {
+  pageIndex: number;
+}
+
+/** Some scanners hide their own text layer under the picture. A watermark is larger than the words that it crosses. */
+function omitExistingWords(
+  paragraphs: readonly RecognizedParagraph[],
+  pageText: PageText,
+): RecognizedParagraph[] {
+  return filterLines(paragraphs, ({ words, height }) => {
+    const lines = pageText.lines.filter(
+      ({ fontSize }) => fontSize < MAX_LAYER_SIZE_RATIO * height,
+    );
+    const existingWords = words.filter((word) =>
+      lines.some(({ rect }) => containsPoint(rect, getRectCenter(word.rect))),
+    );
+    return existingWords.length <= words.length / 2;
+  });
+}
+
+async function recognizePage(
+  document: PdfDocument,
+  pageIndex: number,
+  language: OcrLanguageChoice,
+  context: TaskContext,
+): Promise<Recognition> {
+  const { width, height } = document.getPageSize(pageIndex);
+  const raster = rasterizePage(document, pageIndex, {
+    pixelsPerPoint: Math.max(
+      PIXELS_PER_POINT,
+      MIN_LONG_SIDE_PIXELS / Math.max(width, height),
+    ),
+    maxPixelCount: MAX_PIXEL_COUNT,
+    includesAnnotations: false,
+    includesText: false,
+  });
+  const scale = width / raster.width;
+  const { paragraphs, isDoubtful } = await recognizeRaster(
+    raster,
+    language,
+    context,
+  );
+  return {
+    paragraphs: omitExistingWords(
+      transformParagraphs(paragraphs, [scale, 0, 0, scale, 0, 0]),
+      readPageText(document, pageIndex),
+    ),
+    isDoubtful,
+  };
+}
+
+/**
+ * Reads the words that pages show only as pictures, in parallel, and reports
+ * progress. Positions are in displayed points.
+ */
+export function recognizePages(
+  document: PdfDocument,
+  pageIndexes: readonly number[],
+  language: OcrLanguageChoice,
+  context: OperationContext,
+): Promise<PageRecognition[]> {
+  let completedCount = 0;
+  context.reportProgress(completedCount, pageIndexes.length);
+  return mapConcurrently(pageIndexes, getPoolSize(), async (pageIndex) => {
+    const recognition = await recognizePage(
+      document,
+      pageIndex,
+      language,
+      context,
+    );
+    context.reportProgress(++completedCount, pageIndexes.length);
+    return { ...recognition, pageIndex };
+  });
+}

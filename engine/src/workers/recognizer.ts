@@ -1,0 +1,4 @@
+import { recognizeText } from "../ocr/recognizeText";
+import { serveWorker } from "../worker/serveWorker";
+
+serveWorker({ recognizeText });
