@@ -1,6 +1,7 @@
 import { ToolError } from "../errors/ToolError";
 import { assemblyTools } from "./assembly/assemblyTools";
 import { editorTools } from "./editor/editorTools";
+import { readingTools } from "./reading/readingTools";
 import type { ToolDefinition } from "./ToolDefinition";
 import { TOOL_IDS } from "./toolIds";
 import { toPdfTools } from "./toPdf/toPdfTools";
@@ -8,6 +9,7 @@ import { toPdfTools } from "./toPdf/toPdfTools";
 const definitions: ToolDefinition[] = [
   ...assemblyTools,
   ...editorTools,
+  ...readingTools,
   ...toPdfTools,
 ];
 

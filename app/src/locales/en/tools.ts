@@ -1,10 +1,12 @@
 import type { ToolStringsById } from "../ToolStrings";
 import { editorTools } from "./tools/editor";
 import { assemblyTools } from "./tools/assembly";
+import { readingTools } from "./tools/reading";
 import { toPdfTools } from "./tools/toPdf";
 
 export const tools: ToolStringsById = {
   ...editorTools,
   ...assemblyTools,
+  ...readingTools,
   ...toPdfTools,
 };
