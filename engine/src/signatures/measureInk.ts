@@ -1,0 +1,40 @@
+import type { Size } from "@sheaf/common/geometry/types";
+import type { Raster } from "../messaging/Raster";
+import { blurImage, closeImage, createGrayImage } from "./grayImage";
+
+/** Half the widest pen stroke, as a fraction of the photo's longer side. */
+const MAX_STROKE_RADIUS = 0.02;
+const MIN_STROKE_RADIUS_PIXELS = 6;
+
+/** A background darker than this fraction of the brightest is a desk, whose grain is not ink. */
+const MIN_PAPER_BRIGHTNESS = 0.3;
+
+/** Per pixel, the fraction of the surrounding paper's light that it absorbs. */
+export interface InkMap extends Size {
+  densities: Float32Array;
+}
+
+/** Divides each pixel by the paper behind it, which cancels shadows and tints. */
+export function measureInk(raster: Raster): InkMap {
+  const { width, height } = raster;
+  const radius = Math.max(
+    MIN_STROKE_RADIUS_PIXELS,
+    Math.round(Math.max(width, height) * MAX_STROKE_RADIUS),
+  );
+  // The margin makes a strip of desk along an edge too wide to be a stroke.
+  const margin = radius + 1;
+  const photo = blurImage(createGrayImage(raster, margin));
+  const paper = closeImage(photo, radius).values;
+  const minPaperValue =
+    MIN_PAPER_BRIGHTNESS * paper.reduce((max, value) => Math.max(max, value));
+
+  const densities = new Float32Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const index = (y + margin) * photo.width + x + margin;
+      if (paper[index]! > minPaperValue)
+        densities[y * width + x] = 1 - photo.values[index]! / paper[index]!;
+    }
+  }
+  return { width, height, densities };
+}
