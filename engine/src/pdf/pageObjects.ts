@@ -88,12 +88,13 @@ export function listLeafObjects(page: OpenPage): PageObject[] {
   );
 }
 
-/** Hides all text until the page is closed. */
-export function hideText(page: OpenPage): void {
-  for (const { type, pointer } of listLeafObjects(page)) {
-    if (type === TEXT_OBJECT)
-      page.runtime.fn.FPDFPageObj_SetIsActive(pointer, false);
-  }
+/** Hides the objects that are not `isDrawn`, until the page is closed. */
+export function filterObjects(
+  page: OpenPage,
+  isDrawn: (object: PageObject) => boolean,
+): void {
+  for (const leaf of listLeafObjects(page))
+    page.runtime.fn.FPDFPageObj_SetIsActive(leaf.pointer, isDrawn(leaf));
 }
 
 /** Returns the object itself, or its outermost form. */

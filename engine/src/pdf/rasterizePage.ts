@@ -1,6 +1,6 @@
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { Raster } from "../messaging/Raster";
-import { hideText } from "./pageObjects";
+import { filterObjects, type PageObject } from "./pageObjects";
 import type { PdfDocument } from "./PdfDocument";
 import { withAllocation, withFloats } from "./runtime";
 
@@ -19,8 +19,8 @@ export interface RasterizeOptions {
   region?: Rect;
   /** Whether annotations and form fields are drawn. Defaults to true. */
   includesAnnotations?: boolean;
-  /** Whether the text of the page's content is drawn. Defaults to true. */
-  includesText?: boolean;
+  /** Selects the objects of the page's content that are drawn. Defaults to all. */
+  isDrawn?: (object: PageObject) => boolean;
 }
 
 /** Renders a page on white. */
@@ -34,7 +34,7 @@ export function rasterizePage(
   const {
     region = { x: 0, y: 0, w: pageSize.width, h: pageSize.height },
     includesAnnotations = true,
-    includesText = true,
+    isDrawn,
     maxPixelCount,
   } = options;
   const scale = Math.min(
@@ -63,7 +63,7 @@ export function rasterizePage(
 
   return document.withPage(pageIndex, (page) =>
     withAllocation(runtime, stride * height, (pixels) => {
-      if (!includesText) hideText({ runtime, pointer: page });
+      if (isDrawn) filterObjects({ runtime, pointer: page }, isDrawn);
       const bitmap = runtime.fn.FPDFBitmap_CreateEx(
         width,
         height,

@@ -6,33 +6,45 @@ import { isImage } from "../content/objectGraph";
 import type { ResourceUse } from "../content/ResourceWalker";
 import type { PdfDocument } from "../PdfDocument";
 import type { PageRemoval } from "./ContentRemoval";
-import { listLeafObjects } from "../pageObjects";
+import type { PageObject } from "../pageObjects";
+import { readPageGeometry } from "../readPageGeometry";
+import { measureSharpestEdge } from "./measureSharpestEdge";
 
 const UNIT_SQUARE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 /** A cell that repeats this often in a fill is a texture, not a picture. */
 const MIN_TEXTURE_REPEAT_COUNT = 4;
+/** PowerPoint stores a slide's gradient as a picture in a pattern; it holds no secret. */
+const MAX_GRADIENT_EDGE = 8;
 
 function touchesAny(bounds: Rect, rects: readonly Rect[]): boolean {
   return rects.some((rect) => intersectRects(bounds, rect));
 }
 
-/** Returns the bounds of the objects under the rectangles that a tiling pattern fills. */
-function findPatternFills(
+function hasPatternFill(
+  { runtime: { fn }, pointer }: PdfDocument,
+  object: PageObject,
+): boolean {
+  const cell = fn.FPDFPageObj_GetRenderedFillPattern(pointer, object.pointer);
+  if (cell) fn.FPDFBitmap_Destroy(cell);
+  return Boolean(cell);
+}
+
+/** Whether a pattern with a cell of `cellArea` shows any detail under the rectangles. */
+function showsPatternDetail(
   document: PdfDocument,
   { pageIndex, all }: PageRemoval,
-): Rect[] {
-  const { runtime } = document;
-  return document.withPage(pageIndex, (pointer) =>
-    listLeafObjects({ runtime, pointer }).flatMap((leaf) => {
-      if (!touchesAny(leaf.bounds, all)) return [];
-      const cell = runtime.fn.FPDFPageObj_GetRenderedFillPattern(
-        document.pointer,
-        leaf.pointer,
-      );
-      if (!cell) return [];
-      runtime.fn.FPDFBitmap_Destroy(cell);
-      return leaf.bounds;
-    }),
+  cellArea: number,
+): boolean {
+  const geometry = document.withPage(pageIndex, (page) =>
+    readPageGeometry(document, pageIndex, page),
+  );
+  const isPictureFill = (object: PageObject): boolean =>
+    touchesAny(object.bounds, all) &&
+    object.bounds.w * object.bounds.h < MIN_TEXTURE_REPEAT_COUNT * cellArea &&
+    hasPatternFill(document, object);
+  const areas = { pageIndex, geometry, rects: all };
+  return (
+    measureSharpestEdge(document, areas, isPictureFill) > MAX_GRADIENT_EDGE
   );
 }
 
@@ -45,22 +57,15 @@ export function hasUnreachableContent(
   removal: PageRemoval,
   { pdf, uses }: { pdf: PDF; uses: readonly ResourceUse[] },
 ): boolean {
-  let patternFills: Rect[] | undefined;
-  return uses.some(({ resource, category, matrix, container }) => {
-    if (!container || removal.all.length === 0) return false;
+  if (removal.all.length === 0) return false;
+  let cellArea = 0;
+  for (const { resource, category, matrix, container } of uses) {
     const isText = category === "Font";
-    if (!isText && !isImage(pdf, resource)) return false;
+    if (!container || !(isText || isImage(pdf, resource))) continue;
     const { kind, bounds } = container;
-    if (kind === "softMask") {
-      return touchesAny(
-        isText ? bounds : transformRect(UNIT_SQUARE, matrix),
-        removal.all,
-      );
-    }
-    if (kind !== "pattern") return false;
-    patternFills ??= findPatternFills(document, removal);
-    return patternFills.some(
-      ({ w, h }) => w * h < MIN_TEXTURE_REPEAT_COUNT * bounds.w * bounds.h,
-    );
-  });
+    const extent = isText ? bounds : transformRect(UNIT_SQUARE, matrix);
+    if (kind === "softMask" && touchesAny(extent, removal.all)) return true;
+    if (kind === "pattern") cellArea = Math.max(cellArea, bounds.w * bounds.h);
+  }
+  return cellArea > 0 && showsPatternDetail(document, removal, cellArea);
 }

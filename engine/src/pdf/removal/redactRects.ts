@@ -33,14 +33,15 @@ export function redactRects(page: OpenPage, rects: readonly Rect[]): boolean {
     );
   }
   const { runtime, pointer } = page;
-  const quadPoints = [...rects, addSentinel(page)].flatMap(({ x, y, w, h }) =>
+  const regions = [...rects, addSentinel(page)];
+  const quadPoints = regions.flatMap(({ x, y, w, h }) =>
     [y + h, y].flatMap((edgeY) => [x, edgeY, x + w, edgeY]),
   );
   return withFloats(runtime, quadPoints, (quads) =>
     runtime.fn.EPDFText_RedactInQuads(
       pointer,
       quads,
-      rects.length,
+      regions.length,
       true,
       false,
     ),
