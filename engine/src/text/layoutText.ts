@@ -22,7 +22,8 @@ const CONTROL_CHARACTERS = /\p{Cc}/gu;
 const TAB_SPACES = "    ";
 /** Keeps rounding from wrapping text in a box of its own measured width. */
 const WRAP_TOLERANCE = 0.02;
-const FREE_SPACE_RATIOS: Record<TextAlignment, number> = {
+/** The share of a box's spare width that lies left of the text. */
+export const FREE_SPACE_RATIOS: Record<TextAlignment, number> = {
   left: 0,
   center: 0.5,
   right: 1,

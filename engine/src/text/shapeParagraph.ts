@@ -5,6 +5,7 @@ import type { FontSet } from "./loadFonts";
 const RIGHT_TO_LEFT_CHARACTER =
   /[\p{scx=Arabic}\p{scx=Hebrew}\p{Bidi_Control}]/u;
 const COMBINING_MARK = /\p{M}/u;
+const WORD_SEPARATOR = /[ \p{P}]/u;
 const JOINER = /\p{Default_Ignorable_Code_Point}/u;
 
 const bidi = createBidi();
@@ -25,19 +26,24 @@ interface Run {
   startIndex: number;
 }
 
-/** A mark or a joiner is only shaped with the letter before it if they share a font. */
+/**
+ * A mark or a joiner is only shaped with the letter before it if they share a font.
+ * So must the words of a right-to-left phrase: pdf.js reorders text only within one font.
+ */
 function selectFont(
   character: string,
   fonts: FontSet,
-  previousFont: Font | undefined,
+  run: Run | undefined,
 ): Font {
   const font = fonts.fontByCharacter.get(character) ?? fonts.primaryFont;
-  if (!previousFont || font === previousFont) return font;
-  const continuesRun =
-    JOINER.test(character) ||
-    (COMBINING_MARK.test(character) &&
-      previousFont.file.hasCharacter(character));
-  return continuesRun ? previousFont : font;
+  if (!run || font === run.font) return font;
+  const isAttached =
+    COMBINING_MARK.test(character) ||
+    (run.bidiLevel % 2 === 1 && WORD_SEPARATOR.test(character));
+  return JOINER.test(character) ||
+    (isAttached && run.font.file.hasCharacter(character))
+    ? run.font
+    : font;
 }
 
 function splitRuns(
@@ -49,7 +55,7 @@ function splitRuns(
   let startIndex = 0;
   for (const character of text) {
     const run = runs.at(-1);
-    const font = selectFont(character, fonts, run?.font);
+    const font = selectFont(character, fonts, run);
     const bidiLevel = embedding?.levels[startIndex] ?? 0;
     if (run?.font !== font || run.bidiLevel !== bidiLevel)
       runs.push({ font, bidiLevel, startIndex });

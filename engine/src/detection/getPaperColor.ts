@@ -1,0 +1,77 @@
+import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { getMedian } from "@sheaf/common/getMedian";
+import { formatHexColor } from "@sheaf/common/formatHexColor";
+import type { PdfDocument } from "../pdf/PdfDocument";
+import { rasterizeRegion, type RegionRaster } from "./rasterizeRegion";
+
+const WHITE = "#ffffff";
+const RING_WIDTH = 4;
+/** Colours within this distance on every channel count as one, despite a scanner's noise. */
+const COLOR_TOLERANCE = 16;
+
+function readRingColors(
+  { buffer, width, height, region }: RegionRaster,
+  rect: Rect,
+): Uint8Array[] {
+  const scale = region.w / width;
+  const colors: Uint8Array[] = [];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (
+        containsPoint(rect, {
+          x: region.x + x * scale,
+          y: region.y + y * scale,
+        })
+      )
+        continue;
+      colors.push(new Uint8Array(buffer, (y * width + x) * 4, 3));
+    }
+  }
+  return colors;
+}
+
+function findCommonestColor(
+  colors: readonly Uint8Array[],
+): Uint8Array | undefined {
+  const countByBin = new Map<number, number>();
+  let commonestColor: Uint8Array | undefined;
+  let maxCount = 0;
+  for (const color of colors) {
+    const bin = color.reduce(
+      (key, value) => (key << 8) | Math.floor(value / COLOR_TOLERANCE),
+      0,
+    );
+    const count = (countByBin.get(bin) ?? 0) + 1;
+    countByBin.set(bin, count);
+    if (count > maxCount) [commonestColor, maxCount] = [color, count];
+  }
+  return commonestColor;
+}
+
+/** Returns the dominant `#rrggbb` colour in a thin ring around `rect`. Print that crosses the ring does not tint it. */
+export function getPaperColor(
+  document: PdfDocument,
+  pageIndex: number,
+  rect: Rect,
+): string {
+  const raster = rasterizeRegion(
+    document,
+    pageIndex,
+    inflateRect(rect, RING_WIDTH),
+  );
+  const colors = raster ? readRingColors(raster, rect) : [];
+  const commonestColor = findCommonestColor(colors);
+  if (!commonestColor) return WHITE;
+  const paperColors = colors.filter((color) =>
+    color.every(
+      (value, channel) =>
+        Math.abs(value - (commonestColor[channel] ?? 0)) <= COLOR_TOLERANCE,
+    ),
+  );
+  return formatHexColor(
+    Array.from(commonestColor, (_, channel) =>
+      getMedian(paperColors.map((color) => color[channel] ?? 0)),
+    ),
+  );
+}

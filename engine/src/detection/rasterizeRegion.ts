@@ -1,0 +1,31 @@
+import { intersectRects } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import type { Raster } from "../messaging/Raster";
+import type { PdfDocument } from "../pdf/PdfDocument";
+import { rasterizePage } from "../pdf/rasterizePage";
+
+const PIXELS_PER_POINT = 3;
+const MAX_PIXEL_COUNT = 1_500_000;
+
+export interface RegionRaster extends Raster {
+  /** The part of the page that the pixels show. */
+  region: Rect;
+}
+
+/** Renders the part of `rect` that is on the page, or returns null if none is. */
+export function rasterizeRegion(
+  document: PdfDocument,
+  pageIndex: number,
+  rect: Rect,
+): RegionRaster | null {
+  const { width, height } = document.getPageSize(pageIndex);
+  const region = intersectRects(rect, { x: 0, y: 0, w: width, h: height });
+  if (!region) return null;
+  const raster = rasterizePage(document, pageIndex, {
+    region,
+    pixelsPerPoint: PIXELS_PER_POINT,
+    maxPixelCount: MAX_PIXEL_COUNT,
+    includesAnnotations: false,
+  });
+  return { ...raster, region };
+}
