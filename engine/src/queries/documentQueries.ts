@@ -4,13 +4,30 @@ import {
   getPageSizesQuery,
   getPdfSummaryQuery,
   renderPageQuery,
+  type PreviewImage,
+  type RenderPageParams,
 } from "@sheaf/common/queries/documentQueries";
-import { getOpenDocument } from "../pdf/PdfDocument";
+import { getOpenDocument, type PdfDocument } from "../pdf/PdfDocument";
 import { rasterizePage } from "../pdf/rasterizePage";
 import { readSummary } from "../pdf/readSummary";
 import { bindQuery, type WorkerFunctions } from "../worker/bindings";
 import { callRasterModule } from "../worker/remoteClients";
+import type { TaskContext } from "../worker/TaskContext";
 import { detectMimeType } from "./detectMimeType";
+
+export function writePagePreview(
+  document: PdfDocument,
+  { pageIndex, pixelWidth, region }: RenderPageParams,
+  context: TaskContext,
+): Promise<PreviewImage> {
+  const raster = rasterizePage(document, pageIndex, {
+    region,
+    pixelsPerPoint:
+      pixelWidth / (region?.w ?? document.getPageSize(pageIndex).width),
+    maxPixelCount: MAX_PAGE_IMAGE_PIXELS,
+  });
+  return callRasterModule("writePreview", { raster, format: "jpg" }, context);
+}
 
 export const documentQueries: WorkerFunctions = {
   ...bindQuery(detectMimeTypeQuery, detectMimeType),
@@ -26,21 +43,7 @@ export const documentQueries: WorkerFunctions = {
     );
   }),
 
-  ...bindQuery(
-    renderPageQuery,
-    async (file, { pageIndex, pixelWidth, region }, context) => {
-      const document = await getOpenDocument(file, context);
-      const raster = rasterizePage(document, pageIndex, {
-        region,
-        pixelsPerPoint:
-          pixelWidth / (region?.w ?? document.getPageSize(pageIndex).width),
-        maxPixelCount: MAX_PAGE_IMAGE_PIXELS,
-      });
-      return callRasterModule(
-        "writePreview",
-        { raster, format: "jpg" },
-        context,
-      );
-    },
+  ...bindQuery(renderPageQuery, async (file, params, context) =>
+    writePagePreview(await getOpenDocument(file, context), params, context),
   ),
 };

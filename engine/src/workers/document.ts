@@ -1,5 +1,7 @@
+import { editorOperations } from "../operations/editor/saveEdits";
 import { getPdfRuntime } from "../pdf/runtime";
 import { documentQueries } from "../queries/documentQueries";
+import { editorQueries } from "../queries/editorQueries";
 import { imageQueries } from "../queries/imageQueries";
 import { textQueries } from "../queries/textQueries";
 import { serveWorker } from "../worker/serveWorker";
@@ -9,6 +11,8 @@ serveWorker(
     ...documentQueries,
     ...textQueries,
     ...imageQueries,
+    ...editorQueries,
+    ...editorOperations,
   },
   getPdfRuntime,
 );

@@ -1,15 +1,10 @@
+import { interpolatePoints, parsePath } from "@sheaf/common/editor/parsePath";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
+import type { Point } from "@sheaf/common/geometry/types";
 import { formatNumber } from "../objects/serializeObject";
 
-const PATH_SEGMENT = /([MLQCZ])([^MLQCZ]*)/g;
-const NUMBER = /-?[\d.]+/g;
-const PATH_OPERATORS: Record<string, string> = {
-  M: "m",
-  L: "l",
-  Q: "c",
-  C: "c",
-  Z: "h",
-};
+const PATH_OPERATORS = { M: "m", L: "l", Q: "c", C: "c", Z: "h" };
+const PATH_DECIMAL_PLACES = 3;
 
 export function formatOperator(
   operands: readonly number[],
@@ -35,31 +30,28 @@ export function transformOperators(matrix: Matrix, operators: string): string {
 }
 
 function convertQuadraticToCubic(
-  [startX = 0, startY = 0]: readonly number[],
-  [controlX = 0, controlY = 0, endX = 0, endY = 0]: readonly number[],
-): number[] {
-  const getControl = (x: number, y: number): number[] => [
-    (x + 2 * controlX) / 3,
-    (y + 2 * controlY) / 3,
+  start: Point,
+  [control = start, end = start]: readonly Point[],
+): Point[] {
+  return [
+    interpolatePoints(start, control, 2 / 3),
+    interpolatePoints(end, control, 2 / 3),
+    end,
   ];
-  return [...getControl(startX, startY), ...getControl(endX, endY), endX, endY];
 }
 
 /** Converts SVG path data with absolute M, L, Q, C and Z commands to path operators. */
 export function formatPath(path: string): string {
   let operators = "";
-  let currentPoint: number[] = [];
-  for (const [, command = "", operandText = ""] of path.matchAll(
-    PATH_SEGMENT,
-  )) {
-    const operands = (operandText.match(NUMBER) ?? []).map(Number);
-    operators += formatOperator(
-      command === "Q"
-        ? convertQuadraticToCubic(currentPoint, operands)
-        : operands,
-      PATH_OPERATORS[command] ?? "",
-    );
-    currentPoint = operands.slice(-2);
+  let currentPoint: Point = { x: 0, y: 0 };
+  for (const { command, points } of parsePath(path)) {
+    const operands = (
+      command === "Q" ? convertQuadraticToCubic(currentPoint, points) : points
+    )
+      .flatMap(({ x, y }) => [x, y])
+      .map((value) => Number(value.toFixed(PATH_DECIMAL_PLACES)));
+    operators += formatOperator(operands, PATH_OPERATORS[command]);
+    currentPoint = points.at(-1) ?? currentPoint;
   }
   return operators;
 }

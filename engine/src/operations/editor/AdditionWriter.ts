@@ -1,0 +1,153 @@
+import {
+  PdfArray,
+  PdfDict,
+  PdfName,
+  PdfNumber,
+  type PDF,
+  type PDFPage,
+  type PdfRef,
+} from "@libpdf/core";
+import { getShape } from "@sheaf/common/editor/shapes";
+import {
+  getDisplayToPdfMatrix,
+  toPdfBox,
+} from "@sheaf/common/geometry/pageTransform";
+import { inflateRect } from "@sheaf/common/geometry/rects";
+import type { SignaturePayload } from "@sheaf/common/signatures/signaturePayload";
+import { loadImage } from "../../images/loadImage";
+import { memoizeAsync } from "../../memoizeAsync";
+import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
+import { createNumberArray, getResolver } from "../../pdf/objects/readObjects";
+import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
+import { formatOperator } from "../../pdf/writing/operators";
+import { PdfTextWriter } from "../../pdf/writing/PdfTextWriter";
+import type { OperationContext } from "../../worker/OperationContext";
+import { getAnnotationEntries } from "./annotationEntries";
+import { drawImage } from "./drawImage";
+import { createFormXObject, type Drawing } from "./Drawing";
+import { drawShape } from "./drawShape";
+import { drawSignature } from "./drawSignature";
+import { drawText } from "./drawText";
+import { embedPlacedImage } from "./embedPlacedImage";
+import type { Addition, DrawnOp } from "./planStages";
+
+const PRINT_FLAG = 4;
+/** Keeps the bounding box of a form from clipping anti-aliased edges. */
+const CLIP_MARGIN = 0.5;
+
+/** Draws additions on the pages of one document. Each font and picture is embedded once. */
+export class AdditionWriter {
+  private readonly contentWriter: PageContentWriter;
+  private readonly textWriter: PdfTextWriter;
+
+  constructor(
+    private readonly pdf: PDF,
+    private readonly additions: readonly Addition[],
+    private readonly context: OperationContext,
+  ) {
+    this.contentWriter = new PageContentWriter(pdf);
+    this.textWriter = new PdfTextWriter(pdf);
+  }
+
+  async writeAdditions(): Promise<void> {
+    const pageNumbers = [
+      ...new Set(this.additions.map(({ editOp }) => editOp.page)),
+    ];
+    for (const [index, pageNumber] of pageNumbers.entries()) {
+      this.context.reportProgress(index, pageNumbers.length);
+      const page = this.pdf.getPage(pageNumber - 1);
+      if (!page) throw new Error(`document has no page ${pageNumber}`);
+      await this.writePage(
+        page,
+        this.additions.filter(({ editOp }) => editOp.page === pageNumber),
+      );
+    }
+    this.textWriter.embedFonts();
+  }
+
+  private async writePage(
+    page: PDFPage,
+    additions: readonly Addition[],
+  ): Promise<void> {
+    const { pdf, contentWriter } = this;
+    let operators = "";
+    for (const { editOp, isAnnotation } of additions) {
+      const drawing = await this.createDrawing(editOp);
+      if (!drawing) continue;
+      drawing.bounds = inflateRect(drawing.bounds, CLIP_MARGIN);
+      if (isAnnotation) this.addAnnotation(page, editOp, drawing);
+      else
+        operators += `/${contentWriter.addResource(page.dict, "XObject", createFormXObject(pdf, drawing))} Do\n`;
+    }
+    if (!operators) return;
+    const matrix = getDisplayToPdfMatrix(readPageGeometry(pdf, page.dict));
+    contentWriter.appendContent(
+      page.dict,
+      formatOperator(matrix, "cm") + operators,
+    );
+  }
+
+  private addAnnotation(
+    { dict, ref }: PDFPage,
+    editOp: DrawnOp,
+    drawing: Drawing,
+  ): void {
+    const { pdf } = this;
+    const geometry = readPageGeometry(pdf, dict);
+    const annotation = pdf.createDict({
+      Type: PdfName.of("Annot"),
+      P: ref,
+      F: PdfNumber.of(PRINT_FLAG),
+      Rect: createNumberArray(toPdfBox(drawing.bounds, geometry)),
+      AP: PdfDict.of({
+        N: createFormXObject(pdf, drawing, getDisplayToPdfMatrix(geometry)),
+      }),
+      ...getAnnotationEntries(editOp, geometry),
+    });
+    // A new array, because pages can share one.
+    const annotations = dict.getArray("Annots", getResolver(pdf)) ?? [];
+    dict.set("Annots", new PdfArray([...annotations, annotation]));
+  }
+
+  private async createDrawing(editOp: DrawnOp): Promise<Drawing | null> {
+    switch (editOp.type) {
+      case "text":
+        return drawText(editOp, this.textWriter);
+      case "image":
+        return drawImage(
+          editOp,
+          await this.embedAttachment(editOp.payload.attachmentName),
+        );
+      case "signature":
+        return drawSignature(editOp, await this.embedSignature(editOp.payload));
+      default:
+        return drawShape(getShape(editOp));
+    }
+  }
+
+  private readonly embedAttachment = memoizeAsync(
+    async (name: string): Promise<PdfRef> => {
+      const { context } = this;
+      const rects = this.additions.flatMap(({ editOp }) =>
+        editOp.type === "image" && editOp.payload.attachmentName === name
+          ? editOp.rect
+          : [],
+      );
+      return embedPlacedImage(
+        this.pdf,
+        await loadImage(context.getAttachment(name), context),
+        rects,
+        context,
+      );
+    },
+  );
+
+  /** Initials repeated on every page share one payload, and so one outline. */
+  private readonly embedSignature = memoizeAsync(
+    async ({ outline, color }: SignaturePayload) =>
+      createFormXObject(
+        this.pdf,
+        drawShape({ path: outline.path, color, strokeWidth: null }),
+      ),
+  );
+}

@@ -1,0 +1,49 @@
+import type { PDF } from "@libpdf/core";
+import type { InputInfo } from "@sheaf/common/model/files";
+import { loadPdfObjects } from "../../pdf/objects/openPdfObjects";
+import {
+  savePdfObjects,
+  writeAppendedOutput,
+  writeRewrittenOutput,
+} from "../../pdf/objects/savePdfObjects";
+import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
+import { removeContent } from "../../pdf/removal/removeContent";
+import type { OperationContext } from "../../worker/OperationContext";
+
+/** A private copy of the input, so that saving never changes what the editor renders. */
+export class EditedDocument {
+  /** Whether something was removed that an appended revision would leave in the file. */
+  requiresRewrite = false;
+  private pdf: PDF | null = null;
+
+  constructor(
+    private readonly input: InputInfo,
+    private bytes: Uint8Array,
+  ) {}
+
+  get keepsSignature(): boolean {
+    return this.input.hasDigitalSignature && !this.requiresRewrite;
+  }
+
+  /** The result is valid until the next `applyRemovals`. */
+  async getObjects(): Promise<PDF> {
+    const { password, pageCount } = this.input;
+    return (this.pdf ??= await loadPdfObjects(this.bytes, password, pageCount));
+  }
+
+  async applyRemovals(removals: ContentRemoval[]): Promise<void> {
+    if (removals.length === 0) return;
+    if (this.pdf) this.bytes = savePdfObjects(this.pdf);
+    this.pdf = null;
+    this.bytes = (
+      await removeContent(this.bytes, this.input.password, removals)
+    ).bytes;
+    this.requiresRewrite = true;
+  }
+
+  async writeOutput(context: OperationContext): Promise<void> {
+    const pdf = await this.getObjects();
+    if (this.requiresRewrite) await writeRewrittenOutput(pdf, context);
+    else await writeAppendedOutput(pdf, this.input, context);
+  }
+}

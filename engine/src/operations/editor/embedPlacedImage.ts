@@ -1,0 +1,29 @@
+import type { PDF, PdfRef } from "@libpdf/core";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { decodeImage } from "../../images/decodeImage";
+import { embedImage, encodePhoto } from "../../images/embedImage";
+import { embedRaster } from "../../images/embedRaster";
+import { isOpaquePhoto, type EncodedImage } from "../../images/loadImage";
+import type { TaskContext } from "../../worker/TaskContext";
+
+const MAX_PIXELS_PER_POINT = 300 / 72;
+
+/** Embeds `image` once, at no more than 300 dpi in the largest of `rects`. */
+export async function embedPlacedImage(
+  pdf: PDF,
+  image: EncodedImage,
+  rects: readonly Rect[],
+  context: TaskContext,
+): Promise<PdfRef> {
+  const scale =
+    MAX_PIXELS_PER_POINT *
+    Math.max(
+      ...rects.map(({ w, h }) => Math.min(w / image.width, h / image.height)),
+    );
+  if (scale >= 1) return (await embedImage(pdf, image, context)).ref;
+  const maxSidePixels = Math.floor(scale * Math.max(image.width, image.height));
+  const raster = await decodeImage(image, { maxSidePixels }, context);
+  if (!isOpaquePhoto(image)) return embedRaster(pdf, raster);
+  return (await embedImage(pdf, await encodePhoto(raster, context), context))
+    .ref;
+}

@@ -1,0 +1,72 @@
+import {
+  editorTools,
+  type EditorOptions,
+} from "@sheaf/common/tools/editor/editorTools";
+import { getOpenDocument } from "../../pdf/PdfDocument";
+import {
+  bindOperation,
+  type OperationInputs,
+  type WorkerFunctions,
+} from "../../worker/bindings";
+import { getFileBytes } from "../../worker/fileCache";
+import type { OperationContext } from "../../worker/OperationContext";
+import { AdditionWriter } from "./AdditionWriter";
+import { deleteAnnotations } from "./deleteAnnotations";
+import { EditedDocument } from "./EditedDocument";
+import { planStages, type Stage } from "./planStages";
+import { resolveDrawnOps } from "./resolveDrawnOps";
+
+/** Runs first, because a white-out can remove the annotations and fields that these edits name. */
+async function applyObjectEdits(
+  document: EditedDocument,
+  { editOps }: EditorOptions,
+): Promise<void> {
+  const deletions = editOps.filter(
+    (editOp) => editOp.type === "deleteAnnotation",
+  );
+  if (deletions.length > 0) {
+    deleteAnnotations(await document.getObjects(), deletions);
+    document.requiresRewrite = !document.keepsSignature;
+  }
+}
+
+async function applyStage(
+  document: EditedDocument,
+  stage: Stage,
+  context: OperationContext,
+): Promise<void> {
+  await document.applyRemovals(stage.removals);
+  // Validators accept new annotations on a signed page, but not new page content.
+  const additions = document.keepsSignature
+    ? stage.additions.map(({ editOp }) => ({ editOp, isAnnotation: true }))
+    : stage.additions;
+  await new AdditionWriter(
+    await document.getObjects(),
+    additions,
+    context,
+  ).writeAdditions();
+}
+
+async function saveEdits(
+  [input]: OperationInputs,
+  options: EditorOptions,
+  context: OperationContext,
+): Promise<void> {
+  const drawnOps = resolveDrawnOps(
+    options.editOps,
+    await getOpenDocument(input, context),
+  );
+  const document = new EditedDocument(
+    input,
+    await getFileBytes(input, context),
+  );
+  await applyObjectEdits(document, options);
+  for (const stage of planStages(drawnOps))
+    await applyStage(document, stage, context);
+  await document.writeOutput(context);
+}
+
+export const editorOperations: WorkerFunctions = Object.assign(
+  {},
+  ...editorTools.map((tool) => bindOperation(tool, saveEdits)),
+);

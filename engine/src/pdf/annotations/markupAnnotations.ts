@@ -1,0 +1,125 @@
+import {
+  NULL_PTR,
+  type PdfRuntimeModule,
+  type Ptr,
+} from "@embedpdf/engine-runtime";
+import { transformPoint, type Matrix } from "@sheaf/common/geometry/matrix";
+import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
+import { getBoundingRect } from "@sheaf/common/geometry/rects";
+import type { Point } from "@sheaf/common/geometry/types";
+import type { MarkupAnnotation } from "@sheaf/common/queries/editorQueries";
+import type { PdfDocument } from "../PdfDocument";
+import { readPageGeometry } from "../readPageGeometry";
+import { readFloats } from "../runtime";
+
+/** FPDF_ANNOT_HIGHLIGHT, _UNDERLINE, _SQUIGGLY and _STRIKEOUT. */
+const TEXT_MARKUP_SUBTYPES = [9, 10, 11, 12];
+const INK_SUBTYPE = 15;
+const HIDDEN_FLAG = 2;
+
+function isVisibleMarkup({ fn }: PdfRuntimeModule, annotation: Ptr): boolean {
+  return (
+    [...TEXT_MARKUP_SUBTYPES, INK_SUBTYPE].includes(
+      fn.FPDFAnnot_GetSubtype(annotation),
+    ) && (fn.FPDFAnnot_GetFlags(annotation) & HIDDEN_FLAG) === 0
+  );
+}
+
+function readMarkup(
+  runtime: PdfRuntimeModule,
+  annotation: Ptr,
+  toDisplay: Matrix,
+): Omit<MarkupAnnotation, "annotationIndex"> {
+  const { fn } = runtime;
+  const readPoints = (
+    pointCount: number,
+    fill: (output: Ptr) => boolean,
+  ): Point[] => {
+    const values = readFloats(runtime, 2 * pointCount, fill);
+    return Array.from({ length: pointCount }, (_, index) =>
+      transformPoint(
+        { x: values[2 * index] ?? 0, y: values[2 * index + 1] ?? 0 },
+        toDisplay,
+      ),
+    );
+  };
+  const readStroke = (index: number): Point[] => {
+    const pointCount = fn.FPDFAnnot_GetInkListPath(
+      annotation,
+      index,
+      NULL_PTR,
+      0,
+    );
+    if (pointCount === 0) return [];
+    return readPoints(
+      pointCount,
+      (output) =>
+        fn.FPDFAnnot_GetInkListPath(annotation, index, output, pointCount) > 0,
+    );
+  };
+  return {
+    kind:
+      fn.FPDFAnnot_GetSubtype(annotation) === INK_SUBTYPE ? "ink" : "highlight",
+    rect: getBoundingRect(
+      readPoints(2, (output) => fn.FPDFAnnot_GetRect(annotation, output)),
+    ),
+    lineRects: Array.from(
+      { length: fn.FPDFAnnot_CountAttachmentPoints(annotation) },
+      (_, index) =>
+        getBoundingRect(
+          readPoints(4, (output) =>
+            fn.FPDFAnnot_GetAttachmentPoints(annotation, index, output),
+          ),
+        ),
+    ),
+    strokes: Array.from(
+      { length: fn.FPDFAnnot_GetInkListCount(annotation) },
+      (_, index) => readStroke(index),
+    ),
+  };
+}
+
+export function listMarkupAnnotations(
+  document: PdfDocument,
+  pageIndex: number,
+): MarkupAnnotation[] {
+  const { runtime } = document;
+  return document.withPage(pageIndex, (page) => {
+    const toDisplay = getPdfToDisplayMatrix(
+      readPageGeometry(document, pageIndex, page),
+    );
+    const annotationCount = runtime.fn.FPDFPage_GetAnnotCount(page);
+    const annotations: MarkupAnnotation[] = [];
+    for (
+      let annotationIndex = 0;
+      annotationIndex < annotationCount;
+      annotationIndex++
+    ) {
+      const annotation = runtime.fn.FPDFPage_GetAnnot(page, annotationIndex);
+      if (isVisibleMarkup(runtime, annotation))
+        annotations.push({
+          annotationIndex,
+          ...readMarkup(runtime, annotation, toDisplay),
+        });
+      runtime.fn.FPDFPage_CloseAnnot(annotation);
+    }
+    return annotations;
+  });
+}
+
+/** Hides annotations from rendering. `document` must not be the shared one. */
+export function hideAnnotations(
+  document: PdfDocument,
+  pageIndex: number,
+  annotationIndexes: readonly number[],
+): void {
+  if (annotationIndexes.length === 0) return;
+  const { fn } = document.runtime;
+  document.withPage(pageIndex, (page) => {
+    for (const annotationIndex of annotationIndexes) {
+      const annotation = fn.FPDFPage_GetAnnot(page, annotationIndex);
+      fn.FPDFAnnot_SetFlags(annotation, HIDDEN_FLAG);
+      fn.FPDFPage_CloseAnnot(annotation);
+    }
+  });
+}
