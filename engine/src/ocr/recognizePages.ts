@@ -3,6 +3,7 @@ import type { PageText } from "@sheaf/common/text/PageText";
 import type { OcrLanguageChoice } from "@sheaf/common/text/ocrLanguages";
 import { mapConcurrently } from "../mapConcurrently";
 import { getPoolSize } from "../messaging/poolSize";
+import { TEXT_OBJECT } from "../pdf/pageObjects";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { rasterizePage } from "../pdf/rasterizePage";
 import { readPageText } from "../pdf/text/readPageText";
@@ -57,7 +58,7 @@ async function recognizePage(
     ),
     maxPixelCount: MAX_PIXEL_COUNT,
     includesAnnotations: false,
-    includesText: false,
+    isDrawn: ({ type }) => type !== TEXT_OBJECT,
   });
   const scale = width / raster.width;
   const { paragraphs, isDoubtful } = await recognizeRaster(
