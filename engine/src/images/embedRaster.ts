@@ -1,5 +1,6 @@
 import type { PdfObject, PdfRef } from "@libpdf/core";
 import type { Raster } from "../messaging/Raster";
+import { ALPHA_CHANNEL, hasTransparency } from "./hasTransparency";
 import {
   createColorSpace,
   createFlateEntries,
@@ -8,8 +9,6 @@ import {
 } from "./imageStreams";
 
 const PNG_FILTER_UP = 2;
-const ALPHA_CHANNEL = 3;
-const OPAQUE = 255;
 
 /** Compresses with the web view's native zlib. */
 export async function deflateBytes(
@@ -23,13 +22,6 @@ export async function deflateBytes(
     writer.close(),
   ]);
   return new Uint8Array(compressed);
-}
-
-export function hasTransparency({ buffer }: Raster): boolean {
-  const pixels = new Uint8Array(buffer);
-  for (let offset = ALPHA_CHANNEL; offset < pixels.length; offset += 4)
-    if (pixels[offset] !== OPAQUE) return true;
-  return false;
 }
 
 /** Extracts `channels` as rows of differences from the row above. */

@@ -1,5 +1,6 @@
 import type { ToolDefinition } from "../ToolDefinition";
 import { cameraTool } from "./cameraTool";
+import { excelToPdfTool, wordToPdfTool } from "./officeTools";
 import { photoTools } from "./photoTools";
 import {
   csvToPdfTool,
@@ -11,6 +12,8 @@ import {
 } from "./printTools";
 
 export const toPdfTools: ToolDefinition[] = [
+  wordToPdfTool,
+  excelToPdfTool,
   ...photoTools,
   cameraTool,
   svgToPdfTool,

@@ -16,7 +16,7 @@ import {
   type TableColumn,
 } from "./measureTable";
 import { planColumns, type PlannedColumn } from "./planColumns";
-import { splitByCapacity } from "./splitByCapacity";
+import { splitByCapacity } from "../../operations/toPdf/splitByCapacity";
 
 const PAGE_MARGIN = 36;
 const FONT_SIZE = 9;

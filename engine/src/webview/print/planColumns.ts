@@ -1,5 +1,5 @@
 import { getSum } from "@sheaf/common/getSum";
-import { splitByCapacity } from "./splitByCapacity";
+import { splitByCapacity } from "../../operations/toPdf/splitByCapacity";
 
 /** Widths include padding, and are in font sizes. */
 export interface ColumnMeasure {

@@ -1,0 +1,98 @@
+import { getUnionRect, inflateRect } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import type {
+  Worksheet,
+  XlsxSheetViewer,
+  XlsxWorkbook,
+} from "@silurus/ooxml/xlsx";
+import type { DrawingLayer } from "../../operations/toPdf/office/Drawing";
+import type { ImageStore } from "./ImageStore";
+import { PIXEL_RATIO, recordCanvas } from "./recordCanvas";
+import type { CellRange } from "./sheetRanges";
+import { cropItems } from "./textItems";
+
+/** The row numbers and column letters that the renderer always draws, in CSS pixels. */
+const HEADER_SIZE = { width: 50, height: 22 };
+/** A border is centred on its cell's edge, so part of it lies outside. */
+export const BORDER_BLEED = 1.5;
+
+type CellLocator = Pick<XlsxSheetViewer, "getCellViewportRect">;
+
+/** Returns the given columns of a recorded range, mapped to CSS pixels from their top-left corner. */
+export type ColumnSlicer = (left: number, right: number) => DrawingLayer;
+
+/** Measures and records ranges of one worksheet. Sizes are in CSS pixels. */
+export class SheetRenderer {
+  constructor(
+    readonly sheet: Worksheet,
+    private readonly sheetIndex: number,
+    private readonly workbook: XlsxWorkbook,
+    private readonly locator: CellLocator,
+    private readonly images: ImageStore,
+  ) {}
+
+  measureColumns(left: number, right: number): number {
+    return right < left
+      ? 0
+      : getUnionRect([this.locateCell(1, left), this.locateCell(1, right)]).w;
+  }
+
+  measureRows(top: number, bottom: number): number {
+    return getUnionRect([this.locateCell(top, 1), this.locateCell(bottom, 1)])
+      .h;
+  }
+
+  /** Records whole rows at once, so that text which overflows its cell continues across a page break. */
+  async recordRange(range: CellRange): Promise<ColumnSlicer> {
+    const rangeWidth = this.measureColumns(range.left, range.right);
+    const rangeHeight = this.measureRows(range.top, range.bottom);
+    const width = HEADER_SIZE.width + rangeWidth + 4 * BORDER_BLEED;
+    const viewport = {
+      row: range.top,
+      col: range.left,
+      rows: range.bottom - range.top + 1,
+      cols: range.right - range.left + 1,
+    };
+    const { items, canvasWidth } = await recordCanvas(this.images, (canvas) =>
+      this.workbook.renderViewport(canvas, this.sheetIndex, viewport, {
+        width,
+        height: HEADER_SIZE.height + rangeHeight + 4 * BORDER_BLEED,
+        // Separates the cells from the headers, so that a crop can hold all of one and none of the other.
+        scrollOffsetX: -2 * BORDER_BLEED,
+        scrollOffsetY: -2 * BORDER_BLEED,
+        dpr: PIXEL_RATIO,
+      }),
+    );
+    const ratio = canvasWidth / width;
+
+    return (left, right) => {
+      const sliceWidth = this.measureColumns(left, right);
+      const start =
+        HEADER_SIZE.width +
+        2 * BORDER_BLEED +
+        this.measureColumns(range.left, left - 1);
+      const x = this.sheet.rightToLeft ? width - start - sliceWidth : start;
+      const y = HEADER_SIZE.height + 2 * BORDER_BLEED;
+      const crop = inflateRect(
+        {
+          x: x * ratio,
+          y: y * ratio,
+          w: sliceWidth * ratio,
+          h: rangeHeight * ratio,
+        },
+        BORDER_BLEED * ratio,
+      );
+      return {
+        items: cropItems(items, crop),
+        crop,
+        matrix: [1 / ratio, 0, 0, 1 / ratio, -x, -y],
+      };
+    };
+  }
+
+  private locateCell(row: number, col: number): Rect {
+    const rect = this.locator.getCellViewportRect({ row, col });
+    if (!rect) throw new Error(`row ${row}, column ${col} has no position`);
+    return { x: rect.x, y: rect.y, w: rect.width, h: rect.height };
+  }
+}

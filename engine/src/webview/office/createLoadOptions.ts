@@ -1,0 +1,53 @@
+import { MEGABYTE } from "@sheaf/common/limits";
+import { chartEx } from "@silurus/ooxml/chart-ex";
+import type { fontResolver, LoadSignalOptions } from "@silurus/ooxml/docx";
+import { math } from "@silurus/ooxml/math";
+import { threeD } from "@silurus/ooxml/three-d";
+import { tiff } from "@silurus/ooxml/tiff";
+import type { LoadOptions } from "@silurus/ooxml/xlsx";
+import { memoizeAsync } from "../../memoizeAsync";
+import type { AssetLoader } from "../AssetLoader";
+import { encodeBase64 } from "../base64";
+import type { PageTask } from "../PageTask";
+import { resolveFontFaces } from "./officeFonts";
+
+/** The parser checks these while it inflates, so a ZIP bomb stops early. */
+const RESOURCE_LIMITS = {
+  maxArchiveEntryBytes: 100 * MEGABYTE,
+  maxTotalInflatedBytes: 300 * MEGABYTE,
+};
+
+type SharedLoadOptions = Omit<LoadOptions, "legacyXls" | "ods"> &
+  LoadSignalOptions;
+
+// The library would fetch MathJax by URL, which a file:// page cannot do.
+const evaluateMathJax = memoizeAsync((assets: AssetLoader) =>
+  assets.evaluateScript("mathjax.js"),
+);
+
+/** Each format has its own entry point, with its own `createFontSource` and parser. */
+export function createLoadOptionsFactory(
+  createFontSource: typeof fontResolver,
+  parserAssetName: string,
+): (task: PageTask, locale: string) => Promise<SharedLoadOptions> {
+  // WebKit lets a worker of a file:// page read a data: URL, but not a blob.
+  const loadParserUrl = memoizeAsync(
+    async (assets: AssetLoader) =>
+      `data:application/wasm;base64,${await encodeBase64(await assets.loadBytes(parserAssetName))}`,
+  );
+
+  return async ({ assets, signal }, locale) => ({
+    signal,
+    wasmUrl: await loadParserUrl(assets),
+    fonts: [createFontSource((demand) => resolveFontFaces(demand, assets))],
+    regionalFormat: locale,
+    resourceLimits: RESOURCE_LIMITS,
+    chartEx,
+    threeD,
+    tiff,
+    math: {
+      loadMathJax: () => evaluateMathJax(assets),
+      mathMLToSvg: (mathMl) => math.mathMLToSvg(mathMl),
+    },
+  });
+}

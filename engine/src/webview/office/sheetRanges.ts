@@ -1,0 +1,88 @@
+import type { Cell, MergeCell, Worksheet } from "@silurus/ooxml/xlsx";
+
+/** Inclusive row and column numbers, counting from 1. */
+export type CellRange = MergeCell;
+
+const AREA_REFERENCE = /!\$?([A-Z]*)\$?(\d*)(?::\$?([A-Z]*)\$?(\d*))?(?=,|$)/g;
+const ROWS_REFERENCE = /!\$?(\d+):\$?(\d+)/;
+
+export function hasValue({ value }: Cell): boolean {
+  return (
+    value.type !== "empty" && !(value.type === "text" && !value.text.trim())
+  );
+}
+
+/** Returns the cells that each picture, chart and shape lies over. */
+export function listDrawingRanges({
+  images,
+  charts,
+  shapeGroups = [],
+}: Worksheet): CellRange[] {
+  return [...images, ...charts, ...shapeGroups].map((anchor) => ({
+    top: anchor.fromRow + 1,
+    left: anchor.fromCol + 1,
+    bottom: anchor.toRow + 1,
+    right: anchor.toCol + 1,
+  }));
+}
+
+/** Returns the range from A1 to the last value, merged cell or drawing, or null for an empty sheet. */
+export function findContentRange(sheet: Worksheet): CellRange | null {
+  const range = { top: 1, left: 1, bottom: 0, right: 0 };
+  function includeCell(row: number, column: number): void {
+    range.bottom = Math.max(range.bottom, row);
+    range.right = Math.max(range.right, column);
+  }
+  for (const { cells } of sheet.rows)
+    for (const cell of cells)
+      if (hasValue(cell)) includeCell(cell.row, cell.col);
+  const merges = sheet.mergeCells.filter(
+    ({ top, left }) => top <= range.bottom && left <= range.right,
+  );
+  for (const { bottom, right } of [...merges, ...listDrawingRanges(sheet)])
+    includeCell(bottom, right);
+  return range.bottom > 0 ? range : null;
+}
+
+function findDefinedName(sheet: Worksheet, name: string): string {
+  return (
+    sheet.definedNames?.find((defined) => defined.name === name)?.formula ?? ""
+  );
+}
+
+function parseColumnLetters(letters: string): number {
+  return [...letters].reduce(
+    (column, letter) => column * 26 + parseInt(letter, 36) - 9,
+    0,
+  );
+}
+
+/** Returns the parts of `extent` inside the sheet's print areas, or `extent` if it has none. */
+export function listPrintAreas(
+  sheet: Worksheet,
+  extent: CellRange,
+): CellRange[] {
+  const references = [
+    ...findDefinedName(sheet, "_xlnm.Print_Area").matchAll(AREA_REFERENCE),
+  ];
+  if (references.length === 0) return [extent];
+  return references
+    .map(([, left = "", top, right = left, bottom = top]) => ({
+      top: Number(top) || 1,
+      left: parseColumnLetters(left) || 1,
+      bottom: Math.min(Number(bottom) || Infinity, extent.bottom),
+      right: Math.min(parseColumnLetters(right) || Infinity, extent.right),
+    }))
+    .filter(({ top, left, bottom, right }) => top <= bottom && left <= right);
+}
+
+/** Returns the rows to repeat on each page: the print titles, or else the frozen rows. */
+export function findTitleRows(
+  sheet: Worksheet,
+): Pick<CellRange, "top" | "bottom"> | null {
+  const [, top = 1, bottom = sheet.freezeRows] =
+    ROWS_REFERENCE.exec(findDefinedName(sheet, "_xlnm.Print_Titles")) ?? [];
+  return Number(bottom) > 0
+    ? { top: Number(top), bottom: Number(bottom) }
+    : null;
+}
