@@ -103,6 +103,13 @@ export class PageCanvasController {
     return locatePoint(this.layout, this.viewport, canvasPoint);
   }
 
+  /** Returns the point in the middle of the area that the insets leave clear. */
+  locateCenter(): PagePoint {
+    const { width, height, insets } = this.layout;
+    const y = (insets.top + height - insets.bottom) / 2;
+    return this.locatePoint({ x: width / 2, y });
+  }
+
   scrollToPage(pageIndex: number): void {
     this.pinPage(pageIndex);
     this.moveTo(() => getViewportAtPage(this.layout, this.viewport, pageIndex));

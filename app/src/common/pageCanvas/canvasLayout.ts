@@ -65,3 +65,14 @@ export function findPageIndex(column: PageColumn, columnY: number): number {
   }
   return low;
 }
+
+export function getPageSize(layout: CanvasLayout, pageIndex: number): Size {
+  "worklet";
+  const scale = getPageScale(layout, pageIndex);
+  const pitch =
+    getPageTop(layout, pageIndex + 1) - getPageTop(layout, pageIndex);
+  return {
+    width: (layout.width - 2 * PAGE_MARGIN) / scale,
+    height: (pitch - PAGE_MARGIN) / scale,
+  };
+}

@@ -12,7 +12,7 @@ import {
 } from "./viewport";
 
 /** The least distance between a revealed rectangle and an edge, in pixels. */
-const REVEAL_MARGIN = 20;
+export const REVEAL_MARGIN = 20;
 const READING_LINE_FRACTION = 0.4;
 
 /**

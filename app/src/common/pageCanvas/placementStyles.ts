@@ -1,8 +1,8 @@
 import type { Rect, Size } from "@sheaf/common/geometry/types";
-import type { ViewStyle } from "react-native";
+import type { ImageStyle, ViewStyle } from "react-native";
 
 /** Lays a view out at `size` and stretches it over `target`. Unlike layout, a transform is not rounded to pixels. */
-export function getStretchStyle(size: Size, target: Rect): ViewStyle {
+export function getStretchStyle(size: Size, target: Rect): ImageStyle {
   const { width, height } = size;
   return {
     position: "absolute",
