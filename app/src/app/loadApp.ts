@@ -4,6 +4,8 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import * as Font from "expo-font";
+import { loadDrafts } from "../features/editor/drafts/draftsStore";
+import { useToolStylesStore } from "../features/editor/state/toolStyles";
 import { loadHistory } from "../features/files/services/historyStore";
 import { useSettingsStore } from "../features/settings/services/settingsStore";
 import { useShortcutsStore } from "../features/tools/services/shortcutsStore";
@@ -23,7 +25,9 @@ export async function loadApp({ files }: AppServices): Promise<void> {
     }),
     useSettingsStore.persist.rehydrate(),
     useShortcutsStore.persist.rehydrate(),
+    useToolStylesStore.persist.rehydrate(),
     loadHistory(files),
+    loadDrafts(files),
     deleteTemporaryFiles(files),
   ]);
   await startTranslations();

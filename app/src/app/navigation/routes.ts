@@ -22,6 +22,8 @@ export interface ToolRouteParams {
   sources?: FileSource[];
   /** Option values that replace the defaults. */
   options?: OptionValues;
+  /** The editor draft to continue, whose PDF is in `sources`. */
+  draftId?: string;
 }
 
 export type StackRoutes = {

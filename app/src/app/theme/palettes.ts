@@ -7,6 +7,8 @@ const FIXED_COLORS = {
   onPaper: "#0f172a",
   /** Selection outlines and handles drawn over a page. */
   primaryOnPaper: "#7c3aed",
+  /** Snap guides drawn over a page. */
+  guide: "#e11d48",
   brandStart: "#6d28d9",
   brandEnd: "#a855f7",
   onBrand: "#ffffff",

@@ -2,8 +2,7 @@ import { toToolError } from "@sheaf/common/errors/ToolError";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../app/ServicesContext";
-import { translateError } from "../formatting/translateError";
-import { showSnackbar } from "../snackbar/snackbarStore";
+import { showErrorSnackbar } from "../snackbar/showErrorSnackbar";
 
 export interface AsyncAction<Params extends unknown[]> {
   run(...params: Params): void;
@@ -21,16 +20,12 @@ export function useAsyncAction<Params extends unknown[]>(
   const isLocked = useRef(false);
 
   function showFailure(thrown: unknown): void {
-    const error = toToolError(thrown);
-    if (error.code === "CANCELLED") return;
+    const isDenied = toToolError(thrown).code === "PERMISSION_DENIED";
     const settingsAction = {
       label: t("common.openSettings"),
       onPress: openSystemSettings,
     };
-    showSnackbar({
-      text: translateError(t, error).message,
-      action: error.code === "PERMISSION_DENIED" ? settingsAction : undefined,
-    });
+    showErrorSnackbar(thrown, isDenied ? settingsAction : undefined);
   }
 
   function setLock(value: boolean): void {

@@ -1,3 +1,6 @@
+import { editorViews } from "../editor/editorViews";
 import type { ToolViews } from "./ToolView";
 
-export const TOOL_VIEWS: ToolViews = {};
+export const TOOL_VIEWS: ToolViews = {
+  ...editorViews,
+};

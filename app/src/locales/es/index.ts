@@ -1,20 +1,24 @@
 import { common } from "./common";
+import { editor } from "./editor";
 import { errors } from "./errors";
 import { files } from "./files";
 import { home } from "./home";
 import { intake } from "./intake";
 import { jobs } from "./jobs";
+import { pageCanvas } from "./pageCanvas";
 import { settings } from "./settings";
 import { tool } from "./tool";
 import { tools } from "./tools";
 
 export const es = {
   common,
+  editor,
   errors,
   files,
   home,
   intake,
   jobs,
+  pageCanvas,
   settings,
   tool,
   tools,

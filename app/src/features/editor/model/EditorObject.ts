@@ -13,6 +13,11 @@ export type ObjectType = EditOp["type"];
 export type EditorObject<Type extends ObjectType = ObjectType> =
   EditOpOf<Type> & { id: string };
 
+/** An object that the user sees and can select. */
+export type DrawnObject = EditorObject<
+  Exclude<ObjectType, "formValue" | "deleteAnnotation">
+>;
+
 export type PayloadOf<Type extends ObjectType> = EditOpOf<Type>["payload"];
 
 /** Applies the schema's defaults to the payload. */
@@ -38,15 +43,11 @@ export function isShape(editOp: EditOp): editOp is ShapeOp {
   return ["ink", "highlight", "whiteout", "check"].includes(editOp.type);
 }
 
-/** Whether the user sees `editOp` on that page as something to select. */
-export function isDrawnOnPage(editOp: EditOp, pageIndex: number): boolean {
-  switch (editOp.type) {
-    case "formValue":
-    case "deleteAnnotation":
-      return false;
-    case "signature":
-      return editOp.payload.repeatsOnEveryPage || editOp.page === pageIndex + 1;
-    default:
-      return editOp.page === pageIndex + 1;
-  }
+export function isDrawnOnPage(
+  object: EditorObject,
+  pageIndex: number,
+): object is DrawnObject {
+  const isDrawn =
+    object.type !== "formValue" && object.type !== "deleteAnnotation";
+  return isDrawn && object.page === pageIndex + 1;
 }

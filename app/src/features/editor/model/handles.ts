@@ -17,8 +17,6 @@ export interface Handle {
   position: Point;
 }
 
-export const MAX_HANDLE_COUNT = 5;
-
 const LEFT_AND_RIGHT: Point[] = [
   { x: -1, y: 0 },
   { x: 1, y: 0 },

@@ -14,6 +14,7 @@ export const TOUCH_METRICS = {
   selectionTolerance: 14,
   /** The same while a tool places objects, which often sit close together. */
   placementTolerance: 2,
+  annotationTolerance: 6,
   eraserRadius: 10,
   /** Closer samples of a stroke are dropped, which also removes jitter. */
   strokeSampleDistance: 2,

@@ -14,6 +14,7 @@ import { StateView } from "../../../common/components/StateView";
 import { TabScreen, TabTitle } from "../../../common/components/TabScreen";
 import { normalizeSearchText } from "../../../common/formatting/normalizeSearchText";
 import { useBackButton } from "../../../common/hooks/useBackButton";
+import { DraftCards } from "../../editor/drafts/DraftCards";
 import { useToolStrings } from "../../tools/hooks/useToolStrings";
 import { HistoryRow } from "../components/HistoryRow";
 import { groupEntriesByDay } from "../services/groupEntriesByDay";
@@ -105,6 +106,7 @@ export function FilesScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
+        ListHeaderComponent={query === null ? <DraftCards /> : null}
         ListEmptyComponent={emptyState}
         ListFooterComponent={olderCount > 0 ? olderRow : null}
         renderSectionHeader={({ section }) => (

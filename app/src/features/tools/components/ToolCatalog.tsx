@@ -7,6 +7,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "../../../common/components/ChipGroup";
+import { DraftCards } from "../../editor/drafts/DraftCards";
 import { useShortcutsStore } from "../services/shortcutsStore";
 import { EditorBanner } from "./EditorBanner";
 import { ToolGrid } from "./ToolGrid";
@@ -28,6 +29,7 @@ export function ToolCatalog(): ReactElement {
   }));
   return (
     <>
+      <DraftCards maxCount={1} />
       <EditorBanner />
       <ChipGroup
         isScrollable

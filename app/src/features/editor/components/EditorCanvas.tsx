@@ -1,0 +1,72 @@
+import { renderEditedPageQuery } from "@sheaf/common/queries/editorQueries";
+import { useCallback, type ReactElement, type ReactNode } from "react";
+import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
+import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
+import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
+import { useTouchHandler } from "../gestures/useTouchHandler";
+import { getPageRemovals } from "../model/pageRemovals";
+import { ObjectMarkers } from "../objects/ObjectMarkers";
+import { PageObjects } from "../objects/PageObjects";
+import { LiveShape } from "../selection/LiveShape";
+import { Loupe } from "../selection/Loupe";
+import { SelectionOverlay } from "../selection/SelectionOverlay";
+import { useEditor, useEditorState } from "../state/Editor";
+import { getSelectedObject } from "../state/editorStore";
+import { handleTap, isTapImmediate } from "../tools/handleTap";
+import { useDrawing } from "../tools/useDrawing";
+
+function renderLayerContent(layer: PageLayer): ReactElement {
+  return <PageObjects layer={layer} />;
+}
+
+function renderPageOverlay(overlay: PageOverlay): ReactElement {
+  return <ObjectMarkers {...overlay} />;
+}
+
+interface EditorCanvasProps {
+  bottomInset: number;
+  children: ReactNode;
+}
+
+export function EditorCanvas({
+  bottomInset,
+  children,
+}: EditorCanvasProps): ReactElement {
+  const editor = useEditor();
+  const objects = useEditorState(({ history }) => history.objects);
+  const drawing = useDrawing();
+  const touchHandler = useTouchHandler(
+    useEditorState(getSelectedObject),
+    drawing,
+  );
+
+  const getPageRenderer = useCallback(
+    (pageIndex: number) => ({
+      query: renderEditedPageQuery,
+      params: getPageRemovals(objects, pageIndex),
+    }),
+    [objects],
+  );
+  const content = {
+    canvas: editor.canvas,
+    file: editor.file,
+    getPageRenderer,
+    renderLayerContent,
+  };
+
+  return (
+    <PageCanvas
+      {...content}
+      insets={{ bottom: bottomInset }}
+      touchHandler={touchHandler}
+      renderPageOverlay={renderPageOverlay}
+      isTapImmediate={(tap) => isTapImmediate(editor, tap)}
+      onTap={(tap) => handleTap(editor, tap)}
+    >
+      {drawing && <LiveShape object={drawing.template} />}
+      {children}
+      <SelectionOverlay />
+      <Loupe {...content} />
+    </PageCanvas>
+  );
+}

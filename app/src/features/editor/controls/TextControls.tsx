@@ -1,0 +1,138 @@
+import {
+  TEXT_FONT_FAMILIES,
+  type FontFamily,
+} from "@sheaf/common/text/textStyle";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { createStylesHook } from "../../../app/theme/theme";
+import { MIN_TOUCH_SIZE, RADII } from "../../../app/theme/tokens";
+import { AppText } from "../../../common/components/AppText";
+import { Chip } from "../../../common/components/Chip";
+import { ColorSwatches } from "../../../common/components/ColorSwatches";
+import { Icon } from "../../../common/components/Icon";
+import { IconButton } from "../../../common/components/IconButton";
+import { Touchable } from "../../../common/components/Touchable";
+import { TEXT_COLORS } from "../state/toolStyles";
+import { ChipRow, FloatingBar } from "./FloatingBar";
+import { FontSizeStepper } from "./FontSizeStepper";
+import type { StyleControlsProps } from "./StyleControlsProps";
+
+const NEXT_ALIGNMENT = {
+  left: "center",
+  center: "right",
+  right: "left",
+} as const;
+
+/** Replaced text can have a font that the bar does not offer. */
+function getFontCategory(
+  fontFamily: FontFamily,
+): (typeof TEXT_FONT_FAMILIES)[number] {
+  if (fontFamily === "serif" || fontFamily === "caladea") return "serif";
+  return fontFamily === "mono" ? "mono" : "sans";
+}
+
+export function TextControls({
+  value,
+  onChange,
+}: StyleControlsProps<"text">): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [openMenu, setOpenMenu] = useState<"font" | "color" | null>(null);
+  const toggleMenu = (menu: typeof openMenu): void =>
+    setOpenMenu(menu === openMenu ? null : menu);
+  const fontCategory = getFontCategory(value.fontFamily);
+
+  return (
+    <>
+      {openMenu === "font" && (
+        <FloatingBar>
+          <ChipRow>
+            {TEXT_FONT_FAMILIES.map((fontFamily) => (
+              <Chip
+                key={fontFamily}
+                label={t(`editor.text.fonts.${fontFamily}`)}
+                isSelected={fontFamily === fontCategory}
+                onPress={() => {
+                  onChange({ fontFamily });
+                  setOpenMenu(null);
+                }}
+              />
+            ))}
+          </ChipRow>
+        </FloatingBar>
+      )}
+      {openMenu === "color" && (
+        <FloatingBar>
+          <ColorSwatches
+            label={t("editor.color")}
+            presets={TEXT_COLORS}
+            value={value.color}
+            onChange={(color) => onChange({ color })}
+          />
+        </FloatingBar>
+      )}
+      <FloatingBar isWide>
+        <Touchable
+          aria-label={t("editor.text.font")}
+          aria-expanded={openMenu === "font"}
+          onPress={() => toggleMenu("font")}
+          style={[styles.button, styles.font]}
+        >
+          <AppText variant="bodyStrong">
+            {t(`editor.text.fonts.${fontCategory}`)}
+          </AppText>
+          <Icon name="menu-down" size={20} />
+        </Touchable>
+        <FontSizeStepper
+          value={value.fontSize}
+          onChange={(fontSize) => onChange({ fontSize })}
+        />
+        <IconButton
+          icon="format-bold"
+          label={t("editor.text.bold")}
+          isChecked={value.bold}
+          onPress={() => onChange({ bold: !value.bold })}
+        />
+        <IconButton
+          icon="format-italic"
+          label={t("editor.text.italic")}
+          isChecked={value.italic}
+          onPress={() => onChange({ italic: !value.italic })}
+        />
+        <Touchable
+          aria-label={t("editor.color")}
+          aria-expanded={openMenu === "color"}
+          onPress={() => toggleMenu("color")}
+          style={styles.button}
+        >
+          <View style={[styles.swatch, { backgroundColor: value.color }]} />
+        </Touchable>
+        <IconButton
+          icon={`format-align-${value.align}`}
+          size={22}
+          label={t(`editor.text.alignments.${value.align}`)}
+          onPress={() => onChange({ align: NEXT_ALIGNMENT[value.align] })}
+        />
+      </FloatingBar>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  font: { paddingLeft: 10 },
+  swatch: {
+    width: 26,
+    height: 26,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+    borderColor: colors.textSecondary,
+  },
+}));

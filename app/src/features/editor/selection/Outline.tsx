@@ -1,0 +1,70 @@
+import { inflateRect } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import type { ReactElement } from "react";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { createStylesHook } from "../../../app/theme/theme";
+import { getLivePlacement } from "../../../common/pageCanvas/CanvasMotion";
+import { toCanvasRect } from "../../../common/pageCanvas/viewport";
+import type { LiveEdit } from "../gestures/LiveEdit";
+import { useEditor } from "../state/Editor";
+
+/** In pixels. A guide has no thickness of its own. */
+const MARGINS = { selected: 2, offered: 2, guide: 0.5 };
+
+export interface PageFrame {
+  page: number;
+  rect: Rect;
+  rotation?: number;
+}
+
+interface OutlineProps {
+  variant: keyof typeof MARGINS;
+  /** A worklet. Null hides the outline. */
+  getFrame(edit: LiveEdit | null): PageFrame | null;
+}
+
+/** A line around a rectangle of a page, equally thin at every zoom. */
+export function Outline({ variant, getFrame }: OutlineProps): ReactElement {
+  const styles = useStyles();
+  const { liveEdit, canvas } = useEditor();
+  const { motion } = canvas;
+  const margin = MARGINS[variant];
+  const position = useAnimatedStyle(() => {
+    const frame = getFrame(liveEdit.get());
+    if (!frame) return { opacity: 0 };
+    const placement = getLivePlacement(motion, frame.page - 1);
+    const { x, y, w, h } = inflateRect(
+      toCanvasRect(placement, frame.rect),
+      margin,
+    );
+    return {
+      opacity: 1,
+      width: w,
+      height: h,
+      transform: [
+        { translateX: x },
+        { translateY: y },
+        { rotate: `${frame.rotation ?? 0}deg` },
+      ],
+    };
+  });
+  return (
+    <Animated.View
+      testID={`${variant}-outline`}
+      style={[styles.outline, styles[variant], position]}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  outline: {
+    position: "absolute",
+    left: 0,
+    top: 0,
+    borderColor: colors.primaryOnPaper,
+    pointerEvents: "none",
+  },
+  selected: { borderWidth: 1, borderRadius: 2 },
+  offered: { borderWidth: 1, borderRadius: 2, borderStyle: "dashed" },
+  guide: { backgroundColor: colors.guide },
+}));

@@ -1,0 +1,142 @@
+import { clamp } from "@sheaf/common/clamp";
+import { intersectRects } from "@sheaf/common/geometry/rects";
+import type { Point, Rect } from "@sheaf/common/geometry/types";
+import type {
+  Comb,
+  ReplaceableText,
+  RuledLine,
+} from "@sheaf/common/queries/editorQueries";
+import {
+  BASELINE_RATIO,
+  LINE_HEIGHT_RATIO,
+} from "@sheaf/common/text/textStyle";
+import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
+import {
+  createObject,
+  withPayload,
+  type EditorObject,
+} from "../model/EditorObject";
+import type { ToolStyles } from "../state/toolStyles";
+
+type TextObject = EditorObject<"text">;
+type Style = ToolStyles["text"];
+
+// In font sizes.
+const RULE_CLEARANCE = 0.18;
+const RULE_INDENT = 0.25;
+/** A tap further along a rule than this many font sizes writes there, not at its start. */
+const MAX_JUMP_TO_RULE_START = 24;
+
+function createTextAt(
+  pageIndex: number,
+  { x, y }: Point,
+  style: Style,
+): TextObject {
+  return createObject({
+    type: "text",
+    page: pageIndex + 1,
+    rect: { x, y, w: style.fontSize, h: style.fontSize * LINE_HEIGHT_RATIO },
+    payload: { ...style, text: "", hasAutoWidth: true },
+  });
+}
+
+export function createFreeText(tap: PagePoint, style: Style): TextObject {
+  const y = tap.y - (style.fontSize * LINE_HEIGHT_RATIO) / 2;
+  return createTextAt(tap.pageIndex, { x: tap.x, y }, style);
+}
+
+/** Starts at the left end of the rule, unless one of `occupiedRects` is in the way. */
+export function createTextOnRule(
+  tap: PagePoint,
+  style: Style,
+  rule: RuledLine,
+  occupiedRects: readonly Rect[],
+): TextObject {
+  const { fontSize } = style;
+  const y = rule.y - fontSize * (RULE_CLEARANCE + BASELINE_RATIO);
+  const startX = rule.x + fontSize * RULE_INDENT;
+  const tapX = clamp(
+    tap.x - fontSize / 2,
+    startX,
+    rule.x + rule.width - fontSize,
+  );
+  const leadIn = { x: startX, y: y + fontSize / 2, w: tapX - startX, h: 1 };
+  const startsAtTap =
+    leadIn.w > fontSize * MAX_JUMP_TO_RULE_START ||
+    occupiedRects.some((rect) => intersectRects(rect, leadIn));
+  return createTextAt(
+    tap.pageIndex,
+    { x: startsAtTap ? tapX : startX, y },
+    { ...style, align: "left" },
+  );
+}
+
+/** The font is monospaced, which lets the input space its letters to the cells. */
+export function createTextInComb(
+  pageIndex: number,
+  style: Style,
+  { rect, cellWidth, printedCellIndexes }: Comb,
+): TextObject {
+  const fontSize = Math.min(
+    style.fontSize,
+    Math.ceil(Math.min(rect.h, cellWidth)),
+  );
+  const h = fontSize * LINE_HEIGHT_RATIO;
+  return createObject({
+    type: "text",
+    page: pageIndex + 1,
+    rect: { ...rect, y: rect.y + (rect.h - h) / 2, h },
+    payload: {
+      ...style,
+      text: "",
+      fontFamily: "mono",
+      fontSize,
+      align: "left",
+      cellWidth,
+      printedCellIndexes,
+    },
+  });
+}
+
+export function createReplacement(
+  pageIndex: number,
+  { rect, replacedRect, ...payload }: ReplaceableText,
+): TextObject {
+  const page = pageIndex + 1;
+  return createObject({
+    type: "text",
+    page,
+    rect,
+    payload: {
+      ...payload,
+      hasAutoWidth: true,
+      replacedArea: { page, rect: replacedRect },
+    },
+  });
+}
+
+/** A new font size keeps the first baseline, so that the text stays on its rule. */
+export function restyleText(
+  object: TextObject,
+  changes: Partial<Style>,
+): TextObject {
+  const { rect, payload } = object;
+  const growth = (changes.fontSize ?? payload.fontSize) - payload.fontSize;
+  const y = rect.y - growth * BASELINE_RATIO;
+  const h = rect.h + growth * LINE_HEIGHT_RATIO;
+  return withPayload<"text">({ ...object, rect: { ...rect, y, h } }, changes);
+}
+
+/** Leaves a space in each printed cell of a comb, so that the input shows every letter where it is saved. */
+export function skipPrintedCells(
+  text: string,
+  printedCellIndexes: readonly number[],
+): string {
+  const cells: string[] = [];
+  for (const character of text) {
+    const isPrinted = printedCellIndexes.includes(cells.length);
+    if (isPrinted) cells.push(" ");
+    if (!isPrinted || !/[\s/.:()-]/.test(character)) cells.push(character);
+  }
+  return cells.join("");
+}

@@ -1,0 +1,86 @@
+import type { Point } from "@sheaf/common/geometry/types";
+import { LIGHT_PALETTE } from "../../../app/theme/palettes";
+import { UNPLACED, type Drawing } from "../gestures/createDrawingHandler";
+import {
+  createObject,
+  withPayload,
+  type EditorObject,
+} from "../model/EditorObject";
+import {
+  getDistanceToAnnotation,
+  getDistanceToObject,
+} from "../model/hitTesting";
+import { TOUCH_METRICS } from "../model/touchMetrics";
+import { changeObjects, getObjects } from "../state/actions";
+import {
+  createAnnotationDeletion,
+  listAnnotations,
+} from "../state/annotations";
+import type { Editor } from "../state/Editor";
+
+/** Adds points until none are more than `spacing` apart, so that a fast swipe skips nothing. */
+function subdivideStroke(points: readonly Point[], spacing: number): Point[] {
+  return points.flatMap((start, index) => {
+    const end = points[index + 1] ?? start;
+    const count = Math.max(
+      1,
+      Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / spacing),
+    );
+    return Array.from({ length: count }, (_, step) => ({
+      x: start.x + ((end.x - start.x) * step) / count,
+      y: start.y + ((end.y - start.y) * step) / count,
+    }));
+  });
+}
+
+async function eraseStrokes(
+  editor: Editor,
+  trail: EditorObject,
+): Promise<void> {
+  if (trail.type !== "highlight") return;
+  const radius = trail.payload.strokeWidth / 2;
+  const points = subdivideStroke(trail.payload.points, radius);
+  const strokes = getObjects(editor).filter(
+    ({ type, page }) => type === "ink" && page === trail.page,
+  );
+  const annotations = (await listAnnotations(editor, trail.page - 1)).filter(
+    ({ kind }) => kind === "ink",
+  );
+  changeObjects(editor, {
+    removedIds: strokes
+      .filter((stroke) =>
+        points.some((point) => getDistanceToObject(stroke, point) <= radius),
+      )
+      .map(({ id }) => id),
+    upserts: annotations
+      .filter((annotation) =>
+        points.some(
+          (point) => getDistanceToAnnotation(annotation, point) <= radius,
+        ),
+      )
+      .map((annotation) =>
+        createAnnotationDeletion(trail.page - 1, annotation),
+      ),
+  });
+}
+
+/** Leaves a grey trail under the finger, and then removes each whole pen stroke that it crosses. */
+export function createEraserDrawing(editor: Editor): Drawing {
+  const template = createObject({
+    ...UNPLACED,
+    type: "highlight",
+    payload: { color: LIGHT_PALETTE.paperLine },
+  });
+  return {
+    template,
+    buildObject: ({ pageIndex, scale, points }) => {
+      "worklet";
+      const strokeWidth = (2 * TOUCH_METRICS.eraserRadius) / scale;
+      return withPayload<"highlight">(
+        { ...template, page: pageIndex + 1 },
+        { points, strokeWidth },
+      );
+    },
+    onFinish: (trail) => eraseStrokes(editor, trail),
+  };
+}

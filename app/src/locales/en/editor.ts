@@ -1,0 +1,97 @@
+export const editor = {
+  undo: "Undo",
+  redo: "Redo",
+  save: "Save",
+  color: "Colour",
+  tools: {
+    text: { name: "Text", hint: "Tap to type, or tap text to change it" },
+    image: { name: "Image", hint: "Choose a picture to put on the page" },
+    pen: { name: "Pen", hint: "Draw with one finger, scroll with two" },
+    highlight: {
+      name: "Highlight",
+      hint: "Drag over text, scroll with two fingers",
+    },
+    whiteout: {
+      name: "White-out",
+      hint: "Drag a box to remove what’s under it",
+    },
+    check: { name: "Check", hint: "Tap a box to mark it" },
+    sign: { name: "Sign", hint: "Tap where you want to sign" },
+  },
+  objects: {
+    text: "Text: {{text}}",
+    image: "Picture",
+    ink: "Drawing",
+    highlight: "Highlight",
+    whiteout: "White-out",
+    check: "Check mark",
+    signature: "Signature",
+  },
+  menu: {
+    editText: "Edit text",
+    addText: "Add text",
+    duplicate: "Duplicate",
+    bringForward: "Bring forward",
+    delete: "Delete",
+  },
+  text: {
+    input: "Text on the page",
+    font: "Font",
+    fonts: { sans: "Sans", serif: "Serif", mono: "Mono" },
+    smaller: "Smaller text",
+    larger: "Larger text",
+    bold: "Bold",
+    italic: "Italic",
+    alignments: {
+      left: "Alignment: left",
+      center: "Alignment: centre",
+      right: "Alignment: right",
+    },
+    missingCharacters: "These characters can’t be saved: {{characters}}",
+  },
+  image: {
+    photos: "Photos",
+    documents: "Files",
+    camera: "Camera",
+    opacity: "Opacity",
+  },
+  pen: {
+    width: "Line width",
+    shape: "Shapes",
+    shapes: {
+      freehand: "Freehand",
+      line: "Line",
+      arrow: "Arrow",
+      rectangle: "Rectangle",
+      ellipse: "Ellipse",
+    },
+    eraser: "Eraser",
+    eraserHint: "Swipe across a stroke to erase it",
+  },
+  highlight: {
+    highlight: "Marker",
+    underline: "Underline",
+    strikeout: "Strike-through",
+  },
+  whiteout: { matchPaper: "Match paper", white: "White" },
+  check: { tick: "Tick", cross: "Cross", dot: "Dot" },
+  close: {
+    title: "Keep your edits?",
+    message:
+      "They aren’t saved to a PDF yet. A draft lets you continue later from Files.",
+    keepDraft: "Keep draft",
+    discard: "Discard",
+  },
+  signedFile: {
+    title: "This PDF is digitally signed",
+    message:
+      "Removing or changing its text makes the signature invalid in the saved copy. Everything else that you add keeps it.",
+    confirm: "Edit anyway",
+  },
+  draft: {
+    editCount_one: "{{count}} unsaved edit",
+    editCount_other: "{{count}} unsaved edits",
+    continue: "Continue",
+    discarded: "Draft discarded",
+  },
+};
