@@ -15,6 +15,7 @@ import {
   transformRect,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
+import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
 import { formatMatrix, PageContentWriter } from "../objects/PageContentWriter";
 import { getResolver, registerObject } from "../objects/readObjects";
 import {
@@ -32,11 +33,6 @@ import {
   readAnnotations,
 } from "./readAnnotations";
 import { removeAnnotations } from "./removeAnnotations";
-
-export interface FlattenOptions {
-  flattensFields: boolean;
-  flattensAnnotations: boolean;
-}
 
 /** ISO 32000, 12.5.5: the appearance's transformed box is fitted to the annotation's rectangle. */
 function getPlacementMatrix(

@@ -1,5 +1,9 @@
 import { PdfArray, PdfDict, type PDF } from "@libpdf/core";
-import { getResolver, resolveObject } from "../objects/readObjects";
+import {
+  clearEntries,
+  getResolver,
+  resolveObject,
+} from "../objects/readObjects";
 import { getSubtype, readAnnotations } from "./readAnnotations";
 
 /** Keeps the items of `owner[key]`, an array or one item, that are not `isRemoved`. Returns how many remain. */
@@ -94,7 +98,6 @@ export function removeAnnotations(
     pruneFields(pdf, removed);
   pruneStructureTree(pdf, removed);
   // An action or a reply can still refer to one, which would keep its data in the file.
-  for (const dict of removed)
-    for (const key of [...dict.keys()]) dict.delete(key);
+  removed.forEach(clearEntries);
   return matchCount;
 }

@@ -21,7 +21,7 @@ import { formatNumber } from "./serializeObject";
 
 const STREAM_SEPARATOR = strToU8("\n");
 
-type ResourceCategory = "ExtGState" | "Font" | "Properties" | "XObject";
+export type ResourceCategory = "ExtGState" | "Font" | "Properties" | "XObject";
 
 export function formatMatrix(matrix: Matrix): string {
   return `${matrix.map(formatNumber).join(" ")} cm`;

@@ -24,6 +24,7 @@ interface RevisionOptions {
   sourceBytes: Uint8Array;
   /** The file offset of the revision's first byte. */
   startOffset: number;
+  omitsEncryption?: boolean;
   formatRef(ref: PdfRef): string;
 }
 
@@ -35,14 +36,18 @@ export class RevisionWriter {
   private readonly xrefEntries: XrefEntry[] = [];
   private readonly sourceNames: SourceNames;
   private readonly chunks: Uint8Array[] = [];
+  private readonly securityHandler: PDF["context"]["info"]["securityHandler"];
   private pendingText = "";
   private offset: number;
 
   constructor(
-    private readonly pdf: PDF,
+    pdf: PDF,
     private readonly options: RevisionOptions,
   ) {
     this.offset = options.startOffset;
+    this.securityHandler = options.omitsEncryption
+      ? null
+      : pdf.context.info.securityHandler;
     this.sourceNames = new SourceNames(pdf, options.sourceBytes);
   }
 
@@ -77,7 +82,7 @@ export class RevisionWriter {
       data = zlibSync(data);
       entries += "/Filter/FlateDecode";
     }
-    const { securityHandler } = this.pdf.context.info;
+    const { securityHandler } = this;
     if (securityHandler?.shouldEncryptStream(type))
       data = securityHandler.encryptStream(
         data,
@@ -143,7 +148,7 @@ export class RevisionWriter {
     sourceNumber: number,
     id: ObjectId | null,
   ): SerializeHooks {
-    const { securityHandler } = this.pdf.context.info;
+    const { securityHandler } = this;
     return {
       formatRef: this.options.formatRef,
       findNameToken: (name) => this.sourceNames.findToken(name, sourceNumber),

@@ -80,3 +80,12 @@ export function decodeStream(pdf: PDF, stream: PdfStream): Uint8Array {
 export function registerObject(pdf: PDF, object: PdfObject): PdfRef {
   return pdf.context.register(object);
 }
+
+/** Returns a new dictionary with those of `keys` that `dict` has. */
+export function pickEntries(dict: PdfDict, keys: readonly string[]): PdfDict {
+  return new PdfDict([...dict].filter(([key]) => keys.includes(key.value)));
+}
+
+export function clearEntries(dict: PdfDict): void {
+  for (const key of [...dict.keys()]) dict.delete(key);
+}

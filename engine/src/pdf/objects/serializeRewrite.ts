@@ -22,6 +22,14 @@ export interface RewriteOptions {
   forcesObjectStreams?: boolean;
 }
 
+interface RewriteScope {
+  sourceBytes: Uint8Array;
+  /** The objects that it reaches are written. */
+  trailer: PdfDict;
+  /** References to these are written as null. */
+  omittedObjects?: ReadonlySet<PdfObject>;
+}
+
 interface QueuedObject {
   id: ObjectId;
   object: PdfObject;
@@ -29,8 +37,8 @@ interface QueuedObject {
 }
 
 /** libpdf decrypts this dictionary's strings like any others, so they are restored. */
-function readEncryptDict(pdf: PDF): PdfDict | null {
-  const { trailer, securityHandler } = pdf.context.info;
+function readEncryptDict(pdf: PDF, trailer: PdfDict): PdfDict | null {
+  const { securityHandler } = pdf.context.info;
   const dict = resolveObject(pdf, trailer.get("Encrypt"));
   if (!securityHandler || !(dict instanceof PdfDict)) return null;
   const { encryption } = securityHandler;
@@ -54,7 +62,7 @@ function createFileId(): PdfArray {
 }
 
 /** Numbers each object at its first reference, so unreachable objects are never written. */
-class Rewriter {
+export class Rewriter {
   private readonly writer: RevisionWriter;
   private readonly queue: QueuedObject[] = [];
   private readonly refBySourceNumber = new Map<number, string>();
@@ -63,16 +71,17 @@ class Rewriter {
 
   constructor(
     private readonly pdf: PDF,
-    sourceBytes: Uint8Array,
+    private readonly scope: RewriteScope,
   ) {
     this.writer = new RevisionWriter(pdf, {
-      sourceBytes,
+      sourceBytes: scope.sourceBytes,
+      omitsEncryption: !scope.trailer.has("Encrypt"),
       startOffset: 0,
       formatRef: (ref) => this.formatRef(ref),
     });
   }
 
-  *serialize(version: string): Generator<Uint8Array> {
+  *serializeFile(version: string): Generator<Uint8Array> {
     const { writer, members } = this;
     const usesObjectStreams = version >= OBJECT_STREAM_VERSION;
     writer.writeText(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
@@ -105,7 +114,7 @@ class Rewriter {
     const knownRef = this.refBySourceNumber.get(sourceNumber);
     if (knownRef) return knownRef;
     const object = this.pdf.getObject(ref);
-    if (!object) return "null";
+    if (!object || this.scope.omittedObjects?.has(object)) return "null";
     const id = this.allocateId();
     this.queue.push({ id, object, sourceNumber });
     this.refBySourceNumber.set(sourceNumber, `${id.objectNumber} 0 R`);
@@ -114,7 +123,7 @@ class Rewriter {
 
   private serializeTrailerEntries(): string {
     const { pdf, writer } = this;
-    const { trailer } = pdf.context.info;
+    const { trailer } = this.scope;
     const values = {
       Root: trailer.get("Root"),
       Info: resolveObject(pdf, trailer.get("Info")) && trailer.get("Info"),
@@ -123,7 +132,7 @@ class Rewriter {
     const entries = Object.entries(values).map(([key, value]) =>
       value ? `/${key} ${writer.serializeUnencrypted(value)}` : "",
     );
-    const encryptDict = readEncryptDict(pdf);
+    const encryptDict = readEncryptDict(pdf, trailer);
     if (encryptDict) {
       const id = this.allocateId();
       writer.writeSerialized(id, writer.serializeUnencrypted(encryptDict));
@@ -169,7 +178,8 @@ export function serializeRewrite(
   const raisesVersion =
     (forcesObjectStreams || pdf.usesXRefStreams) &&
     pdf.version < OBJECT_STREAM_VERSION;
-  return new Rewriter(pdf, sourceBytes).serialize(
-    raisesVersion ? OBJECT_STREAM_VERSION : pdf.version,
-  );
+  return new Rewriter(pdf, {
+    sourceBytes,
+    trailer: pdf.context.info.trailer,
+  }).serializeFile(raisesVersion ? OBJECT_STREAM_VERSION : pdf.version);
 }

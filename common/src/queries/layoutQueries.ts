@@ -1,0 +1,29 @@
+import type { Rect } from "../geometry/types";
+import type { OptionValues } from "../model/job";
+import type { Metadata } from "../tools/layout/editMetadataTool";
+import type { ToolId } from "../tools/toolIds";
+import type { PreviewImage } from "./documentQueries";
+import { defineQuery } from "./QueryDefinition";
+
+export interface LayoutPreviewParams {
+  toolId: ToolId;
+  options: OptionValues;
+  locale: string;
+  /** A page of the output. */
+  pageIndex: number;
+  maxSidePixels: number;
+}
+
+/** Renders one page of the output that a layout tool would produce. */
+export const previewLayoutQuery = defineQuery<
+  LayoutPreviewParams,
+  PreviewImage
+>("previewLayout");
+
+/** Returns the area of a page that is not blank margin, or null for a blank page. */
+export const findContentRectQuery = defineQuery<
+  { pageIndex: number },
+  Rect | null
+>("findContentRect");
+
+export const getMetadataQuery = defineQuery<null, Metadata>("getMetadata");

@@ -1,0 +1,163 @@
+import * as z from "zod";
+import { colorSchema } from "../../editor/editOpBase";
+import { IMAGE_MIME_TYPES } from "../../images/imageTypes";
+import { EDGE_POSITIONS, STAMP_POSITIONS } from "../../layout/positions";
+import { NUMERAL_STYLES, toToken } from "../../layout/templates";
+import { TEXT_FONT_FAMILIES } from "../../text/textStyle";
+import { defineTool } from "../ToolDefinition";
+import { findPageSelectionIssues } from "../validateOptions";
+import {
+  LAYOUT_WORKER,
+  MARGIN_TEXT_FIELDS,
+  marginTextSchema,
+  pageRangesSchema,
+  requireOption,
+  STAMP_COLORS,
+  stampTextSchema,
+} from "./layoutOptions";
+
+const MAX_START_NUMBER = 9_999_999;
+const ANGLE_RANGE = { min: -90, max: 90 };
+const SIZE_RANGE = { min: 0.1, max: 1 };
+
+/** A stamp is appended as a revision, so the signed bytes stay intact. */
+const STAMP_TOOL = {
+  workerName: LAYOUT_WORKER,
+  invalidatesSignature: () => false,
+};
+
+const pageNumbersSchema = marginTextSchema.extend({
+  position: z.enum(EDGE_POSITIONS).default("bottomCenter"),
+  template: stampTextSchema
+    .includes(toToken("page"), { error: "PAGE_TOKEN_MISSING" })
+    .default(toToken("page")),
+  numeralStyle: z.enum(NUMERAL_STYLES).default("decimal"),
+  /** The number of the first page in `pageRanges`. */
+  startNumber: z.int().min(0).max(MAX_START_NUMBER).default(1),
+});
+
+export type PageNumbersOptions = z.infer<typeof pageNumbersSchema>;
+
+export const pageNumbersTool = defineTool<PageNumbersOptions>({
+  ...STAMP_TOOL,
+  id: "page-numbers",
+  optionsSchema: pageNumbersSchema,
+  fields: [
+    { name: "position", kind: "chips", values: EDGE_POSITIONS },
+    { name: "template", kind: "text" },
+    { name: "numeralStyle", kind: "segments", values: NUMERAL_STYLES },
+    { name: "startNumber", kind: "integer" },
+    ...MARGIN_TEXT_FIELDS,
+  ],
+  findIssues: findPageSelectionIssues,
+});
+
+const headerFooterSchema = marginTextSchema.extend({
+  topLeft: stampTextSchema.default("{file}"),
+  topCenter: stampTextSchema.default(""),
+  topRight: stampTextSchema.default("{date}"),
+  bottomLeft: stampTextSchema.default(""),
+  bottomCenter: stampTextSchema.default("{page} / {total}"),
+  bottomRight: stampTextSchema.default(""),
+});
+
+export type HeaderFooterOptions = z.infer<typeof headerFooterSchema>;
+
+export const headerFooterTool = defineTool<HeaderFooterOptions>({
+  ...STAMP_TOOL,
+  id: "header-footer",
+  optionsSchema: headerFooterSchema,
+  fields: MARGIN_TEXT_FIELDS,
+  findIssues: (options, inputs) => [
+    ...requireOption(
+      EDGE_POSITIONS.some((position) => options[position].trim()),
+      "topLeft",
+      "STAMP_TEXT_EMPTY",
+    ),
+    ...findPageSelectionIssues(options, inputs),
+  ],
+});
+
+const watermarkSchema = z.object({
+  kind: z.enum(["text", "image"]).default("text"),
+  text: stampTextSchema.default("CONFIDENTIAL"),
+  /** The name of the Job's attachment. */
+  imageName: z.string().default(""),
+  arrangement: z.enum(["single", "tiled"]).default("single"),
+  position: z.enum(STAMP_POSITIONS).default("center"),
+  opacity: z.number().min(0).max(1).default(0.3),
+  /** Degrees counterclockwise. */
+  angle: z.number().min(ANGLE_RANGE.min).max(ANGLE_RANGE.max).default(45),
+  /** A fraction of the largest size that fits the page. */
+  size: z.number().min(SIZE_RANGE.min).max(SIZE_RANGE.max).default(0.8),
+  fontFamily: z.enum(TEXT_FONT_FAMILIES).default("sans"),
+  color: colorSchema.default("#64748b"),
+  pageRanges: pageRangesSchema,
+});
+
+export type WatermarkOptions = z.infer<typeof watermarkSchema>;
+
+const isTextWatermark = ({ kind }: WatermarkOptions): boolean =>
+  kind === "text";
+
+export const watermarkTool = defineTool<WatermarkOptions>({
+  ...STAMP_TOOL,
+  id: "watermark",
+  attachmentTypes: IMAGE_MIME_TYPES,
+  optionsSchema: watermarkSchema,
+  fields: [
+    { name: "kind", kind: "segments", values: ["text", "image"] },
+    { name: "text", kind: "text", isVisible: isTextWatermark },
+    {
+      name: "imageName",
+      kind: "text",
+      isVisible: ({ kind }) => kind === "image",
+    },
+    { name: "arrangement", kind: "segments", values: ["single", "tiled"] },
+    {
+      name: "opacity",
+      kind: "slider",
+      min: 0.05,
+      max: 1,
+      step: 0.05,
+      unit: "fraction",
+    },
+    {
+      name: "size",
+      kind: "slider",
+      ...SIZE_RANGE,
+      step: 0.05,
+      unit: "fraction",
+    },
+    { name: "angle", kind: "slider", ...ANGLE_RANGE, step: 5, unit: "degrees" },
+    {
+      name: "color",
+      kind: "color",
+      presets: STAMP_COLORS,
+      isVisible: isTextWatermark,
+    },
+    {
+      name: "fontFamily",
+      kind: "segments",
+      values: TEXT_FONT_FAMILIES,
+      isVisible: isTextWatermark,
+    },
+    {
+      name: "position",
+      kind: "chips",
+      values: STAMP_POSITIONS,
+      isVisible: ({ arrangement }) => arrangement === "single",
+    },
+    { name: "pageRanges", kind: "pageRanges" },
+  ],
+  findIssues: (options, inputs) => [
+    ...(isTextWatermark(options)
+      ? requireOption(options.text.trim() !== "", "text", "STAMP_TEXT_EMPTY")
+      : requireOption(
+          options.imageName !== "",
+          "imageName",
+          "STAMP_IMAGE_MISSING",
+        )),
+    ...findPageSelectionIssues(options, inputs),
+  ],
+});

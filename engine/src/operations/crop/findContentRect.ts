@@ -1,0 +1,74 @@
+import { transformRect } from "@sheaf/common/geometry/matrix";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { getMedian } from "@sheaf/common/getMedian";
+import type { Raster } from "../../messaging/Raster";
+import type { PdfDocument } from "../../pdf/PdfDocument";
+import { rasterizePage } from "../../pdf/rasterizePage";
+
+const RASTER_OPTIONS = { pixelsPerPoint: 2, maxPixelCount: 200_000 };
+const WHITE = 255;
+/** A darker border is a design or a photo, and not a margin. */
+const MIN_PAPER_LEVEL = 150;
+/** How much darker than the paper a pixel of content is. Scanned paper is uneven. */
+const WHITE_PAPER_CONTRAST = 6;
+const SCANNED_PAPER_CONTRAST = 28;
+
+/** Returns the darkest channel, so that yellow counts as content. */
+function getLevel(pixel: number = 0): number {
+  return Math.min(pixel & WHITE, (pixel >> 8) & WHITE, (pixel >> 16) & WHITE);
+}
+
+function measurePaperLevel(pixels: Uint32Array, width: number): number {
+  const border = [...pixels.subarray(0, width), ...pixels.subarray(-width)];
+  for (let rowEnd = width; rowEnd < pixels.length; rowEnd += width)
+    border.push(...pixels.subarray(rowEnd - 1, rowEnd + 1));
+  return getMedian(border.map(getLevel));
+}
+
+function findContentPixels({ buffer, width, height }: Raster): Rect | null {
+  const pixels = new Uint32Array(buffer);
+  const paperLevel = measurePaperLevel(pixels, width);
+  if (paperLevel < MIN_PAPER_LEVEL) return { x: 0, y: 0, w: width, h: height };
+  const threshold =
+    paperLevel -
+    (paperLevel === WHITE ? WHITE_PAPER_CONTRAST : SCANNED_PAPER_CONTRAST);
+
+  let [left, top, right, bottom] = [width, height, 0, 0];
+  for (let y = 0; y < height; y++) {
+    const row = pixels.subarray(y * width, (y + 1) * width);
+    let [start, end] = [0, width];
+    while (start < end && getLevel(row[start]) > threshold) start++;
+    if (start === end) continue;
+    while (end > right && getLevel(row[end - 1]) > threshold) end--;
+    [left, top, right, bottom] = [
+      Math.min(left, start),
+      Math.min(top, y),
+      end,
+      y + 1,
+    ];
+  }
+  return right > left
+    ? { x: left, y: top, w: right - left, h: bottom - top }
+    : null;
+}
+
+/** Returns the bounds of what a page shows, or null if it is blank. It renders, so scans work too. */
+export function findContentRect(
+  document: PdfDocument,
+  pageIndex: number,
+): Rect | null {
+  const raster = rasterizePage(document, pageIndex, RASTER_OPTIONS);
+  const rect = findContentPixels(raster);
+  const { width, height } = document.getPageSize(pageIndex);
+  return (
+    rect &&
+    transformRect(rect, [
+      width / raster.width,
+      0,
+      0,
+      height / raster.height,
+      0,
+      0,
+    ])
+  );
+}

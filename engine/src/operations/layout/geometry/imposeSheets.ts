@@ -1,0 +1,139 @@
+import {
+  PdfArray,
+  PdfDict,
+  PdfName,
+  PdfStream,
+  type PDF,
+  type PdfObject,
+  type PdfRef,
+} from "@libpdf/core";
+import { getRectToRectMatrix } from "@sheaf/common/geometry/createMatrix";
+import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
+import {
+  getPdfToDisplayMatrix,
+  toDisplayedRect,
+} from "@sheaf/common/geometry/pageTransform";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import { strToU8 } from "fflate";
+import { createForm } from "../../../pdf/objects/createForm";
+import {
+  getContentStreams,
+  readPageContent,
+} from "../../../pdf/objects/PageContentWriter";
+import {
+  clearEntries,
+  createNumberArray,
+  findInherited,
+  getResolver,
+  pickEntries,
+} from "../../../pdf/objects/readObjects";
+import { INHERITED_PAGE_KEYS } from "../../../pdf/objects/saveExcerpt";
+import { readAnnotations } from "../../../pdf/annotations/readAnnotations";
+import { transformOperators } from "../../../pdf/writing/operators";
+import type { LayoutPage } from "../PageLayout";
+import { movePageObjects, type PageMove } from "./movePageObjects";
+
+/** They describe the old pages. */
+const OBSOLETE_CATALOG_KEYS = [
+  "MarkInfo",
+  "PageLabels",
+  "PageLayout",
+  "StructTreeRoot",
+  "Threads",
+];
+
+export interface Sheet {
+  size: Size;
+  /** Each rect is in the sheet's displayed points. */
+  placements: { page: LayoutPage; rect: Rect }[];
+  /** Drawn over the pages, in displayed points. */
+  overlayOperators: string;
+  overlayResources?: Record<string, PdfObject>;
+}
+
+function registerPageForm(
+  pdf: PDF,
+  { dict: page, geometry }: LayoutPage,
+): PdfRef {
+  const [stream, ...otherStreams] = getContentStreams(pdf, page);
+  // A single stream is reused without decoding it.
+  const onlyStream = otherStreams.length === 0 ? stream : undefined;
+  const form = createForm(
+    onlyStream?.data ?? readPageContent(pdf, page),
+    geometry.cropBox,
+    {
+      Resources: findInherited(pdf, page, "Resources") ?? new PdfDict(),
+    },
+  );
+  const filterEntries = onlyStream
+    ? pickEntries(onlyStream, ["Filter", "DecodeParms"])
+    : [];
+  for (const [key, value] of [
+    ...filterEntries,
+    ...pickEntries(page, ["Group"]),
+  ])
+    form.set(key, value);
+  return pdf.register(form);
+}
+
+function registerSheet(
+  pdf: PDF,
+  sheet: Sheet,
+  moves: Map<PdfDict, PageMove>,
+): PdfRef {
+  const { width, height } = sheet.size;
+  const displayToPdf: Matrix = [1, 0, 0, -1, 0, height];
+  const [forms, annotations] = [new PdfDict(), new PdfArray()];
+  const sheetDict = PdfDict.of({
+    Type: PdfName.Page,
+    MediaBox: createNumberArray([0, 0, width, height]),
+    Resources: PdfDict.of({ ...sheet.overlayResources, XObject: forms }),
+    Annots: annotations,
+  });
+  const targetRef = pdf.register(sheetDict);
+
+  const pageOperators = sheet.placements.map(({ page, rect }, index) => {
+    const { dict, geometry } = page;
+    const pageRect = toDisplayedRect(geometry.cropBox, geometry);
+    const matrix = [
+      getPdfToDisplayMatrix(geometry),
+      getRectToRectMatrix(pageRect, rect),
+      displayToPdf,
+    ].reduce(multiplyMatrices);
+    moves.set(dict, { matrix, targetRef });
+    forms.set(`Page${index}`, registerPageForm(pdf, page));
+    annotations.push(...(dict.getArray("Annots", getResolver(pdf)) ?? []));
+    for (const annotation of readAnnotations(pdf, dict))
+      annotation.set("P", targetRef);
+    return transformOperators(matrix, `/Page${index} Do\n`);
+  });
+  const content =
+    pageOperators.join("") +
+    transformOperators(displayToPdf, sheet.overlayOperators);
+  sheetDict.set(
+    "Contents",
+    pdf.register(new PdfStream([], strToU8(content, true))),
+  );
+  return targetRef;
+}
+
+/**
+ * Replaces all pages with `sheets`, which show them as vector forms. Links and
+ * bookmarks follow. Flatten first, since an appearance cannot turn with its page.
+ */
+export function imposeSheets(pdf: PDF, sheets: readonly Sheet[]): void {
+  const oldPages = pdf.getPages();
+  const moves = new Map<PdfDict, PageMove>();
+  const sheetRefs = sheets.map((sheet) => registerSheet(pdf, sheet, moves));
+  movePageObjects(pdf, moves);
+
+  for (const { index } of [...oldPages].reverse()) pdf.removePage(index);
+  sheetRefs.forEach((ref, index) => pdf.insertPage(index, ref));
+  // A remaining reference to an old page must not keep a second copy of its content.
+  for (const { dict } of oldPages) clearEntries(dict);
+
+  const catalog = pdf.getCatalog();
+  for (const key of INHERITED_PAGE_KEYS)
+    catalog.getDict("Pages", getResolver(pdf))?.delete(key);
+  for (const key of OBSOLETE_CATALOG_KEYS) catalog.delete(key);
+}

@@ -1,0 +1,136 @@
+import {
+  PdfArray,
+  PdfDict,
+  PdfName,
+  PdfNull,
+  PdfNumber,
+  type PDF,
+  type PdfObject,
+  type PdfRef,
+} from "@libpdf/core";
+import { transformPoint, type Matrix } from "@sheaf/common/geometry/matrix";
+import { readAnnotations } from "../../../pdf/annotations/readAnnotations";
+import {
+  getResolver,
+  pickEntries,
+  resolveObject,
+} from "../../../pdf/objects/readObjects";
+import { transformAnnotation, transformBox } from "./transformAnnotation";
+
+/** The keys that lead from the catalog, a bookmark, a name tree, a link or an action to a destination. */
+const DESTINATION_PATH_KEYS = [
+  "Outlines",
+  "OpenAction",
+  "Dests",
+  "Names",
+  "Kids",
+  "First",
+  "Next",
+  "A",
+  "D",
+  "Dest",
+];
+
+export interface PageMove {
+  /** From the page's old PDF space to its new one. */
+  matrix: Matrix;
+  /** The page that now shows the content, if it is another one. */
+  targetRef?: PdfRef;
+}
+
+/** Null stands for "unchanged" in a destination. */
+type Operands = (number | null)[];
+
+function transformPosition(
+  [x = null, y = null]: Operands,
+  matrix: Matrix,
+): Operands {
+  const point = transformPoint({ x: x ?? 0, y: y ?? 0 }, matrix);
+  const swapsAxes = Math.abs(matrix[1]) > Math.abs(matrix[0]);
+  const [sourceOfX, sourceOfY] = swapsAxes ? [y, x] : [x, y];
+  return [
+    sourceOfX === null ? null : point.x,
+    sourceOfY === null ? null : point.y,
+  ];
+}
+
+/** Returns the leading operands that are coordinates, transformed. */
+function transformOperands(
+  fitType: string,
+  operands: Operands,
+  matrix: Matrix,
+): Operands {
+  const [first = null] = operands;
+  if (fitType === "XYZ") return transformPosition(operands, matrix);
+  if (fitType.endsWith("H"))
+    return transformPosition([null, first], matrix).slice(1);
+  if (fitType.endsWith("V"))
+    return transformPosition([first, null], matrix).slice(0, 1);
+  if (fitType !== "FitR") return [];
+  return transformBox(operands.map(Number), matrix);
+}
+
+function moveDestination(
+  pdf: PDF,
+  destination: PdfArray,
+  moves: ReadonlyMap<PdfDict, PageMove>,
+): void {
+  const [page, fitType, ...values] = destination
+    .toArray()
+    .map((item) => resolveObject(pdf, item));
+  // Some producers write a page index where the format asks for a reference.
+  const pageDict =
+    page instanceof PdfNumber ? pdf.getPage(page.value)?.dict : page;
+  const move = pageDict instanceof PdfDict && moves.get(pageDict);
+  if (!move || !(fitType instanceof PdfName)) return;
+  if (move.targetRef) destination.set(0, move.targetRef);
+  const operands = values.map((value) =>
+    value instanceof PdfNumber ? value.value : null,
+  );
+  transformOperands(fitType.value, operands, move.matrix).forEach(
+    (operand, index) =>
+      destination.set(
+        2 + index,
+        operand === null ? PdfNull.instance : PdfNumber.of(operand),
+      ),
+  );
+}
+
+function findDestinations(pdf: PDF): PdfArray[] {
+  const catalog = pdf.getCatalog();
+  const destinationsByName = catalog.getDict("Dests", getResolver(pdf));
+  const objects = new Set<PdfObject | undefined>([
+    catalog,
+    ...pdf.getPages().flatMap(({ dict }) => readAnnotations(pdf, dict)),
+  ]);
+  const destinations: PdfArray[] = [];
+  for (const object of objects) {
+    if (object instanceof PdfDict) {
+      const entries =
+        object === destinationsByName
+          ? object
+          : pickEntries(object, DESTINATION_PATH_KEYS);
+      for (const [, value] of entries) objects.add(resolveObject(pdf, value));
+    } else if (object instanceof PdfArray) {
+      if (object.at(1) instanceof PdfName) destinations.push(object);
+      else for (const item of object) objects.add(resolveObject(pdf, item));
+    }
+  }
+  return destinations;
+}
+
+/** Makes annotations, and the destinations of links and bookmarks, follow moved page content. */
+export function movePageObjects(
+  pdf: PDF,
+  moves: ReadonlyMap<PdfDict, PageMove>,
+): void {
+  // A map, because duplicated pages can share an annotation.
+  const matrixByAnnotation = new Map<PdfDict, Matrix>();
+  for (const [page, { matrix }] of moves)
+    for (const annotation of readAnnotations(pdf, page))
+      matrixByAnnotation.set(annotation, matrix);
+  for (const [annotation, matrix] of matrixByAnnotation)
+    transformAnnotation(pdf, annotation, matrix);
+  for (const destination of findDestinations(pdf))
+    moveDestination(pdf, destination, moves);
+}

@@ -1,0 +1,101 @@
+import {
+  PdfArray,
+  PdfNumber,
+  PdfString,
+  type PDF,
+  type PdfDict,
+  type PdfObject,
+} from "@libpdf/core";
+import { chunkItems } from "@sheaf/common/chunkItems";
+import {
+  transformPoint,
+  transformRect,
+  type Matrix,
+} from "@sheaf/common/geometry/matrix";
+import { strFromU8, strToU8 } from "fflate";
+import {
+  createNumberArray,
+  findInherited,
+  getResolver,
+  readArray,
+  readNumbers,
+  resolveObject,
+} from "../../../pdf/objects/readObjects";
+import { toBoxRect } from "../../../pdf/objects/readPageGeometry";
+import { formatNumber } from "../../../pdf/objects/serializeObject";
+import { getSubtype } from "../../../pdf/annotations/readAnnotations";
+
+const POINT_LIST_KEYS = ["QuadPoints", "Vertices", "L", "CL"];
+const FONT_SIZE_OPERAND = /[\d.]+(?=\s+Tf)/;
+
+function transformPoints(
+  pdf: PDF,
+  points: PdfObject,
+  matrix: Matrix,
+): PdfArray {
+  return createNumberArray(
+    chunkItems(readNumbers(pdf, points), 2).flatMap(([x = 0, y = 0]) => {
+      const point = transformPoint({ x, y }, matrix);
+      return [point.x, point.y];
+    }),
+  );
+}
+
+export function transformBox(
+  [left = 0, bottom = 0, right = 0, top = 0]: readonly number[],
+  matrix: Matrix,
+): number[] {
+  const { x, y, w, h } = transformRect(
+    toBoxRect([left, bottom, right, top]),
+    matrix,
+  );
+  return [x, y, x + w, y + h];
+}
+
+/** Scales the size at which a reader draws text that is typed later. */
+function scaleFontSize(pdf: PDF, annotation: PdfDict, scale: number): void {
+  if (!["Widget", "FreeText"].includes(getSubtype(pdf, annotation))) return;
+  const form = pdf.getCatalog().getDict("AcroForm", getResolver(pdf));
+  const appearance = resolveObject(
+    pdf,
+    findInherited(pdf, annotation, "DA") ?? form?.get("DA"),
+  );
+  if (!(appearance instanceof PdfString)) return;
+  const operators = strFromU8(appearance.bytes, true).replace(
+    FONT_SIZE_OPERAND,
+    (size) => formatNumber(Number(size) * scale),
+  );
+  annotation.set("DA", new PdfString(strToU8(operators, true)));
+}
+
+/** Moves an annotation with its page's content. Its appearance follows /Rect. */
+export function transformAnnotation(
+  pdf: PDF,
+  annotation: PdfDict,
+  matrix: Matrix,
+): void {
+  const box = readNumbers(pdf, annotation.get("Rect"));
+  annotation.set("Rect", createNumberArray(transformBox(box, matrix)));
+  for (const key of POINT_LIST_KEYS) {
+    const points = annotation.get(key);
+    if (points) annotation.set(key, transformPoints(pdf, points, matrix));
+  }
+  if (annotation.has("InkList")) {
+    const strokes = readArray(pdf, annotation.get("InkList"));
+    annotation.set(
+      "InkList",
+      new PdfArray(
+        strokes.map((points) => transformPoints(pdf, points, matrix)),
+      ),
+    );
+  }
+  const scale = Math.hypot(matrix[0], matrix[1]);
+  if (annotation.has("RD")) {
+    const insets = readNumbers(pdf, annotation.get("RD"));
+    annotation.set(
+      "RD",
+      createNumberArray(insets.map((inset) => inset * scale)),
+    );
+  }
+  scaleFontSize(pdf, annotation, scale);
+}
