@@ -45,6 +45,7 @@ export interface OperationResult {
 export interface QueryRequest {
   queryName: string;
   file: InputInfo;
+  attachments: InputInfo[];
   params: unknown;
 }
 

@@ -5,10 +5,12 @@ import { readingTools } from "./reading/readingTools";
 import type { ToolDefinition } from "./ToolDefinition";
 import { TOOL_IDS } from "./toolIds";
 import { toPdfTools } from "./toPdf/toPdfTools";
+import { layoutTools } from "./layout/layoutTools";
 
 const definitions: ToolDefinition[] = [
   ...assemblyTools,
   ...editorTools,
+  ...layoutTools,
   ...readingTools,
   ...toPdfTools,
 ];

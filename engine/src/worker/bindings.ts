@@ -30,6 +30,7 @@ type QueryHandler<Params, Result> = (
   file: InputInfo,
   params: Params,
   context: TaskContext,
+  attachments: readonly InputInfo[],
 ) => Promise<Result>;
 
 export function bindOperation<Options>(
@@ -58,7 +59,7 @@ export function bindQuery<Params, Result>(
   handler: QueryHandler<Params, Result>,
 ): WorkerFunctions {
   return {
-    [query.queryName]: ({ file, params }: QueryRequest, context) =>
-      handler(file, params as Params, context),
+    [query.queryName]: ({ file, params, attachments }: QueryRequest, context) =>
+      handler(file, params as Params, context, attachments),
   };
 }

@@ -5,12 +5,14 @@ import { editorQueries } from "../queries/editorQueries";
 import { imageQueries } from "../queries/imageQueries";
 import { textQueries } from "../queries/textQueries";
 import { serveWorker } from "../worker/serveWorker";
+import { layoutQueries } from "../queries/layoutQueries";
 
 serveWorker(
   {
     ...documentQueries,
     ...textQueries,
     ...imageQueries,
+    ...layoutQueries,
     ...editorQueries,
     ...editorOperations,
   },

@@ -3,10 +3,12 @@ import { editorTools } from "./tools/editor";
 import { assemblyTools } from "./tools/assembly";
 import { readingTools } from "./tools/reading";
 import { toPdfTools } from "./tools/toPdf";
+import { layoutTools } from "./tools/layout";
 
 export const tools: ToolStringsById = {
   ...editorTools,
   ...assemblyTools,
   ...readingTools,
   ...toPdfTools,
+  ...layoutTools,
 };

@@ -21,6 +21,11 @@ interface OperationCall extends OperationRequest {
   attachments: InputFile[];
 }
 
+interface QueryControls extends TaskControls {
+  /** Other files that the query reads. */
+  attachments?: readonly InputFile[];
+}
+
 function omitLocation({ uri, addedAt, ...info }: InputFile): InputInfo {
   return info;
 }
@@ -46,17 +51,18 @@ export class EngineClient {
     query: QueryDefinition<Params, Result>,
     file: InputFile,
     params: Params,
-    controls: TaskControls = {},
+    { attachments = [], ...controls }: QueryControls = {},
   ): Promise<Result> {
     const request = {
       queryName: query.queryName,
       workerName: query.workerName,
       file: omitLocation(file),
+      attachments: attachments.map(omitLocation),
       params,
     };
     const options = {
       ...controls,
-      readableFiles: [file],
+      readableFiles: [file, ...attachments],
       directoryUri: this.getPreviewDirectoryUri(file),
     };
     try {
