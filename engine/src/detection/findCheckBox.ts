@@ -10,7 +10,8 @@ import { rasterizeRegion } from "./rasterizeRegion";
 // Lengths are in points.
 const MAX_TAP_DISTANCE = 12;
 const MAX_SIDE = 32;
-const MAX_ASPECT_RATIO = 1.7;
+const MAX_SQUARE_ASPECT_RATIO = 1.7;
+const MAX_ROUND_ASPECT_RATIO = 1.2;
 const MAX_BORDER_WIDTH = 2.5;
 const MIN_SQUARE_FILL_RATIO = 0.94;
 const MIN_ROUND_FILL_RATIO = 0.72;
@@ -54,13 +55,14 @@ function isCheckBox(
   { rect, pixelRect, fillRatio }: Enclosure,
 ): boolean {
   const longSide = Math.max(rect.w, rect.h);
-  if (
-    longSide > Math.min(MAX_SIDE, MAX_ASPECT_RATIO * Math.min(rect.w, rect.h))
-  )
-    return false;
+  const aspectRatio = longSide / Math.min(rect.w, rect.h);
+  if (longSide > MAX_SIDE) return false;
+  if (fillRatio >= MIN_SQUARE_FILL_RATIO)
+    return aspectRatio <= MAX_SQUARE_ASPECT_RATIO;
   return (
-    fillRatio >= MIN_SQUARE_FILL_RATIO ||
-    (fillRatio >= MIN_ROUND_FILL_RATIO && hasClearSides(mask, pixelRect))
+    fillRatio >= MIN_ROUND_FILL_RATIO &&
+    aspectRatio <= MAX_ROUND_ASPECT_RATIO &&
+    hasClearSides(mask, pixelRect)
   );
 }
 

@@ -13,8 +13,9 @@ import type { InkMask } from "./InkMask";
 const FILL_IN_RULE = /_{2,}|\.{4,}|…{2,}/g;
 /** In font sizes. Justified text stays below it. */
 const MAX_WORD_GAP = 1;
+const ONLY_DOTS = /^[. ]+$/;
 
-/** A line of upright, visible text, or the part of one that is in a table cell. */
+/** A line of upright, visible text, or the part of one that has its own table cell, colour or weight. */
 export interface TextCell extends TextBox {
   /** The run that styles most of its characters. */
   mainRun: TextRun;
@@ -23,6 +24,7 @@ export interface TextCell extends TextBox {
 interface Character {
   textIndex: number;
   rect: Rect;
+  run: TextRun;
 }
 
 function hasVerticalRule(mask: InkMask, gap: Rect): boolean {
@@ -36,46 +38,62 @@ function hasVerticalRule(mask: InkMask, gap: Rect): boolean {
 
 function isSameCell(
   mask: InkMask,
-  line: TextLine,
-  previous: Rect,
-  rect: Rect,
+  previous: Character,
+  { rect, run }: Character,
 ): boolean {
-  const x = Math.min(previous.x + previous.w, rect.x + rect.w);
-  const gap = { ...rect, x, w: Math.max(previous.x, rect.x) - x };
-  return gap.w <= MAX_WORD_GAP * line.fontSize && !hasVerticalRule(mask, gap);
+  const x = previous.rect.x + previous.rect.w;
+  const gap = { ...rect, x, w: rect.x - x };
+  return (
+    previous.run.color === run.color &&
+    previous.run.isBold === run.isBold &&
+    gap.w <= MAX_WORD_GAP * run.fontSize &&
+    !hasVerticalRule(mask, gap)
+  );
 }
 
+/** Returns visual order, since logical neighbours are far apart where the direction changes. */
 function listCharacters(
-  { characterRects }: StyledPageText,
+  { characterRects, runs }: StyledPageText,
   line: TextLine,
 ): Character[] {
   const text = line.text.replace(FILL_IN_RULE, (rule) =>
     " ".repeat(rule.length),
   );
-  return text.split("").flatMap((character, offset) => {
+  const lineRuns = runs.filter(
+    ({ start, isInvisible }) =>
+      start >= line.start && start < line.end && !isInvisible,
+  );
+  const characters = text.split("").flatMap((character, offset) => {
     const textIndex = line.start + offset;
     const rect = characterRects[textIndex];
-    return rect && character !== " " ? { textIndex, rect } : [];
+    const run = lineRuns.find(
+      ({ start, end }) => textIndex >= start && textIndex < end,
+    );
+    return rect && run && character !== " " ? { textIndex, rect, run } : [];
   });
+  return characters.sort((first, second) => first.rect.x - second.rect.x);
 }
 
 function createCell(
   pageText: StyledPageText,
   characters: readonly Character[],
-): TextCell[] {
+): TextCell {
   const textIndexes = characters.map(({ textIndex }) => textIndex);
   const [start, end] = [Math.min(...textIndexes), Math.max(...textIndexes) + 1];
-  const getOverlap = (run: TextRun): number =>
-    Math.min(end, run.end) - Math.max(start, run.start);
-  const mainRun = pageText.runs.reduce((best, run) =>
-    getOverlap(run) > getOverlap(best) ? run : best,
-  );
-  if (mainRun.isInvisible) return [];
-  const rect = getUnionRect(characters.map((character) => character.rect));
-  return [{ start, end, text: pageText.text.slice(start, end), rect, mainRun }];
+  return {
+    start,
+    end,
+    text: pageText.text.slice(start, end),
+    rect: getUnionRect(characters.map(({ rect }) => rect)),
+    mainRun: characters
+      .map(({ run }) => run)
+      .reduce((longest, run) =>
+        run.text.length > longest.text.length ? run : longest,
+      ),
+  };
 }
 
-/** Splits the page's lines at wide gaps, at fill-in rules, and at the cell borders that `mask` shows. */
+/** Splits the page's lines at wide gaps, fill-in rules, style changes and the cell borders that `mask` shows. */
 export function listTextCells(
   pageText: StyledPageText,
   mask: InkMask,
@@ -83,14 +101,10 @@ export function listTextCells(
   return pageText.lines
     .filter(({ angle }) => angle === 0)
     .flatMap((line) =>
-      groupConsecutive(
-        // In visual order, since logical neighbours are far apart where the direction changes.
-        listCharacters(pageText, line).sort(
-          (first, second) => first.rect.x - second.rect.x,
-        ),
-        (previous, character) =>
-          isSameCell(mask, line, previous.rect, character.rect),
+      groupConsecutive(listCharacters(pageText, line), (previous, character) =>
+        isSameCell(mask, previous, character),
       ),
     )
-    .flatMap((characters) => createCell(pageText, characters));
+    .map((characters) => createCell(pageText, characters))
+    .filter(({ text }) => !ONLY_DOTS.test(text));
 }

@@ -1,4 +1,5 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
+import { formatHexColor } from "@sheaf/common/formatHexColor";
 import { transformPoint } from "@sheaf/common/geometry/matrix";
 import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
@@ -19,7 +20,8 @@ const SUBSET_PREFIX = /^[A-Z]{6}\+/;
 const BOLD_NAME = /bold|black|heavy|demi|-medi(ital)?$|^(cm|sf)bx/i;
 const ITALIC_NAME = /ital|oblique|-(bold)?it$|^(cm|sf)ti/i;
 const MONOSPACE_NAME = /mono(?!type)|courier|consol|cousine|menlo|^(cm|sf)tt/i;
-const SANS_NAME = /sans|arial|arimo|helvet|calibri|carlito|verdana|tahoma/i;
+const SANS_NAME =
+  /sans|arial|arimo|helvet|calibri|carlito|verdana|tahoma|gothic|grotes|myriad|frutiger|univers|futura|segoe|roboto/i;
 const SERIF_NAME =
   /serif|times|tinos|roman|georgia|cambria|garamond|^cm(r|bx)/i;
 
@@ -43,7 +45,7 @@ function readStyle({ runtime }: TextPage, textObject: Ptr): TextStyle {
       (SERIF_NAME.test(fontName) || (flags & SERIF_FLAG) !== 0),
     isMonospace:
       MONOSPACE_NAME.test(fontName) || (flags & FIXED_PITCH_FLAG) !== 0,
-    color: `#${((red << 16) | (green << 8) | blue).toString(16).padStart(6, "0")}`,
+    color: formatHexColor([red, green, blue]),
     isInvisible: renderMode === INVISIBLE_RENDER_MODE,
   };
 }
