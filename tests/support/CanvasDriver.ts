@@ -1,0 +1,75 @@
+/** Touches a page canvas at points of its pages: `{ x, y, page = 1 }`. */
+export class CanvasDriver {
+  /** `pageWidths` are in points. The last one also applies to all later pages. */
+  constructor(
+    readonly phone,
+    readonly pageWidths = [612],
+  ) {}
+
+  /** The loupe holds a second copy of a page. */
+  getPage(page = 1) {
+    return this.phone.page
+      .getByTestId(`page-${page}`)
+      .filter({ visible: true })
+      .first();
+  }
+
+  /** Returns the page's box on the screen once it has stopped moving, with its pixels per point. */
+  async measurePage(page = 1) {
+    await this.phone.getCenter(this.getPage(page));
+    const box = await this.getPage(page).boundingBox();
+    return {
+      ...box,
+      scale: box.width / (this.pageWidths[page - 1] ?? this.pageWidths.at(-1)),
+    };
+  }
+
+  async toScreenPoint({ x, y, page = 1 }) {
+    const box = await this.measurePage(page);
+    return { x: box.x + x * box.scale, y: box.y + y * box.scale };
+  }
+
+  /** Returns the rectangle of an element in page points. */
+  async getRect(locator, page = 1) {
+    const { x: left, y: top, scale } = await this.measurePage(page);
+    const { x, y, width, height } = await locator.boundingBox();
+    return {
+      x: (x - left) / scale,
+      y: (y - top) / scale,
+      w: width / scale,
+      h: height / scale,
+    };
+  }
+
+  async tapAt(point, tapCount = 1) {
+    const screenPoint = await this.toScreenPoint(point);
+    // Sent together, so that a busy machine cannot stretch the interval between taps.
+    await Promise.all(
+      Array.from({ length: tapCount }).flatMap(() => [
+        this.phone.sendTouch("touchStart", [screenPoint]),
+        this.phone.sendTouch("touchEnd"),
+      ]),
+    );
+  }
+
+  async dragBetween(start, end) {
+    await this.phone.dragFingers(
+      [await this.toScreenPoint(start)],
+      [await this.toScreenPoint(end)],
+    );
+  }
+
+  /** Spreads two fingers around `point` until they are `factor` times as far apart. */
+  async pinchAt(point, factor) {
+    const { x, y } = await this.toScreenPoint(point);
+    const getFingers = (reach) => [
+      { x: x - reach, y },
+      { x: x + reach, y },
+    ];
+    const startReach = Math.min(100, 100 / factor);
+    await this.phone.dragFingers(
+      getFingers(startReach),
+      getFingers(startReach * factor),
+    );
+  }
+}
