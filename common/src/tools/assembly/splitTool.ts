@@ -9,7 +9,7 @@ import { defineTool } from "../ToolDefinition";
 import { captureIssue } from "../validateOptions";
 import { ASSEMBLY_WORKER } from "./assemblyWorker";
 
-const MIN_PART_BYTES = 100 * KILOBYTE;
+export const MIN_PART_BYTES = 100 * KILOBYTE;
 const SPLIT_MODES = [
   "ranges",
   "everyN",
