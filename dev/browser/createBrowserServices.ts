@@ -1,6 +1,4 @@
 import { loadEngineAsset } from "@sheaf/app/services/engine/loadEngineAsset";
-import { createExpoImageManipulator } from "@sheaf/app/services/images/expoImageManipulator";
-import { createExpoPrinter } from "@sheaf/app/services/printing/expoPrinter";
 import type { Services } from "@sheaf/app/services/Services";
 import { createBrowserFileExporter } from "./browserFileExporter";
 import {
@@ -8,6 +6,7 @@ import {
   subscribeToDroppedFiles,
 } from "./browserFilePicker";
 import { createBrowserFileStorage } from "./browserFileStorage";
+import { createBrowserSystemServices } from "./browserSystemServices";
 import { IframeEngineView } from "./IframeEngineView";
 
 export function createBrowserServices(): Omit<Services, "AdSlot"> {
@@ -16,8 +15,7 @@ export function createBrowserServices(): Omit<Services, "AdSlot"> {
     files,
     picker: browserFilePicker,
     exporter: createBrowserFileExporter(files),
-    imageManipulator: createExpoImageManipulator(files),
-    printer: createExpoPrinter(files),
+    ...createBrowserSystemServices(files),
     EngineView: IframeEngineView,
     loadEngineAsset,
     subscribeToIncomingFiles: subscribeToDroppedFiles,

@@ -1,4 +1,9 @@
-import { chromium, type Browser, type Page } from "playwright-core";
+import {
+  chromium,
+  type Browser,
+  type BrowserContextOptions,
+  type Page,
+} from "playwright-core";
 import { getChromiumLaunchOptions } from "../runner/chromium";
 
 const LOOPBACK_ONLY =
@@ -10,17 +15,21 @@ function launchBrowser(): Promise<Browser> {
 }
 
 /**
- * Stands in for the phone's print engine. Like iOS it runs scripts and makes
- * requests (to loopback only), so that tests can observe a lapse in sanitizing.
+ * Stands in for the phone's print engine. By default it runs scripts and makes
+ * requests as iOS does (to loopback only), so tests can check the sanitizer.
  */
 export class ChromiumPrintEngine {
   private browser: Promise<Browser> | undefined;
   private readonly idlePages: Page[] = [];
 
+  constructor(private readonly pageOptions: BrowserContextOptions = {}) {}
+
   /** Takes the page size and margins from the `@page` rule, as Android does. */
   async printHtml(html: string): Promise<Buffer> {
     this.browser ??= launchBrowser();
-    const page = this.idlePages.pop() ?? (await (await this.browser).newPage());
+    const page =
+      this.idlePages.pop() ??
+      (await (await this.browser).newPage(this.pageOptions));
     await page.setContent(html, { timeout: 0 });
     const pdf = await page.pdf({ preferCSSPageSize: true });
     this.idlePages.push(page);

@@ -11,7 +11,7 @@ export const test = base.extend({
     async ({}, use) => {
       const { url, close } = await servePreview();
       await use(url);
-      close();
+      await close();
     },
     { scope: "worker" },
   ],

@@ -19,18 +19,17 @@ const excelSchema = z.object({
 
 export type ExcelOptions = z.infer<typeof excelSchema>;
 
-// The legacy types are accepted so that the tool can explain what converts them.
 export const wordToPdfTool = defineTool({
   id: "word-to-pdf",
   workerName,
-  inputTypes: [MIME_TYPES.docx, MIME_TYPES.doc],
+  inputTypes: [MIME_TYPES.docx],
   optionsSchema: z.object({}),
 });
 
 export const excelToPdfTool = defineTool({
   id: "excel-to-pdf",
   workerName,
-  inputTypes: [MIME_TYPES.xlsx, MIME_TYPES.xls],
+  inputTypes: [MIME_TYPES.xlsx],
   optionsSchema: excelSchema,
   fields: [
     { name: "scaling", kind: "radio", values: SCALING_CHOICES },

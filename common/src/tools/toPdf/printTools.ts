@@ -54,7 +54,13 @@ const PROSE_FIELDS = [
 export const textToPdfTool = defineTool({
   id: "text-to-pdf",
   workerName,
-  inputTypes: [MIME_TYPES.txt, MIME_TYPES.xml],
+  inputTypes: [
+    MIME_TYPES.txt,
+    MIME_TYPES.md,
+    MIME_TYPES.csv,
+    MIME_TYPES.json,
+    MIME_TYPES.xml,
+  ],
   optionsSchema: textSchema,
   fields: [
     { name: "fontFamily", kind: "segments", values: TEXT_FONT_FAMILIES },

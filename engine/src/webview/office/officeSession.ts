@@ -2,6 +2,7 @@ import type { ErrorCode } from "@sheaf/common/errors/errorCodes";
 import { toToolError } from "@sheaf/common/errors/ToolError";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { ConversionReport } from "@sheaf/common/toPdf/ConversionReport";
+import type { OoxmlError } from "@silurus/ooxml/docx";
 import type { Raster } from "../../messaging/Raster";
 import type {
   DrawnPage,
@@ -39,6 +40,14 @@ function getSession(task: PageTask): Session {
   return session;
 }
 
+function classifyError(error: unknown): ErrorCode {
+  const { name = "", code } = Object(error) as Partial<OoxmlError>;
+  if (code === "encrypted") return "OFFICE_FILE_ENCRYPTED";
+  return RESOURCE_LIMIT_ERROR_NAME.test(name)
+    ? "OFFICE_FILE_TOO_LARGE"
+    : "OFFICE_FILE_UNREADABLE";
+}
+
 export async function drawNextPage(
   _params: null,
   task: PageTask,
@@ -46,11 +55,7 @@ export async function drawNextPage(
   try {
     return await getSession(task).pages.next();
   } catch (error) {
-    const code: ErrorCode =
-      error instanceof Error && RESOURCE_LIMIT_ERROR_NAME.test(error.name)
-        ? "OFFICE_FILE_TOO_LARGE"
-        : "OFFICE_FILE_UNREADABLE";
-    throw toToolError(error, code);
+    throw toToolError(error, classifyError(error));
   }
 }
 

@@ -1,4 +1,5 @@
 import { toToolError } from "@sheaf/common/errors/ToolError";
+import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useServices } from "../../../app/ServicesContext";
@@ -21,6 +22,15 @@ export interface InputSelection extends InputListState {
   pickFiles(kind: PickerKind): void;
 }
 
+/** A greyed-out .doc or .xls would explain nothing, whereas intake offers the tool that converts it. */
+function addLegacyOfficeTypes(inputTypes: readonly string[]): string[] {
+  return [
+    ...inputTypes,
+    ...(inputTypes.includes(MIME_TYPES.docx) ? [MIME_TYPES.doc] : []),
+    ...(inputTypes.includes(MIME_TYPES.xlsx) ? [MIME_TYPES.xls] : []),
+  ];
+}
+
 export function openPicker(
   picker: FilePicker,
   kind: PickerKind,
@@ -29,7 +39,7 @@ export function openPicker(
   if (kind === "camera") return picker.takePhoto();
   return kind === "photos"
     ? picker.pickPhotos(maxInputs)
-    : picker.pickDocuments(inputTypes, maxInputs);
+    : picker.pickDocuments(addLegacyOfficeTypes(inputTypes), maxInputs);
 }
 
 /** Owns a screen's files, and deletes their copies when it unmounts. */

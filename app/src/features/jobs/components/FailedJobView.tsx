@@ -42,6 +42,13 @@ export function FailedJobView({
           navigation.replace("Tool", { toolId: "repair", sources: inputs }),
       };
     }
+    if (error.code === "OFFICE_FILE_UNREADABLE") {
+      return {
+        label: t("intake.convertRemotely"),
+        onPress: () =>
+          navigation.replace("Tool", { toolId: "any-to-pdf", sources: inputs }),
+      };
+    }
     return undefined;
   }
 
