@@ -1,21 +1,16 @@
+import { parsePath } from "../editor/parsePath";
 import { transformPath } from "../editor/transformPath";
 import { getBoundingRect } from "../geometry/rects";
-import type { Point } from "../geometry/types";
 import type { SignatureOutline } from "./signaturePayload";
 
 /** Whole units at this size are finer than a printer's dot on a page-wide signature. */
 const OUTLINE_SIDE_UNITS = 8000;
 
-function parsePoints(path: string): Point[] {
-  return [...path.matchAll(/(-?[\d.]+) (-?[\d.]+)/g)].map(([, x, y]) => ({
-    x: Number(x),
-    y: Number(y),
-  }));
-}
-
 /** Trims the margins of a filled `path`. Returns null if it has no area. */
 export function createOutline(path: string): SignatureOutline | null {
-  const { x, y, w, h } = getBoundingRect(parsePoints(path));
+  const { x, y, w, h } = getBoundingRect(
+    parsePath(path).flatMap(({ points }) => points),
+  );
   if (!(w > 0 && h > 0)) return null;
   const scale = OUTLINE_SIDE_UNITS / Math.max(w, h);
   return {

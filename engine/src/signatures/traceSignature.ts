@@ -21,6 +21,8 @@ const EDGE_RATIO = 0.42;
 /** Handwriting crosses a row of pixels far less often than a photo's texture or a printed page. */
 const MAX_EDGES_PER_ROW = 60;
 const SIMPLIFY_TOLERANCE_PIXELS = 0.2;
+/** Ten times an elaborate signature. Five must fit in the 2 MB that Android allows a stored value. */
+const MAX_PATH_LENGTH = 200_000;
 
 /** Returns the density at the edge of the strokes, or null if there is no ink. */
 function findEdgeDensity({ densities }: InkMap): number | null {
@@ -65,5 +67,5 @@ export function traceSignature(raster: Raster): SignatureOutline | null {
     .map((ring) => simplify(ring, SIMPLIFY_TOLERANCE_PIXELS, true))
     .map((ring) => `${getPolylinePath(ring)}Z`)
     .join("");
-  return createOutline(path);
+  return path.length > MAX_PATH_LENGTH ? null : createOutline(path);
 }

@@ -2,10 +2,12 @@ import { editorOperations } from "../operations/editor/saveEdits";
 import { getPdfRuntime } from "../pdf/runtime";
 import { documentQueries } from "../queries/documentQueries";
 import { editorQueries } from "../queries/editorQueries";
+import { formQueries } from "../queries/formQueries";
 import { imageQueries } from "../queries/imageQueries";
 import { textQueries } from "../queries/textQueries";
 import { serveWorker } from "../worker/serveWorker";
 import { layoutQueries } from "../queries/layoutQueries";
+import { signatureQueries } from "../queries/signatureQueries";
 
 serveWorker(
   {
@@ -14,6 +16,8 @@ serveWorker(
     ...imageQueries,
     ...layoutQueries,
     ...editorQueries,
+    ...formQueries,
+    ...signatureQueries,
     ...editorOperations,
   },
   getPdfRuntime,

@@ -41,7 +41,8 @@ function defineEditorTool(id: ToolId): ToolDefinition<EditorOptions> {
     attachmentTypes: IMAGE_MIME_TYPES,
     optionsSchema,
     findIssues,
-    invalidatesSignature: ({ editOps }) => editOps.some(removesPageContent),
+    invalidatesSignature: ({ editOps, locksForm }) =>
+      locksForm || editOps.some(removesPageContent),
   });
 }
 

@@ -2,6 +2,7 @@ import {
   editorTools,
   type EditorOptions,
 } from "@sheaf/common/tools/editor/editorTools";
+import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import { getOpenDocument } from "../../pdf/PdfDocument";
 import {
   bindOperation,
@@ -13,20 +14,38 @@ import type { OperationContext } from "../../worker/OperationContext";
 import { AdditionWriter } from "./AdditionWriter";
 import { deleteAnnotations } from "./deleteAnnotations";
 import { EditedDocument } from "./EditedDocument";
+import { fillForm } from "./forms/fillForm";
 import { planStages, type Stage } from "./planStages";
 import { resolveDrawnOps } from "./resolveDrawnOps";
 
 /** Runs first, because a white-out can remove the annotations and fields that these edits name. */
 async function applyObjectEdits(
   document: EditedDocument,
-  { editOps }: EditorOptions,
+  { editOps, locksForm }: EditorOptions,
 ): Promise<void> {
+  const formValues = editOps.flatMap(({ type, payload }) =>
+    type === "formValue" ? payload : [],
+  );
+  if (formValues.length > 0 || locksForm) {
+    const { overwritesValue } = await fillForm(
+      await document.getObjects(),
+      formValues,
+    );
+    if (overwritesValue) document.requiresRewrite = !document.keepsSignature;
+  }
   const deletions = editOps.filter(
     (editOp) => editOp.type === "deleteAnnotation",
   );
   if (deletions.length > 0) {
     deleteAnnotations(await document.getObjects(), deletions);
     document.requiresRewrite = !document.keepsSignature;
+  }
+  if (locksForm) {
+    flattenAnnotations(await document.getObjects(), {
+      flattensFields: true,
+      flattensAnnotations: false,
+    });
+    document.requiresRewrite = true;
   }
 }
 

@@ -1,0 +1,48 @@
+import type { PDF, PdfDict } from "@libpdf/core";
+import { getResolver, readArray, readDicts } from "../objects/readObjects";
+import type { AcroField } from "./AcroField";
+import { readText } from "./fieldEntries";
+
+const NO_CHANGES_PERMISSION = 1;
+
+function isCertifiedAgainstChanges(pdf: PDF): boolean {
+  const resolver = getResolver(pdf);
+  const certification = pdf
+    .getCatalog()
+    .getDict("Perms", resolver)
+    ?.getDict("DocMDP", resolver);
+  return readDicts(pdf, certification?.get("Reference")).some(
+    (reference) =>
+      reference.getDict("TransformParams", resolver)?.getNumber("P", resolver)
+        ?.value === NO_CHANGES_PERMISSION,
+  );
+}
+
+function coversField(pdf: PDF, lock: PdfDict, fieldName: string): boolean {
+  const action = readText(pdf, lock.get("Action"));
+  const isListed = readArray(pdf, lock.get("Fields")).some((name) =>
+    `${fieldName}.`.startsWith(`${readText(pdf, name)}.`),
+  );
+  return action === "All" || isListed === (action === "Include");
+}
+
+/** Marks as read-only the signed fields, and those whose change would invalidate a digital signature. */
+export function applySignatureLocks(
+  pdf: PDF,
+  fields: AcroField[],
+): AcroField[] {
+  const signedFields = fields.filter(
+    ({ kind, value }) => kind === "signature" && value === true,
+  );
+  const locks = signedFields
+    .flatMap(({ dicts }) => dicts)
+    .flatMap((dict) => dict.getDict("Lock", getResolver(pdf)) ?? []);
+  const locksEveryField = isCertifiedAgainstChanges(pdf);
+  return fields.map((field) =>
+    locksEveryField ||
+    signedFields.includes(field) ||
+    locks.some((lock) => coversField(pdf, lock, field.name))
+      ? { ...field, isReadOnly: true }
+      : field,
+  );
+}

@@ -1,0 +1,64 @@
+import { PdfArray, type PDF, type PdfDict } from "@libpdf/core";
+import type { FieldOption } from "@sheaf/common/forms/FormField";
+import type { FieldValue } from "@sheaf/common/forms/formValuePayload";
+import { normalizeLineBreaks } from "@sheaf/common/forms/parseFieldValue";
+import {
+  findInherited,
+  readArray,
+  resolveObject,
+} from "../objects/readObjects";
+import type { AcroField, AcroWidget } from "./AcroField";
+import { readInheritedText, readText } from "./fieldEntries";
+
+/** Reads /Opt, whose items are a text or an `[exportValue, label]` pair. */
+export function readChoiceOptions(pdf: PDF, dict: PdfDict): FieldOption[] {
+  return readArray(pdf, findInherited(pdf, dict, "Opt")).map((item) => {
+    const parts = item instanceof PdfArray ? readArray(pdf, item) : [item];
+    const [value = "", label = value] = parts.map((part) =>
+      readText(pdf, part),
+    );
+    return { value, label };
+  });
+}
+
+function readChoiceValues(pdf: PDF, dict: PdfDict): string[] {
+  const value = resolveObject(pdf, findInherited(pdf, dict, "V"));
+  return (value instanceof PdfArray ? readArray(pdf, value) : [value])
+    .map((item) => readText(pdf, item))
+    .filter((text) => text !== "");
+}
+
+/** /AS is what readers display, so it overrides a /V that disagrees. */
+function isChecked(pdf: PDF, { dict, onState }: AcroWidget): boolean {
+  const state =
+    readText(pdf, dict.get("AS")) || readInheritedText(pdf, dict, "V");
+  return state === onState;
+}
+
+export function readFieldValue(
+  pdf: PDF,
+  dict: PdfDict,
+  field: Omit<AcroField, "value">,
+): FieldValue {
+  switch (field.kind) {
+    case "text":
+      return normalizeLineBreaks(
+        readInheritedText(pdf, dict, "V"),
+        field.isMultiline,
+      );
+    case "checkBox":
+      return field.widgets.some((widget) => isChecked(pdf, widget));
+    case "radioGroup":
+      return (
+        field.widgets.find((widget) => isChecked(pdf, widget))?.exportValue ??
+        ""
+      );
+    case "dropDown":
+    case "list": {
+      const values = readChoiceValues(pdf, dict);
+      return field.allowsMultiple ? values : (values[0] ?? "");
+    }
+    case "signature":
+      return resolveObject(pdf, findInherited(pdf, dict, "V"))?.type === "dict";
+  }
+}

@@ -1,0 +1,112 @@
+import type { PDF, PdfDict } from "@libpdf/core";
+import { clamp } from "@sheaf/common/clamp";
+import type {
+  FieldKind,
+  ToggleMark,
+  WidgetStyle,
+} from "@sheaf/common/forms/FormField";
+import { TEXT_ALIGNMENTS, type FontStyle } from "@sheaf/common/text/textStyle";
+import { getResolver, readNumbers } from "../objects/readObjects";
+import {
+  findAcroForm,
+  readInheritedNumber,
+  readInheritedText,
+  readText,
+} from "./fieldEntries";
+
+const FONT_OPERATOR = /\/(\S+)\s+([\d.]+)\s+Tf/g;
+const COLOR_OPERATOR = /((?:\s[\d.]+){1,4}) (?:g|rg|k)\b/g;
+const BLACK = "#000000";
+
+/** By ZapfDingbats character. */
+const MARK_BY_CAPTION: Record<string, ToggleMark> = {
+  "4": "tick",
+  "5": "cross",
+  "6": "cross",
+  "7": "cross",
+  "8": "cross",
+  l: "dot",
+  n: "square",
+};
+
+/** Converts gray, RGB or CMYK components. Any other count means transparent. */
+function formatColor(components: number[]): string | null {
+  const [first = 0, , , black = 0] = components;
+  const channels = {
+    1: [first, first, first],
+    3: components,
+    4: components.slice(0, 3).map((ink) => (1 - ink) * (1 - black)),
+  }[components.length];
+  const formatChannel = (channel: number): string =>
+    Math.round(clamp(channel, 0, 1) * 255)
+      .toString(16)
+      .padStart(2, "0");
+  return channels ? `#${channels.map(formatChannel).join("")}` : null;
+}
+
+/** `fontName` is a PostScript name or one of Acrobat's four-letter aliases. */
+function matchFont(fontName: string): FontStyle {
+  const bold = /bold|black|^(He|Ti|Co)B/i.test(fontName);
+  const italic = /Italic|Oblique|^(He|Ti|Co)(It|Ob|BI|BO)$/.test(fontName);
+  if (/cour|mono|consol|^Co..$/i.test(fontName))
+    return { fontFamily: "mono", bold, italic };
+  const isSerif = /times|^(?!.*sans).*serif|georgia|minion|garamond|^Ti..$/i;
+  return {
+    fontFamily: isSerif.test(fontName) ? "serif" : "sans",
+    bold,
+    italic,
+  };
+}
+
+/** Parses the default appearance string, in which the last operator of a kind applies. */
+function readTextStyle(
+  pdf: PDF,
+  widget: PdfDict,
+): FontStyle & Pick<WidgetStyle, "fontSize" | "color"> {
+  const resolver = getResolver(pdf);
+  const acroForm = findAcroForm(pdf);
+  const source =
+    readInheritedText(pdf, widget, "DA") || readText(pdf, acroForm?.get("DA"));
+  const operators = ` ${source}`.replace(/\s+/g, " ");
+  const [, alias = "", fontSize] =
+    [...operators.matchAll(FONT_OPERATOR)].at(-1) ?? [];
+  const [, color = ""] = [...operators.matchAll(COLOR_OPERATOR)].at(-1) ?? [];
+  const font = acroForm
+    ?.getDict("DR", resolver)
+    ?.getDict("Font", resolver)
+    ?.getDict(alias, resolver);
+  return {
+    ...matchFont(readText(pdf, font?.get("BaseFont")) || alias),
+    fontSize: Number(fontSize) || 0,
+    color: formatColor(color.trim().split(" ").map(Number)) ?? BLACK,
+  };
+}
+
+export function readWidgetStyle(
+  pdf: PDF,
+  widget: PdfDict,
+  kind: FieldKind,
+): WidgetStyle {
+  const resolver = getResolver(pdf);
+  const characteristics = widget.getDict("MK", resolver);
+  const border = widget.getDict("BS", resolver);
+  const quadding =
+    readInheritedNumber(pdf, widget, "Q") ??
+    findAcroForm(pdf)?.getNumber("Q", resolver)?.value;
+  return {
+    bold: false,
+    italic: false,
+    ...readTextStyle(pdf, widget),
+    align: TEXT_ALIGNMENTS[quadding ?? 0] ?? "left",
+    backgroundColor: formatColor(readNumbers(pdf, characteristics?.get("BG"))),
+    borderColor: formatColor(readNumbers(pdf, characteristics?.get("BC"))),
+    borderWidth:
+      border?.getNumber("W", resolver)?.value ??
+      readNumbers(pdf, widget.get("Border"))[2] ??
+      1,
+    isUnderlined: readText(pdf, border?.get("S")) === "U",
+    mark:
+      MARK_BY_CAPTION[readText(pdf, characteristics?.get("CA")).charAt(0)] ??
+      (kind === "radioGroup" ? "dot" : "tick"),
+  };
+}

@@ -1,0 +1,37 @@
+import { PdfArray, PdfDict, type PDF } from "@libpdf/core";
+import { getResolver, readDicts, registerObject } from "../objects/readObjects";
+import type { AcroField } from "./AcroField";
+import { findAcroForm, listAncestry } from "./fieldEntries";
+
+/** Readers ignore, or refuse to edit, a field whose root is not in /Fields. */
+export function registerOrphanedFields(pdf: PDF, fields: AcroField[]): void {
+  const acroForm = findAcroForm(pdf) ?? new PdfDict();
+  const listedDicts = new Set(readDicts(pdf, acroForm.get("Fields")));
+  const roots = fields
+    .flatMap(({ dicts }) => dicts)
+    .map((dict) => listAncestry(pdf, dict))
+    .filter((ancestry) => !ancestry.some((node) => listedDicts.has(node)))
+    .flatMap((ancestry) => ancestry.slice(-1));
+  const refs = [...new Set(roots)].flatMap(
+    (root) => pdf.context.getRef(root) ?? [],
+  );
+  if (refs.length === 0) return;
+  const listedRefs = acroForm.getArray("Fields", getResolver(pdf)) ?? [];
+  acroForm.set("Fields", new PdfArray([...listedRefs, ...refs]));
+  if (!findAcroForm(pdf))
+    pdf.getCatalog().set("AcroForm", registerObject(pdf, acroForm));
+}
+
+/** Adobe's readers would show the XFA copy of the form, which has the old values. */
+export function removeXfa(pdf: PDF): void {
+  findAcroForm(pdf)?.delete("XFA");
+  pdf.getCatalog().delete("NeedsRendering");
+}
+
+/** Once another program has changed the form, Adobe Reader reports these as broken and disables filling. */
+export function removeUsageRights(pdf: PDF): void {
+  const permissions = pdf.getCatalog().getDict("Perms", getResolver(pdf));
+  permissions?.delete("UR");
+  permissions?.delete("UR3");
+  if (permissions?.size === 0) pdf.getCatalog().delete("Perms");
+}
