@@ -8,6 +8,7 @@ import { loadDrafts } from "../features/editor/drafts/draftsStore";
 import { useToolStylesStore } from "../features/editor/state/toolStyles";
 import { loadHistory } from "../features/files/services/historyStore";
 import { useSettingsStore } from "../features/settings/services/settingsStore";
+import { useSignatureStore } from "../features/signatures/services/signatureStore";
 import { useShortcutsStore } from "../features/tools/services/shortcutsStore";
 import { deleteTemporaryFiles } from "../services/files/directories";
 import { startTranslations } from "./translations";
@@ -25,6 +26,7 @@ export async function loadApp({ files }: AppServices): Promise<void> {
     }),
     useSettingsStore.persist.rehydrate(),
     useShortcutsStore.persist.rehydrate(),
+    useSignatureStore.persist.rehydrate(),
     useToolStylesStore.persist.rehydrate(),
     loadHistory(files),
     loadDrafts(files),

@@ -21,6 +21,8 @@ interface ColorSwatchesProps {
   /** Colours as `#rrggbb`. */
   presets: readonly string[];
   value: string;
+  /** Defaults to true. */
+  allowsCustomColor?: boolean;
   onChange(color: string): void;
 }
 
@@ -58,6 +60,7 @@ export function ColorSwatches({
   label,
   presets,
   value,
+  allowsCustomColor = true,
   onChange,
 }: ColorSwatchesProps): ReactElement {
   const { t } = useTranslation();
@@ -78,22 +81,24 @@ export function ColorSwatches({
           />
         </Swatch>
       ))}
-      <Swatch
-        label={t("common.customColor")}
-        isSelected={isCustom}
-        onPress={() => setIsPickerVisible(true)}
-      >
-        <LinearGradient
-          colors={SPECTRUM}
-          start={[0.1, 0.1]}
-          end={[0.9, 0.9]}
-          style={styles.dot}
+      {allowsCustomColor && (
+        <Swatch
+          label={t("common.customColor")}
+          isSelected={isCustom}
+          onPress={() => setIsPickerVisible(true)}
         >
-          {isCustom && (
-            <View style={[styles.customColor, { backgroundColor: value }]} />
-          )}
-        </LinearGradient>
-      </Swatch>
+          <LinearGradient
+            colors={SPECTRUM}
+            start={[0.1, 0.1]}
+            end={[0.9, 0.9]}
+            style={styles.dot}
+          >
+            {isCustom && (
+              <View style={[styles.customColor, { backgroundColor: value }]} />
+            )}
+          </LinearGradient>
+        </Swatch>
+      )}
       <ColorPickerSheet
         isVisible={isPickerVisible}
         value={value}

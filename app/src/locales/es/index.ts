@@ -7,6 +7,7 @@ import { intake } from "./intake";
 import { jobs } from "./jobs";
 import { pageCanvas } from "./pageCanvas";
 import { settings } from "./settings";
+import { signatures } from "./signatures";
 import { tool } from "./tool";
 import { tools } from "./tools";
 
@@ -20,6 +21,7 @@ export const es = {
   jobs,
   pageCanvas,
   settings,
+  signatures,
   tool,
   tools,
 };

@@ -6,6 +6,7 @@ import { ListCard } from "../../../common/components/Card";
 import { Section } from "../../../common/components/Section";
 import { SegmentedControl } from "../../../common/components/SegmentedControl";
 import { TabScreen, TabTitle } from "../../../common/components/TabScreen";
+import { SavedSignaturesRow } from "../../signatures/components/SavedSignaturesRow";
 import { ChoiceSetting } from "../components/ChoiceSetting";
 import { ClearCacheRow } from "../components/ClearCacheRow";
 import { ClearHistoryRow } from "../components/ClearHistoryRow";
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section isMinor title={t("settings.privacy")}>
           <ListCard>
+            <SavedSignaturesRow />
             <ChoiceSetting
               icon="cloud-upload-outline"
               strings={strings.remoteConsent}
