@@ -9,12 +9,21 @@ export interface SearchMatch {
   snippet: { before: string; text: string; after: string };
 }
 
+export interface SearchParams {
+  searchTerm: string;
+  startPageIndex: number;
+  /** Exclusive. Defaults to the page count. */
+  endPageIndex?: number;
+}
+
 /** The matches on as many pages as fit in one time slice. */
 export interface SearchBatch {
   matches: SearchMatch[];
   /** Pages of this batch that need OCR to be searched. */
   scannedPageIndexes: number[];
-  /** Where to continue; equal to the page count after the last page. */
+  /** Whether any page of this batch has text. */
+  hasText: boolean;
+  /** Where to continue; equal to `endPageIndex` after the last page. */
   nextPageIndex: number;
 }
 
@@ -27,7 +36,6 @@ export const getStyledPageTextQuery = defineQuery<
   StyledPageText
 >("getStyledPageText");
 
-export const searchTextQuery = defineQuery<
-  { searchTerm: string; startPageIndex: number },
-  SearchBatch
->("searchText");
+export const searchTextQuery = defineQuery<SearchParams, SearchBatch>(
+  "searchText",
+);

@@ -1,5 +1,8 @@
 import type { InputInfo } from "@sheaf/common/model/files";
-import type { SearchBatch } from "@sheaf/common/queries/textQueries";
+import type {
+  SearchBatch,
+  SearchParams,
+} from "@sheaf/common/queries/textQueries";
 import { createTextFinder } from "@sheaf/common/text/findText";
 import { getOpenDocument } from "../pdf/PdfDocument";
 import { SearchIndex } from "../pdf/text/SearchIndex";
@@ -9,27 +12,31 @@ import type { TaskContext } from "../worker/TaskContext";
 // Pages render between slices, so the screen stays responsive during a search.
 const TIME_SLICE_MS = 120;
 
-const getSearchIndex = cachePerFile(async () => new SearchIndex());
+const getSearchIndex = cachePerFile(
+  async (file, context) =>
+    new SearchIndex(await getOpenDocument(file, context)),
+);
 
 export async function searchText(
   file: InputInfo,
-  params: { searchTerm: string; startPageIndex: number },
+  params: SearchParams,
   context: TaskContext,
 ): Promise<SearchBatch> {
   const searchIndex = await getSearchIndex(file, context);
-  const document = await getOpenDocument(file, context);
   const findRanges = createTextFinder(params.searchTerm);
   const deadline = performance.now() + TIME_SLICE_MS;
   const batch: SearchBatch = {
     matches: [],
     scannedPageIndexes: [],
+    hasText: false,
     nextPageIndex: params.startPageIndex,
   };
-  const { pageCount } = document;
-  while (batch.nextPageIndex < pageCount && performance.now() < deadline) {
+  const { endPageIndex = searchIndex.document.pageCount } = params;
+  while (batch.nextPageIndex < endPageIndex && performance.now() < deadline) {
     const pageIndex = batch.nextPageIndex++;
-    const result = searchIndex.searchPage(document, pageIndex, findRanges);
+    const result = searchIndex.searchPage(pageIndex, findRanges);
     batch.matches.push(...result.matches);
+    batch.hasText ||= result.text.trim() !== "";
     if (result.isScanned) batch.scannedPageIndexes.push(pageIndex);
   }
   return batch;

@@ -5,37 +5,45 @@ import type { PdfDocument } from "../PdfDocument";
 import { buildPageText } from "./buildPageText";
 import { isScannedPage } from "./isScannedPage";
 import { readPageGlyphs } from "./readPageText";
-import { readRawText, withTextPage, WRAP_HYPHEN } from "./TextPage";
+import { readRawText, withReadableTextPage, WRAP_HYPHEN } from "./TextPage";
+
+interface IndexedPage {
+  text: string;
+  isScanned: boolean;
+}
 
 /** Keeps each page's text, so that a later search loads only the pages that match. */
 export class SearchIndex {
-  private readonly pages = new Map<
-    number,
-    { text: string; isScanned: boolean }
-  >();
+  private readonly pages = new Map<number, IndexedPage>();
+
+  constructor(readonly document: PdfDocument) {}
 
   searchPage(
-    document: PdfDocument,
     pageIndex: number,
     findRanges: TextFinder,
-  ): { matches: SearchMatch[]; isScanned: boolean } {
+  ): IndexedPage & { matches: SearchMatch[] } {
     const cached = this.pages.get(pageIndex);
     if (cached && findRanges(cached.text).length === 0)
-      return { matches: [], isScanned: cached.isScanned };
+      return { ...cached, matches: [] };
 
-    return withTextPage(document, pageIndex, (textPage) => {
-      const isScanned = isScannedPage(textPage);
-      const text = readRawText(textPage)
-        .replaceAll("\r\n", "\n")
-        .replaceAll(WRAP_HYPHEN, "-\n");
-      this.pages.set(pageIndex, { text, isScanned });
-      if (findRanges(text).length === 0) return { matches: [], isScanned };
+    const result = withReadableTextPage(
+      this.document,
+      pageIndex,
+      (textPage) => {
+        const text = readRawText(textPage)
+          .replaceAll("\r\n", "\n")
+          .replaceAll(WRAP_HYPHEN, "-\n");
+        const page = { text, isScanned: isScannedPage(textPage) };
+        this.pages.set(pageIndex, page);
+        if (findRanges(text).length === 0) return { ...page, matches: [] };
 
-      const { pageText } = buildPageText(readPageGlyphs(textPage));
-      const matches = findRanges(pageText.text).map((range) =>
-        toSearchMatch(pageIndex, pageText, range),
-      );
-      return { matches, isScanned };
-    });
+        const { pageText } = buildPageText(readPageGlyphs(textPage));
+        const matches = findRanges(pageText.text).map((range) =>
+          toSearchMatch(pageIndex, pageText, range),
+        );
+        return { ...page, matches };
+      },
+    );
+    return result ?? { text: "", isScanned: false, matches: [] };
   }
 }

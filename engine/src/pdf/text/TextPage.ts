@@ -3,6 +3,7 @@ import {
   type PdfRuntimeModule,
   type Ptr,
 } from "@embedpdf/engine-runtime";
+import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { PageGeometry } from "@sheaf/common/geometry/pageTransform";
 import type { PdfDocument } from "../PdfDocument";
 import { readPageGeometry } from "../readPageGeometry";
@@ -44,6 +45,21 @@ export function withTextPage<Result>(
       runtime.fn.FPDFText_ClosePage(pointer);
     }
   });
+}
+
+/** Like `withTextPage`, but returns null for a damaged page, so that the others can still be read. */
+export function withReadableTextPage<Result>(
+  document: PdfDocument,
+  pageIndex: number,
+  action: (textPage: TextPage) => Result,
+): Result | null {
+  try {
+    return withTextPage(document, pageIndex, action);
+  } catch (error) {
+    if (error instanceof ToolError && error.code === "CORRUPT_FILE")
+      return null;
+    throw error;
+  }
 }
 
 export function readRawText(textPage: TextPage): string {

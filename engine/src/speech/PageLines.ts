@@ -1,0 +1,76 @@
+import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
+import { transformRect } from "@sheaf/common/geometry/matrix";
+import { getRectCenter } from "@sheaf/common/geometry/rects";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import { getMedian } from "@sheaf/common/getMedian";
+import type { PageText, TextLine } from "@sheaf/common/text/PageText";
+
+const MAX_ANGLE_DIFFERENCE = 10;
+/** A line of running text is at least this wide, in font sizes. */
+const MIN_PROSE_WIDTH = 10;
+
+/** A line whose `rect` is turned so that its text is upright. */
+export interface Line extends TextLine {
+  pageIndex: number;
+}
+
+export interface PageLines {
+  /** The page, turned like its lines. */
+  bounds: Rect;
+  lines: Line[];
+}
+
+/** Returns the median of a line property, weighted by the number of characters. */
+export function getTypicalValue(
+  lines: readonly TextLine[],
+  key: "angle" | "fontSize",
+): number {
+  return getMedian(
+    lines.flatMap((line) => Array<number>(line.text.length).fill(line[key])),
+  );
+}
+
+/** Keeps the lines in the page's main direction, which excludes watermarks and margin stamps. */
+export function toPageLines(
+  pageIndex: number,
+  { lines }: PageText,
+  { width, height }: Size,
+): PageLines {
+  const angle = getTypicalValue(lines, "angle");
+  const matrix = getRotationMatrix(-angle, { x: 0, y: 0 });
+  const hasMainAngle = (line: TextLine): boolean =>
+    Math.abs(((line.angle - angle + 540) % 360) - 180) <= MAX_ANGLE_DIFFERENCE;
+  return {
+    bounds: transformRect({ x: 0, y: 0, w: width, h: height }, matrix),
+    lines: lines
+      .filter(hasMainAngle)
+      .map((line) => ({
+        ...line,
+        pageIndex,
+        rect: transformRect(line.rect, matrix),
+      })),
+  };
+}
+
+/** Returns how far `second` lies below `first`, in font sizes. */
+export function getRowDistance(first: Line, second: Line): number {
+  return (
+    (getRectCenter(second.rect).y - getRectCenter(first.rect).y) /
+    Math.max(first.fontSize, second.fontSize)
+  );
+}
+
+export function isSameRow(first: Line, second: Line): boolean {
+  return (
+    first.pageIndex === second.pageIndex &&
+    Math.abs(getRowDistance(first, second)) < 0.5
+  );
+}
+
+export function overlapHorizontally(first: Rect, second: Rect): boolean {
+  return first.x < second.x + second.w && second.x < first.x + first.w;
+}
+
+export function isProseWidth({ rect, fontSize }: Line): boolean {
+  return rect.w >= MIN_PROSE_WIDTH * fontSize;
+}

@@ -1,0 +1,133 @@
+import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import {
+  getRowDistance,
+  isProseWidth,
+  isSameRow,
+  type Line,
+} from "./PageLines";
+import { isNextInColumn } from "./sortInReadingOrder";
+
+const SENTENCE_END = /[.!?:。！？؟।]["'”’»)\]\d]*$/u;
+const LOWER_CASE_START = /^\p{Ll}/u;
+const LIST_MARKER =
+  /^([•◦▪‣∙●■\ue000-\uf8ff]|([-–*]|\(?(\d{1,2}|[a-z])[.)])\s)/u;
+const ADDRESS_OR_LABEL = /^[!-~]+( [!-~]+)?$/;
+
+/** A larger distance between two lines, relative to their column's, separates paragraphs. */
+const MAX_PITCH_RATIO = 1.35;
+const MAX_SIZE_DIFFERENCE = 0.06;
+/** The line sizes of an OCR layer are estimates. */
+const MAX_ESTIMATED_SIZE_DIFFERENCE = 0.25;
+/** A first-line indent and the ragged edge of a column, in font sizes. */
+const WIDTH_TOLERANCE = 2.5;
+const MAX_WORD_LENGTH = 12;
+const MAX_CAPTION_LINE_COUNT = 2;
+/** Footnotes, captions and the labels of a figure can interrupt a paragraph. */
+const MAX_INTERRUPTION_COUNT = 60;
+
+type Paragraph = [Line, ...Line[]];
+
+function getSizeDifference(first: Line, second: Line): number {
+  return Math.abs(first.fontSize / second.fontSize - 1);
+}
+
+/** Whether the next line's first word would not have fitted on `line`. */
+function isFull(line: Line, previous: Line, next: Line): boolean {
+  const [nextWord = ""] = next.text.split(" ", 1);
+  const wordWidth =
+    (next.rect.w * Math.min(nextWord.length, MAX_WORD_LENGTH)) /
+    next.text.length;
+  const columnWidth = Math.max(previous.rect.w, next.rect.w);
+  return (
+    isProseWidth(line) &&
+    !ADDRESS_OR_LABEL.test(line.text) &&
+    line.rect.w + wordWidth + WIDTH_TOLERANCE * line.fontSize >= columnWidth
+  );
+}
+
+/** Returns the lines that end only because their column does. */
+function findWrappedLines(lines: readonly Line[]): Set<Line> {
+  const wrappedLines = groupConsecutive(lines, isNextInColumn).flatMap(
+    (column) => {
+      const pitches = column.map((line, index) =>
+        getRowDistance(line, column[index + 1] ?? line),
+      );
+      const maxPitch = MAX_PITCH_RATIO * getMedian(pitches);
+      return column.filter(
+        (line, index) =>
+          (pitches[index] ?? 0) <= maxPitch &&
+          isFull(line, column[index - 1] ?? line, column[index + 1] ?? line),
+      );
+    },
+  );
+  return new Set(wrappedLines);
+}
+
+function continuesParagraph(
+  previous: Line,
+  line: Line,
+  isWrapped: boolean,
+): boolean {
+  if (isSameRow(previous, line)) return true;
+  if (!isNextInColumn(previous, line) || LIST_MARKER.test(line.text))
+    return false;
+  const sizeDifference = getSizeDifference(previous, line);
+  return LOWER_CASE_START.test(line.text) && !SENTENCE_END.test(previous.text)
+    ? sizeDifference <= MAX_ESTIMATED_SIZE_DIFFERENCE
+    : isWrapped && sizeDifference <= MAX_SIZE_DIFFERENCE;
+}
+
+/** Whether a paragraph starts in a later column or on the next page. */
+function isPastBreak(lastLine: Line, [line]: Paragraph): boolean {
+  if (LIST_MARKER.test(line.text)) return false;
+  return line.pageIndex === lastLine.pageIndex
+    ? getRowDistance(lastLine, line) < 0
+    : line.pageIndex === lastLine.pageIndex + 1;
+}
+
+/** Returns the index of the paragraph in which the sentence of `lastLine` goes on, or -1. */
+function findContinuation(
+  lastLine: Line,
+  following: readonly Paragraph[],
+): number {
+  const candidates = following
+    .slice(0, MAX_INTERRUPTION_COUNT)
+    .filter(
+      ([line]) => getSizeDifference(lastLine, line) <= MAX_SIZE_DIFFERENCE,
+    );
+  const nextBody = candidates.find(
+    (paragraph) =>
+      LOWER_CASE_START.test(paragraph[0].text) ||
+      paragraph.length > MAX_CAPTION_LINE_COUNT,
+  );
+  if (
+    nextBody &&
+    LOWER_CASE_START.test(nextBody[0].text) &&
+    isPastBreak(lastLine, nextBody)
+  )
+    return following.indexOf(nextBody);
+  const [next] = candidates;
+  return next && isPastBreak(lastLine, next) && isProseWidth(next[0])
+    ? following.indexOf(next)
+    : -1;
+}
+
+/** Groups lines that are in reading order. A paragraph runs on across columns and pages. */
+export function groupParagraphs(lines: readonly Line[]): Line[][] {
+  const wrappedLines = findWrappedLines(lines);
+  const remaining = groupConsecutive(lines, (previous, line) =>
+    continuesParagraph(previous, line, wrappedLines.has(previous)),
+  );
+  const paragraphs: Line[][] = [];
+  while (remaining.length > 0) {
+    const lastLine = paragraphs.at(-1)?.at(-1);
+    const isOpen =
+      lastLine &&
+      wrappedLines.has(lastLine) &&
+      !SENTENCE_END.test(lastLine.text);
+    const index = isOpen ? findContinuation(lastLine, remaining) : -1;
+    if (index < 0) paragraphs.push([]);
+    paragraphs.at(-1)?.push(...remaining.splice(Math.max(0, index), 1).flat());
+  }
+  return paragraphs;
+}
