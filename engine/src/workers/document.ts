@@ -5,6 +5,7 @@ import { editorQueries } from "../queries/editorQueries";
 import { formQueries } from "../queries/formQueries";
 import { imageQueries } from "../queries/imageQueries";
 import { textQueries } from "../queries/textQueries";
+import { viewerQueries } from "../queries/viewerQueries";
 import { serveWorker } from "../worker/serveWorker";
 import { layoutQueries } from "../queries/layoutQueries";
 import { signatureQueries } from "../queries/signatureQueries";
@@ -13,6 +14,7 @@ serveWorker(
   {
     ...documentQueries,
     ...textQueries,
+    ...viewerQueries,
     ...imageQueries,
     ...layoutQueries,
     ...editorQueries,

@@ -80,21 +80,3 @@ export function getDistanceToAnnotation(
     );
   return getDistanceToRects(point, lineRects.length > 0 ? lineRects : [rect]);
 }
-
-/** Returns the nearest item within `tolerance`; of equally near ones the last, which is drawn on top. */
-export function findNearest<Item>(
-  items: readonly Item[],
-  getDistance: (item: Item) => number,
-  tolerance: number,
-): Item | null {
-  "worklet";
-  let nearest: Item | null = null;
-  let nearestDistance = tolerance;
-  for (const item of items) {
-    const distance = getDistance(item);
-    if (distance > nearestDistance) continue;
-    nearest = item;
-    nearestDistance = distance;
-  }
-  return nearest;
-}

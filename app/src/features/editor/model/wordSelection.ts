@@ -1,15 +1,7 @@
-import {
-  getDistanceToRect,
-  getRectCenter,
-  getUnionRect,
-} from "@sheaf/common/geometry/rects";
-import type { Point, Rect } from "@sheaf/common/geometry/types";
+import { getUnionRect } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { getWords } from "@sheaf/common/text/textBoxes";
-import { findNearest } from "./hitTesting";
-
-/** Decides between the overlapping boxes of tightly set lines. */
-const CENTER_DISTANCE_WEIGHT = 0.01;
 
 export interface Word {
   /** In reading order. */
@@ -28,18 +20,6 @@ export function listWords(pageText: PageText): Word[] {
       })),
     )
     .map((word, index) => ({ ...word, index }));
-}
-
-export function findWord(
-  words: readonly Word[],
-  point: Point,
-  tolerance: number,
-): Word | null {
-  "worklet";
-  const getDistance = ({ rect }: Word): number =>
-    getDistanceToRect(point, rect) +
-    Math.abs(getRectCenter(rect).y - point.y) * CENTER_DISTANCE_WEIGHT;
-  return findNearest(words, getDistance, tolerance);
 }
 
 /** Returns one rectangle per line for the words from `anchor` to `focus`, in either direction. */

@@ -1,10 +1,11 @@
+import { findNearest } from "@sheaf/common/geometry/findNearest";
 import {
   listMarkupAnnotationsQuery,
   type MarkupAnnotation,
 } from "@sheaf/common/queries/editorQueries";
 import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
 import { createObject, type EditorObject } from "../model/EditorObject";
-import { findNearest, getDistanceToAnnotation } from "../model/hitTesting";
+import { getDistanceToAnnotation } from "../model/hitTesting";
 import { getPageRemovals } from "../model/pageRemovals";
 import { TOUCH_METRICS } from "../model/touchMetrics";
 import { getObjects, setSelection } from "./actions";

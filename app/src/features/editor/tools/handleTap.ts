@@ -1,8 +1,9 @@
+import { findNearest } from "@sheaf/common/geometry/findNearest";
 import { containsPoint } from "@sheaf/common/geometry/rects";
 import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
 import { getPageRect } from "../../../common/pageCanvas/pageLayers";
 import { isDrawnOnPage, type EditorObject } from "../model/EditorObject";
-import { findNearest, getDistanceToObject } from "../model/hitTesting";
+import { getDistanceToObject } from "../model/hitTesting";
 import { TOUCH_METRICS } from "../model/touchMetrics";
 import { getObjects, selectObject, setSelection } from "../state/actions";
 import { selectAnnotationAt } from "../state/annotations";

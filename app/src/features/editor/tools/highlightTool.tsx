@@ -1,3 +1,4 @@
+import { findWord } from "@sheaf/common/geometry/findNearest";
 import { getBoundingRect, getUnionRect } from "@sheaf/common/geometry/rects";
 import type { ReactElement } from "react";
 import { HighlightControls } from "../controls/HighlightControls";
@@ -6,7 +7,7 @@ import { UNPLACED, type Drawing } from "../gestures/createDrawingHandler";
 import type { WordsByPage } from "../hooks/useWordsByPage";
 import { createObject, withPayload } from "../model/EditorObject";
 import { TOUCH_METRICS } from "../model/touchMetrics";
-import { findWord, getLineRects } from "../model/wordSelection";
+import { getLineRects } from "../model/wordSelection";
 import { changeObjects } from "../state/actions";
 import type { Editor } from "../state/Editor";
 import type { ToolStyles } from "../state/toolStyles";
