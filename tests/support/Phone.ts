@@ -1,4 +1,5 @@
 import fs from "node:fs/promises";
+import { expect } from "@playwright/test";
 
 const DRAG_STEP_COUNT = 12;
 
@@ -112,10 +113,29 @@ export class Phone {
     await this.sendTouch("touchEnd");
   }
 
-  killWebView() {
-    return this.page
-      .locator("iframe")
-      .evaluate((iframe) => (iframe.srcdoc = ""));
+  /** Drags an item of a sortable list onto another, and holds it until that one makes room. */
+  async dragOnto(item, target) {
+    await item.tap({ trial: true });
+    const [start, end] = [
+      await this.getCenter(item),
+      await this.getCenter(target),
+    ];
+    const [itemBox, targetBox] = [
+      await item.boundingBox(),
+      await target.boundingBox(),
+    ];
+    await this.sendTouch("touchStart", [start]);
+    await expect.poll(() => item.boundingBox()).not.toEqual(itemBox);
+    await this.moveFingers([start], [end]);
+    await expect.poll(() => target.boundingBox()).not.toEqual(targetBox);
+    await this.sendTouch("touchEnd");
+  }
+
+  /** Resolves once the app has discarded the dead web view. */
+  async killWebView() {
+    const iframe = await this.page.locator("iframe").elementHandle();
+    await iframe.evaluate((element) => (element.srcdoc = ""));
+    await this.page.waitForFunction((element) => !element.isConnected, iframe);
   }
 
   /** Kills the app and starts it again with its stored data. */

@@ -1,0 +1,142 @@
+import { randomBytes } from "node:crypto";
+import { renderPageQuery } from "@sheaf/common/queries/documentQueries";
+import { ToolError } from "@sheaf/common/errors/ToolError";
+import { createNumberedPdf, createPdf } from "../support/createPdf";
+import { expect, test } from "../support/engineTest";
+import { openPdf, readPageTexts } from "../support/readPdf";
+
+const bytes = await createNumberedPdf("A", 6);
+const splitEveryPage = (runTool, controls?) =>
+  runTool("split", [bytes], { mode: "everyPage" }, controls);
+
+async function getStoredByteCount({ files }) {
+  return (
+    ((await files.getSize(files.documentDirectoryUri)) ?? 0) +
+    ((await files.getSize(files.cacheDirectoryUri)) ?? 0)
+  );
+}
+
+/** Runs `injectFault` before the second call of a FileStorage method, when one file already exists. */
+function interceptSecondCall({ files }, methodName, injectFault) {
+  const original = files[methodName];
+  let callCount = 0;
+  files[methodName] = async (...parameters) => {
+    if (++callCount === 2) {
+      files[methodName] = original;
+      injectFault();
+    }
+    return original(...parameters);
+  };
+}
+
+for (const [stage, methodName] of [
+  ["being written", "appendBase64"],
+  ["being moved into place", "moveFile"],
+]) {
+  test(`Cancel while outputs are ${stage} leaves no file`, async ({
+    app,
+    runTool,
+  }) => {
+    const abortController = new AbortController();
+    interceptSecondCall(app, methodName, () => abortController.abort());
+
+    await expect(
+      splitEveryPage(runTool, { signal: abortController.signal }),
+    ).rejects.toMatchObject({ code: "CANCELLED" });
+
+    expect(await getStoredByteCount(app)).toBe(0);
+  });
+
+  test(`a disk that fills while outputs are ${stage} leaves no file`, async ({
+    app,
+    runTool,
+  }) => {
+    interceptSecondCall(app, methodName, () => {
+      throw new ToolError("STORAGE_FULL", "freeBytes is 0");
+    });
+
+    await expect(splitEveryPage(runTool)).rejects.toMatchObject({
+      code: "STORAGE_FULL",
+    });
+
+    expect(await getStoredByteCount(app)).toBe(0);
+  });
+}
+
+test("a killed web view fails its Job, leaves no file, and Retry succeeds", async ({
+  app,
+  runTool,
+}) => {
+  interceptSecondCall(app, "appendBase64", () =>
+    app.engine.connection.reportFailure(),
+  );
+
+  await expect(splitEveryPage(runTool)).rejects.toMatchObject({
+    code: "ENGINE_CRASHED",
+  });
+
+  expect(await getStoredByteCount(app)).toBe(0);
+  expect((await splitEveryPage(runTool)).outputs).toHaveLength(6);
+});
+
+test("a page request that a crash interrupts is answered by the new web view", async ({
+  app,
+  importFile,
+}) => {
+  const file = await importFile(bytes);
+  const image = app.engine.runQuery(renderPageQuery, file, {
+    pageIndex: 0,
+    pixelWidth: 306,
+  });
+  await app.engine.connection.waitUntilReady();
+
+  app.engine.connection.reportFailure();
+
+  expect(await image).toMatchObject({ width: 306, height: 396 });
+});
+
+test("a file of several chunks crosses the bridge unchanged in both directions", async ({
+  runTool,
+}) => {
+  const payload = randomBytes(5_000_001);
+  const input = await createPdf(async (document) => {
+    document.addPage();
+    await document.attach(payload, "payload.bin");
+  });
+
+  const output = await runTool("merge", [input, bytes]);
+
+  const document = await openPdf(output.bytes);
+  const [attachmentId] = (await document.getAttachments()).keys();
+  expect(
+    payload.equals(await document.getAttachmentContent(attachmentId)),
+  ).toBe(true);
+});
+
+for (const name of ["SCAN.PDF", "no extension", "photo.jpg", "50% #1 🎉.pdf"]) {
+  test(`a PDF named "${name}" passes intake`, async ({ runTool }) => {
+    const output = await runTool("merge", [{ name, bytes }, bytes]);
+
+    expect(await readPageTexts(output.bytes)).toHaveLength(12);
+  });
+}
+
+for (const [description, content, code] of [
+  ["an empty file", "", "FILE_EMPTY"],
+  [
+    "a web page saved as .pdf",
+    "<!doctype html><p>Sign in</p>",
+    "WRONG_FILE_TYPE",
+  ],
+  [
+    "a PDF cut off after its header",
+    "%PDF-1.7\n1 0 obj\n<< /Type",
+    "CORRUPT_FILE",
+  ],
+]) {
+  test(`${description} fails with ${code}`, async ({ runTool }) => {
+    await expect(
+      runTool("merge", [Buffer.from(content), bytes]),
+    ).rejects.toMatchObject({ code });
+  });
+}
