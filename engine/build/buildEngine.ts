@@ -6,6 +6,7 @@ import {
   writeFileSync,
 } from "node:fs";
 import path from "node:path";
+import { LICENSES_ASSET } from "@sheaf/common/model/LicenseNotice";
 import {
   getModuleAssetName,
   getWorkerAssetName,
@@ -17,6 +18,7 @@ import {
   ROOT_DIRECTORY,
 } from "./assetPaths";
 import { bundleScript } from "./bundleScript";
+import { collectLicenses } from "./collectLicenses";
 import { createEnginePage } from "./createEnginePage";
 import { STATIC_ASSETS } from "./staticAssets";
 
@@ -61,6 +63,13 @@ function readStaticAssets(): Asset[] {
   }));
 }
 
+function createLicenseList(): Asset {
+  return {
+    name: LICENSES_ASSET,
+    content: Buffer.from(JSON.stringify(collectLicenses(ROOT_DIRECTORY))),
+  };
+}
+
 function createManifest(assets: Asset[]): Buffer {
   const entries = assets.map(
     ({ name }) => `  "${name}": require("./${getAssetFileName(name)}"),\n`,
@@ -83,7 +92,7 @@ const bundles = await Promise.all([
   ...buildEntries("workers", getWorkerAssetName),
   ...buildEntries("webview/modules", getModuleAssetName, PAGE_MODULE_GLOBAL),
 ]);
-const assets = [...bundles, ...readStaticAssets()];
+const assets = [...bundles, ...readStaticAssets(), createLicenseList()];
 
 mkdirSync(ASSET_DIRECTORY, { recursive: true });
 for (const { name, content } of assets)

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { ProgressScreen } from "../../features/jobs/screens/ProgressScreen";
 import { ResultScreen } from "../../features/jobs/screens/ResultScreen";
+import { AboutScreen } from "../../features/settings/screens/AboutScreen";
 import { ToolScreen } from "../../features/tools/screens/ToolScreen";
 import type { StackRoutes } from "./routes";
 import { ScreenErrorBoundary } from "./ScreenErrorBoundary";
@@ -26,6 +27,7 @@ export function RootNavigator(): ReactElement {
         options={{ animation: "fade", gestureEnabled: false }}
       />
       <Stack.Screen name="Result" component={ResultScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

@@ -29,6 +29,7 @@ export interface ToolRouteParams {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Tool: ToolRouteParams;
+  About: undefined;
   Progress: undefined;
   Result: { entryId: string };
 };

@@ -1,3 +1,4 @@
+import { about } from "./about";
 import { common } from "./common";
 import { editor } from "./editor";
 import { errors } from "./errors";
@@ -12,6 +13,7 @@ import { tool } from "./tool";
 import { tools } from "./tools";
 
 export const es = {
+  about,
   common,
   editor,
   errors,

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useAppNavigation } from "../../../app/navigation/routes";
 import { CONTENT_COLUMN } from "../../../app/theme/tokens";
 import { ListCard } from "../../../common/components/Card";
+import { ListRow } from "../../../common/components/ListRow";
 import { Section } from "../../../common/components/Section";
 import { SegmentedControl } from "../../../common/components/SegmentedControl";
 import { TabScreen, TabTitle } from "../../../common/components/TabScreen";
@@ -16,6 +18,7 @@ const updateSettings = useSettingsStore.setState;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const settings = useSettingsStore();
   const strings = t("settings.rows", { returnObjects: true });
   const themeChoices = SETTING_CHOICES.theme.map((value) => ({
@@ -91,6 +94,12 @@ export function SettingsScreen(): ReactElement {
           <ListCard>
             <ClearHistoryRow />
             <ClearCacheRow />
+            <ListRow
+              hasChevron
+              icon="information-outline"
+              title={t("about.title")}
+              onPress={() => navigation.navigate("About")}
+            />
           </ListCard>
         </Section>
       </ScrollView>

@@ -1,0 +1,25 @@
+import { collectLicenses } from "./collectLicenses";
+
+const notices = collectLicenses(process.cwd());
+const names = notices.map(({ name }) => name);
+
+test("the list has the app's and the engine's libraries", () => {
+  expect(names).toEqual(
+    expect.arrayContaining(["react-native", "@embedpdf/engine-runtime-wasm32"]),
+  );
+});
+
+test.each(["pdf-lib", "metro", "express"])(
+  "the list omits %s, which does not ship",
+  (name) => {
+    expect(names).not.toContain(name);
+  },
+);
+
+test("no shipped package is available only under a GPL licence", () => {
+  const copyleft = notices.filter(({ license }) =>
+    license.split(" OR ").every((option) => option.includes("GPL")),
+  );
+
+  expect(copyleft.map(({ name }) => name)).toEqual([]);
+});

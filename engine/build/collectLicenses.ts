@@ -1,0 +1,68 @@
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import path from "node:path";
+import type { LicenseNotice } from "@sheaf/common/model/LicenseNotice";
+
+const SHIPPED_WORKSPACES = ["app", "common", "engine"];
+const LICENSE_FILE = /^(licen[cs]e|copying|notice|third.party)/i;
+// Expo and React Native declare their bundler, compiler and command line as dependencies.
+const BUILD_TOOL =
+  /babel-|^@babel\/(?!runtime)|metro|jest|^@types\/|^@expo\/(cli|config|env|fingerprint|image-utils|local-build|plist|prebuild|schema)|^@react-native\/(codegen|community|gradle)|^(hermes-compiler|react-devtools-core|yargs)$/;
+
+interface PackageManifest {
+  name: string;
+  version: string;
+  license?: string;
+  private?: boolean;
+  dependencies?: Record<string, string>;
+}
+
+function findPackageDirectory(
+  name: string,
+  dependentDirectory: string,
+): string[] {
+  const searchPaths =
+    createRequire(`${dependentDirectory}/`).resolve.paths(`${name}/`) ?? [];
+  return searchPaths
+    .map((searchPath) => path.join(searchPath, name))
+    .filter(existsSync)
+    .slice(0, 1);
+}
+
+function readLicenseText(directory: string): string {
+  return readdirSync(directory, { withFileTypes: true })
+    .filter((entry) => entry.isFile() && LICENSE_FILE.test(entry.name))
+    .map((entry) =>
+      readFileSync(path.join(directory, entry.name), "utf8").trim(),
+    )
+    .join("\n\n");
+}
+
+/** Lists the direct and transitive dependencies of the workspaces that ship to the phone. */
+export function collectLicenses(rootDirectory: string): LicenseNotice[] {
+  const directories = new Set(
+    SHIPPED_WORKSPACES.map((name) => path.join(rootDirectory, name)),
+  );
+  const notices = new Map<string, LicenseNotice>();
+  // Iterating a Set also visits the entries that the loop adds.
+  for (const directory of directories) {
+    const manifest = JSON.parse(
+      readFileSync(path.join(directory, "package.json"), "utf8"),
+    ) as PackageManifest;
+    const { name, version, license = "", dependencies = {} } = manifest;
+    if (!manifest.private)
+      notices.set(name, {
+        name,
+        version,
+        license,
+        text: readLicenseText(directory),
+      });
+    Object.keys(dependencies)
+      .filter((dependency) => !BUILD_TOOL.test(dependency))
+      .flatMap((dependency) => findPackageDirectory(dependency, directory))
+      .forEach((dependencyDirectory) => directories.add(dependencyDirectory));
+  }
+  return [...notices.values()].sort((first, second) =>
+    first.name.localeCompare(second.name),
+  );
+}
