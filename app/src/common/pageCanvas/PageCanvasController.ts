@@ -1,4 +1,5 @@
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
+import { shallow } from "zustand/shallow";
 import { createStore } from "zustand/vanilla";
 import {
   getPageScale,
@@ -46,6 +47,8 @@ const EMPTY_LAYOUT: CanvasLayout = {
   insets: { top: 0, bottom: 0 },
 };
 
+type Move = (layout: CanvasLayout, viewport: Viewport) => Viewport;
+
 export interface PageCanvasState {
   layout: CanvasLayout;
   currentPageIndex: number;
@@ -72,7 +75,9 @@ export class PageCanvasController {
   /** A page that was scrolled to stays current, however short it is, until the user scrolls. */
   private pinnedPageIndex: number | null = null;
   /** A move that was requested before the first layout. */
-  private getInitialViewport: (() => Viewport) | null = null;
+  private initialMove: Move = clampViewport;
+  /** Where a running transition ends, which is where the next move starts from. */
+  private destination: Viewport | null = null;
 
   constructor(readonly pageSizes: readonly Size[]) {}
 
@@ -81,7 +86,7 @@ export class PageCanvasController {
   }
 
   get zoom(): number {
-    return this.viewport.zoom;
+    return (this.destination ?? this.viewport).zoom;
   }
 
   getPageSize(pageIndex: number): Size {
@@ -112,19 +117,25 @@ export class PageCanvasController {
 
   scrollToPage(pageIndex: number): void {
     this.pinPage(pageIndex);
-    this.moveTo(() => getViewportAtPage(this.layout, this.viewport, pageIndex));
+    this.moveTo((layout, viewport) =>
+      getViewportAtPage(layout, viewport, pageIndex),
+    );
   }
 
   /** Scrolls `rect` clear of the insets, unless it already is. `zoom` defaults to the current zoom. */
   revealRect(pageIndex: number, rect: Rect, zoom = this.zoom): void {
     const target = { pageIndex, rect, zoom };
     this.pinPage(pageIndex);
-    this.moveTo(() => getViewportRevealing(this.layout, this.viewport, target));
+    this.moveTo((layout, viewport) =>
+      getViewportRevealing(layout, viewport, target),
+    );
   }
 
   toggleZoom(focus: Point): void {
     const zoom = this.zoom > ZOOMED_IN_THRESHOLD ? MIN_ZOOM : DOUBLE_TAP_ZOOM;
-    this.moveTo(() => zoomAround(this.layout, this.viewport, focus, zoom));
+    this.moveTo((layout, viewport) =>
+      zoomAround(layout, viewport, focus, zoom),
+    );
   }
 
   /** Called by PageCanvas. */
@@ -139,11 +150,11 @@ export class PageCanvasController {
     this.motion.layout.set(layout);
 
     if (previous === EMPTY_LAYOUT) {
-      this.viewport = getViewportAtPage(layout, this.viewport, 0);
-      this.jumpTo(this.getInitialViewport?.() ?? this.viewport);
+      const top = getViewportAtPage(layout, this.viewport, 0);
+      this.jumpTo(this.initialMove(layout, top));
     } else if (keepsWidth) {
       this.trackViewport(this.viewport);
-      this.moveTo(() => clampViewport(layout, this.viewport));
+      this.moveTo(clampViewport);
     } else {
       this.jumpTo(convertViewport(previous, layout, this.viewport));
     }
@@ -155,6 +166,7 @@ export class PageCanvasController {
     if (layout === EMPTY_LAYOUT) return;
     const overscan = layout.height * OVERSCAN_HEIGHTS;
     this.viewport = viewport;
+    if (shallow(viewport, this.destination)) this.destination = null;
     this.store.setState({
       currentPageIndex:
         this.pinnedPageIndex ?? getCurrentPageIndex(layout, viewport),
@@ -167,7 +179,8 @@ export class PageCanvasController {
   };
 
   /** Called by PageCanvas when a finger starts to scroll. */
-  readonly unpinPage = (): void => {
+  readonly startUserScroll = (): void => {
+    this.destination = null;
     this.pinnedPageIndex = null;
   };
 
@@ -182,29 +195,28 @@ export class PageCanvasController {
   }
 
   private jumpTo(viewport: Viewport): void {
+    this.destination = null;
     setViewport(this.motion, viewport);
     this.trackViewport(viewport);
     this.settleViewport();
   }
 
-  private moveTo(getTarget: () => Viewport): void {
+  private moveTo(move: Move): void {
     if (this.layout === EMPTY_LAYOUT) {
-      this.getInitialViewport = getTarget;
+      this.initialMove = move;
       return;
     }
-    const { scrollX, scrollY, zoom } = this.viewport;
-    const target = getTarget();
-    const isUnchanged =
-      target.scrollX === scrollX &&
-      target.scrollY === scrollY &&
-      target.zoom === zoom;
-    if (isUnchanged) return;
-    const distance = Math.abs(target.scrollY / target.zoom - scrollY / zoom);
+    const origin = this.destination ?? this.viewport;
+    const target = move(this.layout, origin);
+    if (shallow(target, origin)) return;
+    const distance = Math.abs(
+      target.scrollY / target.zoom - origin.scrollY / origin.zoom,
+    );
     if (distance > this.layout.height * MAX_ANIMATED_HEIGHTS) {
       this.jumpTo(target);
-      return;
+    } else {
+      this.destination = target;
+      animateViewport(this.motion, target);
     }
-    this.trackViewport(this.viewport);
-    animateViewport(this.motion, target);
   }
 }

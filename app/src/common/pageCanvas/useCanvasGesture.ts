@@ -36,7 +36,7 @@ export function useCanvasGesture(
       motion: canvas.motion,
       session,
       handler: touchHandler,
-      onPanStart: canvas.unpinPage,
+      onPanStart: canvas.startUserScroll,
       onLongPress: hasLongPress ? onLongPress : undefined,
       onTap: createTapRecognizer({
         isImmediate: (point) =>

@@ -66,8 +66,8 @@ export function zoomAround(
   const zoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
   const ratio = zoom / viewport.zoom;
   return clampViewport(layout, {
-    scrollX: (viewport.scrollX + focus.x) * ratio - focus.x,
-    scrollY: (viewport.scrollY + focus.y) * ratio - focus.y,
+    scrollX: viewport.scrollX * ratio + focus.x * (ratio - 1),
+    scrollY: viewport.scrollY * ratio + focus.y * (ratio - 1),
     zoom,
   });
 }

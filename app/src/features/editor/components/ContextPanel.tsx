@@ -1,32 +1,14 @@
-import { layoutTextQuery } from "@sheaf/common/queries/editorQueries";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../common/components/Button";
 import { ObjectControls } from "../controls/ObjectControls";
-import { useCachedQuery } from "../hooks/useCachedQuery";
-import type { EditorObject } from "../model/EditorObject";
 import { setSelection } from "../state/actions";
 import { useEditor, useEditorState } from "../state/Editor";
 import { getSelectedObject } from "../state/editorStore";
-import { getLayoutParams } from "../text/fitTextBox";
+import { MissingCharactersWarning } from "../text/MissingCharactersWarning";
 import { getActiveTool } from "../tools/editorTools";
 import { Hint } from "./Hint";
-
-function MissingCharactersWarning({
-  object,
-}: {
-  object: EditorObject<"text">;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const characters = useCachedQuery(
-    layoutTextQuery,
-    getLayoutParams(object),
-  )?.missingCharacters.join(" ");
-  return characters ? (
-    <Hint isWarning text={t("editor.text.missingCharacters", { characters })} />
-  ) : null;
-}
 
 /** The controls of the selected object, or else the hint and the controls of the active tool. */
 export function ContextPanel(): ReactElement | null {
@@ -42,7 +24,9 @@ export function ContextPanel(): ReactElement | null {
   if (object) {
     return (
       <>
-        {object.type === "text" && <MissingCharactersWarning object={object} />}
+        {object.type === "text" && (
+          <MissingCharactersWarning {...object.payload} />
+        )}
         {isTyping && (
           <Button
             isCompact

@@ -1,10 +1,9 @@
-import { renderEditedPageQuery } from "@sheaf/common/queries/editorQueries";
-import { useCallback, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
 import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
 import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
 import { useTouchHandler } from "../gestures/useTouchHandler";
-import { getPageRemovals } from "../model/pageRemovals";
+import { usePageRenderers } from "../hooks/usePageRenderers";
 import { ObjectMarkers } from "../objects/ObjectMarkers";
 import { PageObjects } from "../objects/PageObjects";
 import { LiveShape } from "../selection/LiveShape";
@@ -33,20 +32,13 @@ export function EditorCanvas({
   children,
 }: EditorCanvasProps): ReactElement {
   const editor = useEditor();
-  const objects = useEditorState(({ history }) => history.objects);
   const drawing = useDrawing();
   const touchHandler = useTouchHandler(
     useEditorState(getSelectedObject),
     drawing,
   );
 
-  const getPageRenderer = useCallback(
-    (pageIndex: number) => ({
-      query: renderEditedPageQuery,
-      params: getPageRemovals(objects, pageIndex),
-    }),
-    [objects],
-  );
+  const getPageRenderer = usePageRenderers();
   const content = {
     canvas: editor.canvas,
     file: editor.file,

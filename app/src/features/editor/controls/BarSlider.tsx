@@ -32,5 +32,10 @@ export function BarSlider({
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, flexDirection: "row", minWidth: 64, paddingHorizontal: 4 },
+  slider: {
+    flexGrow: 1,
+    flexDirection: "row",
+    width: 64,
+    paddingHorizontal: 4,
+  },
 });

@@ -55,7 +55,11 @@ export function PageTextMenu({
         label={t("editor.menu.editText")}
         onPress={() =>
           confirmRemoval(editor, () =>
-            startReplacing(editor, createReplacement(tap.pageIndex, line)),
+            startReplacing(
+              editor,
+              createReplacement(tap.pageIndex, line),
+              tap.x,
+            ),
           )
         }
       />

@@ -45,7 +45,7 @@ export function SelectionOverlay(): ReactElement {
       {selection?.kind === "typing" && (
         <>
           <DashedOutline {...selection.object} />
-          <TextEntry object={selection.object} />
+          <TextEntry {...selection} />
         </>
       )}
       {selection?.kind === "annotation" && (

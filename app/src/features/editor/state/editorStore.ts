@@ -16,6 +16,7 @@ export interface TypingSelection {
   object: EditorObject<"text">;
   /** Makes the whole typing session one undo step. */
   mergeKey: string;
+  initialCaretIndex: number;
   /** A replacement as it began: if it ends the same, the page keeps its own text. */
   untouchedReplacement: EditorObject<"text"> | null;
 }

@@ -2,25 +2,47 @@ import { createUuid } from "@sheaf/common/createUuid";
 import type { EditorObject } from "../model/EditorObject";
 import { changeObjects, setSelection } from "../state/actions";
 import type { Editor } from "../state/Editor";
+import type { TypingSelection } from "../state/editorStore";
 import { fitTextBox } from "./fitTextBox";
 
 type TextObject = EditorObject<"text">;
 
-export function startTyping(editor: Editor, object: TextObject): void {
-  setSelection(editor, {
+function createTyping(object: TextObject): TypingSelection {
+  return {
     kind: "typing",
     object,
     mergeKey: createUuid(),
+    initialCaretIndex: object.payload.text.length,
     untouchedReplacement: null,
-  });
+  };
+}
+
+export function startTyping(editor: Editor, object: TextObject): void {
+  setSelection(editor, createTyping(object));
+}
+
+/** Estimates which word of one line is at `x`, and returns the index after it. */
+function findWordEnd(
+  { rect, payload: { text } }: TextObject,
+  x: number,
+): number {
+  const spaceIndex = text.indexOf(
+    " ",
+    Math.floor((text.length * (x - rect.x)) / rect.w),
+  );
+  return spaceIndex < 0 ? text.length : spaceIndex;
 }
 
 /** Takes the page's own line off the page at once, so that the input does not overlap it. */
-export function startReplacing(editor: Editor, object: TextObject): void {
+export function startReplacing(
+  editor: Editor,
+  object: TextObject,
+  tapX: number,
+): void {
+  const initialCaretIndex = findWordEnd(object, tapX);
   setSelection(editor, {
-    kind: "typing",
-    object,
-    mergeKey: createUuid(),
+    ...createTyping(object),
+    initialCaretIndex,
     untouchedReplacement: object,
   });
   updateTypedObject(editor, object);
@@ -36,6 +58,12 @@ export function updateTypedObject(editor: Editor, object: TextObject): void {
   store.setState({ selection: typing });
 
   editor.enqueueTask(async () => {
+    const { selection } = store.getState();
+    const isSuperseded =
+      selection !== typing &&
+      selection?.kind === "typing" &&
+      selection.mergeKey === mergeKey;
+    if (isSuperseded) return;
     const fitted = await fitTextBox(editor, object);
     const { text, replacedArea } = object.payload;
     const isEmpty = text.trim() === "" && !replacedArea;

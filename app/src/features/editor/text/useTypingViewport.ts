@@ -1,5 +1,5 @@
 import type { Rect } from "@sheaf/common/geometry/types";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useStore } from "zustand";
 import { REVEAL_MARGIN } from "../../../common/pageCanvas/navigation";
 import type { EditorObject } from "../model/EditorObject";
@@ -23,16 +23,22 @@ function getCaretArea(
   return { ...rect, x: rect.x + offset - margin, w: 2 * margin };
 }
 
-/** Zooms in until the text is legible, and keeps the caret clear of the keyboard. */
+/**
+ * Zooms in until the text is legible, and keeps the caret clear of the keyboard.
+ * When typing ends, the zoom returns unless the user has changed it.
+ */
 export function useTypingViewport(
   object: EditorObject<"text">,
   caretIndex: number,
 ): void {
-  const { canvas } = useEditor();
+  const { canvas, store } = useEditor();
   const layout = useStore(canvas.store, (state) => state.layout);
+  const zooms = useRef({ chosen: canvas.zoom, automatic: canvas.zoom });
+  const pageIndex = object.page - 1;
 
   useEffect(() => {
-    const pageIndex = object.page - 1;
+    if (canvas.zoom !== zooms.current.automatic)
+      zooms.current.chosen = canvas.zoom;
     const area = getCaretArea(object, caretIndex);
     const legibleZoom = canvas.getZoomForScale(
       pageIndex,
@@ -47,5 +53,17 @@ export function useTypingViewport(
       area,
       Math.min(fittingZoom, Math.max(canvas.zoom, legibleZoom)),
     );
-  }, [canvas, layout, object, caretIndex]);
+    zooms.current.automatic = canvas.zoom;
+  }, [canvas, layout, object, pageIndex, caretIndex]);
+
+  const restoreZoom = useEffectEvent(() => {
+    const { chosen, automatic } = zooms.current;
+    if (
+      chosen !== automatic &&
+      canvas.zoom === automatic &&
+      !store.getState().selection
+    )
+      canvas.revealRect(pageIndex, object.rect, chosen);
+  });
+  useEffect(() => () => restoreZoom(), []);
 }

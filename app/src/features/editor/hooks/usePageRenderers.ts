@@ -1,0 +1,29 @@
+import { renderEditedPageQuery } from "@sheaf/common/queries/editorQueries";
+import { useCallback } from "react";
+import { useShallow } from "zustand/react/shallow";
+import type { PageRenderer } from "../../../common/pageCanvas/LayerImage";
+import { getPageRemovals } from "../model/pageRemovals";
+import { useEditorState } from "../state/Editor";
+
+/** Pages with replaced text or deleted annotations are rendered without them, which is slower. */
+export function usePageRenderers(): (
+  pageIndex: number,
+) => PageRenderer | undefined {
+  const removals = useEditorState(
+    useShallow(({ history }) =>
+      history.objects.filter(
+        ({ type, payload }) =>
+          type === "deleteAnnotation" ||
+          (type === "text" && payload.replacedArea),
+      ),
+    ),
+  );
+  return useCallback(
+    (pageIndex) => {
+      const params = getPageRemovals(removals, pageIndex);
+      const isEdited = Object.values(params).some((items) => items.length > 0);
+      return isEdited ? { query: renderEditedPageQuery, params } : undefined;
+    },
+    [removals],
+  );
+}

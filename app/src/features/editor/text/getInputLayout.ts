@@ -1,0 +1,46 @@
+import type { EditOpOf } from "@sheaf/common/editor/EditOp";
+import type { Point, Size } from "@sheaf/common/geometry/types";
+import { LINE_HEIGHT_RATIO } from "@sheaf/common/text/textStyle";
+import { Platform, type TextStyle } from "react-native";
+import { ANCHOR_FRACTIONS, getWrapWidth } from "./fitTextBox";
+
+// In font sizes.
+/** Room for the letters that the engine has not measured yet. */
+const GROWTH_ALLOWANCE = 4;
+const MONOSPACE_ADVANCE = 0.6;
+/** The monospaced font's own metrics put its baseline this far above the engine's. */
+const MONOSPACE_BASELINE_SHIFT = 0.07;
+
+/** Returns the `origin` in page points and the `style` with which a TextInput matches the saved text. */
+export function getInputLayout(
+  object: EditOpOf<"text">,
+  pageSize: Size,
+  scale: number,
+): { origin: Point; style: TextStyle } {
+  const { rect, payload } = object;
+  const { fontFamily, fontSize, color, align, cellWidth } = payload;
+  const spacing = cellWidth ? cellWidth - fontSize * MONOSPACE_ADVANCE : 0;
+  // Android centres each letter in its spacing; iOS adds the spacing after it.
+  const indent = Platform.OS === "android" ? 0 : spacing / 2;
+  const roomyWidth = rect.w + fontSize * GROWTH_ALLOWANCE;
+  const width = cellWidth
+    ? roomyWidth
+    : Math.min(roomyWidth, getWrapWidth(object, pageSize));
+  return {
+    origin: {
+      x: rect.x + indent + (rect.w - width) * ANCHOR_FRACTIONS[align],
+      y:
+        rect.y +
+        (fontFamily === "mono" ? fontSize * MONOSPACE_BASELINE_SHIFT : 0),
+    },
+    style: {
+      width: Math.ceil(width * scale),
+      height: Math.ceil(rect.h * scale) + 1,
+      fontSize: fontSize * scale,
+      lineHeight: fontSize * scale * LINE_HEIGHT_RATIO,
+      letterSpacing: spacing * scale,
+      textAlign: align,
+      color,
+    },
+  };
+}
