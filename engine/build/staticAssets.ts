@@ -14,6 +14,7 @@ export const STATIC_ASSETS: Record<string, string> = {
       `@tesseract.js-data/${language}/4.0.0_best_int/${language}.traineddata.gz`,
     ]),
   ),
+  "mozjpeg.wasm": "@jsquash/jpeg/codec/enc/mozjpeg_enc.wasm",
   "qpdf.wasm": "@neslinesli93/qpdf-wasm/dist/qpdf.wasm",
   "harfbuzz.wasm": "harfbuzzjs/dist/harfbuzz.wasm",
   "docx.wasm": "@silurus/ooxml/dist/docx_parser_bg.wasm",

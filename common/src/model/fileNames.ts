@@ -15,7 +15,7 @@ export function splitFileName(name: string): FileNameParts {
   return { baseName: name.slice(0, name.length - extension.length), extension };
 }
 
-function getUtf8Length(character: string): number {
+export function getUtf8Length(character: string): number {
   const codePoint = character.codePointAt(0) ?? 0;
   return (
     1 + [0x80, 0x800, 0x10000].filter((limit) => codePoint >= limit).length

@@ -1,6 +1,7 @@
 import { ToolError } from "../errors/ToolError";
 import { assemblyTools } from "./assembly/assemblyTools";
 import { editorTools } from "./editor/editorTools";
+import { privacyTools } from "./privacy/privacyTools";
 import { readingTools } from "./reading/readingTools";
 import type { ToolDefinition } from "./ToolDefinition";
 import { TOOL_IDS } from "./toolIds";
@@ -11,6 +12,7 @@ const definitions: ToolDefinition[] = [
   ...assemblyTools,
   ...editorTools,
   ...layoutTools,
+  ...privacyTools,
   ...readingTools,
   ...toPdfTools,
 ];

@@ -25,7 +25,7 @@ export async function deflateBytes(
 }
 
 /** Extracts `channels` as rows of differences from the row above. */
-function filterChannels(
+export function filterChannels(
   { buffer, width, height }: Raster,
   channels: readonly number[],
 ): Uint8Array<ArrayBuffer> {

@@ -44,7 +44,7 @@ function omitExistingWords(
   });
 }
 
-async function recognizePage(
+export async function recognizePage(
   document: PdfDocument,
   pageIndex: number,
   language: OcrLanguageChoice,

@@ -3,7 +3,7 @@ import type {
   SearchBatch,
   SearchParams,
 } from "@sheaf/common/queries/textQueries";
-import { createTextFinder } from "@sheaf/common/text/findText";
+import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
 import { getOpenDocument } from "../pdf/PdfDocument";
 import { SearchIndex } from "../pdf/text/SearchIndex";
 import { cachePerFile } from "../worker/fileCache";
@@ -17,13 +17,11 @@ const getSearchIndex = cachePerFile(
     new SearchIndex(await getOpenDocument(file, context)),
 );
 
-export async function searchText(
-  file: InputInfo,
-  params: SearchParams,
-  context: TaskContext,
-): Promise<SearchBatch> {
-  const searchIndex = await getSearchIndex(file, context);
-  const findRanges = createTextFinder(params.searchTerm);
+export function searchTimeSlice(
+  searchIndex: SearchIndex,
+  findRanges: TextFinder,
+  params: Omit<SearchParams, "searchTerm">,
+): SearchBatch {
   const deadline = performance.now() + TIME_SLICE_MS;
   const batch: SearchBatch = {
     matches: [],
@@ -40,4 +38,16 @@ export async function searchText(
     if (result.isScanned) batch.scannedPageIndexes.push(pageIndex);
   }
   return batch;
+}
+
+export async function searchText(
+  file: InputInfo,
+  params: SearchParams,
+  context: TaskContext,
+): Promise<SearchBatch> {
+  return searchTimeSlice(
+    await getSearchIndex(file, context),
+    createTextFinder(params.searchTerm),
+    params,
+  );
 }

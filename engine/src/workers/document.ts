@@ -4,6 +4,7 @@ import { documentQueries } from "../queries/documentQueries";
 import { editorQueries } from "../queries/editorQueries";
 import { formQueries } from "../queries/formQueries";
 import { imageQueries } from "../queries/imageQueries";
+import { privacyQueries } from "../queries/privacyQueries";
 import { textQueries } from "../queries/textQueries";
 import { viewerQueries } from "../queries/viewerQueries";
 import { serveWorker } from "../worker/serveWorker";
@@ -14,6 +15,7 @@ serveWorker(
   {
     ...documentQueries,
     ...textQueries,
+    ...privacyQueries,
     ...viewerQueries,
     ...imageQueries,
     ...layoutQueries,

@@ -2,6 +2,7 @@ import type { ErrorStrings } from "../ErrorStrings";
 import { assemblyErrors } from "./errors/assembly";
 import { formErrors } from "./errors/forms";
 import { generalErrors } from "./errors/general";
+import { privacyErrors } from "./errors/privacy";
 import { toPdfErrors } from "./errors/toPdf";
 import { layoutErrors } from "./errors/layout";
 
@@ -10,5 +11,6 @@ export const errors = {
   ...layoutErrors,
   ...assemblyErrors,
   ...formErrors,
+  ...privacyErrors,
   ...toPdfErrors,
 } satisfies ErrorStrings;

@@ -1,6 +1,7 @@
 import type { ToolStringsById } from "../ToolStrings";
 import { editorTools } from "./tools/editor";
 import { assemblyTools } from "./tools/assembly";
+import { privacyTools } from "./tools/privacy";
 import { readingTools } from "./tools/reading";
 import { toPdfTools } from "./tools/toPdf";
 import { layoutTools } from "./tools/layout";
@@ -8,6 +9,7 @@ import { layoutTools } from "./tools/layout";
 export const tools: ToolStringsById = {
   ...editorTools,
   ...assemblyTools,
+  ...privacyTools,
   ...readingTools,
   ...toPdfTools,
   ...layoutTools,

@@ -54,6 +54,15 @@ interface Scope extends Pick<ResourceUse, "matrix" | "container"> {
   ancestors: PdfDict[];
 }
 
+/** Returns the appearance streams of a page's annotations, for every mode and state. */
+export function listAppearances(pdf: PDF, page: PdfDict): PdfDict[] {
+  return readAnnotations(pdf, page)
+    .flatMap((annotation) => getChildren(pdf, getChild(pdf, annotation, "AP")))
+    .flatMap((mode) =>
+      mode instanceof PdfStream ? mode : getChildren(pdf, mode),
+    );
+}
+
 /** Lists what pages draw, as opposed to what their Resources dictionaries name. */
 export class ResourceWalker {
   private readonly scans = new Map<PdfDict, ResourceReference[]>();
@@ -77,14 +86,7 @@ export class ResourceWalker {
       this.addUse(stream, null, scope);
     this.walkContent(page, () => readPageContent(pdf, page), scope);
 
-    const appearances = readAnnotations(pdf, page)
-      .flatMap((annotation) =>
-        getChildren(pdf, getChild(pdf, annotation, "AP")),
-      )
-      .flatMap((mode) =>
-        mode instanceof PdfStream ? mode : getChildren(pdf, mode),
-      );
-    for (const appearance of appearances)
+    for (const appearance of listAppearances(pdf, page))
       this.walkStream(appearance, scope, "appearance");
     return this.uses;
   }
@@ -198,4 +200,9 @@ export class ResourceWalker {
       ancestors: [...scope.ancestors, owner],
     };
   }
+}
+
+export function listUsesByPage(pdf: PDF): ResourceUse[][] {
+  const walker = new ResourceWalker(pdf);
+  return pdf.getPages().map(({ dict }) => walker.listUses(dict));
 }

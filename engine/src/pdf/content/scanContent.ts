@@ -32,7 +32,7 @@ const TOKEN = new RegExp(
   String.raw`\(|%[^\r\n]*|/[^${DELIMITERS}]*|\b(?:q|Q|cm|ID|${Object.keys(CATEGORY_BY_OPERATOR).join("|")})(?![^${DELIMITERS}])`,
   "g",
 );
-const INLINE_IMAGE_END = /EI(?=\s[\s -~]{8}|\s[\s -~]*$|$)/g;
+const INLINE_IMAGE_END = /EI(?=\s+Q\s|\s[\s -~]{8}|\s[\s -~]*$|$)/g;
 const NUMBER = /[-+]?(?:\d+\.?\d*|\.\d+)/g;
 const MAX_MATRIX_TEXT_LENGTH = 200;
 

@@ -2,11 +2,12 @@ import type { PDF, PdfRef } from "@libpdf/core";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
 import { ResourceWalker } from "../content/ResourceWalker";
-import { loadPdfObjects } from "../objects/openPdfObjects";
+import { getPdfSource, loadPdfObjects } from "../objects/openPdfObjects";
 import { readPageGeometry, toBoxRect } from "../objects/readPageGeometry";
 import { savePdfObjects } from "../objects/savePdfObjects";
 import { saveDocument } from "../saveDocument";
 import { withDocument } from "../withDocument";
+import { hasGrown } from "../writeDocumentOutput";
 import { blankReplacedStreams } from "./blankReplacedStreams";
 import type { ContentRemoval, PageRemoval } from "./ContentRemoval";
 import { erasePage } from "./erasePage";
@@ -15,12 +16,11 @@ import { isPageClean } from "./isPageClean";
 import { removeCoveredAnnotations } from "./removeCoveredAnnotations";
 import { replacePageWithRaster } from "./replacePageWithRaster";
 
-const MAX_GROWTH_RATIO = 1.1;
-
 type ProgressListener = (completedCount: number, totalCount: number) => void;
 
 interface RemovalResult {
-  bytes: Uint8Array;
+  pdf: PDF;
+  hasUnsavedChanges: boolean;
   /** Pages that could be cleaned only by turning them into a picture. */
   rasterizedPageIndexes: number[];
 }
@@ -84,11 +84,8 @@ function erasePages(
   });
 }
 
-/**
- * Returns a rewritten file, with the same password, from which the selected
- * content is gone. It paints nothing. docs/content-removal.md has the method.
- */
-export async function removeContent(
+/** Like `removeContent`, for a caller that goes on to modify the result and rewrite it. */
+export async function removeContentToObjects(
   inputBytes: Uint8Array,
   password: string | null,
   removals: readonly ContentRemoval[],
@@ -124,14 +121,30 @@ export async function removeContent(
     firstNewObjectNumber: source.context.registry.nextObjectNumber,
     editedPageIndexes: pages.map(({ pageIndex }) => pageIndex),
   });
-  // PDFium expands object streams, which can more than double a file.
-  const hasGrown = erased.bytes.length > MAX_GROWTH_RATIO * inputBytes.length;
-  const needsRewrite =
-    hadReplacedStreams || uncleanPages.length > 0 || hasGrown;
   return {
-    bytes: needsRewrite
-      ? savePdfObjects(output, { forcesObjectStreams: source.usesXRefStreams })
-      : erased.bytes,
+    pdf: output,
+    hasUnsavedChanges: hadReplacedStreams || uncleanPages.length > 0,
     rasterizedPageIndexes: uncleanPages.map(({ pageIndex }) => pageIndex),
   };
+}
+
+/**
+ * Returns a rewritten file, with the same password, from which the selected
+ * content is gone. It paints nothing. docs/content-removal.md has the method.
+ */
+export async function removeContent(
+  inputBytes: Uint8Array,
+  password: string | null,
+  removals: readonly ContentRemoval[],
+  onProgress?: ProgressListener,
+): Promise<{ bytes: Uint8Array; rasterizedPageIndexes: number[] }> {
+  const { pdf, hasUnsavedChanges, rasterizedPageIndexes } =
+    await removeContentToObjects(inputBytes, password, removals, onProgress);
+  const savedBytes = getPdfSource(pdf).bytes;
+  const forcesObjectStreams = hasGrown(savedBytes.length, inputBytes.length);
+  const bytes =
+    hasUnsavedChanges || forcesObjectStreams
+      ? savePdfObjects(pdf, { forcesObjectStreams })
+      : savedBytes;
+  return { bytes, rasterizedPageIndexes };
 }

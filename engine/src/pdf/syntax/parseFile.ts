@@ -26,7 +26,7 @@ export interface PdfFile {
 }
 
 /** Returns an object stream's data, and the position of each object by number. */
-const indexObjectStream = memoize((stream: Stream) => {
+export const indexObjectStream = memoize((stream: Stream) => {
   const lexer = new Lexer(decodeStream(stream));
   const firstPosition = stream.dictionary.getNumber("First") ?? 0;
   const objectCount = Math.min(

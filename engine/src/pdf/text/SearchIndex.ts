@@ -4,7 +4,7 @@ import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
 import type { PdfDocument } from "../PdfDocument";
 import { buildPageText } from "./buildPageText";
 import { isScannedPage } from "./isScannedPage";
-import { readPageGlyphs } from "./readPageText";
+import { readPageGlyphs, type PageTextOptions } from "./readPageText";
 import { readRawText, withReadableTextPage, WRAP_HYPHEN } from "./TextPage";
 
 interface IndexedPage {
@@ -16,7 +16,10 @@ interface IndexedPage {
 export class SearchIndex {
   private readonly pages = new Map<number, IndexedPage>();
 
-  constructor(readonly document: PdfDocument) {}
+  constructor(
+    readonly document: PdfDocument,
+    private readonly options?: PageTextOptions,
+  ) {}
 
   searchPage(
     pageIndex: number,
@@ -37,7 +40,9 @@ export class SearchIndex {
         this.pages.set(pageIndex, page);
         if (findRanges(text).length === 0) return { ...page, matches: [] };
 
-        const { pageText } = buildPageText(readPageGlyphs(textPage));
+        const { pageText } = buildPageText(
+          readPageGlyphs(textPage, this.options),
+        );
         const matches = findRanges(pageText.text).map((range) =>
           toSearchMatch(pageIndex, pageText, range),
         );

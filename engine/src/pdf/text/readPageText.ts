@@ -10,7 +10,7 @@ import { readGlyphs, type Glyph } from "./readGlyphs";
 import { readRuns } from "./readRuns";
 import { withTextPage, type TextPage } from "./TextPage";
 
-interface PageTextOptions {
+export interface PageTextOptions {
   /** Whether text outside the crop box, which no reader displays, is included. */
   includesCroppedText?: boolean;
 }

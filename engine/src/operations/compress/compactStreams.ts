@@ -1,0 +1,65 @@
+import { PdfName, PdfStream, type PDF } from "@libpdf/core";
+import { strFromU8 } from "fflate";
+import { deflateBytes } from "../../images/embedRaster";
+import { listContainers } from "../../pdf/content/objectGraph";
+import {
+  decodeStream,
+  readArray,
+  resolveObject,
+} from "../../pdf/objects/readObjects";
+
+const GENERAL_FILTERS = [
+  "FlateDecode",
+  "LZWDecode",
+  "ASCII85Decode",
+  "ASCIIHexDecode",
+  "RunLengthDecode",
+];
+const MIN_STREAM_BYTES = 256;
+/** The second byte of zlib data is below this if the encoder favoured speed. */
+const ZLIB_DEFAULT_LEVEL_FLAG = 0x80;
+
+function readFilters(pdf: PDF, stream: PdfStream): string[] {
+  const filter = resolveObject(pdf, stream.get("Filter"));
+  return [filter, ...readArray(pdf, filter)]
+    .filter((name) => name instanceof PdfName)
+    .map(({ value }) => value);
+}
+
+function isPoorlyCompressed(pdf: PDF, stream: PdfStream): boolean {
+  if (stream.data.length < MIN_STREAM_BYTES || stream.has("DecodeParms"))
+    return false;
+  const filters = readFilters(pdf, stream);
+  if (filters.join() === "FlateDecode")
+    return (stream.data[1] ?? 0) < ZLIB_DEFAULT_LEVEL_FLAG;
+  return filters.every((filter) => GENERAL_FILTERS.includes(filter));
+}
+
+/** PDF/A requires XMP that is readable without decoding. */
+function isArchivalMetadata(stream: PdfStream): boolean {
+  return (
+    stream.getName("Type")?.value === "Metadata" &&
+    strFromU8(stream.data).includes("pdfaid")
+  );
+}
+
+async function deflateStream(pdf: PDF, stream: PdfStream): Promise<void> {
+  try {
+    const decoded = decodeStream(pdf, stream);
+    const data = await deflateBytes(decoded.slice());
+    if (decoded.length === 0 || data.length >= stream.data.length) return;
+    stream.setData(data);
+    stream.set("Filter", PdfName.FlateDecode);
+  } catch {
+    // A damaged stream stays as it is, for readers that are more tolerant.
+  }
+}
+
+/** Deflates the streams that are uncompressed or poorly compressed. */
+export async function compactStreams(pdf: PDF): Promise<void> {
+  for (const stream of listContainers(pdf)) {
+    if (!(stream instanceof PdfStream)) continue;
+    if (isPoorlyCompressed(pdf, stream) && !isArchivalMetadata(stream))
+      await deflateStream(pdf, stream);
+  }
+}

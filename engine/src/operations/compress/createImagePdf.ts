@@ -1,0 +1,76 @@
+import {
+  PDF,
+  PdfArray,
+  PdfDict,
+  PdfName,
+  PdfNull,
+  PdfNumber,
+  PdfStream,
+  type PdfObject,
+} from "@libpdf/core";
+import type { Size } from "@sheaf/common/geometry/types";
+import { strToU8 } from "fflate";
+import { registerObject, resolveObject } from "../../pdf/objects/readObjects";
+import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
+import type { DrawnImage } from "./listImages";
+
+const SAMPLE_KEYS = [
+  "Subtype",
+  "Width",
+  "Height",
+  "BitsPerComponent",
+  "Filter",
+  "DecodeParms",
+];
+const COLOR_KEYS = ["ColorSpace", "Decode", "Intent"];
+/** Deeper than any colour space; it ends a reference cycle. */
+const MAX_COPY_DEPTH = 12;
+
+function copyObject(
+  source: PDF,
+  target: PDF,
+  value: PdfObject,
+  depth = 0,
+): PdfObject {
+  const object = resolveObject(source, value);
+  if (!object || depth > MAX_COPY_DEPTH) return PdfNull.instance;
+  const copyChild = (child: PdfObject): PdfObject =>
+    copyObject(source, target, child, depth + 1);
+  if (object instanceof PdfArray)
+    return new PdfArray(object.toArray().map(copyChild));
+  if (!(object instanceof PdfDict)) return object;
+  const dict = new PdfDict(
+    [...object].map(([key, child]) => [key, copyChild(child)]),
+  );
+  return object instanceof PdfStream
+    ? registerObject(target, new PdfStream(dict, object.data))
+    : dict;
+}
+
+/**
+ * Returns a PDF whose one page, of `size`, shows an image without its masks.
+ * A worker decodes it with PDFium and needs no copy of the whole document.
+ */
+export function createImagePdf(
+  source: PDF,
+  { original, kind }: DrawnImage,
+  { width, height }: Size,
+): ArrayBuffer {
+  // A mask or a bilevel image is shown as its raw samples, so it keeps its own colour entries.
+  const isColor = kind === "color";
+  const image = new PdfStream([], original.data);
+  if (!isColor) image.set("ColorSpace", PdfName.of("DeviceGray"));
+  if (kind === "bilevel") image.set("BitsPerComponent", PdfNumber.of(1));
+  for (const key of isColor ? [...SAMPLE_KEYS, ...COLOR_KEYS] : SAMPLE_KEYS) {
+    const value = original.get(key);
+    if (value) image.set(key, value);
+  }
+
+  const pdf = PDF.create();
+  const page = pdf.addPage({ width, height }).dict;
+  const images = PdfDict.of({ Image: copyObject(source, pdf, image) });
+  const content = strToU8(`${width} 0 0 ${height} 0 0 cm /Image Do`);
+  page.set("Resources", PdfDict.of({ XObject: images }));
+  page.set("Contents", registerObject(pdf, new PdfStream([], content)));
+  return savePdfObjects(pdf).buffer;
+}

@@ -1,0 +1,93 @@
+import type { Size } from "@sheaf/common/geometry/types";
+import { encodeJbig2 } from "../../images/encodeJbig2";
+import { encodeMozjpeg } from "../../images/encodeMozjpeg";
+import { deflateBytes, filterChannels } from "../../images/embedRaster";
+import type { Raster } from "../../messaging/Raster";
+import { rasterizePage } from "../../pdf/rasterizePage";
+import { withDocument } from "../../pdf/withDocument";
+import { callRasterModule } from "../../worker/remoteClients";
+import type { TaskContext } from "../../worker/TaskContext";
+import type { ImageKind } from "./listImages";
+import { binarizeRaster, isBlank, isGray } from "./rasterAnalysis";
+
+/** JPEG noise in a mask shows as a halo, so it must save this much to be chosen. */
+const MIN_LOSSY_MASK_GAIN = 3;
+const MIN_MASK_QUALITY = 75;
+
+interface EncodeRequest {
+  /** From `createImagePdf`. */
+  pdfBuffer: ArrayBuffer;
+  kind: ImageKind;
+  quality: number;
+  /** The web view's encoder is many times faster than MozJPEG, and its files larger. */
+  prefersSpeed: boolean;
+}
+
+interface EncodedSamples {
+  filter: "DCTDecode" | "FlateDecode" | "JBIG2Decode";
+  componentCount: number;
+  bytes: Uint8Array;
+}
+
+export type RecompressedImage = EncodedSamples & Size;
+
+async function encodeSoftMask(
+  raster: Raster,
+  quality: number,
+): Promise<EncodedSamples> {
+  const lossless = await deflateBytes(filterChannels(raster, [0]));
+  const lossy = await encodeMozjpeg(raster, {
+    quality: Math.max(quality, MIN_MASK_QUALITY),
+    isGray: true,
+  });
+  return lossless.length > MIN_LOSSY_MASK_GAIN * lossy.length
+    ? { filter: "DCTDecode", componentCount: 1, bytes: lossy }
+    : { filter: "FlateDecode", componentCount: 1, bytes: lossless };
+}
+
+async function encodeSamples(
+  raster: Raster,
+  { kind, quality, prefersSpeed }: EncodeRequest,
+  context: TaskContext,
+): Promise<EncodedSamples> {
+  if (kind === "softMask") return encodeSoftMask(raster, quality);
+  if (kind === "bilevel") {
+    const bytes = encodeJbig2(binarizeRaster(raster), raster);
+    return { filter: "JBIG2Decode", componentCount: 1, bytes };
+  }
+  if (prefersSpeed) {
+    const params = { raster, format: "jpg", quality: quality / 100 } as const;
+    const buffer = await callRasterModule("encodeRaster", params, context);
+    return {
+      filter: "DCTDecode",
+      componentCount: 3,
+      bytes: new Uint8Array(buffer),
+    };
+  }
+  const options = { quality, isGray: isGray(raster) };
+  return {
+    filter: "DCTDecode",
+    componentCount: options.isGray ? 1 : 3,
+    bytes: await encodeMozjpeg(raster, options),
+  };
+}
+
+/** Runs in a pool worker. Returns null if PDFium cannot decode the image. */
+export async function encodeImage(
+  request: EncodeRequest,
+  context: TaskContext,
+): Promise<RecompressedImage | null> {
+  const raster = await withDocument(
+    new Uint8Array(request.pdfBuffer),
+    null,
+    (document) =>
+      rasterizePage(document, 0, {
+        pixelsPerPoint: 1,
+        maxPixelCount: Infinity,
+      }),
+  );
+  // PDFium draws nothing, and reports no error, for an image that it cannot decode.
+  if (isBlank(raster)) return null;
+  const { width, height } = raster;
+  return { width, height, ...(await encodeSamples(raster, request, context)) };
+}

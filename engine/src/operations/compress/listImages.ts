@@ -1,0 +1,89 @@
+import { PdfArray, PdfStream, type PDF, type PdfDict } from "@libpdf/core";
+import type { PageGeometry } from "@sheaf/common/geometry/pageTransform";
+import type { Size } from "@sheaf/common/geometry/types";
+import { getChild, isImage } from "../../pdf/content/objectGraph";
+import type { ResourceUse } from "../../pdf/content/ResourceWalker";
+import { getResolver, resolveObject } from "../../pdf/objects/readObjects";
+import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
+
+/** A smaller image cannot save more than a JPEG's headers cost. */
+const MIN_IMAGE_BYTES = 1500;
+
+export type ImageKind = "color" | "softMask" | "bilevel";
+
+export interface DrawnImage {
+  /** The document's object, which compression modifies. */
+  stream: PdfStream;
+  original: PdfStream;
+  kind: ImageKind;
+  pixelSize: Size;
+  /** In points: the largest extent of each side wherever it is drawn. */
+  drawnSize: Size;
+  /** The first page that draws it. */
+  pageIndex: number;
+}
+
+function readNumber(pdf: PDF, dict: PdfDict, key: string): number {
+  return dict.getNumber(key, getResolver(pdf))?.value ?? 0;
+}
+
+/** Transparency that depends on exact sample values would not survive JPEG. */
+function needsExactSamples(pdf: PDF, image: PdfDict): boolean {
+  return (
+    resolveObject(pdf, image.get("Mask")) instanceof PdfArray ||
+    readNumber(pdf, image, "SMaskInData") > 0 ||
+    (getChild(pdf, image, "SMask") ?? image).has("Matte")
+  );
+}
+
+function getKind(pdf: PDF, { resource, category }: ResourceUse): ImageKind {
+  const isStencil = resource.getBool("ImageMask", getResolver(pdf))?.value;
+  if (isStencil || readNumber(pdf, resource, "BitsPerComponent") === 1)
+    return "bilevel";
+  return category ? "color" : "softMask";
+}
+
+function getDrawnSize(
+  { matrix: [a, b, c, d], container }: ResourceUse,
+  pointsPerUnit: number,
+): Size {
+  const isPlacementKnown =
+    container?.kind !== "glyph" && container?.kind !== "appearance";
+  const scale = isPlacementKnown ? pointsPerUnit : Number.MAX_SAFE_INTEGER;
+  return { width: Math.hypot(a, b) * scale, height: Math.hypot(c, d) * scale };
+}
+
+/** Returns each image that can be recompressed once, however often it is drawn. */
+export function listImages(
+  pdf: PDF,
+  usesByPage: readonly ResourceUse[][],
+  getPointsPerUnit: (geometry: PageGeometry) => number,
+): DrawnImage[] {
+  const images = new Map<PdfStream, DrawnImage>();
+  for (const [pageIndex, uses] of usesByPage.entries()) {
+    const geometry = readPageGeometry(pdf, pdf.getPage(pageIndex)!.dict);
+    for (const use of uses) {
+      const stream = use.resource;
+      if (!(stream instanceof PdfStream) || !isImage(pdf, stream)) continue;
+      const { width, height } = getDrawnSize(use, getPointsPerUnit(geometry));
+      const image = images.get(stream) ?? {
+        stream,
+        original: new PdfStream(stream, stream.data),
+        kind: getKind(pdf, use),
+        pixelSize: {
+          width: readNumber(pdf, stream, "Width"),
+          height: readNumber(pdf, stream, "Height"),
+        },
+        drawnSize: { width, height },
+        pageIndex,
+      };
+      image.drawnSize.width = Math.max(image.drawnSize.width, width);
+      image.drawnSize.height = Math.max(image.drawnSize.height, height);
+      images.set(stream, image);
+    }
+  }
+  return [...images.values()].filter(
+    ({ stream }) =>
+      stream.data.length >= MIN_IMAGE_BYTES && !needsExactSamples(pdf, stream),
+  );
+}

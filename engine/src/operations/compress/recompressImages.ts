@@ -1,0 +1,108 @@
+import { PdfName, PdfNumber, type PDF } from "@libpdf/core";
+import type { Size } from "@sheaf/common/geometry/types";
+import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
+import {
+  createColorSpace,
+  createFlateEntries,
+} from "../../images/imageStreams";
+import { mapConcurrently } from "../../mapConcurrently";
+import { getPoolSize } from "../../messaging/poolSize";
+import { clearDict } from "../../pdf/content/objectGraph";
+import { createPoolClient } from "../../worker/remoteClients";
+import type { TaskContext } from "../../worker/TaskContext";
+import type { encodeImage, RecompressedImage } from "./encodeImage";
+import { createImagePdf } from "./createImagePdf";
+import type { ImageSettings } from "./imageSettings";
+import type { DrawnImage } from "./listImages";
+
+const POINTS_PER_INCH = 72;
+/** Resampling by less than this would blur an image for almost no gain. */
+const MAX_RESAMPLING_RATIO = 0.95;
+/** Above this many pixels in one image, MozJPEG takes seconds. */
+const MAX_MOZJPEG_PIXELS = 4_000_000;
+/** A0 at 200 dpi. A larger drawing is left alone rather than made illegible. */
+const MAX_BILEVEL_PIXELS = 64_000_000;
+
+const callEncoder = createPoolClient<{ encodeImage: typeof encodeImage }>(
+  "imageEncoder",
+);
+
+function getTargetSize(
+  { kind, pixelSize, drawnSize }: DrawnImage,
+  settings: ImageSettings,
+): Size {
+  const dpi = kind === "bilevel" ? settings.bilevelDpi : settings.dpi;
+  const getLength = (side: keyof Size): number => {
+    const length = (drawnSize[side] * dpi) / POINTS_PER_INCH;
+    return length < MAX_RESAMPLING_RATIO * pixelSize[side]
+      ? length
+      : pixelSize[side];
+  };
+  const [width, height] = [getLength("width"), getLength("height")];
+  const scale =
+    kind === "bilevel"
+      ? 1
+      : Math.min(
+          1,
+          Math.sqrt(MAX_CANVAS_PIXELS / ((width + 1) * (height + 1))),
+        );
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+function restoreImage({ stream, original }: DrawnImage): void {
+  stream.setData(original.data);
+  clearDict(stream);
+  for (const [key, value] of original) stream.set(key, value);
+}
+
+function replaceImage(
+  pdf: PDF,
+  { stream, kind }: DrawnImage,
+  { bytes, filter, componentCount, width, height }: RecompressedImage,
+): void {
+  stream.setData(bytes);
+  const entries = {
+    Width: PdfNumber.of(width),
+    Height: PdfNumber.of(height),
+    BitsPerComponent: PdfNumber.of(kind === "bilevel" ? 1 : 8),
+    Filter: PdfName.of(filter),
+    ...(filter === "FlateDecode" &&
+      createFlateEntries(width, componentCount, 8)),
+  };
+  for (const [key, value] of Object.entries(entries)) stream.set(key, value);
+  if (kind !== "color") return;
+  stream.set("ColorSpace", createColorSpace(pdf, componentCount));
+  stream.delete("Decode");
+}
+
+/** Encodes each image from its original, in parallel, and keeps whichever is smaller. */
+export async function recompressImages(
+  pdf: PDF,
+  images: readonly DrawnImage[],
+  settings: ImageSettings,
+  {
+    context,
+    onPage,
+  }: { context: TaskContext; onPage(pageIndex: number): void },
+): Promise<void> {
+  // One more than the pool, so that no worker waits for its next image.
+  await mapConcurrently(images, getPoolSize() + 1, async (image) => {
+    onPage(image.pageIndex);
+    restoreImage(image);
+    const size = getTargetSize(image, settings);
+    const pixelCount = size.width * size.height;
+    if (pixelCount > MAX_BILEVEL_PIXELS) return;
+    const request = {
+      pdfBuffer: createImagePdf(pdf, image, size),
+      kind: image.kind,
+      quality: settings.quality,
+      prefersSpeed: pixelCount > MAX_MOZJPEG_PIXELS,
+    };
+    const result = await callEncoder("encodeImage", request, context);
+    if (result && result.bytes.length < image.original.data.length)
+      replaceImage(pdf, image, result);
+  });
+}

@@ -1,0 +1,186 @@
+import { PdfDict, PdfStream, PdfString, type PDF } from "@libpdf/core";
+import type { HiddenDataKind } from "@sheaf/common/tools/privacy/hiddenDataTool";
+import { findJpegExif, stripJpegMetadata } from "../../images/jpeg";
+import {
+  getSubtype,
+  isFlattenable,
+  readAnnotations,
+} from "../../pdf/annotations/readAnnotations";
+import { removeAnnotations } from "../../pdf/annotations/removeAnnotations";
+import {
+  clearDict,
+  getChild,
+  listContainers,
+} from "../../pdf/content/objectGraph";
+import {
+  getResolver,
+  readArray,
+  resolveObject,
+} from "../../pdf/objects/readObjects";
+
+/** In the order in which they identify a person. */
+const SAMPLED_INFO_KEYS = [
+  "Author",
+  "Title",
+  "Subject",
+  "Keywords",
+  "Creator",
+  "Producer",
+];
+const METADATA_KEYS = ["Metadata", "PieceInfo", "Thumb", "SpiderInfo"];
+const SCRIPT_ACTIONS = ["JavaScript", "Launch", "SubmitForm", "ImportData"];
+
+/** The data of one kind that a document holds. */
+export interface HiddenItems {
+  count: number;
+  samples: (string | undefined)[];
+  /** Takes effect in a full rewrite. */
+  remove(): void;
+}
+
+function readText(
+  pdf: PDF,
+  dict: PdfDict | undefined,
+  key: string,
+): string | undefined {
+  return dict?.getString(key, getResolver(pdf))?.asString();
+}
+
+function listAnnotations(pdf: PDF): PdfDict[] {
+  return pdf.getPages().flatMap(({ dict }) => readAnnotations(pdf, dict));
+}
+
+/** A photo keeps its camera's EXIF, with its location, when it is placed in a PDF. */
+function hasExif(pdf: PDF, dict: PdfDict): dict is PdfStream {
+  const filter = resolveObject(pdf, dict.get("Filter"));
+  const [firstFilter = filter] = readArray(pdf, filter);
+  if (firstFilter?.type !== "name" || firstFilter.value !== "DCTDecode")
+    return false;
+  try {
+    return dict instanceof PdfStream && findJpegExif(dict.data) !== undefined;
+  } catch {
+    return false;
+  }
+}
+
+function stripExif(photo: PdfStream): void {
+  const entries = [...photo];
+  photo.setData(stripJpegMetadata(photo.data));
+  for (const [key, value] of entries) photo.set(key, value);
+}
+
+/** XMP, thumbnails and the private data of the authoring program, wherever they are attached. */
+function findMetadataStreams(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
+  const owners = dicts.filter((dict) =>
+    METADATA_KEYS.some((key) => getChild(pdf, dict, key)),
+  );
+  return {
+    count: owners.length,
+    samples: [],
+    remove() {
+      for (const owner of owners)
+        for (const key of METADATA_KEYS) owner.delete(key);
+    },
+  };
+}
+
+function findMetadata(
+  pdf: PDF,
+  dicts: readonly PdfDict[],
+  streams: HiddenItems,
+): HiddenItems {
+  const { trailer } = pdf.context.info;
+  const info = getChild(pdf, trailer, "Info");
+  const properties = [...(info ?? [])]
+    .map(([, value]) => resolveObject(pdf, value))
+    .filter((value) => value instanceof PdfString && value.asString() !== "");
+  const photos = dicts.filter((dict) => hasExif(pdf, dict));
+  return {
+    count: properties.length + streams.count + photos.length,
+    samples: SAMPLED_INFO_KEYS.map((key) => readText(pdf, info, key)),
+    remove() {
+      trailer.delete("Info");
+      streams.remove();
+      photos.forEach(stripExif);
+    },
+  };
+}
+
+function findAttachments(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
+  const files = dicts.filter((dict) => getChild(pdf, dict, "EF"));
+  return {
+    count: files.length,
+    samples: files.map(
+      (file) => readText(pdf, file, "UF") ?? readText(pdf, file, "F"),
+    ),
+    remove() {
+      const catalog = pdf.getCatalog();
+      getChild(pdf, catalog, "Names")?.delete("EmbeddedFiles");
+      for (const key of ["AF", "Collection"]) catalog.delete(key);
+      removeAnnotations(
+        pdf,
+        (annotation) => getSubtype(pdf, annotation) === "FileAttachment",
+      );
+      files.forEach(clearDict);
+    },
+  };
+}
+
+function findScripts(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
+  const actions = new Set(
+    dicts.filter((dict) =>
+      SCRIPT_ACTIONS.includes(dict.getName("S", getResolver(pdf))?.value ?? ""),
+    ),
+  );
+  return {
+    count: actions.size,
+    samples: [],
+    remove() {
+      if (actions.size === 0) return;
+      getChild(pdf, pdf.getCatalog(), "Names")?.delete("JavaScript");
+      for (const dict of dicts) {
+        for (const [key, value] of dict)
+          if (actions.has(resolveObject(pdf, value) as PdfDict))
+            dict.delete(key);
+      }
+      // An array of follow-up actions can still hold one.
+      actions.forEach(clearDict);
+    },
+  };
+}
+
+function findComments(pdf: PDF): HiddenItems {
+  const isComment = (annotation: PdfDict): boolean => {
+    const subtype = getSubtype(pdf, annotation);
+    return (
+      subtype === "Sound" ||
+      (subtype !== "Widget" && isFlattenable(pdf, annotation))
+    );
+  };
+  const comments = listAnnotations(pdf).filter(isComment);
+  return {
+    count: comments.length,
+    samples: comments.map(
+      (comment) =>
+        readText(pdf, comment, "Contents") || readText(pdf, comment, "T"),
+    ),
+    remove: () => removeAnnotations(pdf, isComment),
+  };
+}
+
+export function findHiddenItems(
+  pdf: PDF,
+): Record<
+  Exclude<HiddenDataKind, "revisions"> | "metadataStreams",
+  HiddenItems
+> {
+  const dicts = listContainers(pdf).filter((dict) => dict instanceof PdfDict);
+  const metadataStreams = findMetadataStreams(pdf, dicts);
+  return {
+    metadataStreams,
+    metadata: findMetadata(pdf, dicts, metadataStreams),
+    attachments: findAttachments(pdf, dicts),
+    scripts: findScripts(pdf, dicts),
+    comments: findComments(pdf),
+  };
+}

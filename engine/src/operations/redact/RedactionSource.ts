@@ -1,0 +1,89 @@
+import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
+import type { PageText } from "@sheaf/common/text/PageText";
+import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
+import type { SearchTarget } from "@sheaf/common/tools/privacy/redactTool";
+import { mapConcurrently } from "../../mapConcurrently";
+import { getPoolSize } from "../../messaging/poolSize";
+import { recognizePage } from "../../ocr/recognizePages";
+import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
+import { loadWithAppearances } from "../../pdf/annotations/loadWithAppearances";
+import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
+import { PdfDocument } from "../../pdf/PdfDocument";
+import { SearchIndex } from "../../pdf/text/SearchIndex";
+import { cachePerFile, getFileBytes } from "../../worker/fileCache";
+import type { TaskContext } from "../../worker/TaskContext";
+import { PATTERN_FINDERS } from "./patternFinders";
+import { toPageText } from "./toPageText";
+
+export function createTargetFinder(target: SearchTarget): TextFinder {
+  return "term" in target
+    ? createTextFinder(target.term)
+    : PATTERN_FINDERS[target.pattern];
+}
+
+/**
+ * A file with its fields and comments flattened, so that their text is found
+ * too. The review and the Job both search this, and so find the same matches.
+ */
+export class RedactionSource extends SearchIndex {
+  private readonly recognizedTexts = new Map<number, PageText>();
+
+  constructor(
+    readonly bytes: Uint8Array,
+    document: PdfDocument,
+  ) {
+    super(document, { includesCroppedText: true });
+  }
+
+  /** `isScanned` stays true after OCR. */
+  override searchPage(
+    pageIndex: number,
+    findRanges: TextFinder,
+  ): ReturnType<SearchIndex["searchPage"]> {
+    const result = super.searchPage(pageIndex, findRanges);
+    const pageText = this.recognizedTexts.get(pageIndex);
+    if (!pageText) return result;
+    const matches = findRanges(pageText.text).map((range) =>
+      toSearchMatch(pageIndex, pageText, range),
+    );
+    return { ...result, matches: [...result.matches, ...matches] };
+  }
+
+  async recognizeScans(
+    pageIndexes: readonly number[],
+    context: TaskContext,
+    onPage?: (pageIndex: number) => void,
+  ): Promise<void> {
+    const { document, recognizedTexts } = this;
+    const newIndexes = pageIndexes.filter(
+      (index) => !recognizedTexts.has(index),
+    );
+    await mapConcurrently(newIndexes, getPoolSize(), async (pageIndex) => {
+      onPage?.(pageIndex);
+      const { paragraphs } = await recognizePage(
+        document,
+        pageIndex,
+        "auto",
+        context,
+      );
+      recognizedTexts.set(pageIndex, toPageText(paragraphs));
+    });
+  }
+}
+
+export const getRedactionSource = cachePerFile(
+  async (file, context) => {
+    const { password, pageCount } = file;
+    const fileBytes = await getFileBytes(file, context);
+    const pdf = await loadWithAppearances(fileBytes, password, pageCount);
+    const hasForm = pdf.getCatalog().has("AcroForm");
+    const flattenedCount = flattenAnnotations(pdf, {
+      flattensFields: true,
+      flattensAnnotations: true,
+    });
+    const bytes =
+      hasForm || flattenedCount > 0 ? savePdfObjects(pdf) : fileBytes;
+    return new RedactionSource(bytes, await PdfDocument.open(bytes, password));
+  },
+  ({ document }) => document.close(),
+);

@@ -1,0 +1,100 @@
+import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
+import type { SearchMatch } from "@sheaf/common/queries/textQueries";
+import type { TextFinder } from "@sheaf/common/text/findText";
+import { getWords } from "@sheaf/common/text/textBoxes";
+import {
+  getMatchKey,
+  type RedactOptions,
+} from "@sheaf/common/tools/privacy/redactTool";
+import type { PdfDocument } from "../../pdf/PdfDocument";
+import { readPageText } from "../../pdf/text/readPageText";
+import type { OperationContext } from "../../worker/OperationContext";
+import { createTargetFinder, type RedactionSource } from "./RedactionSource";
+
+/** A match, a drawn box or a whole page. */
+export interface Mark {
+  pageIndex: number;
+  rects: Rect[];
+  /** The text that it covers, line by line. */
+  texts: string[];
+  isWholePage?: boolean;
+}
+
+function toMark({ pageIndex, rects, snippet }: SearchMatch): Mark {
+  return { pageIndex, rects, texts: [snippet.text] };
+}
+
+export async function findMatchMarks(
+  source: RedactionSource,
+  { searchTerms, searchPatterns, keptMatchKeys, scanHandling }: RedactOptions,
+  context: OperationContext,
+): Promise<{ marks: Mark[]; unsearchedPageIndexes: number[] }> {
+  const finders = [
+    ...searchTerms.map((term) => ({ term })),
+    ...searchPatterns.map((pattern) => ({ pattern })),
+  ].map(createTargetFinder);
+  if (finders.length === 0) return { marks: [], unsearchedPageIndexes: [] };
+  const findRanges: TextFinder = (text) =>
+    finders.flatMap((find) => find(text));
+
+  const { pageCount } = source.document;
+  const pages = Array.from({ length: pageCount }, (_, pageIndex) =>
+    source.searchPage(pageIndex, findRanges),
+  );
+  const scanIndexes = [...pages.keys()].filter(
+    (index) => pages[index]?.isScanned,
+  );
+  if (scanHandling === "recognize") {
+    await source.recognizeScans(scanIndexes, context, (pageIndex) =>
+      context.reportProgress(pageIndex, pageCount),
+    );
+    for (const index of scanIndexes)
+      pages[index] = source.searchPage(index, findRanges);
+  }
+  const keptKeys = new Set(keptMatchKeys);
+  return {
+    marks: pages
+      .flatMap(({ matches }) => matches)
+      .filter((match) => !keptKeys.has(getMatchKey(match)))
+      .map(toMark),
+    unsearchedPageIndexes: scanHandling === "skip" ? scanIndexes : [],
+  };
+}
+
+function createAreaMark(
+  document: PdfDocument,
+  pageIndex: number,
+  rect: Rect,
+): Mark {
+  const pageText = readPageText(document, pageIndex);
+  const texts = pageText.lines.map((line) =>
+    getWords(pageText, line)
+      .filter((word) => containsPoint(rect, getRectCenter(word.rect)))
+      .map(({ text }) => text)
+      .join(" "),
+  );
+  return { pageIndex, rects: [rect], texts };
+}
+
+export function findAreaMarks(
+  document: PdfDocument,
+  { regions, pageRanges }: RedactOptions,
+): Mark[] {
+  const pageIndexes = pageRanges.trim()
+    ? parsePageSelection(pageRanges, document.pageCount)
+    : [];
+  return [
+    ...regions.map(({ page, rect }) =>
+      createAreaMark(document, page - 1, rect),
+    ),
+    ...pageIndexes.map((pageIndex) => {
+      const { width: w, height: h } = document.getPageSize(pageIndex);
+      return {
+        ...createAreaMark(document, pageIndex, { x: 0, y: 0, w, h }),
+        isWholePage: true,
+      };
+    }),
+  ];
+}

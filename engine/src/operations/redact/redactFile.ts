@@ -1,0 +1,113 @@
+import type { PDF } from "@libpdf/core";
+import { ToolError } from "@sheaf/common/errors/ToolError";
+import { getDisplayToPdfMatrix } from "@sheaf/common/geometry/pageTransform";
+import { inflateRect } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import type {
+  RedactOptions,
+  RedactReport,
+} from "@sheaf/common/tools/privacy/redactTool";
+import { appendToGroup } from "../../pdf/assembly/grouping";
+import { dropUnusedResources } from "../../pdf/content/dropUnusedResources";
+import { listUsesByPage } from "../../pdf/content/ResourceWalker";
+import {
+  formatMatrix,
+  PageContentWriter,
+} from "../../pdf/objects/PageContentWriter";
+import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
+import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
+import { formatNumber } from "../../pdf/objects/serializeObject";
+import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
+import { removeContentToObjects } from "../../pdf/removal/removeContent";
+import type { OperationInputs } from "../../worker/bindings";
+import type { OperationContext } from "../../worker/OperationContext";
+import { findHiddenItems } from "../hiddenData/findHiddenItems";
+import { findAreaMarks, findMatchMarks, type Mark } from "./findMarks";
+import { getRedactionSource } from "./RedactionSource";
+import { scrubStrings } from "./scrubStrings";
+
+/** Glyph boxes are rounded, and those of an OCR layer can have no area. */
+const ROUNDING_MARGIN = 0.02;
+/** Everything on a page lies outside this, including what its crop box hides. */
+const OFF_PAGE_RECT: Rect = { x: -20_000, y: -20_000, w: 1, h: 1 };
+/** Shorter text under a box, such as "the", identifies nothing elsewhere in the file. */
+const MIN_COPY_LENGTH = 4;
+
+function toRemovals({ pageIndex, rects, isWholePage }: Mark): ContentRemoval[] {
+  const removals = rects.map((rect): ContentRemoval => ({
+    pageIndex,
+    rect: inflateRect(rect, ROUNDING_MARGIN),
+    scope: "all",
+  }));
+  if (isWholePage)
+    removals.push({ pageIndex, rect: OFF_PAGE_RECT, scope: "outside" });
+  return removals;
+}
+
+function paintMarks(pdf: PDF, marks: readonly Mark[]): void {
+  const pathsByPage = new Map<number, string[]>();
+  for (const { pageIndex, rects } of marks) {
+    for (const { x, y, w, h } of rects)
+      appendToGroup(
+        pathsByPage,
+        pageIndex,
+        `${[x, y, w, h].map(formatNumber).join(" ")} re f`,
+      );
+  }
+  const writer = new PageContentWriter(pdf);
+  for (const [pageIndex, paths] of pathsByPage) {
+    const page = pdf.getPage(pageIndex)!.dict;
+    const matrix = getDisplayToPdfMatrix(readPageGeometry(pdf, page));
+    writer.appendContent(
+      page,
+      `${formatMatrix(matrix)} 0 g ${paths.join(" ")}`,
+    );
+  }
+}
+
+export async function redactFile(
+  [input]: OperationInputs,
+  options: RedactOptions,
+  context: OperationContext,
+): Promise<RedactReport> {
+  const source = await getRedactionSource(input, context);
+  const { marks: matchMarks, unsearchedPageIndexes } = await findMatchMarks(
+    source,
+    options,
+    context,
+  );
+  const marks = [...matchMarks, ...findAreaMarks(source.document, options)];
+  const { pdf, rasterizedPageIndexes } = await removeContentToObjects(
+    source.bytes,
+    input.password,
+    marks.flatMap(toRemovals),
+    (index, count) => context.reportProgress(index, count),
+  );
+
+  // A file or a script can hold a term in a form that no search finds.
+  const { attachments, scripts, metadataStreams } = findHiddenItems(pdf);
+  for (const items of [attachments, scripts, metadataStreams]) items.remove();
+  dropUnusedResources(pdf, listUsesByPage(pdf).flat());
+  const coveredTexts = marks
+    .flatMap(({ texts }) => texts)
+    .filter(({ length }) => length >= MIN_COPY_LENGTH);
+  const hadCopies = scrubStrings(
+    pdf,
+    new Set([...options.searchTerms, ...coveredTexts]),
+  );
+  if (marks.length === 0 && !hadCopies) {
+    const code =
+      unsearchedPageIndexes.length > 0 ? "SCANS_NOT_SEARCHED" : "NO_MATCHES";
+    throw new ToolError(code, "searchTerms and searchPatterns match no text");
+  }
+
+  paintMarks(pdf, marks);
+  await writeRewrittenOutput(pdf, context);
+  return {
+    markCount: marks.length,
+    markedPageCount: new Set(marks.map(({ pageIndex }) => pageIndex)).size,
+    removedAttachmentCount: attachments.count,
+    rasterizedPageIndexes,
+    unsearchedPageIndexes,
+  };
+}

@@ -1,0 +1,84 @@
+import { PdfArray, PdfDict, PdfString, type PDF } from "@libpdf/core";
+import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
+import {
+  listContainers,
+  replaceValues,
+  type PdfContainer,
+} from "../../pdf/content/objectGraph";
+import { inlineDestinations, listDestinationNames } from "./inlineDestinations";
+
+/** Strings that readers interpret. A short term would otherwise corrupt them. */
+const TECHNICAL_KEYS = new Set(
+  "CharSet CreationDate DA FontFamily ID Lang M ModDate Ordering Panose Registry".split(
+    " ",
+  ),
+);
+/** Links and identifiers join a name's words with these. The substitute keeps each offset. */
+const WORD_SEPARATOR = /%20|[-_+.]/g;
+const REPLACEMENT = "█";
+
+function listTextStrings(container: PdfContainer): PdfString[] {
+  const isColorSpace =
+    container instanceof PdfArray && container.at(0)?.type === "name";
+  if (isColorSpace) return [];
+  const values =
+    container instanceof PdfDict
+      ? [...container].flatMap(([key, value]) =>
+          TECHNICAL_KEYS.has(key.value) ? [] : [value],
+        )
+      : container.toArray();
+  return values.filter((value) => value instanceof PdfString);
+}
+
+function createCopyFinder(term: string): TextFinder {
+  const findTerm = createTextFinder(term);
+  const findEscapedTerm = createTextFinder(
+    new URLSearchParams({ "": term }).toString().slice(1),
+  );
+  return (text) => [
+    ...findTerm(text),
+    ...findTerm(
+      text.replace(WORD_SEPARATOR, ({ length }) => " ".repeat(length)),
+    ),
+    ...findEscapedTerm(text),
+  ];
+}
+
+function scrubText(text: string, finders: readonly TextFinder[]): string {
+  const units = text.split("");
+  const ranges = finders.flatMap((findRanges) => findRanges(text));
+  for (const { start, end } of ranges) units.fill("", start, end);
+  for (const { start } of ranges) units[start] = REPLACEMENT;
+  return units.join("");
+}
+
+/**
+ * Removes `terms` from properties, bookmarks, tags, links and every other
+ * string outside page content. Returns whether there were any.
+ */
+export function scrubStrings(pdf: PDF, terms: Iterable<string>): boolean {
+  const containers = listContainers(pdf);
+  const texts = new Map(
+    containers
+      .flatMap(listTextStrings)
+      .map((string) => [string, string.asString()]),
+  );
+  const allText = [...texts.values(), ...listDestinationNames(pdf)].join("\0");
+  const finders = [...terms]
+    .map(createCopyFinder)
+    .filter((findRanges) => findRanges(allText).length > 0);
+  if (finders.length === 0) return false;
+
+  inlineDestinations(
+    pdf,
+    containers,
+    (name) => scrubText(name, finders) !== name,
+  );
+  replaceValues(containers, (value) => {
+    const text = value instanceof PdfString && texts.get(value);
+    if (!text) return undefined;
+    const scrubbed = scrubText(text, finders);
+    return scrubbed === text ? undefined : PdfString.fromString(scrubbed);
+  });
+  return true;
+}

@@ -1,0 +1,35 @@
+import { PdfDict, type PDF } from "@libpdf/core";
+import { getChild, getChildren } from "./objectGraph";
+import type { ResourceUse } from "./ResourceWalker";
+import { findInherited, resolveObject } from "../objects/readObjects";
+
+const CATEGORIES = ["XObject", "Font", "Pattern", "Shading"];
+
+/** Removes the resources that no page draws from the dictionaries of pages and their forms. */
+export function dropUnusedResources(
+  pdf: PDF,
+  uses: readonly ResourceUse[],
+): void {
+  const fieldFonts = getChild(pdf, pdf.getCatalog(), "AcroForm", "DR", "Font");
+  const used = new Set([
+    ...uses.map(({ resource }) => resource),
+    ...getChildren(pdf, fieldFonts),
+  ]);
+  const owners = [...pdf.getPages().map(({ dict }) => dict), ...used];
+  const resourceDicts = new Set(
+    owners
+      .map((owner) =>
+        resolveObject(pdf, findInherited(pdf, owner, "Resources")),
+      )
+      .filter((resources) => resources instanceof PdfDict),
+  );
+  for (const resources of resourceDicts) {
+    for (const category of CATEGORIES) {
+      const entries = getChild(pdf, resources, category);
+      for (const name of entries?.keys() ?? []) {
+        const resource = getChild(pdf, entries, name.value);
+        if (resource && !used.has(resource)) entries?.delete(name);
+      }
+    }
+  }
+}

@@ -1,0 +1,5 @@
+import { encodeImage } from "../operations/compress/encodeImage";
+import { getPdfRuntime } from "../pdf/runtime";
+import { serveWorker } from "../worker/serveWorker";
+
+serveWorker({ encodeImage }, getPdfRuntime);
