@@ -1,6 +1,8 @@
 import { editorViews } from "../editor/editorViews";
+import { toPdfViews } from "../toPdf/toPdfViews";
 import type { ToolViews } from "./ToolView";
 
 export const TOOL_VIEWS: ToolViews = {
   ...editorViews,
+  ...toPdfViews,
 };

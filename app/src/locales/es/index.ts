@@ -11,6 +11,7 @@ import { settings } from "./settings";
 import { signatures } from "./signatures";
 import { tool } from "./tool";
 import { tools } from "./tools";
+import { toPdf } from "./toPdf";
 
 export const es = {
   about,
@@ -26,4 +27,5 @@ export const es = {
   signatures,
   tool,
   tools,
+  toPdf,
 };

@@ -1,0 +1,169 @@
+import { fitInRect } from "@sheaf/common/geometry/fitInRect";
+import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
+import { inflateRect } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import type { InputFile } from "@sheaf/common/model/files";
+import { renderScanQuery } from "@sheaf/common/queries/scanQueries";
+import type { ScanFilter, ScanPage } from "@sheaf/common/toPdf/ScanPage";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { createStylesHook } from "../../../app/theme/theme";
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from "../../../app/theme/tokens";
+import { AppText } from "../../../common/components/AppText";
+import { ErrorView } from "../../../common/components/ErrorView";
+import { IconButton } from "../../../common/components/IconButton";
+import { Skeleton } from "../../../common/components/Skeleton";
+import { LocalImage } from "../../../common/previews/LocalImage";
+import { usePreviewImage } from "../../../common/previews/usePreviewImage";
+import type { ScanProps } from "./ScanProps";
+import { getRectStyle, Stage } from "./Stage";
+
+interface ScanPreviewProps {
+  file: InputFile;
+  params: ScanPage & { filter: ScanFilter };
+  bounds: Rect;
+  priority: number;
+}
+
+function ScanPreview({
+  file,
+  params,
+  bounds,
+  priority,
+}: ScanPreviewProps): ReactElement {
+  const styles = useStyles();
+  const { image, error } = usePreviewImage(
+    renderScanQuery,
+    file,
+    params,
+    priority,
+  );
+  // The previous rendering stays while another filter renders.
+  const [shownImage, setShownImage] = useState(image);
+  if (image && image !== shownImage) setShownImage(image);
+  if (error) return <ErrorView error={error} />;
+
+  const area = inflateRect(
+    { ...bounds, h: bounds.h - MIN_TOUCH_SIZE + SCREEN_MARGIN },
+    -SCREEN_MARGIN,
+  );
+  const frame = getRectStyle(fitInRect(shownImage ?? getPaperSize("a4"), area));
+  if (!shownImage) return <Skeleton style={[styles.page, frame]} />;
+  return (
+    <View style={[styles.page, frame]}>
+      <LocalImage uri={shownImage.uri} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+function PageScroller({
+  selection,
+  form,
+  pages,
+  bounds,
+}: ScanProps & { bounds: Rect }): ReactElement {
+  const { currentIndex } = pages;
+  const scrollView = useRef<ScrollView>(null);
+  const scrolledIndex = useRef(0);
+  const scrollToCurrentPage = (): void =>
+    scrollView.current?.scrollTo({
+      x: currentIndex * bounds.w,
+      animated: false,
+    });
+
+  useEffect(() => {
+    if (scrolledIndex.current !== currentIndex) scrollToCurrentPage();
+  });
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      pagingEnabled
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={32}
+      onContentSizeChange={scrollToCurrentPage}
+      onScroll={({ nativeEvent }) => {
+        const index = Math.max(
+          0,
+          Math.round(nativeEvent.contentOffset.x / bounds.w),
+        );
+        if (index !== scrolledIndex.current) pages.setCurrentIndex(index);
+        scrolledIndex.current = index;
+      }}
+    >
+      {selection.inputs.map((file, index) => {
+        const distance = Math.abs(index - currentIndex);
+        const params = {
+          ...pages.getPage(file),
+          filter: form.values.filter as ScanFilter,
+        };
+        return (
+          <View key={file.id} style={{ width: bounds.w, height: bounds.h }}>
+            {distance <= 1 && (
+              <ScanPreview
+                file={file}
+                params={params}
+                bounds={bounds}
+                priority={distance}
+              />
+            )}
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+export function ScanPager(props: ScanProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { currentIndex, setCurrentIndex } = props.pages;
+  const counts = {
+    page: currentIndex + 1,
+    pageCount: props.selection.inputs.length,
+  };
+  return (
+    <Stage>
+      {(bounds) => (
+        <>
+          <PageScroller {...props} bounds={bounds} />
+          <View style={styles.counter}>
+            <IconButton
+              icon="chevron-left"
+              label={t("toPdf.scan.previousPage")}
+              isDisabled={currentIndex === 0}
+              onPress={() => setCurrentIndex(currentIndex - 1)}
+            />
+            <AppText variant="label" aria-live="polite">
+              {t("pageCanvas.currentPage", counts)}
+            </AppText>
+            <IconButton
+              icon="chevron-right"
+              label={t("toPdf.scan.nextPage")}
+              isDisabled={counts.page === counts.pageCount}
+              onPress={() => setCurrentIndex(currentIndex + 1)}
+            />
+          </View>
+        </>
+      )}
+    </Stage>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  page: {
+    backgroundColor: colors.paper,
+    boxShadow: `0 2px 12px ${colors.shadow}`,
+  },
+  counter: {
+    position: "absolute",
+    bottom: 0,
+    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+  },
+}));

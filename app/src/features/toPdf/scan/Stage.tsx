@@ -1,0 +1,34 @@
+import type { Rect } from "@sheaf/common/geometry/types";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { View, type ViewStyle } from "react-native";
+import { createStylesHook } from "../../../app/theme/theme";
+
+export function getRectStyle({ x, y, w, h }: Rect): ViewStyle {
+  return { position: "absolute", left: x, top: y, width: w, height: h };
+}
+
+/** Fills the space behind a page, and renders its content once that space is measured. */
+export function Stage({
+  children,
+}: {
+  children(bounds: Rect): ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const [bounds, setBounds] = useState<Rect>();
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen under another one can measure as empty.
+        if (layout.width > 0)
+          setBounds({ x: 0, y: 0, w: layout.width, h: layout.height });
+      }}
+      style={styles.stage}
+    >
+      {bounds && children(bounds)}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  stage: { flex: 1, overflow: "hidden", backgroundColor: colors.canvas },
+}));

@@ -1,0 +1,80 @@
+import type { InputFile } from "@sheaf/common/model/files";
+import type { ScanPage } from "@sheaf/common/toPdf/ScanPage";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useServices } from "../../../app/ServicesContext";
+import {
+  expireSnackbar,
+  showSnackbar,
+} from "../../../common/snackbar/snackbarStore";
+import type { InputSelection } from "../../intake/hooks/useInputList";
+
+const UNEDITED_PAGE: ScanPage = { quarterTurns: 0 };
+
+export interface ScanPages {
+  currentIndex: number;
+  setCurrentIndex(index: number): void;
+  getPage(file: InputFile): ScanPage;
+  updatePage(file: InputFile, changes: Partial<ScanPage>): void;
+  /** Offers Undo. */
+  deletePage(file: InputFile): void;
+}
+
+/** Keeps each photo's corners and rotation by file, so that they follow it when pages are reordered. */
+export function useScanPages({ inputs, list }: InputSelection): ScanPages {
+  const { t } = useTranslation();
+  const { intake } = useServices();
+  const [pagesByFileId, setPagesByFileId] = useState<Record<string, ScanPage>>(
+    {},
+  );
+  const [currentIndex, setCurrentIndex] = useState(0);
+
+  // Each new photo is shown at once, so that the user can check it.
+  useEffect(
+    () =>
+      list.store.subscribe((state, previous) => {
+        if (state.inputs.length > previous.inputs.length)
+          setCurrentIndex(previous.inputs.length);
+      }),
+    [list],
+  );
+  // Undo must not outlive the list that it would restore a page to.
+  useEffect(() => expireSnackbar, []);
+
+  async function restorePage(file: InputFile, index: number): Promise<void> {
+    await list.addSources([file]);
+    const ordered = [...list.store.getState().inputs];
+    ordered.splice(index, 0, ...ordered.splice(-1));
+    list.reorderInputs(ordered);
+    setCurrentIndex(index);
+  }
+
+  function deletePage(file: InputFile): void {
+    const releaseFile = (): void => void intake.releaseFile(file);
+    intake.retainFile(file);
+    list.removeInput(file);
+    showSnackbar({
+      text: t("toPdf.scan.pageDeleted"),
+      action: {
+        label: t("common.undo"),
+        onPress: () =>
+          void restorePage(file, inputs.indexOf(file)).finally(releaseFile),
+      },
+      onExpire: releaseFile,
+    });
+  }
+
+  const getPage = ({ id }: InputFile): ScanPage =>
+    pagesByFileId[id] ?? UNEDITED_PAGE;
+  return {
+    currentIndex: Math.min(currentIndex, inputs.length - 1),
+    setCurrentIndex,
+    getPage,
+    updatePage: (file, changes) =>
+      setPagesByFileId({
+        ...pagesByFileId,
+        [file.id]: { ...getPage(file), ...changes },
+      }),
+    deletePage,
+  };
+}
