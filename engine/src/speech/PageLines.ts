@@ -18,6 +18,7 @@ export interface PageLines {
   /** The page, turned like its lines. */
   bounds: Rect;
   lines: Line[];
+  isScanned: boolean;
 }
 
 /** Returns the median of a line property, weighted by the number of characters. */
@@ -35,20 +36,18 @@ export function toPageLines(
   pageIndex: number,
   { lines }: PageText,
   { width, height }: Size,
-): PageLines {
+): Omit<PageLines, "isScanned"> {
   const angle = getTypicalValue(lines, "angle");
   const matrix = getRotationMatrix(-angle, { x: 0, y: 0 });
   const hasMainAngle = (line: TextLine): boolean =>
     Math.abs(((line.angle - angle + 540) % 360) - 180) <= MAX_ANGLE_DIFFERENCE;
   return {
     bounds: transformRect({ x: 0, y: 0, w: width, h: height }, matrix),
-    lines: lines
-      .filter(hasMainAngle)
-      .map((line) => ({
-        ...line,
-        pageIndex,
-        rect: transformRect(line.rect, matrix),
-      })),
+    lines: lines.filter(hasMainAngle).map((line) => ({
+      ...line,
+      pageIndex,
+      rect: transformRect(line.rect, matrix),
+    })),
   };
 }
 

@@ -19,7 +19,6 @@ const HEADER_PERIOD = 2;
 
 interface Page extends PageLines {
   pageText: PageText;
-  isScanned: boolean;
 }
 
 /** Turns pages into sentences. It keeps the text of the pages around the last one read. */

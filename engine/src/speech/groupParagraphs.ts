@@ -1,3 +1,4 @@
+import { getMedian } from "@sheaf/common/getMedian";
 import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import {
   getRowDistance,

@@ -47,7 +47,7 @@ function isSetApart(line: Line, others: readonly Line[]): boolean {
 
 /**
  * Drops headers, footers and page numbers: margin lines that nearby pages
- * repeat, and the page number with the section title beside it.
+ * repeat, the page number with the section title beside it, and a scanner's stamp.
  */
 export function omitRunningText(
   page: PageLines,
@@ -69,16 +69,18 @@ export function omitRunningText(
     (line) =>
       line.fontSize <= maxFontSize &&
       isInMargin(line, page) &&
-      (isRepeated(line, nearbyLines) ||
+      (page.isScanned ||
+        isRepeated(line, nearbyLines) ||
         pageNumbers.some((number) => isSameRow(line, number))),
   );
   const body = lines.filter((line) => !candidates.includes(line));
   const isRunningText = (line: Line): boolean =>
-    candidates.includes(line) && body.length > 0 && isSetApart(line, body);
+    candidates.includes(line) && isSetApart(line, body);
   const isLonePageNumber = (line: Line): boolean =>
     pageNumbers.includes(line) &&
     lines.every((other) => other === line || !isSameRow(line, other));
-  return lines.filter(
+  const spokenLines = lines.filter(
     (line) => !isRunningText(line) && !isLonePageNumber(line),
   );
+  return spokenLines.length > 0 || page.isScanned ? spokenLines : lines;
 }
