@@ -7,6 +7,7 @@ import {
 } from "./browserFilePicker";
 import { createBrowserFileStorage } from "./browserFileStorage";
 import { createBrowserSystemServices } from "./browserSystemServices";
+import { createBrowserSpeechSynthesizer } from "./browserSpeechSynthesizer";
 import { IframeEngineView } from "./IframeEngineView";
 
 export function createBrowserServices(): Omit<Services, "AdSlot"> {
@@ -16,10 +17,12 @@ export function createBrowserServices(): Omit<Services, "AdSlot"> {
     picker: browserFilePicker,
     exporter: createBrowserFileExporter(files),
     ...createBrowserSystemServices(files),
+    speech: createBrowserSpeechSynthesizer(),
     EngineView: IframeEngineView,
     loadEngineAsset,
     subscribeToIncomingFiles: subscribeToDroppedFiles,
     checkConnection: async () => navigator.onLine,
+    openUrl: async (url) => window.open(url, "_blank", "noopener"),
     openSystemSettings: () =>
       console.info("A phone would open its settings now."),
   };

@@ -10,6 +10,7 @@ import { loadHistory } from "../features/files/services/historyStore";
 import { useSettingsStore } from "../features/settings/services/settingsStore";
 import { useSignatureStore } from "../features/signatures/services/signatureStore";
 import { useShortcutsStore } from "../features/tools/services/shortcutsStore";
+import { useReadingPositionsStore } from "../features/viewer/services/readingPositionsStore";
 import { deleteTemporaryFiles } from "../services/files/directories";
 import { startTranslations } from "./translations";
 import type { AppServices } from "./ServicesContext";
@@ -28,6 +29,7 @@ export async function loadApp({ files }: AppServices): Promise<void> {
     useShortcutsStore.persist.rehydrate(),
     useSignatureStore.persist.rehydrate(),
     useToolStylesStore.persist.rehydrate(),
+    useReadingPositionsStore.persist.rehydrate(),
     loadHistory(files),
     loadDrafts(files),
     deleteTemporaryFiles(files),

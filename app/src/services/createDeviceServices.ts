@@ -10,6 +10,7 @@ import { checkConnection } from "./network/checkConnection";
 import { deviceFilePicker } from "./pickers/deviceFilePicker";
 import { createExpoPrinter } from "./printing/expoPrinter";
 import type { Services } from "./Services";
+import { createExpoSpeechSynthesizer } from "./speech/expoSpeechSynthesizer";
 
 export function createDeviceServices(): Services {
   const files = createDeviceFileStorage();
@@ -19,11 +20,13 @@ export function createDeviceServices(): Services {
     exporter: createDeviceFileExporter(files),
     imageManipulator: createExpoImageManipulator(files),
     printer: createExpoPrinter(files),
+    speech: createExpoSpeechSynthesizer(),
     EngineView: DeviceEngineView,
     AdSlot: TipsAdSlot,
     loadEngineAsset,
     subscribeToIncomingFiles,
     checkConnection,
+    openUrl: Linking.openURL,
     openSystemSettings: () => void Linking.openSettings(),
   };
 }

@@ -24,6 +24,8 @@ export interface ToolRouteParams {
   options?: OptionValues;
   /** The editor draft to continue, whose PDF is in `sources`. */
   draftId?: string;
+  /** The page that a canvas opens at. */
+  pageIndex?: number;
 }
 
 export type StackRoutes = {

@@ -9,6 +9,9 @@ const FIXED_COLORS = {
   primaryOnPaper: "#7c3aed",
   /** Snap guides drawn over a page. */
   guide: "#e11d48",
+  /** Search results marked on a page. */
+  match: "#facc15",
+  currentMatch: "#f97316",
   brandStart: "#6d28d9",
   brandEnd: "#a855f7",
   onBrand: "#ffffff",

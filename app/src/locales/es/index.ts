@@ -11,6 +11,7 @@ import { settings } from "./settings";
 import { signatures } from "./signatures";
 import { tool } from "./tool";
 import { tools } from "./tools";
+import { viewer } from "./viewer";
 import { toPdf } from "./toPdf";
 
 export const es = {
@@ -27,5 +28,6 @@ export const es = {
   signatures,
   tool,
   tools,
+  viewer,
   toPdf,
 };

@@ -14,6 +14,8 @@ export const SETTING_CHOICES = {
   adConsent: ["nonPersonalized", "personalized"],
 } as const;
 
+export const TTS_RATE_RANGE = { min: 0.5, max: 2 };
+
 const settingsSchema = z.object({
   theme: z.enum(SETTING_CHOICES.theme).catch("auto"),
   language: z.enum(SETTING_CHOICES.language).catch("auto"),
@@ -21,7 +23,7 @@ const settingsSchema = z.object({
   saveLocation: z.enum(SETTING_CHOICES.saveLocation).catch("ask"),
   lastDirectoryUri: z.string().nullable().catch(null),
   remoteConsentRemembered: z.boolean().catch(false),
-  ttsRate: z.number().min(0.5).max(2).catch(1),
+  ttsRate: z.number().min(TTS_RATE_RANGE.min).max(TTS_RATE_RANGE.max).catch(1),
   adConsent: z.enum(["unknown", ...SETTING_CHOICES.adConsent]).catch("unknown"),
 });
 

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useServices } from "../../../app/ServicesContext";
+import { AppText } from "../../../common/components/AppText";
+import type { ButtonAction } from "../../../common/components/Button";
+import { Icon } from "../../../common/components/Icon";
+import { Touchable } from "../../../common/components/Touchable";
+import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
+import { ToolPickerSheet } from "../../tools/components/ToolPickerSheet";
+import { useOpenTool } from "../hooks/useOpenTool";
+import type { ViewerProps } from "../services/Viewer";
+import { FloatingCard } from "./FloatingCard";
+
+export function ActionBar({ viewer }: ViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { exporter } = useServices();
+  const { file, canvas, player } = viewer;
+  const openTool = useOpenTool(viewer);
+  const shareAction = useAsyncAction(() => exporter.shareFile(file));
+  const [showsTools, setShowsTools] = useState(false);
+
+  const actions: Required<ButtonAction>[] = [
+    {
+      icon: "headphones",
+      label: t("viewer.listen.title"),
+      onPress: () =>
+        player.playFromPage(canvas.store.getState().currentPageIndex),
+    },
+    {
+      icon: "pencil-outline",
+      label: t("viewer.edit"),
+      onPress: () => openTool("edit"),
+    },
+    {
+      icon: "signature-freehand",
+      label: t("viewer.sign"),
+      onPress: () => openTool("sign"),
+    },
+    {
+      icon: "share-variant-outline",
+      label: t("common.share"),
+      onPress: shareAction.run,
+    },
+    {
+      icon: "view-grid-outline",
+      label: t("viewer.tools"),
+      onPress: () => setShowsTools(true),
+    },
+  ];
+
+  return (
+    <FloatingCard role="toolbar" style={styles.bar}>
+      {actions.map(({ icon, label, onPress }) => (
+        <Touchable
+          key={icon}
+          aria-label={label}
+          onPress={() => onPress()}
+          style={styles.button}
+        >
+          <Icon name={icon} />
+          <AppText variant="tile" color="textSecondary" numberOfLines={1}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+      <ToolPickerSheet
+        source={file}
+        mimeType={file.mimeType}
+        isVisible={showsTools}
+        onClose={() => setShowsTools(false)}
+      />
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", paddingHorizontal: 8 },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 44,
+    alignItems: "center",
+    gap: 3,
+    paddingVertical: 10,
+  },
+});

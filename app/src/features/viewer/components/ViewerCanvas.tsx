@@ -1,0 +1,58 @@
+import { useCallback, useState, type ReactElement } from "react";
+import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
+import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
+import { PageCounter } from "../../../common/pageCanvas/PageCounter";
+import { usePageTouches } from "../hooks/usePageTouches";
+import type { ViewerProps } from "../services/Viewer";
+import { GoToPageDialog } from "./GoToPageDialog";
+import { PageHighlights } from "./PageHighlights";
+import { Scrubber } from "./Scrubber";
+import { SelectionControls } from "./SelectionControls";
+import { WebLinkDialog } from "./WebLinkDialog";
+
+const MIN_SCRUBBED_PAGE_COUNT = 4;
+
+interface ViewerCanvasProps extends ViewerProps {
+  bottomInset: number;
+  onBackgroundTap(): void;
+}
+
+export function ViewerCanvas({
+  viewer,
+  bottomInset,
+  onBackgroundTap,
+}: ViewerCanvasProps): ReactElement {
+  const { file, canvas } = viewer;
+  const [tappedUrl, setTappedUrl] = useState<string | null>(null);
+  const [asksForPage, setAsksForPage] = useState(false);
+  const touches = usePageTouches(viewer, {
+    onWebLinkTap: setTappedUrl,
+    onBackgroundTap,
+  });
+  const renderPageOverlay = useCallback(
+    (overlay: PageOverlay) => <PageHighlights viewer={viewer} {...overlay} />,
+    [viewer],
+  );
+
+  return (
+    <PageCanvas
+      canvas={canvas}
+      file={file}
+      insets={{ bottom: bottomInset }}
+      renderPageOverlay={renderPageOverlay}
+      {...touches}
+    >
+      <PageCounter canvas={canvas} onPress={() => setAsksForPage(true)} />
+      {canvas.pageSizes.length >= MIN_SCRUBBED_PAGE_COUNT && (
+        <Scrubber canvas={canvas} />
+      )}
+      <SelectionControls viewer={viewer} />
+      {asksForPage && (
+        <GoToPageDialog viewer={viewer} onClose={() => setAsksForPage(false)} />
+      )}
+      {tappedUrl !== null && (
+        <WebLinkDialog url={tappedUrl} onClose={() => setTappedUrl(null)} />
+      )}
+    </PageCanvas>
+  );
+}
