@@ -25,6 +25,8 @@ export class Excerpt {
   /** In output order. */
   readonly pages = new Set<SourcePage>();
   readonly annotations = new Set<ObjectCopy>();
+  /** The resources that the pages copied so far are known to use. */
+  readonly usedResources = new Set<PdfValue>();
   /** The source's first excerpt. It has every page that the later ones have. */
   readonly first: Excerpt;
   private readonly copies = new Map<PdfValue | undefined, ObjectCopy>();

@@ -63,7 +63,8 @@ export function copyPage(
   page: SourcePage,
   degrees: number,
 ): ObjectCopy {
-  if (excerpt.omitsPages) prunePageResources(page.dictionary);
+  if (excerpt.omitsPages)
+    prunePageResources(page.dictionary, excerpt.usedResources);
   const copy = excerpt.copyObject(page.object);
   const { dictionary } = copy;
   if (excerpt.omitsPages || excerpt.isRepeat)

@@ -118,9 +118,25 @@ function listAppearanceStreams(annotation: Dictionary | undefined): Stream[] {
     .filter((value) => value instanceof Stream);
 }
 
-/** Pages often share one resource dictionary, which would bring the other pages' images along. */
-export function prunePageResources(page: Dictionary): void {
-  pruneResources(page);
+function listResources(page: Dictionary): PdfValue[] {
+  const resources = page.getDictionary("Resources");
+  return CATEGORIES.flatMap((category) => [
+    ...(resources?.getDictionary(category)?.values() ?? []),
+  ]);
+}
+
+/**
+ * Pages often share one resource dictionary, which would bring the other pages' images along.
+ * A page whose resources are all among `usedResources` adds nothing to the output, so it is not decoded.
+ */
+export function prunePageResources(
+  page: Dictionary,
+  usedResources: Set<PdfValue>,
+): void {
+  if (!listResources(page).every((resource) => usedResources.has(resource))) {
+    pruneResources(page);
+    for (const resource of listResources(page)) usedResources.add(resource);
+  }
   page
     .getArray("Annots")
     .map(toDictionary)
