@@ -1,6 +1,7 @@
 import type { InputFile } from "@sheaf/common/model/files";
 import type { ReactElement } from "react";
 import { PixelRatio } from "react-native";
+import type { PreviewOutcome } from "./PreviewCache";
 import { Thumbnail, type ThumbnailLayout } from "./Thumbnail";
 import { usePageImage } from "./usePreviewImage";
 
@@ -8,6 +9,21 @@ import { usePageImage } from "./usePreviewImage";
 const THUMBNAIL_PRIORITY = 10;
 // Similar sizes share one cached image.
 const PIXEL_WIDTH_STEP = 60;
+
+/** `width` is in points. A null `pageIndex` requests nothing. */
+export function usePageThumbnail(
+  file: InputFile,
+  pageIndex: number | null,
+  width: number,
+): PreviewOutcome {
+  const pixelWidth =
+    Math.ceil((width * PixelRatio.get()) / PIXEL_WIDTH_STEP) * PIXEL_WIDTH_STEP;
+  return usePageImage(
+    file,
+    pageIndex === null ? null : { pageIndex, pixelWidth },
+    THUMBNAIL_PRIORITY,
+  );
+}
 
 interface PageThumbnailProps extends ThumbnailLayout {
   file: InputFile;
@@ -19,14 +35,7 @@ export function PageThumbnail({
   pageIndex,
   ...layout
 }: PageThumbnailProps): ReactElement {
-  const pixelWidth =
-    Math.ceil((layout.size.width * PixelRatio.get()) / PIXEL_WIDTH_STEP) *
-    PIXEL_WIDTH_STEP;
-  const { image, error } = usePageImage(
-    file,
-    { pageIndex, pixelWidth },
-    THUMBNAIL_PRIORITY,
-  );
+  const { image, error } = usePageThumbnail(file, pageIndex, layout.size.width);
   return (
     <Thumbnail image={image} icon={error && "file-alert-outline"} {...layout} />
   );

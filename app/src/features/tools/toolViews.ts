@@ -1,9 +1,11 @@
 import { editorViews } from "../editor/editorViews";
 import { toPdfViews } from "../toPdf/toPdfViews";
 import { viewerViews } from "../viewer/viewerViews";
+import { pageToolViews } from "../pages/pageToolViews";
 import type { ToolViews } from "./ToolView";
 
 export const TOOL_VIEWS: ToolViews = {
+  ...pageToolViews,
   ...editorViews,
   ...toPdfViews,
   ...viewerViews,

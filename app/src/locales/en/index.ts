@@ -7,6 +7,7 @@ import { home } from "./home";
 import { intake } from "./intake";
 import { jobs } from "./jobs";
 import { pageCanvas } from "./pageCanvas";
+import { pages } from "./pages";
 import { settings } from "./settings";
 import { signatures } from "./signatures";
 import { tool } from "./tool";
@@ -24,6 +25,7 @@ export const en = {
   intake,
   jobs,
   pageCanvas,
+  pages,
   settings,
   signatures,
   tool,

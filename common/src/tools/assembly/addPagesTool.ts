@@ -33,6 +33,7 @@ export const addPagesTool = defineTool<AddPagesOptions>({
   attachmentTypes: [MIME_TYPES.pdf, ...IMAGE_MIME_TYPES],
   optionsSchema,
   fields: [
+    { name: "blankPageCount", kind: "integer" },
     { name: "position", kind: "segments", values: POSITIONS },
     {
       name: "afterPage",

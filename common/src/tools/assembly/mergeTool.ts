@@ -3,12 +3,14 @@ import { defineTool } from "../ToolDefinition";
 import { ASSEMBLY_WORKER } from "./assemblyWorker";
 
 /** What the user should know about an output that combines several PDFs. */
-export interface CombineReport {
+export const combineReportSchema = z.object({
   /** The input whose password opens the output. */
-  passwordFileName: string | null;
+  passwordFileName: z.string().nullable(),
   /** The XFA-only forms, whose pages are placeholders. */
-  dynamicFormNames: string[];
-}
+  dynamicFormNames: z.array(z.string()),
+});
+
+export type CombineReport = z.infer<typeof combineReportSchema>;
 
 export const mergeTool = defineTool({
   id: "merge",

@@ -32,11 +32,13 @@ const optionsSchema = z.object({
 
 export type SplitOptions = z.infer<typeof optionsSchema>;
 
-export interface SplitReport {
-  maxPartBytes: number;
+export const splitReportSchema = z.object({
+  maxPartBytes: z.number(),
   /** The pages that alone exceed `maxPartBytes`. */
-  oversizedPageNumbers: number[];
-}
+  oversizedPageNumbers: z.array(z.number()),
+});
+
+export type SplitReport = z.infer<typeof splitReportSchema>;
 
 const OPTION_BY_MODE: Partial<
   Record<SplitOptions["mode"], keyof SplitOptions>

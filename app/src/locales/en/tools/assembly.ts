@@ -72,8 +72,7 @@ export const assemblyTools: ToolStringsById = {
     progressLabel: "Adding pages",
     nameSuffix: "pages added",
     fields: {
-      blankPageCount: { label: "Number of pages" },
-      sourceRanges: { label: "Pages to take", placeholder: "All pages" },
+      blankPageCount: { label: "Blank pages" },
       position: {
         label: "Where?",
         choices: { start: "Start", afterPage: "After a page", end: "End" },

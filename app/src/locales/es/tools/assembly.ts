@@ -73,11 +73,7 @@ export const assemblyTools: ToolStringsById = {
     progressLabel: "Añadiendo páginas",
     nameSuffix: "páginas añadidas",
     fields: {
-      blankPageCount: { label: "Número de páginas" },
-      sourceRanges: {
-        label: "Páginas que se añaden",
-        placeholder: "Todas las páginas",
-      },
+      blankPageCount: { label: "Páginas en blanco" },
       position: {
         label: "¿Dónde?",
         choices: { start: "Inicio", afterPage: "Tras página", end: "Final" },

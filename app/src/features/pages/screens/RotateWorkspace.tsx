@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useToolStrings } from "../../tools/hooks/useToolStrings";
+import type { ToolViewProps } from "../../tools/ToolView";
+import { PageEditActions } from "../components/PageEditActions";
+import { PageGridScreen } from "../components/PageGridScreen";
+import { PageToolbar } from "../components/PageToolbar";
+import { StatusRow } from "../components/StatusRow";
+import { usePageList } from "../hooks/usePageList";
+import { useRotateActions } from "../hooks/useRotateActions";
+
+export function RotateWorkspace({
+  tool,
+  file,
+  form,
+}: ToolViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { shortName } = useToolStrings()(tool.id);
+  const list = usePageList(file);
+  const actions = useRotateActions(list);
+  const count = list.selectedKeys.size;
+  const savePages = (): void =>
+    form.runTool({ pageDegrees: list.pages.map(({ degrees }) => degrees) });
+  return (
+    <PageGridScreen
+      list={list}
+      title={shortName}
+      headerActions={<PageEditActions list={list} onSave={savePages} />}
+    >
+      <StatusRow
+        hint={
+          count > 0
+            ? t("pages.hints.rotateSelected", { count })
+            : t("pages.hints.rotateAll")
+        }
+      />
+      <PageToolbar actions={actions} />
+    </PageGridScreen>
+  );
+}

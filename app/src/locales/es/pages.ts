@@ -1,0 +1,83 @@
+import type { pages as english } from "../en/pages";
+
+export const pages: typeof english = {
+  page: "Página {{pageNumber}}",
+  blankPage: "Página {{pageNumber}}, en blanco",
+  selectedCount_one: "{{count, number}} pág.",
+  selectedCount_other: "{{count, number}} págs.",
+  selectPages: "Seleccionar páginas",
+  select: "Seleccionar",
+  presets: {
+    all: "Todas las páginas",
+    odd: "Páginas impares",
+    even: "Páginas pares",
+    none: "Ninguna",
+  },
+  typeRange: "Escribir un intervalo",
+  rangesLabel: "Páginas",
+  rangesHint: "Por ejemplo: 1-3, 5, 8-",
+  rotateLeft: "Izquierda",
+  rotateRight: "Derecha",
+  duplicate: "Duplicar",
+  insertBlank: "En blanco",
+  deletedCount_one: "Página eliminada",
+  deletedCount_other: "{{count, number}} páginas eliminadas",
+  extractCount_one: "Extraer {{count, number}} página",
+  extractCount_other: "Extraer {{count, number}} páginas",
+  removeCount_one: "Quitar {{count, number}} página",
+  removeCount_other: "Quitar {{count, number}} páginas",
+  hints: {
+    drag: "Toca para elegir. Mantén pulsado para mover.",
+    move: "Elige páginas para moverlas, girarlas o eliminarlas.",
+    extract: "Toca las páginas que quieras conservar.",
+    remove: "Toca las páginas que quieras quitar.",
+    rotateAll: "Gira todas las páginas o toca antes algunas.",
+    rotateSelected_one: "Solo gira la página elegida.",
+    rotateSelected_other: "Solo giran las páginas elegidas.",
+    outputPageCount_one: "El archivo nuevo tendrá {{count, number}} página",
+    outputPageCount_other: "El archivo nuevo tendrá {{count, number}} páginas",
+  },
+  move: {
+    title: "Mover a la página",
+    message_one: "¿Qué número de página debe tener?",
+    message_other:
+      "¿En qué página deben empezar estas {{count, number}} páginas?",
+    label: "Número de página",
+    confirm: "Mover",
+    invalidNumber: "Escribe una página de la 1 a la {{maximum}}.",
+    done: "Selección movida a la página {{pageNumber}}",
+  },
+  discard: {
+    title: "¿Descartar los cambios?",
+    message: "Aún no se han guardado en un archivo nuevo.",
+    confirm: "Descartar",
+  },
+  split: {
+    partCount_one: "Obtendrás {{count, number}} archivo",
+    partCount_other: "Obtendrás {{count, number}} archivos",
+    partName: "Parte {{partNumber}}",
+    partLabel: "Parte {{partNumber}}: {{range}}",
+    showMore: "Mostrar más",
+    planning: "Calculando las partes…",
+    oversizedTitle_one: "La página {{pages}} supera {{size}} por sí sola",
+    oversizedTitle_other: "Las páginas {{pages}} superan {{size}} cada una",
+    oversizedMessage_one: "Tiene su propio archivo. Comprímelo para que quepa.",
+    oversizedMessage_other:
+      "Cada una tiene su propio archivo. Comprime antes el PDF para que quepan.",
+  },
+  add: {
+    files: "Páginas que se añaden",
+    filesInstead: "O añade páginas de",
+    pdf: "Un PDF",
+    photos: "Fotos",
+    sourceRanges: "Páginas que se toman",
+  },
+  combine: {
+    passwordTitle: "Sigue protegido",
+    passwordMessage:
+      "El archivo nuevo se abre con la contraseña de {{fileName}}.",
+    dynamicFormTitle: "No se pudo incluir un formulario",
+    dynamicFormMessage:
+      "{{fileName}} es un formulario XFA que solo muestra Adobe Reader en un ordenador, así que el archivo nuevo lleva su página de aviso. Imprime allí el formulario en PDF y añade esa copia.",
+  },
+};
