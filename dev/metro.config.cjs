@@ -1,16 +1,22 @@
-const { tsImport } = require("tsx/esm/api");
-
 const config = require("../app/createMetroConfig.cjs")(__dirname);
 
-config.server.enhanceMiddleware = (serveBundle) => {
-  const endpoint = tsImport(
+async function loadSystemEndpoint() {
+  const { tsImport } = await import("tsx/esm/api");
+  const { createSystemEndpoint } = await tsImport(
     "./system/createSystemEndpoint.ts",
     __filename,
-  ).then(({ createSystemEndpoint }) => createSystemEndpoint());
-  return async (request, response, next) =>
-    (await endpoint).handleRequest(request, response, () =>
-      serveBundle(request, response, next),
-    );
+  );
+  return createSystemEndpoint();
+}
+
+config.server.enhanceMiddleware = (serveBundle) => {
+  let endpoint;
+  return async (request, response, next) => {
+    if (!request.url.startsWith("/system/"))
+      return serveBundle(request, response, next);
+    endpoint ??= loadSystemEndpoint();
+    (await endpoint).handleRequest(request, response, next);
+  };
 };
 
 module.exports = config;
