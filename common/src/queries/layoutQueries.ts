@@ -1,5 +1,7 @@
+import type { Comparison } from "../compare/Comparison";
 import type { Rect } from "../geometry/types";
 import type { OptionValues } from "../model/job";
+import { COMPARE_WORKER } from "../tools/layout/compareTool";
 import type { Metadata } from "../tools/layout/editMetadataTool";
 import type { ToolId } from "../tools/toolIds";
 import type { PreviewImage } from "./documentQueries";
@@ -27,3 +29,9 @@ export const findContentRectQuery = defineQuery<
 >("findContentRect");
 
 export const getMetadataQuery = defineQuery<null, Metadata>("getMetadata");
+
+/** Compares a file with its revision, which is the query's attachment. */
+export const compareQuery = defineQuery<null, Comparison>(
+  "compareFiles",
+  COMPARE_WORKER,
+);

@@ -3,6 +3,10 @@ import { defineTool } from "../ToolDefinition";
 
 export const COMPARE_WORKER = "compare";
 
+export const compareReportSchema = z.object({ changeCount: z.int() });
+
+export type CompareReport = z.infer<typeof compareReportSchema>;
+
 /** The inputs are the original and the revised file. The output is a report, so neither is changed. */
 export const compareTool = defineTool({
   id: "compare",

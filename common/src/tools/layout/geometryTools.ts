@@ -10,6 +10,8 @@ import {
   pageRangesSchema,
 } from "./layoutOptions";
 
+export const CROP_WORKER = "crop";
+
 const SPACING_RANGE = { min: 0, max: 48 };
 const MIN_CROP_FRACTION = 0.01;
 const POINTS_PER_UNIT = { mm: 72 / 25.4, in: 72 };
@@ -56,7 +58,7 @@ export type CropOptions = z.infer<typeof cropSchema>;
 
 export const cropTool = defineTool<CropOptions>({
   id: "crop",
-  workerName: "crop",
+  workerName: CROP_WORKER,
   optionsSchema: cropSchema,
   fields: [
     {

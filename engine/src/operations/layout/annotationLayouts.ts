@@ -5,9 +5,9 @@ import {
   type FlattenOptions,
   type RemoveAnnotationsOptions,
 } from "@sheaf/common/tools/layout/annotationTools";
-import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import { getSubtype } from "../../pdf/annotations/readAnnotations";
 import { removeAnnotations } from "../../pdf/annotations/removeAnnotations";
+import { flattenDocument } from "./flattenDocument";
 import type { PageLayout } from "./PageLayout";
 
 /** Every other subtype counts as a drawing. */
@@ -30,8 +30,8 @@ export const flattenLayout: PageLayout<FlattenOptions> = {
   tool: flattenTool,
   removesObjects: true,
   flattensAnnotations: true,
-  applyLayout: ({ pdf, options }): AnnotationReport => ({
-    annotationCount: flattenAnnotations(pdf, options),
+  applyLayout: async ({ pdf, options }): Promise<AnnotationReport> => ({
+    annotationCount: await flattenDocument(pdf, options),
   }),
 };
 

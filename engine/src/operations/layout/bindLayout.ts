@@ -5,6 +5,7 @@ import {
 } from "../../pdf/objects/savePdfObjects";
 import { bindOperation, type WorkerFunctions } from "../../worker/bindings";
 import { getFileBytes } from "../../worker/fileCache";
+import { assertHasRealPages } from "./assertHasRealPages";
 import { getLoader, readLayoutPages, type PageLayout } from "./PageLayout";
 
 /** Serves `layout` as its tool's operation. */
@@ -12,6 +13,7 @@ export function bindLayout(layout: PageLayout): WorkerFunctions {
   return bindOperation(layout.tool, async ([input], options, context) => {
     const bytes = await getFileBytes(input, context);
     const pdf = await getLoader(layout)(bytes, input.password, input.pageCount);
+    assertHasRealPages(pdf);
     const pages = readLayoutPages(pdf);
     const report = await layout.applyLayout({
       pdf,

@@ -10,36 +10,35 @@ import type { Raster } from "../../messaging/Raster";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { saveExcerpt } from "../../pdf/objects/saveExcerpt";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
-import { PdfDocument } from "../../pdf/PdfDocument";
 import { rasterizePage } from "../../pdf/rasterizePage";
+import { withDocument } from "../../pdf/withDocument";
 import { cachePerFile } from "../../worker/fileCache";
 import { callRasterModule } from "../../worker/remoteClients";
 import type { TaskContext } from "../../worker/TaskContext";
+import { assertHasRealPages } from "./assertHasRealPages";
 import { getLoader, readLayoutPages } from "./PageLayout";
 import { PAGE_LAYOUTS } from "./pageLayouts";
 
 const getPreviewSource = cachePerFile(async (file, context) => {
   const sourcePdf = await openPdfObjects(file, context);
+  assertHasRealPages(sourcePdf);
   const inputPageSizes = readLayoutPages(sourcePdf).map(({ geometry }) =>
     getDisplayedSize(geometry),
   );
   return { sourcePdf, inputPageSizes };
 });
 
-async function rasterizeFirstPage(
+function rasterizeFirstPage(
   bytes: Uint8Array,
   maxSidePixels: number,
 ): Promise<Raster> {
-  const document = await PdfDocument.open(bytes, null);
-  try {
+  return withDocument(bytes, null, (document) => {
     const { width, height } = document.getPageSize(0);
     return rasterizePage(document, 0, {
       pixelsPerPoint: maxSidePixels / Math.max(width, height),
       maxPixelCount: MAX_PAGE_IMAGE_PIXELS,
     });
-  } finally {
-    document.close();
-  }
+  });
 }
 
 /** Runs a layout on only the pages that one output page needs, so its cost does not grow with the file. */

@@ -108,6 +108,11 @@ export class AppearancePainter {
   }
 }
 
+/** Such an annotation, like a stamp that has only a name, would vanish if it were flattened. */
+function isDrawnByReader(pdf: PDF, annotation: PdfDict): boolean {
+  return isDisplayed(pdf, annotation) && !annotation.has("AP");
+}
+
 /**
  * Draws annotations and fields into the page content as they are displayed, then
  * removes them. Returns their count. Load `pdf` with `loadWithAppearances`.
@@ -119,7 +124,9 @@ export function flattenAnnotations(
   const isMatch = (annotation: PdfDict): boolean =>
     getSubtype(pdf, annotation) === "Widget"
       ? flattensFields
-      : flattensAnnotations && isFlattenable(pdf, annotation);
+      : flattensAnnotations &&
+        isFlattenable(pdf, annotation) &&
+        !isDrawnByReader(pdf, annotation);
   const painter = new AppearancePainter(pdf);
   for (const { dict: page } of pdf.getPages())
     painter.paintAnnotations(page, readAnnotations(pdf, page).filter(isMatch));

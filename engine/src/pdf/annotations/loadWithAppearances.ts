@@ -1,34 +1,28 @@
-import { NULL_PTR } from "@embedpdf/engine-runtime";
 import type { PDF, PdfDict } from "@libpdf/core";
 import { loadPdfObjects } from "../objects/openPdfObjects";
-import { getResolver } from "../objects/readObjects";
-import { PdfDocument } from "../PdfDocument";
+import type { PdfDocument } from "../PdfDocument";
 import { saveDocument } from "../saveDocument";
-import { isDisplayed, isFlattenable, readAnnotations } from "./readAnnotations";
+import { withDocument } from "../withDocument";
+import {
+  findAppearance,
+  getSubtype,
+  isDisplayed,
+  isFlattenable,
+  listAnnotations,
+} from "./readAnnotations";
 
-const REPAIR_BAKE_APPEARANCES = 1;
 const APPEARANCE_MODE_NORMAL = 0;
-const [FPDF_ANNOT_LINK, FPDF_ANNOT_POPUP, FPDF_ANNOT_WIDGET] = [2, 16, 20];
+/** PDFium lacks the fonts for most scripts, so text is left to the caller. */
+const TEXT_SUBTYPES = ["FreeText", "Widget"];
+/** FPDF_ANNOT_LINK, _FREETEXT, _POPUP and _WIDGET. */
+const SKIPPED_SUBTYPE_CODES = [2, 3, 16, 20];
 
 function lacksAppearance(pdf: PDF, annotation: PdfDict): boolean {
   return (
     !annotation.has("AP") &&
     isFlattenable(pdf, annotation) &&
-    isDisplayed(pdf, annotation)
-  );
-}
-
-function needsAppearances(pdf: PDF): boolean {
-  const form = pdf.getCatalog().getDict("AcroForm", getResolver(pdf));
-  return (
-    form?.getBool("NeedAppearances", getResolver(pdf))?.value ||
-    pdf
-      .getPages()
-      .some(({ dict }) =>
-        readAnnotations(pdf, dict).some((annotation) =>
-          lacksAppearance(pdf, annotation),
-        ),
-      )
+    isDisplayed(pdf, annotation) &&
+    !TEXT_SUBTYPES.includes(getSubtype(pdf, annotation))
   );
 }
 
@@ -37,16 +31,13 @@ function generateAppearances({
   pointer,
   pageCount,
 }: PdfDocument): void {
-  fn.EPDFForm_Repair(pointer, REPAIR_BAKE_APPEARANCES, NULL_PTR);
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const annotationCount = fn.EPDFPage_GetAnnotCountRaw(pointer, pageIndex);
     for (let index = 0; index < annotationCount; index++) {
       const annotation = fn.EPDFPage_GetAnnotRaw(pointer, pageIndex, index);
-      const isMarkup = ![
-        FPDF_ANNOT_LINK,
-        FPDF_ANNOT_POPUP,
-        FPDF_ANNOT_WIDGET,
-      ].includes(fn.FPDFAnnot_GetSubtype(annotation));
+      const isMarkup = !SKIPPED_SUBTYPE_CODES.includes(
+        fn.FPDFAnnot_GetSubtype(annotation),
+      );
       if (
         isMarkup &&
         !fn.EPDFAnnot_HasAppearanceStream(annotation, APPEARANCE_MODE_NORMAL)
@@ -57,19 +48,28 @@ function generateAppearances({
   }
 }
 
-/** Like `loadPdfObjects`, but draws the fields and annotations that the file leaves to its reader. */
+/** Readers draw a bare highlight at its /QuadPoints even if /Rect disagrees, but fit an appearance to /Rect. */
+function fitRectToAppearance(pdf: PDF, annotation: PdfDict): void {
+  const box = findAppearance(pdf, annotation)?.stream.get("BBox");
+  if (box && annotation.has("QuadPoints")) annotation.set("Rect", box);
+}
+
+/** Like `loadPdfObjects`, but draws the highlights and shapes that the file leaves to its reader. */
 export async function loadWithAppearances(
   bytes: Uint8Array,
   password: string | null,
   expectedPageCount: number | null = null,
 ): Promise<PDF> {
-  const pdf = await loadPdfObjects(bytes, password, expectedPageCount);
-  if (!needsAppearances(pdf)) return pdf;
-  const document = await PdfDocument.open(bytes, password);
-  try {
+  const source = await loadPdfObjects(bytes, password, expectedPageCount);
+  const isGenerated = listAnnotations(source).map((annotation) =>
+    lacksAppearance(source, annotation),
+  );
+  if (!isGenerated.includes(true)) return source;
+  const pdf = await withDocument(bytes, password, (document) => {
     generateAppearances(document);
-    return await loadPdfObjects(saveDocument(document), password);
-  } finally {
-    document.close();
-  }
+    return loadPdfObjects(saveDocument(document), password);
+  });
+  for (const [index, annotation] of listAnnotations(pdf).entries())
+    if (isGenerated[index]) fitRectToAppearance(pdf, annotation);
+  return pdf;
 }

@@ -33,6 +33,11 @@ export function readAnnotations(pdf: PDF, page: PdfDict): PdfDict[] {
   return readDicts(pdf, page.get("Annots"));
 }
 
+/** Returns the annotations of every page. */
+export function listAnnotations(pdf: PDF): PdfDict[] {
+  return pdf.getPages().flatMap(({ dict }) => readAnnotations(pdf, dict));
+}
+
 export function getSubtype(pdf: PDF, annotation: PdfDict): string {
   return annotation.getName("Subtype", getResolver(pdf))?.value ?? "";
 }

@@ -4,7 +4,11 @@ import {
   getResolver,
   resolveObject,
 } from "../objects/readObjects";
-import { getSubtype, readAnnotations } from "./readAnnotations";
+import {
+  getSubtype,
+  listAnnotations,
+  readAnnotations,
+} from "./readAnnotations";
 
 /** Keeps the items of `owner[key]`, an array or one item, that are not `isRemoved`. Returns how many remain. */
 function filterChildren(
@@ -43,13 +47,9 @@ function pruneFields(pdf: PDF, removed: Set<PdfDict>): void {
   filterChildren(pdf, form, "CO", (field) => removed.has(field));
   // The XFA twin holds a second copy of every value.
   form.delete("XFA");
-  const hasWidgets = pdf
-    .getPages()
-    .some(({ dict }) =>
-      readAnnotations(pdf, dict).some(
-        (annotation) => getSubtype(pdf, annotation) === "Widget",
-      ),
-    );
+  const hasWidgets = listAnnotations(pdf).some(
+    (annotation) => getSubtype(pdf, annotation) === "Widget",
+  );
   if (!hasWidgets) catalog.delete("AcroForm");
 }
 

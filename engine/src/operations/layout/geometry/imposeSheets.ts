@@ -48,7 +48,6 @@ export interface Sheet {
   placements: { page: LayoutPage; rect: Rect }[];
   /** Drawn over the pages, in displayed points. */
   overlayOperators: string;
-  overlayResources?: Record<string, PdfObject>;
 }
 
 function registerPageForm(
@@ -79,6 +78,7 @@ function registerPageForm(
 function registerSheet(
   pdf: PDF,
   sheet: Sheet,
+  overlayResources: Record<string, PdfObject>,
   moves: Map<PdfDict, PageMove>,
 ): PdfRef {
   const { width, height } = sheet.size;
@@ -87,7 +87,7 @@ function registerSheet(
   const sheetDict = PdfDict.of({
     Type: PdfName.Page,
     MediaBox: createNumberArray([0, 0, width, height]),
-    Resources: PdfDict.of({ ...sheet.overlayResources, XObject: forms }),
+    Resources: PdfDict.of({ ...overlayResources, XObject: forms }),
     Annots: annotations,
   });
   const targetRef = pdf.register(sheetDict);
@@ -100,7 +100,7 @@ function registerSheet(
       getRectToRectMatrix(pageRect, rect),
       displayToPdf,
     ].reduce(multiplyMatrices);
-    moves.set(dict, { matrix, targetRef });
+    moves.set(dict, { matrix, targetRef, cropBox: geometry.cropBox });
     forms.set(`Page${index}`, registerPageForm(pdf, page));
     annotations.push(...(dict.getArray("Annots", getResolver(pdf)) ?? []));
     for (const annotation of readAnnotations(pdf, dict))
@@ -121,10 +121,16 @@ function registerSheet(
  * Replaces all pages with `sheets`, which show them as vector forms. Links and
  * bookmarks follow. Flatten first, since an appearance cannot turn with its page.
  */
-export function imposeSheets(pdf: PDF, sheets: readonly Sheet[]): void {
+export function imposeSheets(
+  pdf: PDF,
+  sheets: readonly Sheet[],
+  overlayResources: Record<string, PdfObject> = {},
+): void {
   const oldPages = pdf.getPages();
   const moves = new Map<PdfDict, PageMove>();
-  const sheetRefs = sheets.map((sheet) => registerSheet(pdf, sheet, moves));
+  const sheetRefs = sheets.map((sheet) =>
+    registerSheet(pdf, sheet, overlayResources, moves),
+  );
   movePageObjects(pdf, moves);
 
   for (const { index } of [...oldPages].reverse()) pdf.removePage(index);

@@ -9,13 +9,18 @@ import {
   type PdfRef,
 } from "@libpdf/core";
 import { transformPoint, type Matrix } from "@sheaf/common/geometry/matrix";
+import type { PdfBox } from "@sheaf/common/geometry/pageTransform";
 import { readAnnotations } from "../../../pdf/annotations/readAnnotations";
 import {
   getResolver,
   pickEntries,
   resolveObject,
 } from "../../../pdf/objects/readObjects";
-import { transformAnnotation, transformBox } from "./transformAnnotation";
+import {
+  hideIfCropped,
+  transformAnnotation,
+  transformBox,
+} from "./transformAnnotation";
 
 /** The keys that lead from the catalog, a bookmark, a name tree, a link or an action to a destination. */
 const DESTINATION_PATH_KEYS = [
@@ -34,6 +39,8 @@ const DESTINATION_PATH_KEYS = [
 export interface PageMove {
   /** From the page's old PDF space to its new one. */
   matrix: Matrix;
+  /** What was visible before the move. */
+  cropBox: PdfBox;
   /** The page that now shows the content, if it is another one. */
   targetRef?: PdfRef;
 }
@@ -125,12 +132,14 @@ export function movePageObjects(
   moves: ReadonlyMap<PdfDict, PageMove>,
 ): void {
   // A map, because duplicated pages can share an annotation.
-  const matrixByAnnotation = new Map<PdfDict, Matrix>();
-  for (const [page, { matrix }] of moves)
+  const moveByAnnotation = new Map<PdfDict, PageMove>();
+  for (const [page, move] of moves)
     for (const annotation of readAnnotations(pdf, page))
-      matrixByAnnotation.set(annotation, matrix);
-  for (const [annotation, matrix] of matrixByAnnotation)
+      moveByAnnotation.set(annotation, move);
+  for (const [annotation, { matrix, cropBox }] of moveByAnnotation) {
+    hideIfCropped(pdf, annotation, cropBox);
     transformAnnotation(pdf, annotation, matrix);
+  }
   for (const destination of findDestinations(pdf))
     moveDestination(pdf, destination, moves);
 }

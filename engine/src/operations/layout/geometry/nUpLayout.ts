@@ -5,8 +5,8 @@ import {
   nUpTool,
   type NUpOptions,
 } from "@sheaf/common/tools/layout/geometryTools";
-import { flattenAnnotations } from "../../../pdf/annotations/flattenAnnotations";
 import { formatOperator } from "../../../pdf/writing/operators";
+import { flattenDocument } from "../flattenDocument";
 import type { PageLayout } from "../PageLayout";
 import { imposeSheets, type Sheet } from "./imposeSheets";
 import { planSheet } from "./planSheet";
@@ -25,11 +25,8 @@ export const nUpLayout: PageLayout<NUpOptions> = {
   tool: nUpTool,
   removesObjects: true,
   flattensAnnotations: true,
-  applyLayout({ pdf, pages, inputPageSizes, options }) {
-    flattenAnnotations(pdf, {
-      flattensFields: true,
-      flattensAnnotations: true,
-    });
+  async applyLayout({ pdf, pages, inputPageSizes, options }) {
+    await flattenDocument(pdf);
     const { size, cells } = planSheet(inputPageSizes, options);
     const sheets = chunkItems(pages, cells.length).map((sheetPages): Sheet => {
       const placements = cells.flatMap((cell, index) => {

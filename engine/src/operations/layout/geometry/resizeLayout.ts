@@ -69,7 +69,7 @@ export const resizeLayout: PageLayout<ResizeOptions> = {
       transformPatterns(page, matrix);
       setPageBox(page, targetBox);
       page.delete("UserUnit");
-      moves.set(page, { matrix });
+      moves.set(page, { matrix, cropBox: geometry.cropBox });
     }
     movePageObjects(pdf, moves);
   },

@@ -1,4 +1,5 @@
 import {
+  AnnotationFlags,
   PdfArray,
   PdfNumber,
   PdfString,
@@ -12,6 +13,8 @@ import {
   transformRect,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
+import type { PdfBox } from "@sheaf/common/geometry/pageTransform";
+import { intersectRects } from "@sheaf/common/geometry/rects";
 import { strFromU8, strToU8 } from "fflate";
 import {
   createNumberArray,
@@ -21,7 +24,7 @@ import {
   readNumbers,
   resolveObject,
 } from "../../../pdf/objects/readObjects";
-import { toBoxRect } from "../../../pdf/objects/readPageGeometry";
+import { readBox, toBoxRect } from "../../../pdf/objects/readPageGeometry";
 import { formatNumber } from "../../../pdf/objects/serializeObject";
 import { getSubtype } from "../../../pdf/annotations/readAnnotations";
 
@@ -66,6 +69,18 @@ function scaleFontSize(pdf: PDF, annotation: PdfDict, scale: number): void {
     (size) => formatNumber(Number(size) * scale),
   );
   annotation.set("DA", new PdfString(strToU8(operators, true)));
+}
+
+/** Keeps an annotation that the old crop box hid from appearing in a new margin. */
+export function hideIfCropped(
+  pdf: PDF,
+  annotation: PdfDict,
+  cropBox: PdfBox,
+): void {
+  const box = readBox(pdf, annotation.get("Rect"));
+  const isCropped = box && !intersectRects(toBoxRect(box), toBoxRect(cropBox));
+  if (isCropped && getSubtype(pdf, annotation) !== "Popup")
+    annotation.set("F", PdfNumber.of(AnnotationFlags.Hidden));
 }
 
 /** Moves an annotation with its page's content. Its appearance follows /Rect. */

@@ -1,0 +1,73 @@
+import type { PageArea } from "@sheaf/common/compare/Comparison";
+import type { Rect } from "@sheaf/common/geometry/types";
+import type { PageText, TextLine } from "@sheaf/common/text/PageText";
+import { getWords } from "@sheaf/common/text/textBoxes";
+import type { PdfDocument } from "../../pdf/PdfDocument";
+import { readPageText } from "../../pdf/text/readPageText";
+
+/** Scripts that are written without spaces are compared character by character. */
+const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}`;
+const WORD = new RegExp(
+  `[${UNSPACED_SCRIPTS}]|[^\\s${UNSPACED_SCRIPTS}]+`,
+  "gu",
+);
+
+export interface Word {
+  text: string;
+  /** The white space that precedes it in running text. */
+  separator: "" | " ";
+  /** Two for a word that is hyphenated across lines. */
+  areas: [PageArea, ...PageArea[]];
+}
+
+export interface Line {
+  text: string;
+  rect: Rect;
+  words: Word[];
+}
+
+/** `rect` is the whole page. */
+export interface ParsedPage extends PageArea {
+  lines: Line[];
+}
+
+export interface ComparedPage extends ParsedPage {
+  /** The text that can flow to another page. */
+  bodyWords: Word[];
+  /** The running header and footer. */
+  marginWords: Word[];
+}
+
+function readLine(pageText: PageText, line: TextLine, pageIndex: number): Line {
+  const words = [...line.text.matchAll(WORD)].flatMap(({ index, 0: text }) => {
+    const start = line.start + index;
+    return getWords(pageText, { start, end: start + text.length }).map(
+      ({ rect }): Word => ({
+        text: text.normalize("NFKC"),
+        separator: line.text[index - 1]?.trim() ? "" : " ",
+        areas: [{ pageIndex, rect }],
+      }),
+    );
+  });
+  return { text: line.text, rect: line.rect, words };
+}
+
+export function parsePage(
+  document: PdfDocument,
+  pageIndex: number,
+): ParsedPage {
+  const { width, height } = document.getPageSize(pageIndex);
+  const pageText = readPageText(document, pageIndex);
+  return {
+    pageIndex,
+    rect: { x: 0, y: 0, w: width, h: height },
+    lines: pageText.lines.map((line) => readLine(pageText, line, pageIndex)),
+  };
+}
+
+export function joinWords(words: readonly Word[]): string {
+  return words
+    .map(({ separator, text }) => separator + text)
+    .join("")
+    .trim();
+}

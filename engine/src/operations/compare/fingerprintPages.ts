@@ -1,0 +1,91 @@
+import {
+  PdfArray,
+  PdfDict,
+  PdfStream,
+  type PDF,
+  type PdfObject,
+  type PdfRef,
+} from "@libpdf/core";
+import { strToU8 } from "fflate";
+import {
+  getSubtype,
+  readAnnotations,
+} from "../../pdf/annotations/readAnnotations";
+import { findInherited } from "../../pdf/objects/readObjects";
+import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
+import {
+  serializeObject,
+  type SerializeHooks,
+} from "../../pdf/objects/serializeObject";
+
+/** These do not affect what is drawn. */
+const IGNORED_KEYS = new Set([
+  "Kids",
+  "Length",
+  "StructParent",
+  "StructParents",
+]);
+
+/** Two independent 32-bit multiplicative hashes. */
+function hashBytes(bytes: Uint8Array): string {
+  let [first, second] = [0x811c9dc5, bytes.length];
+  for (let index = 0; index < bytes.length; index++) {
+    first = Math.imul(first ^ bytes[index]!, 0x01000193);
+    second = Math.imul(second ^ (second >>> 15) ^ bytes[index]!, 0x9e3779b1);
+  }
+  return `${first >>> 0}-${second >>> 0}`;
+}
+
+/** Returns a hash of all that each page draws. Pages with equal hashes need no parsing or rendering. */
+export function fingerprintPages(pdf: PDF): string[] {
+  const pages = pdf.getPages();
+  // A reference to a page, as annotations have, is not followed.
+  const hashByObjectNumber = new Map(
+    pages.map(({ ref }) => [ref.objectNumber, "page"]),
+  );
+  const hooks: SerializeHooks = {
+    formatRef: hashReferencedObject,
+    encryptString: (bytes) => bytes,
+    findNameToken: () => undefined,
+  };
+
+  function describeObject(object: PdfObject | null | undefined): string {
+    if (object instanceof PdfArray)
+      return `[${object.toArray().map(describeObject).join(" ")}]`;
+    if (!(object instanceof PdfDict))
+      return object ? serializeObject(object, hooks) : "";
+    const entries = [...object]
+      .filter(([key]) => !IGNORED_KEYS.has(key.value))
+      .map(([key, value]) => `/${key.value} ${describeObject(value)}`);
+    return `<<${entries.sort().join("")}>>${object instanceof PdfStream ? hashBytes(object.data) : ""}`;
+  }
+
+  function hashReferencedObject(ref: PdfRef): string {
+    if (!hashByObjectNumber.has(ref.objectNumber)) {
+      hashByObjectNumber.set(ref.objectNumber, "cycle");
+      hashByObjectNumber.set(
+        ref.objectNumber,
+        hashBytes(strToU8(describeObject(pdf.getObject(ref)), true)),
+      );
+    }
+    return hashByObjectNumber.get(ref.objectNumber) ?? "";
+  }
+
+  const layers = describeObject(pdf.getCatalog().get("OCProperties"));
+  return pages.map(({ dict: page }) => {
+    const annotations = readAnnotations(pdf, page).filter(
+      (annotation) => getSubtype(pdf, annotation) !== "Link",
+    );
+    const objects = [
+      page.get("Contents"),
+      findInherited(pdf, page, "Resources"),
+      ...annotations,
+    ];
+    const description = [
+      layers,
+      JSON.stringify(readPageGeometry(pdf, page)),
+      ...objects.map(describeObject),
+    ];
+    return hashBytes(strToU8(description.join("\n"), true));
+  });
+}

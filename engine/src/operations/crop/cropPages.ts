@@ -1,0 +1,111 @@
+import type { PDF } from "@libpdf/core";
+import { chunkItems } from "@sheaf/common/chunkItems";
+import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
+import { LARGE_JOB_BYTES } from "@sheaf/common/limits";
+import type { InputInfo } from "@sheaf/common/model/files";
+import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
+import {
+  CROP_WORKER,
+  type CropOptions,
+} from "@sheaf/common/tools/layout/geometryTools";
+import { mapConcurrently } from "../../mapConcurrently";
+import { getPoolSize } from "../../messaging/poolSize";
+import {
+  loadPdfObjects,
+  openPdfObjects,
+} from "../../pdf/objects/openPdfObjects";
+import { toBoxRect } from "../../pdf/objects/readPageGeometry";
+import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
+import { removeContent } from "../../pdf/removal/removeContent";
+import { removeCoveredAnnotations } from "../../pdf/removal/removeCoveredAnnotations";
+import type { OperationInputs } from "../../worker/bindings";
+import { getFileBytes } from "../../worker/fileCache";
+import type { OperationContext } from "../../worker/OperationContext";
+import { createPoolClient } from "../../worker/remoteClients";
+import { assertHasRealPages } from "../layout/assertHasRealPages";
+import { setPageBox } from "../layout/geometry/setPageBox";
+import { readLayoutPages } from "../layout/PageLayout";
+import { planCrops, type PageCrop } from "./planCrops";
+
+const PAGES_PER_BATCH = 24;
+
+const callPoolWorker = createPoolClient<{ planCrops: typeof planCrops }>(
+  CROP_WORKER,
+);
+
+async function planAllCrops(
+  input: InputInfo,
+  options: CropOptions,
+  context: OperationContext,
+): Promise<PageCrop[]> {
+  const selectedIndexes = parsePageSelection(
+    options.pageRanges,
+    input.pageCount ?? 0,
+  );
+  const batches = chunkItems(selectedIndexes, PAGES_PER_BATCH);
+  // Every pool worker holds its own copy of the file.
+  const usesPool = batches.length > 2 && input.sizeBytes <= LARGE_JOB_BYTES;
+  let completedCount = 0;
+  const crops = await mapConcurrently(
+    batches,
+    usesPool ? getPoolSize() : 1,
+    async (pageIndexes) => {
+      const params = { input, pageIndexes, options };
+      const batchCrops = await (usesPool
+        ? callPoolWorker("planCrops", params, context)
+        : planCrops(params, context));
+      // A page with content to remove is counted once that is done.
+      completedCount += batchCrops.filter(
+        (crop) => !crop.hasContentOutside,
+      ).length;
+      context.reportProgress(completedCount, selectedIndexes.length);
+      return batchCrops;
+    },
+  );
+  return crops.flat();
+}
+
+async function openWithoutOutsideContent(
+  input: InputInfo,
+  crops: readonly PageCrop[],
+  context: OperationContext,
+): Promise<PDF> {
+  const removals = crops
+    .filter(({ hasContentOutside }) => hasContentOutside)
+    .map(({ pageIndex, rect }) => ({
+      pageIndex,
+      rect,
+      scope: "outside" as const,
+    }));
+  if (removals.length === 0) return openPdfObjects(input, context);
+  const { bytes } = await removeContent(
+    await getFileBytes(input, context),
+    input.password,
+    removals,
+    (count) =>
+      context.reportProgress(
+        crops.length - removals.length + count,
+        crops.length,
+      ),
+  );
+  return loadPdfObjects(bytes, input.password);
+}
+
+export async function cropPages(
+  [input]: OperationInputs,
+  options: CropOptions,
+  context: OperationContext,
+): Promise<void> {
+  const crops = await planAllCrops(input, options, context);
+  const pdf = await openWithoutOutsideContent(input, crops, context);
+  assertHasRealPages(pdf);
+  const pages = readLayoutPages(pdf);
+  const annotationRemovals = crops.map(({ pageIndex, rect }) => {
+    const { dict, geometry } = pages[pageIndex]!;
+    const box = toPdfBox(rect, geometry);
+    setPageBox(dict, box);
+    return { pageIndex, all: [], text: [], outside: [toBoxRect(box)] };
+  });
+  removeCoveredAnnotations(pdf, annotationRemovals);
+  await writeRewrittenOutput(pdf, context);
+}

@@ -1,0 +1,74 @@
+import { PdfDict, type PDF } from "@libpdf/core";
+import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
+import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
+import {
+  getSubtype,
+  listAnnotations,
+} from "../../pdf/annotations/readAnnotations";
+import { readText } from "../../pdf/forms/fieldEntries";
+import { readWidgetStyle } from "../../pdf/forms/readWidgetStyle";
+import { createForm } from "../../pdf/objects/createForm";
+import { createNumberArray } from "../../pdf/objects/readObjects";
+import { readBox } from "../../pdf/objects/readPageGeometry";
+import {
+  formatFillColor,
+  transformOperators,
+} from "../../pdf/writing/operators";
+import { PdfTextWriter } from "../../pdf/writing/PdfTextWriter";
+import { assertNoMissingCharacters, layoutText } from "../../text/layoutText";
+import { loadFonts } from "../../text/loadFonts";
+import { fillForm } from "../editor/forms/fillForm";
+
+const DEFAULT_FONT_SIZE = 12;
+
+async function drawTextBox(
+  pdf: PDF,
+  annotation: PdfDict,
+  writer: PdfTextWriter,
+): Promise<void> {
+  const box = readBox(pdf, annotation.get("Rect"));
+  if (!box) return;
+  const [left, bottom, right, top] = box;
+  const text = readText(pdf, annotation.get("Contents"));
+  const style = readWidgetStyle(pdf, annotation, "text");
+  const layout = layoutText(text, await loadFonts(style, text), {
+    fontSize: style.fontSize || DEFAULT_FONT_SIZE,
+    boxWidth: right - left,
+    align: style.align,
+  });
+  assertNoMissingCharacters(layout);
+  const content = transformOperators(
+    [1, 0, 0, -1, left, top],
+    formatFillColor(style.color) + writer.writeText(layout),
+  );
+  // The box grows rather than cutting off the last lines.
+  const fullBox = [
+    left,
+    Math.min(bottom, top - layout.height),
+    right,
+    top,
+  ] as const;
+  const appearance = createForm(content, fullBox, {
+    Resources: PdfDict.of({ Font: PdfDict.of(writer.fontResources) }),
+  });
+  annotation.set("Rect", createNumberArray(fullBox));
+  annotation.set("AP", PdfDict.of({ N: pdf.register(appearance) }));
+}
+
+async function drawBareTextBoxes(pdf: PDF): Promise<void> {
+  const writer = new PdfTextWriter(pdf);
+  for (const annotation of listAnnotations(pdf))
+    if (!annotation.has("AP") && getSubtype(pdf, annotation) === "FreeText")
+      await drawTextBox(pdf, annotation, writer);
+  writer.embedFonts();
+}
+
+/** Like `flattenAnnotations`, but first draws the field values and text boxes that have no appearance. */
+export async function flattenDocument(
+  pdf: PDF,
+  options: FlattenOptions = { flattensFields: true, flattensAnnotations: true },
+): Promise<number> {
+  if (options.flattensFields) await fillForm(pdf, []);
+  if (options.flattensAnnotations) await drawBareTextBoxes(pdf);
+  return flattenAnnotations(pdf, options);
+}
