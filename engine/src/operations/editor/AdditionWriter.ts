@@ -12,7 +12,7 @@ import {
   getDisplayToPdfMatrix,
   toPdfBox,
 } from "@sheaf/common/geometry/pageTransform";
-import { inflateRect } from "@sheaf/common/geometry/rects";
+import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { SignaturePayload } from "@sheaf/common/signatures/signaturePayload";
 import { loadImage } from "../../images/loadImage";
 import { memoizeAsync } from "../../memoizeAsync";
@@ -29,6 +29,7 @@ import { drawShape } from "./drawShape";
 import { drawSignature } from "./drawSignature";
 import { drawText } from "./drawText";
 import { embedPlacedImage } from "./embedPlacedImage";
+import { listOpaqueAnnotationRects } from "./listOpaqueAnnotationRects";
 import type { Addition, DrawnOp } from "./planStages";
 
 const PRINT_FLAG = 4;
@@ -70,21 +71,38 @@ export class AdditionWriter {
     additions: readonly Addition[],
   ): Promise<void> {
     const { pdf, contentWriter } = this;
+    const geometry = readPageGeometry(pdf, page.dict);
+    const opaqueRects = listOpaqueAnnotationRects(pdf, page.dict, geometry);
     let operators = "";
     for (const { editOp, isAnnotation } of additions) {
       const drawing = await this.createDrawing(editOp);
       if (!drawing) continue;
+      // Only a later annotation can show on top of an annotation.
+      const isOverAnnotation = opaqueRects.some((rect) =>
+        intersectRects(rect, drawing.bounds),
+      );
+      if (isOverAnnotation) opaqueRects.push(drawing.bounds);
       drawing.bounds = inflateRect(drawing.bounds, CLIP_MARGIN);
-      if (isAnnotation) this.addAnnotation(page, editOp, drawing);
-      else
-        operators += `/${contentWriter.addResource(page.dict, "XObject", createFormXObject(pdf, drawing))} Do\n`;
+      if (isAnnotation || isOverAnnotation)
+        this.addAnnotation(page, editOp, drawing);
+      else operators += this.flattenDrawing(page, drawing);
     }
-    if (!operators) return;
-    const matrix = getDisplayToPdfMatrix(readPageGeometry(pdf, page.dict));
-    contentWriter.appendContent(
-      page.dict,
-      formatOperator(matrix, "cm") + operators,
-    );
+    if (operators)
+      contentWriter.appendContent(
+        page.dict,
+        formatOperator(getDisplayToPdfMatrix(geometry), "cm") + operators,
+      );
+  }
+
+  /** Text goes into the page's own stream, because pdf.js copies a form's text without the line break before it. */
+  private flattenDrawing({ dict }: PDFPage, drawing: Drawing): string {
+    const { pdf, contentWriter } = this;
+    const fonts = drawing.resources.Font;
+    if (!fonts)
+      return `/${contentWriter.addResource(dict, "XObject", createFormXObject(pdf, drawing))} Do\n`;
+    for (const [name, ref] of Object.entries(fonts))
+      contentWriter.getResourceEntries(dict, "Font").set(name, ref);
+    return drawing.operators;
   }
 
   private addAnnotation(

@@ -1,5 +1,6 @@
 import type { PDF } from "@libpdf/core";
 import type { InputInfo } from "@sheaf/common/model/files";
+import { removeUsageRights } from "../../pdf/forms/repairForm";
 import { loadPdfObjects } from "../../pdf/objects/openPdfObjects";
 import {
   savePdfObjects,
@@ -38,11 +39,11 @@ export class EditedDocument {
     this.bytes = (
       await removeContent(this.bytes, this.input.password, removals)
     ).bytes;
-    this.requiresRewrite = true;
   }
 
   async writeOutput(context: OperationContext): Promise<void> {
     const pdf = await this.getObjects();
+    if (!this.keepsSignature) removeUsageRights(pdf);
     if (this.requiresRewrite) await writeRewrittenOutput(pdf, context);
     else await writeAppendedOutput(pdf, this.input, context);
   }

@@ -1,3 +1,4 @@
+import { removesPageContent } from "@sheaf/common/editor/EditOp";
 import {
   editorTools,
   type EditorOptions,
@@ -17,6 +18,7 @@ import { EditedDocument } from "./EditedDocument";
 import { fillForm } from "./forms/fillForm";
 import { planStages, type Stage } from "./planStages";
 import { resolveDrawnOps } from "./resolveDrawnOps";
+import { spareGrazedLetters } from "./spareGrazedLetters";
 
 /** Runs first, because a white-out can remove the annotations and fields that these edits name. */
 async function applyObjectEdits(
@@ -71,17 +73,19 @@ async function saveEdits(
   options: EditorOptions,
   context: OperationContext,
 ): Promise<void> {
-  const drawnOps = resolveDrawnOps(
-    options.editOps,
-    await getOpenDocument(input, context),
-  );
+  const source = await getOpenDocument(input, context);
   const document = new EditedDocument(
     input,
     await getFileBytes(input, context),
   );
+  document.requiresRewrite = options.editOps.some(removesPageContent);
   await applyObjectEdits(document, options);
-  for (const stage of planStages(drawnOps))
-    await applyStage(document, stage, context);
+  for (const stage of planStages(resolveDrawnOps(options.editOps, source))) {
+    const removals = stage.removals.map((removal) =>
+      spareGrazedLetters(source, removal),
+    );
+    await applyStage(document, { ...stage, removals }, context);
+  }
   await document.writeOutput(context);
 }
 

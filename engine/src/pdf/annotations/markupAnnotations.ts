@@ -5,7 +5,7 @@ import {
 } from "@embedpdf/engine-runtime";
 import { transformPoint, type Matrix } from "@sheaf/common/geometry/matrix";
 import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
-import { getBoundingRect } from "@sheaf/common/geometry/rects";
+import { getBoundingRect, getRectCorners } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
 import type { MarkupAnnotation } from "@sheaf/common/queries/editorQueries";
 import type { PdfDocument } from "../PdfDocument";
@@ -29,7 +29,7 @@ function readMarkup(
   runtime: PdfRuntimeModule,
   annotation: Ptr,
   toDisplay: Matrix,
-): Omit<MarkupAnnotation, "annotationIndex"> {
+): Omit<MarkupAnnotation, "annotationIndex" | "rect"> {
   const { fn } = runtime;
   const readPoints = (
     pointCount: number,
@@ -60,9 +60,6 @@ function readMarkup(
   return {
     kind:
       fn.FPDFAnnot_GetSubtype(annotation) === INK_SUBTYPE ? "ink" : "highlight",
-    rect: getBoundingRect(
-      readPoints(2, (output) => fn.FPDFAnnot_GetRect(annotation, output)),
-    ),
     lineRects: Array.from(
       { length: fn.FPDFAnnot_CountAttachmentPoints(annotation) },
       (_, index) =>
@@ -96,12 +93,22 @@ export function listMarkupAnnotations(
       annotationIndex++
     ) {
       const annotation = runtime.fn.FPDFPage_GetAnnot(page, annotationIndex);
-      if (isVisibleMarkup(runtime, annotation))
-        annotations.push({
-          annotationIndex,
-          ...readMarkup(runtime, annotation, toDisplay),
-        });
+      const markup =
+        isVisibleMarkup(runtime, annotation) &&
+        readMarkup(runtime, annotation, toDisplay);
       runtime.fn.FPDFPage_CloseAnnot(annotation);
+      if (!markup) continue;
+      // Some apps write a /Rect that is far from the markup, or infinite.
+      const points = [
+        ...markup.lineRects.map(getRectCorners),
+        ...markup.strokes,
+      ].flat();
+      if (points.length > 0)
+        annotations.push({
+          ...markup,
+          annotationIndex,
+          rect: getBoundingRect(points),
+        });
     }
     return annotations;
   });

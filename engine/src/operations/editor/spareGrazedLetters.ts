@@ -1,0 +1,55 @@
+import {
+  containsPoint,
+  getRectCenter,
+  intersectRects,
+} from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import type { PdfDocument } from "../../pdf/PdfDocument";
+import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
+import { readStyledPageText } from "../../pdf/text/readPageText";
+
+// Lengths are in points.
+const MAX_GRAZE_WIDTH = 3;
+const LETTER_CLEARANCE = 0.1;
+
+/** Omits an OCR layer, whose letters are also in the pixels. */
+function listVisibleLetterRects(
+  document: PdfDocument,
+  pageIndex: number,
+): Rect[] {
+  const { runs, characterRects } = readStyledPageText(document, pageIndex);
+  return runs
+    .flatMap(({ start, end, isInvisible }) =>
+      isInvisible ? [] : characterRects.slice(start, end),
+    )
+    .filter((rect) => rect !== null);
+}
+
+/**
+ * A removal deletes every letter that it touches, and a finger often overshoots into
+ * the next word. This narrows a white-out's removal past letters that it only grazes.
+ */
+export function spareGrazedLetters(
+  document: PdfDocument,
+  removal: ContentRemoval,
+): ContentRemoval {
+  const { pageIndex, rect, scope } = removal;
+  if (scope !== "all") return removal;
+  let [left, right] = [rect.x, rect.x + rect.w];
+  const coveredCenters: number[] = [];
+  for (const letter of listVisibleLetterRects(document, pageIndex)) {
+    const overlap = intersectRects(letter, rect);
+    const center = getRectCenter(letter);
+    if (containsPoint(rect, center)) coveredCenters.push(center.x);
+    if (!overlap || overlap.w > MAX_GRAZE_WIDTH) continue;
+    if (center.x < rect.x)
+      left = Math.max(left, overlap.x + overlap.w + LETTER_CLEARANCE);
+    if (center.x > rect.x + rect.w)
+      right = Math.min(right, overlap.x - LETTER_CLEARANCE);
+  }
+  left = Math.min(left, ...coveredCenters.map((x) => x - LETTER_CLEARANCE));
+  right = Math.max(right, ...coveredCenters.map((x) => x + LETTER_CLEARANCE));
+  return right > left
+    ? { ...removal, rect: { ...rect, x: left, w: right - left } }
+    : removal;
+}
