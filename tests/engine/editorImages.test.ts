@@ -1,0 +1,81 @@
+import { PDFDocument, PDFName } from "pdf-lib";
+import { createPdf } from "../support/createPdf";
+import { createEditOp, createPicture } from "../support/editOps";
+import { expect, test } from "../support/engineTest";
+import { getPixel } from "../support/pixels";
+import { renderPdfPage } from "../support/readPdf";
+
+const ONE_INCH = { x: 0, y: 0, w: 72, h: 36 };
+
+async function savePicture(runTool, picture, rects, payload = {}) {
+  const editOps = rects.map((rect) =>
+    createEditOp("image", rect, { attachmentName: picture.name, ...payload }),
+  );
+  const input = await createPdf((document) => document.addPage([100, 100]));
+  return (await runTool("edit", [input, picture], { editOps })).bytes;
+}
+
+async function listImageWidths(bytes) {
+  const { context } = await PDFDocument.load(bytes);
+  return context
+    .enumerateIndirectObjects()
+    .flatMap(
+      ([, object]) =>
+        (object.contents && object.dict.get(PDFName.of("Width"))?.asNumber()) ??
+        [],
+    );
+}
+
+for (const name of ["photo.jpg", "chart.png"]) {
+  test(`${name} is downsampled to 300 dpi`, async ({ runTool }) => {
+    expect(
+      await listImageWidths(
+        await savePicture(runTool, createPicture(name, 1000, 500), [ONE_INCH]),
+      ),
+    ).toEqual([300]);
+  });
+}
+
+test("a small picture is not enlarged", async ({ runTool }) => {
+  expect(
+    await listImageWidths(
+      await savePicture(runTool, createPicture("logo.jpg", 80, 40), [ONE_INCH]),
+    ),
+  ).toEqual([80]);
+});
+
+test("a duplicated picture is stored once, for its largest copy", async ({
+  runTool,
+}) => {
+  const rects = [{ ...ONE_INCH, w: 36, h: 18 }, ONE_INCH];
+
+  expect(
+    await listImageWidths(
+      await savePicture(runTool, createPicture("photo.jpg", 1000, 500), rects),
+    ),
+  ).toEqual([300]);
+});
+
+test("opacity blends a picture with the page", async ({ runTool }) => {
+  const bytes = await savePicture(
+    runTool,
+    createPicture("logo.png", 8, 4),
+    [ONE_INCH],
+    { opacity: 0.4 },
+  );
+
+  expect(getPixel(await renderPdfPage(bytes), 30, 20)).toEqual([
+    255, 153, 153, 255,
+  ]);
+});
+
+test("a picture that is not attached fails the save", async ({ runTool }) => {
+  const saving = savePicture(
+    runTool,
+    createPicture("logo.png", 8, 4),
+    [ONE_INCH],
+    { attachmentName: "other.png" },
+  );
+
+  await expect(saving).rejects.toMatchObject({ code: "FILE_UNREADABLE" });
+});
