@@ -29,6 +29,8 @@ export interface FormWidget {
   /** Its index in the page's /Annots. */
   annotationIndex: number;
   rect: Rect;
+  /** How far its text is turned on the displayed page, in degrees clockwise. */
+  textAngle: number;
   /** The value that turns a check box or radio button on. */
   exportValue: string;
   style: WidgetStyle;
@@ -66,4 +68,8 @@ export interface PdfForm {
 
 export function isToggleField({ kind }: Pick<FormField, "kind">): boolean {
   return kind === "checkBox" || kind === "radioGroup";
+}
+
+export function isChoiceField({ kind }: FormField): boolean {
+  return kind === "dropDown" || kind === "list";
 }

@@ -1,13 +1,19 @@
 import type { Shape } from "../editor/shapes";
-import type { PdfForm } from "../forms/FormField";
+import type { FormWidget, PdfForm } from "../forms/FormField";
 import type { FormValuePayload } from "../forms/formValuePayload";
+import type { Point } from "../geometry/types";
 import { defineQuery } from "./QueryDefinition";
 
 /** What a widget will display once it is saved, without its background and border. */
-export interface WidgetPreview {
+export interface WidgetPreview extends Pick<
+  FormWidget,
+  "pageIndex" | "annotationIndex"
+> {
   shapes: Shape[];
   /** In displayed points, after fitting the value to the widget. */
   fontSize: number;
+  /** Where the last line ends, or where text would start. */
+  textEnd: Point;
   /** The characters that no bundled font has. Saving them fails. */
   missingCharacters: string[];
 }
@@ -20,7 +26,7 @@ export const getFieldLabelsQuery = defineQuery<
   Record<number, string>
 >("getFieldLabels");
 
-/** Returns one preview per widget of a text or choice field. */
+/** Returns one preview per widget of a field. */
 export const previewFieldQuery = defineQuery<FormValuePayload, WidgetPreview[]>(
   "previewField",
 );

@@ -13,13 +13,23 @@ function describeField({
     ...field,
     widgets: widgets
       .filter(({ isVisible }) => isVisible)
-      .map(({ pageIndex, annotationIndex, rect, exportValue, style }) => ({
-        pageIndex,
-        annotationIndex,
-        rect,
-        exportValue,
-        style,
-      })),
+      .map(
+        ({
+          pageIndex,
+          annotationIndex,
+          rect,
+          textAngle,
+          exportValue,
+          style,
+        }) => ({
+          pageIndex,
+          annotationIndex,
+          rect,
+          textAngle,
+          exportValue,
+          style,
+        }),
+      ),
   };
 }
 

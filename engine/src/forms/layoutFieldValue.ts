@@ -21,12 +21,12 @@ const SHRINK_STEP_RATIO = 0.94;
 const MIN_FONT_SIZE = 1;
 const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 
-interface PlacedText extends Point {
+export interface PlacedText extends Point {
   layout: TextLayout;
 }
 
 /** In the widget's own upright space: from its top-left corner, with y down. */
-export interface FieldLayout {
+interface FieldLayout {
   texts: PlacedText[];
   /** Drawn behind `texts`. */
   shapes: Shape[];
@@ -167,7 +167,6 @@ export async function layoutFieldValue(
   const frame = createTextFrame(field, style, size);
   if (field.kind === "list") return layoutList(field, frame);
   const valueText = getValueText(field, field.value);
-  if (valueText === "") return { texts: [], shapes: [] };
   const text = field.isPassword
     ? PASSWORD_CHARACTER.repeat([...valueText].length)
     : valueText;

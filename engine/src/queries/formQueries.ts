@@ -1,3 +1,4 @@
+import { isToggleField } from "@sheaf/common/forms/FormField";
 import {
   getFieldLabelsQuery,
   getFormQuery,
@@ -36,10 +37,11 @@ export const formQueries: WorkerFunctions = {
     async (file, { fieldName, value }, context) => {
       const { fields } = await getForm(file, context);
       const field = fields.find(({ name }) => name === fieldName);
+      if (!field || isToggleField(field)) return [];
       return Promise.all(
-        field?.widgets
+        field.widgets
           .filter(({ isVisible }) => isVisible)
-          .map((widget) => previewWidget({ ...field, value }, widget)) ?? [],
+          .map((widget) => previewWidget({ ...field, value }, widget)),
       );
     },
   ),

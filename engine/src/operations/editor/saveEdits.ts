@@ -15,6 +15,7 @@ import type { OperationContext } from "../../worker/OperationContext";
 import { AdditionWriter } from "./AdditionWriter";
 import { deleteAnnotations } from "./deleteAnnotations";
 import { EditedDocument } from "./EditedDocument";
+import { clearSignedWidgets } from "./forms/clearSignedWidgets";
 import { fillForm } from "./forms/fillForm";
 import { planStages, type Stage } from "./planStages";
 import { resolveDrawnOps } from "./resolveDrawnOps";
@@ -35,6 +36,9 @@ async function applyObjectEdits(
     );
     if (overwritesValue) document.requiresRewrite = !document.keepsSignature;
   }
+  const signatures = editOps.filter((editOp) => editOp.type === "signature");
+  if (signatures.length > 0 && !document.keepsSignature)
+    clearSignedWidgets(await document.getObjects(), signatures);
   const deletions = editOps.filter(
     (editOp) => editOp.type === "deleteAnnotation",
   );

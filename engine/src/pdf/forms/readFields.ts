@@ -1,4 +1,4 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PDF, PdfDict, PDFPage } from "@libpdf/core";
 import {
   isToggleField,
   type FieldKind,
@@ -108,10 +108,13 @@ function readField(
   return { ...field, value: readFieldValue(pdf, dict, field) };
 }
 
-/** Returns the fields that have a widget on a page, in the order of the pages' /Annots. */
-export function readFields(pdf: PDF): AcroField[] {
+/** Returns the fields that have a widget on `pages`, in the order of their /Annots. */
+export function readFields(
+  pdf: PDF,
+  pages: PDFPage[] = pdf.getPages(),
+): AcroField[] {
   const groups = new Map<string, WidgetGroup>();
-  for (const location of findWidgets(pdf)) {
+  for (const location of findWidgets(pdf, pages)) {
     const partialNames = listAncestry(pdf, location.dict)
       .filter((node) => node.has("T"))
       .map((node) => readText(pdf, node.get("T")));

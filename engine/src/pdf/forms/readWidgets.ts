@@ -1,4 +1,4 @@
-import { PdfDict, type PDF } from "@libpdf/core";
+import { PdfDict, type PDF, type PDFPage } from "@libpdf/core";
 import type { FieldKind } from "@sheaf/common/forms/FormField";
 import {
   normalizeRotation,
@@ -20,11 +20,11 @@ import { readWidgetStyle } from "./readWidgetStyle";
 const DEFAULT_ON_STATE = "Yes";
 
 /** Searches the pages and not /Fields, which macOS Preview leaves empty. */
-export function findWidgets(pdf: PDF): WidgetLocation[] {
-  return pdf.getPages().flatMap((page, pageIndex) => {
-    const annotations = page.dict.getArray("Annots", getResolver(pdf));
+export function findWidgets(pdf: PDF, pages: PDFPage[]): WidgetLocation[] {
+  return pages.flatMap(({ dict: page, index: pageIndex }) => {
+    const annotations = page.getArray("Annots", getResolver(pdf));
     if (!annotations) return [];
-    const pageGeometry = readPageGeometry(pdf, page.dict);
+    const pageGeometry = readPageGeometry(pdf, page);
     return annotations.toArray().flatMap((item, annotationIndex) => {
       const dict = resolveObject(pdf, item);
       return dict instanceof PdfDict && getSubtype(pdf, dict) === "Widget"
@@ -70,6 +70,7 @@ export function readWidgets(
     const rect = toDisplayedRect(box, pageGeometry);
     const pageRect = toDisplayedRect(pageGeometry.cropBox, pageGeometry);
     const degrees = dict.getDict("MK", resolver)?.getNumber("R", resolver);
+    const rotation = normalizeRotation(degrees?.value ?? 0);
     const onState =
       readOnState(pdf, dict) ??
       (kind === "radioGroup" ? String(widgetIndex) : DEFAULT_ON_STATE);
@@ -80,7 +81,8 @@ export function readWidgets(
       ...location,
       box,
       rect,
-      rotation: normalizeRotation(degrees?.value ?? 0),
+      rotation,
+      textAngle: normalizeRotation(pageGeometry.rotation - rotation),
       isVisible:
         isDisplayed(pdf, dict) && intersectRects(rect, pageRect) !== null,
       onState,

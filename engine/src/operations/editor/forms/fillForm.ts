@@ -12,7 +12,7 @@ import {
 } from "../../../pdf/forms/repairForm";
 import { writeFieldValue } from "../../../pdf/forms/writeFieldValue";
 import { PdfTextWriter } from "../../../pdf/writing/PdfTextWriter";
-import { AppearanceWriter } from "./AppearanceWriter";
+import { drawField } from "./drawField";
 import { resolveChanges } from "./resolveChanges";
 
 interface FillResult {
@@ -30,12 +30,11 @@ export async function fillForm(
     throw new ToolError("XFA_ONLY_FORM", "form has /XFA and no widget");
   const changes = resolveChanges(fields, payloads);
   const textWriter = new PdfTextWriter(pdf);
-  const appearanceWriter = new AppearanceWriter(pdf, textWriter);
   for (const field of fields) {
     const value = changes.get(field) ?? field.value;
     if (changes.has(field)) writeFieldValue(pdf, field, value);
     if (changes.has(field) || needsAppearance(pdf, field))
-      await appearanceWriter.drawField({ ...field, value });
+      await drawField(pdf, { ...field, value }, textWriter);
   }
   textWriter.embedFonts();
 

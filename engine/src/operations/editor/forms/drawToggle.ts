@@ -1,0 +1,72 @@
+import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
+import { isWidgetChecked } from "@sheaf/common/forms/fieldValues";
+import { getMarkShape } from "@sheaf/common/forms/widgetShapes";
+import { strFromU8, strToU8 } from "fflate";
+import { findAppearance } from "../../../pdf/annotations/readAnnotations";
+import {
+  OFF_STATE,
+  type AcroField,
+  type AcroWidget,
+} from "../../../pdf/forms/AcroField";
+import { findAppearanceStates } from "../../../pdf/forms/readWidgets";
+import { decodeStream, registerObject } from "../../../pdf/objects/readObjects";
+import { readBox, toBoxRect } from "../../../pdf/objects/readPageGeometry";
+import { transformOperators } from "../../../pdf/writing/operators";
+import {
+  createAppearance,
+  formatShapes,
+  getUprightRect,
+} from "./createAppearance";
+
+const TEXT_OBJECT = /\bBT\b[^]*?\bET\b/g;
+
+/** Returns a copy of `appearance` whose mark is a path, or null if it already is one. */
+function replaceGlyphMark(
+  pdf: PDF,
+  { style }: AcroWidget,
+  appearance: PdfStream,
+): PdfStream | null {
+  const box = readBox(pdf, appearance.get("BBox"));
+  const operators = strFromU8(decodeStream(pdf, appearance), true);
+  const frame = operators.replace(TEXT_OBJECT, "");
+  if (!box || frame === operators) return null;
+  const mark = transformOperators(
+    [1, 0, 0, -1, 0, box[1] + box[3]],
+    formatShapes([getMarkShape(style, toBoxRect(box))]),
+  );
+  const copy = new PdfStream(
+    appearance,
+    strToU8(`q\n${frame}\nQ\n${mark}`, true),
+  );
+  copy.delete("Filter");
+  copy.delete("DecodeParms");
+  return copy;
+}
+
+/**
+ * Shows `field.value` on a check box or radio button. The author's frame is kept,
+ * but not a mark that is a glyph: Poppler cannot draw those that macOS Preview writes.
+ */
+export function drawToggle(
+  pdf: PDF,
+  field: AcroField,
+  widget: AcroWidget,
+): void {
+  const { dict, onState, style } = widget;
+  const isChecked = isWidgetChecked(widget, field.value);
+  dict.set("AS", PdfName.of(isChecked ? onState : OFF_STATE));
+
+  const states = new PdfDict(findAppearanceStates(pdf, dict));
+  const appearance = isChecked ? findAppearance(pdf, dict) : null;
+  if (appearance) {
+    const replacement = replaceGlyphMark(pdf, widget, appearance.stream);
+    if (!replacement) return;
+    states.set(onState, registerObject(pdf, replacement));
+  } else {
+    if (!isChecked && states.has(onState)) return;
+    const mark = formatShapes([getMarkShape(style, getUprightRect(widget))]);
+    states.set(onState, createAppearance(pdf, field, widget, mark));
+    states.set(OFF_STATE, createAppearance(pdf, field, widget, ""));
+  }
+  dict.set("AP", PdfDict.of({ N: states }));
+}
