@@ -3,6 +3,7 @@ import { common } from "./common";
 import { editor } from "./editor";
 import { errors } from "./errors";
 import { files } from "./files";
+import { forms } from "./forms";
 import { home } from "./home";
 import { intake } from "./intake";
 import { jobs } from "./jobs";
@@ -21,6 +22,7 @@ export const es = {
   editor,
   errors,
   files,
+  forms,
   home,
   intake,
   jobs,

@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../common/components/Button";
+import { FieldNavigator } from "../../forms/components/FieldNavigator";
+import { FormBar } from "../../forms/components/FormBar";
 import { ObjectControls } from "../controls/ObjectControls";
 import { setSelection } from "../state/actions";
 import { useEditor, useEditorState } from "../state/Editor";
@@ -10,7 +12,7 @@ import { MissingCharactersWarning } from "../text/MissingCharactersWarning";
 import { getActiveTool } from "../tools/editorTools";
 import { Hint } from "./Hint";
 
-/** The controls of the selected object, or else the hint and the controls of the active tool. */
+/** The controls of the selected object or field, or else the hint and the controls of the active tool. */
 export function ContextPanel(): ReactElement | null {
   const { t } = useTranslation();
   const editor = useEditor();
@@ -21,6 +23,7 @@ export function ContextPanel(): ReactElement | null {
   const isTyping = selection?.kind === "typing";
   const object = isTyping ? selection.object : selectedObject;
 
+  if (selection?.kind === "field") return <FieldNavigator {...selection} />;
   if (object) {
     return (
       <>
@@ -40,7 +43,7 @@ export function ContextPanel(): ReactElement | null {
       </>
     );
   }
-  if (!tool) return null;
+  if (!tool) return <FormBar />;
   return (
     <>
       {!selection && (

@@ -2,6 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
 import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
 import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
+import { FieldMarkers } from "../../forms/components/FieldMarkers";
+import { PageFields } from "../../forms/components/PageFields";
+import { RepeatedSignatures } from "../../signatures/components/RepeatedSignatures";
 import { useTouchHandler } from "../gestures/useTouchHandler";
 import { usePageRenderers } from "../hooks/usePageRenderers";
 import { ObjectMarkers } from "../objects/ObjectMarkers";
@@ -15,11 +18,22 @@ import { handleTap, isTapImmediate } from "../tools/handleTap";
 import { useDrawing } from "../tools/useDrawing";
 
 function renderLayerContent(layer: PageLayer): ReactElement {
-  return <PageObjects layer={layer} />;
+  return (
+    <>
+      <PageFields layer={layer} />
+      <RepeatedSignatures layer={layer} />
+      <PageObjects layer={layer} />
+    </>
+  );
 }
 
 function renderPageOverlay(overlay: PageOverlay): ReactElement {
-  return <ObjectMarkers {...overlay} />;
+  return (
+    <>
+      <FieldMarkers {...overlay} />
+      <ObjectMarkers {...overlay} />
+    </>
+  );
 }
 
 interface EditorCanvasProps {

@@ -33,6 +33,19 @@ export function FloatingBar({
   );
 }
 
+/** A floating row that does not scroll, for content that shrinks instead. */
+export function FloatingPanel({
+  isWide,
+  children,
+}: FloatingBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, styles.panel, isWide && styles.wide]}>
+      {children}
+    </View>
+  );
+}
+
 /** Spaces the chips of a FloatingBar. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().chips}>{children}</View>;
@@ -47,6 +60,7 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },
+  panel: { flexDirection: "row", alignItems: "center", padding: 3 },
   wide: { width: MAX_WIDTH },
   scroller: { flexGrow: 0, borderRadius: RADII.card },
   controls: {

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { SignatureControls } from "../../signatures/components/SignatureControls";
 import { withPayload, type EditorObject } from "../model/EditorObject";
 import { useEditor, type Editor } from "../state/Editor";
 import { updateObject } from "../state/objectActions";
@@ -93,6 +94,8 @@ export function ObjectControls({
           onChange={createHandler("check")}
         />
       );
+    case "signature":
+      return <SignatureControls object={object} />;
     default:
       return null;
   }

@@ -5,6 +5,7 @@ import { makeMutable } from "react-native-reanimated";
 import { useServices, type AppServices } from "../../../app/ServicesContext";
 import { PageCanvasController } from "../../../common/pageCanvas/PageCanvasController";
 import { showErrorSnackbar } from "../../../common/snackbar/showErrorSnackbar";
+import { loadForm } from "../../forms/state/loadForm";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { findDraft } from "../drafts/draftsStore";
 import { OpenDraft } from "../drafts/OpenDraft";
@@ -61,6 +62,12 @@ export function useOpenEditor(
 ): Editor {
   const services = useServices();
   const [editor] = useState(() => createEditor(services, props, pageSizes));
+
+  const expectsFields = props.tool.id === "fill-forms";
+  useEffect(
+    () => editor.enqueueTask(() => loadForm(editor, expectsFields)),
+    [editor, expectsFields],
+  );
 
   useEffect(
     () =>

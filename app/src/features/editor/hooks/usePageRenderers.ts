@@ -2,10 +2,12 @@ import { renderEditedPageQuery } from "@sheaf/common/queries/editorQueries";
 import { useCallback } from "react";
 import { useShallow } from "zustand/react/shallow";
 import type { PageRenderer } from "../../../common/pageCanvas/LayerImage";
+import { listOverwrittenFields } from "../../forms/model/editedValues";
+import { listPageTargets } from "../../forms/model/fieldTargets";
 import { getPageRemovals } from "../model/pageRemovals";
 import { useEditorState } from "../state/Editor";
 
-/** Pages with replaced text or deleted annotations are rendered without them, which is slower. */
+/** Pages with replaced text, deleted annotations or overwritten fields are rendered without them, which is slower. */
 export function usePageRenderers(): (
   pageIndex: number,
 ) => PageRenderer | undefined {
@@ -18,12 +20,19 @@ export function usePageRenderers(): (
       ),
     ),
   );
+  const overwrittenFields = useEditorState(
+    useShallow(({ fields, history }) =>
+      listOverwrittenFields(fields, history.objects),
+    ),
+  );
   return useCallback(
     (pageIndex) => {
       const params = getPageRemovals(removals, pageIndex);
+      for (const { widget } of listPageTargets(overwrittenFields, pageIndex))
+        params.deletedAnnotationIndexes.push(widget.annotationIndex);
       const isEdited = Object.values(params).some((items) => items.length > 0);
       return isEdited ? { query: renderEditedPageQuery, params } : undefined;
     },
-    [removals],
+    [removals, overwrittenFields],
   );
 }

@@ -9,6 +9,8 @@ import { PageCounter } from "../../../common/pageCanvas/PageCounter";
 import { PageSizesLoader } from "../../../common/pageCanvas/PageSizesLoader";
 import { ThumbnailStrip } from "../../../common/pageCanvas/ThumbnailStrip";
 import { useSnackbarOffset } from "../../../common/snackbar/useSnackbarOffset";
+import { XfaFormDialog } from "../../forms/components/XfaFormDialog";
+import { SignaturePadSheet } from "../../signatures/components/SignaturePadSheet";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { CloseGuard } from "../components/CloseGuard";
 import { ContextPanel } from "../components/ContextPanel";
@@ -60,6 +62,8 @@ function EditorWorkspace({
       </View>
       <CloseGuard />
       <SignedFileDialog />
+      <SignaturePadSheet />
+      <XfaFormDialog />
     </EditorContext>
   );
 }

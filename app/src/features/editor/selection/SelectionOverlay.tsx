@@ -1,5 +1,6 @@
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { ReactElement } from "react";
+import { FocusedField } from "../../forms/components/FocusedField";
 import { useEditorState } from "../state/Editor";
 import { getSelectedObject } from "../state/editorStore";
 import { TextEntry } from "../text/TextEntry";
@@ -48,6 +49,7 @@ export function SelectionOverlay(): ReactElement {
           <TextEntry {...selection} />
         </>
       )}
+      {selection?.kind === "field" && <FocusedField {...selection} />}
       {selection?.kind === "annotation" && (
         <>
           <DashedOutline

@@ -1,9 +1,12 @@
+import type { FormField } from "@sheaf/common/forms/FormField";
 import type {
   MarkupAnnotation,
   ReplaceableText,
 } from "@sheaf/common/queries/editorQueries";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
+import type { FieldTarget } from "../../forms/model/fieldTargets";
+import type { SignatureTarget } from "../../signatures/model/signaturePlacement";
 import type { EditorObject } from "../model/EditorObject";
 import { areObjectsEqual, createHistory, type History } from "../model/history";
 
@@ -21,10 +24,18 @@ export interface TypingSelection {
   untouchedReplacement: EditorObject<"text"> | null;
 }
 
+export interface FieldSelection extends FieldTarget {
+  kind: "field";
+  /** Makes all changes during one focus one undo step. */
+  mergeKey: string;
+  showsOptions: boolean;
+}
+
 /** What the user is working on. There is at most one at a time. */
 export type Selection =
   | { kind: "object"; id: string }
   | TypingSelection
+  | FieldSelection
   | { kind: "annotation"; annotation: MarkupAnnotation; pageIndex: number }
   | { kind: "pageText"; line: ReplaceableText; tap: PagePoint };
 
@@ -40,6 +51,12 @@ export interface EditorState {
   allowsSignatureInvalidation: boolean;
   /** An edit that waits for the user to accept that it breaks the digital signature. */
   unconfirmedRemoval: (() => void) | null;
+  /** The file's editable form fields, in reading order. */
+  fields: readonly FormField[];
+  locksForm: boolean;
+  showsXfaNotice: boolean;
+  /** Where the signature from the pad goes. The pad is open while there is one. */
+  signaturePadTarget: SignatureTarget | null;
 }
 
 export type EditorStore = StoreApi<EditorState>;
@@ -57,6 +74,10 @@ export function createEditorStore(
     isErasing: false,
     allowsSignatureInvalidation: false,
     unconfirmedRemoval: null,
+    fields: [],
+    locksForm: false,
+    showsXfaNotice: false,
+    signaturePadTarget: null,
   }));
 }
 

@@ -1,13 +1,13 @@
 import type { EditOpOf } from "@sheaf/common/editor/EditOp";
 import type { Point, Size } from "@sheaf/common/geometry/types";
 import { LINE_HEIGHT_RATIO } from "@sheaf/common/text/textStyle";
-import { Platform, type TextStyle } from "react-native";
+import type { TextStyle } from "react-native";
 import { ANCHOR_FRACTIONS, getWrapWidth } from "./fitTextBox";
+import { getCombSpacing } from "./getCombSpacing";
 
 // In font sizes.
 /** Room for the letters that the engine has not measured yet. */
 const GROWTH_ALLOWANCE = 4;
-const MONOSPACE_ADVANCE = 0.6;
 /** The monospaced font's own metrics put its baseline this far above the engine's. */
 const MONOSPACE_BASELINE_SHIFT = 0.07;
 
@@ -19,9 +19,7 @@ export function getInputLayout(
 ): { origin: Point; style: TextStyle } {
   const { rect, payload } = object;
   const { fontFamily, fontSize, color, align, cellWidth } = payload;
-  const spacing = cellWidth ? cellWidth - fontSize * MONOSPACE_ADVANCE : 0;
-  // Android centres each letter in its spacing; iOS adds the spacing after it.
-  const indent = Platform.OS === "android" ? 0 : spacing / 2;
+  const { spacing, indent } = getCombSpacing(cellWidth, fontSize);
   const roomyWidth = rect.w + fontSize * GROWTH_ALLOWANCE;
   const width = cellWidth
     ? roomyWidth

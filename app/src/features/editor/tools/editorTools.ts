@@ -1,3 +1,4 @@
+import { signTool } from "../../signatures/signTool";
 import type { EditorState } from "../state/editorStore";
 import { checkTool } from "./checkTool";
 import type { EditorTool } from "./EditorTool";
@@ -14,6 +15,7 @@ export const EDITOR_TOOLS: readonly EditorTool[] = [
   highlightTool,
   whiteoutTool,
   checkTool,
+  signTool,
 ];
 
 export function getActiveTool({

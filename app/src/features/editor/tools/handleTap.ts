@@ -2,6 +2,10 @@ import { findNearest } from "@sheaf/common/geometry/findNearest";
 import { containsPoint } from "@sheaf/common/geometry/rects";
 import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
 import { getPageRect } from "../../../common/pageCanvas/pageLayers";
+import {
+  activateField,
+  findTappedField,
+} from "../../forms/state/handleFieldTap";
 import { isDrawnOnPage, type EditorObject } from "../model/EditorObject";
 import { getDistanceToObject } from "../model/hitTesting";
 import { TOUCH_METRICS } from "../model/touchMetrics";
@@ -41,6 +45,9 @@ async function dispatchTap(editor: Editor, tap: PagePoint): Promise<void> {
     return startTyping(editor, object);
   if (object) return selectObject(editor, object);
 
+  const field = findTappedField(editor, tap);
+  if (field) return activateField(editor, field);
+
   const isOnPage = containsPoint(
     getPageRect(editor.canvas.getPageSize(tap.pageIndex)),
     tap,
@@ -50,16 +57,17 @@ async function dispatchTap(editor: Editor, tap: PagePoint): Promise<void> {
   if (!(await selectAnnotationAt(editor, tap))) setSelection(editor, null);
 }
 
-/** A tap goes to an added object first, and then to the active tool. */
+/** A tap goes to an added object first, then to a form field, and then to the active tool. */
 export function handleTap(editor: Editor, tap: PagePoint): void {
   editor.enqueueTask(() => dispatchTap(editor, tap));
 }
 
-/** Only the Text tool and no tool wait for a possible double tap, and never on an object. */
+/** Only the Text tool and no tool wait for a possible double tap, and never on an object or a field. */
 export function isTapImmediate(editor: Editor, tap: PagePoint): boolean {
   const { activeToolId } = editor.store.getState();
   return (
     (activeToolId !== null && activeToolId !== "text") ||
-    findTappedObject(editor, tap) !== null
+    findTappedObject(editor, tap) !== null ||
+    findTappedField(editor, tap) !== null
   );
 }

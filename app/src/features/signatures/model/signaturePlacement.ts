@@ -1,62 +1,64 @@
 import { clamp } from "@sheaf/common/clamp";
+import { fitInRect } from "@sheaf/common/geometry/fitInRect";
+import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
 import type { RuledLine } from "@sheaf/common/queries/editorQueries";
+import {
+  clampRectToPage,
+  createCenteredRect,
+} from "../../editor/model/objectGeometry";
 
-/** The size of a signature written by hand on a Letter page, in points. */
-const HANDWRITTEN_SIZE: Size = { width: 160, height: 40 };
-const LETTER_WIDTH = 612;
+/** The size of a signature written by hand, as fractions of the page's shorter side. */
+const MAX_WIDTH_RATIO = 0.24;
+const MAX_HEIGHT_RATIO = 0.055;
 /** The fraction of a signature's height that hangs below the line it is written on. */
 const DESCENDER_RATIO = 0.18;
-const FIELD_PADDING = 1;
+const FIELD_PADDING_RATIO = 0.04;
 
-function fitSize(outline: Size, bounds: Size): Pick<Rect, "w" | "h"> {
-  const scale = Math.min(
-    bounds.width / outline.width,
-    bounds.height / outline.height,
+/** Where the user asked to sign. */
+export type SignatureTarget = { pageIndex: number } & (
+  | { kind: "field"; rect: Rect }
+  | ({ kind: "line"; line: RuledLine } & Point)
+  | ({ kind: "point" } & Point)
+);
+
+/** The signature is as large as the field allows, and starts at its left edge. */
+function placeInField(outline: Size, field: Rect): Rect {
+  const padding = Math.min(field.w, field.h) * FIELD_PADDING_RATIO;
+  const bounds = inflateRect(field, -padding);
+  return { ...fitInRect(outline, bounds), x: bounds.x };
+}
+
+function placeOnLine(outline: Size, line: RuledLine, bounds: Rect): Rect {
+  const { w, h } = fitInRect(outline, {
+    ...bounds,
+    w: Math.min(bounds.w, line.width),
+  });
+  const x = clamp(
+    bounds.x + (bounds.w - w) / 2,
+    line.x,
+    line.x + line.width - w,
   );
-  return { w: outline.width * scale, h: outline.height * scale };
-}
-
-/** Scans and photos often have pages several times the size of the paper. */
-export function getPaperScale({ width, height }: Size): number {
-  return Math.max(1, Math.min(width, height) / LETTER_WIDTH);
-}
-
-function getHandwrittenSize(pageSize: Size, maxWidth: number): Size {
-  const scale = getPaperScale(pageSize);
-  return {
-    width: Math.min(HANDWRITTEN_SIZE.width * scale, maxWidth),
-    height: Math.min(HANDWRITTEN_SIZE.height * scale, pageSize.height),
-  };
-}
-
-export function placeAtPoint(
-  outline: Size,
-  point: Point,
-  pageSize: Size,
-): Rect {
-  const bounds = getHandwrittenSize(pageSize, pageSize.width);
-  const { w, h } = fitSize(outline, bounds);
-  return { x: point.x - w / 2, y: point.y - h / 2, w, h };
-}
-
-export function placeOnLine(
-  outline: Size,
-  line: RuledLine,
-  centerX: number,
-  pageSize: Size,
-): Rect {
-  const { w, h } = fitSize(outline, getHandwrittenSize(pageSize, line.width));
-  const x = clamp(centerX - w / 2, line.x, line.x + line.width - w);
   return { x, y: line.y - h * (1 - DESCENDER_RATIO), w, h };
 }
 
-/** The signature is as large as the field allows, and starts at its left edge. */
-export function placeInField(outline: Size, field: Rect): Rect {
-  const padding = Math.min(FIELD_PADDING, field.w / 4, field.h / 4);
-  const { w, h } = fitSize(outline, {
-    width: field.w - 2 * padding,
-    height: field.h - 2 * padding,
-  });
-  return { x: field.x + padding, y: field.y + (field.h - h) / 2, w, h };
+/** Returns the rectangle of a new signature, with the proportions of `outline`. */
+export function getSignatureRect(
+  outline: Size,
+  target: SignatureTarget,
+  pageSize: Size,
+): Rect {
+  if (target.kind === "field") return placeInField(outline, target.rect);
+  const side = Math.min(pageSize.width, pageSize.height);
+  const bounds = createCenteredRect(
+    target,
+    side * MAX_WIDTH_RATIO,
+    side * MAX_HEIGHT_RATIO,
+  );
+  return clampRectToPage(
+    target.kind === "line"
+      ? placeOnLine(outline, target.line, bounds)
+      : fitInRect(outline, bounds),
+    pageSize,
+  );
 }

@@ -50,19 +50,22 @@ export function selectCurrentSignature({
   return signatures.find(({ id }) => id === lastUsedId) ?? signatures[0];
 }
 
-/** Returns null, and saves nothing, if the store is full and `replacedId` frees no slot. */
+/** Returns false, and saves nothing, if the store is full and `replacedId` frees no slot. */
 export function saveSignature(
   draft: SignatureDraft,
   replacedId?: string,
-): Signature | null {
+): boolean {
   const keptSignatures = useSignatureStore
     .getState()
     .signatures.filter(({ id }) => id !== replacedId);
-  if (keptSignatures.length >= MAX_SIGNATURE_COUNT) return null;
+  if (keptSignatures.length >= MAX_SIGNATURE_COUNT) return false;
   const createdAt = new Date().toISOString();
   const signature = { ...draft, id: createUuid(), createdAt };
-  useSignatureStore.setState({ signatures: [...keptSignatures, signature] });
-  return signature;
+  useSignatureStore.setState({
+    signatures: [...keptSignatures, signature],
+    lastUsedId: signature.id,
+  });
+  return true;
 }
 
 /** Returns a function that restores the signature, unless a new one has filled the store. */
