@@ -9,7 +9,8 @@ import { defineQuery } from "./QueryDefinition";
 
 export interface LayoutPreviewParams {
   toolId: ToolId;
-  options: OptionValues;
+  /** Null while they are invalid, which shows the unchanged page. */
+  options: OptionValues | null;
   locale: string;
   /** A page of the output. */
   pageIndex: number;
@@ -22,11 +23,11 @@ export const previewLayoutQuery = defineQuery<
   PreviewImage
 >("previewLayout");
 
-/** Returns the area of a page that is not blank margin, or null for a blank page. */
-export const findContentRectQuery = defineQuery<
-  { pageIndex: number },
-  Rect | null
->("findContentRect");
+/** Returns the box that Crop keeps when it trims margins, in fractions of the page. */
+export const findTrimmedBoxQuery = defineQuery<
+  { pageIndex: number; padding: number },
+  Rect
+>("findTrimmedBox");
 
 export const getMetadataQuery = defineQuery<null, Metadata>("getMetadata");
 

@@ -1,9 +1,9 @@
 import {
-  findContentRectQuery,
+  findTrimmedBoxQuery,
   getMetadataQuery,
   previewLayoutQuery,
 } from "@sheaf/common/queries/layoutQueries";
-import { findContentRect } from "../operations/crop/findContentRect";
+import { findTrimmedBox } from "../operations/crop/findTrimmedBox";
 import { previewLayout } from "../operations/layout/previewLayout";
 import { getMetadata } from "../operations/metadata/editMetadata";
 import { getOpenDocument } from "../pdf/PdfDocument";
@@ -12,7 +12,9 @@ import { bindQuery, type WorkerFunctions } from "../worker/bindings";
 export const layoutQueries: WorkerFunctions = {
   ...bindQuery(previewLayoutQuery, previewLayout),
   ...bindQuery(getMetadataQuery, getMetadata),
-  ...bindQuery(findContentRectQuery, async (file, { pageIndex }, context) =>
-    findContentRect(await getOpenDocument(file, context), pageIndex),
+  ...bindQuery(
+    findTrimmedBoxQuery,
+    async (file, { pageIndex, padding }, context) =>
+      findTrimmedBox(await getOpenDocument(file, context), pageIndex, padding),
   ),
 };

@@ -43,8 +43,6 @@ export const pageNumbersTool = defineTool<PageNumbersOptions>({
   id: "page-numbers",
   optionsSchema: pageNumbersSchema,
   fields: [
-    { name: "position", kind: "chips", values: EDGE_POSITIONS },
-    { name: "template", kind: "text" },
     { name: "numeralStyle", kind: "segments", values: NUMERAL_STYLES },
     { name: "startNumber", kind: "integer" },
     ...MARGIN_TEXT_FIELDS,
@@ -108,11 +106,6 @@ export const watermarkTool = defineTool<WatermarkOptions>({
   fields: [
     { name: "kind", kind: "segments", values: ["text", "image"] },
     { name: "text", kind: "text", isVisible: isTextWatermark },
-    {
-      name: "imageName",
-      kind: "text",
-      isVisible: ({ kind }) => kind === "image",
-    },
     { name: "arrangement", kind: "segments", values: ["single", "tiled"] },
     {
       name: "opacity",
@@ -141,12 +134,6 @@ export const watermarkTool = defineTool<WatermarkOptions>({
       kind: "segments",
       values: TEXT_FONT_FAMILIES,
       isVisible: isTextWatermark,
-    },
-    {
-      name: "position",
-      kind: "chips",
-      values: STAMP_POSITIONS,
-      isVisible: ({ arrangement }) => arrangement === "single",
     },
     { name: "pageRanges", kind: "pageRanges" },
   ],

@@ -3,7 +3,6 @@ import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
 import {
   containsPoint,
   getRectCorners,
-  inflateRect,
   intersectRects,
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
@@ -17,7 +16,7 @@ import { isOutside } from "../../pdf/removal/eraseOutside";
 import { withDocument } from "../../pdf/withDocument";
 import { getFileBytes } from "../../worker/fileCache";
 import type { TaskContext } from "../../worker/TaskContext";
-import { findContentRect } from "./findContentRect";
+import { findTrimmedBox } from "./findTrimmedBox";
 
 export interface PageCrop {
   pageIndex: number;
@@ -40,9 +39,10 @@ function getCropRect(
 ): Rect {
   const { width, height } = document.getPageSize(pageIndex);
   const pageRect = { x: 0, y: 0, w: width, h: height };
-  const rect = box
-    ? transformRect(box, [width, 0, 0, height, 0, 0])
-    : inflateRect(findContentRect(document, pageIndex) ?? pageRect, padding);
+  const rect = transformRect(
+    box ?? findTrimmedBox(document, pageIndex, padding),
+    [width, 0, 0, height, 0, 0],
+  );
   return intersectRects(rect, pageRect) ?? pageRect;
 }
 

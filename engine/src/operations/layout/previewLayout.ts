@@ -52,26 +52,28 @@ export async function previewLayout(
   const layout = PAGE_LAYOUTS.find(({ tool }) => tool.id === toolId);
   if (!layout)
     throw new ToolError("UNKNOWN_TOOL", `toolId "${toolId}" has no PageLayout`);
-  const options = parseOptions(layout.tool, params.options, [input]);
   const { sourcePdf, inputPageSizes } = await getPreviewSource(input, context);
 
-  const pageCount = getPagesPerSheet(toolId, params.options);
+  const pageCount = getPagesPerSheet(toolId, params.options ?? {});
   const firstPageIndex = params.pageIndex * pageCount;
   const pdf = await getLoader(layout)(
     saveExcerpt(sourcePdf, firstPageIndex, pageCount),
     null,
   );
-  const pages = readLayoutPages(pdf, firstPageIndex);
-  await layout.applyLayout({
-    pdf,
-    pages,
-    inputPageSizes,
-    input,
-    options,
-    attachments,
-    locale,
-    context,
-  });
+  if (params.options) {
+    const options = parseOptions(layout.tool, params.options, [input]);
+    const pages = readLayoutPages(pdf, firstPageIndex);
+    await layout.applyLayout({
+      pdf,
+      pages,
+      inputPageSizes,
+      input,
+      options,
+      attachments,
+      locale,
+      context,
+    });
+  }
 
   const raster = await rasterizeFirstPage(
     savePdfObjects(pdf),

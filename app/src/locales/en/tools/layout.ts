@@ -6,18 +6,6 @@ const fontFamily = {
   label: "Font",
   choices: { sans: "Sans", serif: "Serif", mono: "Mono" },
 };
-const position = {
-  label: "Position",
-  choices: {
-    topLeft: "Top left",
-    topCenter: "Top centre",
-    topRight: "Top right",
-    center: "Centre",
-    bottomLeft: "Bottom left",
-    bottomCenter: "Bottom centre",
-    bottomRight: "Bottom right",
-  },
-};
 const orientation = {
   label: "Orientation",
   choices: { auto: "Auto", portrait: "Portrait", landscape: "Landscape" },
@@ -78,8 +66,6 @@ export const layoutTools: ToolStringsById = {
     progressLabel: "Numbering pages",
     nameSuffix: "numbered",
     fields: {
-      position,
-      template: { label: "Format" },
       numeralStyle: {
         label: "Numerals",
         choices: {
@@ -114,7 +100,6 @@ export const layoutTools: ToolStringsById = {
     fields: {
       kind: { label: "Watermark", choices: { text: "Text", image: "Picture" } },
       text: { label: "Text" },
-      imageName: { label: "Picture" },
       arrangement: {
         label: "Layout",
         choices: { single: "Single", tiled: "Tiled" },
@@ -124,7 +109,6 @@ export const layoutTools: ToolStringsById = {
       angle: { label: "Angle" },
       color,
       fontFamily,
-      position,
       pageRanges,
     },
   },

@@ -6,18 +6,6 @@ const fontFamily = {
   label: "Fuente",
   choices: { sans: "Sans", serif: "Serif", mono: "Mono" },
 };
-const position = {
-  label: "Posición",
-  choices: {
-    topLeft: "Arriba a la izquierda",
-    topCenter: "Arriba en el centro",
-    topRight: "Arriba a la derecha",
-    center: "En el centro",
-    bottomLeft: "Abajo a la izquierda",
-    bottomCenter: "Abajo en el centro",
-    bottomRight: "Abajo a la derecha",
-  },
-};
 const orientation = {
   label: "Orientación",
   choices: { auto: "Auto", portrait: "Vertical", landscape: "Horizontal" },
@@ -79,8 +67,6 @@ export const layoutTools: ToolStringsById = {
     progressLabel: "Numerando páginas",
     nameSuffix: "numerado",
     fields: {
-      position,
-      template: { label: "Formato" },
       numeralStyle: {
         label: "Números",
         choices: {
@@ -118,7 +104,6 @@ export const layoutTools: ToolStringsById = {
         choices: { text: "Texto", image: "Imagen" },
       },
       text: { label: "Texto" },
-      imageName: { label: "Imagen" },
       arrangement: {
         label: "Disposición",
         choices: { single: "Una vez", tiled: "En mosaico" },
@@ -128,7 +113,6 @@ export const layoutTools: ToolStringsById = {
       angle: { label: "Ángulo" },
       color,
       fontFamily,
-      position,
       pageRanges,
     },
   },

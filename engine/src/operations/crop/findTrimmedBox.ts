@@ -1,4 +1,5 @@
 import { transformRect } from "@sheaf/common/geometry/matrix";
+import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/getMedian";
 import type { Raster } from "../../messaging/Raster";
@@ -6,6 +7,7 @@ import type { PdfDocument } from "../../pdf/PdfDocument";
 import { rasterizePage } from "../../pdf/rasterizePage";
 
 const RASTER_OPTIONS = { pixelsPerPoint: 2, maxPixelCount: 200_000 };
+const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 const WHITE = 255;
 /** A darker border is a design or a photo, and not a margin. */
 const MIN_PAPER_LEVEL = 150;
@@ -52,23 +54,22 @@ function findContentPixels({ buffer, width, height }: Raster): Rect | null {
     : null;
 }
 
-/** Returns the bounds of what a page shows, or null if it is blank. It renders, so scans work too. */
-export function findContentRect(
+/**
+ * Returns what a page shows plus `padding` points, in fractions of the page. It
+ * renders the page, so scans work too. A blank page is kept whole.
+ */
+export function findTrimmedBox(
   document: PdfDocument,
   pageIndex: number,
-): Rect | null {
+  padding: number,
+): Rect {
   const raster = rasterizePage(document, pageIndex, RASTER_OPTIONS);
-  const rect = findContentPixels(raster);
-  const { width, height } = document.getPageSize(pageIndex);
-  return (
-    rect &&
-    transformRect(rect, [
-      width / raster.width,
-      0,
-      0,
-      height / raster.height,
-      0,
-      0,
-    ])
+  const contentRect = findContentPixels(raster);
+  if (!contentRect) return WHOLE_PAGE;
+  const pixelsPerPoint = raster.width / document.getPageSize(pageIndex).width;
+  const box = transformRect(
+    inflateRect(contentRect, padding * pixelsPerPoint),
+    [1 / raster.width, 0, 0, 1 / raster.height, 0, 0],
   );
+  return intersectRects(box, WHOLE_PAGE) ?? WHOLE_PAGE;
 }

@@ -1,0 +1,169 @@
+import { clamp } from "@sheaf/common/clamp";
+import {
+  groupAreasByPage,
+  type Change,
+  type ChangeSide,
+  type Version,
+} from "@sheaf/common/compare/Comparison";
+import {
+  getDistanceToRect,
+  getUnionRect,
+  inflateRect,
+} from "@sheaf/common/geometry/rects";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import type { InputFile } from "@sheaf/common/model/files";
+import { useCallback, useEffect, useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { createStylesHook } from "../../../app/theme/theme";
+import { applyOpacity, LIGHT_PALETTE } from "../../../app/theme/palettes";
+import { AppText } from "../../../common/components/AppText";
+import { StatusPill } from "../../../common/components/StatusPill";
+import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
+import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
+import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import {
+  useCurrentPageIndex,
+  usePageCanvas,
+} from "../../../common/pageCanvas/usePageCanvas";
+import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
+import { VERSION_TONES, type ChangeSelection } from "./ChangeSelection";
+
+/** Makes body text legible on a phone. */
+const MAX_REVEAL_ZOOM = 1.8;
+// In points.
+const REVEAL_CONTEXT = 40;
+const TAP_REACH = 12;
+
+interface VersionPaneProps extends ChangeSelection {
+  version: Version;
+  file: InputFile;
+  pageSizes: readonly Size[];
+}
+
+/** Returns the part of a change that is on its first page. */
+function getSideRect({ anchor, areas }: ChangeSide): Rect {
+  const pageAreas = areas.filter(
+    ({ pageIndex }) => pageIndex === anchor.pageIndex,
+  );
+  return getUnionRect([anchor, ...pageAreas].map(({ rect }) => rect));
+}
+
+/** Both panes take the zoom at which the wider side fits. */
+function getRevealZoom(
+  { original, revised }: Change,
+  pageWidth: number,
+): number {
+  const width = Math.max(getSideRect(original).w, getSideRect(revised).w);
+  return clamp(pageWidth / (width + 2 * REVEAL_CONTEXT), 1, MAX_REVEAL_ZOOM);
+}
+
+export function VersionPane({
+  version,
+  file,
+  pageSizes,
+  changes,
+  changeIndex,
+  onSelectChange,
+}: VersionPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const canvas = usePageCanvas(pageSizes);
+  const counts = {
+    page: useCurrentPageIndex(canvas) + 1,
+    pageCount: pageSizes.length,
+  };
+  const areasByPage = useMemo(
+    () => groupAreasByPage(changes, version),
+    [changes, version],
+  );
+  const change = changes[changeIndex];
+
+  useEffect(() => {
+    if (!change) return;
+    const { pageIndex } = change[version].anchor;
+    canvas.revealRect(
+      pageIndex,
+      getSideRect(change[version]),
+      getRevealZoom(change, canvas.getPageSize(pageIndex).width),
+    );
+  }, [canvas, change, version]);
+
+  const renderHighlights = useCallback(
+    ({ pageIndex, scale }: PageOverlay) => {
+      // Paper is white in both themes.
+      const color = LIGHT_PALETTE[VERSION_TONES[version]];
+      const colorStyle = {
+        borderColor: color,
+        backgroundColor: applyOpacity(color, 0.2),
+      };
+      return areasByPage
+        .get(pageIndex)
+        ?.map((area, index) => (
+          <View
+            key={index}
+            style={[
+              getOverlayRectStyle(inflateRect(area.rect, 1), scale),
+              styles.highlight,
+              colorStyle,
+              area.changeIndex === changeIndex && styles.current,
+            ]}
+          />
+        ));
+    },
+    [areasByPage, changeIndex, styles, version],
+  );
+
+  function selectChangeAt(point: PagePoint): void {
+    const area = areasByPage
+      .get(point.pageIndex)
+      ?.find(({ rect }) => getDistanceToRect(point, rect) <= TAP_REACH);
+    if (area) onSelectChange(area.changeIndex);
+  }
+
+  return (
+    <View style={styles.pane}>
+      <View style={styles.caption}>
+        <View>
+          <StatusPill
+            tone={VERSION_TONES[version]}
+            label={t(`compare.${version}`)}
+          />
+        </View>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.fileName}
+        >
+          {file.name}
+        </AppText>
+        <AppText variant="label">{t("pageCanvas.counter", counts)}</AppText>
+      </View>
+      <PageCanvas
+        canvas={canvas}
+        file={file}
+        renderPageOverlay={renderHighlights}
+        onTap={selectChangeAt}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  pane: { flex: 1 },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  fileName: { flex: 1 },
+  highlight: { borderRadius: 2 },
+  current: { borderWidth: 1 },
+}));

@@ -1,0 +1,69 @@
+import { fitInRect } from "@sheaf/common/geometry/fitInRect";
+import { inflateRect } from "@sheaf/common/geometry/rects";
+import type { Size } from "@sheaf/common/geometry/types";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { createStylesHook } from "../../../app/theme/theme";
+import { Skeleton } from "../../../common/components/Skeleton";
+import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import { LocalImage } from "../../../common/previews/LocalImage";
+import { LIST_THUMBNAIL_SIZE } from "../../../common/previews/Thumbnail";
+
+interface PageStageProps {
+  /** Without it, the page is a loading placeholder. */
+  image?: Size & { uri: string };
+  label: string;
+  margin: number;
+  renderOverlay?(pageSize: Size): ReactNode;
+}
+
+/** One page, as large as its parent allows. The old image stays until a new one has loaded. */
+export function PageStage({
+  image,
+  label,
+  margin,
+  renderOverlay,
+}: PageStageProps): ReactElement {
+  const styles = useStyles();
+  const [bounds, setBounds] = useState({ x: 0, y: 0, w: 0, h: 0 });
+  const rect = fitInRect(
+    image ?? LIST_THUMBNAIL_SIZE,
+    inflateRect(bounds, -margin),
+  );
+  return (
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setBounds({ x: 0, y: 0, w: layout.width, h: layout.height })
+      }
+    >
+      {rect.w > 0 && (
+        <View style={[styles.page, getOverlayRectStyle(rect, 1)]}>
+          {image ? (
+            <>
+              <LocalImage
+                accessible
+                accessibilityLabel={label}
+                uri={image.uri}
+                contentFit="fill"
+                style={StyleSheet.absoluteFill}
+              />
+              {renderOverlay?.({ width: rect.w, height: rect.h })}
+            </>
+          ) : (
+            <Skeleton style={styles.placeholder} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  stage: { flex: 1 },
+  page: {
+    backgroundColor: colors.surface,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
+  placeholder: { flex: 1, margin: 12 },
+}));

@@ -1,0 +1,109 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PixelRatio, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { createStylesHook } from "../../../app/theme/theme";
+import { CONTENT_COLUMN, RADII } from "../../../app/theme/tokens";
+import { IconButton } from "../../../common/components/IconButton";
+import { Notice } from "../../../common/components/Notice";
+import { Screen } from "../../../common/components/Screen";
+import { translateError } from "../../../common/formatting/translateError";
+import { IntakeFailures } from "../../intake/components/IntakeFailures";
+import { OptionFields } from "../../tools/components/OptionFields";
+import { RunButton } from "../../tools/components/RunButton";
+import { ToolHeader } from "../../tools/components/ToolHeader";
+import type { ToolViewProps } from "../../tools/ToolView";
+import { PageStage } from "../components/PageStage";
+import { StageBar } from "../components/StageBar";
+import { useLayoutPreview } from "../hooks/useLayoutPreview";
+
+const HEIGHT_FRACTIONS = { normal: 0.39, enlarged: 0.66 };
+/** What the header, a focused field and Run need above the keyboard. */
+const TYPING_CLEARANCE = 340;
+const MIN_PREVIEW_HEIGHT = 140;
+
+/** Options that scroll under a fixed live preview. `children` replace the generic fields. */
+export function LayoutScreen({
+  children,
+  ...viewProps
+}: ToolViewProps & { children?: ReactNode }): ReactElement {
+  const { tool, form, selection } = viewProps;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+
+  const fullHeight =
+    windowHeight * HEIGHT_FRACTIONS[isEnlarged ? "enlarged" : "normal"];
+  const height =
+    keyboardHeight > 0
+      ? Math.min(fullHeight, windowHeight - keyboardHeight - TYPING_CLEARANCE)
+      : fullHeight;
+  const { image, error, retry, ...pager } = useLayoutPreview(
+    viewProps,
+    PixelRatio.getPixelSizeForLayoutSize(fullHeight),
+  );
+
+  const preview = (
+    <View style={[styles.preview, { height }]}>
+      {error ? (
+        <View style={styles.error}>
+          <Notice
+            tone="error"
+            {...translateError(t, error)}
+            action={{ label: t("common.retry"), onPress: retry }}
+          />
+        </View>
+      ) : (
+        <>
+          <PageStage image={image} label={t("layout.preview")} margin={8} />
+          <View style={styles.sizeToggle}>
+            <IconButton
+              icon={isEnlarged ? "arrow-collapse" : "arrow-expand"}
+              size={20}
+              color="textSecondary"
+              label={t(
+                isEnlarged ? "layout.shrinkPreview" : "layout.enlargePreview",
+              )}
+              onPress={() => setIsEnlarged(!isEnlarged)}
+            />
+          </View>
+        </>
+      )}
+      <StageBar {...viewProps} {...pager} />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <ToolHeader hasTitle tool={tool} />
+          {height >= MIN_PREVIEW_HEIGHT && preview}
+        </>
+      }
+      footer={<RunButton {...viewProps} />}
+    >
+      <View style={styles.fields}>
+        <IntakeFailures failures={selection.failures} />
+        {children ?? (
+          <OptionFields tool={tool} form={form} inputs={selection.inputs} />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  preview: { paddingTop: 6, backgroundColor: colors.canvas },
+  error: { ...CONTENT_COLUMN, flex: 1, justifyContent: "center" },
+  sizeToggle: {
+    position: "absolute",
+    top: 4,
+    right: 6,
+    borderRadius: RADII.badge,
+    backgroundColor: colors.canvas,
+  },
+  fields: { gap: 16, paddingTop: 16 },
+}));

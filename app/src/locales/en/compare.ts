@@ -1,0 +1,26 @@
+export const compare = {
+  title: "Compare",
+  comparing: "Looking for changes",
+  original: "Original",
+  revised: "Revised",
+  swap: "Swap original and revised",
+  saveReport: "Report",
+  position: "Change {{index, number}} of {{total, number}}",
+  previousChange: "Previous change",
+  nextChange: "Next change",
+  kinds: {
+    textAdded: "Text added",
+    textRemoved: "Text removed",
+    textReplaced: "Text replaced",
+    pageAdded: "Page added",
+    pageRemoved: "Page removed",
+    visual: "Looks different",
+  },
+  quotes: { original: "− {{text}}", revised: "+ {{text}}" },
+  changeCount_one: "{{count, number}} change found",
+  changeCount_other: "{{count, number}} changes found",
+  noChanges: "No differences found",
+  noChangesDetail:
+    "“{{original}}” and “{{revised}}” have the same text, and their pages look the same.",
+  chooseOthers: "Compare other files",
+};
