@@ -28,20 +28,23 @@ export function useEngineQuery<Params, Result>(
   file: InputFile,
   params: Params,
   isEnabled = true,
+  attachments?: readonly InputFile[],
 ): QueryState<Result> {
   const { engine } = useServices();
   const [outcome, setOutcome] = useState<Outcome<Result>>();
   const [retryCount, setRetryCount] = useState(0);
   const lastRequest = useRef(Promise.resolve());
   const paramsJson = JSON.stringify(params);
-  const requestKey = `${file.id}/${retryCount}/${paramsJson}`;
+  const requestKey = `${file.id}/${attachments?.map(({ id }) => id)}/${retryCount}/${paramsJson}`;
 
   useEffect(() => {
     let isSuperseded = !isEnabled;
     lastRequest.current = lastRequest.current.then(async () => {
       if (isSuperseded) return;
       const result = await engine
-        .runQuery(query, file, JSON.parse(paramsJson) as Params)
+        .runQuery(query, file, JSON.parse(paramsJson) as Params, {
+          attachments,
+        })
         .then(
           (data) => ({ data }),
           (error: unknown) => ({ error: toToolError(error) }),
@@ -51,7 +54,7 @@ export function useEngineQuery<Params, Result>(
     return () => {
       isSuperseded = true;
     };
-  }, [engine, query, file, paramsJson, requestKey, isEnabled]);
+  }, [engine, query, file, paramsJson, requestKey, isEnabled, attachments]);
 
   const isCurrent = outcome?.requestKey === requestKey;
   return {

@@ -3,10 +3,12 @@ import { toPdfViews } from "../toPdf/toPdfViews";
 import { viewerViews } from "../viewer/viewerViews";
 import { pageToolViews } from "../pages/pageToolViews";
 import type { ToolViews } from "./ToolView";
+import { layoutViews } from "../layout/layoutViews";
 
 export const TOOL_VIEWS: ToolViews = {
   ...pageToolViews,
   ...editorViews,
+  ...layoutViews,
   ...toPdfViews,
   ...viewerViews,
 };

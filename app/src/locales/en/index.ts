@@ -1,5 +1,6 @@
 import { about } from "./about";
 import { common } from "./common";
+import { compare } from "./compare";
 import { editor } from "./editor";
 import { errors } from "./errors";
 import { files } from "./files";
@@ -7,6 +8,7 @@ import { forms } from "./forms";
 import { home } from "./home";
 import { intake } from "./intake";
 import { jobs } from "./jobs";
+import { layout } from "./layout";
 import { pageCanvas } from "./pageCanvas";
 import { pages } from "./pages";
 import { settings } from "./settings";
@@ -19,6 +21,7 @@ import { toPdf } from "./toPdf";
 export const en = {
   about,
   common,
+  compare,
   editor,
   errors,
   files,
@@ -26,6 +29,7 @@ export const en = {
   home,
   intake,
   jobs,
+  layout,
   pageCanvas,
   pages,
   settings,

@@ -9,18 +9,24 @@ import { startJob, useJobStore, type StartRequest } from "../services/jobStore";
 
 type StartJob = (request: Omit<StartRequest, "locale" | "nameSuffix">) => void;
 
+/** Returns the app's language with the device's region for it, such as `en-GB`. */
+export function useJobLocale(): string {
+  const { language } = useTranslation().i18n;
+  return (
+    getLocales().find(({ languageCode }) => languageCode === language)
+      ?.languageTag ?? language
+  );
+}
+
 /** Returns a function that starts a Job and shows its Progress screen. */
 export function useStartJob(): StartJob {
   const services = useServices();
   const navigation = useAppNavigation();
   const getStrings = useToolStrings();
-  const { language } = useTranslation().i18n;
+  const locale = useJobLocale();
 
   return (request) => {
     if (useJobStore.getState().active) return;
-    const locale =
-      getLocales().find(({ languageCode }) => languageCode === language)
-        ?.languageTag ?? language;
     Keyboard.dismiss();
     playHaptic("impact");
     void startJob(services, {

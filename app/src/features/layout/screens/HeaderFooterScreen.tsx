@@ -18,7 +18,7 @@ export function HeaderFooterScreen(props: ToolViewProps): ReactElement {
   const tokenLabels = t("layout.tokens", { returnObjects: true });
   return (
     <LayoutScreen {...props}>
-      <PositionPicker
+      <PositionPicker<EdgePosition>
         positions={EDGE_POSITIONS}
         value={editedPosition}
         getText={(position) =>

@@ -4,7 +4,7 @@ import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
 import { PageCounter } from "../../../common/pageCanvas/PageCounter";
 import { usePageTouches } from "../hooks/usePageTouches";
 import type { ViewerProps } from "../services/Viewer";
-import { GoToPageDialog } from "./GoToPageDialog";
+import { GoToPageDialog } from "../../../common/components/GoToPageDialog";
 import { PageHighlights } from "./PageHighlights";
 import { Scrubber } from "./Scrubber";
 import { SelectionControls } from "./SelectionControls";
@@ -48,7 +48,11 @@ export function ViewerCanvas({
       )}
       <SelectionControls viewer={viewer} />
       {asksForPage && (
-        <GoToPageDialog viewer={viewer} onClose={() => setAsksForPage(false)} />
+        <GoToPageDialog
+          pageCount={viewer.canvas.pageSizes.length}
+          onSubmit={(pageIndex) => viewer.canvas.scrollToPage(pageIndex)}
+          onClose={() => setAsksForPage(false)}
+        />
       )}
       {tappedUrl !== null && (
         <WebLinkDialog url={tappedUrl} onClose={() => setTappedUrl(null)} />

@@ -11,7 +11,7 @@ import { saveToDevice } from "../../files/services/exportFiles";
 import { useOpenTool } from "../hooks/useOpenTool";
 import type { ViewerProps } from "../services/Viewer";
 import { ContentsSheet } from "./ContentsSheet";
-import { GoToPageDialog } from "./GoToPageDialog";
+import { GoToPageDialog } from "../../../common/components/GoToPageDialog";
 
 export function ViewerHeader({ viewer }: ViewerProps): ReactElement {
   const { t } = useTranslation();
@@ -80,7 +80,11 @@ export function ViewerHeader({ viewer }: ViewerProps): ReactElement {
         ]}
       />
       {overlay === "goToPage" && (
-        <GoToPageDialog viewer={viewer} onClose={closeOverlay} />
+        <GoToPageDialog
+          pageCount={viewer.canvas.pageSizes.length}
+          onSubmit={(pageIndex) => viewer.canvas.scrollToPage(pageIndex)}
+          onClose={closeOverlay}
+        />
       )}
     </Header>
   );

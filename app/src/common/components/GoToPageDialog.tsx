@@ -1,22 +1,31 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PromptDialog } from "../../../common/components/PromptDialog";
-import type { ViewerProps } from "../services/Viewer";
+import { PromptDialog } from "./PromptDialog";
+
+interface GoToPageDialogProps {
+  pageCount: number;
+  onSubmit(pageIndex: number): void;
+  onClose(): void;
+}
 
 function parsePageNumber(text: string): number {
   return Number(text.normalize("NFKC"));
 }
 
+function isPageNumber(value: number, pageCount: number): boolean {
+  return Number.isInteger(value) && value >= 1 && value <= pageCount;
+}
+
 export function GoToPageDialog({
-  viewer: { canvas },
+  pageCount,
+  onSubmit,
   onClose,
-}: ViewerProps & { onClose(): void }): ReactElement {
+}: GoToPageDialogProps): ReactElement {
   const { t } = useTranslation();
-  const pageCount = canvas.pageSizes.length;
 
   function goToPage(text: string): void {
     onClose();
-    canvas.scrollToPage(parsePageNumber(text) - 1);
+    onSubmit(parsePageNumber(text) - 1);
   }
 
   return (
@@ -29,7 +38,7 @@ export function GoToPageDialog({
         keyboardType: "number-pad",
       }}
       findError={(text) =>
-        canvas.pageSizes[parsePageNumber(text) - 1]
+        isPageNumber(parsePageNumber(text), pageCount)
           ? undefined
           : t("viewer.goToPage.error", { pageCount })
       }
