@@ -50,6 +50,7 @@ export async function recognizePage(
   language: OcrLanguageChoice,
   context: TaskContext,
 ): Promise<Recognition> {
+  document.trimMemory();
   const { width, height } = document.getPageSize(pageIndex);
   const raster = rasterizePage(document, pageIndex, {
     pixelsPerPoint: Math.max(

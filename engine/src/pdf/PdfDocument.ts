@@ -5,10 +5,12 @@ import type {
 } from "@embedpdf/engine-runtime";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { Size } from "@sheaf/common/geometry/types";
+import { MEGABYTE } from "@sheaf/common/limits";
 import { cachePerFile, getFileBytes } from "../worker/fileCache";
 import { getPdfRuntime, readFloats } from "./runtime";
 
 const FPDF_ERR_PASSWORD = 4;
+const MAX_LOADED_BYTES = 24 * MEGABYTE;
 const LETTER_SIZE: Size = { width: 612, height: 792 };
 
 function createOpenError(
@@ -26,10 +28,13 @@ function createOpenError(
 
 /** A PDF open in PDFium. Only code in this directory uses `runtime` and `pointer`. */
 export class PdfDocument {
+  private readonly loadedPageIndexes = new Set<number>();
+
   private constructor(
     readonly runtime: PdfRuntimeModule,
-    readonly pointer: Ptr,
+    public pointer: Ptr,
     private readonly fileAccess: PdfFileAccessHandle,
+    private readonly source: { sizeBytes: number; password: string | null },
   ) {}
 
   /** PDFium reads `bytes` on demand, so they are not copied to the WASM heap. */
@@ -47,7 +52,10 @@ export class PdfDocument {
       fileAccess.close();
       throw createOpenError(runtime.fn.FPDF_GetLastError(), password);
     }
-    return new PdfDocument(runtime, pointer, fileAccess);
+    return new PdfDocument(runtime, pointer, fileAccess, {
+      sizeBytes: bytes.length,
+      password,
+    });
   }
 
   get pageCount(): number {
@@ -89,11 +97,30 @@ export class PdfDocument {
         "CORRUPT_FILE",
         `FPDF_LoadPage failed for pageIndex ${pageIndex}`,
       );
+    this.loadedPageIndexes.add(pageIndex);
     try {
       return action(page);
     } finally {
       this.runtime.fn.FPDF_ClosePage(page);
     }
+  }
+
+  /**
+   * PDFium keeps every stream that it has read until the document closes, so this
+   * reopens it after enough pages. Call it between pages, on an unmodified document.
+   */
+  trimMemory(): void {
+    const { sizeBytes, password } = this.source;
+    const loadedBytes =
+      (sizeBytes * this.loadedPageIndexes.size) / this.pageCount;
+    if (loadedBytes <= MAX_LOADED_BYTES) return;
+    const { fn } = this.runtime;
+    fn.FPDF_CloseDocument(this.pointer);
+    this.pointer = fn.FPDF_LoadCustomDocument(
+      this.fileAccess.ptr,
+      password ?? "",
+    );
+    this.loadedPageIndexes.clear();
   }
 
   close(): void {
@@ -102,7 +129,7 @@ export class PdfDocument {
   }
 }
 
-/** Returns the shared document of a file. Queries must not modify it. */
+/** Returns the shared document of a file. Queries must not modify it, or keep a pointer into it across an await. */
 export const getOpenDocument = cachePerFile(
   async (file, context) =>
     PdfDocument.open(await getFileBytes(file, context), file.password),

@@ -62,6 +62,22 @@ export function listRootPointers({
   );
 }
 
+/** Returns the text objects, those inside forms included, without the cost of their bounds. */
+export function listTextPointers(page: OpenPage): Ptr[] {
+  const { fn } = page.runtime;
+  const textPointers: Ptr[] = [];
+  const pending = listRootPointers(page);
+  for (const pointer of pending) {
+    const type = fn.FPDFPageObj_GetType(pointer);
+    if (type === TEXT_OBJECT) textPointers.push(pointer);
+    const childCount =
+      type === FORM_OBJECT ? fn.FPDFFormObj_CountObjects(pointer) : 0;
+    for (let index = 0; index < childCount; index++)
+      pending.push(fn.FPDFFormObj_GetObject(pointer, index));
+  }
+  return textPointers;
+}
+
 /** Returns every object that is not a form, those inside forms included. */
 export function listLeafObjects(page: OpenPage): PageObject[] {
   const { runtime } = page;

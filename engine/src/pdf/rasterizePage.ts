@@ -1,8 +1,14 @@
+import type { Ptr } from "@embedpdf/engine-runtime";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { Raster } from "../messaging/Raster";
 import { filterObjects, type PageObject } from "./pageObjects";
 import type { PdfDocument } from "./PdfDocument";
 import { withAllocation, withFloats } from "./runtime";
+import {
+  loadSubstituteFonts,
+  readFieldValues,
+  readSubstitutedText,
+} from "./substituteFonts";
 
 const BYTES_PER_PIXEL = 4;
 const OPAQUE_WHITE = 0xffffffff;
@@ -23,10 +29,10 @@ export interface RasterizeOptions {
   isDrawn?: (object: PageObject) => boolean;
 }
 
-/** Renders a page on white. */
-export function rasterizePage(
+function rasterizeLoadedPage(
   document: PdfDocument,
   pageIndex: number,
+  page: Ptr,
   options: RasterizeOptions,
 ): Raster {
   const { runtime } = document;
@@ -61,31 +67,56 @@ export function rasterizePage(
     (includesAnnotations ? FPDF_ANNOT | EPDF_RENDER_WIDGETS : 0);
   const stride = width * BYTES_PER_PIXEL;
 
-  return document.withPage(pageIndex, (page) =>
-    withAllocation(runtime, stride * height, (pixels) => {
-      if (isDrawn) filterObjects({ runtime, pointer: page }, isDrawn);
-      const bitmap = runtime.fn.FPDFBitmap_CreateEx(
-        width,
-        height,
-        FPDF_BITMAP_BGRX,
-        pixels,
-        stride,
-      );
-      runtime.fn.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-      withFloats(runtime, matrix, (matrixPointer) =>
-        withFloats(runtime, [0, 0, width, height], (clip) =>
-          runtime.fn.FPDF_RenderPageBitmapWithMatrix(
-            bitmap,
-            page,
-            matrixPointer,
-            clip,
-            flags,
-          ),
+  return withAllocation(runtime, stride * height, (pixels) => {
+    if (isDrawn) filterObjects({ runtime, pointer: page }, isDrawn);
+    const bitmap = runtime.fn.FPDFBitmap_CreateEx(
+      width,
+      height,
+      FPDF_BITMAP_BGRX,
+      pixels,
+      stride,
+    );
+    runtime.fn.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+    withFloats(runtime, matrix, (matrixPointer) =>
+      withFloats(runtime, [0, 0, width, height], (clip) =>
+        runtime.fn.FPDF_RenderPageBitmapWithMatrix(
+          bitmap,
+          page,
+          matrixPointer,
+          clip,
+          flags,
         ),
-      );
-      runtime.fn.FPDFBitmap_Destroy(bitmap);
-      const { buffer } = runtime.mem.readBytes(pixels, stride * height);
-      return { width, height, buffer: buffer as ArrayBuffer };
-    }),
+      ),
+    );
+    runtime.fn.FPDFBitmap_Destroy(bitmap);
+    const { buffer } = runtime.mem.readBytes(pixels, stride * height);
+    return { width, height, buffer: buffer as ArrayBuffer };
+  });
+}
+
+/** Renders a page on white, for analysis. Use `renderPage` for a picture that people see. */
+export function rasterizePage(
+  document: PdfDocument,
+  pageIndex: number,
+  options: RasterizeOptions,
+): Raster {
+  return document.withPage(pageIndex, (page) =>
+    rasterizeLoadedPage(document, pageIndex, page, options),
   );
+}
+
+/** Like `rasterizePage`, but first loads substitutes for the fonts that the file does not embed. */
+export async function renderPage(
+  document: PdfDocument,
+  pageIndex: number,
+  options: RasterizeOptions,
+): Promise<Raster> {
+  const { raster, text } = document.withPage(pageIndex, (page) => ({
+    text: readSubstitutedText({ runtime: document.runtime, pointer: page }),
+    raster: rasterizeLoadedPage(document, pageIndex, page, options),
+  }));
+  const hasNewFonts = await loadSubstituteFonts(
+    text + readFieldValues(document, pageIndex),
+  );
+  return hasNewFonts ? rasterizePage(document, pageIndex, options) : raster;
 }

@@ -7,20 +7,21 @@ import {
   type PreviewImage,
   type RenderPageParams,
 } from "@sheaf/common/queries/documentQueries";
+import { getDisplayDocument } from "../pdf/getDisplayDocument";
 import { getOpenDocument, type PdfDocument } from "../pdf/PdfDocument";
-import { rasterizePage } from "../pdf/rasterizePage";
+import { renderPage } from "../pdf/rasterizePage";
 import { readSummary } from "../pdf/readSummary";
 import { bindQuery, type WorkerFunctions } from "../worker/bindings";
 import { callRasterModule } from "../worker/remoteClients";
 import type { TaskContext } from "../worker/TaskContext";
 import { detectMimeType } from "./detectMimeType";
 
-export function writePagePreview(
+export async function writePagePreview(
   document: PdfDocument,
   { pageIndex, pixelWidth, region }: RenderPageParams,
   context: TaskContext,
 ): Promise<PreviewImage> {
-  const raster = rasterizePage(document, pageIndex, {
+  const raster = await renderPage(document, pageIndex, {
     region,
     pixelsPerPoint:
       pixelWidth / (region?.w ?? document.getPageSize(pageIndex).width),
@@ -44,6 +45,6 @@ export const documentQueries: WorkerFunctions = {
   }),
 
   ...bindQuery(renderPageQuery, async (file, params, context) =>
-    writePagePreview(await getOpenDocument(file, context), params, context),
+    writePagePreview(await getDisplayDocument(file, context), params, context),
   ),
 };

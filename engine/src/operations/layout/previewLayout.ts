@@ -10,7 +10,7 @@ import type { Raster } from "../../messaging/Raster";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { saveExcerpt } from "../../pdf/objects/saveExcerpt";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
-import { rasterizePage } from "../../pdf/rasterizePage";
+import { renderPage } from "../../pdf/rasterizePage";
 import { withDocument } from "../../pdf/withDocument";
 import { cachePerFile } from "../../worker/fileCache";
 import { callRasterModule } from "../../worker/remoteClients";
@@ -34,7 +34,7 @@ function rasterizeFirstPage(
 ): Promise<Raster> {
   return withDocument(bytes, null, (document) => {
     const { width, height } = document.getPageSize(0);
-    return rasterizePage(document, 0, {
+    return renderPage(document, 0, {
       pixelsPerPoint: maxSidePixels / Math.max(width, height),
       maxPixelCount: MAX_PAGE_IMAGE_PIXELS,
     });

@@ -10,7 +10,7 @@ import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { writeAppendedOutput } from "../../pdf/objects/savePdfObjects";
 import { getOpenDocument } from "../../pdf/PdfDocument";
 import { isScannedPage } from "../../pdf/text/isScannedPage";
-import { withTextPage } from "../../pdf/text/TextPage";
+import { withReadableTextPage } from "../../pdf/text/TextPage";
 import { loadFont } from "../../text/Font";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
@@ -26,7 +26,9 @@ export async function makeSearchable(
   const pdf = await openPdfObjects(input, context);
   const selectedIndexes = parsePageSelection(pageRanges, document.pageCount);
   const scannedIndexes = selectedIndexes
-    .filter((pageIndex) => withTextPage(document, pageIndex, isScannedPage))
+    .filter((pageIndex) =>
+      withReadableTextPage(document, pageIndex, isScannedPage),
+    )
     .sort((first, second) => first - second);
   const [recognitions, font] = await Promise.all([
     recognizePages(document, scannedIndexes, language, context),

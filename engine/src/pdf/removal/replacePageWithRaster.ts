@@ -12,7 +12,7 @@ import { formatMatrix } from "../objects/PageContentWriter";
 import { registerObject } from "../objects/readObjects";
 import { readPageGeometry, toBoxRect } from "../objects/readPageGeometry";
 import type { PdfDocument } from "../PdfDocument";
-import { rasterizePage } from "../rasterizePage";
+import { renderPage } from "../rasterizePage";
 import type { PageRemoval } from "./ContentRemoval";
 import { listPixelRows } from "./listPixelRows";
 
@@ -32,7 +32,7 @@ export async function replacePageWithRaster(
   const toDisplayed = (rect: Rect): Rect =>
     transformRect(rect, getPdfToDisplayMatrix(geometry));
   const region = toDisplayed(outside[0] ?? toBoxRect(geometry.cropBox));
-  const raster = rasterizePage(source, pageIndex, {
+  const raster = await renderPage(source, pageIndex, {
     region,
     pixelsPerPoint: PIXELS_PER_POINT,
     maxPixelCount: MAX_CANVAS_PIXELS,

@@ -21,10 +21,13 @@ export const WRAP_HYPHEN = "\ufffe";
 /** The text rendering mode of an OCR layer. */
 export const INVISIBLE_RENDER_MODE = 3;
 
-export interface TextPage {
+interface TextSource {
   runtime: PdfRuntimeModule;
   pointer: Ptr;
   characterCount: number;
+}
+
+export interface TextPage extends TextSource {
   page: Ptr;
   geometry: PageGeometry;
 }
@@ -47,12 +50,13 @@ export function withTextPage<Result>(
   });
 }
 
-/** Like `withTextPage`, but returns null for a damaged page, so that the others can still be read. */
+/** `withTextPage` for a pass over an unmodified document: it bounds memory, and returns null for a damaged page. */
 export function withReadableTextPage<Result>(
   document: PdfDocument,
   pageIndex: number,
   action: (textPage: TextPage) => Result,
 ): Result | null {
+  document.trimMemory();
   try {
     return withTextPage(document, pageIndex, action);
   } catch (error) {
@@ -62,7 +66,7 @@ export function withReadableTextPage<Result>(
   }
 }
 
-export function readRawText(textPage: TextPage): string {
+export function readRawText(textPage: TextSource): string {
   const { runtime, pointer, characterCount } = textPage;
   const maxUnitCount = 2 * characterCount + 1;
   return withAllocation(runtime, maxUnitCount * UTF16_UNIT_BYTES, (buffer) => {
@@ -77,7 +81,7 @@ export function readRawText(textPage: TextPage): string {
 }
 
 /** Returns the text of each PDFium character: zero, one or two UTF-16 units. */
-export function readCharacterTexts(textPage: TextPage): string[] {
+export function readCharacterTexts(textPage: TextSource): string[] {
   const { runtime, pointer, characterCount } = textPage;
   const text = readRawText(textPage);
   const count = runtime.fn.EPDFText_GetCharToTextMap(pointer, NULL_PTR, 0);

@@ -161,7 +161,7 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     alignItems: "center",
     gap: 28,
   },
-  touchable: { pointerEvents: "box-none" },
+  touchable: { pointerEvents: "auto" },
   hidden: { pointerEvents: "none" },
   target: { width: MIN_TOUCH_SIZE, alignItems: "flex-end" },
   thumb: {

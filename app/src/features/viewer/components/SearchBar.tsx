@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, Keyboard, StyleSheet } from "react-native";
+import { ActivityIndicator, Keyboard, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAppTheme } from "../../../app/theme/theme";
 import { AppText } from "../../../common/components/AppText";
@@ -127,14 +127,14 @@ export function SearchBar({ viewer }: ViewerProps): ReactElement | null {
           style={styles.spinner}
         />
       )}
-      <AppText
-        role="status"
-        aria-live="polite"
-        variant="bodyStrong"
-        style={styles.status}
-      >
-        {getStatusText()}
-      </AppText>
+      <View role="status" aria-live="polite" style={styles.status}>
+        <AppText variant="bodyStrong">{getStatusText()}</AppText>
+        {currentMatch && (
+          <AppText variant="tile" color="textSecondary">
+            {t("viewer.page", { page: currentMatch.pageIndex + 1 })}
+          </AppText>
+        )}
+      </View>
       {renderControls()}
     </FloatingCard>
   );
@@ -149,5 +149,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   spinner: { marginRight: 10 },
-  status: { flex: 1, fontVariant: ["tabular-nums"] },
+  status: { flex: 1, paddingVertical: 6 },
 });

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactElement } from "react";
+import { useStore } from "zustand";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
 import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
 import { PageCounter } from "../../../common/pageCanvas/PageCounter";
@@ -22,7 +23,12 @@ export function ViewerCanvas({
   bottomInset,
   onBackgroundTap,
 }: ViewerCanvasProps): ReactElement {
-  const { file, canvas } = viewer;
+  const { file, canvas, search } = viewer;
+  // The counter could cover a match, so the search bar names the page instead.
+  const hasMatch = useStore(
+    search.store,
+    (state) => state.currentMatch !== null,
+  );
   const [tappedUrl, setTappedUrl] = useState<string | null>(null);
   const [asksForPage, setAsksForPage] = useState(false);
   const touches = usePageTouches(viewer, {
@@ -42,7 +48,9 @@ export function ViewerCanvas({
       renderPageOverlay={renderPageOverlay}
       {...touches}
     >
-      <PageCounter canvas={canvas} onPress={() => setAsksForPage(true)} />
+      {!hasMatch && (
+        <PageCounter canvas={canvas} onPress={() => setAsksForPage(true)} />
+      )}
       {canvas.pageSizes.length >= MIN_SCRUBBED_PAGE_COUNT && (
         <Scrubber canvas={canvas} />
       )}
