@@ -48,6 +48,18 @@ const indexFields = memoize((source: Source) => {
   return { parents, fieldsWithoutWidget };
 });
 
+/** A radio group's export values are listed in the order of its Kids, which can differ from the page order. */
+function sortAsKids(
+  fields: IndirectObject[],
+  parent: ObjectCopy | null,
+): IndirectObject[] {
+  if (!parent?.dictionary.has("Opt")) return fields;
+  const kids = parent.dictionary.getArray("Kids");
+  return fields.sort(
+    (first, second) => kids.indexOf(first) - kids.indexOf(second),
+  );
+}
+
 /** Copies the fields of an excerpt's widgets, and returns the root fields. */
 export function copyFields(excerpt: Excerpt): FieldNode[] {
   const { parents, fieldsWithoutWidget } = indexFields(excerpt.source);
@@ -66,7 +78,8 @@ export function copyFields(excerpt: Excerpt): FieldNode[] {
   });
 
   function copyChildren(parent: ObjectCopy | null): FieldNode[] {
-    return (tree.get(parent?.original ?? null) ?? []).map((field) => {
+    const fields = tree.get(parent?.original ?? null) ?? [];
+    return sortAsKids(fields, parent).map((field) => {
       const copy = excerpt.copyObject(field);
       const { dictionary } = copy;
       const children = copyChildren(copy);
