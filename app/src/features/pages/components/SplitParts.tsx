@@ -14,6 +14,7 @@ import { useFormatters } from "../../../common/formatting/useFormatters";
 import { PageStrip, type PreviewPage } from "./PageStrip";
 
 const PARTS_PER_BATCH = 12;
+const SLOTS_PER_PART = 3;
 
 export function listPreviewPages(
   file: InputFile,
@@ -28,33 +29,50 @@ export function listPreviewPages(
   }));
 }
 
+interface PartCardProps {
+  file: InputFile;
+  part: SplitPart;
+  partNumber: number;
+  /** A tile, for when every part is one page with nothing more to say about it. */
+  isCompact: boolean;
+}
+
 function PartCard({
   file,
   part,
   partNumber,
-}: {
-  file: InputFile;
-  part: SplitPart;
-  partNumber: number;
-}): ReactElement {
+  isCompact,
+}: PartCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   const styles = useStyles();
-  const caption = part.sizeBytes ? formatSize(part.sizeBytes) : part.title;
+  const pages = listPreviewPages(file, part, true);
+  const name = part.title || t("pages.split.partName", { partNumber });
+  const caption = joinCaption(
+    t("pages.split.partPages", {
+      count: pages.length,
+      range: formatPageRange(part),
+    }),
+    part.sizeBytes !== undefined && formatSize(part.sizeBytes),
+  );
   return (
     <View
       accessible
       role="group"
-      aria-label={t("pages.split.partLabel", {
-        partNumber,
-        range: formatPageRange(part),
-      })}
-      style={[styles.card, Boolean(part.title) && styles.fullWidth]}
+      aria-label={joinCaption(name, caption)}
+      style={[styles.card, !isCompact && styles.row]}
     >
-      <AppText variant="tile" numberOfLines={1}>
-        {caption || t("pages.split.partName", { partNumber })}
-      </AppText>
-      <PageStrip pages={listPreviewPages(file, part, true)} />
+      <View style={!isCompact && styles.rowText}>
+        <AppText variant={isCompact ? "tile" : "bodyStrong"} numberOfLines={3}>
+          {name}
+        </AppText>
+        {!isCompact && (
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      <PageStrip pages={pages} maxSlotCount={SLOTS_PER_PART} />
     </View>
   );
 }
@@ -70,6 +88,9 @@ export function SplitParts({
   const { t } = useTranslation();
   const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(PARTS_PER_BATCH);
+  const isCompact = parts.every(
+    (part) => part.startPage === part.endPage && !part.title && !part.sizeBytes,
+  );
   return (
     <Section
       isMinor
@@ -82,6 +103,7 @@ export function SplitParts({
             file={file}
             part={part}
             partNumber={index + 1}
+            isCompact={isCompact}
           />
         ))}
       </View>
@@ -108,5 +130,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  fullWidth: { width: "100%" },
+  row: {
+    width: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 14,
+  },
+  rowText: { flex: 1, gap: 2 },
 }));
