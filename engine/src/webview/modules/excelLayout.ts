@@ -6,10 +6,16 @@ import {
   XlsxWorkbook,
   type Worksheet,
 } from "@silurus/ooxml/xlsx";
+import type { DrawnPage } from "../../operations/toPdf/office/Drawing";
 import { createLoadOptionsFactory } from "../office/createLoadOptions";
+import { drawRunningText } from "../office/drawRunningText";
 import { drawSheetArea } from "../office/drawSheetArea";
 import { findPrintedExtent } from "../office/findPrintedExtent";
 import { startSession } from "../office/officeSession";
+import {
+  readPrintSettings,
+  type PrintSettings,
+} from "../office/readPrintSettings";
 import { listPrintAreas } from "../office/sheetRanges";
 import { SheetRenderer } from "../office/SheetRenderer";
 import type { PageTask } from "../PageTask";
@@ -40,14 +46,52 @@ function countUncalculatedFormulas({ rows }: Worksheet): number {
   );
 }
 
-export function openDocument(
-  {
-    buffer,
-    locale,
-    options,
-  }: { buffer: ArrayBuffer; locale: string; options: ExcelOptions },
-  task: PageTask,
-): void {
+interface WorkbookRequest {
+  buffer: ArrayBuffer;
+  fileName: string;
+  locale: string;
+  options: ExcelOptions;
+}
+
+async function* drawSheet(
+  renderer: SheetRenderer,
+  settings: PrintSettings,
+  { fileName, locale, options }: WorkbookRequest,
+): AsyncGenerator<DrawnPage> {
+  const { sheet } = renderer;
+  const extent = await findPrintedExtent(renderer);
+  if (!extent) return;
+  const orientation =
+    options.orientation === "auto" && settings.isLandscape
+      ? "landscape"
+      : options.orientation;
+  const fields = {
+    A: sheet.name,
+    F: fileName,
+    D: new Date().toLocaleDateString(locale),
+    T: new Date().toLocaleTimeString(locale, { timeStyle: "short" }),
+  };
+  for (const area of listPrintAreas(sheet, extent)) {
+    let pageNumber = 0;
+    for await (const page of drawSheetArea(renderer, area, {
+      ...options,
+      orientation,
+    })) {
+      const counters = {
+        P: String(++pageNumber),
+        N: String(pageNumber + page.remainingPageCount),
+      };
+      if (settings.header || settings.footer)
+        page.layers.push(
+          await drawRunningText(settings, { ...fields, ...counters }, page),
+        );
+      yield page;
+    }
+  }
+}
+
+export function openDocument(request: WorkbookRequest, task: PageTask): void {
+  const { buffer, locale } = request;
   startSession(task, async function* drawPages(images) {
     const workbook = await XlsxWorkbook.load(
       buffer,
@@ -80,9 +124,8 @@ export function openDocument(
         viewer,
         images,
       );
-      const extent = await findPrintedExtent(renderer);
-      for (const area of extent ? listPrintAreas(sheet, extent) : [])
-        yield* drawSheetArea(renderer, area, options);
+      const settings = readPrintSettings(new Uint8Array(buffer), sheetIndex);
+      yield* drawSheet(renderer, settings, request);
     }
     return { uncalculatedFormulaCount };
   });

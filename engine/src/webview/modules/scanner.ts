@@ -4,12 +4,22 @@ import {
   isConvexQuadrilateral,
   type Quadrilateral,
 } from "@sheaf/common/toPdf/ScanPage";
-import { extractDocument, scanDocument } from "scanic";
+import { extractDocument, scanDocument, type DetectionOptions } from "scanic";
 import type { Raster } from "../../messaging/Raster";
+import { measureEdgeSupport } from "../measureEdgeSupport";
 
 /** A smaller outline is more likely a table or a picture on a page that fills the photo. */
 const MIN_PAPER_COVERAGE = 0.15;
-const MIN_CONFIDENCE = 0.5;
+/** A table's frame scores under 0.4, because it has paper on both sides. */
+const MIN_EDGE_SUPPORT = 0.7;
+/** A share of the diagonal. The detector's outline lies just outside the paper. */
+const CORNER_INSET = 0.004;
+/** From strong edges only to scanic's adaptive thresholds. */
+const DETECTION_PASSES: DetectionOptions[] = [
+  { lowThreshold: 75, highThreshold: 200, maxProcessingDimension: 500 },
+  { lowThreshold: 50, highThreshold: 150 },
+  {},
+];
 
 interface StraightenParams {
   photo: Raster;
@@ -37,21 +47,41 @@ function getArea([first, second, third, fourth]: Quadrilateral): number {
   return diagonalCrossProduct / 2;
 }
 
-export async function detectCorners(
-  photo: Raster,
+async function findOutline(
+  photo: ImageData,
+  options: DetectionOptions,
 ): Promise<Quadrilateral | null> {
-  const result = await scanDocument(toOpaqueImageData(photo));
-  if (!result.corners || (result.confidence ?? 0) < MIN_CONFIDENCE) return null;
+  const result = await scanDocument(photo, options);
+  if (!result.corners) return null;
   const { topLeft, topRight, bottomRight, bottomLeft } = result.corners;
   const corners = [topLeft, topRight, bottomRight, bottomLeft].map(
-    ({ x, y }) => ({
-      x: clamp(x / photo.width, 0, 1),
-      y: clamp(y / photo.height, 0, 1),
-    }),
+    ({ x, y }, index, points) => {
+      const opposite = points.at(index - 2)!;
+      return {
+        x: clamp((x + (opposite.x - x) * CORNER_INSET) / photo.width, 0, 1),
+        y: clamp((y + (opposite.y - y) * CORNER_INSET) / photo.height, 0, 1),
+      };
+    },
   ) as Quadrilateral;
-  const isPaper =
+  const isPlausible =
     isConvexQuadrilateral(corners) && getArea(corners) >= MIN_PAPER_COVERAGE;
-  return isPaper ? corners : null;
+  return isPlausible ? corners : null;
+}
+
+/** scanic's confidence rates only an outline's shape, so each candidate is checked against the pixels. */
+export async function detectCorners(
+  raster: Raster,
+): Promise<Quadrilateral | null> {
+  const photo = toOpaqueImageData(raster);
+  let bestCorners: Quadrilateral | null = null;
+  let bestSupport = MIN_EDGE_SUPPORT;
+  for (const options of DETECTION_PASSES) {
+    const corners = await findOutline(photo, options);
+    const support = corners ? measureEdgeSupport(photo, corners) : 0;
+    if (support === 1) return corners;
+    if (support > bestSupport) [bestCorners, bestSupport] = [corners, support];
+  }
+  return bestCorners;
 }
 
 export async function straightenPage({

@@ -12,6 +12,7 @@ import { createLoadOptionsFactory } from "../office/createLoadOptions";
 import type { ImageStore } from "../office/ImageStore";
 import { startSession } from "../office/officeSession";
 import { PIXEL_RATIO, recordCanvas } from "../office/recordCanvas";
+import { cropItems } from "../office/textItems";
 import type { PageTask } from "../PageTask";
 
 export {
@@ -55,7 +56,13 @@ async function drawPage(
     width,
     height,
     links,
-    layers: [{ items, crop, matrix: [scale, 0, 0, scale, 0, 0] }],
+    layers: [
+      {
+        items: cropItems(items, crop),
+        crop,
+        matrix: [scale, 0, 0, scale, 0, 0],
+      },
+    ],
     remainingPageCount: document.pageCount - pageIndex - 1,
   };
 }

@@ -18,7 +18,6 @@ import type { ImageStore } from "./ImageStore";
 import type { PathRecorder } from "./PathRecorder";
 import {
   containsRect,
-  cropItems,
   getTextItemBounds,
   removeHiddenCharacters,
 } from "./textItems";
@@ -28,13 +27,14 @@ const UNIT_SQUARE = { x: 0, y: 0, w: 1, h: 1 };
 /** In canvas pixels. A thinner shape, such as a rule, cannot cover a character. */
 const MIN_COVERING_SIZE = 6;
 const OPAQUE_ALPHA = 255;
+const STARTS_WITH_MARK = /^[\u0300-\u036f]/;
 
 /** Makes the intercepted call on the real canvas. */
 type NativePaint = () => void;
 
 /** Collects painting calls as vector items. What PDF operators cannot express becomes a picture. */
 export class CanvasRecorder {
-  items: DrawingItem[] = [];
+  readonly items: DrawingItem[] = [];
   private clip: Clip | null = null;
   private readonly savedClips: (Clip | null)[] = [];
 
@@ -83,7 +83,9 @@ export class CanvasRecorder {
       kind: "path",
       operators: `${formatOperator(paint.color, "rg")}${path.operators}${isEvenOdd ? "f*" : "f"}\n`,
       isWhite: paint.color.every((channel) => channel === 1),
-      ...this.describeItem(bounds, paint.opacity),
+      bounds,
+      clip: this.clip,
+      opacity: paint.opacity,
     });
   }
 
@@ -97,7 +99,9 @@ export class CanvasRecorder {
       kind: "path",
       operators: `${formatOperator(paint.color, "RG")}${line.operators}${path.operators}S\n`,
       isWhite: paint.color.every((channel) => channel === 1),
-      ...this.describeItem(bounds, paint.opacity),
+      bounds,
+      clip: this.clip,
+      opacity: paint.opacity,
     });
   }
 
@@ -109,11 +113,21 @@ export class CanvasRecorder {
     const bounds = getTextItemBounds(placement);
     const paint = readSolidPaint(this.context, this.context.fillStyle);
     if (!paint) return this.rasterizeCall(paintNatively, bounds);
+    const previous = this.items.at(-1);
+    if (previous?.kind === "text" && STARTS_WITH_MARK.test(placement.text)) {
+      // Word can put an accent in a run of its own, but it is only shaped together with its letter.
+      previous.text += placement.text;
+      previous.width += placement.width;
+      previous.bounds = getTextItemBounds(previous);
+      return;
+    }
     this.addItem({
       kind: "text",
       color: paint.color,
       ...placement,
-      ...this.describeItem(bounds, paint.opacity),
+      bounds,
+      clip: this.clip,
+      opacity: paint.opacity,
     });
   }
 
@@ -152,7 +166,9 @@ export class CanvasRecorder {
       kind: "image",
       imageId,
       matrix,
-      ...this.describeItem(bounds, opacity),
+      bounds,
+      clip: this.clip,
+      opacity,
     });
   }
 
@@ -200,20 +216,8 @@ export class CanvasRecorder {
     return intersectRects(bounds, this.clip?.bounds ?? this.getCanvasRect());
   }
 
-  private describeItem(
-    bounds: Rect,
-    opacity: number,
-  ): Pick<DrawingItem, "bounds" | "opacity" | "clip"> {
-    const { clip } = this;
-    const isUncut = clip?.isRectangular && containsRect(clip.bounds, bounds);
-    return { bounds, opacity, clip: isUncut ? null : clip };
-  }
-
   private addItem(item: DrawingItem): void {
-    if (item.opacity > 0)
-      this.items.push(
-        ...cropItems([item], item.clip?.bounds ?? this.getCanvasRect()),
-      );
+    if (item.opacity > 0) this.items.push(item);
   }
 
   private removeCoveredText(

@@ -10,6 +10,7 @@ import type { ImageStore } from "./ImageStore";
 import { PIXEL_RATIO, recordCanvas } from "./recordCanvas";
 import type { CellRange } from "./sheetRanges";
 import { cropItems } from "./textItems";
+import { wrapRotatedText } from "./wrapRotatedText";
 
 /** The row numbers and column letters that the renderer always draws, in CSS pixels. */
 const HEADER_SIZE = { width: 50, height: 22 };
@@ -53,7 +54,7 @@ export class SheetRenderer {
       rows: range.bottom - range.top + 1,
       cols: range.right - range.left + 1,
     };
-    const { items, canvasWidth } = await recordCanvas(this.images, (canvas) =>
+    const recording = await recordCanvas(this.images, (canvas) =>
       this.workbook.renderViewport(canvas, this.sheetIndex, viewport, {
         width,
         height: HEADER_SIZE.height + rangeHeight + 4 * BORDER_BLEED,
@@ -63,7 +64,8 @@ export class SheetRenderer {
         dpr: PIXEL_RATIO,
       }),
     );
-    const ratio = canvasWidth / width;
+    const items = wrapRotatedText(recording.items);
+    const ratio = recording.canvasWidth / width;
 
     return (left, right) => {
       const sliceWidth = this.measureColumns(left, right);

@@ -23,6 +23,10 @@ const METRIC_COMPATIBLE_FAMILIES = new Map<string, FontFamily>([
   ["courier new", "mono"],
   ["courier", "mono"],
   ["liberation mono", "mono"],
+  // Aptos has no free counterpart: these are the nearest in width.
+  ["aptos", "sans"],
+  ["aptos display", "sans"],
+  ["aptos narrow", "carlito"],
 ]);
 const GENERIC_FAMILIES = new Map<string, FontFamily>([
   ["serif", "serif"],

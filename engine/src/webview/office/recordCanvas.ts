@@ -16,6 +16,7 @@ type TextParameters = Parameters<CanvasText["fillText"]>;
 type PathParameters = [pathOrRule?: Path2D | CanvasFillRule];
 
 export interface Recording {
+  /** Includes what the clips hide, until `cropItems` removes it. */
   items: DrawingItem[];
   /** In pixels. The renderer chooses it, within the largest canvas. */
   canvasWidth: number;

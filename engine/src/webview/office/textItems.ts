@@ -17,6 +17,11 @@ const CORE = { top: -0.6, height: 0.5, sideInset: 0.2 };
 const segmenter = new Intl.Segmenter();
 const measuringContext = document.createElement("canvas").getContext("2d")!;
 
+export function measureText(text: string, cssFont: string): number {
+  measuringContext.font = cssFont;
+  return measuringContext.measureText(text).width;
+}
+
 export function getTextItemBounds({
   width,
   style: { fontSize },
@@ -40,13 +45,12 @@ export function containsRect(outer: Rect, inner: Rect): boolean {
 function locateCharacters(
   item: TextItem,
 ): { text: string; x: number; width: number }[] {
-  measuringContext.font = item.cssFont;
   const texts = Array.from(
     segmenter.segment(item.text),
     ({ segment }) => segment,
   );
   const widths = texts.map(
-    (text) => measuringContext.measureText(text).width + item.letterSpacing,
+    (text) => measureText(text, item.cssFont) + item.letterSpacing,
   );
   // Kerning and joining make the whole narrower than its parts.
   const scale = item.width / getSum(widths) || 0;
@@ -96,14 +100,21 @@ export function removeHiddenCharacters(
     });
 }
 
-/** Drops the items, and the characters, that lie outside `crop`. */
+/** Drops the items, and the characters, that lie outside `crop` or outside their own clip. */
 export function cropItems(
   items: readonly DrawingItem[],
   crop: Rect,
 ): DrawingItem[] {
   return items.flatMap((item): DrawingItem[] => {
-    if (!intersectRects(item.bounds, crop)) return [];
-    if (item.kind !== "text" || containsRect(crop, item.bounds)) return [item];
-    return removeHiddenCharacters(item, (core) => !intersectRects(core, crop));
+    const { clip, bounds } = item;
+    const visible = clip ? intersectRects(clip.bounds, crop) : crop;
+    if (!visible || !intersectRects(bounds, visible)) return [];
+    if (containsRect(visible, bounds))
+      return [clip?.isRectangular ? { ...item, clip: null } : item];
+    if (item.kind !== "text") return [item];
+    return removeHiddenCharacters(
+      item,
+      (core) => !intersectRects(core, visible),
+    );
   });
 }

@@ -7,13 +7,16 @@ import { renderScanQuery } from "@sheaf/common/queries/scanQueries";
 import type { ScanFilter, ScanPage } from "@sheaf/common/toPdf/ScanPage";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { createStylesHook } from "../../../app/theme/theme";
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from "../../../app/theme/tokens";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { createStylesHook, useAppTheme } from "../../../app/theme/theme";
+import {
+  MIN_TOUCH_SIZE,
+  RADII,
+  SCREEN_MARGIN,
+} from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
 import { ErrorView } from "../../../common/components/ErrorView";
 import { IconButton } from "../../../common/components/IconButton";
-import { Skeleton } from "../../../common/components/Skeleton";
 import { LocalImage } from "../../../common/previews/LocalImage";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
 import type { ScanProps } from "./ScanProps";
@@ -32,6 +35,8 @@ function ScanPreview({
   bounds,
   priority,
 }: ScanPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const styles = useStyles();
   const { image, error } = usePreviewImage(
     renderScanQuery,
@@ -49,10 +54,19 @@ function ScanPreview({
     -SCREEN_MARGIN,
   );
   const frame = getRectStyle(fitInRect(shownImage ?? getPaperSize("a4"), area));
-  if (!shownImage) return <Skeleton style={[styles.page, frame]} />;
   return (
     <View style={[styles.page, frame]}>
-      <LocalImage uri={shownImage.uri} style={StyleSheet.absoluteFill} />
+      {shownImage && (
+        <LocalImage uri={shownImage.uri} style={StyleSheet.absoluteFill} />
+      )}
+      {!image && (
+        <View style={styles.progress}>
+          <ActivityIndicator
+            aria-label={t("toPdf.scan.preparing")}
+            color={colors.onOverlay}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -154,7 +168,14 @@ export function ScanPager(props: ScanProps): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  progress: {
+    padding: 12,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.overlay,
+  },
   page: {
+    alignItems: "center",
+    justifyContent: "center",
     backgroundColor: colors.paper,
     boxShadow: `0 2px 12px ${colors.shadow}`,
   },

@@ -12,7 +12,6 @@ export interface Clip {
 /** Coordinates are canvas pixels, with y down. */
 interface ItemBase {
   bounds: Rect;
-  /** Null if it would cut nothing off. */
   clip: Clip | null;
   opacity: number;
 }

@@ -115,7 +115,9 @@ export class DrawingWriter {
       letterSpacing,
       style: { fontSize },
     } = item;
-    const layout = layoutText(text, fonts, { fontSize, direction });
+    // A canvas draws a tab or a line break as a space.
+    const line = text.replace(/[\t-\r\u2028\u2029]/g, " ");
+    const layout = layoutText(line, fonts, { fontSize, direction });
     for (const character of layout.missingCharacters)
       this.rasterizedCharacters.add(character);
     if (layout.missingCharacters.length > 0)
