@@ -2,8 +2,9 @@ const config = require("../app/createMetroConfig.cjs")(__dirname);
 
 async function loadSystemEndpoint() {
   const { tsImport } = await import("tsx/esm/api");
-  const { createSystemEndpoint } = await import("tsx/esm/api").then(
-    ({ tsImport }) => tsImport("./system/createSystemEndpoint.ts", __filename),
+  const { createSystemEndpoint } = await tsImport(
+    "./system/createSystemEndpoint.ts",
+    __filename,
   );
   return createSystemEndpoint();
 }
