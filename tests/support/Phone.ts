@@ -2,6 +2,7 @@ import fs from "node:fs/promises";
 import { expect } from "@playwright/test";
 
 const DRAG_STEP_COUNT = 12;
+const FINGER_REST_MS = 100;
 
 function interpolatePoint(start, end, fraction) {
   return {
@@ -110,6 +111,12 @@ export class Phone {
   async dragFingers(startPoints, endPoints) {
     await this.sendTouch("touchStart", startPoints);
     await this.moveFingers(startPoints, endPoints);
+    await this.liftFingers();
+  }
+
+  /** The fingers rest first: after a fling, Chromium drops the click of the next tap. */
+  async liftFingers() {
+    await this.page.waitForTimeout(FINGER_REST_MS);
     await this.sendTouch("touchEnd");
   }
 
