@@ -10,7 +10,10 @@ import { RADII } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
 import { Button } from "../../../common/components/Button";
 import { Section } from "../../../common/components/Section";
-import { useFormatters } from "../../../common/formatting/useFormatters";
+import {
+  joinCaption,
+  useFormatters,
+} from "../../../common/formatting/useFormatters";
 import { PageStrip, type PreviewPage } from "./PageStrip";
 
 const PARTS_PER_BATCH = 12;
