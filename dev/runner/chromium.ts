@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { chromium, type LaunchOptions } from "playwright-core";
 import which from "which";
+import { BROWSER_ENVIRONMENT } from "../system/browserEnvironment";
 import type { EngineBrowser } from "./EngineBrowser";
 
 const EXECUTABLE_NAMES = [
@@ -23,7 +24,11 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   );
   if (!executablePath)
     throw new Error("Chromium is not on PATH: install it or set CHROMIUM_PATH");
-  return { executablePath, args: ["--disable-gpu", "--disable-quic"] };
+  return {
+    executablePath,
+    env: BROWSER_ENVIRONMENT,
+    args: ["--disable-gpu", "--disable-quic"],
+  };
 }
 
 export async function launchChromium(): Promise<EngineBrowser> {

@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createServer, type AddressInfo } from "node:net";
 import { setTimeout } from "node:timers/promises";
+import { BROWSER_ENVIRONMENT } from "../system/browserEnvironment";
 import type { EngineBrowser } from "./EngineBrowser";
 
 const POLL_INTERVAL_MS = 100;
@@ -38,6 +39,7 @@ export async function launchWebKit(): Promise<EngineBrowser> {
   const port = await findFreePort();
   const driver = spawn("WebKitWebDriver", [`--port=${port}`], {
     stdio: "ignore",
+    env: BROWSER_ENVIRONMENT,
   });
   await once(driver, "spawn");
   const driverUrl = `http://127.0.0.1:${port}`;

@@ -9,7 +9,7 @@ import { memoizeAsync } from "../../memoizeAsync";
 import type { AssetLoader } from "../AssetLoader";
 import { encodeBase64 } from "../base64";
 import type { PageTask } from "../PageTask";
-import { resolveFontFaces } from "./officeFonts";
+import { loadFontFaces, overrideAliasedFonts } from "./officeFonts";
 
 /** The parser checks these while it inflates, so a ZIP bomb stops early. */
 const RESOURCE_LIMITS = {
@@ -36,18 +36,25 @@ export function createLoadOptionsFactory(
       `data:application/wasm;base64,${await encodeBase64(await assets.loadBytes(parserAssetName))}`,
   );
 
-  return async ({ assets, signal }, locale) => ({
-    signal,
-    wasmUrl: await loadParserUrl(assets),
-    fonts: [createFontSource((demand) => resolveFontFaces(demand, assets))],
-    regionalFormat: locale,
-    resourceLimits: RESOURCE_LIMITS,
-    chartEx,
-    threeD,
-    tiff,
-    math: {
-      loadMathJax: () => evaluateMathJax(assets),
-      mathMLToSvg: (mathMl) => math.mathMLToSvg(mathMl),
-    },
-  });
+  return async ({ assets, signal }, locale) => {
+    await overrideAliasedFonts(assets);
+    return {
+      signal,
+      wasmUrl: await loadParserUrl(assets),
+      fonts: [
+        createFontSource(({ authoredFamilies }) =>
+          loadFontFaces(authoredFamilies, assets),
+        ),
+      ],
+      regionalFormat: locale,
+      resourceLimits: RESOURCE_LIMITS,
+      chartEx,
+      threeD,
+      tiff,
+      math: {
+        loadMathJax: () => evaluateMathJax(assets),
+        mathMLToSvg: (mathMl) => math.mathMLToSvg(mathMl),
+      },
+    };
+  };
 }

@@ -3,9 +3,11 @@ import {
   type FontFamily,
   type TextStyle,
 } from "@sheaf/common/text/textStyle";
-import type { FontDemand, FontFaceDeclaration } from "@silurus/ooxml/docx";
+import type { FontFaceDeclaration } from "@silurus/ooxml/docx";
+import { memoize } from "../../memoize";
 import { memoizeAsync } from "../../memoizeAsync";
 import type { AssetLoader } from "../AssetLoader";
+import { measureText } from "./textItems";
 
 /** The bundled fonts that have the same character widths, so lines break as they do in Office. */
 const METRIC_COMPATIBLE_FAMILIES = new Map<string, FontFamily>([
@@ -38,28 +40,54 @@ const FACE_STYLES = [false, true].flatMap((bold) =>
   [false, true].map((italic) => ({ bold, italic })),
 );
 
-let loadFontFile: ((assetName: string) => Promise<ArrayBuffer>) | undefined;
+/** The width of "W" in a 1000-pixel font. */
+const REFERENCE_WIDTHS = {
+  Arial: 944,
+  "Times New Roman": 944,
+  "Courier New": 600,
+};
 
-/** Gives the layout engine the bundled fonts under the names that the document uses. */
-export function resolveFontFaces(
-  { authoredFamilies, fallbackFamilies }: FontDemand,
+const getFontFileLoader = memoize((assets: AssetLoader) =>
+  memoizeAsync((assetName: string) => assets.loadBytes(assetName)),
+);
+
+type LoadedFace = FontFaceDeclaration & { data: ArrayBuffer };
+
+/** Returns the bundled faces that stand for `families`, under those names. */
+export function loadFontFaces(
+  families: readonly string[],
   assets: AssetLoader,
-): Promise<FontFaceDeclaration[]> {
-  const loadFile = (loadFontFile ??= memoizeAsync((assetName: string) =>
-    assets.loadBytes(assetName),
-  ));
+): Promise<LoadedFace[]> {
+  const loadFontFile = getFontFileLoader(assets);
   return Promise.all(
-    [...authoredFamilies, ...fallbackFamilies].flatMap((family) => {
+    families.flatMap((family) => {
       const fontFamily = METRIC_COMPATIBLE_FAMILIES.get(family.toLowerCase());
       if (!fontFamily) return [];
       return FACE_STYLES.map(async ({ bold, italic }) => ({
         family,
         weight: bold ? "700" : "400",
         style: italic ? "italic" : "normal",
-        data: await loadFile(getFontAssetName({ fontFamily, bold, italic })),
+        data: await loadFontFile(
+          getFontAssetName({ fontFamily, bold, italic }),
+        ),
       }));
     }),
   );
+}
+
+/** Android answers these names with fonts of other widths, which the layout library takes for the real ones. */
+export async function overrideAliasedFonts(assets: AssetLoader): Promise<void> {
+  const families = Object.entries(REFERENCE_WIDTHS)
+    .filter(
+      ([family, width]) =>
+        Math.round(measureText("W", `1000px "${family}"`)) !== width,
+    )
+    .map(([family]) => family);
+  for (const { family, data, ...descriptors } of await loadFontFaces(
+    families,
+    assets,
+  ))
+    document.fonts.add(await new FontFace(family, data, descriptors).load());
 }
 
 /** Chooses the bundled font that writes text which a canvas measured with `cssFont`. */

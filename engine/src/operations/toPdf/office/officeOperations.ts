@@ -94,7 +94,7 @@ export async function convertExcel(
   const { buffer } = await context.readFile(input);
   await callExcelLayout(
     "openDocument",
-    { buffer, locale: context.locale, options },
+    { buffer, fileName: input.name, locale: context.locale, options },
     context,
   );
   return writePages(callExcelLayout, context);

@@ -2,7 +2,7 @@ export const POINTS_PER_PIXEL = 0.75;
 
 /** Fonts of iOS, then of Android and desktops. The system adds fallbacks for other scripts. */
 export const FONT_STACKS = {
-  sans: '"Helvetica Neue", Roboto, Arial, sans-serif',
+  sans: '"Helvetica Neue", "Liberation Sans", sans-serif',
   serif: 'Georgia, "Noto Serif", serif',
   mono: 'Menlo, "Liberation Mono", monospace',
 };
