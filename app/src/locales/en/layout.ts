@@ -24,7 +24,7 @@ export const layout = {
     named: "Page {page}",
     namedWithTotal: "Page {page} of {total}",
   },
-  tokens: { page: "Page", total: "Total", date: "Date", file: "File name" },
+  tokens: { page: "Page", total: "Total", date: "Date", file: "File" },
   suggestions: "Suggestions",
   watermarkTexts: {
     confidential: "CONFIDENTIAL",

@@ -71,7 +71,8 @@ export class Comparer {
     );
   }
 
-  private reportSteps(count: number): unknown {
+  private completeSteps(count: number): unknown {
+    for (const version of VERSIONS) this.documents[version].trimMemory();
     const { progress } = this;
     progress.stepCount += count;
     return this.onProgress(
@@ -93,7 +94,7 @@ export class Comparer {
     for (const version of VERSIONS) {
       for (const pageIndex of pageIndexes[version]) {
         pages[version].push(parsePage(this.documents[version], pageIndex));
-        await this.reportSteps(1);
+        await this.completeSteps(1);
       }
     }
     return pages;
@@ -146,7 +147,7 @@ export class Comparer {
       diffMargins(pair, this.documents),
       diffAppearance(pair, this.documents, hasTextChanges),
     );
-    await this.reportSteps(VERSIONS.length);
+    await this.completeSteps(VERSIONS.length);
   }
 
   /** Past the last page, returns that page's bottom edge. */

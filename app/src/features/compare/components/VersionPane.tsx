@@ -16,7 +16,6 @@ import { useCallback, useEffect, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
-import { applyOpacity, LIGHT_PALETTE } from "../../../app/theme/palettes";
 import { AppText } from "../../../common/components/AppText";
 import { StatusPill } from "../../../common/components/StatusPill";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
@@ -27,6 +26,7 @@ import {
   usePageCanvas,
 } from "../../../common/pageCanvas/usePageCanvas";
 import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
+import { ChangeHighlight } from "./ChangeHighlight";
 import { VERSION_TONES, type ChangeSelection } from "./ChangeSelection";
 
 /** Makes body text legible on a phone. */
@@ -47,6 +47,16 @@ function getSideRect({ anchor, areas }: ChangeSide): Rect {
     ({ pageIndex }) => pageIndex === anchor.pageIndex,
   );
   return getUnionRect([anchor, ...pageAreas].map(({ rect }) => rect));
+}
+
+/** Returns a line where the other file has text that this one lacks. */
+function findCaret(
+  { anchor, areas }: ChangeSide,
+  pageIndex: number,
+): Rect | null {
+  const { x, y, w, h } = anchor.rect;
+  if (areas.length > 0 || anchor.pageIndex !== pageIndex) return null;
+  return h === 0 ? anchor.rect : { x: x + w, y, w: 0, h };
 }
 
 /** Both panes take the zoom at which the wider side fits. */
@@ -84,34 +94,29 @@ export function VersionPane({
     const { pageIndex } = change[version].anchor;
     canvas.revealRect(
       pageIndex,
-      getSideRect(change[version]),
+      inflateRect(getSideRect(change[version]), REVEAL_CONTEXT / 2),
       getRevealZoom(change, canvas.getPageSize(pageIndex).width),
     );
   }, [canvas, change, version]);
 
   const renderHighlights = useCallback(
     ({ pageIndex, scale }: PageOverlay) => {
-      // Paper is white in both themes.
-      const color = LIGHT_PALETTE[VERSION_TONES[version]];
-      const colorStyle = {
-        borderColor: color,
-        backgroundColor: applyOpacity(color, 0.2),
-      };
-      return areasByPage
-        .get(pageIndex)
-        ?.map((area, index) => (
-          <View
-            key={index}
-            style={[
-              getOverlayRectStyle(inflateRect(area.rect, 1), scale),
-              styles.highlight,
-              colorStyle,
-              area.changeIndex === changeIndex && styles.current,
-            ]}
-          />
-        ));
+      const caret = change && findCaret(change[version], pageIndex);
+      const areas = [
+        ...(areasByPage.get(pageIndex) ?? []),
+        ...(caret ? [{ rect: caret, changeIndex }] : []),
+      ];
+      return areas.map((area, index) => (
+        <ChangeHighlight
+          key={index}
+          version={version}
+          rect={area.rect}
+          scale={scale}
+          isCurrent={area.changeIndex === changeIndex}
+        />
+      ));
     },
-    [areasByPage, changeIndex, styles, version],
+    [areasByPage, change, changeIndex, version],
   );
 
   function selectChangeAt(point: PagePoint): void {
@@ -164,6 +169,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.background,
   },
   fileName: { flex: 1 },
-  highlight: { borderRadius: 2 },
-  current: { borderWidth: 1 },
 }));

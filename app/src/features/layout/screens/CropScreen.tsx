@@ -103,5 +103,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   stage: { flex: 1, overflow: "hidden", backgroundColor: colors.canvas },
   controls: { ...CONTENT_COLUMN, gap: 8, paddingTop: 12 },
   // As tall as the slider, so that the page keeps its size when a drag switches the method.
-  methodDetails: { minHeight: 72, justifyContent: "center" },
+  methodDetails: { minHeight: 60, justifyContent: "center" },
 }));

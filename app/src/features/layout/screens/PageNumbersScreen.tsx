@@ -35,6 +35,7 @@ export function PageNumbersScreen(props: ToolViewProps): ReactElement {
       />
       <Section isMinor title={t("layout.format")}>
         <ChipGroup
+          isScrollable
           label={t("layout.format")}
           choices={[
             ...presets,

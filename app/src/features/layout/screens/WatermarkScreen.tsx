@@ -24,10 +24,14 @@ export function WatermarkScreen(props: ToolViewProps): ReactElement {
     acceptsCorruptPdf: false,
   });
 
+  const imageName = images.inputs[0]?.name ?? "";
+  useEffect(
+    () => setAttachments(images.inputs),
+    [images.inputs, setAttachments],
+  );
   useEffect(() => {
-    setAttachments(images.inputs);
-    setValues({ imageName: images.inputs[0]?.name ?? "" });
-  }, [images.inputs, setAttachments, setValues]);
+    if (imageName !== values.imageName) setValues({ imageName });
+  }, [imageName, values.imageName, setValues]);
 
   function setContent(changes: OptionValues): void {
     const keepsAngle =

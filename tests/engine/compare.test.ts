@@ -1,0 +1,204 @@
+import { compareQuery } from "@sheaf/common/queries/layoutQueries";
+import { createPdf } from "../support/createPdf";
+import { addScannedPage } from "../support/createScan";
+import { encryptPdf } from "../support/encryptPdf";
+import { test as engineTest, expect } from "../support/engineTest";
+import { drawRedBox } from "../support/layoutFixtures";
+import { openPdf, readPageTexts } from "../support/readPdf";
+
+const PAGE_SIZE = [400, 600];
+const CLAUSES = [
+  "The rent is 900 euros",
+  "Pets are welcome here",
+  "Notice takes two months",
+];
+
+/** Each page has one text and a running footer. */
+function createContract(pageTexts, editLastPage?) {
+  return createPdf((document, font) => {
+    for (const [index, text] of pageTexts.entries()) {
+      const page = document.addPage(PAGE_SIZE);
+      page.drawText(text, { x: 50, y: 400, size: 12, font });
+      page.drawText(`Page ${index + 1} of ${pageTexts.length}`, {
+        x: 170,
+        y: 30,
+        size: 10,
+        font,
+      });
+    }
+    editLastPage?.(document.getPages().at(-1));
+  });
+}
+
+/** Each page is `{ lines, offset }`, where `offset` displaces the sheet on the scanner. */
+function createScannedPdf(pages) {
+  return createPdf(async (document) => {
+    for (const { lines, offset = 0 } of pages) {
+      await addScannedPage(document, PAGE_SIZE, (page, font) =>
+        page.drawText(lines.join("\n"), {
+          x: 50 + offset,
+          y: 400 + offset,
+          size: 12,
+          font,
+        }),
+      );
+    }
+  });
+}
+
+const summarizeChanges = ({ changes }) =>
+  changes.map(({ kind, original, revised }) => [
+    kind,
+    original.text,
+    revised.text,
+  ]);
+
+const test = engineTest.extend({
+  comparePdfs: ({ app, importFile }, use) =>
+    use(async (original, revised) =>
+      app.engine.runQuery(compareQuery, await importFile(original), null, {
+        attachments: [await importFile(revised)],
+      }),
+    ),
+});
+
+const contract = await createContract(CLAUSES);
+const raisedRent = await createContract([
+  "The rent is 950 euros",
+  ...CLAUSES.slice(1),
+]);
+
+test("a changed word is one change, located on its page", async ({
+  comparePdfs,
+}) => {
+  const comparison = await comparePdfs(contract, raisedRent);
+
+  expect(summarizeChanges(comparison)).toEqual([
+    ["textReplaced", "900", "950"],
+  ]);
+  expect(comparison.changes[0].revised.areas).toMatchObject([
+    {
+      pageIndex: 0,
+      rect: { x: expect.closeTo(110, 0), w: expect.closeTo(20, 0) },
+    },
+  ]);
+});
+
+test("an inserted page does not mark the renumbered pages after it", async ({
+  comparePdfs,
+}) => {
+  const comparison = await comparePdfs(
+    contract,
+    await createContract(["A new cover", ...CLAUSES]),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([
+    ["pageAdded", "", "A new cover"],
+  ]);
+  expect(comparison.pagePairs.map(({ original }) => original)).toEqual([
+    null,
+    0,
+    1,
+    2,
+  ]);
+});
+
+test("a removed page is one change", async ({ comparePdfs }) => {
+  const comparison = await comparePdfs(
+    contract,
+    await createContract(CLAUSES.slice(0, 2)),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([
+    ["pageRemoved", CLAUSES[2], ""],
+  ]);
+});
+
+test("words that only flowed to the next line or page are not changes", async ({
+  comparePdfs,
+}) => {
+  const revised = await createContract([
+    "The monthly rent is",
+    "900 euros Pets are wel-\ncome here",
+    CLAUSES[2],
+  ]);
+
+  expect(summarizeChanges(await comparePdfs(contract, revised))).toEqual([
+    ["textAdded", "", "monthly"],
+  ]);
+});
+
+test("a drawing on a page with unchanged text is found", async ({
+  comparePdfs,
+}) => {
+  const revised = await createContract(CLAUSES, (page) =>
+    drawRedBox(page, 100, 200, 50, 50),
+  );
+
+  expect((await comparePdfs(contract, revised)).changes).toMatchObject([
+    {
+      kind: "visual",
+      revised: {
+        anchor: {
+          pageIndex: 2,
+          rect: { x: expect.closeTo(100, -1), y: expect.closeTo(350, -1) },
+        },
+      },
+    },
+  ]);
+});
+
+test("in displaced scans, only the inserted page and the changed digit are marked", async ({
+  comparePdfs,
+}) => {
+  const original = await createScannedPdf([{ lines: CLAUSES }]);
+  const revised = await createScannedPdf([
+    { lines: ["A new cover"] },
+    { lines: ["The rent is 940 euros", ...CLAUSES.slice(1)], offset: 3 },
+  ]);
+
+  expect((await comparePdfs(original, revised)).changes).toMatchObject([
+    { kind: "pageAdded", revised: { anchor: { pageIndex: 0 } } },
+    {
+      kind: "visual",
+      original: {
+        anchor: {
+          rect: { x: expect.closeTo(116, -1), w: expect.closeTo(10, -1) },
+        },
+      },
+    },
+  ]);
+});
+
+test("the report of equal files says so", async ({ runTool }) => {
+  const { bytes, report } = await runTool("compare", [
+    contract,
+    await createContract(CLAUSES),
+  ]);
+
+  expect(report).toEqual({ changeCount: 0 });
+  expect(await readPageTexts(bytes)).toEqual([
+    expect.stringContaining("No differences found"),
+  ]);
+});
+
+test("the report lists the change, shows only its pages and keeps the password", async ({
+  runTool,
+}) => {
+  const password = "secret";
+
+  const { bytes } = await runTool(
+    "compare",
+    [contract, await encryptPdf(raisedRent, password)],
+    {},
+    { password },
+  );
+
+  await expect(openPdf(bytes)).rejects.toMatchObject({
+    name: "PasswordException",
+  });
+  expect(await readPageTexts(bytes, password)).toEqual([
+    expect.stringMatching(/1 change.*− 900 \+ 950/),
+    expect.stringMatching(/900 euros.*950 euros/),
+  ]);
+});

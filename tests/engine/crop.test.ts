@@ -1,0 +1,107 @@
+import { PDFDocument, PDFString } from "pdf-lib";
+import { createNumberedPdf } from "../support/createPdf";
+import { dumpPdfObjects } from "../support/dumpPdfObjects";
+import { expectWithinOnePoint, findRedRect } from "../support/editOps";
+import { expect, test } from "../support/engineTest";
+import {
+  addAnnotation,
+  AWKWARD_PAGE_NUMBERS,
+  createAwkwardPdf,
+  createSinglePagePdf,
+} from "../support/layoutFixtures";
+import { readPages, readPageTexts } from "../support/readPdf";
+
+const TOP_HALF = { x: 0, y: 0, w: 1, h: 0.5 };
+
+async function readPageHeights(bytes) {
+  return (await readPages(bytes)).map(
+    (page) => page.getViewport({ scale: 1 }).height,
+  );
+}
+
+async function restorePageBox(bytes) {
+  const document = await PDFDocument.load(bytes);
+  document.getPage(0).setMediaBox(0, 0, 400, 600);
+  document.getPage(0).setCropBox(0, 0, 400, 600);
+  return document.save();
+}
+
+test("a box keeps the same area of rotated, offset and scaled pages", async ({
+  runTool,
+}) => {
+  const box = { x: 0.2, y: 0.15, w: 0.5, h: 0.5 };
+
+  const { bytes } = await runTool(
+    "crop",
+    [await createAwkwardPdf({ hasRedBox: true })],
+    { box },
+  );
+
+  for (const pageNumber of AWKWARD_PAGE_NUMBERS)
+    expectWithinOnePoint(await findRedRect(bytes, { pageNumber }), {
+      x: 20,
+      y: 10,
+      w: 100,
+      h: 50,
+    });
+});
+
+test("trimming leaves the padding around the content", async ({ runTool }) => {
+  const { bytes } = await runTool(
+    "crop",
+    [await createAwkwardPdf({ hasRedBox: true })],
+    { padding: 10 },
+  );
+
+  for (const pageNumber of AWKWARD_PAGE_NUMBERS)
+    expectWithinOnePoint(await findRedRect(bytes, { pageNumber }), {
+      x: 10.5,
+      y: 10.5,
+      w: 100,
+      h: 50,
+    });
+  expect(Math.max(...(await readPageHeights(bytes)))).toBeLessThan(73);
+});
+
+test("trimming keeps a blank page whole", async ({ runTool }) => {
+  const { bytes } = await runTool("crop", [await createSinglePagePdf()]);
+
+  expect(await readPageHeights(bytes)).toEqual([600]);
+});
+
+test("trimming a long file in parallel crops every page to its own text", async ({
+  runTool,
+}) => {
+  const input = await createNumberedPdf("A", 50);
+
+  const { bytes } = await runTool("crop", [input]);
+
+  expect(await readPageTexts(bytes)).toEqual(await readPageTexts(input));
+  expect(Math.max(...(await readPageHeights(bytes)))).toBeLessThan(70);
+});
+
+test("only the chosen page is cropped", async ({ runTool }) => {
+  const { bytes } = await runTool("crop", [await createNumberedPdf("A", 3)], {
+    box: TOP_HALF,
+    pageRanges: "2",
+  });
+
+  expect(await readPageHeights(bytes)).toEqual([792, 396, 792]);
+});
+
+test("text and notes outside the box leave the file", async ({ runTool }) => {
+  const input = await createSinglePagePdf((page) => {
+    page.drawText("Label", { x: 50, y: 500 });
+    page.drawText("Receipt", { x: 50, y: 100 });
+    addAnnotation(page, {
+      Subtype: "Text",
+      Rect: [50, 50, 70, 70],
+      Contents: PDFString.of("private note"),
+    });
+  });
+
+  const { bytes } = await runTool("crop", [input], { box: TOP_HALF });
+
+  expect(await readPageTexts(await restorePageBox(bytes))).toEqual(["Label"]);
+  expect(await dumpPdfObjects(bytes)).not.toContain("private note");
+});

@@ -1,0 +1,88 @@
+import { PDFDocument, PDFHexString, PDFName } from "pdf-lib";
+import { setEntries } from "../support/createLinkedPdf";
+import { createNumberedPdf } from "../support/createPdf";
+import { dumpPdfObjects } from "../support/dumpPdfObjects";
+import { encryptPdf } from "../support/encryptPdf";
+import { expect, test } from "../support/engineTest";
+import { createSinglePagePdf } from "../support/layoutFixtures";
+import { openPdf, readPageTexts } from "../support/readPdf";
+
+const PASSWORD = "contraseña";
+const twoPages = await createNumberedPdf("A", 2);
+const encryptedPages = await encryptPdf(twoPages, PASSWORD);
+
+// One tool for each way of writing an output.
+for (const toolId of ["page-numbers", "n-up", "crop"]) {
+  test(`${toolId} keeps the password`, async ({ runTool }) => {
+    const { bytes } = await runTool(
+      toolId,
+      [encryptedPages],
+      {},
+      { password: PASSWORD },
+    );
+
+    await expect(openPdf(bytes)).rejects.toMatchObject({
+      name: "PasswordException",
+    });
+    expect((await readPageTexts(bytes, PASSWORD))[0]).toContain("A1");
+  });
+
+  test(`${toolId} refuses a form that exists only as XFA`, async ({
+    runTool,
+  }) => {
+    const input = await createSinglePagePdf((_page, { catalog }) =>
+      setEntries(catalog, {
+        NeedsRendering: true,
+        AcroForm: { Fields: [], XFA: [] },
+      }),
+    );
+
+    await expect(runTool(toolId, [input])).rejects.toMatchObject({
+      code: "XFA_ONLY_FORM",
+    });
+  });
+}
+
+for (const useObjectStreams of [true, false]) {
+  test(`a rewrite keeps names, strings and small numbers, with useObjectStreams ${useObjectStreams}`, async ({
+    runTool,
+  }) => {
+    const document = await PDFDocument.load(twoPages);
+    const values = [
+      [PDFName.of("\xcb\xce")],
+      [PDFName.of("\xba\xda")],
+      [0.00048828125],
+      [PDFHexString.of("410D42")],
+    ];
+    setEntries(document.catalog, {
+      Values: values.map((value) =>
+        document.context.register(document.context.obj(value)),
+      ),
+    });
+
+    const { bytes } = await runTool("edit-metadata", [
+      await document.save({ useObjectStreams }),
+    ]);
+
+    expect(await dumpPdfObjects(bytes)).toContain(
+      "[ /#CB#CE ]\n[ /#BA#DA ]\n[ 0.0004882813 ]\n[ (A\\rB) ]",
+    );
+  });
+}
+
+test("a file with a wrong cross-reference offset is repaired before it is stamped", async ({
+  runTool,
+}) => {
+  const text = Buffer.from(
+    await (await PDFDocument.load(twoPages)).save({ useObjectStreams: false }),
+  ).toString("latin1");
+  const input = Buffer.from(
+    text.replace(/startxref\n\d+/, "startxref\n7"),
+    "latin1",
+  );
+
+  const { bytes } = await runTool("page-numbers", [input]);
+
+  expect(await readPageTexts(bytes)).toEqual(["A1 1", "A2 2"]);
+  expect(bytes.toString("latin1").match(/startxref/g)).toHaveLength(1);
+});
