@@ -33,7 +33,7 @@ function joinLines(lines: readonly Line[]): SourcedSentence {
   const sources = lines.map(({ pageIndex, start, end, text: lineText }) => {
     const ending = text.slice(-2);
     if (!WRAPPED_WORD.test(ending))
-      text += UNSPACED_END.test(ending) ? "" : " ";
+      text += text === "" || UNSPACED_END.test(ending) ? "" : " ";
     else if (/^\p{Ll}/u.test(lineText)) text = text.slice(0, -1);
     const offset = text.length;
     text += lineText;

@@ -153,7 +153,9 @@ export class SpeechPlayer {
 
   private showSentence(sentence: Sentence): void {
     const part = sentence.parts
-      .filter(({ start }) => start <= this.position.offset)
+      .filter(
+        ({ start }, index) => index === 0 || start <= this.position.offset,
+      )
       .pop();
     if (part)
       this.store.setState({ sentence, part, pageIndex: part.pageIndex });
