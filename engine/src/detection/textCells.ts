@@ -13,6 +13,8 @@ import type { InkMask } from "./InkMask";
 const FILL_IN_RULE = /_{2,}|\.{4,}|…{2,}/g;
 /** In font sizes. Justified text stays below it. */
 const MAX_WORD_GAP = 1;
+/** Spaces, and glyphs with no Unicode value, such as a symbol font's bullet, which cannot be written again. */
+const SKIPPED_CHARACTER = /[ \p{Co}\p{Cc}\ufffd]/u;
 const ONLY_DOTS = /^[. ]+$/;
 
 /** A line of upright, visible text, or the part of one that has its own table cell, colour or weight. */
@@ -69,7 +71,9 @@ function listCharacters(
     const run = lineRuns.find(
       ({ start, end }) => textIndex >= start && textIndex < end,
     );
-    return rect && run && character !== " " ? { textIndex, rect, run } : [];
+    return rect && run && !SKIPPED_CHARACTER.test(character)
+      ? { textIndex, rect, run }
+      : [];
   });
   return characters.sort((first, second) => first.rect.x - second.rect.x);
 }

@@ -2,7 +2,7 @@ import { LineBreaker } from "linebreak";
 import type { Cluster } from "./Font";
 import type { ShapedParagraph } from "./shapeParagraph";
 
-const THAI_PAIR = /^\p{sc=Thai}{2}$/u;
+const THAI_PHRASE = /\p{sc=Thai}+/gu;
 
 export function getTotalAdvance(clusters: readonly Cluster[]): number {
   return clusters.reduce((total, { advance }) => total + advance, 0);
@@ -13,11 +13,11 @@ function findBreakIndexes(text: string): Set<number> {
   const breakIndexes = new Set(
     Array.from(new LineBreaker(text), ({ position }) => position),
   );
-  for (const { index } of new Intl.Segmenter("th", {
-    granularity: "word",
-  }).segment(text)) {
-    if (THAI_PAIR.test(text.slice(index - 1, index + 1)))
-      breakIndexes.add(index);
+  for (const phrase of text.matchAll(THAI_PHRASE)) {
+    const [, ...laterWords] = new Intl.Segmenter("th", {
+      granularity: "word",
+    }).segment(phrase[0]);
+    for (const word of laterWords) breakIndexes.add(phrase.index + word.index);
   }
   return breakIndexes;
 }
