@@ -5,6 +5,7 @@ import { BROWSER_ENVIRONMENT } from "../system/browserEnvironment";
 import type { EngineBrowser } from "./EngineBrowser";
 
 const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
   "chromium",
   "chromium-browser",
   "google-chrome",

@@ -1,10 +1,4 @@
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  writeFileSync,
-} from "node:fs";
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { LICENSES_ASSET } from "@sheaf/common/model/LicenseNotice";
 import {
@@ -17,9 +11,10 @@ import {
   getAssetFileName,
   ROOT_DIRECTORY,
 } from "./assetPaths";
-import { bundleScript } from "./bundleScript";
+import { bundleScript, bundleScripts } from "./bundleScript";
 import { collectLicenses } from "./collectLicenses";
 import { createEnginePage } from "./createEnginePage";
+import { getSourceFingerprint } from "./getSourceFingerprint";
 import { STATIC_ASSETS } from "./staticAssets";
 
 interface Asset {
@@ -28,6 +23,7 @@ interface Asset {
 }
 
 const SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, "engine/src");
+const FINGERPRINT_FILE = "sourceFingerprint.txt";
 
 async function buildPage(): Promise<Asset> {
   const script = await bundleScript(
@@ -40,17 +36,18 @@ async function buildPage(): Promise<Asset> {
 }
 
 /** Bundles each file of `directory` as a separate entry point. */
-function buildEntries(
+async function buildEntries(
   directory: string,
   getAssetName: (entryName: string) => string,
   globalName?: string,
-): Promise<Asset>[] {
-  const entryDirectory = path.join(SOURCE_DIRECTORY, directory);
-  return readdirSync(entryDirectory).map(async (fileName) => ({
-    name: getAssetName(path.parse(fileName).name),
-    content: Buffer.from(
-      await bundleScript(path.join(entryDirectory, fileName), globalName),
-    ),
+): Promise<Asset[]> {
+  const bundles = await bundleScripts(
+    path.join(SOURCE_DIRECTORY, directory, "*.ts"),
+    globalName,
+  );
+  return bundles.map((bundle) => ({
+    name: getAssetName(path.parse(bundle.path).name),
+    content: Buffer.from(bundle.contents),
   }));
 }
 
@@ -79,22 +76,36 @@ function createManifest(assets: Asset[]): Buffer {
   );
 }
 
-// Rewriting an unchanged file would make a running Metro reload the app.
-function writeIfChanged(fileName: string, content: Buffer): void {
-  const outputPath = path.join(ASSET_DIRECTORY, fileName);
-  if (existsSync(outputPath) && readFileSync(outputPath).equals(content))
-    return;
-  writeFileSync(outputPath, content);
+function hasContent(fileName: string, content: Buffer): boolean {
+  const filePath = path.join(ASSET_DIRECTORY, fileName);
+  return existsSync(filePath) && readFileSync(filePath).equals(content);
 }
 
-const bundles = await Promise.all([
-  buildPage(),
-  ...buildEntries("workers", getWorkerAssetName),
-  ...buildEntries("webview/modules", getModuleAssetName, PAGE_MODULE_GLOBAL),
-]);
-const assets = [...bundles, ...readStaticAssets(), createLicenseList()];
+// Rewriting an unchanged file would make a running Metro reload the app.
+function writeIfChanged(fileName: string, content: Buffer): void {
+  if (!hasContent(fileName, content))
+    writeFileSync(path.join(ASSET_DIRECTORY, fileName), content);
+}
 
-mkdirSync(ASSET_DIRECTORY, { recursive: true });
-for (const { name, content } of assets)
-  writeIfChanged(getAssetFileName(name), content);
-writeIfChanged("engineAssets.ts", createManifest(assets));
+async function buildAssets(): Promise<void> {
+  const bundles = await Promise.all([
+    buildPage(),
+    buildEntries("workers", getWorkerAssetName),
+    buildEntries("webview/modules", getModuleAssetName, PAGE_MODULE_GLOBAL),
+  ]);
+  const assets = [
+    ...bundles.flat(),
+    ...readStaticAssets(),
+    createLicenseList(),
+  ];
+  mkdirSync(ASSET_DIRECTORY, { recursive: true });
+  for (const { name, content } of assets)
+    writeIfChanged(getAssetFileName(name), content);
+  writeIfChanged("engineAssets.ts", createManifest(assets));
+}
+
+const fingerprint = Buffer.from(getSourceFingerprint());
+if (!hasContent(FINGERPRINT_FILE, fingerprint)) {
+  await buildAssets();
+  writeIfChanged(FINGERPRINT_FILE, fingerprint);
+}

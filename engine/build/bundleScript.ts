@@ -1,13 +1,14 @@
-import { build } from "esbuild";
+import { build, type OutputFile } from "esbuild";
 import { classicOfficeWorkers } from "./classicOfficeWorkers";
 
-/** Bundles a classic script: WebKit loads no module script from file://. */
-export async function bundleScript(
-  entryPath: string,
+/** Bundles each matching file as a classic script: WebKit loads no module script from file://. */
+export async function bundleScripts(
+  entryGlob: string,
   globalName?: string,
-): Promise<string> {
+): Promise<OutputFile[]> {
   const { outputFiles } = await build({
-    entryPoints: [entryPath],
+    entryPoints: [entryGlob],
+    outdir: ".",
     globalName,
     bundle: true,
     minify: true,
@@ -22,5 +23,13 @@ export async function bundleScript(
     plugins: [classicOfficeWorkers],
     logLevel: "error",
   });
-  return outputFiles.map((file) => file.text).join("");
+  return outputFiles;
+}
+
+export async function bundleScript(
+  entryPath: string,
+  globalName?: string,
+): Promise<string> {
+  const bundles = await bundleScripts(entryPath, globalName);
+  return bundles.map((bundle) => bundle.text).join("");
 }
