@@ -5,6 +5,22 @@ import { loadSubstituteFonts, readFieldValues } from "./substituteFonts";
 
 const REPAIR_BAKE_APPEARANCES = 1;
 
+function hasStaleFields({ runtime, pointer }: PdfDocument): boolean {
+  return runtime.fn.EPDFForm_GetNeedAppearances(pointer);
+}
+
+/** `document` must not be the shared one. */
+export async function redrawStaleFields(document: PdfDocument): Promise<void> {
+  if (!hasStaleFields(document)) return;
+  for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++)
+    await loadSubstituteFonts(readFieldValues(document, pageIndex));
+  document.runtime.fn.EPDFForm_Repair(
+    document.pointer,
+    REPAIR_BAKE_APPEARANCES,
+    NULL_PTR,
+  );
+}
+
 /** A private copy, because the shared document must stay unmodified. */
 const getRedrawnDocument = cachePerFile(
   async (file, context) => {
@@ -12,13 +28,7 @@ const getRedrawnDocument = cachePerFile(
       await getFileBytes(file, context),
       file.password,
     );
-    for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++)
-      await loadSubstituteFonts(readFieldValues(document, pageIndex));
-    document.runtime.fn.EPDFForm_Repair(
-      document.pointer,
-      REPAIR_BAKE_APPEARANCES,
-      NULL_PTR,
-    );
+    await redrawStaleFields(document);
     return document;
   },
   (document) => document.close(),
@@ -33,8 +43,7 @@ export const getDisplayDocument: typeof getOpenDocument = async (
   context,
 ) => {
   const document = await getOpenDocument(file, context);
-  if (document.runtime.fn.EPDFForm_GetNeedAppearances(document.pointer))
-    return getRedrawnDocument(file, context);
+  if (hasStaleFields(document)) return getRedrawnDocument(file, context);
   document.trimMemory();
   return document;
 };

@@ -14,6 +14,7 @@ import {
   listMarkupAnnotations,
 } from "../pdf/annotations/markupAnnotations";
 import { eraseReplacedText } from "../pdf/eraseReplacedText";
+import { redrawStaleFields } from "../pdf/getDisplayDocument";
 import { getOpenDocument } from "../pdf/PdfDocument";
 import { withDocument } from "../pdf/withDocument";
 import { layoutText } from "../text/layoutText";
@@ -52,7 +53,8 @@ export const editorQueries: WorkerFunctions = {
     withDocument(
       await getFileBytes(file, context),
       file.password,
-      (document) => {
+      async (document) => {
+        await redrawStaleFields(document);
         hideAnnotations(
           document,
           params.pageIndex,
