@@ -1,12 +1,13 @@
-import { PdfName, PdfStream, type PDF } from "@libpdf/core";
+import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
 import { strFromU8 } from "fflate";
 import { deflateBytes } from "../../images/embedRaster";
-import { listContainers } from "../../pdf/content/objectGraph";
+import { getChild, listContainers } from "../../pdf/content/objectGraph";
 import {
   decodeStream,
   readArray,
   resolveObject,
 } from "../../pdf/objects/readObjects";
+import { trimFontTables } from "./trimFontTables";
 
 const GENERAL_FILTERS = [
   "FlateDecode",
@@ -43,10 +44,16 @@ function isArchivalMetadata(stream: PdfStream): boolean {
   );
 }
 
-async function deflateStream(pdf: PDF, stream: PdfStream): Promise<void> {
+async function deflateStream(
+  pdf: PDF,
+  stream: PdfStream,
+  isFont: boolean,
+): Promise<void> {
   try {
     const decoded = decodeStream(pdf, stream);
-    const data = await deflateBytes(decoded.slice());
+    const data = await deflateBytes(
+      (isFont ? trimFontTables(decoded) : decoded).slice(),
+    );
     if (decoded.length === 0 || data.length >= stream.data.length) return;
     stream.setData(data);
     stream.set("Filter", PdfName.FlateDecode);
@@ -55,11 +62,21 @@ async function deflateStream(pdf: PDF, stream: PdfStream): Promise<void> {
   }
 }
 
-/** Deflates the streams that are uncompressed or poorly compressed. */
+/** Deflates fonts without their unused tables, and any stream that is poorly compressed. */
 export async function compactStreams(pdf: PDF): Promise<void> {
-  for (const stream of listContainers(pdf)) {
-    if (!(stream instanceof PdfStream)) continue;
-    if (isPoorlyCompressed(pdf, stream) && !isArchivalMetadata(stream))
-      await deflateStream(pdf, stream);
+  const dicts = listContainers(pdf).filter((dict) => dict instanceof PdfDict);
+  const fonts = new Set(
+    dicts.map(
+      (dict) =>
+        getChild(pdf, dict, "FontFile2") ?? getChild(pdf, dict, "FontFile3"),
+    ),
+  );
+  for (const stream of dicts.filter((dict) => dict instanceof PdfStream)) {
+    const isFont = fonts.has(stream);
+    if (
+      isFont ||
+      (isPoorlyCompressed(pdf, stream) && !isArchivalMetadata(stream))
+    )
+      await deflateStream(pdf, stream, isFont);
   }
 }

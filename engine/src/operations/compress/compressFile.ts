@@ -15,6 +15,7 @@ import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
 import { writeChunks } from "../../worker/writeChunks";
 import { compactStreams } from "./compactStreams";
+import { dropAuthoringData } from "./dropAuthoringData";
 import {
   LEVEL_SETTINGS,
   TARGET_SIZE_STEPS,
@@ -24,8 +25,6 @@ import { listImages } from "./listImages";
 import { mergeDuplicates } from "./mergeDuplicates";
 import { recompressImages } from "./recompressImages";
 
-/** Thumbnails, an editor's private copy of the artwork, and the editing history of each picture. */
-const AUTHORING_KEYS = ["Thumb", "PieceInfo", "Alternates", "Metadata"];
 const A4_LONG_SIDE = 842;
 const MAX_PASS_COUNT = Math.ceil(Math.log2(TARGET_SIZE_STEPS.length + 1));
 
@@ -53,9 +52,7 @@ async function compressStructure(pdf: PDF): Promise<ResourceUse[][]> {
   const usesByPage = listUsesByPage(pdf);
   const uses = usesByPage.flat();
   dropUnusedResources(pdf, uses);
-  const pages = pdf.getPages().map(({ dict }) => dict);
-  for (const dict of new Set([...pages, ...uses.map((use) => use.resource)]))
-    for (const key of AUTHORING_KEYS) dict.delete(key);
+  dropAuthoringData(pdf, new Set(uses.map(({ resource }) => resource)));
   await compactStreams(pdf);
   return usesByPage;
 }

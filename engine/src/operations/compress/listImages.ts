@@ -4,10 +4,15 @@ import type { Size } from "@sheaf/common/geometry/types";
 import { getChild, isImage } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
 import { getResolver, resolveObject } from "../../pdf/objects/readObjects";
-import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
+import {
+  readPageGeometry,
+  toBoxRect,
+} from "../../pdf/objects/readPageGeometry";
 
 /** A smaller image cannot save more than a JPEG's headers cost. */
 const MIN_IMAGE_BYTES = 1500;
+const MIN_SCAN_COVERAGE = 0.9;
+const A5_LONG_SIDE = 595;
 
 export type ImageKind = "color" | "softMask" | "bilevel";
 
@@ -17,7 +22,7 @@ export interface DrawnImage {
   original: PdfStream;
   kind: ImageKind;
   pixelSize: Size;
-  /** In points: the largest extent of each side wherever it is drawn. */
+  /** In points: the largest extent of each side wherever it is drawn. Infinite if unknown. */
   drawnSize: Size;
   /** The first page that draws it. */
   pageIndex: number;
@@ -43,14 +48,26 @@ function getKind(pdf: PDF, { resource, category }: ResourceUse): ImageKind {
   return category ? "color" : "softMask";
 }
 
+/** Scanners sometimes declare a page the size of a card, whose text 72 dpi would destroy. */
+function getScanScale({ width, height }: Size, geometry: PageGeometry): number {
+  const { w, h } = toBoxRect(geometry.cropBox);
+  const fillsPage = width * height >= MIN_SCAN_COVERAGE * w * h;
+  return fillsPage ? A5_LONG_SIDE / Math.max(w, h) : 0;
+}
+
 function getDrawnSize(
   { matrix: [a, b, c, d], container }: ResourceUse,
+  geometry: PageGeometry,
   pointsPerUnit: number,
 ): Size {
-  const isPlacementKnown =
-    container?.kind !== "glyph" && container?.kind !== "appearance";
-  const scale = isPlacementKnown ? pointsPerUnit : Number.MAX_SAFE_INTEGER;
-  return { width: Math.hypot(a, b) * scale, height: Math.hypot(c, d) * scale };
+  if (container?.kind === "glyph" || container?.kind === "appearance")
+    return { width: Infinity, height: Infinity };
+  const [width, height] = [Math.hypot(a, b), Math.hypot(c, d)];
+  const scale = Math.max(
+    pointsPerUnit,
+    getScanScale({ width, height }, geometry),
+  );
+  return { width: width * scale, height: height * scale };
 }
 
 /** Returns each image that can be recompressed once, however often it is drawn. */
@@ -65,7 +82,11 @@ export function listImages(
     for (const use of uses) {
       const stream = use.resource;
       if (!(stream instanceof PdfStream) || !isImage(pdf, stream)) continue;
-      const { width, height } = getDrawnSize(use, getPointsPerUnit(geometry));
+      const { width, height } = getDrawnSize(
+        use,
+        geometry,
+        getPointsPerUnit(geometry),
+      );
       const image = images.get(stream) ?? {
         stream,
         original: new PdfStream(stream, stream.data),
