@@ -1,4 +1,5 @@
 import { editorViews } from "../editor/editorViews";
+import { privacyViews } from "../privacy/privacyViews";
 import { toPdfViews } from "../toPdf/toPdfViews";
 import { viewerViews } from "../viewer/viewerViews";
 import { pageToolViews } from "../pages/pageToolViews";
@@ -9,6 +10,7 @@ export const TOOL_VIEWS: ToolViews = {
   ...pageToolViews,
   ...editorViews,
   ...layoutViews,
+  ...privacyViews,
   ...toPdfViews,
   ...viewerViews,
 };

@@ -11,6 +11,7 @@ import { jobs } from "./jobs";
 import { layout } from "./layout";
 import { pageCanvas } from "./pageCanvas";
 import { pages } from "./pages";
+import { privacy } from "./privacy";
 import { settings } from "./settings";
 import { signatures } from "./signatures";
 import { tool } from "./tool";
@@ -32,6 +33,7 @@ export const en = {
   layout,
   pageCanvas,
   pages,
+  privacy,
   settings,
   signatures,
   tool,

@@ -11,8 +11,8 @@ import { useStartJob } from "../../jobs/hooks/useStartJob";
 import { InputOrderSheet } from "../../tools/components/InputOrderSheet";
 import { OptionFields } from "../../tools/components/OptionFields";
 import { useToolStrings } from "../../tools/hooks/useToolStrings";
+import { DiscardGuard } from "../../../common/components/DiscardGuard";
 import { CornerEditor } from "./CornerEditor";
-import { DiscardGuard } from "./DiscardGuard";
 import { ScanControls } from "./ScanControls";
 import { ScanPager } from "./ScanPager";
 import type { ScanPanel, ScanProps } from "./ScanProps";
@@ -99,7 +99,12 @@ export function ScanReview(props: ScanProps): ReactElement {
           names={["pageSize"]}
         />
       </Sheet>
-      <DiscardGuard hasUnsavedPages={snapshot !== savedSnapshot} />
+      <DiscardGuard
+        isActive={snapshot !== savedSnapshot}
+        title={t("toPdf.scan.discardTitle")}
+        message={t("toPdf.scan.discardMessage")}
+        confirmLabel={t("toPdf.scan.discard")}
+      />
     </>
   );
 }

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "../../../common/components/Notice";
+import { OptionFields } from "../../tools/components/OptionFields";
+import type { ToolViewProps } from "../../tools/ToolView";
+
+export function ProtectForm({ tool, form, file }: ToolViewProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <OptionFields tool={tool} form={form} inputs={[file]} />
+      <Notice
+        tone="info"
+        icon="key-outline"
+        title={t("privacy.protect.noticeTitle")}
+        message={t("privacy.protect.noticeMessage")}
+      />
+    </>
+  );
+}
+
+export function UnlockForm({ tool, form, file }: ToolViewProps): ReactElement {
+  const { t } = useTranslation();
+  if (file.encrypted)
+    return <OptionFields tool={tool} form={form} inputs={[file]} />;
+  return (
+    <Notice
+      tone="info"
+      icon="lock-open-variant-outline"
+      title={t("errors.NOT_ENCRYPTED.title")}
+      message={t("errors.NOT_ENCRYPTED.message")}
+    />
+  );
+}

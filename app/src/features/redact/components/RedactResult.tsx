@@ -1,0 +1,67 @@
+import { formatPageRanges } from "@sheaf/common/pages/formatPageRanges";
+import { redactReportSchema } from "@sheaf/common/tools/privacy/redactTool";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "../../../common/components/Notice";
+import type { ResultDetailsProps } from "../../tools/ToolView";
+
+function PagesWarning({
+  kind,
+  pageIndexes,
+}: {
+  kind: "unsearched" | "rasterized";
+  pageIndexes: number[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (pageIndexes.length === 0) return null;
+  const pages = formatPageRanges(
+    [...pageIndexes].sort((first, second) => first - second),
+  );
+  return (
+    <Notice
+      tone="warning"
+      title={t(`privacy.redact.${kind}.title`, {
+        count: pageIndexes.length,
+        pages,
+      })}
+      message={t(`privacy.redact.${kind}.message`)}
+    />
+  );
+}
+
+export function RedactResult({
+  entry,
+}: ResultDetailsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: report } = redactReportSchema.safeParse(entry.report);
+  if (!report) return null;
+  const { markCount, removedAttachmentCount } = report;
+  return (
+    <>
+      <PagesWarning
+        kind="unsearched"
+        pageIndexes={report.unsearchedPageIndexes}
+      />
+      <Notice
+        tone="success"
+        icon="shield-check-outline"
+        title={t("privacy.redact.removed", { count: markCount })}
+        message={t("privacy.redact.verified")}
+      />
+      <PagesWarning
+        kind="rasterized"
+        pageIndexes={report.rasterizedPageIndexes}
+      />
+      {removedAttachmentCount > 0 && (
+        <Notice
+          tone="info"
+          icon="paperclip"
+          title={t("privacy.redact.attachments.title", {
+            count: removedAttachmentCount,
+          })}
+          message={t("privacy.redact.attachments.message")}
+        />
+      )}
+    </>
+  );
+}
