@@ -1,3 +1,4 @@
+import { getBoundingRect, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
@@ -22,12 +23,15 @@ export interface TouchSession {
   start: Point;
   owner: "canvas" | "handler" | "none";
   isTap: boolean;
+  /** The distance between the first two fingers; 0 with one finger. */
+  span: number;
 }
 
 export const IDLE_SESSION: TouchSession = {
   start: { x: 0, y: 0 },
   owner: "canvas",
   isTap: false,
+  span: 0,
 };
 
 interface CanvasGestureOptions {
@@ -37,6 +41,26 @@ interface CanvasGestureOptions {
   onPanStart(): void;
   onTap(point: Point): void;
   onLongPress: ((point: Point) => void) | undefined;
+}
+
+function getSpan([first, second]: Point[]): number {
+  "worklet";
+  return first && second
+    ? Math.hypot(first.x - second.x, first.y - second.y)
+    : 0;
+}
+
+/** Unlike Gesture.Pinch this has no activation threshold, so the page stays under the fingers. */
+function applyPinch(
+  motion: CanvasMotion,
+  touches: Point[],
+  previousSpan: number,
+): void {
+  "worklet";
+  const viewport = getViewport(motion);
+  const focus = getRectCenter(getBoundingRect(touches));
+  const zoom = (viewport.zoom * getSpan(touches)) / previousSpan;
+  setViewport(motion, zoomAround(motion.layout.get(), viewport, focus, zoom));
 }
 
 export function createCanvasGesture({
@@ -57,27 +81,42 @@ export function createCanvasGesture({
     .minDistance(TAP_SLOP)
     .averageTouches(true)
     .enableTrackpadTwoFingerGesture(true)
-    .onTouchesDown(({ numberOfTouches, changedTouches: [touch] }) => {
+    .onTouchesDown(({ allTouches }) => {
+      const [touch] = allTouches;
       const wasMoving = stopMomentum(motion);
       releaseToCanvas();
-      if (numberOfTouches > 1 || !touch) return;
+      if (allTouches.length > 1 || !touch) {
+        session.set({ ...IDLE_SESSION, span: getSpan(allTouches) });
+        scheduleOnRN(onPanStart);
+        return;
+      }
       const start = { x: touch.x, y: touch.y };
       const owner = handler?.onStart(start) ? "handler" : "canvas";
-      session.set({ start, owner, isTap: !wasMoving });
+      session.set({ start, owner, isTap: !wasMoving, span: 0 });
     })
-    .onTouchesMove(({ changedTouches: [touch] }) => {
+    .onTouchesMove(({ allTouches }) => {
+      const [touch] = allTouches;
       if (!touch) return;
-      const { start, owner, isTap } = session.get();
-      if (isTap && Math.hypot(touch.x - start.x, touch.y - start.y) > TAP_SLOP)
-        session.set({ start, owner, isTap: false });
+      const { start, owner, isTap, span } = session.get();
+      const distance = Math.hypot(touch.x - start.x, touch.y - start.y);
+      session.set({
+        start,
+        owner,
+        isTap: isTap && distance <= TAP_SLOP,
+        span: getSpan(allTouches),
+      });
+      if (span > 0 && allTouches.length > 1)
+        applyPinch(motion, allTouches, span);
       if (owner === "handler") handler?.onMove({ x: touch.x, y: touch.y });
     })
     .onTouchesUp(() => {
       const { start, owner, isTap } = session.get();
       const isConsumed = owner === "handler" && handler?.onEnd();
       if (isTap && !isConsumed) scheduleOnRN(onTap, start);
-      if (owner === "handler")
-        session.set({ start, owner: "none", isTap: false });
+      session.set({
+        ...IDLE_SESSION,
+        owner: owner === "handler" ? "none" : owner,
+      });
     })
     .onStart(() => scheduleOnRN(onPanStart))
     .onChange(({ changeX, changeY }) => {
@@ -90,13 +129,6 @@ export function createCanvasGesture({
     })
     .onFinalize(releaseToCanvas);
 
-  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
-    const viewport = getViewport(motion);
-    const focus = { x: focalX, y: focalY };
-    const zoom = viewport.zoom * scaleChange;
-    setViewport(motion, zoomAround(motion.layout.get(), viewport, focus, zoom));
-  });
-
   const longPress = Gesture.LongPress()
     .enabled(onLongPress !== undefined)
     .minDuration(LONG_PRESS_MS)
@@ -107,5 +139,5 @@ export function createCanvasGesture({
       scheduleOnRN(onLongPress, start);
     });
 
-  return Gesture.Simultaneous(pan, pinch, longPress);
+  return Gesture.Simultaneous(pan, longPress);
 }

@@ -35,6 +35,7 @@ function createEditor(
       ? record
       : undefined;
   const canvas = new PageCanvasController(pageSizes);
+  canvas.scrollToPage(params.pageIndex ?? 0);
   const lastObject = resumed?.objects.at(-1);
   if (lastObject) canvas.revealRect(lastObject.page - 1, lastObject.rect);
 
