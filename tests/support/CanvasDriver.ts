@@ -59,6 +59,22 @@ export class CanvasDriver {
     );
   }
 
+  /** Swipes `distance` pixels in 60 ms. The events carry their own times, so the speed is exact. */
+  async flingUp(distance) {
+    const startTime = Date.now() / 1000;
+    const types = ["touchStart", ...Array(6).fill("touchMove"), "touchEnd"];
+    for (const [step, type] of types.entries()) {
+      await this.phone.cdpSession.send("Input.dispatchTouchEvent", {
+        type,
+        timestamp: startTime + step / 100,
+        touchPoints:
+          type === "touchEnd"
+            ? []
+            : [{ x: 200, y: 600 - (distance * step) / 6 }],
+      });
+    }
+  }
+
   /** Spreads two fingers around `point` until they are `factor` times as far apart. */
   async pinchAt(point, factor) {
     const { x, y } = await this.toScreenPoint(point);

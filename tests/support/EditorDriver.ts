@@ -1,4 +1,6 @@
 import { CanvasDriver } from "./CanvasDriver";
+import { createFlatForm } from "./createFlatForm";
+import { test as flowTest } from "./flowTest";
 import { readPages } from "./readPdf";
 
 /** Operates the editor by touch. */
@@ -53,4 +55,28 @@ export class EditorDriver extends CanvasDriver {
     await this.phone.tapControl("Save");
     return (await this.phone.saveResult()).bytes;
   }
+}
+
+/** Flow tests that start in the editor, on the flat form, with the Text tool active. */
+export const test = flowTest.extend({
+  editor: async ({ phone }, use) =>
+    use(await EditorDriver.open(phone, await createFlatForm())),
+});
+
+/** Returns the text runs of a saved page, with their baselines in displayed points. */
+export async function readTextRuns(bytes, pageIndex = 0) {
+  const page = (await readPages(bytes))[pageIndex];
+  const { items } = await page.getTextContent();
+  return items
+    .filter(({ str }) => str.trim())
+    .map(({ str, transform, width, height }) => {
+      const [x, baseline] = page
+        .getViewport({ scale: 1 })
+        .convertToViewportPoint(transform[4], transform[5]);
+      return { text: str, x, baseline, right: x + width, fontSize: height };
+    });
+}
+
+export async function readAnnotations(bytes, pageIndex = 0) {
+  return (await readPages(bytes))[pageIndex].getAnnotations();
 }
