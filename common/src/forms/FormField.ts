@@ -42,6 +42,8 @@ export interface FormField<Widget extends FormWidget = FormWidget> {
   kind: FieldKind;
   /** The value in the file. */
   value: FieldValue;
+  /** Whether the file leaves it to the reader to draw the field. */
+  needsAppearance: boolean;
   isReadOnly: boolean;
   isRequired: boolean;
   isMultiline: boolean;

@@ -45,14 +45,17 @@ function getRoundFrameShapes(rect: Rect, style: WidgetStyle): Shape[] {
   return shapes;
 }
 
+export function isRoundWidget(field: FormField, style: WidgetStyle): boolean {
+  return field.kind === "radioGroup" && style.mark === "dot";
+}
+
 /** Returns the background and border of a widget that occupies `rect`. */
 export function getFrameShapes(
   field: FormField,
   style: WidgetStyle,
   rect: Rect,
 ): Shape[] {
-  if (field.kind === "radioGroup" && style.mark === "dot")
-    return getRoundFrameShapes(rect, style);
+  if (isRoundWidget(field, style)) return getRoundFrameShapes(rect, style);
   const { backgroundColor, borderColor } = style;
   const cellCount = (field.isComb && field.maxLength) || 1;
   const shapes: Shape[] = [];

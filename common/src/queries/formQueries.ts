@@ -18,12 +18,19 @@ export interface WidgetPreview extends Pick<
   missingCharacters: string[];
 }
 
+export interface WidgetLabel {
+  /** What the field asks for. */
+  label: string;
+  /** The answer that a radio button stands for. */
+  caption: string | null;
+}
+
 export const getFormQuery = defineQuery<null, PdfForm>("getForm");
 
 /** Returns the label of each widget on a page, by its annotationIndex. */
 export const getFieldLabelsQuery = defineQuery<
   { pageIndex: number },
-  Record<number, string>
+  Record<number, WidgetLabel>
 >("getFieldLabels");
 
 /** Returns one preview per widget of a field. */

@@ -1,50 +1,26 @@
-import { getRectCenter, getUnionRect } from "@sheaf/common/geometry/rects";
+import { findNearest } from "@sheaf/common/geometry/findNearest";
+import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import type { PageText } from "@sheaf/common/text/PageText";
-import { getRangeRects } from "@sheaf/common/text/textBoxes";
+import type { Phrase } from "./findPhrases";
 import { isOnSameRow } from "./sortByReadingOrder";
-
-/** The text between underscores and dot leaders. */
-const PHRASE = /[^\s_.](?:(?!_|\s?\.\s?\.).)*/g;
-/** Line numbers such as "1a" name nothing. */
-const WORD = /\p{L}{2}|\p{Lo}/u;
-const TRAILING_PUNCTUATION = /[\s:.$]+$/;
 
 /** In points. */
 const MAX_VERTICAL_GAP = 14;
 const MAX_CAPTION_GAP = 20;
 const ALIGNMENT_TOLERANCE = 12;
+const LINE_JOIN_TOLERANCE = 2;
 
 // A candidate's cost is its gap, weighted by how often forms put a label there.
 const LEFT_GAP_WEIGHT = 0.25;
 const MAX_LEFT_COST = 12;
-const BELOW_PENALTY = 4;
+const LEFT_PENALTY = 3;
+const BELOW_PENALTY = 8;
 const TOGGLE_PENALTY = MAX_CAPTION_GAP;
-
-export interface Phrase {
-  text: string;
-  rect: Rect;
-}
 
 interface LabelTarget {
   rect: Rect;
   /** Check boxes and radio buttons are usually captioned on their right. */
   isToggle: boolean;
-}
-
-export function findPhrases(pageText: PageText): Phrase[] {
-  return pageText.lines.flatMap((line) =>
-    [...line.text.matchAll(PHRASE)].flatMap(({ 0: text, index }) => {
-      const start = line.start + index;
-      const end = start + text.length;
-      const rects = getRangeRects(pageText, { start, end });
-      if (rects.length === 0 || !WORD.test(text)) return [];
-      return {
-        text: text.replace(TRAILING_PUNCTUATION, ""),
-        rect: getUnionRect(rects),
-      };
-    }),
-  );
 }
 
 function getRowCost(
@@ -61,7 +37,7 @@ function getRowCost(
   const gap = Math.max(0, rect.x - label.x - label.w);
   // The small remainder keeps the nearer of two distant labels cheaper.
   const cost = Math.min(gap * LEFT_GAP_WEIGHT, MAX_LEFT_COST + gap / 1000);
-  return isObstructed ? Infinity : cost;
+  return isObstructed ? Infinity : cost + LEFT_PENALTY;
 }
 
 function getColumnCost(label: Rect, { rect }: LabelTarget): number {
@@ -87,15 +63,21 @@ export function findPrintedLabel(
   widgetRects: Rect[],
 ): string | null {
   const rowRects = widgetRects.filter((rect) => isOnSameRow(rect, target.rect));
-  let best: { text: string | null; cost: number } = {
-    text: null,
-    cost: Infinity,
-  };
-  for (const { text, rect } of phrases) {
-    const cost = isOnSameRow(rect, target.rect)
-      ? getRowCost(rect, target, rowRects)
-      : getColumnCost(rect, target);
-    if (cost < best.cost) best = { text, cost };
-  }
-  return best.text;
+  const label = findNearest(
+    phrases,
+    ({ rect }) =>
+      isOnSameRow(rect, target.rect)
+        ? getRowCost(rect, target, rowRects)
+        : getColumnCost(rect, target),
+    Number.MAX_VALUE,
+  );
+  if (!label || isOnSameRow(label.rect, target.rect))
+    return label?.text ?? null;
+  // A column's heading often wraps.
+  const previousLine = phrases.find(
+    ({ rect }) =>
+      Math.hypot(rect.x - label.rect.x, rect.y + rect.h - label.rect.y) <
+      LINE_JOIN_TOLERANCE,
+  );
+  return previousLine ? `${previousLine.text} ${label.text}` : label.text;
 }

@@ -5,7 +5,10 @@ import type { AcroField } from "./AcroField";
 import { findAcroForm } from "./fieldEntries";
 
 /** Whether the file leaves it to the reader to draw `field`. */
-export function needsAppearance(pdf: PDF, field: AcroField): boolean {
+export function needsAppearance(
+  pdf: PDF,
+  field: Pick<AcroField, "kind" | "value" | "widgets">,
+): boolean {
   if (field.kind === "signature") return false;
   const areAllStale = findAcroForm(pdf)?.getBool(
     "NeedAppearances",

@@ -38,7 +38,7 @@ function isChecked(pdf: PDF, { dict, onState }: AcroWidget): boolean {
 export function readFieldValue(
   pdf: PDF,
   dict: PdfDict,
-  field: Omit<AcroField, "value">,
+  field: Omit<AcroField, "value" | "needsAppearance">,
 ): FieldValue {
   switch (field.kind) {
     case "text":

@@ -14,6 +14,7 @@ import {
   readInheritedText,
   readText,
 } from "./fieldEntries";
+import { needsAppearance } from "./needsAppearance";
 import { readChoiceOptions, readFieldValue } from "./readFieldValue";
 import { findWidgets, readWidgets } from "./readWidgets";
 
@@ -105,7 +106,12 @@ function readField(
     allowsMultiple: kind === "list" && hasFlag("multiSelect"),
     ...readFormat(pdf, findFieldDict(pdf, dict)),
   };
-  return { ...field, value: readFieldValue(pdf, dict, field) };
+  const value = readFieldValue(pdf, dict, field);
+  return {
+    ...field,
+    value,
+    needsAppearance: needsAppearance(pdf, { kind, widgets, value }),
+  };
 }
 
 /** Returns the fields that have a widget on `pages`, in the order of their /Annots. */

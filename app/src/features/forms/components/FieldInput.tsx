@@ -26,7 +26,7 @@ export function FieldInput(selection: FieldSelection): ReactElement {
   const editor = useEditor();
   const { canvas } = editor;
   const inputRef = useRef<TextInput>(null);
-  const label = useFieldLabel(selection);
+  const { label } = useFieldLabel(selection);
   const text = String(useFieldValue(field));
   const preview = useWidgetPreview(selection, text);
   const scale = useSettledScale(canvas, pageIndex);

@@ -35,13 +35,15 @@ const FieldMarker = memo(function FieldMarker({
   const { t } = useTranslation();
   const editor = useEditor();
   const { field, widget } = target;
+  const { label, caption } = useFieldLabel(target);
   const isToggle = isToggleField(field);
   return (
     <View
       accessible
       role={ROLE_BY_KIND[field.kind] ?? "button"}
       aria-label={joinCaption(
-        useFieldLabel(target) || field.name,
+        label || field.name,
+        caption,
         !isToggle && !field.isPassword && getValueText(field, value),
         field.isRequired && t("forms.required"),
       )}

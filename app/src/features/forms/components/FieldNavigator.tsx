@@ -85,7 +85,7 @@ export function FieldNavigator(target: FieldTarget): ReactElement {
         />
       ) : null}
       <FloatingPanel isWide>
-        <BarSummary title={useFieldLabel(target)} caption={caption} />
+        <BarSummary title={useFieldLabel(target).label} caption={caption} />
         <FieldAction {...target} value={value} />
         <IconButton
           icon="chevron-up"

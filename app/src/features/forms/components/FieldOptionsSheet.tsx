@@ -14,7 +14,7 @@ export function FieldOptionsSheet(selection: FieldSelection): ReactElement {
   const { field, mergeKey, showsOptions } = selection;
   const { t } = useTranslation();
   const editor = useEditor();
-  const label = useFieldLabel(selection);
+  const { label } = useFieldLabel(selection);
   const values = listValues(useFieldValue(field));
   const closeSheet = (): void => focusField(editor, selection);
 

@@ -1,9 +1,13 @@
-import { getRectPath } from "@sheaf/common/editor/paths";
+import { getEllipsePath, getRectPath } from "@sheaf/common/editor/paths";
 import type { Shape } from "@sheaf/common/editor/shapes";
 import { isWidgetChecked } from "@sheaf/common/forms/fieldValues";
 import { isToggleField } from "@sheaf/common/forms/FormField";
 import type { FieldValue } from "@sheaf/common/forms/formValuePayload";
-import { getFrameShapes, getMarkShape } from "@sheaf/common/forms/widgetShapes";
+import {
+  getFrameShapes,
+  getMarkShape,
+  isRoundWidget,
+} from "@sheaf/common/forms/widgetShapes";
 import { memo, type ReactElement } from "react";
 import { Path } from "react-native-svg";
 import { useAppTheme } from "../../../app/theme/theme";
@@ -17,7 +21,11 @@ import {
   usePageTargets,
   useWidgetPreview,
 } from "../hooks/useFieldState";
-import { getFieldValue, hasVisibleContent } from "../model/editedValues";
+import {
+  getFieldValue,
+  hasVisibleContent,
+  isRedrawn,
+} from "../model/editedValues";
 import type { FieldTarget } from "../model/fieldTargets";
 
 const TINT_OPACITY = 0.11;
@@ -34,7 +42,11 @@ function renderShapes(shapes: readonly Shape[]): ReactElement[] {
 }
 
 function getWidgetsPath(targets: readonly FieldTarget[]): string {
-  return targets.map(({ widget }) => getRectPath(widget.rect)).join("");
+  return targets
+    .map(({ field, widget: { rect, style } }) =>
+      isRoundWidget(field, style) ? getEllipsePath(rect) : getRectPath(rect),
+    )
+    .join("");
 }
 
 function WidgetText({
@@ -53,7 +65,7 @@ const EditedWidget = memo(function EditedWidget(
   const { style, rect } = widget;
   return (
     <>
-      {hasVisibleContent(field) &&
+      {(field.needsAppearance || hasVisibleContent(field)) &&
         renderShapes(getFrameShapes(field, style, rect))}
       {isToggleField(field) ? (
         isWidgetChecked(widget, value) && (
@@ -83,7 +95,7 @@ export const PageFields = memo(function PageFields({
   );
   if (targets.length === 0) return null;
 
-  const editedTargets = targets.filter(({ field }) => values.has(field.name));
+  const editedTargets = targets.filter(({ field }) => isRedrawn(values, field));
   const missingTargets = targets.filter(
     ({ field }) => field.isRequired && emptyFields.includes(field),
   );

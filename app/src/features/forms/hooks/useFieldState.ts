@@ -3,6 +3,7 @@ import type { FieldValue } from "@sheaf/common/forms/formValuePayload";
 import {
   getFieldLabelsQuery,
   previewFieldQuery,
+  type WidgetLabel,
   type WidgetPreview,
 } from "@sheaf/common/queries/formQueries";
 import { useMemo } from "react";
@@ -30,10 +31,10 @@ export function useFieldValue(field: FormField): FieldValue {
   return getFieldValue(useEditedValues(), field);
 }
 
-export function useFieldLabel({ widget }: FieldTarget): string {
+export function useFieldLabel({ widget }: FieldTarget): WidgetLabel {
   const { pageIndex, annotationIndex } = widget;
   const labels = useCachedQuery(getFieldLabelsQuery, { pageIndex });
-  return labels?.[annotationIndex] ?? "";
+  return labels?.[annotationIndex] ?? { label: "", caption: null };
 }
 
 /** Returns the preview of `value`, or of this widget's previous value while that loads. */

@@ -44,13 +44,18 @@ export function hasVisibleContent(field: FormField): boolean {
   return field.kind === "list" || !isEmptyValue(field.value);
 }
 
-/** Returns the edited fields whose widgets the page images must leave out. */
+/** Whether the editor draws `field` itself, because the page image does not show its value. */
+export function isRedrawn(values: EditedValues, field: FormField): boolean {
+  return field.needsAppearance || values.has(field.name);
+}
+
+/** Returns the redrawn fields whose widgets the page images must leave out. */
 export function listOverwrittenFields(
   fields: readonly FormField[],
   objects: readonly EditorObject[],
 ): FormField[] {
   const values = getEditedValues(objects);
   return fields.filter(
-    (field) => values.has(field.name) && hasVisibleContent(field),
+    (field) => isRedrawn(values, field) && hasVisibleContent(field),
   );
 }

@@ -29,7 +29,7 @@ export async function fetchFieldLabel(
   const labels = await editor.queries.fetchResult(getFieldLabelsQuery, {
     pageIndex,
   });
-  return labels[annotationIndex] ?? "";
+  return labels[annotationIndex]?.label ?? "";
 }
 
 export function setFieldValue(

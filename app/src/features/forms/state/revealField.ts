@@ -11,7 +11,8 @@ const LEGIBLE_FONT_PIXELS = 14;
 const LABEL_FONT_SIZES = { min: 7, max: 10 };
 /** In points. */
 const LABEL_HEIGHT = 12;
-const CAPTION_WIDTH = 140;
+const LABEL_WIDTH = 130;
+const CAPTION_WIDTH = 120;
 const MAX_REVEALED_HEIGHT = 48;
 /** How far along the revealed part of a large field the end of its text is kept. */
 const TEXT_END_FRACTION = 0.8;
@@ -45,12 +46,13 @@ export function revealField(
     visibleWidth,
   );
   const h = Math.min(rect.h, MAX_REVEALED_HEIGHT);
+  const labelWidth = Math.min(LABEL_WIDTH, visibleWidth - w, rect.x);
   canvas.revealRect(
     pageIndex,
     {
-      x: getWindowStart(textEnd.x, w, rect.x, rect.w),
+      x: getWindowStart(textEnd.x, w, rect.x, rect.w) - labelWidth,
       y: getWindowStart(textEnd.y, h, rect.y, rect.h) - LABEL_HEIGHT,
-      w,
+      w: w + labelWidth,
       h: h + LABEL_HEIGHT,
     },
     canvas.getZoomForScale(pageIndex, scale),

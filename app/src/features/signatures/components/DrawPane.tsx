@@ -1,4 +1,9 @@
-import type { ReactElement } from "react";
+import {
+  useCallback,
+  type Dispatch,
+  type ReactElement,
+  type SetStateAction,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
@@ -11,7 +16,7 @@ import { StrokeSurface } from "./StrokeSurface";
 interface DrawPaneProps {
   strokePaths: readonly string[];
   color: string;
-  onChange(strokePaths: string[]): void;
+  onChange: Dispatch<SetStateAction<string[]>>;
 }
 
 export function DrawPane({
@@ -22,6 +27,10 @@ export function DrawPane({
   const { t } = useTranslation();
   const styles = useStyles();
   const isEmpty = strokePaths.length === 0;
+  const addStroke = useCallback(
+    (path: string) => onChange((paths) => [...paths, path]),
+    [onChange],
+  );
   return (
     <PaperPanel>
       <View style={styles.guide}>
@@ -38,7 +47,7 @@ export function DrawPane({
         label={t("signatures.drawingArea")}
         strokePaths={strokePaths}
         color={color}
-        onStrokeEnd={(path) => onChange([...strokePaths, path])}
+        onStrokeEnd={addStroke}
       />
       <View style={styles.actions}>
         <IconButton

@@ -1,69 +1,74 @@
-import { useRef, useState, type ReactElement } from "react";
-import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { useMemo, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+} from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
 import { getStrokePath, type TouchSample } from "../model/penStroke";
+
+type PathHandler = (path: string) => void;
 
 interface StrokeSurfaceProps {
   label: string;
   strokePaths: readonly string[];
   color: string;
-  onStrokeEnd(path: string): void;
+  /** Must keep its identity during a stroke. */
+  onStrokeEnd: PathHandler;
 }
 
-/** Uses responder events, since Gesture Handler's have no timestamp to derive speed from. */
+/** Runs on the JavaScript thread, because perfect-freehand is not a worklet. */
+function createStrokeGesture(
+  setActivePath: PathHandler,
+  onStrokeEnd: PathHandler,
+): PanGesture {
+  let samples: TouchSample[] = [];
+  function addSample(sample: TouchSample): void {
+    samples.push(sample);
+    setActivePath(getStrokePath(samples));
+  }
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin(({ x, y }) => addSample({ x, y, speed: 0 }))
+    .onUpdate(({ x, y, velocityX, velocityY }) =>
+      addSample({ x, y, speed: Math.hypot(velocityX, velocityY) }),
+    )
+    .onFinalize(() => {
+      if (samples.length > 0) onStrokeEnd(getStrokePath(samples));
+      samples = [];
+      setActivePath("");
+    });
+}
+
 export function StrokeSurface({
   label,
   strokePaths,
   color,
   onStrokeEnd,
 }: StrokeSurfaceProps): ReactElement {
-  const stroke = useRef({ left: 0, top: 0, samples: [] as TouchSample[] });
   const [activePath, setActivePath] = useState("");
-
-  // On Android, locationX is relative to whichever view the finger is over.
-  function extendStroke({ nativeEvent }: GestureResponderEvent): void {
-    const { pageX, pageY, timestamp } = nativeEvent;
-    const { left, top, samples } = stroke.current;
-    samples.push({ x: pageX - left, y: pageY - top, timeMs: timestamp });
-    setActivePath(getStrokePath(samples));
-  }
-
-  /** Returns true to keep Android's parent views from intercepting the touch. */
-  function startStroke(event: GestureResponderEvent): boolean {
-    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-    const [left, top] = [pageX - locationX, pageY - locationY];
-    stroke.current = { left, top, samples: [] };
-    extendStroke(event);
-    return true;
-  }
-
-  function endStroke(): void {
-    onStrokeEnd(getStrokePath(stroke.current.samples));
-    setActivePath("");
-  }
-
+  const gesture = useMemo(
+    () => createStrokeGesture(setActivePath, onStrokeEnd),
+    [onStrokeEnd],
+  );
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={StyleSheet.absoluteFill}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={startStroke}
-      onResponderMove={extendStroke}
-      onResponderRelease={endStroke}
-      onResponderTerminate={endStroke}
-    >
-      <View style={styles.ink}>
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        collapsable={false}
+        role="img"
+        aria-label={label}
+        style={StyleSheet.absoluteFill}
+      >
         <Svg width="100%" height="100%">
           {[...strokePaths, activePath].map((path, index) => (
             <Path key={index} d={path} fill={color} />
           ))}
         </Svg>
       </View>
-    </View>
+    </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({ ink: { flex: 1, pointerEvents: "none" } });

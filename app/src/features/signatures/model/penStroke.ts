@@ -3,11 +3,11 @@ import { getFreehandPath } from "@sheaf/common/editor/paths";
 import type { Point } from "@sheaf/common/geometry/types";
 import { getStroke, type StrokeOptions } from "perfect-freehand";
 
-/** In pixels per millisecond: the speed at which the line is thinnest. */
-const MAX_SPEED = 1.2;
-const START_PRESSURE = 0.6;
-/** The time in which the width follows a change of speed. Touch timestamps jitter. */
-const PRESSURE_RESPONSE_MS = 50;
+/** In pixels per second: the speed at which the line is thinnest. */
+const MAX_SPEED = 1200;
+const START_PRESSURE = 0.5;
+/** How much of a change in speed one sample applies to the width. */
+const PRESSURE_RESPONSE = 0.25;
 
 const PEN: StrokeOptions = {
   size: 3.4,
@@ -19,7 +19,8 @@ const PEN: StrokeOptions = {
 };
 
 export interface TouchSample extends Point {
-  timeMs: number;
+  /** In pixels per second. */
+  speed: number;
 }
 
 /** A pen leaves less ink the faster it moves. */
@@ -27,14 +28,9 @@ function addPressures(
   samples: readonly TouchSample[],
 ): (Point & { pressure: number })[] {
   let pressure = START_PRESSURE;
-  return samples.map(({ x, y, timeMs }, index) => {
-    const previous = samples[index - 1];
-    if (previous) {
-      const durationMs = Math.max(1, timeMs - previous.timeMs);
-      const speed = Math.hypot(x - previous.x, y - previous.y) / durationMs;
-      const response = 1 - Math.exp(-durationMs / PRESSURE_RESPONSE_MS);
-      pressure += (clamp(1 - speed / MAX_SPEED, 0, 1) - pressure) * response;
-    }
+  return samples.map(({ x, y, speed }) => {
+    const steadyPressure = clamp(1 - speed / MAX_SPEED, 0, 1);
+    pressure += (steadyPressure - pressure) * PRESSURE_RESPONSE;
     return { x, y, pressure };
   });
 }

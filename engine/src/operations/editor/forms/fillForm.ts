@@ -3,7 +3,6 @@ import { ToolError } from "@sheaf/common/errors/ToolError";
 import { isEmptyValue } from "@sheaf/common/forms/fieldValues";
 import type { FormValuePayload } from "@sheaf/common/forms/formValuePayload";
 import { findAcroForm } from "../../../pdf/forms/fieldEntries";
-import { needsAppearance } from "../../../pdf/forms/needsAppearance";
 import { isXfaOnly, readFields } from "../../../pdf/forms/readFields";
 import {
   registerOrphanedFields,
@@ -33,7 +32,7 @@ export async function fillForm(
   for (const field of fields) {
     const value = changes.get(field) ?? field.value;
     if (changes.has(field)) writeFieldValue(pdf, field, value);
-    if (changes.has(field) || needsAppearance(pdf, field))
+    if (changes.has(field) || field.needsAppearance)
       await drawField(pdf, { ...field, value }, textWriter);
   }
   textWriter.embedFonts();
