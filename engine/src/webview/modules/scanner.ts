@@ -6,14 +6,16 @@ import {
 } from "@sheaf/common/toPdf/ScanPage";
 import { extractDocument, scanDocument, type DetectionOptions } from "scanic";
 import type { Raster } from "../../messaging/Raster";
-import { measureEdgeSupport } from "../measureEdgeSupport";
+import { withCanvas } from "../canvasImages";
+import { estimatePaperRatio } from "../scanning/estimatePaperRatio";
+import { measureEdgeSupport } from "../scanning/measureEdgeSupport";
 
 /** A smaller outline is more likely a table or a picture on a page that fills the photo. */
 const MIN_PAPER_COVERAGE = 0.15;
 /** A table's frame scores under 0.4, because it has paper on both sides. */
 const MIN_EDGE_SUPPORT = 0.7;
 /** A share of the diagonal. The detector's outline lies just outside the paper. */
-const CORNER_INSET = 0.004;
+const CORNER_INSET = 0.009;
 /** From strong edges only to scanic's adaptive thresholds. */
 const DETECTION_PASSES: DetectionOptions[] = [
   { lowThreshold: 75, highThreshold: 200, maxProcessingDimension: 500 },
@@ -94,17 +96,27 @@ export async function straightenPage({
     const { x, y } = corners.at(index - quarterTurns)!;
     return { x: x * photo.width, y: y * photo.height };
   };
+  const pixelCorners = {
+    topLeft: getCorner(0),
+    topRight: getCorner(1),
+    bottomRight: getCorner(2),
+    bottomLeft: getCorner(3),
+  };
   const { output, message } = await extractDocument(
     toOpaqueImageData(photo),
-    {
-      topLeft: getCorner(0),
-      topRight: getCorner(1),
-      bottomRight: getCorner(2),
-      bottomLeft: getCorner(3),
-    },
-    { output: "imagedata" },
+    pixelCorners,
+    { output: "canvas" },
   );
-  if (!(output instanceof ImageData)) throw new Error(message);
-  const { width, height, data } = output;
-  return { width, height, buffer: data.buffer };
+  if (!(output instanceof HTMLCanvasElement)) throw new Error(message);
+
+  // scanic takes the page's proportions from its foreshortened sides.
+  const ratio = estimatePaperRatio(pixelCorners, photo);
+  const width = Math.round(Math.sqrt(output.width * output.height * ratio));
+  const height = Math.round(width / ratio);
+  return withCanvas({ width, height }, (context) => {
+    context.drawImage(output, 0, 0, width, height);
+    output.width = output.height = 0;
+    const { buffer } = context.getImageData(0, 0, width, height).data;
+    return { width, height, buffer };
+  });
 }

@@ -235,6 +235,7 @@ export class CanvasRecorder {
       const item = this.items[index];
       if (item?.kind !== "text" || !intersectRects(item.bounds, cover))
         continue;
+      if (item.clip && !intersectRects(item.clip.bounds, cover)) continue;
       this.items.splice(
         index,
         1,

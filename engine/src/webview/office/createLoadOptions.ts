@@ -1,4 +1,3 @@
-import { MEGABYTE } from "@sheaf/common/limits";
 import { chartEx } from "@silurus/ooxml/chart-ex";
 import type { fontResolver, LoadSignalOptions } from "@silurus/ooxml/docx";
 import { math } from "@silurus/ooxml/math";
@@ -6,16 +5,11 @@ import { threeD } from "@silurus/ooxml/three-d";
 import { tiff } from "@silurus/ooxml/tiff";
 import type { LoadOptions } from "@silurus/ooxml/xlsx";
 import { memoizeAsync } from "../../memoizeAsync";
+import { UNPACKED_SIZE_LIMITS } from "../../operations/toPdf/office/unpackedSize";
 import type { AssetLoader } from "../AssetLoader";
 import { encodeBase64 } from "../base64";
 import type { PageTask } from "../PageTask";
 import { loadFontFaces, overrideAliasedFonts } from "./officeFonts";
-
-/** The parser checks these while it inflates, so a ZIP bomb stops early. */
-const RESOURCE_LIMITS = {
-  maxArchiveEntryBytes: 100 * MEGABYTE,
-  maxTotalInflatedBytes: 300 * MEGABYTE,
-};
 
 type SharedLoadOptions = Omit<LoadOptions, "legacyXls" | "ods"> &
   LoadSignalOptions;
@@ -47,7 +41,7 @@ export function createLoadOptionsFactory(
         ),
       ],
       regionalFormat: locale,
-      resourceLimits: RESOURCE_LIMITS,
+      resourceLimits: UNPACKED_SIZE_LIMITS,
       chartEx,
       threeD,
       tiff,

@@ -47,7 +47,10 @@ export function readPrintSettings(
 ): PrintSettings {
   // The settings follow the cells, which are too many to build a DOM of.
   const xml = readPart(archive, findSheetPath(archive, sheetIndex));
-  const settingsXml = xml.slice(xml.lastIndexOf("sheetData") + 1);
+  // A custom view, which comes earlier, has settings of its own.
+  const settingsXml = xml.slice(
+    Math.max(xml.lastIndexOf("sheetData"), xml.lastIndexOf("customSheetViews")),
+  );
   function readElementText(name: string): string {
     const [, content = ""] =
       new RegExp(`<(?:\\w+:)?${name}[^>]*>([^<]*)`).exec(settingsXml) ?? [];

@@ -1,5 +1,6 @@
 import { PDF, PdfName, type PDFPage } from "@libpdf/core";
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import type { InputInfo } from "@sheaf/common/model/files";
 import type { ExcelOptions } from "@sheaf/common/tools/toPdf/officeTools";
 import type { ConversionReport } from "@sheaf/common/toPdf/ConversionReport";
 import { deflateBytes } from "../../../images/embedRaster";
@@ -13,11 +14,21 @@ import { createPageModuleClient } from "../../../worker/remoteClients";
 import { addLinks } from "./addLinks";
 import type { DrawnPage, PageLink } from "./Drawing";
 import { DrawingWriter, type SessionClient } from "./DrawingWriter";
+import { validateUnpackedSize } from "./unpackedSize";
 
 const callWordLayout =
   createPageModuleClient<typeof wordLayoutModule>("wordLayout");
 const callExcelLayout =
   createPageModuleClient<typeof excelLayoutModule>("excelLayout");
+
+async function readPackage(
+  input: InputInfo,
+  context: OperationContext,
+): Promise<ArrayBuffer> {
+  const bytes = await context.readFile(input);
+  validateUnpackedSize(bytes);
+  return bytes.buffer;
+}
 
 async function addPage(
   pdf: PDF,
@@ -77,7 +88,7 @@ export async function convertWord(
   _options: unknown,
   context: OperationContext,
 ): Promise<ConversionReport> {
-  const { buffer } = await context.readFile(input);
+  const buffer = await readPackage(input, context);
   await callWordLayout(
     "openDocument",
     { buffer, locale: context.locale },
@@ -91,7 +102,7 @@ export async function convertExcel(
   options: ExcelOptions,
   context: OperationContext,
 ): Promise<ConversionReport> {
-  const { buffer } = await context.readFile(input);
+  const buffer = await readPackage(input, context);
   await callExcelLayout(
     "openDocument",
     { buffer, fileName: input.name, locale: context.locale, options },

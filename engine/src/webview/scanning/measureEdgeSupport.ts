@@ -5,7 +5,7 @@ import type { Quadrilateral } from "@sheaf/common/toPdf/ScanPage";
 
 const SAMPLES_PER_SIDE = 32;
 /** How far inside and outside the outline to look, as a fraction of the photo. */
-const SAMPLE_DISTANCE = 0.015;
+const SAMPLE_DISTANCE = 0.02;
 /** Summed over red, green and blue. */
 const MIN_COLOR_DIFFERENCE = 45;
 

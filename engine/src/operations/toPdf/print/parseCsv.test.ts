@@ -1,0 +1,44 @@
+import { parseCsv } from "./parseCsv";
+
+const EXPECTED_ROWS = [
+  ["Item", "Price"],
+  ["Tea", "1,50"],
+  ["Jam", "2,00"],
+];
+
+test.each([
+  ["quoted commas", 'Item,Price\nTea,"1,50"\nJam,"2,00"'],
+  ["semicolons", "Item;Price\nTea;1,50\nJam;2,00\n"],
+  ["tabs", "Item\tPrice\nTea\t1,50\nJam\t2,00"],
+  ["a delimiter declaration", "sep=;\nItem;Price\nTea;1,50\nJam;2,00"],
+  ["empty rows and columns", "\nItem;Price;;\n;;;\nTea;1,50;;\n\nJam;2,00;;"],
+])("a file with %s gives the same table", (_description, source) => {
+  expect(parseCsv(source)).toEqual({ titleLines: [], rows: EXPECTED_ROWS });
+});
+
+test("a title row is not taken for the header", () => {
+  expect(parseCsv("Prices, March\n\nItem;Price\nTea;1,50\nJam;2,00")).toEqual({
+    titleLines: ["Prices, March"],
+    rows: EXPECTED_ROWS,
+  });
+});
+
+test("cells stay as typed", () => {
+  expect(parseCsv("007,1e5,TRUE,=A1, x ").rows).toEqual([
+    ["007", "1e5", "TRUE", "=A1", " x "],
+  ]);
+});
+
+test("a record longer than the header keeps its cells", () => {
+  expect(parseCsv("a,b\n1,2\n3,4,5").rows).toEqual([
+    ["a", "b", ""],
+    ["1", "2", ""],
+    ["3", "4", "5"],
+  ]);
+});
+
+test("an unclosed quote is reported with its line", () => {
+  expect(() => parseCsv('a,b\n1,2\n3,"x\n5,6')).toThrow(
+    expect.objectContaining({ code: "CSV_MALFORMED", details: { line: 3 } }),
+  );
+});

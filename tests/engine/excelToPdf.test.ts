@@ -1,0 +1,152 @@
+import { CELL_STYLES, createXlsx } from "../../dev/fixtures/officeFiles";
+import { isRed } from "../support/createPictures";
+import { expect, test } from "../support/engineTest";
+import { findPixelBounds } from "../support/pixels";
+import { readPageTexts, renderPdfPage } from "../support/readPdf";
+
+const LONG_TEXT = "Quarterly results for the northern region before the audit";
+
+function convertSheets(runTool, sheets, definedNames?) {
+  return runTool("excel-to-pdf", [
+    { name: "input.xlsx", bytes: createXlsx(sheets, definedNames) },
+  ]);
+}
+
+async function readSheetTexts(runTool, sheets, definedNames?) {
+  return readPageTexts(
+    (await convertSheets(runTool, sheets, definedNames)).bytes,
+  );
+}
+
+function defineName(name, reference) {
+  return `<definedName name="_xlnm.${name}" localSheetId="0">S0!${reference}</definedName>`;
+}
+
+test("numbers have their cell's format", async ({ runTool }) => {
+  const rows = [[{ value: 0.125, style: CELL_STYLES.percent }]];
+
+  expect(await readSheetTexts(runTool, [{ rows }])).toEqual(["12.50%"]);
+});
+
+test("a fill spans its merged cells", async ({ runTool }) => {
+  const rows = [[{ value: "Total", style: CELL_STYLES.redFill }]];
+  const after = '<mergeCells><mergeCell ref="A1:C1"/></mergeCells>';
+
+  const { bytes } = await convertSheets(runTool, [{ rows }, { rows, after }]);
+
+  const [single, merged] = await Promise.all(
+    [1, 2].map(async (pageNumber) =>
+      findPixelBounds(await renderPdfPage(bytes, { pageNumber }), isRed),
+    ),
+  );
+  expect(merged.w / single.w).toBeCloseTo(3, 0);
+});
+
+test("hidden sheets and columns do not appear", async ({ runTool }) => {
+  const before = '<cols><col min="2" max="2" width="9" hidden="1"/></cols>';
+  const sheets = [
+    { rows: [["secret"]], isHidden: true },
+    { rows: [["a", "secret", "c"]], before },
+  ];
+
+  expect(await readSheetTexts(runTool, sheets)).toEqual(["a c"]);
+});
+
+test("text that its neighbour cuts off is not in the file", async ({
+  runTool,
+}) => {
+  const [text] = await readSheetTexts(runTool, [{ rows: [[LONG_TEXT, 7]] }]);
+
+  expect(text).toMatch(/^Quarterl.{0,4} 7$/);
+});
+
+test("text that overflows the last column is printed whole", async ({
+  runTool,
+}) => {
+  expect(await readSheetTexts(runTool, [{ rows: [[LONG_TEXT]] }])).toEqual([
+    LONG_TEXT,
+  ]);
+});
+
+test("rotated text wraps within its cell", async ({ runTool }) => {
+  const rows = [[{ value: LONG_TEXT, style: CELL_STYLES.rotated }]];
+
+  expect(
+    await readSheetTexts(runTool, [
+      { rows, rowAttributes: 'ht="120" customHeight="1"' },
+    ]),
+  ).toEqual([LONG_TEXT]);
+});
+
+test("rows that grow to fit wrapped text are not cut at a page break", async ({
+  runTool,
+}) => {
+  const rows = Array.from({ length: 12 }, () => [
+    { value: LONG_TEXT, style: CELL_STYLES.wrapped },
+  ]);
+
+  const texts = await readSheetTexts(runTool, [
+    { rows, before: '<cols><col min="1" max="1" width="12"/></cols>' },
+  ]);
+
+  expect(texts.length).toBeGreaterThan(1);
+  expect(texts.join(" ")).toBe(rows.map(() => LONG_TEXT).join(" "));
+});
+
+for (const isRightToLeft of [false, true]) {
+  test(`a wide sheet has each cell exactly once, with rightToLeft ${isRightToLeft}`, async ({
+    runTool,
+  }) => {
+    const cells = Array.from({ length: 50 }, (_, index) => `c${index}`);
+    const before = `<sheetViews><sheetView workbookViewId="0" rightToLeft="${Number(isRightToLeft)}"/></sheetViews>`;
+
+    const texts = await readSheetTexts(runTool, [{ rows: [cells], before }]);
+
+    expect(texts.length).toBeGreaterThan(1);
+    expect(texts.join(" ").match(/c\d+/g).sort()).toEqual(cells.sort());
+  });
+}
+
+test("print titles and the footer repeat on each page", async ({ runTool }) => {
+  const rows = [["Name"], ...Array.from({ length: 70 }, (_, index) => [index])];
+  const after =
+    "<headerFooter><oddFooter>&amp;C&amp;P of &amp;N</oddFooter></headerFooter>";
+
+  const texts = await readSheetTexts(
+    runTool,
+    [{ rows, after }],
+    defineName("Print_Titles", "$1:$1"),
+  );
+
+  expect(texts).toEqual([
+    expect.stringMatching(/^Name 0 .* 1 of 2$/),
+    expect.stringMatching(/^Name .* 69 2 of 2$/),
+  ]);
+});
+
+test("a print area limits only its own sheet", async ({ runTool }) => {
+  const rows = [
+    ["a", "b", "c"],
+    ["d", "e", "f"],
+  ];
+
+  const texts = await readSheetTexts(
+    runTool,
+    [{ rows }, { rows }],
+    defineName("Print_Area", "$B$2:$C$2"),
+  );
+
+  expect(texts).toEqual(["e f", "a b c d e f"]);
+});
+
+test("formulas with no stored result are counted", async ({ runTool }) => {
+  const { report } = await convertSheets(runTool, [{ rows: [[1, "=A1+1"]] }]);
+
+  expect(report.uncalculatedFormulaCount).toBe(1);
+});
+
+test("an empty workbook is refused", async ({ runTool }) => {
+  await expect(convertSheets(runTool, [{ rows: [] }])).rejects.toMatchObject({
+    code: "NOTHING_TO_PRINT",
+  });
+});

@@ -1,0 +1,132 @@
+import { createDocx, formatParagraph } from "../../dev/fixtures/officeFiles";
+import { isRed } from "../support/createPictures";
+import { expect, test } from "../support/engineTest";
+import { findPixelBounds } from "../support/pixels";
+import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
+
+const EMU_PER_POINT = 12_700;
+
+function convertDocx(runTool, bytes) {
+  return runTool("word-to-pdf", [{ name: "input.docx", bytes }]);
+}
+
+/** A red 200 × 60 point shape at (50, 50), in front of the first line. */
+function formatShape(preset) {
+  const extent = `cx="${200 * EMU_PER_POINT}" cy="${60 * EMU_PER_POINT}"`;
+  const position = `relativeFrom="page"><wp:posOffset>${50 * EMU_PER_POINT}</wp:posOffset>`;
+  return `<w:p><w:r><w:drawing><wp:anchor behindDoc="0" relativeHeight="1" simplePos="0" allowOverlap="1" locked="0" layoutInCell="1">
+    <wp:simplePos x="0" y="0"/><wp:positionH ${position}</wp:positionH><wp:positionV ${position}</wp:positionV>
+    <wp:extent ${extent}/><wp:wrapNone/><wp:docPr id="1" name="Cover"/>
+    <a:graphic><a:graphicData uri="http://schemas.microsoft.com/office/word/2010/wordprocessingShape"><wps:wsp><wps:spPr>
+    <a:xfrm><a:off x="0" y="0"/><a:ext ${extent}/></a:xfrm><a:prstGeom prst="${preset}"/>
+    <a:solidFill><a:srgbClr val="FF0000"/></a:solidFill><a:ln><a:noFill/></a:ln>
+    </wps:spPr><wps:bodyPr/></wps:wsp></a:graphicData></a:graphic></wp:anchor></w:drawing></w:r></w:p>`;
+}
+
+test("pages have the document's size and header", async ({ runTool }) => {
+  const body = `${formatParagraph("First")}
+    <w:p><w:pPr><w:pageBreakBefore/></w:pPr><w:r><w:t>Second</w:t></w:r></w:p>
+    <w:sectPr><w:headerReference w:type="default" r:id="header"/><w:pgSz w:w="8000" w:h="6000"/></w:sectPr>`;
+
+  const { bytes } = await convertDocx(
+    runTool,
+    createDocx(body, { header: "Draft" }),
+  );
+
+  expect(await readPageTexts(bytes)).toEqual(["Draft First", "Draft Second"]);
+  expect((await readPages(bytes))[1].view).toEqual([0, 0, 400, 300]);
+});
+
+test("text in other scripts is selectable", async ({ runTool }) => {
+  const { bytes } = await convertDocx(
+    runTool,
+    createDocx(formatParagraph("Zażółć Привет Γειά")),
+  );
+
+  expect(await readPageTexts(bytes)).toEqual(["Zażółć Привет Γειά"]);
+});
+
+test("characters that no bundled font covers are counted", async ({
+  runTool,
+}) => {
+  const { report } = await convertDocx(
+    runTool,
+    createDocx(formatParagraph("ሰላም")),
+  );
+
+  expect(report.rasterizedCharacterCount).toBe(3);
+});
+
+test("hidden text and deleted changes do not appear", async ({ runTool }) => {
+  const body = `<w:p><w:r><w:rPr><w:vanish/></w:rPr><w:t>hidden</w:t></w:r>
+    <w:del w:id="1" w:author="A"><w:r><w:delText>deleted</w:delText></w:r></w:del>
+    <w:ins w:id="2" w:author="A"><w:r><w:t>inserted</w:t></w:r></w:ins></w:p>`;
+
+  const { bytes } = await convertDocx(runTool, createDocx(body));
+
+  expect(await readPageTexts(bytes)).toEqual(["inserted"]);
+});
+
+for (const preset of ["rect", "roundRect"]) {
+  test(`text under an opaque ${preset} is not in the file`, async ({
+    runTool,
+  }) => {
+    const body =
+      formatParagraph("secret") +
+      formatShape(preset) +
+      "<w:p/>".repeat(4) +
+      formatParagraph("public");
+
+    const { bytes } = await convertDocx(runTool, createDocx(body));
+
+    expect(await readPageTexts(bytes)).toEqual(["public"]);
+  });
+}
+
+test("a shape stays vector, in its position", async ({ runTool }) => {
+  const { bytes } = await convertDocx(
+    runTool,
+    createDocx(formatShape("ellipse")),
+  );
+
+  expect(bytes.includes("/Image")).toBe(false);
+  expect(findPixelBounds(await renderPdfPage(bytes), isRed)).toEqual({
+    x: 50,
+    y: 50,
+    w: 200,
+    h: 60,
+  });
+});
+
+test("a hyperlink becomes a link over its text", async ({ runTool }) => {
+  const body =
+    '<w:p><w:hyperlink r:id="link"><w:r><w:t>Site</w:t></w:r></w:hyperlink></w:p>';
+
+  const { bytes } = await convertDocx(runTool, createDocx(body));
+
+  const [page] = await readPages(bytes);
+  const [link] = await page.getAnnotations();
+  const [text] = (await page.getTextContent()).items;
+  expect(link.url).toBe("https://example.com/");
+  expect(link.rect.slice(0, 2)).toEqual(
+    text.transform.slice(4).map((position) => expect.closeTo(position, -1)),
+  );
+});
+
+test("a document with broken XML is refused", async ({ runTool }) => {
+  await expect(
+    convertDocx(runTool, createDocx("<w:p><w:r>")),
+  ).rejects.toMatchObject({ code: "OFFICE_FILE_UNREADABLE" });
+});
+
+test("a document that unpacks to a gigabyte is refused", async ({
+  runTool,
+}) => {
+  const bytes = Buffer.from(createDocx(formatParagraph("Text")));
+  const directoryEntryOffset = bytes.lastIndexOf("word/document.xml") - 46;
+  bytes.writeUInt32LE(1e9, directoryEntryOffset + 24);
+
+  await expect(convertDocx(runTool, bytes)).rejects.toMatchObject({
+    code: "OFFICE_FILE_TOO_LARGE",
+  });
+});

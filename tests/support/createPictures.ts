@@ -1,0 +1,47 @@
+import { createCanvas } from "@napi-rs/canvas";
+
+export const isRed = ([red, green, blue]) =>
+  red > 180 && green < 90 && blue < 90;
+
+/** Returns a 60 × 40 picture whose top-left quarter is red. */
+export function createMarkedPicture(format, background = "#0000ff") {
+  const canvas = createCanvas(60, 40);
+  const context = canvas.getContext("2d");
+  context.fillStyle = background;
+  context.fillRect(0, 0, 60, 40);
+  context.fillStyle = "#ff0000";
+  context.fillRect(0, 0, 30, 20);
+  return { name: `picture.${format}`, bytes: canvas.encodeSync(format) };
+}
+
+/** Returns that picture as a JPEG with an EXIF orientation, followed by `privateText`. */
+export function createOrientedJpeg(orientation, privateText = "") {
+  const { name, bytes } = createMarkedPicture("jpeg");
+  const tiff = `4d4d002a00000008 0001 0112000300000001000${orientation}0000 00000000`;
+  const exif = Buffer.concat([
+    Buffer.from("Exif\0\0"),
+    Buffer.from(tiff.replaceAll(" ", ""), "hex"),
+    Buffer.from(privateText),
+  ]);
+  const header = Buffer.from([0xff, 0xd8, 0xff, 0xe1, 0, exif.length + 2]);
+  return { name, bytes: Buffer.concat([header, exif, bytes.subarray(2)]) };
+}
+
+/** Returns a photo of a tilted, unevenly lit 300 × 420 sheet, with a red square near its top-left corner. */
+export function createPaperPhoto({ deskColor = "#30241a" } = {}) {
+  const canvas = createCanvas(480, 640);
+  const context = canvas.getContext("2d");
+  const paper = context.createLinearGradient(0, 0, 0, 420);
+  paper.addColorStop(0, "#e6dcc3");
+  paper.addColorStop(1, "#b8b09c");
+  context.translate(120, 90);
+  context.rotate(0.12);
+  context.fillStyle = deskColor ?? paper;
+  context.fillRect(-400, -400, 1200, 1200);
+  context.fillStyle = paper;
+  context.fillRect(0, 0, 300, 420);
+  context.strokeRect(0, 0, 300, 420);
+  context.fillStyle = "#d01010";
+  context.fillRect(30, 30, 40, 40);
+  return { name: "paper.jpg", bytes: canvas.encodeSync("jpeg") };
+}
