@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
 import { createBrowserServices } from "./browser/createBrowserServices";
+import { preventClippedScrolling } from "./browser/preventClippedScrolling";
 import { PlaceholderAdSlot } from "./fakes/PlaceholderAdSlot";
 
 const services: Services = {
@@ -12,4 +13,5 @@ const services: Services = {
   AdSlot: PlaceholderAdSlot,
 };
 
+if (Platform.OS === "web") preventClippedScrolling();
 registerRootComponent(() => createElement(App, { services }));
