@@ -5,7 +5,7 @@ import {
   listMarkupAnnotationsQuery,
   renderEditedPageQuery,
 } from "@sheaf/common/queries/editorQueries";
-import { PDFHexString, PDFString, rgb } from "pdf-lib";
+import { rgb } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import {
   createEditOp,
@@ -14,7 +14,9 @@ import {
   isRed,
   RED,
 } from "../support/editOps";
+import { encryptPdf } from "../support/encryptPdf";
 import { test as engineTest, expect } from "../support/engineTest";
+import { addAnnotation, addSignatureField } from "../support/layoutFixtures";
 import { decodeImage, findPixelBounds, getPixel } from "../support/pixels";
 import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
 
@@ -45,31 +47,6 @@ function createInvoice(modifyPage = () => {}) {
     page.drawText("Price 34.20", { x: 20, y: 90, size: 11, font });
     page.drawText("Thanks", { x: 20, y: 70, size: 11, font });
     return modifyPage(page, document);
-  });
-}
-
-function addAnnotation(page, entries) {
-  const { context } = page.doc;
-  const ref = context.register(context.obj({ Type: "Annot", ...entries }));
-  page.node.addAnnot(ref);
-  return ref;
-}
-
-function createSignedInvoice() {
-  return createInvoice((page, document) => {
-    const V = {
-      Type: "Sig",
-      ByteRange: [0, 1, 2, 3],
-      Contents: PDFHexString.of("00"),
-    };
-    const field = {
-      Subtype: "Widget",
-      FT: "Sig",
-      T: PDFString.of("Signer"),
-      Rect: [0, 0, 0, 0],
-      V,
-    };
-    document.getForm().acroForm.addField(addAnnotation(page, field));
   });
 }
 
@@ -161,15 +138,8 @@ for (const editOps of [[TEXT], [WHITEOUT, TEXT]]) {
     runTool,
   }) => {
     const password = "secret";
-    const input = await runTool("protect", [await createInvoice()], {
-      newPassword: password,
-    });
-    const { bytes } = await runTool(
-      "edit",
-      [input.bytes],
-      { editOps },
-      { password },
-    );
+    const input = await encryptPdf(await createInvoice(), password);
+    const { bytes } = await runTool("edit", [input], { editOps }, { password });
 
     await expect(readPages(bytes)).rejects.toMatchObject({
       name: "PasswordException",
@@ -180,7 +150,7 @@ for (const editOps of [[TEXT], [WHITEOUT, TEXT]]) {
 
 test.describe("on a signed file", () => {
   test("additions are appended as annotations", async ({ saveEdits }) => {
-    const input = await createSignedInvoice();
+    const input = await createInvoice(addSignatureField);
     const bytes = await saveEdits([TEXT], input);
 
     expect(startsWithBytes(bytes, input)).toBe(true);
@@ -193,7 +163,7 @@ test.describe("on a signed file", () => {
 
   test("a white-out needs consent", async ({ saveEdits }) => {
     await expect(
-      saveEdits([WHITEOUT], createSignedInvoice()),
+      saveEdits([WHITEOUT], createInvoice(addSignatureField)),
     ).rejects.toMatchObject({ code: "SIGNATURE_WOULD_BREAK" });
   });
 });
