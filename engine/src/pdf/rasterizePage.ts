@@ -112,7 +112,9 @@ export async function renderPage(
   options: RasterizeOptions,
 ): Promise<Raster> {
   const { raster, text } = document.withPage(pageIndex, (page) => ({
-    text: readSubstitutedText({ runtime: document.runtime, pointer: page }),
+    text: document.usesSystemFonts
+      ? readSubstitutedText({ runtime: document.runtime, pointer: page })
+      : "",
     raster: rasterizeLoadedPage(document, pageIndex, page, options),
   }));
   const hasNewFonts = await loadSubstituteFonts(

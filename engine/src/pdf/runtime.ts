@@ -6,6 +6,7 @@ import {
 import { ensureInitialized } from "@embedpdf/engine-services";
 import { memoizeAsync } from "../memoizeAsync";
 import { loadInstantiateWasmHook } from "../worker/assets";
+import { trackSystemFontRequests } from "./systemFontRequests";
 
 /** Returns this worker's PDFium instance. */
 export const getPdfRuntime = memoizeAsync(
@@ -16,6 +17,7 @@ export const getPdfRuntime = memoizeAsync(
       wasm: { instantiateWasm },
     });
     ensureInitialized(runtime);
+    trackSystemFontRequests(runtime);
     return runtime;
   },
 );
