@@ -1,11 +1,11 @@
 import { getUnionRect } from "@sheaf/common/geometry/rects";
-import { searchTextQuery } from "@sheaf/common/queries/textQueries";
 import { degrees, PDFName, PDFNumber } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { addScannedPage } from "../support/createScan";
 import { expect, test } from "../support/engineTest";
 import { findPixelBounds } from "../support/pixels";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
+import { searchText } from "../support/searchText";
 
 const PAGE_SIZE = [480, 240];
 const SENTENCE = "Harbour dues are payable";
@@ -19,14 +19,7 @@ const createScan = (draw, modifyPage = () => {}) =>
   );
 
 async function expectSentenceOverInk({ app, importFile }, bytes) {
-  const { matches } = await app.engine.runQuery(
-    searchTextQuery,
-    await importFile(bytes),
-    {
-      searchTerm: SENTENCE,
-      startPageIndex: 0,
-    },
-  );
+  const matches = await searchText(app, await importFile(bytes), SENTENCE);
   const ink = findPixelBounds(await renderPdfPage(bytes), ([red]) => red < 200);
   const rect = getUnionRect(matches.flatMap(({ rects }) => rects));
   expect(matches).toHaveLength(1);

@@ -1,14 +1,15 @@
 import {
   getPageTextQuery,
   getStyledPageTextQuery,
-  searchTextQuery,
+  indexTextQuery,
 } from "@sheaf/common/queries/textQueries";
 import { getWords } from "@sheaf/common/text/textBoxes";
 import { degrees, PDFName, PDFNumber, rgb, StandardFonts } from "pdf-lib";
-import { createPdf } from "../support/createPdf";
+import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
 import { findPixelBounds } from "../support/pixels";
 import { renderPdfPage } from "../support/readPdf";
+import { searchText } from "../support/searchText";
 
 const FIRST_PAGE = { pageIndex: 0 };
 
@@ -106,12 +107,21 @@ test("a hyphenated match has a rectangle on each line", async ({
     await createTextPdf("The CAFÉ compi-\nler runs"),
   );
 
-  const { matches } = await app.engine.runQuery(searchTextQuery, file, {
-    searchTerm: "cafe compiler",
-    startPageIndex: 0,
-  });
+  const matches = await searchText(app, file, "cafe compiler");
 
   expect(matches).toHaveLength(1);
   expect(matches[0].rects).toHaveLength(2);
   expect(matches[0].snippet).toMatchObject({ before: "The ", after: " runs" });
+});
+
+test("pages that were indexed in parallel are found at their own index", async ({
+  app,
+  importFile,
+}) => {
+  const file = await importFile(await createNumberedPdf("P", 70));
+  await app.engine.runQuery(indexTextQuery, file, { startPageIndex: 30 });
+
+  const matches = await searchText(app, file, "p7");
+
+  expect(matches.map(({ pageIndex }) => pageIndex)).toEqual([6, 69]);
 });

@@ -1,12 +1,16 @@
 import type { Rect } from "../geometry/types";
-import type { PageText, StyledPageText } from "../text/PageText";
+import type { PageText, StyledPageText, TextRange } from "../text/PageText";
 import { defineQuery } from "./QueryDefinition";
 
-export interface SearchMatch {
+export interface TextMatch {
   pageIndex: number;
-  rects: Rect[];
+  range: TextRange;
   /** The match as the page spells it, and the words around it. */
   snippet: { before: string; text: string; after: string };
+}
+
+export interface SearchMatch extends TextMatch {
+  rects: Rect[];
 }
 
 export interface SearchParams {
@@ -17,8 +21,8 @@ export interface SearchParams {
 }
 
 /** The matches on as many pages as fit in one time slice. */
-export interface SearchBatch {
-  matches: SearchMatch[];
+export interface SearchBatch<Match = SearchMatch> {
+  matches: Match[];
   /** Pages of this batch that need OCR to be searched. */
   scannedPageIndexes: number[];
   /** Whether any page of this batch has text. */
@@ -36,6 +40,18 @@ export const getStyledPageTextQuery = defineQuery<
   StyledPageText
 >("getStyledPageText");
 
-export const searchTextQuery = defineQuery<SearchParams, SearchBatch>(
-  "searchText",
+export const searchTextQuery = defineQuery<
+  SearchParams,
+  SearchBatch<TextMatch>
+>("searchText");
+
+/** Speeds up a search from `startPageIndex` by reading other pages in parallel, for as long as it runs. */
+export const indexTextQuery = defineQuery<{ startPageIndex: number }, void>(
+  "indexText",
 );
+
+/** Returns the rectangles of each range of a page's text. */
+export const getRangeRectsQuery = defineQuery<
+  { pageIndex: number; ranges: TextRange[] },
+  Rect[][]
+>("getRangeRects");

@@ -1,26 +1,37 @@
-import type { SearchMatch } from "../queries/textQueries";
+import type { SearchMatch, TextMatch } from "../queries/textQueries";
 import type { PageText, TextRange } from "./PageText";
 import { getRangeRects } from "./textBoxes";
 
 const BEFORE_LENGTH = 32;
 const AFTER_LENGTH = 64;
 
-export function toSearchMatch(
+export function toTextMatch(
   pageIndex: number,
-  pageText: PageText,
+  text: string,
   range: TextRange,
-): SearchMatch {
+): TextMatch {
   const sliceText = (start: number, end: number): string =>
-    pageText.text.slice(Math.max(0, start), end).replace(/\n/g, " ");
+    text.slice(Math.max(0, start), end).replace(/\n/g, " ");
   const before = sliceText(range.start - BEFORE_LENGTH, range.start);
   return {
     pageIndex,
-    rects: getRangeRects(pageText, range),
+    range,
     snippet: {
       before:
         range.start > BEFORE_LENGTH ? before.replace(/^\S* /, "…") : before,
       text: sliceText(range.start, range.end),
       after: sliceText(range.end, range.end + AFTER_LENGTH),
     },
+  };
+}
+
+export function toSearchMatch(
+  pageIndex: number,
+  pageText: PageText,
+  range: TextRange,
+): SearchMatch {
+  return {
+    ...toTextMatch(pageIndex, pageText.text, range),
+    rects: getRangeRects(pageText, range),
   };
 }

@@ -1,11 +1,15 @@
 import {
   getPageTextQuery,
+  getRangeRectsQuery,
   getStyledPageTextQuery,
+  indexTextQuery,
   searchTextQuery,
 } from "@sheaf/common/queries/textQueries";
+import { getRangeRects } from "@sheaf/common/text/textBoxes";
 import { getOpenDocument } from "../pdf/PdfDocument";
 import { readPageText, readStyledPageText } from "../pdf/text/readPageText";
 import { bindQuery, type WorkerFunctions } from "../worker/bindings";
+import { indexText } from "./indexText";
 import { searchText } from "./searchText";
 
 export const textQueries: WorkerFunctions = {
@@ -17,5 +21,17 @@ export const textQueries: WorkerFunctions = {
     readStyledPageText(await getOpenDocument(file, context), pageIndex),
   ),
 
+  ...bindQuery(
+    getRangeRectsQuery,
+    async (file, { pageIndex, ranges }, context) => {
+      const pageText = readPageText(
+        await getOpenDocument(file, context),
+        pageIndex,
+      );
+      return ranges.map((range) => getRangeRects(pageText, range));
+    },
+  ),
+
   ...bindQuery(searchTextQuery, searchText),
+  ...bindQuery(indexTextQuery, indexText),
 };

@@ -3,10 +3,7 @@ import type { Sentence, SpeechPage } from "@sheaf/common/queries/viewerQueries";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { getRangeRects } from "@sheaf/common/text/textBoxes";
 import type { PdfDocument } from "../pdf/PdfDocument";
-import { buildPageText } from "../pdf/text/buildPageText";
-import { isScannedPage } from "../pdf/text/isScannedPage";
-import { readPageGlyphs } from "../pdf/text/readPageText";
-import { withReadableTextPage } from "../pdf/text/TextPage";
+import { readPageContents } from "../pdf/text/readPageText";
 import { detectLanguage } from "./detectLanguage";
 import { groupParagraphs } from "./groupParagraphs";
 import { omitRunningText } from "./omitRunningText";
@@ -61,19 +58,11 @@ export class SpeechReader {
   private getPage(pageIndex: number): Page {
     const cached = this.pages.get(pageIndex);
     if (cached) return cached;
-    const content = withReadableTextPage(
-      this.document,
-      pageIndex,
-      (textPage) => ({
-        glyphs: readPageGlyphs(textPage),
-        isScanned: isScannedPage(textPage),
-      }),
-    );
-    const { pageText } = buildPageText(content?.glyphs ?? []);
+    const { pageText, isScanned } = readPageContents(this.document, pageIndex);
     return {
       ...toPageLines(pageIndex, pageText, this.document.getPageSize(pageIndex)),
       pageText,
-      isScanned: content?.isScanned ?? false,
+      isScanned,
     };
   }
 

@@ -1,26 +1,29 @@
 import type { SearchMatch } from "@sheaf/common/queries/textQueries";
 import type { TextFinder } from "@sheaf/common/text/findText";
+import type { PageText } from "@sheaf/common/text/PageText";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
 import type { PdfDocument } from "../PdfDocument";
-import { buildPageText } from "./buildPageText";
-import { isScannedPage } from "./isScannedPage";
-import { readPageGlyphs, type PageTextOptions } from "./readPageText";
-import { readRawText, withReadableTextPage, WRAP_HYPHEN } from "./TextPage";
+import { readPageContents, type PageTextOptions } from "./readPageText";
 
-interface IndexedPage {
+export interface IndexedPage {
   text: string;
   isScanned: boolean;
 }
 
-/** Keeps each page's text, so that a later search loads only the pages that match. */
+/** Keeps each page's text, so that a later search parses no page again. */
 export class SearchIndex {
-  private readonly pages = new Map<number, IndexedPage>();
+  readonly pages = new Map<number, IndexedPage>();
 
   constructor(
     readonly document: PdfDocument,
     private readonly options?: PageTextOptions,
   ) {}
 
+  getPage(pageIndex: number): IndexedPage {
+    return this.pages.get(pageIndex) ?? this.indexPage(pageIndex).page;
+  }
+
+  /** Returns matches with their rectangles, for which a matching page is parsed. */
   searchPage(
     pageIndex: number,
     findRanges: TextFinder,
@@ -28,27 +31,24 @@ export class SearchIndex {
     const cached = this.pages.get(pageIndex);
     if (cached && findRanges(cached.text).length === 0)
       return { ...cached, matches: [] };
+    const { page, pageText } = this.indexPage(pageIndex);
+    const matches = findRanges(page.text).map((range) =>
+      toSearchMatch(pageIndex, pageText, range),
+    );
+    return { ...page, matches };
+  }
 
-    const result = withReadableTextPage(
+  private indexPage(pageIndex: number): {
+    page: IndexedPage;
+    pageText: PageText;
+  } {
+    const { pageText, isScanned } = readPageContents(
       this.document,
       pageIndex,
-      (textPage) => {
-        const text = readRawText(textPage)
-          .replaceAll("\r\n", "\n")
-          .replaceAll(WRAP_HYPHEN, "-\n");
-        const page = { text, isScanned: isScannedPage(textPage) };
-        this.pages.set(pageIndex, page);
-        if (findRanges(text).length === 0) return { ...page, matches: [] };
-
-        const { pageText } = buildPageText(
-          readPageGlyphs(textPage, this.options),
-        );
-        const matches = findRanges(pageText.text).map((range) =>
-          toSearchMatch(pageIndex, pageText, range),
-        );
-        return { ...page, matches };
-      },
+      this.options,
     );
-    return result ?? { text: "", isScanned: false, matches: [] };
+    const page = { text: pageText.text, isScanned };
+    this.pages.set(pageIndex, page);
+    return { page, pageText };
   }
 }

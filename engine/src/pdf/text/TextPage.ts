@@ -15,9 +15,6 @@ const ANCHOR_BYTES = 8;
 
 const utf16Decoder = new TextDecoder("utf-16le", { ignoreBOM: true });
 
-/** PDFium's replacement for a hyphen and the line break after it. */
-export const WRAP_HYPHEN = "\ufffe";
-
 /** The text rendering mode of an OCR layer. */
 export const INVISIBLE_RENDER_MODE = 3;
 
@@ -66,7 +63,7 @@ export function withReadableTextPage<Result>(
   }
 }
 
-export function readRawText(textPage: TextSource): string {
+function readRawText(textPage: TextSource): string {
   const { runtime, pointer, characterCount } = textPage;
   const maxUnitCount = 2 * characterCount + 1;
   return withAllocation(runtime, maxUnitCount * UTF16_UNIT_BYTES, (buffer) => {

@@ -23,9 +23,11 @@ export interface PositionedGlyph {
 function isOnSameLine(previous: Glyph, glyph: Glyph): boolean {
   const turn = Math.abs(previous.angle - glyph.angle);
   if (Math.min(turn, 360 - turn) > MAX_TURN_DEGREES) return false;
-  const [from, to] = [getRectCenter(previous.rect), getRectCenter(glyph.rect)];
+  const from = getRectCenter(previous.rect);
+  const to = getRectCenter(glyph.rect);
   const radians = (glyph.angle * Math.PI) / 180;
-  const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+  const cos = Math.cos(radians);
+  const sin = Math.sin(radians);
   const advance = (to.x - from.x) * cos + (to.y - from.y) * sin;
   const shift = (to.y - from.y) * cos - (to.x - from.x) * sin;
   const fontSize = Math.max(previous.fontSize, glyph.fontSize);

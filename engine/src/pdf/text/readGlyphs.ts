@@ -1,13 +1,15 @@
 import type { Matrix } from "@sheaf/common/geometry/matrix";
-import type { Rect } from "@sheaf/common/geometry/types";
+import type { Point, Rect } from "@sheaf/common/geometry/types";
 import { withAllocation } from "../runtime";
-import { readCharacterTexts, WRAP_HYPHEN, type TextPage } from "./TextPage";
+import { readCharacterTexts, type TextPage } from "./TextPage";
 
 /** The layout of EPDF_PAGE_CHAR_GEOMETRY, in floats. It starts with the loose box. */
 const RECORD_FLOAT_COUNT = 33;
 const MATRIX_OFFSET = 24;
 const FONT_SIZE_OFFSET = 32;
 
+/** PDFium's replacement for a hyphen and the line break after it. */
+const WRAP_HYPHEN = "\ufffe";
 const WHITE_SPACE = /\s/;
 const ALEF = /[\u0622\u0623\u0625\u0627]/;
 const LAM = "\u0644";
@@ -43,34 +45,42 @@ function roundPoints(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
+/** Applies `matrix`, without its translation, to the two floats at `offset`. */
+function transformVector(
+  records: Float32Array,
+  offset: number,
+  matrix: Matrix,
+): Point {
+  const x = records[offset] ?? 0;
+  const y = records[offset + 1] ?? 0;
+  return { x: matrix[0] * x + matrix[2] * y, y: matrix[1] * x + matrix[3] * y };
+}
+
 function decodeGeometry(
   records: Float32Array,
   characterIndex: number,
-  [a, b, c, d, e, f]: Matrix,
+  matrix: Matrix,
 ): Pick<Glyph, "rect" | "angle" | "fontSize"> {
-  const getFloat = (offset: number): number =>
-    records[characterIndex * RECORD_FLOAT_COUNT + offset] ?? 0;
-  const getVectorX = (offset: number): number =>
-    a * getFloat(offset) + c * getFloat(offset + 1);
-  const getVectorY = (offset: number): number =>
-    b * getFloat(offset) + d * getFloat(offset + 1);
-
-  const radians = Math.atan2(
-    getVectorY(MATRIX_OFFSET),
-    getVectorX(MATRIX_OFFSET),
-  );
+  const start = characterIndex * RECORD_FLOAT_COUNT;
+  const corner = transformVector(records, start, matrix);
+  const opposite = transformVector(records, start + 2, matrix);
+  const baseline = transformVector(records, start + MATRIX_OFFSET, matrix);
+  const up = transformVector(records, start + MATRIX_OFFSET + 2, matrix);
   const verticalScale =
-    getVectorX(MATRIX_OFFSET + 2) * Math.sin(radians) -
-    getVectorY(MATRIX_OFFSET + 2) * Math.cos(radians);
+    (up.x * baseline.y - up.y * baseline.x) /
+    (Math.sqrt(baseline.x ** 2 + baseline.y ** 2) || 1);
+  const fontSize = records[start + FONT_SIZE_OFFSET] ?? 0;
   return {
     rect: {
-      x: roundPoints(Math.min(getVectorX(0), getVectorX(2)) + e),
-      y: roundPoints(Math.min(getVectorY(0), getVectorY(2)) + f),
-      w: roundPoints(Math.abs(getVectorX(2) - getVectorX(0))),
-      h: roundPoints(Math.abs(getVectorY(2) - getVectorY(0))),
+      x: roundPoints(Math.min(corner.x, opposite.x) + matrix[4]),
+      y: roundPoints(Math.min(corner.y, opposite.y) + matrix[5]),
+      w: roundPoints(Math.abs(opposite.x - corner.x)),
+      h: roundPoints(Math.abs(opposite.y - corner.y)),
     },
-    angle: Math.round((radians * 180) / Math.PI + 360) % 360,
-    fontSize: roundPoints(Math.abs(getFloat(FONT_SIZE_OFFSET) * verticalScale)),
+    angle:
+      Math.round((Math.atan2(baseline.y, baseline.x) * 180) / Math.PI + 360) %
+      360,
+    fontSize: roundPoints(Math.abs(fontSize * verticalScale)),
   };
 }
 
@@ -92,11 +102,18 @@ export function readGlyphs(textPage: TextPage, toDisplay: Matrix): Glyph[] {
     if (text === "") return;
     const isSpace = WHITE_SPACE.test(text);
     if (!isSpace) {
+      const { rect, angle, fontSize } = decodeGeometry(
+        records,
+        characterIndex,
+        toDisplay,
+      );
       glyphs.push({
         text: text === WRAP_HYPHEN ? "-" : text,
         followsSpace,
         characterIndex,
-        ...decodeGeometry(records, characterIndex, toDisplay),
+        rect,
+        angle,
+        fontSize,
       });
     }
     followsSpace = isSpace;

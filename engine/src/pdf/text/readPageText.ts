@@ -6,16 +6,17 @@ import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { PageText, StyledPageText } from "@sheaf/common/text/PageText";
 import type { PdfDocument } from "../PdfDocument";
 import { buildPageText } from "./buildPageText";
+import { isScannedPage } from "./isScannedPage";
 import { readGlyphs, type Glyph } from "./readGlyphs";
 import { readRuns } from "./readRuns";
-import { withTextPage, type TextPage } from "./TextPage";
+import { withReadableTextPage, withTextPage, type TextPage } from "./TextPage";
 
 export interface PageTextOptions {
   /** Whether text outside the crop box, which no reader displays, is included. */
   includesCroppedText?: boolean;
 }
 
-export function readPageGlyphs(
+function readPageGlyphs(
   textPage: TextPage,
   { includesCroppedText }: PageTextOptions = {},
 ): Glyph[] {
@@ -37,6 +38,20 @@ export function readPageText(
     pageIndex,
     (textPage) => buildPageText(readPageGlyphs(textPage, options)).pageText,
   );
+}
+
+/** `readPageText` for a pass over a whole document. A damaged page has no text. */
+export function readPageContents(
+  document: PdfDocument,
+  pageIndex: number,
+  options?: PageTextOptions,
+): { pageText: PageText; isScanned: boolean } {
+  const { glyphs = [], isScanned = false } =
+    withReadableTextPage(document, pageIndex, (textPage) => ({
+      glyphs: readPageGlyphs(textPage, options),
+      isScanned: isScannedPage(textPage),
+    })) ?? {};
+  return { pageText: buildPageText(glyphs).pageText, isScanned };
 }
 
 /** Like `readPageText`, with the font, size and colour of each run. */

@@ -1,61 +1,86 @@
 import type { Rect } from "@sheaf/common/geometry/types";
+import { getRangeRectsQuery } from "@sheaf/common/queries/textQueries";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { applyOpacity } from "../../../app/theme/palettes";
 import { createStylesHook } from "../../../app/theme/theme";
+import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
 import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { getSelectedRects } from "../services/TextSelection";
 import type { ViewerProps } from "../services/Viewer";
 
-/** Marks a page's search matches, spoken sentence and selected text. */
-export function PageHighlights({
-  viewer,
+type HighlightProps = ViewerProps & PageOverlay;
+
+interface RectMarksProps {
+  kind: keyof ReturnType<typeof useStyles>;
+  rects: readonly Rect[];
+  scale: number;
+}
+
+function RectMarks({ kind, rects, scale }: RectMarksProps): ReactElement[] {
+  const styles = useStyles();
+  return rects.map((rect, index) => (
+    <View
+      key={index}
+      testID={`highlight-${kind}`}
+      style={[styles[kind], getOverlayRectStyle(rect, scale)]}
+    />
+  ));
+}
+
+function MatchMarks({
+  viewer: { file, search },
   pageIndex,
   scale,
-}: ViewerProps & PageOverlay): ReactElement {
-  const styles = useStyles();
-  const { search, player, selectionStore } = viewer;
-  const isOnPage = (item: { pageIndex: number }): boolean =>
-    item.pageIndex === pageIndex;
+}: HighlightProps): ReactElement[] {
   const matches = useStore(
     search.store,
-    useShallow((state) => state.matches.filter(isOnPage)),
+    useShallow((state) =>
+      state.matches.filter((match) => match.pageIndex === pageIndex),
+    ),
   );
   const currentMatch = useStore(search.store, (state) => state.currentMatch);
-  const sentence = useStore(player.store, (state) => state.sentence);
-  const { selection } = useStore(selectionStore);
+  const { data = [], isLoading } = useEngineQuery(
+    getRangeRectsQuery,
+    file,
+    { pageIndex, ranges: matches.map(({ range }) => range) },
+    matches.length > 0,
+  );
+  if (isLoading) return [];
+  return matches.map((match, index) => (
+    <RectMarks
+      key={index}
+      kind={match === currentMatch ? "currentMatch" : "match"}
+      rects={data[index] ?? []}
+      scale={scale}
+    />
+  ));
+}
 
-  const renderMarks = (
-    kind: keyof typeof styles,
-    marks: readonly { rects: Rect[] }[],
-  ): ReactElement[] =>
-    marks
-      .flatMap(({ rects }) => rects)
-      .map((rect, index) => (
-        <View
-          key={index}
-          testID={`highlight-${kind}`}
-          style={[styles[kind], getOverlayRectStyle(rect, scale)]}
-        />
-      ));
-
+/** Marks a page's search matches, spoken sentence and selected text. */
+export function PageHighlights(props: HighlightProps): ReactElement {
+  const { viewer, pageIndex, scale } = props;
+  const sentence = useStore(viewer.player.store, (state) => state.sentence);
+  const spokenPart = sentence?.parts.find(
+    (part) => part.pageIndex === pageIndex,
+  );
+  const { selection } = useStore(viewer.selectionStore);
   return (
     <>
-      {renderMarks(
-        "match",
-        matches.filter((match) => match !== currentMatch),
+      <MatchMarks {...props} />
+      {spokenPart && (
+        <RectMarks kind="sentence" rects={spokenPart.rects} scale={scale} />
       )}
-      {renderMarks(
-        "currentMatch",
-        matches.filter((match) => match === currentMatch),
+      {selection?.pageIndex === pageIndex && (
+        <RectMarks
+          kind="selection"
+          rects={getSelectedRects(selection)}
+          scale={scale}
+        />
       )}
-      {sentence && renderMarks("sentence", sentence.parts.filter(isOnPage))}
-      {selection &&
-        isOnPage(selection) &&
-        renderMarks("selection", [{ rects: getSelectedRects(selection) }])}
     </>
   );
 }

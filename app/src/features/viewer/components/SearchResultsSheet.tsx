@@ -1,4 +1,4 @@
-import type { SearchMatch } from "@sheaf/common/queries/textQueries";
+import type { TextMatch } from "@sheaf/common/queries/textQueries";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -17,7 +17,7 @@ export function SearchResultsSheet({
   const styles = useStyles();
   const { matches, currentMatch } = useStore(search.store);
 
-  function selectMatch(match: SearchMatch): void {
+  function selectMatch(match: TextMatch): void {
     controls.onClose();
     search.selectMatch(match);
   }

@@ -1,9 +1,15 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
+import {
+  getRangeRectsQuery,
+  type TextMatch,
+} from "@sheaf/common/queries/textQueries";
 import { useCallback, useEffect, useState } from "react";
 import { useServices } from "../../../app/ServicesContext";
 import { usePageCanvas } from "../../../common/pageCanvas/usePageCanvas";
+import { showErrorSnackbar } from "../../../common/snackbar/showErrorSnackbar";
+import type { EngineClient } from "../../../services/engine/EngineClient";
 import type { ToolViewProps } from "../../tools/ToolView";
 import {
   getLastPageIndex,
@@ -12,19 +18,32 @@ import {
 import { createViewer, type Viewer } from "../services/Viewer";
 
 /** Makes the canvas follow the search and the speech, and remembers its page. Returns the cleanup. */
-function connectCanvas({ file, canvas, search, player }: Viewer): () => void {
-  function revealText(
-    target: { pageIndex: number; rects: Rect[] } | null,
-  ): void {
-    if (target?.rects.length)
-      canvas.revealRect(target.pageIndex, getUnionRect(target.rects));
+function connectCanvas(
+  { file, canvas, search, player }: Viewer,
+  engine: EngineClient,
+): () => void {
+  function revealText(pageIndex: number, rects: readonly Rect[]): void {
+    if (rects.length > 0) canvas.revealRect(pageIndex, getUnionRect(rects));
   }
+
+  async function revealMatch(match: TextMatch): Promise<void> {
+    const { pageIndex, range } = match;
+    const rects = await engine.runQuery(getRangeRectsQuery, file, {
+      pageIndex,
+      ranges: [range],
+    });
+    if (search.store.getState().currentMatch === match)
+      revealText(pageIndex, rects.flat());
+  }
+
   const unsubscribers = [
     search.store.subscribe(({ currentMatch }, previous) => {
-      if (currentMatch !== previous.currentMatch) revealText(currentMatch);
+      if (currentMatch && currentMatch !== previous.currentMatch)
+        revealMatch(currentMatch).catch(showErrorSnackbar);
     }),
     player.store.subscribe(({ part }, previous) => {
-      if (part !== previous.part) revealText(part);
+      if (part && part !== previous.part)
+        revealText(part.pageIndex, part.rects);
     }),
     canvas.store.subscribe(({ isSettled, currentPageIndex }) => {
       if (isSettled) saveLastPageIndex(file, currentPageIndex);
@@ -50,7 +69,7 @@ export function useViewer(
   });
   const { search, player } = viewer;
 
-  useEffect(() => connectCanvas(viewer), [viewer]);
+  useEffect(() => connectCanvas(viewer, services.engine), [viewer, services]);
   useEffect(() => {
     if (tool.id === "listen")
       player.playFromPage(canvas.store.getState().currentPageIndex);

@@ -1,6 +1,6 @@
 import type {
   SearchBatch,
-  SearchMatch,
+  TextMatch,
   SearchParams,
 } from "@sheaf/common/queries/textQueries";
 import { createStore } from "zustand/vanilla";
@@ -12,8 +12,8 @@ interface SearchState {
   isOpen: boolean;
   searchTerm: string;
   /** In document order. */
-  matches: SearchMatch[];
-  currentMatch: SearchMatch | null;
+  matches: TextMatch[];
+  currentMatch: TextMatch | null;
   isSearching: boolean;
   /** Null until the first pages have been read. */
   hasText: boolean | null;
@@ -24,7 +24,8 @@ interface SearchState {
 interface SearchDependencies {
   pageCount: number;
   getCurrentPageIndex(): number;
-  searchPages(params: SearchParams): Promise<SearchBatch>;
+  searchPages(params: SearchParams): Promise<SearchBatch<TextMatch>>;
+  indexPages(startPageIndex: number, signal: AbortSignal): Promise<void>;
 }
 
 /** Searches from the page in view to the end, then from the start, and publishes matches as they arrive. */
@@ -40,6 +41,7 @@ export class DocumentSearch {
     hasFailed: false,
   }));
   private abortController = new AbortController();
+  private indexingController = new AbortController();
   /** Each search waits for the previous one's last batch, so typing queues no work in the engine. */
   private lastSearch = Promise.resolve();
 
@@ -47,11 +49,19 @@ export class DocumentSearch {
 
   /** The blank term indexes the pages while the user types, and shows whether they have text. */
   openSearch(): void {
+    if (this.store.getState().isOpen) return;
+    const { indexPages, getCurrentPageIndex } = this.dependencies;
+    this.indexingController = new AbortController();
+    // The search reads every page that indexing fails to.
+    indexPages(getCurrentPageIndex(), this.indexingController.signal).catch(
+      () => undefined,
+    );
     this.store.setState({ isOpen: true });
     this.setSearchTerm("");
   }
 
   closeSearch(): void {
+    this.indexingController.abort();
     this.abortController.abort();
     this.store.setState({ isOpen: false, matches: [], currentMatch: null });
   }
@@ -75,7 +85,7 @@ export class DocumentSearch {
       });
   }
 
-  selectMatch(currentMatch: SearchMatch): void {
+  selectMatch(currentMatch: TextMatch): void {
     this.store.setState({ currentMatch });
   }
 
@@ -114,14 +124,14 @@ export class DocumentSearch {
     return this.store.getState().matches.length >= MAX_MATCH_COUNT;
   }
 
-  private addBatch(batch: SearchBatch): void {
+  private addBatch(batch: SearchBatch<TextMatch>): void {
     this.store.setState(
       ({ matches, currentMatch, hasText, hasScannedPages }) => {
         const additions = batch.matches.slice(
           0,
           MAX_MATCH_COUNT - matches.length,
         );
-        const isEarlier = ({ pageIndex }: SearchMatch): boolean =>
+        const isEarlier = ({ pageIndex }: TextMatch): boolean =>
           pageIndex < batch.nextPageIndex;
         return {
           matches: [

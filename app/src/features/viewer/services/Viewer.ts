@@ -1,5 +1,8 @@
 import type { InputFile } from "@sheaf/common/model/files";
-import { searchTextQuery } from "@sheaf/common/queries/textQueries";
+import {
+  indexTextQuery,
+  searchTextQuery,
+} from "@sheaf/common/queries/textQueries";
 import {
   getSpeechPageQuery,
   type Destination,
@@ -37,6 +40,8 @@ export function createViewer(
     search: new DocumentSearch({
       pageCount,
       getCurrentPageIndex: () => canvas.store.getState().currentPageIndex,
+      indexPages: (startPageIndex, signal) =>
+        engine.runQuery(indexTextQuery, file, { startPageIndex }, { signal }),
       searchPages: (params) => engine.runQuery(searchTextQuery, file, params),
     }),
     player: new SpeechPlayer({

@@ -1,0 +1,4 @@
+import { indexPages, openDocument } from "../pdf/text/textIndexer";
+import { serveWorker } from "../worker/serveWorker";
+
+serveWorker({ openDocument, indexPages });
