@@ -5,6 +5,7 @@ import { generalErrors } from "./errors/general";
 import { privacyErrors } from "./errors/privacy";
 import { toPdfErrors } from "./errors/toPdf";
 import { layoutErrors } from "./errors/layout";
+import { utilityErrors } from "./errors/utilities";
 
 export const errors = {
   ...generalErrors,
@@ -13,4 +14,5 @@ export const errors = {
   ...formErrors,
   ...privacyErrors,
   ...toPdfErrors,
+  ...utilityErrors,
 } satisfies ErrorStrings;
