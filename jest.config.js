@@ -6,6 +6,7 @@ const TRANSPILED_PACKAGES = [
   "@gorhom",
   "@shopify",
   "reanimated-color-picker",
+  "convert",
   "marked",
   "github-slugger",
   "standard-navigation",
@@ -16,6 +17,11 @@ const transformIgnorePatterns = [
   "/node_modules/@react-native/babel-preset/",
   "/node_modules/react-native-reanimated/plugin/",
 ];
+
+// convert exports only an ES module, which Jest does not resolve.
+const moduleNameMapper = {
+  "^convert$": "<rootDir>/node_modules/convert/dist/index.js",
+};
 
 /** Screens and device services (`*.test.tsx`) run once per platform. */
 function createPlatformProject(platform) {
@@ -33,6 +39,7 @@ function createPlatformProject(platform) {
       "\\.(bin|html)$": "jest-expo/src/preset/assetFileTransformer.js",
     },
     transformIgnorePatterns,
+    moduleNameMapper,
   };
 }
 
@@ -44,6 +51,7 @@ export default {
       roots: ["app/src", "common", "dev", "engine", "server"],
       testMatch: ["**/*.test.ts"],
       transformIgnorePatterns,
+      moduleNameMapper,
     },
     createPlatformProject("ios"),
     createPlatformProject("android"),

@@ -1,5 +1,6 @@
 import { App } from "@sheaf/app/app/App.tsx";
 import { createDeviceServices } from "@sheaf/app/services/createDeviceServices";
+import { postWithXhr } from "@sheaf/app/services/remote/postWithXhr";
 import type { Services } from "@sheaf/app/services/Services";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
@@ -7,9 +8,22 @@ import { Platform } from "react-native";
 import { createBrowserServices } from "./browser/createBrowserServices";
 import { preventClippedScrolling } from "./browser/preventClippedScrolling";
 import { PlaceholderAdSlot } from "./fakes/PlaceholderAdSlot";
+import { selectRemoteServices } from "./fakes/selectRemoteServices";
+
+function createPhoneServices(): Services {
+  const device = createDeviceServices();
+  return {
+    ...device,
+    ...selectRemoteServices(
+      process.env.EXPO_PUBLIC_SERVER_URL,
+      device,
+      (upload) => postWithXhr(device.files, upload),
+    ),
+  };
+}
 
 const services: Services = {
-  ...(Platform.OS === "web" ? createBrowserServices() : createDeviceServices()),
+  ...(Platform.OS === "web" ? createBrowserServices() : createPhoneServices()),
   AdSlot: PlaceholderAdSlot,
 };
 

@@ -1,5 +1,7 @@
 import { loadEngineAsset } from "@sheaf/app/services/engine/loadEngineAsset";
+import { postWithXhr } from "@sheaf/app/services/remote/postWithXhr";
 import type { Services } from "@sheaf/app/services/Services";
+import { selectRemoteServices } from "../fakes/selectRemoteServices";
 import { createBrowserFileExporter } from "./browserFileExporter";
 import {
   browserFilePicker,
@@ -12,7 +14,25 @@ import { IframeEngineView } from "./IframeEngineView";
 
 export function createBrowserServices(): Omit<Services, "AdSlot"> {
   const files = createBrowserFileStorage();
+  const checkConnection = async (): Promise<boolean> => navigator.onLine;
+  const server =
+    new URLSearchParams(location.search).get("server") ??
+    process.env.EXPO_PUBLIC_SERVER_URL;
   return {
+    ...selectRemoteServices(
+      server,
+      { files, checkConnection },
+      async (upload) => {
+        const content = await (
+          await fetch(files.getImageUri(upload.file.uri))
+        ).blob();
+        return postWithXhr(
+          files,
+          upload,
+          new File([content], upload.file.name),
+        );
+      },
+    ),
     files,
     picker: browserFilePicker,
     exporter: createBrowserFileExporter(files),
@@ -21,7 +41,7 @@ export function createBrowserServices(): Omit<Services, "AdSlot"> {
     EngineView: IframeEngineView,
     loadEngineAsset,
     subscribeToIncomingFiles: subscribeToDroppedFiles,
-    checkConnection: async () => navigator.onLine,
+    checkConnection,
     openUrl: async (url) => window.open(url, "_blank", "noopener"),
     openSystemSettings: () =>
       console.info("A phone would open its settings now."),

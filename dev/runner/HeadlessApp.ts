@@ -8,6 +8,8 @@ import { EngineClient } from "@sheaf/app/services/engine/EngineClient";
 import type { EngineServices } from "@sheaf/app/services/engine/EngineServices";
 import { getAssetPath } from "@sheaf/engine/build/assetPaths";
 import { ChromiumPrintEngine } from "../system/ChromiumPrintEngine";
+import { selectRemoteServices } from "../fakes/selectRemoteServices";
+import { postWithFetch } from "./postWithFetch";
 import type { EngineBrowser } from "./EngineBrowser";
 import { hostEnginePage } from "./hostEnginePage";
 import { createNodeFileStorage } from "./nodeFileStorage";
@@ -39,8 +41,17 @@ export async function startHeadlessApp(
     engine.connection,
     sandboxDirectory,
   );
-  return {
+  const device = {
     files: services.files,
+    checkConnection: async (): Promise<boolean> => true,
+  };
+  return {
+    ...device,
+    ...selectRemoteServices(
+      process.env.EXPO_PUBLIC_SERVER_URL,
+      device,
+      postWithFetch,
+    ),
     engine,
     intake: new FileIntake(services.files, engine),
     async close() {

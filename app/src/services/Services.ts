@@ -5,9 +5,10 @@ import type { EngineViewProps } from "./engine/EngineView";
 import type { FileExporter } from "./export/FileExporter";
 import type { FilePicker, PickedFile } from "./pickers/FilePicker";
 import type { SpeechSynthesizer } from "./speech/SpeechSynthesizer";
+import type { RemoteServices } from "./remote/RemoteServices";
 
 /** Everything that the app needs from the device. An entry point supplies it. */
-export interface Services extends EngineServices {
+export interface Services extends EngineServices, RemoteServices {
   picker: FilePicker;
   exporter: FileExporter;
   speech: SpeechSynthesizer;

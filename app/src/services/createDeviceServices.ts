@@ -9,6 +9,8 @@ import { subscribeToIncomingFiles } from "./incoming/incomingFiles";
 import { checkConnection } from "./network/checkConnection";
 import { deviceFilePicker } from "./pickers/deviceFilePicker";
 import { createExpoPrinter } from "./printing/expoPrinter";
+import { createHttpServices } from "./remote/createHttpServices";
+import { postWithXhr } from "./remote/postWithXhr";
 import type { Services } from "./Services";
 import { createExpoSpeechSynthesizer } from "./speech/expoSpeechSynthesizer";
 
@@ -21,6 +23,9 @@ export function createDeviceServices(): Services {
     imageManipulator: createExpoImageManipulator(files),
     printer: createExpoPrinter(files),
     speech: createExpoSpeechSynthesizer(),
+    ...createHttpServices(process.env.EXPO_PUBLIC_SERVER_URL, files, (upload) =>
+      postWithXhr(files, upload),
+    ),
     EngineView: DeviceEngineView,
     AdSlot: TipsAdSlot,
     loadEngineAsset,

@@ -21,9 +21,9 @@ export interface Job {
   finishedAt: string | null;
 }
 
-export type ProgressStep = "reading" | "processing" | "writing";
+export type ProgressStep = "reading" | "uploading" | "processing" | "writing";
 
-/** Counts bytes when reading and writing, and pages or files when processing. */
+/** Counts pages or files when processing, and bytes in the other steps. */
 export interface StepProgress {
   step: ProgressStep;
   completedCount: number;

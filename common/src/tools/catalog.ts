@@ -7,8 +7,10 @@ import type { ToolDefinition } from "./ToolDefinition";
 import { TOOL_IDS } from "./toolIds";
 import { toPdfTools } from "./toPdf/toPdfTools";
 import { layoutTools } from "./layout/layoutTools";
+import { utilityTools } from "./utilities/utilityTools";
 
 const definitions: ToolDefinition[] = [
+  ...utilityTools,
   ...assemblyTools,
   ...editorTools,
   ...layoutTools,

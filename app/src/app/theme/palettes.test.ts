@@ -1,3 +1,4 @@
+import { getContrastRatio } from "@sheaf/common/getContrastRatio";
 import { DARK_PALETTE, LIGHT_PALETTE } from "./palettes";
 
 const TEXT_BACKGROUNDS = {
@@ -10,18 +11,6 @@ const TEXT_BACKGROUNDS = {
   warning: ["warningContainer"],
   error: ["background", "surface", "errorContainer"],
 };
-
-function getLuminance(color) {
-  const [red, green, blue] = color
-    .match(/\w\w/g)
-    .map((hex) => ((parseInt(hex, 16) / 255 + 0.055) / 1.055) ** 2.4);
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrastRatio(...colors) {
-  const luminances = colors.map(getLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 test.each([
   ["light", LIGHT_PALETTE],

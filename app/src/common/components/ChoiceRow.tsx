@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
-import type { IconName } from "../../../common/components/Icon";
-import { ListRow } from "../../../common/components/ListRow";
-import { RadioList } from "../../../common/components/RadioList";
-import { Sheet } from "../../../common/components/Sheet";
-import type { FieldStrings } from "../../../locales/ToolStrings";
+import type { IconName } from "./Icon";
+import { ListRow } from "./ListRow";
+import { RadioList } from "./RadioList";
+import { Sheet } from "./Sheet";
+import type { FieldStrings } from "../../locales/ToolStrings";
 
-interface ChoiceSettingProps<Value> {
+interface ChoiceRowProps<Value> {
   icon: IconName;
   strings: FieldStrings;
   values: readonly Value[];
@@ -13,14 +13,14 @@ interface ChoiceSettingProps<Value> {
   onChange(value: Value): void;
 }
 
-/** A settings row that opens its choices in a sheet. */
-export function ChoiceSetting<Value extends string>({
+/** A row that shows the current value and opens the choices in a sheet. */
+export function ChoiceRow<Value extends string>({
   icon,
   strings,
   values,
   value,
   onChange,
-}: ChoiceSettingProps<Value>): ReactElement {
+}: ChoiceRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const choices = values.map((choice) => ({
     value: choice,

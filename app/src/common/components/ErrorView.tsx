@@ -9,6 +9,8 @@ import { StateView } from "./StateView";
 
 const ERROR_ICONS: Partial<Record<ErrorCode, IconName>> = {
   CORRUPT_FILE: "file-alert-outline",
+  NO_CONNECTION: "wifi-off",
+  REMOTE_TIMEOUT: "timer-sand",
   PERMISSION_DENIED: "shield-lock-outline",
   SIGNATURE_WOULD_BREAK: "file-certificate-outline",
   STORAGE_FULL: "harddisk-remove",

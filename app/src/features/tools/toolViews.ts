@@ -3,6 +3,7 @@ import { privacyViews } from "../privacy/privacyViews";
 import { toPdfViews } from "../toPdf/toPdfViews";
 import { viewerViews } from "../viewer/viewerViews";
 import { pageToolViews } from "../pages/pageToolViews";
+import { utilityViews } from "../utilities/utilityViews";
 import type { ToolViews } from "./ToolView";
 import { layoutViews } from "../layout/layoutViews";
 
@@ -13,4 +14,5 @@ export const TOOL_VIEWS: ToolViews = {
   ...privacyViews,
   ...toPdfViews,
   ...viewerViews,
+  ...utilityViews,
 };

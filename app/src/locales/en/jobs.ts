@@ -1,6 +1,7 @@
 export const jobs = {
   steps: {
     reading: "Reading",
+    uploading: "Sending the file",
     processing: "Working on it",
     writing: "Saving the result",
   },

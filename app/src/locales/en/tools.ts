@@ -5,6 +5,7 @@ import { privacyTools } from "./tools/privacy";
 import { readingTools } from "./tools/reading";
 import { toPdfTools } from "./tools/toPdf";
 import { layoutTools } from "./tools/layout";
+import { utilityTools } from "./tools/utilities";
 
 export const tools: ToolStringsById = {
   ...editorTools,
@@ -13,4 +14,5 @@ export const tools: ToolStringsById = {
   ...readingTools,
   ...toPdfTools,
   ...layoutTools,
+  ...utilityTools,
 };

@@ -18,6 +18,8 @@ import { tool } from "./tool";
 import { tools } from "./tools";
 import { viewer } from "./viewer";
 import { toPdf } from "./toPdf";
+import { units } from "./units";
+import { utilities } from "./utilities";
 
 export const es = {
   about,
@@ -40,4 +42,6 @@ export const es = {
   tools,
   viewer,
   toPdf,
+  units,
+  utilities,
 };

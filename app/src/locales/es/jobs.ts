@@ -3,6 +3,7 @@ import type { jobs as english } from "../en/jobs";
 export const jobs: typeof english = {
   steps: {
     reading: "Leyendo",
+    uploading: "Enviando el archivo",
     processing: "Procesando",
     writing: "Guardando el resultado",
   },

@@ -2,6 +2,7 @@ import type { ProgressStep, StepProgress } from "@sheaf/common/model/job";
 
 const PERCENT_RANGES: Record<ProgressStep, [start: number, end: number]> = {
   reading: [0, 10],
+  uploading: [0, 70],
   processing: [10, 85],
   writing: [85, 100],
 };

@@ -3,9 +3,15 @@ import { toToolError, type ToolError } from "@sheaf/common/errors/ToolError";
 import { getTotalBytes } from "@sheaf/common/model/files";
 import type { Job, JobStatus, StepProgress } from "@sheaf/common/model/job";
 import { create } from "zustand";
+import type { TaskControls } from "../../../services/engine/EngineTask";
 import { addHistoryEntry } from "../../files/services/historyStore";
 import { getProgressPercent } from "./getProgressPercent";
-import { runJob, type JobRequest, type JobServices } from "./runJob";
+import {
+  runJob,
+  type JobRequest,
+  type JobResult,
+  type JobServices,
+} from "./runJob";
 
 export interface StartRequest extends JobRequest {
   /** Called once the outputs are in the history. */
@@ -51,6 +57,25 @@ function finishJob(
   }));
 }
 
+/** Runs a Job and adds its outputs to the history, with no Progress screen. */
+export async function runAndRecordJob(
+  services: JobServices,
+  id: string,
+  request: JobRequest,
+  controls?: TaskControls,
+): Promise<JobResult> {
+  const result = await runJob(services, id, request, controls);
+  await addHistoryEntry(services.files, {
+    ...result,
+    id,
+    toolId: request.tool.id,
+    createdAt: new Date().toISOString(),
+    inputBytes: getTotalBytes(request.inputs),
+    isSaved: false,
+  });
+  return result;
+}
+
 async function executeJob(
   services: JobServices,
   { job: { id }, request, abortController }: ActiveJob,
@@ -68,17 +93,9 @@ async function executeJob(
     job: { ...job, status: "running", startedAt: new Date().toISOString() },
   }));
   try {
-    const result = await runJob(services, id, request, {
+    await runAndRecordJob(services, id, request, {
       signal: abortController.signal,
       onProgress,
-    });
-    await addHistoryEntry(services.files, {
-      ...result,
-      id,
-      toolId: request.tool.id,
-      createdAt: new Date().toISOString(),
-      inputBytes: getTotalBytes(request.inputs),
-      isSaved: false,
     });
     finishJob(id, "succeeded", null);
     request.onSuccess?.();

@@ -19,11 +19,15 @@ import {
   getTemporaryUri,
 } from "../../../services/files/directories";
 import type { FileStorage } from "../../../services/files/FileStorage";
+import type { ConversionClient } from "../../../services/remote/RemoteServices";
+import { convertRemotely } from "./convertRemotely";
 import { createOutputNamer } from "./createOutputNamer";
 
 export interface JobServices {
   files: FileStorage;
   engine: EngineClient;
+  conversion: ConversionClient;
+  checkConnection(): Promise<boolean>;
 }
 
 export interface JobRequest {
@@ -62,6 +66,8 @@ function produceOutputs(
   controls: TaskControls,
 ): Promise<OperationResult> {
   const { tool, inputs, attachments, options, locale } = request;
+  if (tool.remote && inputs[0])
+    return convertRemotely(services, inputs[0], directoryUri, controls);
   const { id: toolId, workerName } = tool;
   if (!workerName)
     throw new ToolError("UNKNOWN_TOOL", `${toolId} has no operation`);

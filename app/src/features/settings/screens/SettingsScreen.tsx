@@ -9,7 +9,7 @@ import { Section } from "../../../common/components/Section";
 import { SegmentedControl } from "../../../common/components/SegmentedControl";
 import { TabScreen, TabTitle } from "../../../common/components/TabScreen";
 import { SavedSignaturesRow } from "../../signatures/components/SavedSignaturesRow";
-import { ChoiceSetting } from "../components/ChoiceSetting";
+import { ChoiceRow } from "../../../common/components/ChoiceRow";
 import { ClearCacheRow } from "../components/ClearCacheRow";
 import { ClearHistoryRow } from "../components/ClearHistoryRow";
 import { SETTING_CHOICES, useSettingsStore } from "../services/settingsStore";
@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactElement {
         />
         <Section isMinor title={t("settings.defaults")}>
           <ListCard>
-            <ChoiceSetting
+            <ChoiceRow
               icon="arrow-collapse-all"
               strings={strings.defaultCompress}
               values={SETTING_CHOICES.defaultCompress}
@@ -47,14 +47,14 @@ export function SettingsScreen(): ReactElement {
                 updateSettings({ defaultCompress })
               }
             />
-            <ChoiceSetting
+            <ChoiceRow
               icon="folder-outline"
               strings={strings.saveLocation}
               values={SETTING_CHOICES.saveLocation}
               value={settings.saveLocation}
               onChange={(saveLocation) => updateSettings({ saveLocation })}
             />
-            <ChoiceSetting
+            <ChoiceRow
               icon="translate"
               strings={strings.language}
               values={SETTING_CHOICES.language}
@@ -66,7 +66,7 @@ export function SettingsScreen(): ReactElement {
         <Section isMinor title={t("settings.privacy")}>
           <ListCard>
             <SavedSignaturesRow />
-            <ChoiceSetting
+            <ChoiceRow
               icon="cloud-upload-outline"
               strings={strings.remoteConsent}
               values={["ask", "remembered"]}
@@ -77,7 +77,7 @@ export function SettingsScreen(): ReactElement {
                 })
               }
             />
-            <ChoiceSetting
+            <ChoiceRow
               icon="bullhorn-outline"
               strings={strings.adConsent}
               values={SETTING_CHOICES.adConsent}

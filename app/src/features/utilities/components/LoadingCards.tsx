@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { RADII } from "../../../app/theme/tokens";
+import { Skeleton } from "../../../common/components/Skeleton";
+
+export function LoadingCards(): ReactElement {
+  return (
+    <>
+      <Skeleton style={styles.card} />
+      <Skeleton style={styles.card} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { height: 132, borderRadius: RADII.card },
+});

@@ -1,0 +1,27 @@
+/** WCAG's minimum for text. QR scanners need about as much. */
+export const MIN_CONTRAST_RATIO = 4.5;
+
+const CHANNEL_WEIGHTS = [0.2126, 0.7152, 0.0722];
+
+function getRelativeLuminance(color: string): number {
+  return CHANNEL_WEIGHTS.reduce((luminance, weight, index) => {
+    const channel =
+      parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+    return (
+      luminance +
+      weight *
+        (channel <= 0.04045
+          ? channel / 12.92
+          : ((channel + 0.055) / 1.055) ** 2.4)
+    );
+  }, 0);
+}
+
+/** Returns the WCAG contrast ratio, from 1 to 21, of two `#rrggbb` colours. */
+export function getContrastRatio(
+  firstColor: string,
+  secondColor: string,
+): number {
+  const luminances = [firstColor, secondColor].map(getRelativeLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
