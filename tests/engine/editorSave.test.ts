@@ -286,6 +286,31 @@ test.describe("saved markup", () => {
     ]);
   });
 
+  test("is listed where it is drawn when its /Rect and its points disagree", async ({
+    app,
+    importFile,
+  }) => {
+    const input = await createInvoice((page, { context }) => {
+      const highlight = {
+        Subtype: "Highlight",
+        Rect: [100, 0, 110, 10],
+        QuadPoints: [0, 10, 10, 10, 0, 0, 10, 0],
+      };
+      addAnnotation(page, highlight);
+      addAnnotation(page, {
+        ...highlight,
+        AP: { N: context.register(context.stream("")) },
+      });
+    });
+    const annotations = await app.engine.runQuery(
+      listMarkupAnnotationsQuery,
+      await importFile(input),
+      { pageIndex: 0 },
+    );
+
+    expect(annotations.map(({ rect }) => rect.x)).toEqual([0, 100]);
+  });
+
   test("can be deleted", async ({ saveEdits }) => {
     const deletion = createEditOp("deleteAnnotation", BLANK_RECT, {
       annotationIndex: 1,

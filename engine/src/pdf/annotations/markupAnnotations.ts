@@ -5,7 +5,11 @@ import {
 } from "@embedpdf/engine-runtime";
 import { transformPoint, type Matrix } from "@sheaf/common/geometry/matrix";
 import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
-import { getBoundingRect, getRectCorners } from "@sheaf/common/geometry/rects";
+import {
+  containsPoint,
+  getBoundingRect,
+  getRectCenter,
+} from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
 import type { MarkupAnnotation } from "@sheaf/common/queries/editorQueries";
 import type { PdfDocument } from "../PdfDocument";
@@ -29,7 +33,7 @@ function readMarkup(
   runtime: PdfRuntimeModule,
   annotation: Ptr,
   toDisplay: Matrix,
-): Omit<MarkupAnnotation, "annotationIndex" | "rect"> {
+): Omit<MarkupAnnotation, "annotationIndex"> | null {
   const { fn } = runtime;
   const readPoints = (
     pointCount: number,
@@ -57,23 +61,31 @@ function readMarkup(
         fn.FPDFAnnot_GetInkListPath(annotation, index, output, pointCount) > 0,
     );
   };
-  return {
-    kind:
-      fn.FPDFAnnot_GetSubtype(annotation) === INK_SUBTYPE ? "ink" : "highlight",
-    lineRects: Array.from(
-      { length: fn.FPDFAnnot_CountAttachmentPoints(annotation) },
-      (_, index) =>
-        getBoundingRect(
-          readPoints(4, (output) =>
-            fn.FPDFAnnot_GetAttachmentPoints(annotation, index, output),
-          ),
-        ),
-    ),
-    strokes: Array.from(
-      { length: fn.FPDFAnnot_GetInkListCount(annotation) },
-      (_, index) => readStroke(index),
-    ),
-  };
+  const kind =
+    fn.FPDFAnnot_GetSubtype(annotation) === INK_SUBTYPE ? "ink" : "highlight";
+  const quads = Array.from(
+    { length: fn.FPDFAnnot_CountAttachmentPoints(annotation) },
+    (_, index) =>
+      readPoints(4, (output) =>
+        fn.FPDFAnnot_GetAttachmentPoints(annotation, index, output),
+      ),
+  );
+  const strokes = Array.from(
+    { length: fn.FPDFAnnot_GetInkListCount(annotation) },
+    (_, index) => readStroke(index),
+  );
+  const points = [...quads, ...strokes].flat();
+  if (points.length === 0) return null;
+
+  // Where /Rect and the points disagree, readers draw an appearance at /Rect, and otherwise the points.
+  const rect = getBoundingRect(points);
+  const box = getBoundingRect(
+    readPoints(2, (output) => fn.FPDFAnnot_GetRect(annotation, output)),
+  );
+  return fn.FPDFAnnot_HasKey(annotation, "AP") &&
+    !containsPoint(box, getRectCenter(rect))
+    ? { kind, rect: box, lineRects: [box], strokes: [] }
+    : { kind, rect, lineRects: quads.map(getBoundingRect), strokes };
 }
 
 export function listMarkupAnnotations(
@@ -97,18 +109,7 @@ export function listMarkupAnnotations(
         isVisibleMarkup(runtime, annotation) &&
         readMarkup(runtime, annotation, toDisplay);
       runtime.fn.FPDFPage_CloseAnnot(annotation);
-      if (!markup) continue;
-      // Some apps write a /Rect that is far from the markup, or infinite.
-      const points = [
-        ...markup.lineRects.map(getRectCorners),
-        ...markup.strokes,
-      ].flat();
-      if (points.length > 0)
-        annotations.push({
-          ...markup,
-          annotationIndex,
-          rect: getBoundingRect(points),
-        });
+      if (markup) annotations.push({ ...markup, annotationIndex });
     }
     return annotations;
   });
