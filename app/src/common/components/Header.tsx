@@ -58,7 +58,11 @@ export function Header({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  raised: { backgroundColor: colors.surface },
+  raised: {
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   bar: {
     minHeight: 56,
     flexDirection: "row",

@@ -27,7 +27,9 @@ export function PageAnchor({
     return { transform: [{ translateX: point.x }, { translateY: point.y }] };
   });
   return (
-    <Animated.View style={[styles.anchor, position]}>{children}</Animated.View>
+    <Animated.View testID="page-anchor" style={[styles.anchor, position]}>
+      {children}
+    </Animated.View>
   );
 }
 

@@ -42,7 +42,7 @@ export interface Drawing {
   hasLoupe?: boolean;
   /** A worklet. Null draws nothing, so that the touch can be a tap. */
   buildObject(stroke: Stroke): EditorObject | null;
-  onFinish(object: EditorObject): Promise<void> | void;
+  onFinish(object: EditorObject, stroke: Stroke): Promise<void> | void;
 }
 
 export function createDrawingHandler(
@@ -53,9 +53,9 @@ export function createDrawingHandler(
   const { liveEdit } = editor;
   const { motion } = editor.canvas;
 
-  const finishDrawing = (object: EditorObject): void => {
+  const finishDrawing = (object: EditorObject, stroke: Stroke): void => {
     setSelection(editor, null);
-    editor.enqueueTask(() => onFinish({ ...object, id: createUuid() }));
+    editor.enqueueTask(() => onFinish({ ...object, id: createUuid() }, stroke));
     editor.enqueueTask(() => clearEndedEdit(liveEdit));
   };
 
@@ -117,9 +117,10 @@ export function createDrawingHandler(
     onEnd: () => {
       "worklet";
       const edit = liveEdit.get();
-      if (!edit) return false;
+      const stroke = activeStroke.get();
+      if (!edit || !stroke) return false;
       liveEdit.set({ ...edit, focus: null, hasEnded: true });
-      scheduleOnRN(finishDrawing, edit.object);
+      scheduleOnRN(finishDrawing, edit.object, stroke);
       return true;
     },
     onCancel: () => {

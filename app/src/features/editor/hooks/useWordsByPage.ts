@@ -1,17 +1,22 @@
 import { getPageTextQuery } from "@sheaf/common/queries/textQueries";
 import { useEffect } from "react";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
-import { useServices } from "../../../app/ServicesContext";
 import type { PageCanvasState } from "../../../common/pageCanvas/PageCanvasController";
 import { listWords, type Word } from "../model/wordSelection";
-import { useEditor } from "../state/Editor";
+import { useEditor, type Editor } from "../state/Editor";
 
 export type WordsByPage = SharedValue<Record<number, Word[]>>;
 
+/** A page whose text cannot be read has no words, and is highlighted freehand. */
+export function fetchWords(editor: Editor, pageIndex: number): Promise<Word[]> {
+  return editor.queries
+    .runQuery(getPageTextQuery, { pageIndex })
+    .then(listWords, () => []);
+}
+
 /** Keeps the words of the mounted pages on the UI thread while `isEnabled`. */
 export function useWordsByPage(isEnabled: boolean): WordsByPage {
-  const { engine } = useServices();
-  const { canvas, file } = useEditor();
+  const editor = useEditor();
   const wordsByPage = useSharedValue<Record<number, Word[]>>({});
 
   useEffect(() => {
@@ -20,10 +25,8 @@ export function useWordsByPage(isEnabled: boolean): WordsByPage {
 
     async function loadWords(pageIndex: number): Promise<void> {
       pages.set(pageIndex, []);
-      const pageText = await engine.runQuery(getPageTextQuery, file, {
-        pageIndex,
-      });
-      pages.set(pageIndex, listWords(pageText));
+
+      pages.set(pageIndex, await fetchWords(editor, pageIndex));
       wordsByPage.set(Object.fromEntries(pages));
     }
 
@@ -37,14 +40,13 @@ export function useWordsByPage(isEnabled: boolean): WordsByPage {
         if (pageIndex < first || pageIndex > last) pages.delete(pageIndex);
       }
       for (let pageIndex = first; pageIndex <= last; pageIndex++) {
-        // A page whose text cannot be read is highlighted freehand.
-        if (!pages.has(pageIndex)) loadWords(pageIndex).catch(() => undefined);
+        if (!pages.has(pageIndex)) void loadWords(pageIndex);
       }
     }
 
-    loadMountedPages(canvas.store.getState());
-    return canvas.store.subscribe(loadMountedPages);
-  }, [engine, canvas, file, wordsByPage, isEnabled]);
+    loadMountedPages(editor.canvas.store.getState());
+    return editor.canvas.store.subscribe(loadMountedPages);
+  }, [editor, wordsByPage, isEnabled]);
 
   return wordsByPage;
 }

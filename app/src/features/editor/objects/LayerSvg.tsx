@@ -9,12 +9,9 @@ import {
 } from "react-native";
 import Svg from "react-native-svg";
 import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
+import { isMultiplied } from "../model/stacking";
 
 const FIRST_ANDROID_API_WITH_BLENDING = 29;
-
-export function isMultiplied(editOp: EditOp): boolean {
-  return editOp.type === "highlight" && editOp.payload.style === "highlight";
-}
 
 /** A view blends only with the siblings below it, so it must share a parent with the page. */
 export function getBlendStyle(editOp: EditOp): StyleProp<ViewStyle> {

@@ -3,21 +3,10 @@ import { G } from "react-native-svg";
 import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
 import { usePageObjects } from "../hooks/usePageObjects";
 import type { EditorObject } from "../model/EditorObject";
+import { groupByStackingLevel } from "../model/stacking";
 import { useEditorState } from "../state/Editor";
-import { getBlendStyle, isMultiplied, LayerSvg } from "./LayerSvg";
+import { getBlendStyle, LayerSvg } from "./LayerSvg";
 import { ObjectGraphic } from "./ObjectGraphic";
-
-/** As in the saved file, where highlights and pen strokes are annotations above the page's content. */
-const STACKING_ORDER = ["content", "multiplied", "annotation"] as const;
-
-function getStackingGroup(
-  object: EditorObject,
-): (typeof STACKING_ORDER)[number] {
-  if (isMultiplied(object)) return "multiplied";
-  return object.type === "ink" || object.type === "highlight"
-    ? "annotation"
-    : "content";
-}
 
 /** Draws the added objects of a page into one of its layers. */
 export const PageObjects = memo(function PageObjects({
@@ -31,14 +20,11 @@ export const PageObjects = memo(function PageObjects({
   );
   return (
     <>
-      {STACKING_ORDER.map((group) => {
-        const members = objects.filter(
-          (object) => getStackingGroup(object) === group,
-        );
-        return (
+      {groupByStackingLevel(objects).map(
+        (members, level) =>
           members[0] && (
             <LayerSvg
-              key={group}
+              key={level}
               layer={layer}
               style={getBlendStyle(members[0])}
             >
@@ -50,9 +36,8 @@ export const PageObjects = memo(function PageObjects({
                 />
               ))}
             </LayerSvg>
-          )
-        );
-      })}
+          ),
+      )}
     </>
   );
 });

@@ -19,6 +19,14 @@ export class QueryCache {
     private readonly file: InputFile,
   ) {}
 
+  /** Bypasses the cache, for a result that is too large to keep. */
+  runQuery<Params, Result>(
+    query: QueryDefinition<Params, Result>,
+    params: Params,
+  ): Promise<Result> {
+    return this.engine.runQuery(query, this.file, params);
+  }
+
   getResult<Params, Result>(
     query: QueryDefinition<Params, Result>,
     params: Params,
@@ -36,7 +44,7 @@ export class QueryCache {
     if (cached) return cached.promise;
 
     const entry: Entry<Result> = {
-      promise: this.engine.runQuery(query, this.file, params),
+      promise: this.runQuery(query, params),
     };
     entry.promise.then(
       (result) => (entry.result = result),

@@ -1,11 +1,11 @@
 import type { Point } from "@sheaf/common/geometry/types";
 import { LIGHT_PALETTE } from "../../../app/theme/palettes";
-import { UNPLACED, type Drawing } from "../gestures/createDrawingHandler";
 import {
-  createObject,
-  withPayload,
-  type EditorObject,
-} from "../model/EditorObject";
+  UNPLACED,
+  type Drawing,
+  type Stroke,
+} from "../gestures/createDrawingHandler";
+import { createObject, withPayload } from "../model/EditorObject";
 import {
   getDistanceToAnnotation,
   getDistanceToObject,
@@ -33,17 +33,14 @@ function subdivideStroke(points: readonly Point[], spacing: number): Point[] {
   });
 }
 
-async function eraseStrokes(
-  editor: Editor,
-  trail: EditorObject,
-): Promise<void> {
-  if (trail.type !== "highlight") return;
-  const radius = trail.payload.strokeWidth / 2;
-  const points = subdivideStroke(trail.payload.points, radius);
+async function eraseStrokes(editor: Editor, trail: Stroke): Promise<void> {
+  const { pageIndex } = trail;
+  const radius = TOUCH_METRICS.eraserRadius / trail.scale;
+  const points = subdivideStroke(trail.points, radius);
   const strokes = getObjects(editor).filter(
-    ({ type, page }) => type === "ink" && page === trail.page,
+    ({ type, page }) => type === "ink" && page === pageIndex + 1,
   );
-  const annotations = (await listAnnotations(editor, trail.page - 1)).filter(
+  const annotations = (await listAnnotations(editor, pageIndex)).filter(
     ({ kind }) => kind === "ink",
   );
   changeObjects(editor, {
@@ -58,9 +55,7 @@ async function eraseStrokes(
           (point) => getDistanceToAnnotation(annotation, point) <= radius,
         ),
       )
-      .map((annotation) =>
-        createAnnotationDeletion(trail.page - 1, annotation),
-      ),
+      .map((annotation) => createAnnotationDeletion(pageIndex, annotation)),
   });
 }
 
@@ -81,6 +76,6 @@ export function createEraserDrawing(editor: Editor): Drawing {
         { points, strokeWidth },
       );
     },
-    onFinish: (trail) => eraseStrokes(editor, trail),
+    onFinish: (_, trail) => eraseStrokes(editor, trail),
   };
 }

@@ -3,11 +3,19 @@ import { getBoundingRect, getUnionRect } from "@sheaf/common/geometry/rects";
 import type { ReactElement } from "react";
 import { HighlightControls } from "../controls/HighlightControls";
 import { useToolStyle } from "../controls/useToolStyle";
-import { UNPLACED, type Drawing } from "../gestures/createDrawingHandler";
-import type { WordsByPage } from "../hooks/useWordsByPage";
-import { createObject, withPayload } from "../model/EditorObject";
+import {
+  UNPLACED,
+  type Drawing,
+  type Stroke,
+} from "../gestures/createDrawingHandler";
+import { fetchWords, type WordsByPage } from "../hooks/useWordsByPage";
+import {
+  createObject,
+  withPayload,
+  type EditorObject,
+} from "../model/EditorObject";
 import { TOUCH_METRICS } from "../model/touchMetrics";
-import { getLineRects } from "../model/wordSelection";
+import { getLineRects, type Word } from "../model/wordSelection";
 import { changeObjects } from "../state/actions";
 import type { Editor } from "../state/Editor";
 import type { ToolStyles } from "../state/toolStyles";
@@ -15,6 +23,30 @@ import type { EditorTool } from "./EditorTool";
 
 /** In points. */
 const FREEHAND_WIDTHS = { highlight: 14, underline: 1.5, strikeout: 1.5 };
+
+function buildHighlight(
+  template: EditorObject<"highlight">,
+  stroke: Stroke,
+  words: readonly Word[],
+): EditorObject {
+  "worklet";
+  const { pageIndex, scale, sizeFactor, start, end, points } = stroke;
+  const page = pageIndex + 1;
+  const anchor = findWord(words, start, TOUCH_METRICS.wordSnapDistance / scale);
+  const focus = findWord(words, end, Infinity);
+  if (anchor && focus) {
+    const lineRects = getLineRects(words, anchor, focus);
+    return withPayload<"highlight">(
+      { ...template, page, rect: getUnionRect(lineRects) },
+      { lineRects },
+    );
+  }
+  const strokeWidth = FREEHAND_WIDTHS[template.payload.style] * sizeFactor;
+  return withPayload<"highlight">(
+    { ...template, page, rect: getBoundingRect(points) },
+    { points, strokeWidth },
+  );
+}
 
 export function createHighlightDrawing(
   editor: Editor,
@@ -28,39 +60,18 @@ export function createHighlightDrawing(
   });
   return {
     template,
-    buildObject: ({
-      pageIndex,
-      scale,
-      sizeFactor,
-      start,
-      end,
-      points,
-      isDrag,
-    }) => {
+    buildObject: (stroke) => {
       "worklet";
-      if (!isDrag) return null;
-      const page = pageIndex + 1;
-      const words = wordsByPage.get()[pageIndex] ?? [];
-      const anchor = findWord(
-        words,
-        start,
-        TOUCH_METRICS.wordSnapDistance / scale,
-      );
-      const focus = findWord(words, end, Infinity);
-      if (anchor && focus) {
-        const lineRects = getLineRects(words, anchor, focus);
-        return withPayload<"highlight">(
-          { ...template, page, rect: getUnionRect(lineRects) },
-          { lineRects },
-        );
-      }
-      const strokeWidth = FREEHAND_WIDTHS[style.style] * sizeFactor;
-      return withPayload<"highlight">(
-        { ...template, page, rect: getBoundingRect(points) },
-        { points, strokeWidth },
-      );
+      const words = wordsByPage.get()[stroke.pageIndex] ?? [];
+      return stroke.isDrag ? buildHighlight(template, stroke, words) : null;
     },
-    onFinish: (object) => changeObjects(editor, { upserts: [object] }),
+    // A quick stroke can end before the page's words have loaded.
+    async onFinish({ id }, stroke) {
+      const words = await fetchWords(editor, stroke.pageIndex);
+      changeObjects(editor, {
+        upserts: [buildHighlight({ ...template, id }, stroke, words)],
+      });
+    },
   };
 }
 
