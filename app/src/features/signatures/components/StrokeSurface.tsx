@@ -28,6 +28,12 @@ function createStrokeGesture(
     samples.push(sample);
     setActivePath(getStrokePath(samples));
   }
+  function endStroke(): void {
+    if (samples.length > 0) onStrokeEnd(getStrokePath(samples));
+    samples = [];
+    setActivePath("");
+  }
+  // Babel makes each callback a worklet, which would capture `samples` by value.
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -36,11 +42,7 @@ function createStrokeGesture(
     .onUpdate(({ x, y, velocityX, velocityY }) =>
       addSample({ x, y, speed: Math.hypot(velocityX, velocityY) }),
     )
-    .onFinalize(() => {
-      if (samples.length > 0) onStrokeEnd(getStrokePath(samples));
-      samples = [];
-      setActivePath("");
-    });
+    .onFinalize(() => endStroke());
 }
 
 export function StrokeSurface({
