@@ -1,5 +1,9 @@
 import { PDFString } from "pdf-lib";
-import { createLinkedPdf, setEntries } from "../support/createLinkedPdf";
+import {
+  createLinkedPdf,
+  setEntries,
+  signFirstField,
+} from "../support/createLinkedPdf";
 import { createNumberedPdf } from "../support/createPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
 import { encryptPdf } from "../support/encryptPdf";
@@ -109,6 +113,14 @@ test("every page keeps its own tags", async ({ runTool }) => {
   ).toEqual(["tag-A1", "tag-A2", "tag-A3", "tag-B1", "tag-B2", "tag-B3"]);
 });
 
+test("table cells name the headers of their own file", async ({ runTool }) => {
+  const { bytes } = await mergeLinkedPdfs(runTool);
+
+  expect(await dumpPdfObjects(bytes)).toMatch(
+    /\/ID \(node0_2\)[^>]*\/Headers \[ \(node0_2\)/,
+  );
+});
+
 test("attachments with the same name are both kept", async ({ runTool }) => {
   const { bytes } = await mergeLinkedPdfs(runTool);
 
@@ -168,12 +180,7 @@ test("the output takes the password of a later file, and the report names that f
 test("a digital signature leaves its picture and no invalid signature", async ({
   runTool,
 }) => {
-  const { bytes } = await mergeLinkedPdfs(runTool, (document) =>
-    setEntries(document.getForm().getField("form.field1").acroField.dict, {
-      FT: "Sig",
-      V: { ByteRange: [0, 1, 2, 3] },
-    }),
-  );
+  const { bytes } = await mergeLinkedPdfs(runTool, signFirstField);
 
   expect(await readAnnotationsOfType(bytes, "Stamp")).toMatchObject([
     { hasAppearance: true },

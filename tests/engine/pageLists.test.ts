@@ -1,6 +1,10 @@
 import { createCanvas } from "@napi-rs/canvas";
 import { degrees, PDFDocument } from "pdf-lib";
-import { createLinkedPdf, setEntries } from "../support/createLinkedPdf";
+import {
+  createLinkedPdf,
+  setEntries,
+  signFirstField,
+} from "../support/createLinkedPdf";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
 import { expect, test } from "../support/engineTest";
@@ -227,6 +231,14 @@ test("another PDF's pages are added after the chosen page", async ({
   });
 
   expect(await readPageTexts(bytes)).toEqual(["A1", "B2", "B3", "A2"]);
+});
+
+test("adding the pages of a signed PDF asks first", async ({ runTool }) => {
+  const signed = await createLinkedPdf("B", signFirstField);
+
+  const job = runTool("add-pages", [await createNumberedPdf("A", 1), signed]);
+
+  await expect(job).rejects.toMatchObject({ code: "SIGNATURE_WOULD_BREAK" });
 });
 
 test("a landscape photo is added on the document's paper, turned to landscape", async ({

@@ -88,6 +88,8 @@ function addTags({ context, catalog }, pages) {
       P: root,
       Pg: page.ref,
       K: 0,
+      ID: PDFString.of(`node${index}`),
+      A: { O: "Table", Headers: [PDFString.of(`node${index}`)] },
       Alt: PDFString.of(`tag-${name}`),
     });
   });
@@ -136,5 +138,12 @@ export function createLinkedPdf(prefix, edit?) {
     addContent(document, pages, font);
     await document.attach(new TextEncoder().encode(prefix), "data.txt");
     await edit?.(document);
+  });
+}
+
+export function signFirstField(document) {
+  setEntries(document.getForm().getField("form.field1").acroField.dict, {
+    FT: "Sig",
+    V: { Type: "Sig", ByteRange: [0, 1, 2, 3], Contents: PDFString.of("0") },
   });
 }

@@ -1,5 +1,6 @@
 import { createKeyedTree, type TreeEntries } from "../syntax/keyedTrees";
 import {
+  ByteString,
   createDictionary,
   Dictionary,
   IndirectObject,
@@ -59,6 +60,26 @@ function listTaggedStreams(leaves: StructureNode[]): IndirectObject[] {
       (target): target is IndirectObject =>
         target instanceof IndirectObject && target.value instanceof Stream,
     );
+}
+
+/** Table cells name their headers by id, and one program gives the same ids in every file. */
+function appendToIds(element: Dictionary, suffix: string): void {
+  const renameId = (value: PdfValue | undefined): PdfValue => {
+    const id = resolveValue(value);
+    return id instanceof ByteString ? new ByteString(id.binary + suffix) : null;
+  };
+  const renameHeaders = (value: PdfValue): PdfValue => {
+    const attributes = toDictionary(value);
+    return attributes?.has("Headers")
+      ? new Dictionary(attributes).set(
+          "Headers",
+          attributes.getArray("Headers").map(renameId),
+        )
+      : value;
+  };
+  element.set("ID", renameId(element.get("ID")));
+  if (element.has("A"))
+    element.set("A", element.getArray("A").map(renameHeaders));
 }
 
 /** The output's tag tree, which screen readers use. */
@@ -123,9 +144,10 @@ export class StructureTree {
       children.map(({ value }) => value),
     );
 
-    const id = dictionary.getString("ID")?.binary;
-    if (id && this.elementsById.has(id)) dictionary.delete("ID");
-    else if (id) this.elementsById.set(id, object);
+    if (this.sourceRoots.length > 1)
+      appendToIds(dictionary, `_${this.sourceRoots.length}`);
+    const id = dictionary.getString("ID");
+    if (id) this.elementsById.set(id.binary, object);
     return { value: object, isComplete };
   }
 
