@@ -4,7 +4,6 @@ import { concatBytes } from "../concatBytes";
 import type { PdfDocument } from "./PdfDocument";
 import { withAllocation } from "./runtime";
 
-const FPDF_INCREMENTAL = 1;
 const FPDF_NO_INCREMENTAL = 2;
 const FPDF_REMOVE_SECURITY = 4;
 const FPDF_SUBSET_NEW_FONTS = 8;
@@ -14,19 +13,14 @@ const FILE_WRITE_VERSION = 1;
 const WRITE_BLOCK_OFFSET = 4;
 
 export interface SaveOptions {
-  /** Keeps the source's bytes and appends a revision. The default is a full rewrite. */
-  isIncremental?: boolean;
   /** By default the output keeps the source's encryption. */
   removesEncryption?: boolean;
 }
 
-function getSaveFlags({
-  isIncremental,
-  removesEncryption,
-}: SaveOptions): number {
+function getSaveFlags({ removesEncryption }: SaveOptions): number {
   return (
     FPDF_SUBSET_NEW_FONTS |
-    (isIncremental ? FPDF_INCREMENTAL : FPDF_NO_INCREMENTAL) |
+    FPDF_NO_INCREMENTAL |
     (removesEncryption ? FPDF_REMOVE_SECURITY : 0)
   );
 }
