@@ -1,0 +1,50 @@
+import { parseUrl } from "./parseUrl";
+
+test.each([
+  [
+    "https://ana@Example.com:8443/a%20b?q=1#top",
+    {
+      protocol: "https",
+      username: "ana",
+      host: "example.com",
+      port: "8443",
+      path: "/a b",
+      hash: "top",
+    },
+  ],
+  [
+    "example.com/menu",
+    {
+      protocol: "https",
+      host: "example.com",
+      port: "443",
+      isDefaultPort: true,
+    },
+  ],
+  ["localhost:3000/x", { host: "localhost", port: "3000" }],
+  ["http://[2001:db8::1]:8080/", { host: "[2001:db8::1]", port: "8080" }],
+  [
+    "mailto:ana@example.com",
+    { protocol: "mailto", host: "", path: "ana@example.com" },
+  ],
+  ["example.com/100%?a=50%", { path: "/100%", queryPairs: [["a", "50%"]] }],
+])("%j has the expected parts", (text, expected) => {
+  expect(parseUrl(text)).toMatchObject(expected);
+});
+
+test("repeated and encoded query pairs are decoded in order", () => {
+  expect(
+    parseUrl("example.com?tag=a+b&tag=caf%C3%A9%26&empty").queryPairs,
+  ).toEqual([
+    ["tag", "a b"],
+    ["tag", "café&"],
+    ["empty", ""],
+  ]);
+});
+
+test.each(["", "two words", "https://example.com:99999"])(
+  "%j is not a URL",
+  (text) => {
+    expect(parseUrl(text)).toBeNull();
+  },
+);
