@@ -37,6 +37,7 @@ export const viewer = {
   },
   listen: {
     title: "Listen",
+    page: "Page {{page}}",
     play: "Play",
     pause: "Pause",
     previous: "Previous sentence",

@@ -40,6 +40,7 @@ export const viewer: typeof english = {
   },
   listen: {
     title: "Escuchar",
+    page: "Pág. {{page}}",
     play: "Reproducir",
     pause: "Pausar",
     previous: "Frase anterior",

@@ -94,7 +94,7 @@ export function ListenBar({ viewer }: ViewerProps): ReactElement {
         <AppText variant="caption" color="textSecondary" style={styles.side}>
           {status === "finished"
             ? t("viewer.listen.finished")
-            : t("viewer.page", { page })}
+            : t("viewer.listen.page", { page })}
         </AppText>
         <IconButton
           icon="skip-previous"
