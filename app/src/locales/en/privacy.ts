@@ -100,9 +100,9 @@ export const privacy = {
       confirm: "Discard",
     },
     scans: {
-      title_one: "Page {{pages}} has no text to search",
-      title_other: "Pages {{pages}} have no text to search",
-      message: "A scan is only a picture until its text is recognized.",
+      title_one: "Page {{pages}} is a scan or a picture",
+      title_other: "Pages {{pages}} are scans or pictures",
+      message: "Words in a picture can’t be found until they’re recognized.",
       recognize: "Recognize text",
       progress: "Reading scan {{page}} of {{pageCount}}…",
       doneTitle: "Scans are searched too",
@@ -112,9 +112,9 @@ export const privacy = {
     removed_other: "{{count, number}} items removed",
     verified: "Checked: nothing remains under the black boxes.",
     unsearched: {
-      title_one: "Page {{pages}} wasn’t searched",
-      title_other: "Pages {{pages}} weren’t searched",
-      message: "Your words may still show in a scan. Look before you share.",
+      title_one: "Page {{pages}} wasn’t fully searched",
+      title_other: "Pages {{pages}} weren’t fully searched",
+      message: "Your words may still show in a picture. Look before you share.",
     },
     rasterized: {
       title_one: "Page {{pages}} is now a picture",

@@ -99,9 +99,10 @@ export const privacy: typeof english = {
       confirm: "Descartar",
     },
     scans: {
-      title_one: "La página {{pages}} no tiene texto",
-      title_other: "Las páginas {{pages}} no tienen texto",
-      message: "Un escaneo es solo una imagen hasta que se reconoce su texto.",
+      title_one: "La página {{pages}} es un escaneo o una imagen",
+      title_other: "Las páginas {{pages}} son escaneos o imágenes",
+      message:
+        "Las palabras de una imagen no se encuentran hasta reconocerlas.",
       recognize: "Reconocer texto",
       progress: "Leyendo el escaneo {{page}} de {{pageCount}}…",
       doneTitle: "También se busca en los escaneos",
@@ -112,10 +113,10 @@ export const privacy: typeof english = {
     removed_other: "{{count, number}} elementos eliminados",
     verified: "Comprobado: no queda nada bajo los recuadros negros.",
     unsearched: {
-      title_one: "No se buscó en la página {{pages}}",
-      title_other: "No se buscó en las páginas {{pages}}",
+      title_one: "No se buscó del todo en la página {{pages}}",
+      title_other: "No se buscó del todo en las páginas {{pages}}",
       message:
-        "Tus palabras aún pueden verse en un escaneo. Revísalo antes de compartir.",
+        "Tus palabras aún pueden verse en una imagen. Revísalo antes de compartir.",
     },
     rasterized: {
       title_one: "La página {{pages}} es ahora una imagen",

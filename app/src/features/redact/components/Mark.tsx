@@ -22,10 +22,9 @@ interface MarkProps {
 export function Mark({ style, isKept }: MarkProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
-      testID="redaction-mark"
-      style={[style, isKept ? styles.kept : styles.mark]}
-    />
+    <View style={[style, styles.outline, isKept && styles.kept]}>
+      {!isKept && <View style={styles.fill} />}
+    </View>
   );
 }
 
@@ -48,12 +47,9 @@ export function LiveMark({ motion, liveBox }: LiveMarkProps): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  mark: { backgroundColor: colors.onPaper, opacity: 0.55 },
-  kept: {
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.primaryOnPaper,
-  },
+  outline: { borderWidth: 1, borderColor: colors.guide },
+  fill: { flex: 1, backgroundColor: colors.onPaper, opacity: 0.45 },
+  kept: { borderStyle: "dashed", borderColor: colors.primaryOnPaper },
   live: {
     position: "absolute",
     backgroundColor: colors.primaryOnPaper,
