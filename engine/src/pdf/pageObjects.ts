@@ -10,6 +10,7 @@ import { readOutputs } from "./readOutputs";
 import { readFloats } from "./runtime";
 
 export const TEXT_OBJECT = 1;
+export const IMAGE_OBJECT = 3;
 const FORM_OBJECT = 5;
 
 export interface OpenPage {

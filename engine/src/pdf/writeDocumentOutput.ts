@@ -16,7 +16,7 @@ interface OutputOptions extends SaveOptions {
 }
 
 /** PDFium expands object streams, which can more than double a file. */
-export function hasGrown(outputBytes: number, inputBytes: number): boolean {
+function hasGrown(outputBytes: number, inputBytes: number): boolean {
   return outputBytes > MAX_GROWTH_RATIO * inputBytes + NEGLIGIBLE_BYTES;
 }
 

@@ -33,7 +33,6 @@ export type RedactOptions = z.infer<typeof optionsSchema>;
 /** Counts only: a report is stored, so it never holds a search term. */
 export const redactReportSchema = z.object({
   markCount: z.number(),
-  markedPageCount: z.number(),
   removedAttachmentCount: z.number(),
   rasterizedPageIndexes: z.array(z.number()),
   /** Pages without text, in which the search terms could not be looked for. */

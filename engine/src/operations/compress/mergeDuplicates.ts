@@ -6,6 +6,7 @@ import {
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
+import { areBytesEqual } from "../../areBytesEqual";
 import { listContainers, replaceValues } from "../../pdf/content/objectGraph";
 import { listAppearances } from "../../pdf/content/ResourceWalker";
 import {
@@ -31,10 +32,7 @@ function isValueObject(object: PdfObject): boolean {
 
 function hasEqualData(first: PdfObject | null, second: PdfObject): boolean {
   if (!(first instanceof PdfStream && second instanceof PdfStream)) return true;
-  const [firstData, secondData] = [first.data, second.data];
-  for (let index = 0; index < firstData.length; index++)
-    if (firstData[index] !== secondData[index]) return false;
-  return true;
+  return areBytesEqual(first.data, second.data);
 }
 
 /** Maps each object to the first one that has the same content. */

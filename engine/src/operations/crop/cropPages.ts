@@ -10,16 +10,12 @@ import {
 } from "@sheaf/common/tools/layout/geometryTools";
 import { mapConcurrently } from "../../mapConcurrently";
 import { getPoolSize } from "../../messaging/poolSize";
-import {
-  loadPdfObjects,
-  openPdfObjects,
-} from "../../pdf/objects/openPdfObjects";
+import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { toBoxRect } from "../../pdf/objects/readPageGeometry";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
 import { removeContent } from "../../pdf/removal/removeContent";
 import { removeCoveredAnnotations } from "../../pdf/removal/removeCoveredAnnotations";
 import type { OperationInputs } from "../../worker/bindings";
-import { getFileBytes } from "../../worker/fileCache";
 import type { OperationContext } from "../../worker/OperationContext";
 import { createPoolClient } from "../../worker/remoteClients";
 import { assertHasRealPages } from "../layout/assertHasRealPages";
@@ -65,11 +61,11 @@ async function planAllCrops(
   return crops.flat();
 }
 
-async function openWithoutOutsideContent(
-  input: InputInfo,
+async function removeOutsideContent(
+  pdf: PDF,
   crops: readonly PageCrop[],
   context: OperationContext,
-): Promise<PDF> {
+): Promise<void> {
   const removals = crops
     .filter(({ hasContentOutside }) => hasContentOutside)
     .map(({ pageIndex, rect }) => ({
@@ -77,18 +73,12 @@ async function openWithoutOutsideContent(
       rect,
       scope: "outside" as const,
     }));
-  if (removals.length === 0) return openPdfObjects(input, context);
-  const { bytes } = await removeContent(
-    await getFileBytes(input, context),
-    input.password,
-    removals,
-    (count) =>
-      context.reportProgress(
-        crops.length - removals.length + count,
-        crops.length,
-      ),
+  await removeContent(pdf, removals, (count) =>
+    context.reportProgress(
+      crops.length - removals.length + count,
+      crops.length,
+    ),
   );
-  return loadPdfObjects(bytes, input.password);
 }
 
 export async function cropPages(
@@ -97,8 +87,9 @@ export async function cropPages(
   context: OperationContext,
 ): Promise<void> {
   const crops = await planAllCrops(input, options, context);
-  const pdf = await openWithoutOutsideContent(input, crops, context);
+  const pdf = await openPdfObjects(input, context);
   assertHasRealPages(pdf);
+  await removeOutsideContent(pdf, crops, context);
   const pages = readLayoutPages(pdf);
   const annotationRemovals = crops.map(({ pageIndex, rect }) => {
     const { dict, geometry } = pages[pageIndex]!;

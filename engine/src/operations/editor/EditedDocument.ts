@@ -3,7 +3,6 @@ import type { InputInfo } from "@sheaf/common/model/files";
 import { removeUsageRights } from "../../pdf/forms/repairForm";
 import { loadPdfObjects } from "../../pdf/objects/openPdfObjects";
 import {
-  savePdfObjects,
   writeAppendedOutput,
   writeRewrittenOutput,
 } from "../../pdf/objects/savePdfObjects";
@@ -19,26 +18,20 @@ export class EditedDocument {
 
   constructor(
     private readonly input: InputInfo,
-    private bytes: Uint8Array,
+    private readonly bytes: Uint8Array,
   ) {}
 
   get keepsSignature(): boolean {
     return this.input.hasDigitalSignature && !this.requiresRewrite;
   }
 
-  /** The result is valid until the next `applyRemovals`. */
   async getObjects(): Promise<PDF> {
     const { password, pageCount } = this.input;
     return (this.pdf ??= await loadPdfObjects(this.bytes, password, pageCount));
   }
 
   async applyRemovals(removals: ContentRemoval[]): Promise<void> {
-    if (removals.length === 0) return;
-    if (this.pdf) this.bytes = savePdfObjects(this.pdf);
-    this.pdf = null;
-    this.bytes = (
-      await removeContent(this.bytes, this.input.password, removals)
-    ).bytes;
+    await removeContent(await this.getObjects(), removals);
   }
 
   async writeOutput(context: OperationContext): Promise<void> {

@@ -1,3 +1,4 @@
+import type { PDF } from "@libpdf/core";
 import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
@@ -29,7 +30,7 @@ export class RedactionSource extends SearchIndex {
   private readonly recognizedTexts = new Map<number, PageText>();
 
   constructor(
-    readonly bytes: Uint8Array,
+    readonly pdf: PDF,
     document: PdfDocument,
   ) {
     super(document, { includesCroppedText: true });
@@ -83,7 +84,7 @@ export const getRedactionSource = cachePerFile(
     });
     const bytes =
       hasForm || flattenedCount > 0 ? savePdfObjects(pdf) : fileBytes;
-    return new RedactionSource(bytes, await PdfDocument.open(bytes, password));
+    return new RedactionSource(pdf, await PdfDocument.open(bytes, password));
   },
   ({ document }) => document.close(),
 );

@@ -18,7 +18,7 @@ import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
 import { formatNumber } from "../../pdf/objects/serializeObject";
 import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
-import { removeContentToObjects } from "../../pdf/removal/removeContent";
+import { removeContent } from "../../pdf/removal/removeContent";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
 import { findHiddenItems } from "../hiddenData/findHiddenItems";
@@ -77,9 +77,9 @@ export async function redactFile(
     context,
   );
   const marks = [...matchMarks, ...findAreaMarks(source.document, options)];
-  const { pdf, rasterizedPageIndexes } = await removeContentToObjects(
-    source.bytes,
-    input.password,
+  const { pdf } = source;
+  const rasterizedPageIndexes = await removeContent(
+    pdf,
     marks.flatMap(toRemovals),
     (index, count) => context.reportProgress(index, count),
   );
@@ -105,7 +105,6 @@ export async function redactFile(
   await writeRewrittenOutput(pdf, context);
   return {
     markCount: marks.length,
-    markedPageCount: new Set(marks.map(({ pageIndex }) => pageIndex)).size,
     removedAttachmentCount: attachments.count,
     rasterizedPageIndexes,
     unsearchedPageIndexes,

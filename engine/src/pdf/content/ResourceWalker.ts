@@ -112,7 +112,11 @@ export class ResourceWalker {
       // Another reader may decode this stream, so it counts as using everything.
       return RESOURCE_CATEGORIES.flatMap((category) =>
         [...(getChild(this.pdf, resources, category)?.keys() ?? [])].map(
-          ({ value }) => ({ category, name: value, matrix: UNKNOWN_SCALE }),
+          ({ value }) => ({
+            category,
+            name: value,
+            getMatrix: () => UNKNOWN_SCALE,
+          }),
         ),
       );
     }
@@ -123,17 +127,24 @@ export class ResourceWalker {
     decode: () => Uint8Array,
     scope: Scope,
   ): void {
-    for (const { category, name, matrix } of this.scan(owner, decode, scope)) {
+    const settledKeys = new Set<string>();
+    for (const { category, name, getMatrix } of this.scan(
+      owner,
+      decode,
+      scope,
+    )) {
+      if (settledKeys.has(category + name)) continue;
       const resource = scope.resourceDicts
         .map((resources) => getChild(this.pdf, resources, category, name))
         .find(Boolean);
-      if (!resource) continue;
-      // A pattern is anchored to its content stream, not to the current transform.
-      const localMatrix = category === "Pattern" ? IDENTITY_MATRIX : matrix;
-      this.walkResource(resource, category, {
-        ...scope,
-        matrix: multiplyMatrices(localMatrix, scope.matrix),
-      });
+      // A pattern is anchored to its content stream, and a font has no position.
+      const isPlaced =
+        category === "XObject" || getChild(this.pdf, resource, "SMask");
+      if (!isPlaced) settledKeys.add(category + name);
+      const matrix = isPlaced
+        ? multiplyMatrices(getMatrix(), scope.matrix)
+        : scope.matrix;
+      if (resource) this.walkResource(resource, category, { ...scope, matrix });
     }
   }
 

@@ -22,8 +22,8 @@ export const RESOURCE_CATEGORIES: readonly ResourceCategory[] = [
 export interface ResourceReference {
   category: ResourceCategory;
   name: string;
-  /** The transform in force at the operator, relative to the start of the content. */
-  matrix: Matrix;
+  /** Returns the transform in force at the operator, relative to the start of the content. */
+  getMatrix(): Matrix;
 }
 
 const DELIMITERS = String.raw`\0\t\n\f\r ()<>[\]{}/%`;
@@ -63,6 +63,28 @@ function readMatrixBefore(content: string, end: number): Matrix {
   return [a, b, c, d, e, f];
 }
 
+/** A `cm` operator. Few are needed, so its matrix is parsed on demand. */
+interface Transform {
+  position: number;
+  previous?: Transform;
+  matrix?: Matrix;
+}
+
+function resolveTransform(content: string, last: Transform): Matrix {
+  const pending: Transform[] = [];
+  let transform: Transform | undefined = last;
+  for (; transform && !transform.matrix; transform = transform.previous)
+    pending.push(transform);
+  return pending.reduceRight(
+    (outer, next) =>
+      (next.matrix = multiplyMatrices(
+        readMatrixBefore(content, next.position),
+        outer,
+      )),
+    transform?.matrix ?? IDENTITY_MATRIX,
+  );
+}
+
 function decodeName(bytes: Uint8Array): string {
   const decoder = new TextDecoder();
   return decoder
@@ -80,8 +102,8 @@ function decodeName(bytes: Uint8Array): string {
 export function scanContent(bytes: Uint8Array): ResourceReference[] {
   const content = new TextDecoder("latin1").decode(bytes);
   const references: ResourceReference[] = [];
-  const savedMatrices: Matrix[] = [];
-  let matrix = IDENTITY_MATRIX;
+  const savedTransforms: Transform[] = [];
+  let transform: Transform = { position: 0, matrix: IDENTITY_MATRIX };
   let name = "";
 
   TOKEN.lastIndex = 0;
@@ -90,16 +112,17 @@ export function scanContent(bytes: Uint8Array): ResourceReference[] {
     const end = TOKEN.lastIndex;
     if (token === "(") TOKEN.lastIndex = findStringEnd(content, end);
     else if (token === "ID") TOKEN.lastIndex = findInlineImageEnd(content, end);
-    else if (token === "q") savedMatrices.push(matrix);
-    else if (token === "Q") matrix = savedMatrices.pop() ?? matrix;
+    else if (token === "q") savedTransforms.push(transform);
+    else if (token === "Q") transform = savedTransforms.pop() ?? transform;
     else if (token === "cm")
-      matrix = multiplyMatrices(readMatrixBefore(content, match.index), matrix);
+      transform = { position: match.index, previous: transform };
     else if (/^\/\w*$/.test(token)) name = token.slice(1);
     else if (token.startsWith("/"))
       name = decodeName(bytes.subarray(match.index + 1, end));
     else if (token in CATEGORY_BY_OPERATOR) {
       const category = CATEGORY_BY_OPERATOR[token as ResourceOperator];
-      references.push({ category, name, matrix });
+      const getMatrix = resolveTransform.bind(null, content, transform);
+      references.push({ category, name, getMatrix });
     }
   }
   return references;

@@ -4,7 +4,7 @@ import {
   PdfName,
   PdfNumber,
   type PDF,
-  type PdfObject,
+  type PdfRef,
 } from "@libpdf/core";
 import { concatBytes } from "../../concatBytes";
 import { getPdfSource } from "./openPdfObjects";
@@ -23,6 +23,55 @@ const DISPLAY_FORM_KEYS = ["DA", "DR", "NeedAppearances", "Q"];
 /** Has no object streams, which would only cost time here. */
 const EXCERPT_VERSION = "1.4";
 
+export interface SavedExcerpt {
+  bytes: Uint8Array;
+  /** By object number in the excerpt. */
+  sourceRefs: Map<number, PdfRef>;
+}
+
+/** Returns the entries that decide how a page looks, inherited ones included. */
+export function copyDisplayEntries(pdf: PDF, sourcePage: PdfDict): PdfDict {
+  const page = pickEntries(sourcePage, DISPLAY_PAGE_KEYS);
+  for (const key of INHERITED_PAGE_KEYS) {
+    const value = findInherited(pdf, sourcePage, key);
+    if (value) page.set(key, value);
+  }
+  return page;
+}
+
+/** Saves results of `copyDisplayEntries` as an unencrypted file. */
+export function savePageCopies(
+  pdf: PDF,
+  pages: readonly PdfDict[],
+  form?: PdfDict,
+): SavedExcerpt {
+  const pageTreeRef = pdf.register(
+    PdfDict.of({
+      Type: PdfName.Pages,
+      Kids: new PdfArray(pages.map((page) => pdf.register(page))),
+      Count: PdfNumber.of(pages.length),
+    }),
+  );
+  for (const page of pages) page.set("Parent", pageTreeRef);
+  const catalog = pickEntries(pdf.getCatalog(), [
+    "Type",
+    "OCProperties",
+    "NeedsRendering",
+  ]);
+  catalog.set("Pages", pageTreeRef);
+  if (form) catalog.set("AcroForm", pickEntries(form, DISPLAY_FORM_KEYS));
+
+  const sourceRefs = new Map<number, PdfRef>();
+  const rewriter = new Rewriter(pdf, {
+    sourceBytes: getPdfSource(pdf).bytes,
+    trailer: PdfDict.of({ Root: pdf.register(catalog) }),
+    omittedObjects: new Set(pdf.getPages().map(({ dict }) => dict)),
+    onRenumber: (ref, objectNumber) => sourceRefs.set(objectNumber, ref),
+  });
+  const bytes = concatBytes([...rewriter.serializeFile(EXCERPT_VERSION)]);
+  return { bytes, sourceRefs };
+}
+
 /**
  * Returns an unencrypted file with what it takes to display some consecutive
  * pages. It is for rendering in memory: links to other pages are null.
@@ -32,36 +81,10 @@ export function saveExcerpt(
   firstPageIndex: number,
   pageCount: number,
 ): Uint8Array {
-  const sourcePages = pdf.getPages().map(({ dict }) => dict);
-  const pageTree = PdfDict.of({ Type: PdfName.Pages });
-  const pageTreeRef = pdf.register(pageTree);
-  const pageRefs = sourcePages
+  const pages = pdf
+    .getPages()
     .slice(firstPageIndex, firstPageIndex + pageCount)
-    .map((sourcePage) => {
-      const page = pickEntries(sourcePage, DISPLAY_PAGE_KEYS);
-      for (const key of INHERITED_PAGE_KEYS) {
-        const value = findInherited(pdf, sourcePage, key);
-        if (value) page.set(key, value);
-      }
-      page.set("Parent", pageTreeRef);
-      return pdf.register(page);
-    });
-  pageTree.set("Kids", new PdfArray(pageRefs));
-  pageTree.set("Count", PdfNumber.of(pageRefs.length));
-
-  const catalog = pickEntries(pdf.getCatalog(), [
-    "Type",
-    "OCProperties",
-    "NeedsRendering",
-  ]);
-  catalog.set("Pages", pageTreeRef);
+    .map(({ dict }) => copyDisplayEntries(pdf, dict));
   const form = pdf.getCatalog().getDict("AcroForm", getResolver(pdf));
-  if (form) catalog.set("AcroForm", pickEntries(form, DISPLAY_FORM_KEYS));
-
-  const rewriter = new Rewriter(pdf, {
-    sourceBytes: getPdfSource(pdf).bytes,
-    trailer: PdfDict.of({ Root: pdf.register(catalog) }),
-    omittedObjects: new Set<PdfObject>(sourcePages),
-  });
-  return concatBytes([...rewriter.serializeFile(EXCERPT_VERSION)]);
+  return savePageCopies(pdf, pages, form).bytes;
 }

@@ -28,6 +28,8 @@ interface RewriteScope {
   trailer: PdfDict;
   /** References to these are written as null. */
   omittedObjects?: ReadonlySet<PdfObject>;
+  /** Receives the number that each object gets in the new file. */
+  onRenumber?(sourceRef: PdfRef, objectNumber: number): void;
 }
 
 interface QueuedObject {
@@ -116,6 +118,7 @@ export class Rewriter {
     const object = this.pdf.getObject(ref);
     if (!object || this.scope.omittedObjects?.has(object)) return "null";
     const id = this.allocateId();
+    this.scope.onRenumber?.(ref, id.objectNumber);
     this.queue.push({ id, object, sourceNumber });
     this.refBySourceNumber.set(sourceNumber, `${id.objectNumber} 0 R`);
     return `${id.objectNumber} 0 R`;

@@ -10,7 +10,7 @@ import { deleteGlyphs, deleteObjects } from "./isolateObjects";
 import { listLeafObjects, TEXT_OBJECT, type OpenPage } from "../pageObjects";
 
 /** Gives a hairline or a blank glyph an area. */
-const MIN_EXTENT = 0.01;
+export const MIN_EXTENT = 0.01;
 const GLYPH_CORE_SCALE = 0.6;
 const ALIGNMENT_TOLERANCE = 0.1;
 

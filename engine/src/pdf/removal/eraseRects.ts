@@ -8,6 +8,7 @@ import {
   type OpenPage,
   type PageObject,
 } from "../pageObjects";
+import { tileSlantedImages } from "./tileSlantedImages";
 import { redactRects } from "./redactRects";
 import { getLineCoverage } from "./coverage";
 
@@ -88,10 +89,17 @@ export function eraseRects(page: OpenPage, rects: readonly Rect[]): boolean {
   const bystanders = neighbours.filter(
     (leaf) => !targetRoots.has(getRootPointer(leaf)),
   );
-  if (!redactExcept(page, rects, neighbours)) return false;
-  if (bystanders.length === neighbours.length) return true;
-  const trimmedRects = plans.map((plan) =>
-    plan.neighbours.reduce(trimRect, plan.rect),
+  const slanted = tileSlantedImages(page, plans);
+  const slantedRoots = slanted.images.map(getRootPointer);
+  const isIndependent = (leaf: PageObject): boolean =>
+    !slantedRoots.includes(getRootPointer(leaf));
+  const trimmedRects =
+    bystanders.length < neighbours.length
+      ? plans.map((plan) => plan.neighbours.reduce(trimRect, plan.rect))
+      : [];
+  return (
+    redactExcept(page, slanted.tiles, neighbours.filter(isIndependent)) &&
+    redactExcept(page, rects, [...neighbours, ...slanted.images]) &&
+    redactExcept(page, trimmedRects, [...bystanders, ...slanted.images])
   );
-  return redactExcept(page, trimmedRects, bystanders);
 }

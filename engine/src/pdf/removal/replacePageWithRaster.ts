@@ -18,16 +18,14 @@ import { listPixelRows } from "./listPixelRows";
 
 const PIXELS_PER_POINT = 200 / 72;
 const WHITE = 255;
-/** Entries of a page that can hold a copy of its content. */
-const COPY_KEYS = ["Thumb", "PieceInfo", "Metadata", "StructParents"];
 
 /** Replaces a page of `output` with a picture of that page in `source`, less the rectangles. */
 export async function replacePageWithRaster(
   output: PDF,
+  page: PdfDict,
   source: PdfDocument,
   { pageIndex, all, text, outside }: PageRemoval,
 ): Promise<void> {
-  const page = output.getPage(pageIndex)!.dict;
   const geometry = readPageGeometry(output, page);
   const toDisplayed = (rect: Rect): Rect =>
     transformRect(rect, getPdfToDisplayMatrix(geometry));
@@ -52,5 +50,4 @@ export async function replacePageWithRaster(
   const images = PdfDict.of({ Page: await embedRaster(output, raster) });
   page.set("Contents", registerObject(output, new PdfStream([], content)));
   page.set("Resources", PdfDict.of({ XObject: images }));
-  for (const key of COPY_KEYS) page.delete(key);
 }
