@@ -1,0 +1,95 @@
+import { PDF } from "@libpdf/core";
+import { findHiddenDataQuery } from "@sheaf/common/tools/privacy/hiddenDataTool";
+import { PDFString } from "pdf-lib";
+import { createPdf } from "../support/createPdf";
+import { createPicture } from "../support/editOps";
+import { expect, test } from "../support/engineTest";
+import { readStoredText } from "../support/rawPdf";
+import {
+  readAnnotationsOfType,
+  readWidgetValues,
+} from "../support/readNavigation";
+import { readPageTexts } from "../support/readPdf";
+
+async function createRevisedPdf() {
+  const firstRevision = await createPdf(async (document) => {
+    const { context } = document;
+    const page = document.addPage();
+    page.drawText("Visible");
+    const note = {
+      Subtype: "Text",
+      Rect: [9, 9, 30, 30],
+      Contents: PDFString.of("secret note"),
+    };
+    page.node.addAnnot(context.register(context.obj(note)));
+    const field = document.getForm().createTextField("city");
+    field.setText("Oslo");
+    field.addToPage(page);
+    document.setAuthor("secret first author");
+    document.addJavaScript("start", "app.alert('secret script')");
+    await document.attach(Buffer.from("secret data"), "secret.txt");
+  });
+  const pdf = await PDF.load(firstRevision);
+  pdf.setAuthor("secret author");
+  return pdf.save({ incremental: true });
+}
+
+test("each kind of hidden data is listed with samples", async ({
+  app,
+  importFile,
+}) => {
+  const findings = await app.engine.runQuery(
+    findHiddenDataQuery,
+    await importFile(await createRevisedPdf()),
+    null,
+  );
+
+  expect(findings).toMatchObject([
+    { kind: "metadata", samples: expect.arrayContaining(["secret author"]) },
+    { kind: "attachments", count: 1, samples: ["secret.txt"] },
+    { kind: "scripts", count: 1 },
+    { kind: "comments", count: 1, samples: ["secret note"] },
+    { kind: "revisions", count: 1 },
+  ]);
+});
+
+test("all of it leaves the file and stays out of the report, while text and fields stay", async ({
+  runTool,
+}) => {
+  const { bytes, report } = await runTool("remove-hidden-data", [
+    await createRevisedPdf(),
+  ]);
+
+  expect((await readStoredText(bytes)) + JSON.stringify(report)).not.toContain(
+    "secret",
+  );
+  expect(await readPageTexts(bytes)).toEqual(["Visible"]);
+  expect(await readWidgetValues(bytes)).toEqual({ city: "Oslo" });
+});
+
+test("a kind that the user keeps stays", async ({ runTool }) => {
+  const { bytes } = await runTool(
+    "remove-hidden-data",
+    [await createRevisedPdf()],
+    { keptKinds: ["comments"] },
+  );
+
+  expect(await readAnnotationsOfType(bytes, "Text")).toHaveLength(1);
+  expect(await readStoredText(bytes)).not.toContain("author");
+});
+
+test("a photo loses its EXIF data", async ({ runTool }) => {
+  const jpeg = createPicture("photo.jpg", 16, 16).bytes;
+  const exif = Buffer.from("\xff\xe1\0\x10Exif\0\0location", "latin1");
+  const photo = new Uint8Array(
+    Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2)]),
+  );
+  const input = await createPdf(async (document) =>
+    document.addPage().drawImage(await document.embedJpg(photo)),
+  );
+
+  const { bytes } = await runTool("remove-hidden-data", [input]);
+
+  expect(bytes.toString("latin1")).toContain("/DCTDecode");
+  expect(bytes.toString("latin1")).not.toContain("location");
+});

@@ -1,0 +1,266 @@
+import {
+  findRedactionsQuery,
+  getMatchKey,
+} from "@sheaf/common/tools/privacy/redactTool";
+import { degrees, PDFName, PDFNumber, PDFString } from "pdf-lib";
+import { createNumberedPdf, createPdf } from "../support/createPdf";
+import { addScannedPage } from "../support/createScan";
+import { encryptPdf } from "../support/encryptPdf";
+import { expect, test } from "../support/engineTest";
+import { findPixelBounds, getPixel } from "../support/pixels";
+import { createRawPdf, readStoredText } from "../support/rawPdf";
+import {
+  readBookmarkTargets,
+  readWidgetValues,
+} from "../support/readNavigation";
+import { readPageTexts, renderPdfPage } from "../support/readPdf";
+
+const NAME = { searchTerms: ["ada lovelace"] };
+
+function createLetter(text, decorate?) {
+  return createPdf(async (document) => {
+    const page = document.addPage([400, 400]);
+    page.drawText(text, { x: 50, y: 300, size: 14, lineHeight: 16 });
+    await decorate?.(document, page);
+  });
+}
+
+function createScannedLetter() {
+  return createPdf((document) =>
+    addScannedPage(document, [400, 100], (page) =>
+      page.drawText("Signed by Ada Lovelace today", { x: 20, y: 50, size: 20 }),
+    ),
+  );
+}
+
+test("a term is removed in any case and across a line break, and other text stays", async ({
+  runTool,
+}) => {
+  const { bytes, report } = await runTool(
+    "redact",
+    [await createLetter("Dear ADA\nLovelace, hello")],
+    NAME,
+  );
+
+  expect(await readPageTexts(bytes)).toEqual(["Dear , hello"]);
+  expect(await readStoredText(bytes)).not.toMatch(/lovelace/i);
+  expect(report).toEqual({
+    markCount: 1,
+    removedAttachmentCount: 0,
+    rasterizedPageIndexes: [],
+    unsearchedPageIndexes: [],
+  });
+});
+
+test("a term is found through a ligature", async ({ runTool }) => {
+  const input = await createRawPdf(({ addPage }) => {
+    const F = {
+      Type: "Font",
+      Subtype: "Type1",
+      BaseFont: "Times-Roman",
+      Encoding: { Differences: [1, "fi"] },
+    };
+    addPage("BT /F 20 Tf 50 500 Td (a con\\001dential note) Tj ET", {
+      Font: { F },
+    });
+  });
+
+  const { bytes } = await runTool("redact", [input], {
+    searchTerms: ["confidential"],
+  });
+
+  expect(await readPageTexts(bytes)).toEqual(["a note"]);
+});
+
+test("a term outside the crop box is removed", async ({ runTool }) => {
+  const input = await createLetter("Ada Lovelace", (_, page) =>
+    page.setCropBox(0, 0, 400, 200),
+  );
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  expect(await readStoredText(bytes)).not.toMatch(/lovelace/i);
+});
+
+test("a region is black exactly where it was drawn on a rotated, cropped UserUnit page", async ({
+  runTool,
+}) => {
+  const input = await createLetter("Ada", (_, page) => {
+    page.setCropBox(20, 100, 300, 280);
+    page.setRotation(degrees(90));
+    page.node.set(PDFName.of("UserUnit"), PDFNumber.of(2));
+  });
+  const rect = { x: 380, y: 50, w: 60, h: 80 };
+
+  const { bytes } = await runTool("redact", [input], {
+    regions: [{ page: 1, rect }],
+  });
+
+  expect(
+    findPixelBounds(await renderPdfPage(bytes), ([red]) => red < 128),
+  ).toEqual(rect);
+  expect(await readPageTexts(bytes)).toEqual([""]);
+});
+
+test("a whole page becomes black and loses its text", async ({ runTool }) => {
+  const { bytes } = await runTool(
+    "redact",
+    [await createNumberedPdf("Sheet", 3)],
+    { pageRanges: "2" },
+  );
+
+  expect(await readPageTexts(bytes)).toEqual(["Sheet1", "", "Sheet3"]);
+  expect(await readStoredText(bytes)).not.toContain("Sheet2");
+  expect(getPixel(await renderPdfPage(bytes, { pageNumber: 2 }), 5, 5)).toEqual(
+    [0, 0, 0, 255],
+  );
+});
+
+test("copies in metadata, bookmarks, links, notes, tags and attachments are removed", async ({
+  runTool,
+}) => {
+  const input = await createLetter("Ada Lovelace", async (document, page) => {
+    const { context, catalog } = document;
+    const name = PDFString.of("On Ada Lovelace");
+    const anchor = PDFString.of("ada-lovelace");
+    const bookmark = context.register(
+      context.obj({ Title: name, Dest: anchor }),
+    );
+    const entries = {
+      Outlines: { First: bookmark, Last: bookmark },
+      Names: { Dests: { Names: [anchor, [page.ref, "Fit"]] } },
+      Metadata: context.register(context.stream("<x>Ada Lovelace</x>")),
+      StructTreeRoot: { K: { S: "Figure", Alt: name } },
+    };
+    for (const [key, value] of Object.entries(entries))
+      catalog.set(PDFName.of(key), context.obj(value));
+    const link = {
+      Subtype: "Link",
+      A: { S: "URI", URI: PDFString.of("https://example.com/Ada%20Lovelace") },
+    };
+    for (const annotation of [link, { Subtype: "Text", Contents: name }])
+      page.node.addAnnot(
+        context.register(
+          context.obj({ ...annotation, Rect: [10, 10, 30, 30] }),
+        ),
+      );
+    document.setAuthor("Ada Lovelace");
+    await document.attach(Buffer.from("Ada Lovelace"), "notes.txt");
+  });
+
+  const { bytes, report } = await runTool("redact", [input], NAME);
+
+  expect(await readStoredText(bytes)).not.toMatch(/lovelace/i);
+  expect(await readBookmarkTargets(bytes)).toEqual({ "On █": 1 });
+  expect(report.removedAttachmentCount).toBe(1);
+});
+
+test("the text under a drawn box also leaves the document's properties", async ({
+  runTool,
+}) => {
+  const input = await createLetter("Ada Lovelace", (document) =>
+    document.setTitle("CV of Ada Lovelace"),
+  );
+
+  const { bytes } = await runTool("redact", [input], {
+    regions: [{ page: 1, rect: { x: 40, y: 80, w: 200, h: 30 } }],
+  });
+
+  expect(await readStoredText(bytes)).not.toMatch(/lovelace/i);
+});
+
+test("a form is flattened, and a term in a field's value is removed", async ({
+  runTool,
+}) => {
+  const input = await createLetter("", (document, page) => {
+    const field = document.getForm().createTextField("name");
+    field.setText("Lady Ada Lovelace");
+    field.addToPage(page, { x: 50, y: 100, height: 20 });
+  });
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  expect(await readWidgetValues(bytes)).toEqual({});
+  expect(await readPageTexts(bytes)).toEqual(["Lady"]);
+  expect(await readStoredText(bytes)).not.toMatch(/lovelace/i);
+});
+
+test("a match that the user unticked in the review stays", async ({
+  app,
+  importFile,
+  runTool,
+}) => {
+  const input = await createLetter("one a@example.com\ntwo b@example.com");
+  const params = {
+    target: { pattern: "email" },
+    startPageIndex: 0,
+    recognizedPageIndexes: [],
+  };
+  const { matches } = await app.engine.runQuery(
+    findRedactionsQuery,
+    await importFile(input),
+    params,
+  );
+
+  const { bytes } = await runTool("redact", [input], {
+    searchPatterns: ["email"],
+    keptMatchKeys: [getMatchKey(matches[1])],
+  });
+
+  expect(await readPageTexts(bytes)).toEqual(["one two b@example.com"]);
+});
+
+test("the output keeps the input's password", async ({ runTool }) => {
+  const input = await encryptPdf(
+    await createLetter("Dear Ada Lovelace"),
+    "abc12345",
+  );
+
+  const { bytes } = await runTool("redact", [input], NAME, {
+    password: "abc12345",
+  });
+
+  await expect(readPageTexts(bytes)).rejects.toThrow("No password given");
+  expect(await readPageTexts(bytes, "abc12345")).toEqual(["Dear"]);
+});
+
+test("a term that is nowhere fails with an error that does not quote it", async ({
+  runTool,
+}) => {
+  const error = await runTool(
+    "redact",
+    [await createLetter("Hello")],
+    NAME,
+  ).catch((thrown) => thrown);
+
+  expect(error.code).toBe("NO_MATCHES");
+  expect(error.message + JSON.stringify(error.details)).not.toMatch(
+    /lovelace/i,
+  );
+});
+
+test("a scan that was not searched is not reported as having no matches", async ({
+  runTool,
+}) => {
+  const job = runTool("redact", [await createScannedLetter()], {
+    ...NAME,
+    scanHandling: "skip",
+  });
+
+  await expect(job).rejects.toMatchObject({ code: "SCANS_NOT_SEARCHED" });
+});
+
+test("a term in a scan is found through OCR by default", async ({
+  runTool,
+}) => {
+  const { bytes } = await runTool(
+    "redact",
+    [await createScannedLetter()],
+    NAME,
+  );
+
+  const page = await renderPdfPage(bytes);
+  const [gapInName, gapBeforeName] = [150, 109];
+  expect(getPixel(page, gapInName, 43)[0]).toBe(0);
+  expect(getPixel(page, gapBeforeName, 38)[0]).toBeGreaterThan(200);
+});
