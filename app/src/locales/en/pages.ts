@@ -1,4 +1,5 @@
 export const pages = {
+  title: "Pages",
   page: "Page {{pageNumber}}",
   blankPage: "Page {{pageNumber}}, blank",
   selectedCount_one: "{{count, number}} selected",

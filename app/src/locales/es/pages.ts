@@ -1,6 +1,7 @@
 import type { pages as english } from "../en/pages";
 
 export const pages: typeof english = {
+  title: "Páginas",
   page: "Página {{pageNumber}}",
   blankPage: "Página {{pageNumber}}, en blanco",
   selectedCount_one: "{{count, number}} pág.",

@@ -67,7 +67,7 @@ export const PageCell = memo(function PageCell({
       onPress={toggleSelection}
       style={[styles.cell, { width, height: getCellHeight(width) }]}
     >
-      <View style={[styles.picture, bounds]}>
+      <View style={styles.picture}>
         <PagePicture
           file={file}
           page={page}
@@ -105,12 +105,8 @@ export const PageCell = memo(function PageCell({
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  cell: { alignItems: "center", gap: 5 },
-  picture: {
-    alignItems: "center",
-    justifyContent: "center",
-    pointerEvents: "none",
-  },
+  cell: { alignItems: "center", justifyContent: "center", gap: 5 },
+  picture: { pointerEvents: "none" },
   outline: {
     position: "absolute",
     inset: -3,

@@ -1,7 +1,6 @@
 import { MAX_PAGE_COUNT } from "@sheaf/common/limits";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useToolStrings } from "../../tools/hooks/useToolStrings";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { MoveButton } from "../components/MoveButton";
 import { PageEditActions } from "../components/PageEditActions";
@@ -14,13 +13,8 @@ import { useRotateActions } from "../hooks/useRotateActions";
 
 const MAX_SORTABLE_PAGE_COUNT = 120;
 
-export function OrganizeWorkspace({
-  tool,
-  file,
-  form,
-}: ToolViewProps): ReactElement {
+export function OrganizeWorkspace({ file, form }: ToolViewProps): ReactElement {
   const { t } = useTranslation();
-  const { shortName } = useToolStrings()(tool.id);
   const list = usePageList(file);
   const { pages, selectedKeys, dispatch } = list;
   const [refusedSelection, setRefusedSelection] =
@@ -60,7 +54,7 @@ export function OrganizeWorkspace({
   return (
     <PageGridScreen
       list={list}
-      title={shortName}
+      title={t("pages.title")}
       isSortable={isSortable}
       headerActions={
         <PageEditActions list={list} onSave={() => form.runTool({ pages })} />

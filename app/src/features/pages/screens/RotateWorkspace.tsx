@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useToolStrings } from "../../tools/hooks/useToolStrings";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { PageEditActions } from "../components/PageEditActions";
 import { PageGridScreen } from "../components/PageGridScreen";
@@ -9,13 +8,8 @@ import { StatusRow } from "../components/StatusRow";
 import { usePageList } from "../hooks/usePageList";
 import { useRotateActions } from "../hooks/useRotateActions";
 
-export function RotateWorkspace({
-  tool,
-  file,
-  form,
-}: ToolViewProps): ReactElement {
+export function RotateWorkspace({ file, form }: ToolViewProps): ReactElement {
   const { t } = useTranslation();
-  const { shortName } = useToolStrings()(tool.id);
   const list = usePageList(file);
   const actions = useRotateActions(list);
   const count = list.selectedKeys.size;
@@ -24,7 +18,7 @@ export function RotateWorkspace({
   return (
     <PageGridScreen
       list={list}
-      title={shortName}
+      title={t("pages.title")}
       headerActions={<PageEditActions list={list} onSave={savePages} />}
     >
       <StatusRow
