@@ -115,6 +115,10 @@ test("White-out removes a word from tinted paper, and text typed on it stays", a
 }) => {
   await editor.tapSwitch("White-out");
   await editor.dragBetween({ x: 190, y: 585 }, { x: 300, y: 615 });
+  await editor.getObjects("White-out").waitFor();
+  await expect
+    .poll(() => editor.readScreenPixel({ x: 240, y: 600 }))
+    .toEqual([...TINT, 255]);
   await editor.tapSwitch("Text");
   await editor.addText({ x: 210, y: 600 }, "Correct");
 

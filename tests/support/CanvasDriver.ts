@@ -1,3 +1,5 @@
+import { decodeImage, getPixel } from "./pixels";
+
 /** Touches a page canvas at points of its pages: `{ x, y, page = 1 }`. */
 export class CanvasDriver {
   /** `pageWidths` are in points. The last one also applies to all later pages. */
@@ -39,6 +41,15 @@ export class CanvasDriver {
       w: width / scale,
       h: height / scale,
     };
+  }
+
+  async readScreenPixel(point) {
+    const clip = { ...(await this.toScreenPoint(point)), width: 1, height: 1 };
+    return getPixel(
+      await decodeImage(await this.phone.page.screenshot({ clip })),
+      0,
+      0,
+    );
   }
 
   async tapAt(point, tapCount = 1) {
