@@ -26,6 +26,7 @@ export const toPdf = {
     introTitle: "Photograph the first page",
     introTip: "Lay it flat on a darker surface, with all four corners in view.",
     takePhoto: "Take photo",
+    preparing: "Straightening the page",
     addPage: "Add page",
     save: "Save PDF",
     options: "PDF options",

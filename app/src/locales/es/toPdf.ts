@@ -27,6 +27,7 @@ export const toPdf = {
     introTip:
       "Ponla sobre una superficie más oscura, con las cuatro esquinas a la vista.",
     takePhoto: "Tomar foto",
+    preparing: "Enderezando la página",
     addPage: "Añadir",
     save: "Guardar PDF",
     options: "Opciones del PDF",

@@ -1,6 +1,7 @@
-const LOOKAHEAD_COUNT = 2;
+/** Each pending item can be a decoded photo. */
+const LOOKAHEAD_COUNT = 1;
 
-/** Yields the results in order, and starts the next few while the consumer handles each one. */
+/** Yields the results in order, and starts the next while the consumer handles each one. */
 export async function* mapWithLookahead<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Promise<Result>,

@@ -10,6 +10,8 @@ const TONE_RANGES = {
   // A narrow ramp in place of a threshold keeps the edges of letters smooth.
   blackWhite: { black: 0.55, white: 0.85 },
 };
+/** The lighting changes too slowly to need computing at every pixel. */
+const GAIN_STEP_PIXELS = 4;
 const LUMA_WEIGHTS = { red: 0.299, green: 0.587, blue: 0.114 };
 
 /** Interpolates between cell centres. `fraction` is the position along the page, from 0 to 1. */
@@ -43,8 +45,10 @@ export function cleanScan(
     const rowLevels = Array.from({ length: GRID_SIZE }, (_, column) =>
       interpolateCells(levels, y / height, column, GRID_SIZE),
     );
+    let gain = 0;
     for (let x = 0, offset = y * width * 4; x < width; x++, offset += 4) {
-      const gain = slope / interpolateCells(rowLevels, x / width, 0, 1);
+      if (x % GAIN_STEP_PIXELS === 0)
+        gain = slope / interpolateCells(rowLevels, x / width, 0, 1);
       const red = (pixels[offset]! / redTint) * gain + intercept;
       const green = (pixels[offset + 1]! / greenTint) * gain + intercept;
       const blue = (pixels[offset + 2]! / blueTint) * gain + intercept;
