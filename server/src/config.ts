@@ -28,7 +28,7 @@ const configSchema = z.object({
   CORS_ORIGINS: list.pipe(z.array(z.url())),
   CONVERSIONS_PER_MINUTE: integer.positive().default(60),
   LOOKUPS_PER_MINUTE: integer.positive().default(120),
-  SOFFICE_PATH: z.string().min(1).default("soffice"),
+  BWRAP_PATH: z.string().min(1).default("bwrap"),
   WORK_DIRECTORY: z.string().min(1).default(tmpdir),
   MAX_RUNNING_CONVERSIONS: integer.positive().default(availableParallelism),
   MAX_QUEUED_CONVERSIONS: integer.default(16),

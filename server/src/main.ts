@@ -1,5 +1,6 @@
 import { pino } from "pino";
 import { parseConfig } from "./config";
+import { probeLibreOffice } from "./conversion/convertToPdf";
 import { startServer } from "./startServer";
 
 const config = parseConfig(process.env);
@@ -12,4 +13,10 @@ for (const signal of ["SIGINT", "SIGTERM"]) {
     logger.info({ signal }, "finishing open requests");
     void server.close();
   });
+}
+
+if (!(await probeLibreOffice(config))) {
+  logger.error(
+    "soffice does not start under bwrap, so every conversion will fail: install LibreOffice and bubblewrap (see docs/server.md)",
+  );
 }

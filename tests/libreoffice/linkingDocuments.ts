@@ -19,9 +19,9 @@ function createOpenDocument(kind, body) {
 
 /** Documents that link to `${baseUrl}.png` and `${baseUrl}.txt` instead of embedding them. */
 export const LINKING_DOCUMENTS = {
-  "html-page.txt": (baseUrl) =>
+  "page.html": (baseUrl) =>
     `<html><head><link rel="stylesheet" href="${baseUrl}.txt"></head><body><p>Page</p><img src="${baseUrl}.png"><iframe src="${baseUrl}.txt"></iframe></body></html>`,
-  "svg-drawing.csv": (baseUrl) =>
+  "drawing.svg": (baseUrl) =>
     `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="100" height="100"><rect width="5" height="5"/><image width="80" height="80" xlink:href="${baseUrl}.png"/></svg>`,
   "memo.rtf": (baseUrl) =>
     String.raw`{\rtf1 Memo {\field{\*\fldinst INCLUDEPICTURE "${baseUrl}.png" \\d}{\fldrslt}}{\field{\*\fldinst INCLUDETEXT "${baseUrl}.txt"}{\fldrslt}}}`,

@@ -6,11 +6,11 @@ import { serverFixture } from "../support/localServer";
 
 const test = base.extend(serverFixture);
 
-/** Returns the environment for a shell script that stands in for soffice. */
+/** Returns the environment for a shell script that stands in for the sandboxed soffice. */
 async function createSofficeStandIn(script) {
   const scriptPath = test.info().outputPath("soffice");
   await fs.writeFile(scriptPath, `#!/bin/sh\n${script}`, { mode: 0o755 });
-  return { SOFFICE_PATH: scriptPath };
+  return { BWRAP_PATH: scriptPath };
 }
 
 const HANGING_SCRIPT = 'echo $$ > "$0.pid"; sleep 60';
@@ -44,7 +44,6 @@ function startUpload(url, contentLength) {
 for (const [description, name, content, status] of [
   ["an empty file", "a.pptx", "", 400],
   ["an unknown binary format", "a.dat", new Uint8Array([0, 1, 2, 3]), 415],
-  ["an SVG, which can link to local files,", "a.svg", "<svg/>", 415],
   ["a damaged presentation", "a.pptx", "not a presentation", 422],
 ]) {
   test(`${description} is refused with status ${status} and deleted`, async ({

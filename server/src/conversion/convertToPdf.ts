@@ -1,11 +1,10 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { cp, rename } from "node:fs/promises";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { Config } from "../config";
+import { runInSandbox } from "./runInSandbox";
 
 const PROFILE_TEMPLATE = new URL("profile", import.meta.url);
 
@@ -17,27 +16,19 @@ const IMPORT_FILTERS: Record<string, string> = {
   tsv: "Text - txt - csv (StarCalc):9,34,76,1,,0,true,false,false,false,false,0,false",
 };
 
-/** Runs a command until it exits or `signal` aborts. soffice forks, so its whole process group is killed. */
-async function runProcessGroup(
-  command: string,
-  commandArguments: string[],
-  directory: string,
-  signal: AbortSignal,
-): Promise<void> {
-  signal.throwIfAborted();
-  const env = { PATH: process.env.PATH, HOME: directory, TMPDIR: directory };
-  const child = spawn(command, commandArguments, {
-    cwd: directory,
-    env,
-    detached: true,
-    stdio: "ignore",
-  });
-  const killGroup = (): void =>
-    void (child.pid && process.kill(-child.pid, "SIGKILL"));
-  signal.addEventListener("abort", killGroup);
-  await once(child, "exit").finally(() =>
-    signal.removeEventListener("abort", killGroup),
-  );
+const PROBE_TIMEOUT_MS = 30_000;
+
+/** Resolves with whether LibreOffice starts in the sandbox on this machine. */
+export function probeLibreOffice({
+  BWRAP_PATH,
+  WORK_DIRECTORY,
+}: Config): Promise<boolean> {
+  return runInSandbox(
+    BWRAP_PATH,
+    ["soffice", "--version"],
+    path.resolve(WORK_DIRECTORY),
+    AbortSignal.timeout(PROBE_TIMEOUT_MS),
+  ).catch(() => false);
 }
 
 /** Converts with a LibreOffice profile of its own, writing only beside `uploadPath`. Resolves with the PDF's path. */
@@ -54,7 +45,8 @@ export async function convertToPdf(
   await cp(PROFILE_TEMPLATE, profileDirectory, { recursive: true });
 
   const importFilter = IMPORT_FILTERS[extension];
-  const sofficeArguments = [
+  const command = [
+    "soffice",
     `-env:UserInstallation=${pathToFileURL(profileDirectory).href}`,
     "--headless",
     "--norestore",
@@ -62,9 +54,9 @@ export async function convertToPdf(
     ...["--convert-to", "pdf", "--outdir", directory, inputPath],
   ];
   const timeout = AbortSignal.timeout(config.CONVERSION_TIMEOUT_MS);
-  await runProcessGroup(
-    config.SOFFICE_PATH,
-    sofficeArguments,
+  await runInSandbox(
+    config.BWRAP_PATH,
+    command,
     directory,
     AbortSignal.any([signal, timeout]),
   );

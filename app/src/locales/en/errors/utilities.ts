@@ -26,7 +26,7 @@ export const utilityErrors = {
   REMOTE_UNSUPPORTED_TYPE: {
     title: "This format can't be converted",
     message:
-      "The service takes documents, spreadsheets, slides, pictures and UTF-8 text. For HTML and SVG, use their own tools.",
+      "The service takes documents, spreadsheets, slides, pictures and UTF-8 text.",
   },
   REMOTE_CONVERSION_FAILED: {
     title: "Couldn't convert this file",

@@ -26,7 +26,7 @@ export const utilityErrors = {
   REMOTE_UNSUPPORTED_TYPE: {
     title: "No se puede convertir este formato",
     message:
-      "El servicio admite documentos, hojas de cálculo, presentaciones, imágenes y texto UTF-8. Para HTML y SVG, usa sus propias herramientas.",
+      "El servicio admite documentos, hojas de cálculo, presentaciones, imágenes y texto UTF-8.",
   },
   REMOTE_CONVERSION_FAILED: {
     title: "No se pudo convertir el archivo",
