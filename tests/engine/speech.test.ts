@@ -47,7 +47,7 @@ const test = base.extend({
 test("a sentence runs across lines and columns, past a footnote", async ({
   readSpeech,
 }) => {
-  const footnote = ["Heights are in metres.", { x: 60, y: 200, size: 8 }];
+  const footnote = ["Heights are in metres.", { x: 60, y: 548, size: 8 }];
 
   const { texts } = await readSpeech(
     createTextPdf([[LEFT_COLUMN, LEFT], footnote, [RIGHT_COLUMN, RIGHT]]),

@@ -54,11 +54,13 @@ function findWrappedLines(lines: readonly Line[]): Set<Line> {
         getRowDistance(line, column[index + 1] ?? line),
       );
       const maxPitch = MAX_PITCH_RATIO * getMedian(pitches);
-      return column.filter(
-        (line, index) =>
-          (pitches[index] ?? 0) <= maxPitch &&
-          isFull(line, column[index - 1] ?? line, column[index + 1] ?? line),
-      );
+      return column.filter((line, index) => {
+        const next = column[index + 1] ?? line;
+        const precedesFootnote = next.fontSize < line.fontSize;
+        const endsParagraph =
+          getRowDistance(line, next) > maxPitch && !precedesFootnote;
+        return !endsParagraph && isFull(line, column[index - 1] ?? line, next);
+      });
     },
   );
   return new Set(wrappedLines);
