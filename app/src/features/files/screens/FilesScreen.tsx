@@ -1,3 +1,4 @@
+import { foldText } from "@sheaf/common/text/foldText";
 import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +13,6 @@ import { ListRow } from "../../../common/components/ListRow";
 import { SearchField } from "../../../common/components/SearchField";
 import { StateView } from "../../../common/components/StateView";
 import { TabScreen, TabTitle } from "../../../common/components/TabScreen";
-import { normalizeSearchText } from "../../../common/formatting/normalizeSearchText";
 import { useBackButton } from "../../../common/hooks/useBackButton";
 import { DraftCards } from "../../editor/drafts/DraftCards";
 import { useToolStrings } from "../../tools/hooks/useToolStrings";
@@ -34,10 +34,10 @@ export function FilesScreen(): ReactElement {
   useBackButton(useIsFocused() && query !== null, () => setQuery(null));
 
   function matchesQuery({ toolId, outputs }: HistoryEntry): boolean {
-    const text = normalizeSearchText(
+    const text = foldText(
       [getStrings(toolId).name, ...outputs.map(({ name }) => name)].join(" "),
     );
-    return normalizeSearchText(query ?? "")
+    return foldText(query ?? "")
       .split(" ")
       .every((word) => text.includes(word));
   }

@@ -1,4 +1,3 @@
-import { normalizeSearchText } from "../../../common/formatting/normalizeSearchText";
 import type { ToolStrings } from "../../../locales/ToolStrings";
 
 const FIELD_WEIGHTS = [
@@ -15,7 +14,7 @@ const STOP_WORDS = new Set(
 );
 
 function splitWords(text: string): string[] {
-  return normalizeSearchText(text)
+  return foldText(text)
     .split(/[\s,.;:!?¿¡()"“”/&-]+/)
     .filter(Boolean);
 }

@@ -1,7 +1,0 @@
-/** Returns `text` in lower case and without accents. */
-export function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
