@@ -20,7 +20,10 @@ const MIN_BODY_DISTANCE = 1.8;
 const PAGE_NUMBER =
   /^[\p{P}\s]*((page|p[aá]g(ina)?|seite|p)\.?\s*)?(\d{1,4}|(?=[ivx])x{0,3}(ix|iv|v?i{0,3}))(\s*(\/|of|de|von|sur)\s*\d+)?[\p{P}\s]*$/iu;
 
-function isInMargin({ rect }: Line, { bounds }: PageLines): boolean {
+export function isInMargin(
+  { rect }: Pick<Line, "rect">,
+  { bounds }: Pick<PageLines, "bounds">,
+): boolean {
   const position = (getRectCenter(rect).y - bounds.y) / bounds.h;
   return position < MARGIN_SHARE || position > 1 - MARGIN_SHARE;
 }
@@ -46,10 +49,10 @@ function isSetApart(line: Line, others: readonly Line[]): boolean {
 }
 
 /**
- * Drops headers, footers and page numbers: margin lines that nearby pages
+ * Finds headers, footers and page numbers: margin lines that nearby pages
  * repeat, the page number with the section title beside it, and a scanner's stamp.
  */
-export function omitRunningText(
+export function findRunningText(
   page: PageLines,
   nearbyPages: readonly PageLines[],
 ): Line[] {
@@ -79,8 +82,15 @@ export function omitRunningText(
   const isLonePageNumber = (line: Line): boolean =>
     pageNumbers.includes(line) &&
     lines.every((other) => other === line || !isSameRow(line, other));
-  const spokenLines = lines.filter(
-    (line) => !isRunningText(line) && !isLonePageNumber(line),
-  );
-  return spokenLines.length > 0 || page.isScanned ? spokenLines : lines;
+  return lines.filter((line) => isRunningText(line) || isLonePageNumber(line));
+}
+
+/** A page that has only running text keeps it. */
+export function omitRunningText(
+  page: PageLines,
+  nearbyPages: readonly PageLines[],
+): Line[] {
+  const runningLines = findRunningText(page, nearbyPages);
+  const spokenLines = page.lines.filter((line) => !runningLines.includes(line));
+  return spokenLines.length > 0 || page.isScanned ? spokenLines : page.lines;
 }

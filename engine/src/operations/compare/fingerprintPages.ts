@@ -17,6 +17,7 @@ import {
   serializeObject,
   type SerializeHooks,
 } from "../../pdf/objects/serializeObject";
+import { hashBytes } from "../../hashBytes";
 
 /** These do not affect what is drawn. */
 const IGNORED_KEYS = new Set([
@@ -25,16 +26,6 @@ const IGNORED_KEYS = new Set([
   "StructParent",
   "StructParents",
 ]);
-
-/** Two independent 32-bit multiplicative hashes. */
-function hashBytes(bytes: Uint8Array): string {
-  let [first, second] = [0x811c9dc5, bytes.length];
-  for (let index = 0; index < bytes.length; index++) {
-    first = Math.imul(first ^ bytes[index]!, 0x01000193);
-    second = Math.imul(second ^ (second >>> 15) ^ bytes[index]!, 0x9e3779b1);
-  }
-  return `${first >>> 0}-${second >>> 0}`;
-}
 
 /** Returns a hash of all that each page draws. Pages with equal hashes need no parsing or rendering. */
 export function fingerprintPages(pdf: PDF): string[] {

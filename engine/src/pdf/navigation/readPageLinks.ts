@@ -110,12 +110,21 @@ function readTextLinks(textPage: TextPage): PageLink[] {
   return links.flat();
 }
 
+export function readLinks(
+  document: PdfDocument,
+  textPage: TextPage,
+): PageLink[] {
+  return [
+    ...readTextLinks(textPage),
+    ...readLinkAnnotations(document, textPage),
+  ];
+}
+
 export function readPageLinks(
   document: PdfDocument,
   pageIndex: number,
 ): PageLink[] {
-  return withTextPage(document, pageIndex, (textPage) => [
-    ...readTextLinks(textPage),
-    ...readLinkAnnotations(document, textPage),
-  ]);
+  return withTextPage(document, pageIndex, (textPage) =>
+    readLinks(document, textPage),
+  );
 }

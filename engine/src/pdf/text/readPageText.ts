@@ -54,16 +54,15 @@ export function readPageContents(
   return { pageText: buildPageText(glyphs).pageText, isScanned };
 }
 
+export function readStyledText(textPage: TextPage): StyledPageText {
+  const { pageText, glyphsByLine } = buildPageText(readPageGlyphs(textPage));
+  return { ...pageText, runs: readRuns(textPage, pageText.text, glyphsByLine) };
+}
+
 /** Like `readPageText`, with the font, size and colour of each run. */
 export function readStyledPageText(
   document: PdfDocument,
   pageIndex: number,
 ): StyledPageText {
-  return withTextPage(document, pageIndex, (textPage) => {
-    const { pageText, glyphsByLine } = buildPageText(readPageGlyphs(textPage));
-    return {
-      ...pageText,
-      runs: readRuns(textPage, pageText.text, glyphsByLine),
-    };
-  });
+  return withTextPage(document, pageIndex, readStyledText);
 }
