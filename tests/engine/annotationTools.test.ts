@@ -124,6 +124,7 @@ test("a removed comment leaves with its popup, although the tag tree refers to i
       Subtype: "Text",
       Rect: [0, 0, 20, 20],
       Contents: PDFString.of("private"),
+      StructParent: 0,
     });
     addAnnotation(page, {
       Subtype: "Popup",

@@ -54,13 +54,14 @@ for (const useObjectStreams of [true, false]) {
       [0.00048828125],
       [PDFHexString.of("410D42")],
     ];
-    setEntries(document.catalog, {
-      Values: values.map((value) =>
+    setEntries(document.getPage(0).node, {
+      // The tool reads the items of /Annots, so these are parsed and not copied.
+      Annots: values.map((value) =>
         document.context.register(document.context.obj(value)),
       ),
     });
 
-    const { bytes } = await runTool("edit-metadata", [
+    const { bytes } = await runTool("remove-annotations", [
       await document.save({ useObjectStreams }),
     ]);
 

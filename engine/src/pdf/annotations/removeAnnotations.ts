@@ -96,7 +96,8 @@ export function removeAnnotations(
     [...removed].some((annotation) => getSubtype(pdf, annotation) === "Widget")
   )
     pruneFields(pdf, removed);
-  pruneStructureTree(pdf, removed);
+  if ([...removed].some((dict) => dict.has("StructParent")))
+    pruneStructureTree(pdf, removed);
   // An action or a reply can still refer to one, which would keep its data in the file.
   removed.forEach(clearEntries);
   return matchCount;

@@ -10,7 +10,7 @@ import {
   serializeObject,
   type SerializeHooks,
 } from "./serializeObject";
-import { SourceNames } from "./SourceNames";
+import { getSourceText } from "./SourceText";
 
 /** Below this size, deflate costs more time than it saves space. */
 const MIN_DEFLATED_BYTES = 512;
@@ -34,21 +34,19 @@ interface RevisionOptions {
  */
 export class RevisionWriter {
   private readonly xrefEntries: XrefEntry[] = [];
-  private readonly sourceNames: SourceNames;
   private readonly chunks: Uint8Array[] = [];
   private readonly securityHandler: PDF["context"]["info"]["securityHandler"];
   private pendingText = "";
   private offset: number;
 
   constructor(
-    pdf: PDF,
+    private readonly pdf: PDF,
     private readonly options: RevisionOptions,
   ) {
     this.offset = options.startOffset;
     this.securityHandler = options.omitsEncryption
       ? null
       : pdf.context.info.securityHandler;
-    this.sourceNames = new SourceNames(pdf, options.sourceBytes);
   }
 
   /** Returns the bytes written since the last call. Stream data is not copied. */
@@ -151,7 +149,11 @@ export class RevisionWriter {
     const { securityHandler } = this;
     return {
       formatRef: this.options.formatRef,
-      findNameToken: (name) => this.sourceNames.findToken(name, sourceNumber),
+      findNameToken: (name) =>
+        getSourceText(this.pdf, this.options.sourceBytes).findNameToken(
+          name,
+          sourceNumber,
+        ),
       encryptString: (bytes) =>
         id && securityHandler
           ? securityHandler.encryptString(bytes, id.objectNumber, id.generation)

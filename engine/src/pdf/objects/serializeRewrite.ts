@@ -3,15 +3,17 @@ import {
   PdfDict,
   PdfName,
   PdfNumber,
+  PdfRef,
   PdfStream,
   PdfString,
   type PDF,
   type PdfObject,
-  type PdfRef,
 } from "@libpdf/core";
-import { strToU8 } from "fflate";
+import { strToU8, zlibSync } from "fflate";
 import { resolveObject } from "./readObjects";
 import { RevisionWriter, type ObjectId } from "./RevisionWriter";
+import { getSourceText } from "./SourceText";
+import { isCopyable, replaceRefs } from "./verbatimText";
 
 const OBJECT_STREAM_VERSION = "1.5";
 const MEMBERS_PER_OBJECT_STREAM = 200;
@@ -30,11 +32,14 @@ interface RewriteScope {
   omittedObjects?: ReadonlySet<PdfObject>;
   /** Receives the number that each object gets in the new file. */
   onRenumber?(sourceRef: PdfRef, objectNumber: number): void;
+  /** Whether object streams are compressed for size instead of speed. */
+  minimizesSize?: boolean;
 }
 
 interface QueuedObject {
   id: ObjectId;
-  object: PdfObject;
+  /** Source text, for an object that was never parsed. */
+  object: PdfObject | string;
   sourceNumber: number;
 }
 
@@ -69,6 +74,7 @@ export class Rewriter {
   private readonly queue: QueuedObject[] = [];
   private readonly refBySourceNumber = new Map<number, string>();
   private readonly members: { objectNumber: number; body: string }[] = [];
+  private readonly parsedNumbers: Set<number>;
   private objectCount = 1;
 
   constructor(
@@ -79,8 +85,11 @@ export class Rewriter {
       sourceBytes: scope.sourceBytes,
       omitsEncryption: !scope.trailer.has("Encrypt"),
       startOffset: 0,
-      formatRef: (ref) => this.formatRef(ref),
+      formatRef: (ref) => this.formatRef(ref.objectNumber, () => ref),
     });
+    this.parsedNumbers = new Set(
+      Array.from(pdf.context.registry.entries(), ([ref]) => ref.objectNumber),
+    );
   }
 
   *serializeFile(version: string): Generator<Uint8Array> {
@@ -91,13 +100,18 @@ export class Rewriter {
     const trailerEntries = this.serializeTrailerEntries();
 
     for (const { id, object, sourceNumber } of this.queue) {
-      if (usesObjectStreams && !(object instanceof PdfStream)) {
-        const body = writer.serializeUnencrypted(object, sourceNumber);
-        members.push({ objectNumber: id.objectNumber, body });
-      } else writer.writeObject(id, object, sourceNumber);
-      if (members.length === MEMBERS_PER_OBJECT_STREAM)
-        this.writeObjectStream();
-      if (object instanceof PdfStream) yield* writer.takeChunks();
+      if (typeof object === "string") {
+        const body = replaceRefs(object, (number, generation) =>
+          this.formatRef(number, () => PdfRef.of(number, generation)),
+        );
+        if (usesObjectStreams) this.addMember(id, body);
+        else writer.writeSerialized(id, body);
+      } else if (usesObjectStreams && !(object instanceof PdfStream)) {
+        this.addMember(id, writer.serializeUnencrypted(object, sourceNumber));
+      } else {
+        writer.writeObject(id, object, sourceNumber);
+        yield* writer.takeChunks();
+      }
     }
 
     if (members.length > 0) this.writeObjectStream();
@@ -111,12 +125,30 @@ export class Rewriter {
     return { objectNumber: this.objectCount++, generation: 0 };
   }
 
-  private formatRef(ref: PdfRef): string {
-    const sourceNumber = ref.objectNumber;
+  /** Most objects of a tagged file are never parsed, and copying their text is several times faster. */
+  private findCopyableText(sourceNumber: number): string | null {
+    if (
+      this.pdf.context.info.securityHandler ||
+      this.parsedNumbers.has(sourceNumber)
+    )
+      return null;
+    const text = getSourceText(this.pdf, this.scope.sourceBytes).readObject(
+      sourceNumber,
+    );
+    return isCopyable(text) ? text : null;
+  }
+
+  private findObject(ref: PdfRef): PdfObject | null {
+    const object = this.pdf.getObject(ref);
+    return object && !this.scope.omittedObjects?.has(object) ? object : null;
+  }
+
+  private formatRef(sourceNumber: number, getRef: () => PdfRef): string {
     const knownRef = this.refBySourceNumber.get(sourceNumber);
     if (knownRef) return knownRef;
-    const object = this.pdf.getObject(ref);
-    if (!object || this.scope.omittedObjects?.has(object)) return "null";
+    const object =
+      this.findCopyableText(sourceNumber) ?? this.findObject(getRef());
+    if (!object) return "null";
     const id = this.allocateId();
     this.scope.onRenumber?.(ref, id.objectNumber);
     this.queue.push({ id, object, sourceNumber });
@@ -144,6 +176,12 @@ export class Rewriter {
     return entries.join("");
   }
 
+  private addMember({ objectNumber }: ObjectId, body: string): void {
+    this.members.push({ objectNumber, body });
+    if (this.members.length === MEMBERS_PER_OBJECT_STREAM)
+      this.writeObjectStream();
+  }
+
   private writeObjectStream(): void {
     const id = this.allocateId();
     const members = this.members.splice(0);
@@ -163,8 +201,12 @@ export class Rewriter {
       Type: PdfName.of("ObjStm"),
       N: PdfNumber.of(members.length),
       First: PdfNumber.of(index.length),
+      Filter: PdfName.FlateDecode,
     };
-    const stream = PdfStream.fromDict(entries, strToU8(index + bodies, true));
+    const data = zlibSync(strToU8(index + bodies, true), {
+      level: this.scope.minimizesSize ? 9 : 1,
+    });
+    const stream = PdfStream.fromDict(entries, data);
     this.writer.writeObject(id, stream, 0);
   }
 }
@@ -184,5 +226,6 @@ export function serializeRewrite(
   return new Rewriter(pdf, {
     sourceBytes,
     trailer: pdf.context.info.trailer,
+    minimizesSize: forcesObjectStreams,
   }).serializeFile(raisesVersion ? OBJECT_STREAM_VERSION : pdf.version);
 }
