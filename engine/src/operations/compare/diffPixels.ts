@@ -8,6 +8,8 @@ import { registerScans } from "./registerScans";
 const CHANNEL_SHIFTS = [0, 8, 16];
 /** Above compression noise and uneven paper, and below a highlighter. */
 const LEVEL_TOLERANCE = 40;
+/** A thin stroke is darker when it falls on one pixel than on two, so edges get extra tolerance. */
+const CONTRAST_TOLERANCE = 0.4;
 
 /** Whether `pixel` could be a resampled copy of `image` within one pixel of (x, y). */
 function fitsNeighborhood(
@@ -26,7 +28,9 @@ function fitsNeighborhood(
       }
     }
     const level = (pixel >> shift) & CHANNEL_MAX;
-    if (level < minimum - LEVEL_TOLERANCE || level > maximum + LEVEL_TOLERANCE)
+    const tolerance =
+      LEVEL_TOLERANCE + CONTRAST_TOLERANCE * (maximum - minimum);
+    if (level < minimum - tolerance || level > maximum + tolerance)
       return false;
   }
   return true;
