@@ -1,3 +1,4 @@
+import { setEntries } from "../support/createLinkedPdf";
 import { createNumberedPdf } from "../support/createPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
 import {
@@ -185,4 +186,23 @@ test("a watermark on a signed file leaves the signed bytes and the page content 
   expect(bytes.subarray(0, input.length).equals(input)).toBe(true);
   expect(await readPageTexts(bytes)).toEqual([""]);
   expect((await findRedRect(bytes)).w).toBeGreaterThan(250);
+});
+
+test("stamping a file that is certified against annotations asks first", async ({
+  runTool,
+}) => {
+  const input = await createSinglePagePdf((page, document) => {
+    addSignatureField(page, document);
+    setEntries(document.catalog, {
+      Perms: { DocMDP: { Reference: [{ TransformParams: { P: 2 } }] } },
+    });
+  });
+
+  await expect(runTool("page-numbers", [input])).rejects.toMatchObject({
+    code: "SIGNATURE_WOULD_BREAK",
+  });
+  const { outputs } = await runTool("page-numbers", [input], {
+    allowSignatureInvalidation: true,
+  });
+  expect(outputs).toHaveLength(1);
 });

@@ -1,3 +1,5 @@
+import { CHANGE_LABELS } from "@sheaf/common/compare/changeLabels";
+
 export const compare = {
   title: "Compare",
   comparing: "Looking for changes",
@@ -8,14 +10,7 @@ export const compare = {
   position: "Change {{index, number}} of {{total, number}}",
   previousChange: "Previous change",
   nextChange: "Next change",
-  kinds: {
-    textAdded: "Text added",
-    textRemoved: "Text removed",
-    textReplaced: "Text replaced",
-    pageAdded: "Page added",
-    pageRemoved: "Page removed",
-    visual: "Looks different",
-  },
+  kinds: CHANGE_LABELS.en,
   quotes: { original: "− {{text}}", revised: "+ {{text}}" },
   changeCount_one: "{{count, number}} change found",
   changeCount_other: "{{count, number}} changes found",

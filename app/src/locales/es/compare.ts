@@ -1,3 +1,4 @@
+import { CHANGE_LABELS } from "@sheaf/common/compare/changeLabels";
 import type { compare as english } from "../en/compare";
 
 export const compare: typeof english = {
@@ -10,14 +11,7 @@ export const compare: typeof english = {
   position: "Cambio {{index, number}} de {{total, number}}",
   previousChange: "Cambio anterior",
   nextChange: "Cambio siguiente",
-  kinds: {
-    textAdded: "Texto añadido",
-    textRemoved: "Texto eliminado",
-    textReplaced: "Texto sustituido",
-    pageAdded: "Página añadida",
-    pageRemoved: "Página eliminada",
-    visual: "Se ve distinto",
-  },
+  kinds: CHANGE_LABELS.es,
   quotes: { original: "− {{text}}", revised: "+ {{text}}" },
   changeCount_one: "{{count, number}} cambio encontrado",
   changeCount_other: "{{count, number}} cambios encontrados",

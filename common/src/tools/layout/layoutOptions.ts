@@ -30,8 +30,16 @@ export const stampTextSchema = z
   .string()
   .max(MAX_STAMP_TEXT_LENGTH, { error: "STAMP_TEXT_TOO_LONG" });
 
+export const stampSchema = z.object({
+  pageRanges: pageRangesSchema,
+  /** Needed only for a file whose signature forbids even an appended annotation. */
+  allowSignatureInvalidation: z.boolean().default(false),
+});
+
+export type StampOptions = z.infer<typeof stampSchema>;
+
 /** The options of text in a page's margins. */
-export const marginTextSchema = z.object({
+export const marginTextSchema = stampSchema.extend({
   fontFamily: z.enum(TEXT_FONT_FAMILIES).default("sans"),
   fontSize: z
     .number()
@@ -40,7 +48,6 @@ export const marginTextSchema = z.object({
     .default(11),
   color: colorSchema.default("#000000"),
   margin: z.number().min(MARGIN_RANGE.min).max(MARGIN_RANGE.max).default(24),
-  pageRanges: pageRangesSchema,
 });
 
 export type MarginTextOptions = z.infer<typeof marginTextSchema>;

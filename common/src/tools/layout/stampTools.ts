@@ -10,9 +10,9 @@ import {
   LAYOUT_WORKER,
   MARGIN_TEXT_FIELDS,
   marginTextSchema,
-  pageRangesSchema,
   requireOption,
   STAMP_COLORS,
+  stampSchema,
   stampTextSchema,
 } from "./layoutOptions";
 
@@ -76,7 +76,7 @@ export const headerFooterTool = defineTool<HeaderFooterOptions>({
   ],
 });
 
-const watermarkSchema = z.object({
+const watermarkSchema = stampSchema.extend({
   kind: z.enum(["text", "image"]).default("text"),
   text: stampTextSchema.default("CONFIDENTIAL"),
   /** The name of the Job's attachment. */
@@ -90,7 +90,6 @@ const watermarkSchema = z.object({
   size: z.number().min(SIZE_RANGE.min).max(SIZE_RANGE.max).default(0.8),
   fontFamily: z.enum(TEXT_FONT_FAMILIES).default("sans"),
   color: colorSchema.default("#64748b"),
-  pageRanges: pageRangesSchema,
 });
 
 export type WatermarkOptions = z.infer<typeof watermarkSchema>;

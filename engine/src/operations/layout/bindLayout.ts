@@ -1,4 +1,5 @@
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
+import { removeUsageRights } from "../../pdf/forms/repairForm";
 import {
   writeAppendedOutput,
   writeRewrittenOutput,
@@ -14,6 +15,7 @@ export function bindLayout(layout: PageLayout): WorkerFunctions {
     const bytes = await getFileBytes(input, context);
     const pdf = await getLoader(layout)(bytes, input.password, input.pageCount);
     assertHasRealPages(pdf);
+    if (!input.hasDigitalSignature) removeUsageRights(pdf);
     const pages = readLayoutPages(pdf);
     const report = await layout.applyLayout({
       pdf,

@@ -150,7 +150,7 @@ export class Rewriter {
       this.findCopyableText(sourceNumber) ?? this.findObject(getRef());
     if (!object) return "null";
     const id = this.allocateId();
-    this.scope.onRenumber?.(ref, id.objectNumber);
+    this.scope.onRenumber?.(getRef(), id.objectNumber);
     this.queue.push({ id, object, sourceNumber });
     this.refBySourceNumber.set(sourceNumber, `${id.objectNumber} 0 R`);
     return `${id.objectNumber} 0 R`;

@@ -17,6 +17,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { AppText } from "../../../common/components/AppText";
+import { FileNameCaption } from "../../../common/components/FileNameCaption";
 import { StatusPill } from "../../../common/components/StatusPill";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
 import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
@@ -135,14 +136,7 @@ export function VersionPane({
             label={t(`compare.${version}`)}
           />
         </View>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.fileName}
-        >
-          {file.name}
-        </AppText>
+        <FileNameCaption name={file.name} />
         <AppText variant="label">{t("pageCanvas.counter", counts)}</AppText>
       </View>
       <PageCanvas
@@ -168,5 +162,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  fileName: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
+import { FileNameCaption } from "../../../common/components/FileNameCaption";
 import { GoToPageDialog } from "../../../common/components/GoToPageDialog";
 import { IconButton } from "../../../common/components/IconButton";
 import { Touchable } from "../../../common/components/Touchable";
@@ -31,14 +32,7 @@ export function StageBar({
         onPress={() => selection.pickFiles("documents")}
         style={styles.file}
       >
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.fileName}
-        >
-          {file.name}
-        </AppText>
+        <FileNameCaption name={file.name} />
         <AppText variant="label" color="primary">
           {t("common.change")}
         </AppText>
@@ -88,7 +82,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 8,
   },
-  fileName: { flexShrink: 1 },
   pager: { flexDirection: "row", marginLeft: "auto", marginRight: -12 },
   counter: {
     minWidth: MIN_TOUCH_SIZE,

@@ -1,3 +1,5 @@
+import { CHANGE_LABELS } from "@sheaf/common/compare/changeLabels";
+
 const english = {
   title: "Comparison report",
   original: "Original",
@@ -9,14 +11,7 @@ const english = {
   formatOmittedCount: (count: number): string =>
     `${count} more are marked on the pages that follow.`,
   formatPage: (pageIndex: number): string => `page ${pageIndex + 1}`,
-  kinds: {
-    textAdded: "Text added",
-    textRemoved: "Text removed",
-    textReplaced: "Text replaced",
-    pageAdded: "Page added",
-    pageRemoved: "Page removed",
-    visual: "Looks different",
-  },
+  kinds: CHANGE_LABELS.en,
 };
 
 export type ReportStrings = typeof english;
@@ -30,14 +25,7 @@ const spanish: ReportStrings = {
   formatChangeCount: (count) => (count === 1 ? "1 cambio" : `${count} cambios`),
   formatOmittedCount: (count) => `Hay ${count} más en las páginas siguientes.`,
   formatPage: (pageIndex) => `página ${pageIndex + 1}`,
-  kinds: {
-    textAdded: "Texto añadido",
-    textRemoved: "Texto eliminado",
-    textReplaced: "Texto sustituido",
-    pageAdded: "Página añadida",
-    pageRemoved: "Página eliminada",
-    visual: "Se ve distinto",
-  },
+  kinds: CHANGE_LABELS.es,
 };
 
 export function getReportStrings(locale: string): ReportStrings {

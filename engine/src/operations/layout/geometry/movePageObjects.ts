@@ -10,7 +10,10 @@ import {
 } from "@libpdf/core";
 import { transformPoint, type Matrix } from "@sheaf/common/geometry/matrix";
 import type { PdfBox } from "@sheaf/common/geometry/pageTransform";
-import { readAnnotations } from "../../../pdf/annotations/readAnnotations";
+import {
+  listAnnotations,
+  readAnnotations,
+} from "../../../pdf/annotations/readAnnotations";
 import {
   getResolver,
   pickEntries,
@@ -108,7 +111,7 @@ function findDestinations(pdf: PDF): PdfArray[] {
   const destinationsByName = catalog.getDict("Dests", getResolver(pdf));
   const objects = new Set<PdfObject | undefined>([
     catalog,
-    ...pdf.getPages().flatMap(({ dict }) => readAnnotations(pdf, dict)),
+    ...listAnnotations(pdf),
   ]);
   const destinations: PdfArray[] = [];
   for (const object of objects) {

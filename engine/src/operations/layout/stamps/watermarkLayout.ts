@@ -117,7 +117,7 @@ function registerPageForm(
 export const watermarkLayout: PageLayout<WatermarkOptions> = {
   tool: watermarkTool,
   async applyLayout(request) {
-    const { pdf, input, options } = request;
+    const { pdf, options } = request;
     const mark = await (options.kind === "text"
       ? createTextMark(request)
       : createImageMark(request));
@@ -128,7 +128,7 @@ export const watermarkLayout: PageLayout<WatermarkOptions> = {
       artifactType: "Watermark",
       operators: `/${name} gs /${name} Do\n`,
     } as const;
-    const stampWriter = new StampWriter(pdf, input.hasDigitalSignature);
+    const stampWriter = new StampWriter(request);
     const formByPageSize = new Map<string, PdfRef>();
 
     for (const page of getSelectedPages(request)) {

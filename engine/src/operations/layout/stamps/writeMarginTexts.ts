@@ -74,7 +74,7 @@ export async function writeMarginTexts(
   request: LayoutRequest<MarginTextOptions>,
   getTexts: (pageIndex: number) => MarginTexts,
 ): Promise<void> {
-  const { pdf, input, options } = request;
+  const { pdf, options } = request;
   const pages = getSelectedPages(request).map((page) => ({
     page,
     texts: getTexts(page.pageIndex),
@@ -84,7 +84,7 @@ export async function writeMarginTexts(
     pages.flatMap(({ texts }) => Object.values(texts)).join(""),
   );
   const textWriter = new PdfTextWriter(pdf);
-  const stampWriter = new StampWriter(pdf, input.hasDigitalSignature);
+  const stampWriter = new StampWriter(request);
   // Most rows repeat on every page, and shaping is the main cost.
   const operatorsByRow = new Map<string, string>();
 
