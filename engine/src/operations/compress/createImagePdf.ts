@@ -10,7 +10,7 @@ import {
 } from "@libpdf/core";
 import type { Size } from "@sheaf/common/geometry/types";
 import { strToU8 } from "fflate";
-import { registerObject, resolveObject } from "../../pdf/objects/readObjects";
+import { resolveObject } from "../../pdf/objects/readObjects";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
 import type { DrawnImage } from "./listImages";
 
@@ -43,7 +43,7 @@ function copyObject(
     [...object].map(([key, child]) => [key, copyChild(child)]),
   );
   return object instanceof PdfStream
-    ? registerObject(target, new PdfStream(dict, object.data))
+    ? target.register(new PdfStream(dict, object.data))
     : dict;
 }
 
@@ -71,6 +71,6 @@ export function createImagePdf(
   const images = PdfDict.of({ Image: copyObject(source, pdf, image) });
   const content = strToU8(`${width} 0 0 ${height} 0 0 cm /Image Do`);
   page.set("Resources", PdfDict.of({ XObject: images }));
-  page.set("Contents", registerObject(pdf, new PdfStream([], content)));
+  page.set("Contents", pdf.register(new PdfStream([], content)));
   return savePdfObjects(pdf).buffer;
 }

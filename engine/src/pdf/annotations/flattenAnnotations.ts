@@ -17,7 +17,7 @@ import {
 } from "@sheaf/common/geometry/matrix";
 import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
 import { formatMatrix, PageContentWriter } from "../objects/PageContentWriter";
-import { getResolver, registerObject } from "../objects/readObjects";
+import { getResolver } from "../objects/readObjects";
 import {
   readBox,
   readFormMatrix,
@@ -95,8 +95,7 @@ export class AppearancePainter {
 
     let content = `${formatMatrix(matrix)} /${writer.addResource(page, "XObject", appearance.ref)} Do`;
     if (getSubtype(pdf, annotation) === "Highlight") {
-      this.multiplyState ??= registerObject(
-        pdf,
+      this.multiplyState ??= pdf.register(
         PdfDict.of({ BM: PdfName.of("Multiply") }),
       );
       content = `/${writer.addResource(page, "ExtGState", this.multiplyState)} gs ${content}`;

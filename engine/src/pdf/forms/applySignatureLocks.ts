@@ -4,18 +4,25 @@ import type { AcroField } from "./AcroField";
 import { readText } from "./fieldEntries";
 
 const NO_CHANGES_PERMISSION = 1;
+const DEFAULT_PERMISSION = 2;
 
-function isCertifiedAgainstChanges(pdf: PDF): boolean {
+/** Returns what a certified file allows: 1 for nothing, 2 for filling in, 3 for annotating too. */
+export function readCertifiedPermission(pdf: PDF): number | null {
   const resolver = getResolver(pdf);
   const certification = pdf
     .getCatalog()
     .getDict("Perms", resolver)
     ?.getDict("DocMDP", resolver);
-  return readDicts(pdf, certification?.get("Reference")).some(
+  if (!certification) return null;
+  const [permission = DEFAULT_PERMISSION] = readDicts(
+    pdf,
+    certification.get("Reference"),
+  ).flatMap(
     (reference) =>
       reference.getDict("TransformParams", resolver)?.getNumber("P", resolver)
-        ?.value === NO_CHANGES_PERMISSION,
+        ?.value ?? [],
   );
+  return permission;
 }
 
 function coversField(pdf: PDF, lock: PdfDict, fieldName: string): boolean {
@@ -37,7 +44,8 @@ export function applySignatureLocks(
   const locks = signedFields
     .flatMap(({ dicts }) => dicts)
     .flatMap((dict) => dict.getDict("Lock", getResolver(pdf)) ?? []);
-  const locksEveryField = isCertifiedAgainstChanges(pdf);
+  const locksEveryField =
+    readCertifiedPermission(pdf) === NO_CHANGES_PERMISSION;
   return fields.map((field) =>
     locksEveryField ||
     signedFields.includes(field) ||

@@ -1,5 +1,5 @@
 import { PdfArray, PdfDict, type PDF } from "@libpdf/core";
-import { getResolver, readDicts, registerObject } from "../objects/readObjects";
+import { getResolver, readDicts } from "../objects/readObjects";
 import type { AcroField } from "./AcroField";
 import { findAcroForm, listAncestry } from "./fieldEntries";
 
@@ -19,7 +19,7 @@ export function registerOrphanedFields(pdf: PDF, fields: AcroField[]): void {
   const listedRefs = acroForm.getArray("Fields", getResolver(pdf)) ?? [];
   acroForm.set("Fields", new PdfArray([...listedRefs, ...refs]));
   if (!findAcroForm(pdf))
-    pdf.getCatalog().set("AcroForm", registerObject(pdf, acroForm));
+    pdf.getCatalog().set("AcroForm", pdf.register(acroForm));
 }
 
 /** Adobe's readers would show the XFA copy of the form, which has the old values. */

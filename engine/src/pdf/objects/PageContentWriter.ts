@@ -14,7 +14,6 @@ import {
   decodeStream,
   findInherited,
   getResolver,
-  registerObject,
   resolveObject,
 } from "./readObjects";
 import { formatNumber } from "./serializeObject";
@@ -103,7 +102,7 @@ export class PageContentWriter {
   private getStream(content: string): PdfRef {
     let ref = this.streamByContent.get(content);
     if (!ref) {
-      ref = registerObject(this.pdf, new PdfStream([], strToU8(content, true)));
+      ref = this.pdf.register(new PdfStream([], strToU8(content, true)));
       this.streamByContent.set(content, ref);
     }
     return ref;

@@ -76,11 +76,6 @@ export function decodeStream(pdf: PDF, stream: PdfStream): Uint8Array {
   return directStream.getDecodedData();
 }
 
-/** Makes `object` an indirect object of the document. */
-export function registerObject(pdf: PDF, object: PdfObject): PdfRef {
-  return pdf.context.register(object);
-}
-
 /** Returns a new dictionary with those of `keys` that `dict` has. */
 export function pickEntries(dict: PdfDict, keys: readonly string[]): PdfDict {
   return new PdfDict([...dict].filter(([key]) => keys.includes(key.value)));

@@ -9,7 +9,6 @@ import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { strToU8 } from "fflate";
 import { embedRaster } from "../../images/embedRaster";
 import { formatMatrix } from "../objects/PageContentWriter";
-import { registerObject } from "../objects/readObjects";
 import { readPageGeometry, toBoxRect } from "../objects/readPageGeometry";
 import type { PdfDocument } from "../PdfDocument";
 import { renderPage } from "../rasterizePage";
@@ -48,6 +47,6 @@ export async function replacePageWithRaster(
   );
   const content = strToU8(`q ${formatMatrix(matrix)} /Page Do Q`);
   const images = PdfDict.of({ Page: await embedRaster(output, raster) });
-  page.set("Contents", registerObject(output, new PdfStream([], content)));
+  page.set("Contents", output.register(new PdfStream([], content)));
   page.set("Resources", PdfDict.of({ XObject: images }));
 }

@@ -9,7 +9,7 @@ import {
   type AcroWidget,
 } from "../../../pdf/forms/AcroField";
 import { findAppearanceStates } from "../../../pdf/forms/readWidgets";
-import { decodeStream, registerObject } from "../../../pdf/objects/readObjects";
+import { decodeStream } from "../../../pdf/objects/readObjects";
 import { readBox, toBoxRect } from "../../../pdf/objects/readPageGeometry";
 import { transformOperators } from "../../../pdf/writing/operators";
 import {
@@ -61,7 +61,7 @@ export function drawToggle(
   if (appearance) {
     const replacement = replaceGlyphMark(pdf, widget, appearance.stream);
     if (!replacement) return;
-    states.set(onState, registerObject(pdf, replacement));
+    states.set(onState, pdf.register(replacement));
   } else {
     if (!isChecked && states.has(onState)) return;
     const mark = formatShapes([getMarkShape(style, getUprightRect(widget))]);
