@@ -1,9 +1,6 @@
 import { PdfArray, PdfDict, type PDF } from "@libpdf/core";
-import {
-  clearEntries,
-  getResolver,
-  resolveObject,
-} from "../objects/readObjects";
+import { clearDict } from "../content/objectGraph";
+import { getResolver, resolveObject } from "../objects/readObjects";
 import {
   getSubtype,
   listAnnotations,
@@ -99,6 +96,6 @@ export function removeAnnotations(
   if ([...removed].some((dict) => dict.has("StructParent")))
     pruneStructureTree(pdf, removed);
   // An action or a reply can still refer to one, which would keep its data in the file.
-  removed.forEach(clearEntries);
+  removed.forEach(clearDict);
   return matchCount;
 }

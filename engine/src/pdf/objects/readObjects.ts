@@ -80,7 +80,3 @@ export function decodeStream(pdf: PDF, stream: PdfStream): Uint8Array {
 export function pickEntries(dict: PdfDict, keys: readonly string[]): PdfDict {
   return new PdfDict([...dict].filter(([key]) => keys.includes(key.value)));
 }
-
-export function clearEntries(dict: PdfDict): void {
-  for (const key of [...dict.keys()]) dict.delete(key);
-}

@@ -20,8 +20,8 @@ import {
   getContentStreams,
   readPageContent,
 } from "../../../pdf/objects/PageContentWriter";
+import { clearDict } from "../../../pdf/content/objectGraph";
 import {
-  clearEntries,
   createNumberArray,
   findInherited,
   getResolver,
@@ -136,7 +136,7 @@ export function imposeSheets(
   for (const { index } of [...oldPages].reverse()) pdf.removePage(index);
   sheetRefs.forEach((ref, index) => pdf.insertPage(index, ref));
   // A remaining reference to an old page must not keep a second copy of its content.
-  for (const { dict } of oldPages) clearEntries(dict);
+  for (const { dict } of oldPages) clearDict(dict);
 
   const catalog = pdf.getCatalog();
   for (const key of INHERITED_PAGE_KEYS)
