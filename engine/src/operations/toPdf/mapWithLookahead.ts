@@ -13,7 +13,8 @@ export async function* mapWithLookahead<Item, Result>(
     result.catch(() => undefined);
     pendingResults.push(result);
     if (pendingResults.length > LOOKAHEAD_COUNT)
-      yield* pendingResults.splice(0, 1);
+      yield await pendingResults.shift()!;
   }
-  yield* pendingResults;
+  // In WebKit, `yield*` over an array never settles if one of its promises rejects.
+  for (const result of pendingResults) yield await result;
 }
