@@ -1,7 +1,7 @@
 import { getPathPolylines } from "@sheaf/common/editor/parsePath";
 import { getBoundingRect } from "@sheaf/common/geometry/rects";
 import { previewFieldQuery } from "@sheaf/common/queries/formQueries";
-import { PDFString } from "pdf-lib";
+import { PDFDocument, PDFString } from "pdf-lib";
 import { setEntries } from "../support/createLinkedPdf";
 import { expectWithinOnePoint, findRedRect } from "../support/editOps";
 import { createFormPdf, FIELD_RECT, FLAGS } from "../support/forms";
@@ -145,6 +145,25 @@ test("a check mark whose font cannot be drawn is replaced by a path", async ({
     x: FIELD_RECT.x + 2,
     w: 16,
   });
+});
+
+test("the states of a check box become a direct dictionary, which Poppler requires", async ({
+  fillForm,
+}) => {
+  const bytes = await fillForm(
+    (form, { context }) => {
+      const N = context.register(
+        context.obj({ On: form.createAppearance("") }),
+      );
+      form.addField("agree", { FT: "Btn", AP: { N } });
+    },
+    { agree: true },
+  );
+
+  const { acroField } = (await PDFDocument.load(bytes))
+    .getForm()
+    .getField("agree");
+  expect(String(acroField.dict)).toMatch(/\/N <<\s*\/On/);
 });
 
 test("the preview equals the output on a rotated, cropped and scaled page", async ({

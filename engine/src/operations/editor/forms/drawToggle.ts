@@ -45,7 +45,7 @@ function replaceGlyphMark(
 
 /**
  * Shows `field.value` on a check box or radio button. The author's frame is kept,
- * but not a mark that is a glyph: Poppler cannot draw those that macOS Preview writes.
+ * but not a mark that is a glyph: its font is seldom embedded, and the editor previews a path.
  */
 export function drawToggle(
   pdf: PDF,
@@ -60,13 +60,12 @@ export function drawToggle(
   const appearance = isChecked ? findAppearance(pdf, dict) : null;
   if (appearance) {
     const replacement = replaceGlyphMark(pdf, widget, appearance.stream);
-    if (!replacement) return;
-    states.set(onState, pdf.register(replacement));
-  } else {
-    if (!isChecked && states.has(onState)) return;
+    if (replacement) states.set(onState, pdf.register(replacement));
+  } else if (isChecked || !states.has(onState)) {
     const mark = formatShapes([getMarkShape(style, getUprightRect(widget))]);
     states.set(onState, createAppearance(pdf, field, widget, mark));
     states.set(OFF_STATE, createAppearance(pdf, field, widget, ""));
   }
+  // Poppler draws no state if /N is an indirect object, as macOS Preview writes it.
   dict.set("AP", PdfDict.of({ N: states }));
 }
