@@ -1,15 +1,22 @@
 import { isDateLabel, isSignatureLabel } from "./labelPatterns";
 
-test("a date of birth is not the date of signing", () => {
-  const labels = [
-    "Date",
-    "Fecha:",
-    "Date of birth",
-    "Fecha de nacimiento",
-    "Candidate",
-  ];
+test.each([
+  "Date",
+  "Fecha:",
+  "12b. Today's date",
+  "Date MM/DD/YYYY",
+  "Date signed (YYYYMMDD)",
+])("%s asks for the date of signing", (label) => {
+  expect(isDateLabel(label)).toBe(true);
+});
 
-  expect(labels.filter(isDateLabel)).toEqual(["Date", "Fecha:"]);
+test.each([
+  "Date of birth",
+  "Fecha de nacimiento",
+  "First date of",
+  "Candidate",
+])("%s does not ask for the date of signing", (label) => {
+  expect(isDateLabel(label)).toBe(false);
 });
 
 test("the field for the date of signing does not take a signature", () => {

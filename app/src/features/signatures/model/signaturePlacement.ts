@@ -22,6 +22,10 @@ export type SignatureTarget = { pageIndex: number } & (
   | ({ kind: "point" } & Point)
 );
 
+export function getBaselineY({ y, h }: Rect): number {
+  return y + h * (1 - DESCENDER_RATIO);
+}
+
 /** The signature is as large as the field allows, and starts at its left edge. */
 function placeInField(outline: Size, field: Rect): Rect {
   const padding = Math.min(field.w, field.h) * FIELD_PADDING_RATIO;

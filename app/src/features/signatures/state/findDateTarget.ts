@@ -16,7 +16,8 @@ import {
 } from "../../forms/model/fieldTargets";
 import { listEmptyFields } from "../../forms/model/listEmptyFields";
 import { fetchFieldLabel } from "../../forms/state/fieldActions";
-import { isDateLabel } from "../model/labelPatterns";
+import { hasDateWord, isDateLabel } from "../model/labelPatterns";
+import { getBaselineY } from "../model/signaturePlacement";
 
 /** How far above or below the middle of a signature its date can be, in points. */
 const MAX_ROW_DISTANCE = 45;
@@ -88,18 +89,22 @@ export async function findDateLine(
   const pageIndex = signature.page - 1;
   const pageText = await queries.fetchResult(getPageTextQuery, { pageIndex });
   const labels = pageText.lines
+    .filter(({ text }) => text.split(/_+/).some(isDateLabel))
     .map((line) => getWords(pageText, line))
     .filter((words) => words.length <= MAX_LABEL_WORD_COUNT)
     .flat()
-    .filter(({ text }) => isDateLabel(text));
+    .filter(({ text }) => hasDateWord(text));
   const label = findBeside(signature, labels, ({ rect }) => rect);
   if (!label) return null;
-  for (const point of listProbePoints(label.rect)) {
-    const hit = await queries.fetchResult(findTextTargetQuery, {
-      pageIndex,
-      point,
-    });
-    if (hit?.kind === "ruledLine") return trimLine(hit.line, label.rect);
-  }
-  return null;
+  const hits = await Promise.all(
+    listProbePoints(label.rect).map((point) =>
+      queries.fetchResult(findTextTargetQuery, { pageIndex, point }),
+    ),
+  );
+  const line = findNearest(
+    hits.flatMap((hit) => (hit?.kind === "ruledLine" ? hit.line : [])),
+    ({ y }) => Math.abs(y - getBaselineY(signature.rect)),
+    Infinity,
+  );
+  return line && trimLine(line, label.rect);
 }
