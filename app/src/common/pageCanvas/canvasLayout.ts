@@ -10,7 +10,7 @@ export interface CanvasInsets {
 }
 
 /** One column of pages, each as wide as the canvas allows, in pixels at zoom 1. */
-export interface PageColumn {
+interface PageColumn {
   /** One entry per page, then the height of the column. */
   pageTops: number[];
   /** Pixels per point, by page. */

@@ -19,7 +19,7 @@ const TAP_SLOP = 8;
 const LONG_PRESS_MS = 450;
 
 /** One touch, from the first finger down to the last finger up. */
-export interface TouchSession {
+interface TouchSession {
   start: Point;
   owner: "canvas" | "handler" | "none";
   isTap: boolean;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { ColorSwatches } from "../../../common/components/ColorSwatches";
 import { PEN_COLORS } from "../state/toolStyles";
 import { BarSlider } from "./BarSlider";
@@ -7,6 +8,8 @@ import { FloatingBar } from "./FloatingBar";
 import type { StyleControlsProps } from "./StyleControlsProps";
 
 const STROKE_WIDTH_RANGE = { min: 0.5, max: 10, step: 0.5 };
+/** On a narrower screen one preset gives way, since a slider is awkward in a bar that scrolls. */
+const MIN_WIDTH_FOR_ALL_PRESETS = 360;
 
 /** `children` are the controls that only the Pen tool has. */
 export function InkControls({
@@ -15,12 +18,13 @@ export function InkControls({
   children,
 }: StyleControlsProps<"ink"> & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ALL_PRESETS;
   return (
     <FloatingBar isWide>
       {children}
       <ColorSwatches
         label={t("editor.color")}
-        presets={PEN_COLORS}
+        presets={isNarrow && children ? PEN_COLORS.slice(0, -1) : PEN_COLORS}
         value={value.color}
         onChange={(color) => onChange({ color })}
       />

@@ -18,7 +18,7 @@ export type DrawnObject = EditorObject<
   Exclude<ObjectType, "formValue" | "deleteAnnotation">
 >;
 
-export type PayloadOf<Type extends ObjectType> = EditOpOf<Type>["payload"];
+type PayloadOf<Type extends ObjectType> = EditOpOf<Type>["payload"];
 
 /** Applies the schema's defaults to the payload. */
 export function createObject<Type extends ObjectType>(

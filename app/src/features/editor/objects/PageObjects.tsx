@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { G } from "react-native-svg";
 import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
 import { usePageObjects } from "../hooks/usePageObjects";
-import type { EditorObject } from "../model/EditorObject";
+import { isShape, type EditorObject } from "../model/EditorObject";
 import { groupByStackingLevel } from "../model/stacking";
 import { useEditorState } from "../state/Editor";
 import { getBlendStyle, LayerSvg } from "./LayerSvg";
@@ -42,14 +42,16 @@ export const PageObjects = memo(function PageObjects({
   );
 });
 
-/** A hidden object stays mounted, so that its layout or picture is ready when it returns. */
+/** Hidden text and pictures stay mounted, so that they are loaded when they return. */
 const PageObject = memo(function PageObject({
   object,
   isHidden,
 }: {
   object: EditorObject;
   isHidden: boolean;
-}): ReactElement {
+}): ReactElement | null {
+  if (isShape(object))
+    return isHidden ? null : <ObjectGraphic object={object} />;
   return (
     <G opacity={isHidden ? 0 : 1}>
       <ObjectGraphic object={object} />

@@ -11,7 +11,7 @@ import { useEditor } from "../state/Editor";
 /** In pixels. A guide has no thickness of its own. */
 const MARGINS = { selected: 2, offered: 2, guide: 0.5 };
 
-export interface PageFrame {
+interface PageFrame {
   page: number;
   rect: Rect;
   rotation?: number;

@@ -7,7 +7,8 @@ import { getCombSpacing } from "./getCombSpacing";
 
 // In font sizes.
 /** Room for the letters that the engine has not measured yet. */
-const GROWTH_ALLOWANCE = 4;
+const GROWTH_ALLOWANCE = 2.5;
+const AVERAGE_ADVANCE = 0.5;
 /** The monospaced font's own metrics put its baseline this far above the engine's. */
 const MONOSPACE_BASELINE_SHIFT = 0.07;
 
@@ -20,7 +21,13 @@ export function getInputLayout(
   const { rect, payload } = object;
   const { fontFamily, fontSize, color, align, cellWidth } = payload;
   const { spacing, indent } = getCombSpacing(cellWidth, fontSize);
-  const roomyWidth = rect.w + fontSize * GROWTH_ALLOWANCE;
+  // The box lags behind the text while the engine loads a font.
+  const lines = payload.text.split("\n");
+  const estimatedWidth =
+    Math.max(...lines.map((line) => line.length)) * fontSize * AVERAGE_ADVANCE;
+  const height = Math.max(rect.h, lines.length * fontSize * LINE_HEIGHT_RATIO);
+  const roomyWidth =
+    Math.max(rect.w, estimatedWidth) + fontSize * GROWTH_ALLOWANCE;
   const width = cellWidth
     ? roomyWidth
     : Math.min(roomyWidth, getWrapWidth(object, pageSize));
@@ -33,7 +40,7 @@ export function getInputLayout(
     },
     style: {
       width: Math.ceil(width * scale),
-      height: Math.ceil(rect.h * scale) + 1,
+      height: Math.ceil(height * scale) + 1,
       fontSize: fontSize * scale,
       lineHeight: fontSize * scale * LINE_HEIGHT_RATIO,
       letterSpacing: spacing * scale,
