@@ -10,6 +10,7 @@ import { readOutputs } from "./readOutputs";
 import { readFloats } from "./runtime";
 
 export const TEXT_OBJECT = 1;
+export const PATH_OBJECT = 2;
 export const IMAGE_OBJECT = 3;
 const FORM_OBJECT = 5;
 
@@ -79,8 +80,11 @@ export function listTextPointers(page: OpenPage): Ptr[] {
   return textPointers;
 }
 
-/** Returns every object that is not a form, those inside forms included. */
-export function listLeafObjects(page: OpenPage): PageObject[] {
+/** Returns every object that is not a form, or only those of `types`, those inside forms included. */
+export function listLeafObjects(
+  page: OpenPage,
+  types?: readonly number[],
+): PageObject[] {
   const { runtime } = page;
   const { fn } = runtime;
 
@@ -90,6 +94,7 @@ export function listLeafObjects(page: OpenPage): PageObject[] {
     parentMatrix: Matrix,
   ): PageObject[] {
     const type = fn.FPDFPageObj_GetType(pointer);
+    if (type !== FORM_OBJECT && types && !types.includes(type)) return [];
     const bounds = transformRect(readBounds(runtime, pointer), parentMatrix);
     const object = { pointer, type, bounds, parent, parentMatrix };
     if (type !== FORM_OBJECT) return [object];

@@ -1,17 +1,16 @@
-import { listLeafObjects } from "../pageObjects";
+import { IMAGE_OBJECT, listLeafObjects } from "../pageObjects";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "./TextPage";
 
 /** A page with no more text than this may be a scan with a stamp, header or page number. */
 const MAX_STAMP_CHARACTER_COUNT = 500;
 /** A logo covers less of a page than this, and a photographed receipt more. */
 const MIN_PICTURE_COVERAGE = 0.1;
-const IMAGE_OBJECT = 3;
 
 function getPictureCoverage({ runtime, page, geometry }: TextPage): number {
   const [left, bottom, right, top] = geometry.cropBox;
-  const pictureArea = listLeafObjects({ runtime, pointer: page })
-    .filter(({ type }) => type === IMAGE_OBJECT)
-    .reduce((total, { bounds }) => total + bounds.w * bounds.h, 0);
+  const pictureArea = listLeafObjects({ runtime, pointer: page }, [
+    IMAGE_OBJECT,
+  ]).reduce((total, { bounds }) => total + bounds.w * bounds.h, 0);
   return pictureArea / ((right - left) * (top - bottom));
 }
 

@@ -1,0 +1,126 @@
+import { formatHexColor } from "@sheaf/common/formatHexColor";
+import { transformRect } from "@sheaf/common/geometry/matrix";
+import {
+  getPdfToDisplayMatrix,
+  toDisplayedRect,
+} from "@sheaf/common/geometry/pageTransform";
+import {
+  getBoundingRect,
+  inflateRect,
+  intersectRects,
+} from "@sheaf/common/geometry/rects";
+import type { Point, Rect } from "@sheaf/common/geometry/types";
+import { hashBytes } from "../../hashBytes";
+import type { PageGraphics } from "../../structure/PageContent";
+import {
+  IMAGE_OBJECT,
+  listLeafObjects,
+  PATH_OBJECT,
+  type OpenPage,
+  type PageObject,
+} from "../pageObjects";
+import { readOutputs } from "../readOutputs";
+import type { TextPage } from "../text/TextPage";
+import { readPixelSize, readRawData } from "./imageObjects";
+import { readClippedBounds, readPolylines } from "./readPaths";
+
+/** In points. */
+const MAX_RULING_THICKNESS = 3;
+const MAX_EDGE_SLANT = 1.5;
+const HAIRLINE_WIDTH = 0.2;
+const MAX_CHANNEL = 255;
+
+function isThin({ w, h }: Rect, maxThickness: number): boolean {
+  return Math.min(w, h) <= maxThickness;
+}
+
+function listEdges(polyline: readonly Point[]): Rect[] {
+  return polyline
+    .slice(1)
+    .map((point, index) => getBoundingRect([polyline[index]!, point]));
+}
+
+/** Returns the colour as it looks on white paper. */
+function readFillColor({ runtime }: OpenPage, { pointer }: PageObject): string {
+  const [red = 0, green = 0, blue = 0, alpha = 0] = readOutputs(
+    runtime,
+    "i32",
+    4,
+    (at) =>
+      runtime.fn.FPDFPageObj_GetFillColor(pointer, at(0), at(1), at(2), at(3)),
+  );
+  return formatHexColor(
+    [red, green, blue].map((value) =>
+      Math.round(MAX_CHANNEL - ((MAX_CHANNEL - value) * alpha) / MAX_CHANNEL),
+    ),
+  );
+}
+
+/** Sorts what a page draws, other than text, into rulings, fills, curves and images. */
+export function readPageGraphics({
+  runtime,
+  page: pointer,
+  geometry,
+}: TextPage): PageGraphics {
+  const page = { runtime, pointer };
+  const toDisplay = getPdfToDisplayMatrix(geometry);
+  const pageRect = toDisplayedRect(geometry.cropBox, geometry);
+  const graphics: PageGraphics = {
+    rulings: [],
+    fills: [],
+    curves: [],
+    images: [],
+  };
+
+  function toVisibleRects(bounds: Rect | null): Rect[] {
+    const rect =
+      bounds && intersectRects(transformRect(bounds, toDisplay), pageRect);
+    return rect ? [rect] : [];
+  }
+
+  function addRuling(bounds: Rect): void {
+    graphics.rulings.push(
+      ...toVisibleRects(inflateRect(bounds, HAIRLINE_WIDTH / 2)),
+    );
+  }
+
+  function addFill(path: PageObject, bounds: Rect): void {
+    if (isThin(bounds, MAX_RULING_THICKNESS)) return addRuling(bounds);
+    for (const rect of toVisibleRects(bounds))
+      graphics.fills.push({ rect, color: readFillColor(page, path) });
+  }
+
+  function addPath(path: PageObject): void {
+    const polylines = readPolylines(page, path);
+    const edges = polylines?.flatMap(listEdges) ?? [];
+    if (!polylines || !edges.every((edge) => isThin(edge, MAX_EDGE_SLANT))) {
+      graphics.curves.push(...toVisibleRects(readClippedBounds(page, path)));
+      return;
+    }
+    const [fillMode, isStroked] = readOutputs(runtime, "i32", 2, (at) =>
+      runtime.fn.FPDFPath_GetDrawMode(path.pointer, at(0), at(1)),
+    );
+    if (isStroked) edges.forEach(addRuling);
+    if (fillMode)
+      for (const polyline of polylines)
+        addFill(path, getBoundingRect(polyline));
+  }
+
+  function addImage(image: PageObject): void {
+    const { width, height } = readPixelSize(page, image);
+    const { w, h } = transformRect(image.bounds, toDisplay);
+    const pixelsPerPoint = Math.sqrt((width * height) / (w * h));
+    for (const rect of toVisibleRects(readClippedBounds(page, image)))
+      graphics.images.push({
+        rect,
+        pixelsPerPoint,
+        hash: hashBytes(readRawData(page, image)),
+      });
+  }
+
+  for (const object of listLeafObjects(page, [PATH_OBJECT, IMAGE_OBJECT])) {
+    if (object.type === PATH_OBJECT) addPath(object);
+    else addImage(object);
+  }
+  return graphics;
+}

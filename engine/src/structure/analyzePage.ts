@@ -1,0 +1,60 @@
+import type { Size } from "@sheaf/common/geometry/types";
+import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { isSameRow } from "../speech/PageLines";
+import type { Picture, Table } from "./DocumentModel";
+import { findPictures } from "./findPictures";
+import { getHorizontalGap } from "./intervals";
+import type { PageContent } from "./PageContent";
+import {
+  isMarkerOf,
+  isProse,
+  mergePhrases,
+  splitPhrases,
+  type Phrase,
+} from "./phrases";
+import { straightenPage, unifyRecognizedStyles } from "./recognizedLines";
+import { findTables } from "./tables/findTables";
+
+/** The widest space of a justified line, in font sizes. */
+const MAX_STRETCHED_SPACE = 2.5;
+
+export interface PageLayout {
+  pageIndex: number;
+  size: Size;
+  /** The text outside tables and drawings, in content order. */
+  phrases: Phrase[];
+  tables: Table[];
+  pictures: Picture[];
+  /** The font size of every word on the page. */
+  wordSizes: number[];
+}
+
+function continuesLine(left: Phrase, right: Phrase): boolean {
+  if (left.angle !== 0 || right.angle !== 0 || !isSameRow(left, right))
+    return false;
+  const gap = getHorizontalGap(left.rect, right.rect) / right.fontSize;
+  const isGutter =
+    isProse(left) && isProse(right) && gap > MAX_STRETCHED_SPACE / 2;
+  return isMarkerOf(left, right) || (gap <= MAX_STRETCHED_SPACE && !isGutter);
+}
+
+/** Divides one page into tables, pictures and other text. */
+export function analyzePage(content: PageContent): PageLayout {
+  const straightened = straightenPage(content);
+  const page = {
+    ...straightened,
+    lines: unifyRecognizedStyles(straightened.lines),
+  };
+  const { tables, phrases: untabulated } = findTables(splitPhrases(page), page);
+  const { pictures, phrases } = findPictures(content, untabulated, tables);
+  return {
+    pageIndex: page.pageIndex,
+    size: page.size,
+    phrases: groupConsecutive(phrases, continuesLine).map(mergePhrases),
+    tables,
+    pictures,
+    wordSizes: page.lines.flatMap(({ words }) =>
+      words.map(({ style }) => style.fontSize),
+    ),
+  };
+}

@@ -1,0 +1,156 @@
+import { getRectCenter } from "@sheaf/common/geometry/rects";
+import { getMedian } from "@sheaf/common/getMedian";
+import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { findRunningText, isInMargin } from "../speech/omitRunningText";
+import {
+  isSameRow,
+  overlapHorizontally,
+  type PageLines,
+} from "../speech/PageLines";
+import { sortInReadingOrder } from "../speech/sortInReadingOrder";
+import type { PageLayout } from "./analyzePage";
+import type { Block, ListMarker, ModelPage } from "./DocumentModel";
+import { getBounds, getYInterval } from "./intervals";
+import { collectVocabulary } from "./joinLines";
+import { measureFrame, type PageFrame } from "./measureFormat";
+import { findParagraphs } from "./paragraphs";
+import type { Phrase } from "./phrases";
+import { joinContinuedTables } from "./tables/joinTables";
+import { groupTextRows } from "./tables/textRows";
+import {
+  assignLevels,
+  toPlainBlock,
+  toTextBlock,
+  type DocumentTraits,
+} from "./toTextBlock";
+
+/** Facing pages have different headers, so a header repeats up to two pages away. */
+const NEARBY_PAGE_OFFSETS = [-2, -1, 1, 2];
+
+interface PageDraft {
+  layout: PageLayout;
+  frame: PageFrame;
+  /** In reading order. */
+  bodyLines: Phrase[];
+  blocks: Block[];
+}
+
+function toPageLines({ size, phrases }: PageLayout): PageLines {
+  return {
+    bounds: { x: 0, y: 0, w: size.width, h: size.height },
+    lines: phrases.filter(({ angle }) => angle === 0),
+    isScanned: false,
+  };
+}
+
+function createDrafts(layouts: readonly PageLayout[]): PageDraft[] {
+  const pages = layouts.map(toPageLines);
+  return layouts.map((layout, index) => {
+    const page = pages[index]!;
+    const nearbyPages = NEARBY_PAGE_OFFSETS.flatMap(
+      (offset) => pages[index + offset] ?? [],
+    );
+    const runningLines = findRunningText(page, nearbyPages).filter((line) =>
+      isInMargin(line, page),
+    );
+    const bodyLines = sortInReadingOrder(
+      page.lines.filter((line) => !runningLines.includes(line)),
+    ) as Phrase[];
+    return {
+      layout,
+      frame: measureFrame(layout, bodyLines),
+      bodyLines,
+      blocks: [],
+    };
+  });
+}
+
+function addTextBlocks(
+  drafts: readonly PageDraft[],
+  lines: readonly Phrase[],
+  traits: DocumentTraits,
+): void {
+  const draftsByIndex = new Map(
+    drafts.map((draft) => [draft.layout.pageIndex, draft]),
+  );
+  let lastMarker: ListMarker | undefined;
+  for (const paragraph of findParagraphs(lines, traits.bodyFontSize)) {
+    const { frame, blocks } = draftsByIndex.get(paragraph[0].pageIndex)!;
+    const block = toTextBlock(paragraph, frame, traits, lastMarker);
+    if (block.kind === "listItem") lastMarker = block.marker;
+    blocks.push(block);
+  }
+}
+
+/** Puts a table or picture before the first block under it, or else after the last one over it. */
+function insertByPosition(blocks: Block[], inserted: Block): void {
+  const isBelow = ({ rect }: Block): boolean =>
+    getRectCenter(rect).y > inserted.rect.y;
+  const isInColumn = ({ rect }: Block): boolean =>
+    overlapHorizontally(rect, inserted.rect);
+  const lastInColumnIndex = blocks.map(isInColumn).lastIndexOf(true);
+  const [index = blocks.length] = [
+    blocks.findIndex((block) => isBelow(block) && isInColumn(block)),
+    lastInColumnIndex >= 0 ? lastInColumnIndex + 1 : blocks.findIndex(isBelow),
+  ].filter((candidate) => candidate >= 0);
+  blocks.splice(index, 0, inserted);
+}
+
+function completePage(
+  { layout, frame, bodyLines, blocks }: PageDraft,
+  traits: DocumentTraits,
+): ModelPage {
+  const { pageIndex, size, phrases, tables, pictures } = layout;
+  const figures = [...tables, ...pictures].sort(
+    (first, second) =>
+      second.rect.y - first.rect.y || second.rect.x - first.rect.x,
+  );
+  for (const figure of figures) insertByPosition(blocks, figure);
+
+  const body = new Set(bodyLines);
+  const runningLines = groupTextRows(
+    phrases.filter((phrase) => phrase.angle === 0 && !body.has(phrase)),
+  ).flatMap((row) => row.phrases);
+  const runningBlocks = groupConsecutive(runningLines, isSameRow).map((row) =>
+    toPlainBlock(
+      row[0].rect.y < size.height / 2 ? "header" : "footer",
+      row,
+      { ...frame, hasColumns: false },
+      traits,
+    ),
+  );
+  const turnedBlocks = phrases
+    .filter(({ angle }) => angle !== 0)
+    .map((phrase) => toPlainBlock("aside", [phrase], frame, traits));
+  return {
+    pageIndex,
+    size,
+    frame,
+    bodyExtent:
+      body.size + figures.length > 0
+        ? getYInterval(getBounds([...bodyLines, ...figures]))
+        : null,
+    continuesTable: false,
+    blocks: [
+      ...runningBlocks.filter(({ kind }) => kind === "header"),
+      ...blocks,
+      ...turnedBlocks,
+      ...runningBlocks.filter(({ kind }) => kind === "footer"),
+    ],
+  };
+}
+
+/** Builds the structured model of a document from the layouts of its pages. */
+export function buildModel(layouts: readonly PageLayout[]): ModelPage[] {
+  const drafts = createDrafts(layouts);
+  const lines = drafts.flatMap(({ bodyLines }) => bodyLines);
+  const traits = {
+    bodyFontSize: getMedian(layouts.flatMap(({ wordSizes }) => wordSizes)),
+    vocabulary: collectVocabulary(lines),
+  };
+  addTextBlocks(drafts, lines, traits);
+  assignLevels(drafts.flatMap(({ blocks }) => blocks));
+  const pages = drafts.map((draft) => completePage(draft, traits));
+  joinContinuedTables(pages);
+  return pages;
+}

@@ -1,0 +1,51 @@
+import type { TextStyle } from "@sheaf/common/text/PageText";
+
+export const SANS_FAMILY = "Arial";
+const SERIF_FAMILY = "Times New Roman";
+const MONOSPACE_FAMILY = "Courier New";
+
+/** Families that office suites have, or substitute at the same widths. Longer names come first. */
+const OFFICE_FAMILIES = [
+  "Aptos",
+  "Arial Black",
+  "Arial Narrow",
+  "Book Antiqua",
+  "Calibri",
+  "Cambria",
+  "Candara",
+  "Century Gothic",
+  "Comic Sans MS",
+  "Consolas",
+  "Garamond",
+  "Georgia",
+  "Impact",
+  "Malgun Gothic",
+  "Microsoft YaHei",
+  "MS Gothic",
+  "MS Mincho",
+  "Palatino Linotype",
+  "Segoe UI",
+  "SimHei",
+  "SimSun",
+  "Tahoma",
+  "Trebuchet MS",
+  "Verdana",
+  "Wingdings",
+].map((family) => ({ family, prefix: family.replaceAll(" ", "") }));
+
+/** Serif faces whose descriptors often lack the serif flag. */
+const SERIF_NAME =
+  /nimbusrom|minion|palat|melior|caslon|baskerv|bookman|centur|charter|caladea|^(cm|sf)(rm|mi|ti|sy|bx|sl)/i;
+
+/** Returns a family that the reader of an Office file is likely to have. */
+export function getFontFamily({
+  fontName,
+  isMonospace,
+  isSerif,
+}: TextStyle): string {
+  const name = fontName.replace(/[ -]/g, "");
+  const match = OFFICE_FAMILIES.find(({ prefix }) => name.startsWith(prefix));
+  if (match) return match.family;
+  if (isMonospace) return MONOSPACE_FAMILY;
+  return isSerif || SERIF_NAME.test(name) ? SERIF_FAMILY : SANS_FAMILY;
+}

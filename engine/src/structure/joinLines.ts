@@ -1,0 +1,111 @@
+import { getRowDistance, isSameRow } from "../speech/PageLines";
+import { getBounds } from "./intervals";
+import type { Span } from "./PageContent";
+import { isUnspacedScript, type Phrase } from "./phrases";
+import { appendSpan } from "./spans";
+
+const HYPHENATED_END = /(\p{L}+)[-‐]$/u;
+const LOWER_CASE_START = /^\p{Ll}+/u;
+const ATTACHED_END = /\S[-‐–—/]$/;
+const VOCABULARY_WORD = /\p{L}+(-\p{L}+)?/gu;
+/** In font sizes. */
+const MONOSPACE_ADVANCE = 0.6;
+const MIN_BLANK_LINE_PITCH = 1.9;
+
+/** The words that a document spells within a line, in lower case. */
+export type Vocabulary = ReadonlySet<string>;
+
+export function collectVocabulary(lines: readonly Phrase[]): Vocabulary {
+  const text = lines
+    .map((line, index) => {
+      const isCut = (other: Phrase | undefined): boolean =>
+        other?.text.endsWith("-") ?? false;
+      const start = isCut(lines[index - 1]) ? line.text.indexOf(" ") : 0;
+      return line.text.slice(
+        start,
+        isCut(line) ? line.text.lastIndexOf(" ") + 1 : undefined,
+      );
+    })
+    .join(" ");
+  return new Set(text.toLowerCase().match(VOCABULARY_WORD));
+}
+
+/** Tells "docu-ment" from "well-known" by how the document spells them elsewhere. */
+function endsWithWrapHyphen(
+  previous: Phrase,
+  line: Phrase,
+  vocabulary: Vocabulary,
+): boolean {
+  const head = HYPHENATED_END.exec(
+    previous.words.at(-1)?.text ?? "",
+  )?.[1]?.toLowerCase();
+  const tail = head && LOWER_CASE_START.exec(line.text)?.[0];
+  if (!head || !tail) return false;
+  const isCompound =
+    vocabulary.has(`${head}-${tail}`) ||
+    [head, tail].every((part) => part.length > 3 && vocabulary.has(part));
+  return vocabulary.has(head + tail) || !isCompound;
+}
+
+function getSeparator(previous: Phrase, line: Phrase): string {
+  if (isSameRow(previous, line)) return "\t";
+  const isAttached =
+    ATTACHED_END.test(previous.text.slice(-2)) ||
+    (isUnspacedScript(previous.text.slice(-1)) &&
+      isUnspacedScript(line.text.charAt(0)));
+  return isAttached ? "" : " ";
+}
+
+export function appendPhrase(
+  spans: Span[],
+  separator: string,
+  { words }: Phrase,
+): void {
+  words.forEach((word, index) => {
+    const space = word.followsSpace ? " " : "";
+    appendSpan(spans, index === 0 ? separator : space, word);
+  });
+}
+
+/** Returns a paragraph as flowing text, with a tab for each wide gap in a line. */
+export function joinLines(
+  lines: readonly Phrase[],
+  vocabulary: Vocabulary,
+): Span[] {
+  const spans: Span[] = [];
+  lines.forEach((line, index) => {
+    const [previous, lastSpan] = [lines[index - 1], spans.at(-1)];
+    if (previous && lastSpan && endsWithWrapHyphen(previous, line, vocabulary))
+      lastSpan.text = lastSpan.text.slice(0, -1);
+    appendPhrase(spans, previous ? getSeparator(previous, line) : "", line);
+  });
+  return spans;
+}
+
+/** Returns a listing with its line breaks and indentation. */
+export function joinCodeLines(lines: readonly Phrase[]): Span[] {
+  const left = getBounds(lines).x;
+  const spans: Span[] = [];
+  lines.forEach((line, index) => {
+    const previous = lines[index - 1] ?? line;
+    const createPadding = (startX: number): string =>
+      " ".repeat(
+        Math.max(
+          0,
+          Math.round(
+            (line.rect.x - startX) / (MONOSPACE_ADVANCE * line.fontSize),
+          ),
+        ),
+      );
+    const lineBreak =
+      getRowDistance(previous, line) >= MIN_BLANK_LINE_PITCH ? "\n\n" : "\n";
+    appendPhrase(
+      spans,
+      isSameRow(previous, line)
+        ? createPadding(previous.rect.x + previous.rect.w) || " "
+        : lineBreak + createPadding(left),
+      line,
+    );
+  });
+  return spans;
+}

@@ -1,0 +1,100 @@
+import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
+import {
+  multiplyMatrices,
+  transformPoint,
+  transformRect,
+} from "@sheaf/common/geometry/matrix";
+import { getRectCenter } from "@sheaf/common/geometry/rects";
+import { getMedian } from "@sheaf/common/getMedian";
+import type { RecognizedLine, RecognizedParagraph } from "../ocr/Recognition";
+import { getLevelRect, getMainAngle } from "./angles";
+import { SANS_FAMILY } from "./fontFamilies";
+import type { PageContent, SpanStyle, WordLine } from "./PageContent";
+import { sanitizeText } from "./sanitizeText";
+import { BLACK } from "./spans";
+import { ASCENT_RATIO } from "./toWordLines";
+
+/** Estimated sizes within this ratio of the page's usual size are taken to equal it. */
+const MAX_ESTIMATE_RATIO = 1.3;
+
+function createPlainStyle(fontSize: number): SpanStyle {
+  return {
+    fontFamily: SANS_FAMILY,
+    fontSize: Math.max(1, Math.round(fontSize)),
+    color: BLACK,
+    isBold: false,
+    isItalic: false,
+    isMonospace: false,
+    script: null,
+    url: null,
+  };
+}
+
+function toWordLine({ words, height }: RecognizedLine): WordLine[] {
+  const [first, last] = [words[0]?.baseline[0], words.at(-1)?.baseline[1]];
+  if (!first || !last) return [];
+  const angle =
+    (Math.atan2(last.y - first.y, last.x - first.x) * 180) / Math.PI;
+  const style = createPlainStyle(height);
+  const placedWords = words.map(({ text, baseline: [start, end] }) => {
+    const level = {
+      x: start.x,
+      y: start.y - ASCENT_RATIO * height,
+      w: Math.hypot(end.x - start.x, end.y - start.y),
+      h: height,
+    };
+    const rect = transformRect(level, getRotationMatrix(angle, start));
+    return { text: sanitizeText(text), style, rect, followsSpace: true };
+  });
+  return [{ words: placedWords, angle, isRecognized: true }];
+}
+
+export function toRecognizedLines(
+  paragraphs: readonly RecognizedParagraph[],
+): WordLine[] {
+  return paragraphs.flatMap(({ lines }) => lines.flatMap(toWordLine));
+}
+
+/** OCR estimates a size for every word or line, and knows no font or colour. */
+export function unifyRecognizedStyles(lines: readonly WordLine[]): WordLine[] {
+  const listSizes = ({ words }: WordLine): number[] =>
+    words.map(({ style }) => style.fontSize);
+  const usualSize = getMedian(
+    lines.filter((line) => line.isRecognized).flatMap(listSizes),
+  );
+  return lines.map((line) => {
+    if (!line.isRecognized) return line;
+    const size = getMedian(listSizes(line));
+    const isUsual =
+      Math.max(size / usualSize, usualSize / size) <= MAX_ESTIMATE_RATIO;
+    const style = createPlainStyle(isUsual ? usualSize : size);
+    return { ...line, words: line.words.map((word) => ({ ...word, style })) };
+  });
+}
+
+/** Turns the words of a skewed or sideways scan so that they form level rows. */
+export function straightenPage(page: PageContent): PageContent {
+  const angle = getMainAngle(
+    page.lines.filter(({ isRecognized }) => isRecognized),
+  );
+  if (angle === 0) return page;
+  const { width, height } = page.size;
+  const size =
+    Math.round(angle / 90) % 2 === 0
+      ? page.size
+      : { width: height, height: width };
+  const matrix = multiplyMatrices(
+    getRotationMatrix(-angle, { x: width / 2, y: height / 2 }),
+    [1, 0, 0, 1, (size.width - width) / 2, (size.height - height) / 2],
+  );
+  const lines = page.lines.map((line) => ({
+    ...line,
+    angle: line.angle - angle,
+    words: line.words.map((word) => {
+      const { x, y } = transformPoint(getRectCenter(word.rect), matrix);
+      const { w, h } = getLevelRect(word.rect, line.angle, word.style.fontSize);
+      return { ...word, rect: { x: x - w / 2, y: y - h / 2, w, h } };
+    }),
+  }));
+  return { ...page, size, lines };
+}

@@ -1,0 +1,162 @@
+import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { getMedian } from "@sheaf/common/getMedian";
+import { getSum } from "@sheaf/common/getSum";
+import {
+  getArea,
+  getBounds,
+  getGap,
+  getMidpoint,
+  getXInterval,
+  getYInterval,
+  type Interval,
+} from "../intervals";
+import type { PageGraphics } from "../PageContent";
+import { isProse } from "../phrases";
+import { findColumns, type TextColumn } from "./findColumns";
+import { createGrid, mergeCrossedCells } from "./Grid";
+import type { Rule } from "./rules";
+import { splitRecords } from "./splitRecords";
+import { hasSeveralPhrases, isNumeric, type TextRow } from "./textRows";
+import { toTable, type FoundTable } from "./toTable";
+
+/** In font sizes. */
+const ALIGNMENT_TOLERANCE = 0.3;
+const MIN_ALIGNED_SHARE = 0.7;
+const MIN_CELL_COUNT = 6;
+/** A curve that covers this share of the rows makes them the labels of a diagram. */
+const DIAGRAM_COVERAGE = { min: 0.05, max: 0.95 };
+const MIN_DIAGRAM_CURVE_COUNT = 2;
+const CELL_PADDING = 4;
+/** Displayed mathematics lines up too. */
+const FORMULA = /[=⇒⇔→↦∈⊆≤≥∀∃∑∫]/;
+const MAX_FORMULA_SHARE = 0.2;
+
+const ANCHORS: ((extent: Interval) => number)[] = [
+  ({ start }) => start,
+  ({ end }) => end,
+  getMidpoint,
+];
+
+/** Counts the phrases that share their left edge, right edge or centre with another. */
+function countAlignedPhrases({ phrases }: TextColumn): number {
+  const tolerance =
+    ALIGNMENT_TOLERANCE * getMedian(phrases.map(({ fontSize }) => fontSize));
+  const extents = phrases.map(({ rect }) => getXInterval(rect));
+  return extents.filter((extent) =>
+    extents.some(
+      (other) =>
+        other !== extent &&
+        ANCHORS.some(
+          (getAnchor) =>
+            Math.abs(getAnchor(other) - getAnchor(extent)) <= tolerance,
+        ),
+    ),
+  ).length;
+}
+
+function isTabular(
+  rows: readonly TextRow[],
+  columns: readonly TextColumn[],
+): boolean {
+  const phrases = rows.flatMap((row) => row.phrases);
+  const recordCount = rows.filter(hasSeveralPhrases).length;
+  const filledColumns = columns.filter(
+    (column) => column.phrases.length >= Math.max(2, recordCount / 2),
+  );
+  const hasValueColumn = filledColumns.some(
+    (column) =>
+      column.phrases.filter(isProse).length < column.phrases.length / 4,
+  );
+  return (
+    recordCount > 1 &&
+    filledColumns.length > 1 &&
+    recordCount * filledColumns.length >= MIN_CELL_COUNT &&
+    hasValueColumn &&
+    phrases.filter(({ text }) => FORMULA.test(text)).length <=
+      MAX_FORMULA_SHARE * phrases.length &&
+    getSum(columns.map(countAlignedPhrases)) >=
+      MIN_ALIGNED_SHARE * phrases.length
+  );
+}
+
+function isInDiagram(bounds: Rect, curves: readonly Rect[]): boolean {
+  const crossingCurves = curves.filter((curve) => {
+    const overlap = intersectRects(bounds, curve);
+    const coverage =
+      overlap && curve.w < bounds.w ? getArea(overlap) / getArea(bounds) : 0;
+    return coverage > DIAGRAM_COVERAGE.min && coverage < DIAGRAM_COVERAGE.max;
+  });
+  return crossingCurves.length >= MIN_DIAGRAM_CURVE_COUNT;
+}
+
+/** Returns the y of each rule that runs between two of the lines, across most of the table. */
+function findRowRules(
+  rows: readonly TextRow[],
+  bounds: Rect,
+  rules: readonly Rule[],
+): number[] {
+  const wideRules = rules.filter(
+    (rule) => -getGap(rule, getXInterval(bounds)) > bounds.w / 2,
+  );
+  const centers = rows.map(({ rect }) => getMidpoint(getYInterval(rect)));
+  return centers
+    .slice(1)
+    .flatMap(
+      (center, index) =>
+        wideRules.find(
+          ({ position }) => position > centers[index]! && position < center,
+        )?.position ?? [],
+    );
+}
+
+function findRowBoundaries(
+  rows: readonly TextRow[],
+  xEdges: readonly number[],
+  ruleYs: readonly number[],
+): number[] {
+  return [...ruleYs, Infinity]
+    .flatMap((endY, index) => {
+      const bandRows = rows.filter(({ rect }) => {
+        const y = getMidpoint(getYInterval(rect));
+        return y > (ruleYs[index - 1] ?? -Infinity) && y < endY;
+      });
+      const recordCount = bandRows.filter(
+        (row) => hasSeveralPhrases(row) && row.phrases.some(isNumeric),
+      ).length;
+      const isOneRecord =
+        ruleYs.length > 1 &&
+        recordCount <= 1 &&
+        bandRows.filter(hasSeveralPhrases).length <= rows.length / 2;
+      return [...(isOneRecord ? [] : splitRecords(bandRows, xEdges)), endY];
+    })
+    .slice(0, -1);
+}
+
+/** Returns the table that `rows` form by their alignment alone, if they do. */
+export function findAlignedTable(
+  rows: readonly TextRow[],
+  horizontalRules: readonly Rule[],
+  { curves, fills }: PageGraphics,
+): FoundTable | null {
+  const columns = findColumns(rows);
+  const bounds = getBounds(rows);
+  if (!isTabular(rows, columns) || isInDiagram(bounds, curves)) return null;
+
+  const { x, y, w, h } = inflateRect(bounds, CELL_PADDING);
+  const gapCenters = columns
+    .slice(1)
+    .map(({ start }, index) => (columns[index]!.end + start) / 2);
+  const xEdges = [x, ...gapCenters, x + w];
+  const ruleYs = findRowRules(rows, bounds, horizontalRules);
+  const yEdges = [y, ...findRowBoundaries(rows, xEdges, ruleYs), y + h];
+  const grid = createGrid(
+    xEdges,
+    yEdges,
+    rows.flatMap(({ phrases }) => phrases),
+  );
+  grid.forEach(mergeCrossedCells);
+  return grid.length > 1
+    ? toTable(grid, xEdges, ruleYs.length > 0 ? "horizontal" : "none", fills)
+    : null;
+}

@@ -1,0 +1,58 @@
+import type { Table } from "../DocumentModel";
+import { getHorizontalGap } from "../intervals";
+import type { PageGraphics } from "../PageContent";
+import type { Phrase } from "../phrases";
+import { findAlignedTable } from "./findAlignedTable";
+import { findRowRuns } from "./findRowRuns";
+import { findRuledTable } from "./findRuledTable";
+import { findLattices, toRules } from "./rules";
+import { isNumeric } from "./textRows";
+import type { FoundTable } from "./toTable";
+
+/** Two addresses side by side are written one after the other, and a table row by row. */
+function isSideBySideText(
+  { table, phrases }: FoundTable,
+  pagePhrases: readonly Phrase[],
+): boolean {
+  if (
+    table.borders !== "none" ||
+    phrases.filter(isNumeric).length > phrases.length / 4
+  )
+    return false;
+  const members = new Set(phrases);
+  const ordered = pagePhrases.filter((phrase) => members.has(phrase));
+  const columnChangeCount = ordered.filter(
+    ({ rect }, index) =>
+      getHorizontalGap(ordered[index - 1]?.rect ?? rect, rect) > 0,
+  ).length;
+  return (
+    ordered.length === phrases.length &&
+    columnChangeCount < Math.min(table.columns.length, 3)
+  );
+}
+
+/** Finds ruled tables, then unruled ones, and returns the phrases that are in neither. */
+export function findTables(
+  pagePhrases: readonly Phrase[],
+  graphics: PageGraphics,
+): { tables: Table[]; phrases: Phrase[] } {
+  const rules = toRules(graphics.rulings);
+  const tables: Table[] = [];
+  let phrases = [...pagePhrases];
+
+  function addTable(found: FoundTable): void {
+    const words = new Set(found.phrases.flatMap((phrase) => phrase.words));
+    phrases = phrases.filter((phrase) => !words.has(phrase.words[0]!));
+    tables.push(found.table);
+  }
+
+  for (const lattice of findLattices(rules)) {
+    const found = findRuledTable(lattice, phrases, graphics.fills);
+    if (found) addTable(found);
+  }
+  for (const rows of findRowRuns(phrases.filter(({ angle }) => angle === 0))) {
+    const found = findAlignedTable(rows, rules.horizontal, graphics);
+    if (found && !isSideBySideText(found, phrases)) addTable(found);
+  }
+  return { tables, phrases };
+}

@@ -1,0 +1,116 @@
+import {
+  getBodyBlocks,
+  type Cell,
+  type ModelPage,
+  type Table,
+  type TableRow,
+} from "../DocumentModel";
+import { getMidpoint, type Interval } from "../intervals";
+import { getCellText } from "../spans";
+
+const MAX_HEADER_ROW_COUNT = 4;
+const EMPTY_CELL: Cell = {
+  spans: [],
+  columnSpan: 1,
+  rowSpan: 1,
+  alignment: "left",
+  fillColor: null,
+};
+
+function formatRow(row: TableRow | undefined): string | undefined {
+  return row?.map(getCellText).join("\t");
+}
+
+/** Counts the leading rows that `next` repeats. */
+export function countRepeatedRows(table: Table, next: Table): number {
+  const leadingRows = next.rows.slice(0, MAX_HEADER_ROW_COUNT);
+  const count = leadingRows.findIndex(
+    (row, index) => formatRow(row) !== formatRow(table.rows[index]),
+  );
+  // A header ends where its spans do, so an equal record under it is kept.
+  const headerRowCount =
+    1 +
+    Math.max(
+      0,
+      leadingRows.findIndex((row) =>
+        row.every((cell) => !cell || cell.columnSpan * cell.rowSpan === 1),
+      ),
+    );
+  const repeatedCount = Math.min(
+    count < 0 ? leadingRows.length : count,
+    headerRowCount,
+  );
+  const cutsSpan = leadingRows
+    .slice(0, repeatedCount)
+    .some((row, index) =>
+      row.some((cell) => cell && index + cell.rowSpan > repeatedCount),
+    );
+  return cutsSpan ? 0 : repeatedCount;
+}
+
+/** Returns the index in `table` of each column of `next`, or null if they do not line up. */
+function matchColumns(table: Table, next: Table): number[] | null {
+  const findColumnIndex = (extent: Interval): number =>
+    table.columns.findIndex(
+      ({ start, end }) =>
+        start <= getMidpoint(extent) && getMidpoint(extent) < end,
+    );
+  const indexes = next.textExtents.map(findColumnIndex);
+  const isAscending = indexes.every(
+    (index, position) => index > (indexes[position - 1] ?? -1),
+  );
+  // Only an unruled table loses a column on a page where that column is empty.
+  const mayLackColumns =
+    next.borders !== "grid" && next.rows.every((row) => !row.includes(null));
+  const minColumnCount = mayLackColumns
+    ? Math.floor(table.columns.length / 2) + 1
+    : table.columns.length;
+  return isAscending && indexes.length >= minColumnCount ? indexes : null;
+}
+
+function getContinuedRows(table: Table, next: Table): TableRow[] | null {
+  const repeatedCount = countRepeatedRows(table, next);
+  if (repeatedCount > 0) return next.rows.slice(repeatedCount);
+  const indexes = matchColumns(table, next);
+  if (
+    !indexes ||
+    (table.borders === "grid") !== (next.borders === "grid") ||
+    hasHeaderRow(next)
+  )
+    return null;
+  return next.rows.map((row) =>
+    table.columns.map((_, index) =>
+      indexes.includes(index)
+        ? (row[indexes.indexOf(index)] ?? null)
+        : EMPTY_CELL,
+    ),
+  );
+}
+
+/** Whether the first row stands out in bold. */
+export function hasHeaderRow({ rows }: Table): boolean {
+  const isBold = (row: TableRow): boolean =>
+    row.every((cell) => !cell || cell.spans.every(({ style }) => style.isBold));
+  const [firstRow, ...otherRows] = rows;
+  return firstRow !== undefined && isBold(firstRow) && !otherRows.every(isBold);
+}
+
+/** Moves the rows of a table that opens a page to the table that closed the page before. */
+export function joinContinuedTables(pages: readonly ModelPage[]): void {
+  let openTable: Table | undefined;
+  for (const page of pages) {
+    const body = getBodyBlocks(page).filter(({ kind }) => kind !== "aside");
+    const [first, last] = [body[0], body.at(-1)];
+    const rows =
+      openTable &&
+      first?.kind === "table" &&
+      getContinuedRows(openTable, first);
+    if (rows) {
+      openTable?.rows.push(...rows);
+      page.continuesTable = true;
+      page.blocks = page.blocks.filter((block) => block !== first);
+    }
+    if (!rows || first !== last)
+      openTable = last?.kind === "table" ? last : undefined;
+  }
+}
