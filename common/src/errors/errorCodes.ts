@@ -32,6 +32,11 @@ export const ERROR_CODES = [
   "OFFICE_FILE_TOO_LARGE",
   "OFFICE_FILE_UNREADABLE",
 
+  // Converting from PDF
+  "NO_TEXT_FOUND",
+  "NO_TABLES_FOUND",
+  "NO_IMAGES_FOUND",
+
   // Splitting and organizing
   "SINGLE_PAGE",
   "NO_BOOKMARKS",

@@ -8,6 +8,7 @@ import { TOOL_IDS } from "./toolIds";
 import { toPdfTools } from "./toPdf/toPdfTools";
 import { layoutTools } from "./layout/layoutTools";
 import { utilityTools } from "./utilities/utilityTools";
+import { fromPdfTools } from "./fromPdf/fromPdfTools";
 
 const definitions: ToolDefinition[] = [
   ...utilityTools,
@@ -17,6 +18,7 @@ const definitions: ToolDefinition[] = [
   ...privacyTools,
   ...readingTools,
   ...toPdfTools,
+  ...fromPdfTools,
 ];
 
 /** Every tool, in display order. */

@@ -6,6 +6,7 @@ import { pageToolViews } from "../pages/pageToolViews";
 import { utilityViews } from "../utilities/utilityViews";
 import type { ToolViews } from "./ToolView";
 import { layoutViews } from "../layout/layoutViews";
+import { fromPdfViews } from "../fromPdf/fromPdfViews";
 
 export const TOOL_VIEWS: ToolViews = {
   ...pageToolViews,
@@ -13,6 +14,7 @@ export const TOOL_VIEWS: ToolViews = {
   ...layoutViews,
   ...privacyViews,
   ...toPdfViews,
+  ...fromPdfViews,
   ...viewerViews,
   ...utilityViews,
 };

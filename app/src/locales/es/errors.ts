@@ -6,6 +6,7 @@ import { privacyErrors } from "./errors/privacy";
 import { toPdfErrors } from "./errors/toPdf";
 import { layoutErrors } from "./errors/layout";
 import { utilityErrors } from "./errors/utilities";
+import { fromPdfErrors } from "./errors/fromPdf";
 
 export const errors = {
   ...generalErrors,
@@ -14,5 +15,6 @@ export const errors = {
   ...formErrors,
   ...privacyErrors,
   ...toPdfErrors,
+  ...fromPdfErrors,
   ...utilityErrors,
 } satisfies ErrorStrings;

@@ -20,6 +20,7 @@ import { viewer } from "./viewer";
 import { toPdf } from "./toPdf";
 import { units } from "./units";
 import { utilities } from "./utilities";
+import { fromPdf } from "./fromPdf";
 
 export const es = {
   about,
@@ -29,6 +30,7 @@ export const es = {
   errors,
   files,
   forms,
+  fromPdf,
   home,
   intake,
   jobs,

@@ -6,6 +6,7 @@ import { readingTools } from "./tools/reading";
 import { toPdfTools } from "./tools/toPdf";
 import { layoutTools } from "./tools/layout";
 import { utilityTools } from "./tools/utilities";
+import { fromPdfTools } from "./tools/fromPdf";
 
 export const tools: ToolStringsById = {
   ...editorTools,
@@ -13,6 +14,7 @@ export const tools: ToolStringsById = {
   ...privacyTools,
   ...readingTools,
   ...toPdfTools,
+  ...fromPdfTools,
   ...layoutTools,
   ...utilityTools,
 };

@@ -1,0 +1,71 @@
+export type DecimalMark = "." | ",";
+
+export interface ParsedNumber {
+  value: number;
+  /** An Excel number format that shows the value as it was printed. */
+  format: string;
+}
+
+/** Excel rounds longer numbers, which would corrupt a card or account number. */
+const MAX_DIGIT_COUNT = 15;
+/** Japanese accounts mark a loss with a triangle, and some ledgers put the minus last. */
+const AMOUNT =
+  /^(?<sign>[-−–△▲]?) ?(?<prefix>\p{Sc}?) ?(?<open>\(?)(?<innerPrefix>\p{Sc}?)(?<innerSign>[-−]?)(?<digits>[\d.,' ]*\d)(?<lastSign>-?)(?<suffix> ?[%\p{Sc}])?(?<close>\)?)$/u;
+const DIGITS: Record<DecimalMark, RegExp> = {
+  ".": /^(0?|[1-9]\d*|[1-9]\d{0,2}(?:[,']\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3}|[1-9]\d{0,2}(?: \d{3})+(?=\.))(?:\.(\d+))?$/,
+  ",": /^(0|[1-9]\d*|[1-9]\d{0,2}(?:\.\d{3})+|[1-9]\d{0,2}(?: \d{3}|(?: \d{3})+(?=,)))(?:,(\d+))?$/,
+};
+
+/** Returns null for text, and for codes such as "007" or "+34 600", which a number would alter. */
+export function parseNumber(
+  text: string,
+  decimalMark: DecimalMark,
+): ParsedNumber | null {
+  // A plus sign starts a telephone number, unless a fraction or a percent sign follows.
+  const unsigned = text.replace(/^\+(?=[\d,.]*(%|[.,]\d\d?$))/, "");
+  const {
+    sign,
+    prefix,
+    open,
+    innerPrefix,
+    innerSign,
+    digits = "",
+    lastSign,
+    suffix = "",
+    close,
+  } = AMOUNT.exec(unsigned)?.groups ?? {};
+  const [match, whole = "", fraction = ""] =
+    DIGITS[decimalMark].exec(digits) ?? [];
+  const wholeDigits = whole.replace(/\D/g, "");
+  if (
+    !match ||
+    Boolean(open) !== Boolean(close) ||
+    wholeDigits.length + fraction.length > MAX_DIGIT_COUNT
+  )
+    return null;
+
+  const isPercent = suffix.endsWith("%");
+  const isNegative = Boolean(sign || innerSign || lastSign || open);
+  const quote = (literal: string | undefined): string =>
+    literal ? `"${literal}"` : "";
+  const format = [
+    quote(prefix || innerPrefix),
+    wholeDigits === whole ? "0" : "#,##0",
+    fraction && `.${"0".repeat(fraction.length)}`,
+    isPercent ? "%" : quote(suffix),
+  ].join("");
+  return {
+    value: Number(
+      `${isNegative ? "-" : ""}${wholeDigits}.${fraction}0e${isPercent ? -2 : 0}`,
+    ),
+    format: open ? `${format};(${format})` : format,
+  };
+}
+
+/** "1.234" is ambiguous, so the texts that parse only one way decide for the whole document. */
+export function detectDecimalMark(texts: readonly string[]): DecimalMark {
+  const countNumbers = (decimalMark: DecimalMark): number =>
+    texts.filter((text) => /[.,]/.test(text) && parseNumber(text, decimalMark))
+      .length;
+  return countNumbers(",") > countNumbers(".") ? "," : ".";
+}

@@ -1,0 +1,161 @@
+import { clamp } from "@sheaf/common/clamp";
+import { getRectToRectMatrix } from "@sheaf/common/geometry/createMatrix";
+import { fitInRect } from "@sheaf/common/geometry/fitInRect";
+import { transformRect, type Matrix } from "@sheaf/common/geometry/matrix";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import type { PageOptions } from "@sheaf/common/tools/fromPdf/documentTools";
+import type { ExtractionReport } from "@sheaf/common/tools/fromPdf/extractionReport";
+import PptxGenJS from "pptxgenjs";
+import { isGraphicOrSlantedText } from "../../../pdf/extraction/readPageContent";
+import type { PdfDocument } from "../../../pdf/PdfDocument";
+import { renderPage } from "../../../pdf/rasterizePage";
+import type { EncodedPicture } from "../../../structure/DocumentModel";
+import type { PageContent } from "../../../structure/PageContent";
+import type { OperationInputs } from "../../../worker/bindings";
+import type { OperationContext } from "../../../worker/OperationContext";
+import { isBlank } from "../../compress/rasterAnalysis";
+import { encodePicture } from "../encodePicture";
+import { getTitle } from "../getTitle";
+import { mapPageContents } from "../mapPageContents";
+import { toDataUrl } from "../toDataUrl";
+import { eraseWords } from "./eraseWords";
+import { findTextBoxes, type TextBox } from "./textBoxes";
+
+const POINTS_PER_INCH = 72;
+/** PowerPoint's limits, in points. */
+const SLIDE_SIDES = { min: POINTS_PER_INCH, max: 56 * POINTS_PER_INCH };
+/** Full HD on a 16:9 slide, and about 150 dpi on A4. */
+const BACKGROUND_PIXEL_COUNT = 2_100_000;
+
+interface SlideContent {
+  size: Size;
+  background: EncodedPicture | null;
+  textBoxes: TextBox[];
+}
+
+async function readSlide(
+  page: PageContent,
+  document: PdfDocument,
+  context: OperationContext,
+): Promise<SlideContent> {
+  const { size, lines, images } = page;
+  const raster = await renderPage(document, page.pageIndex, {
+    pixelsPerPoint: Infinity,
+    maxPixelCount: BACKGROUND_PIXEL_COUNT,
+    isDrawn: (object) => isGraphicOrSlantedText(document, object),
+  });
+  eraseWords(
+    raster,
+    lines.flatMap(({ words, isRecognized }) => (isRecognized ? words : [])),
+    raster.width / size.width,
+  );
+  const background = isBlank(raster)
+    ? null
+    : await encodePicture(raster, images.length > 0 ? "jpg" : "png", context);
+  return { size, background, textBoxes: findTextBoxes(page) };
+}
+
+function getSlideRect({ width, height }: Size): Rect {
+  const scale = Math.min(1, SLIDE_SIDES.max / Math.max(width, height));
+  const toSide = (length: number): number =>
+    clamp(length * scale, SLIDE_SIDES.min, SLIDE_SIDES.max);
+  return { x: 0, y: 0, w: toSide(width), h: toSide(height) };
+}
+
+function toInches(rect: Rect): Rect {
+  return transformRect(rect, [
+    1 / POINTS_PER_INCH,
+    0,
+    0,
+    1 / POINTS_PER_INCH,
+    0,
+    0,
+  ]);
+}
+
+function addTextBox(
+  slide: PptxGenJS.Slide,
+  box: TextBox,
+  toSlide: Matrix,
+): void {
+  const [scale] = toSlide;
+  const runs = box.lines.flatMap((spans) =>
+    spans.map(({ text, style }, index): PptxGenJS.TextProps => ({
+      text,
+      options: {
+        fontFace: style.fontFamily,
+        fontSize: Math.max(1, style.fontSize * scale),
+        color: style.color.slice(1),
+        bold: style.isBold,
+        italic: style.isItalic,
+        superscript: style.script === "superscript",
+        subscript: style.script === "subscript",
+        hyperlink: style.url ? { url: style.url } : undefined,
+        rtlMode: box.isRightToLeft,
+        breakLine: index === spans.length - 1,
+      },
+    })),
+  );
+  slide.addText(runs, {
+    ...toInches(transformRect(box.rect, toSlide)),
+    rotate: Math.round(box.angle),
+    lineSpacing: box.linePitch * scale,
+    align: box.isRightToLeft ? "right" : "left",
+    valign: "top",
+    margin: 0,
+    wrap: false,
+  });
+}
+
+function addSlide(
+  presentation: PptxGenJS,
+  { size, background, textBoxes }: SlideContent,
+  slideRect: Rect,
+): void {
+  const slide = presentation.addSlide();
+  const pageRect = fitInRect(size, slideRect);
+  const fillsSlide = pageRect.x + pageRect.y < 1;
+  if (background && fillsSlide)
+    slide.background = {
+      data: toDataUrl(background),
+      path: `background.${background.extension}`,
+    };
+  else if (background)
+    slide.addImage({ ...toInches(pageRect), data: toDataUrl(background) });
+  const toSlide = getRectToRectMatrix(
+    { x: 0, y: 0, w: size.width, h: size.height },
+    pageRect,
+  );
+  for (const box of textBoxes) addTextBox(slide, box, toSlide);
+}
+
+/** All slides have one size, the first page's. Other pages are fitted to it. */
+export async function convertToPowerPoint(
+  [input]: OperationInputs,
+  { pageRanges }: PageOptions,
+  context: OperationContext,
+): Promise<ExtractionReport> {
+  const { results: slides, report } = await mapPageContents(
+    input,
+    pageRanges,
+    context,
+    (page, document) => readSlide(page, document, context),
+  );
+  const presentation = Object.assign(new PptxGenJS(), {
+    title: getTitle(input),
+    subject: "",
+    author: "",
+    company: "",
+  });
+  const slideRect = getSlideRect(slides[0].size);
+  const { w: width, h: height } = toInches(slideRect);
+  presentation.defineLayout({ name: "page", width, height });
+  presentation.layout = "page";
+  for (const slide of slides) addSlide(presentation, slide, slideRect);
+  // Only the default output, a Blob, honours `compression`.
+  const file = (await presentation.write({ compression: true })) as Blob;
+  await context.writeOutput(new Uint8Array(await file.arrayBuffer()), {
+    extension: "pptx",
+  });
+  return report;
+}

@@ -1,0 +1,113 @@
+import { getSum } from "@sheaf/common/getSum";
+import {
+  BorderStyle,
+  Paragraph,
+  ShadingType,
+  Table as WordTable,
+  TableCell,
+  TableLayoutType,
+  TableRow,
+  WidthType,
+  type ITableBordersOptions,
+} from "docx";
+import type { Cell, Table } from "../../../structure/DocumentModel";
+import { getLength } from "../../../structure/intervals";
+import {
+  getCellText,
+  getMainStyle,
+  isRightToLeft,
+} from "../../../structure/spans";
+import { hasHeaderRow } from "../../../structure/tables/joinTables";
+import { createRuns } from "./createRuns";
+import { toHalfPoints, toTwips } from "./units";
+
+/** Narrower than Word's own, so that text which filled its cell in the PDF still fits. In font sizes. */
+const CELL_MARGIN = 0.2;
+const VISIBLE_BORDER = { style: BorderStyle.SINGLE, size: 4, color: "808080" };
+const NO_BORDER = { style: BorderStyle.NONE, size: 0, color: "auto" };
+
+function getBorders({ borders }: Table): ITableBordersOptions {
+  const horizontal = borders === "none" ? NO_BORDER : VISIBLE_BORDER;
+  const vertical = borders === "grid" ? VISIBLE_BORDER : NO_BORDER;
+  return {
+    top: vertical,
+    bottom: horizontal,
+    insideHorizontal: horizontal,
+    left: vertical,
+    right: vertical,
+    insideVertical: vertical,
+  };
+}
+
+function createCell(
+  cell: Cell,
+  widthTwips: number,
+  fontSize: number,
+): TableCell {
+  const { spans, fillColor, alignment, columnSpan, rowSpan } = cell;
+  const paragraph = new Paragraph({
+    ...(isRightToLeft(getCellText(cell))
+      ? { bidirectional: true }
+      : { alignment }),
+    run: { size: toHalfPoints(fontSize) },
+    children: createRuns(spans, fillColor),
+  });
+  return new TableCell({
+    width: { size: widthTwips, type: WidthType.DXA },
+    columnSpan: columnSpan > 1 ? columnSpan : undefined,
+    rowSpan,
+    shading: fillColor
+      ? { type: ShadingType.CLEAR, fill: fillColor }
+      : undefined,
+    verticalAlign: "center",
+    children: [paragraph],
+  });
+}
+
+/** `indent` and `maxWidth` are in points. */
+export function createTable(
+  table: Table,
+  indent: number,
+  maxWidth: number,
+): WordTable {
+  const scale = Math.min(1, maxWidth / table.rect.w);
+  const columnWidths = table.columns.map((column) =>
+    toTwips(scale * getLength(column)),
+  );
+  const { fontSize } = getMainStyle(
+    table.rows.flat().flatMap((cell) => cell?.spans ?? []),
+  );
+  const margin = toTwips(CELL_MARGIN * fontSize);
+  const rows = table.rows.map(
+    (row, rowIndex) =>
+      new TableRow({
+        tableHeader:
+          (rowIndex === 0 &&
+            hasHeaderRow(table) &&
+            row.every((cell) => !cell || cell.rowSpan === 1)) ||
+          undefined,
+        height: { value: toTwips(table.minRowHeight), rule: "atLeast" },
+        children: row.flatMap((cell, index) =>
+          cell
+            ? createCell(
+                cell,
+                getSum(columnWidths.slice(index, index + cell.columnSpan)),
+                fontSize,
+              )
+            : [],
+        ),
+      }),
+  );
+  return new WordTable({
+    rows,
+    columnWidths,
+    width: { size: getSum(columnWidths), type: WidthType.DXA },
+    indent: {
+      size: toTwips(Math.max(0, Math.min(indent, maxWidth - table.rect.w))),
+      type: WidthType.DXA,
+    },
+    layout: TableLayoutType.FIXED,
+    borders: getBorders(table),
+    margins: { left: margin, right: margin },
+  });
+}

@@ -1,0 +1,85 @@
+import { clamp } from "@sheaf/common/clamp";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import { getMedian } from "@sheaf/common/getMedian";
+import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import type { ModelPage } from "../../../structure/DocumentModel";
+import {
+  isSameRunningText,
+  readRunningText,
+  type RunningText,
+} from "./runningText";
+
+/** A page that ends above this share of its height was ended on purpose. */
+const MIN_FULL_PAGE_SHARE = 0.75;
+/** In points. */
+const VERTICAL_MARGINS = { min: 14, max: 108 };
+const SIZE_TOLERANCE = 12;
+/** Room for substituted fonts, which run a little wider and taller. */
+const SLACK = { width: 2, height: 24 };
+
+export interface PlannedPage extends ModelPage {
+  startsNewPage: boolean;
+  runningText: RunningText;
+  /** The area within the margins. */
+  textArea: Rect;
+}
+
+export type Section = [PlannedPage, ...PlannedPage[]];
+
+function isSameSize(first: Size, second: Size): boolean {
+  return (
+    Math.abs(first.width - second.width) +
+      Math.abs(first.height - second.height) <=
+    SIZE_TOLERANCE
+  );
+}
+
+function measureTextArea(pages: [ModelPage, ...ModelPage[]]): Rect {
+  const { width, height } = pages[0].size;
+  const extents = pages.flatMap(({ bodyExtent }) => bodyExtent ?? []);
+  const maxMargin = Math.min(VERTICAL_MARGINS.max, height / 6);
+  const toMargin = (distance: number): number =>
+    clamp(distance, Math.min(VERTICAL_MARGINS.min, maxMargin), maxMargin);
+  const left = -getMedian(pages.map(({ frame }) => -frame.start));
+  const right = Math.min(
+    width,
+    getMedian(pages.map(({ frame }) => frame.end)) + SLACK.width,
+  );
+  const top = toMargin(-getMedian(extents.map(({ start }) => -start)));
+  const bottom = Math.min(
+    top,
+    toMargin(height - getMedian(extents.map(({ end }) => end)) - SLACK.height),
+  );
+  return { x: left, y: top, w: right - left, h: height - top - bottom };
+}
+
+/** Running text flows on. A slide, or a page that is left short, ends in a page break. */
+function endsWithBreak({ size, bodyExtent }: ModelPage): boolean {
+  return (
+    size.width > size.height ||
+    (bodyExtent?.end ?? 0) < MIN_FULL_PAGE_SHARE * size.height
+  );
+}
+
+/** Starts a section wherever the paper, the header or the footer changes. */
+export function planSections(pages: readonly ModelPage[]): Section[] {
+  return groupConsecutive(pages, (previous, page) =>
+    isSameSize(previous.size, page.size),
+  ).flatMap((run) => {
+    const textArea = measureTextArea(run);
+    const plannedPages = run.map((page, index): PlannedPage => {
+      const previous = run[index - 1];
+      const startsNewPage =
+        !previous || (endsWithBreak(previous) && !page.continuesTable);
+      return {
+        ...page,
+        startsNewPage,
+        textArea,
+        runningText: readRunningText(run, index),
+      };
+    });
+    return groupConsecutive(plannedPages, (previous, page) =>
+      isSameRunningText(previous.runningText, page.runningText),
+    );
+  });
+}
