@@ -343,3 +343,22 @@ test("a slanted picture loses no pixel outside the box", async ({
   );
   expect(halo).toBeNull();
 });
+
+test("the uncovered part of a hairline stays as dark as it was", async ({
+  runTool,
+}) => {
+  const input = await createRawPdf(({ addPage }) =>
+    addPage("0.1 w 100.5 100 200 467.5 re S", {}),
+  );
+
+  const { bytes } = await runTool(
+    "edit",
+    [input],
+    COVER_OPTIONS.edit(TOP_HALF),
+  );
+
+  expect(await readStoredText(bytes)).not.toMatch(/[45]67\.5/);
+  expect(getPixel(await renderPdfPage(bytes), 100, 400)).toEqual(
+    getPixel(await renderPdfPage(input), 100, 400),
+  );
+});

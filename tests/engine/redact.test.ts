@@ -2,7 +2,7 @@ import {
   findRedactionsQuery,
   getMatchKey,
 } from "@sheaf/common/tools/privacy/redactTool";
-import { degrees, PDFName, PDFNumber, PDFString } from "pdf-lib";
+import { degrees, PDFBool, PDFName, PDFNumber, PDFString } from "pdf-lib";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { addScannedPage } from "../support/createScan";
 import { encryptPdf } from "../support/encryptPdf";
@@ -183,6 +183,33 @@ test("a form is flattened, and a term in a field's value is removed", async ({
   expect(await readWidgetValues(bytes)).toEqual({});
   expect(await readPageTexts(bytes)).toEqual(["Lady"]);
   expect(await readStoredText(bytes)).not.toMatch(/lovelace/i);
+});
+
+test("a field value that has no appearance is searched, and its other words are kept", async ({
+  runTool,
+}) => {
+  const input = await createLetter("", (document, page) => {
+    const form = document.getForm();
+    const field = form.createTextField("name");
+    field.addToPage(page, { x: 50, y: 100, height: 20 });
+    form.updateFieldAppearances();
+    field.acroField.setValue(PDFString.of("Lady Ada Lovelace"));
+    form.acroForm.dict.set(PDFName.of("NeedAppearances"), PDFBool.True);
+  });
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  expect(await readPageTexts(bytes)).toEqual(["Lady"]);
+});
+
+test("letters that overhang a match stay", async ({ runTool }) => {
+  const { bytes } = await runTool(
+    "redact",
+    [await createLetter("a/Ada Lovelace/b")],
+    NAME,
+  );
+
+  expect(await readPageTexts(bytes)).toEqual(["a/ /b"]);
 });
 
 test("a match that the user unticked in the review stays", async ({

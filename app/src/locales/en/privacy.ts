@@ -35,7 +35,7 @@ export const privacy = {
       "{{count, number}} page lost fonts or pictures, and may look wrong.",
     incomplete_other:
       "{{count, number}} pages lost fonts or pictures, and may look wrong.",
-    check: "Look through the file before you delete the damaged one.",
+    check: "Check that none is missing before you delete the damaged file.",
   },
   hiddenData: {
     found: "Found in this file",

@@ -38,7 +38,7 @@ export const privacy: typeof english = {
       "{{count, number}} página perdió fuentes o imágenes y puede verse mal.",
     incomplete_other:
       "{{count, number}} páginas perdieron fuentes o imágenes y pueden verse mal.",
-    check: "Revisa el archivo antes de borrar el dañado.",
+    check: "Comprueba que no falte ninguna antes de borrar el archivo dañado.",
   },
   hiddenData: {
     found: "Encontrado en este archivo",

@@ -5,6 +5,7 @@ import {
 } from "@sheaf/common/tools/editor/editorTools";
 import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import { getOpenDocument } from "../../pdf/PdfDocument";
+import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
 import {
   bindOperation,
   type OperationInputs,
@@ -19,7 +20,6 @@ import { clearSignedWidgets } from "./forms/clearSignedWidgets";
 import { fillForm } from "./forms/fillForm";
 import { planStages, type Stage } from "./planStages";
 import { resolveDrawnOps } from "./resolveDrawnOps";
-import { spareGrazedLetters } from "./spareGrazedLetters";
 
 /** Runs first, because a white-out can remove the annotations and fields that these edits name. */
 async function applyObjectEdits(
@@ -85,9 +85,7 @@ async function saveEdits(
   document.requiresRewrite = options.editOps.some(removesPageContent);
   await applyObjectEdits(document, options);
   for (const stage of planStages(resolveDrawnOps(options.editOps, source))) {
-    const removals = stage.removals.map((removal) =>
-      spareGrazedLetters(source, removal),
-    );
+    const removals = spareGrazedLetters(source, stage.removals);
     await applyStage(document, { ...stage, removals }, context);
   }
   await document.writeOutput(context);

@@ -6,13 +6,14 @@ import type { SearchTarget } from "@sheaf/common/tools/privacy/redactTool";
 import { mapConcurrently } from "../../mapConcurrently";
 import { getPoolSize } from "../../messaging/poolSize";
 import { recognizePage } from "../../ocr/recognizePages";
-import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import { loadWithAppearances } from "../../pdf/annotations/loadWithAppearances";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
 import { PdfDocument } from "../../pdf/PdfDocument";
 import { SearchIndex } from "../../pdf/text/SearchIndex";
 import { cachePerFile, getFileBytes } from "../../worker/fileCache";
 import type { TaskContext } from "../../worker/TaskContext";
+import { assertHasRealPages } from "../layout/assertHasRealPages";
+import { flattenDocument } from "../layout/flattenDocument";
 import { PATTERN_FINDERS } from "./patternFinders";
 import { toPageText } from "./toPageText";
 
@@ -77,11 +78,9 @@ export const getRedactionSource = cachePerFile(
     const { password, pageCount } = file;
     const fileBytes = await getFileBytes(file, context);
     const pdf = await loadWithAppearances(fileBytes, password, pageCount);
+    assertHasRealPages(pdf);
     const hasForm = pdf.getCatalog().has("AcroForm");
-    const flattenedCount = flattenAnnotations(pdf, {
-      flattensFields: true,
-      flattensAnnotations: true,
-    });
+    const flattenedCount = await flattenDocument(pdf);
     const bytes =
       hasForm || flattenedCount > 0 ? savePdfObjects(pdf) : fileBytes;
     return new RedactionSource(pdf, await PdfDocument.open(bytes, password));

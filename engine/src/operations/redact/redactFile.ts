@@ -19,6 +19,7 @@ import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
 import { formatNumber } from "../../pdf/objects/serializeObject";
 import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
 import { removeContent } from "../../pdf/removal/removeContent";
+import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
 import { findHiddenItems } from "../hiddenData/findHiddenItems";
@@ -80,7 +81,7 @@ export async function redactFile(
   const { pdf } = source;
   const rasterizedPageIndexes = await removeContent(
     pdf,
-    marks.flatMap(toRemovals),
+    spareGrazedLetters(source.document, marks.flatMap(toRemovals)),
     (index, count) => context.reportProgress(index, count),
   );
 

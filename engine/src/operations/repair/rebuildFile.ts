@@ -58,7 +58,13 @@ export function rebuildFile(objects: readonly IndirectObject[]): {
       INFO_KEYS.some((key) => dictionary.getString(key)),
   );
   const catalog = toDictionary(root)!;
-  const declaredCount = catalog.getDictionary("Pages")?.getNumber("Count") ?? 0;
+  const linearization = findLastObject(objects, (dictionary) =>
+    dictionary.has("Linearized"),
+  );
+  const declaredCount =
+    catalog.getDictionary("Pages")?.getNumber("Count") ??
+    toDictionary(linearization)?.getNumber("N") ??
+    0;
   const pages = findPages(objects, catalog.get("Pages") ?? null);
   const conditions = pages.map((page) => restorePage(toDictionary(page)!));
   const lostPages = new Set(

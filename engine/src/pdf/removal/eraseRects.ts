@@ -11,6 +11,7 @@ import {
 import { tileSlantedImages } from "./tileSlantedImages";
 import { redactRects } from "./redactRects";
 import { getLineCoverage } from "./coverage";
+import { cutThinStroke } from "./cutThinStroke";
 
 /** A line covered less than this stays readable, so it is a neighbour and not a target. */
 const MIN_LINE_COVERAGE = 0.3;
@@ -83,9 +84,9 @@ export function eraseRects(page: OpenPage, rects: readonly Rect[]): boolean {
   const leaves = listLeafObjects(page);
   const plans = rects.map((rect) => planErase(page, leaves, rect));
   const neighbours = plans.flatMap((plan) => plan.neighbours);
-  const targetRoots = new Set(
-    plans.flatMap((plan) => plan.targets).map(getRootPointer),
-  );
+  const targets = [...new Set(plans.flatMap((plan) => plan.targets))];
+  for (const target of targets) cutThinStroke(page, target, rects);
+  const targetRoots = new Set(targets.map(getRootPointer));
   const bystanders = neighbours.filter(
     (leaf) => !targetRoots.has(getRootPointer(leaf)),
   );

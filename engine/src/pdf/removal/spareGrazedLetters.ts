@@ -4,9 +4,10 @@ import {
   intersectRects,
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import type { PdfDocument } from "../../pdf/PdfDocument";
-import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
-import { readStyledPageText } from "../../pdf/text/readPageText";
+import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import type { PdfDocument } from "../PdfDocument";
+import type { ContentRemoval } from "./ContentRemoval";
+import { readStyledPageText } from "../text/readPageText";
 
 // Lengths are in points.
 const MAX_GRAZE_WIDTH = 3;
@@ -25,19 +26,15 @@ function listVisibleLetterRects(
     .filter((rect) => rect !== null);
 }
 
-/**
- * A removal deletes every letter that it touches, and a finger often overshoots into
- * the next word. This narrows a white-out's removal past letters that it only grazes.
- */
-export function spareGrazedLetters(
-  document: PdfDocument,
+function narrowRemoval(
+  letters: readonly Rect[],
   removal: ContentRemoval,
 ): ContentRemoval {
-  const { pageIndex, rect, scope } = removal;
+  const { rect, scope } = removal;
   if (scope !== "all") return removal;
   let [left, right] = [rect.x, rect.x + rect.w];
   const coveredCenters: number[] = [];
-  for (const letter of listVisibleLetterRects(document, pageIndex)) {
+  for (const letter of letters) {
     const overlap = intersectRects(letter, rect);
     const center = getRectCenter(letter);
     if (containsPoint(rect, center)) coveredCenters.push(center.x);
@@ -52,4 +49,21 @@ export function spareGrazedLetters(
   return right > left
     ? { ...removal, rect: { ...rect, x: left, w: right - left } }
     : removal;
+}
+
+/**
+ * A removal deletes every letter that it touches, but a finger overshoots and
+ * a slash overhangs its neighbour. This narrows removals past letters that they only graze.
+ */
+export function spareGrazedLetters(
+  document: PdfDocument,
+  removals: readonly ContentRemoval[],
+): ContentRemoval[] {
+  return groupConsecutive(
+    removals,
+    (previous, { pageIndex }) => previous.pageIndex === pageIndex,
+  ).flatMap((group) => {
+    const letters = listVisibleLetterRects(document, group[0].pageIndex);
+    return group.map((removal) => narrowRemoval(letters, removal));
+  });
 }
