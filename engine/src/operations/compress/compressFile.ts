@@ -25,6 +25,8 @@ import { listImages } from "./listImages";
 import { mergeDuplicates } from "./mergeDuplicates";
 import { recompressImages } from "./recompressImages";
 
+/** A smaller saving would be displayed as 0%. */
+const MAX_SIZE_RATIO = 0.995;
 const A4_LONG_SIDE = 842;
 const MAX_PASS_COUNT = Math.ceil(Math.log2(TARGET_SIZE_STEPS.length + 1));
 
@@ -120,7 +122,12 @@ export async function compressFile(
       ? await compressToSize(compression, targetBytes)
       : await compressToLevel(compression, LEVEL_SETTINGS[level]);
 
-  const isSmaller = sizeBytes < input.sizeBytes;
+  const reachesTarget =
+    level === "targetSize" &&
+    sizeBytes <= targetBytes &&
+    targetBytes < input.sizeBytes;
+  const isSmaller =
+    reachesTarget || sizeBytes <= MAX_SIZE_RATIO * input.sizeBytes;
   const original = { id: input.id, sizeBytes: input.sizeBytes };
   const file = isSmaller
     ? await writeChunks(chunks, "pdf", context)
