@@ -18,7 +18,7 @@ const SUBSTITUTE_FONT = createDictionary({
   Encoding: "WinAnsiEncoding",
 });
 
-export type PageCondition = "intact" | "incomplete" | "lost";
+type PageCondition = "intact" | "incomplete" | "lost";
 
 export function tryDecodeStream(value: PdfValue): Uint8Array | null {
   const stream = resolveValue(value);
