@@ -1,3 +1,4 @@
+import { foldText } from "@sheaf/common/text/foldText";
 import type { ToolStrings } from "../../../locales/ToolStrings";
 
 const FIELD_WEIGHTS = [
