@@ -1,3 +1,4 @@
+import type { ErrorCode } from "@sheaf/common/errors/errorCodes";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, useWindowDimensions, View } from "react-native";
@@ -21,6 +22,11 @@ const HEIGHT_FRACTIONS = { normal: 0.39, enlarged: 0.66 };
 /** What the header, a focused field and Run need above the keyboard. */
 const TYPING_CLEARANCE = 340;
 const MIN_PREVIEW_HEIGHT = 140;
+const PERMANENT_ERROR_CODES: ErrorCode[] = [
+  "IMAGE_TOO_LARGE",
+  "UNSUPPORTED_CHARACTERS",
+  "XFA_ONLY_FORM",
+];
 
 /** Options that scroll under a fixed live preview. `children` replace the generic fields. */
 export function LayoutScreen({
@@ -46,13 +52,17 @@ export function LayoutScreen({
   );
 
   const preview = (
-    <View style={[styles.preview, { height }]}>
+    <View style={[styles.preview, error ? { minHeight: height } : { height }]}>
       {error ? (
         <View style={styles.error}>
           <Notice
             tone="error"
             {...translateError(t, error)}
-            action={{ label: t("common.retry"), onPress: retry }}
+            action={
+              PERMANENT_ERROR_CODES.includes(error.code)
+                ? undefined
+                : { label: t("common.retry"), onPress: retry }
+            }
           />
         </View>
       ) : (
@@ -97,7 +107,12 @@ export function LayoutScreen({
 
 const useStyles = createStylesHook(({ colors }) => ({
   preview: { paddingTop: 6, backgroundColor: colors.canvas },
-  error: { ...CONTENT_COLUMN, flex: 1, justifyContent: "center" },
+  error: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingTop: 10,
+  },
   sizeToggle: {
     position: "absolute",
     top: 4,

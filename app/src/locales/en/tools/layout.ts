@@ -38,7 +38,7 @@ export const layoutTools: ToolStringsById = {
     keywords: "trim, margins, cut, white space, borders, shipping label, area",
     progressLabel: "Cropping pages",
     nameSuffix: "cropped",
-    fields: { padding: { label: "Space around the content" } },
+    fields: { padding: { label: "Leave a gap" } },
   },
   resize: {
     shortName: "Resize",

@@ -39,7 +39,7 @@ export const layoutTools: ToolStringsById = {
       "márgenes, cortar, espacio en blanco, bordes, etiqueta de envío, zona",
     progressLabel: "Recortando páginas",
     nameSuffix: "recortado",
-    fields: { padding: { label: "Espacio alrededor del contenido" } },
+    fields: { padding: { label: "Margen" } },
   },
   resize: {
     shortName: "Cambiar tamaño",
