@@ -6,7 +6,9 @@ import { loadFonts } from "../text/loadFonts";
 import { bindOperation } from "../worker/bindings";
 import { serveWorker } from "../worker/serveWorker";
 
-function preloadDefaultFonts(): Promise<unknown> {
+function preloadStampResources(): Promise<unknown> {
+  // The first formatted date loads the calendar data.
+  new Date().toLocaleDateString();
   return Promise.all(
     [false, true].map((bold) => loadFonts({ fontFamily: "sans", bold }, "")),
   );
@@ -17,5 +19,5 @@ serveWorker(
     bindOperation(editMetadataTool, editMetadata),
     ...PAGE_LAYOUTS.map(bindLayout),
   ),
-  preloadDefaultFonts,
+  preloadStampResources,
 );

@@ -21,7 +21,6 @@ import { FileNameCaption } from "../../../common/components/FileNameCaption";
 import { StatusPill } from "../../../common/components/StatusPill";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
 import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
-import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
 import {
   useCurrentPageIndex,
   usePageCanvas,
