@@ -38,6 +38,7 @@ export function createBrowserServices(): Omit<Services, "AdSlot"> {
     exporter: createBrowserFileExporter(files),
     ...createBrowserSystemServices(files),
     speech: createBrowserSpeechSynthesizer(),
+    canWebViewReadFiles: false,
     EngineView: IframeEngineView,
     loadEngineAsset,
     subscribeToIncomingFiles: subscribeToDroppedFiles,

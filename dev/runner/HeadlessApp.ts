@@ -29,6 +29,7 @@ export async function startHeadlessApp(
   const printEngine = new ChromiumPrintEngine();
   const services: EngineServices = {
     files: createNodeFileStorage(sandboxDirectory),
+    canWebViewReadFiles: browser.canReadFiles,
     imageManipulator: nodeImageManipulator,
     printer: createNodePrinter(printEngine),
     loadEngineAsset: async (assetName) =>

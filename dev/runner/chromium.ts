@@ -33,9 +33,15 @@ export function getChromiumLaunchOptions(): LaunchOptions {
 }
 
 export async function launchChromium(): Promise<EngineBrowser> {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
+  const { args = [], ...options } = getChromiumLaunchOptions();
+  // The equivalent of allowFileAccessFromFileURLs, which Android's web view has.
+  const browser = await chromium.launch({
+    ...options,
+    args: [...args, "--allow-file-access-from-files"],
+  });
   const context = await browser.newContext();
   return {
+    canReadFiles: true,
     async loadPage(url, onCrash) {
       await Promise.all(context.pages().map((page) => page.close()));
       const page = await context.newPage();

@@ -50,6 +50,7 @@ export async function launchWebKit(): Promise<EngineBrowser> {
   );
   const sessionUrl = `${driverUrl}/session/${sessionId}`;
   return {
+    canReadFiles: false,
     loadPage: (url) => sendCommand(`${sessionUrl}/url`, { url }),
     async close() {
       await fetch(sessionUrl, { method: "DELETE" }).finally(() =>

@@ -6,7 +6,7 @@ const CONTENT_SECURITY_POLICY = [
   "worker-src blob:",
   "img-src blob: data:",
   "font-src blob: data:",
-  "connect-src blob: data:",
+  "connect-src blob: data: file:",
   "form-action 'none'",
 ].join("; ");
 

@@ -1,4 +1,5 @@
 import * as Linking from "expo-linking";
+import { Platform } from "react-native";
 import { TipsAdSlot } from "./ads/TipsAdSlot";
 import { DeviceEngineView } from "./engine/DeviceEngineView";
 import { loadEngineAsset } from "./engine/loadEngineAsset";
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     ...createHttpServices(process.env.EXPO_PUBLIC_SERVER_URL, files, (upload) =>
       postWithXhr(files, upload),
     ),
+    canWebViewReadFiles: Platform.OS === "android",
     EngineView: DeviceEngineView,
     AdSlot: TipsAdSlot,
     loadEngineAsset,

@@ -8,7 +8,7 @@ import type { ToolId } from "../tools/toolIds";
 /** The long-lived worker that holds open PDFs. */
 export const DOCUMENT_WORKER = "document";
 
-/** A file that one task may access. `id` is opaque: the engine sees no paths. */
+/** A file that one task may access. The app resolves `id` to a location. */
 export interface FileHandle {
   id: string;
   sizeBytes: number;
@@ -76,6 +76,8 @@ export interface HostMethods {
   reportReady(params: { userAgent: string }): void;
   reportProgress(params: StepProgress): void;
   openAsset(params: { assetName: string }): FileHandle;
+  /** Returns null unless the web view can read a file:// URL itself. */
+  getFileUrl(params: { fileId: string }): string | null;
   readChunk(params: { fileId: string; position: number; length: number }): {
     base64: string;
   };

@@ -5,6 +5,8 @@ import type { Printer } from "../printing/Printer";
 /** The device services that the engine reaches through the bridge. */
 export interface EngineServices {
   files: FileStorage;
+  /** Android's web view can read a file:// URL; that of iOS cannot. */
+  canWebViewReadFiles: boolean;
   imageManipulator: ImageManipulator;
   printer: Printer;
   /** Returns a URI of a bundled engine asset that `files` can read. */

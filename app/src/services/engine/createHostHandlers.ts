@@ -20,6 +20,10 @@ export function createHostHandlers(
     return task;
   }
 
+  function getReadableUri(fileId: string, taskId: string): string {
+    return assetUris.get(fileId) ?? getTask(taskId).getReadableUri(fileId);
+  }
+
   /** Has a device service write a new file of `task`. */
   async function produceFile(
     task: EngineTask,
@@ -54,9 +58,11 @@ export function createHostHandlers(
       }
     },
 
+    getFileUrl: ({ fileId }, taskId) =>
+      services.canWebViewReadFiles ? getReadableUri(fileId, taskId) : null,
+
     async readChunk({ fileId, position, length }, taskId) {
-      const uri =
-        assetUris.get(fileId) ?? getTask(taskId).getReadableUri(fileId);
+      const uri = getReadableUri(fileId, taskId);
       try {
         return { base64: await files.readBase64(uri, position, length) };
       } catch (error) {
