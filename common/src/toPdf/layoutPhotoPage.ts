@@ -26,7 +26,7 @@ const GRIDS: Record<PhotoOptions["photosPerPage"], Grid[]> = {
 };
 
 /** In points, from the top-left corner. */
-export interface PhotoPageLayout extends Size {
+interface PhotoPageLayout extends Size {
   photoRects: Rect[];
 }
 

@@ -1,5 +1,5 @@
 /** `end` is exclusive. */
-export interface IndexRange {
+interface IndexRange {
   start: number;
   end: number;
 }

@@ -6,7 +6,7 @@ import type { Raster } from "../../messaging/Raster";
 /** Pages are drawn at 192 dpi, so this keeps pictures at up to 288 dpi. */
 const OVERSAMPLING = 1.5;
 
-export interface StoredImage {
+interface StoredImage {
   imageId: number;
   isOpaque: boolean;
 }

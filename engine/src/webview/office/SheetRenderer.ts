@@ -20,7 +20,7 @@ export const BORDER_BLEED = 1.5;
 type CellLocator = Pick<XlsxSheetViewer, "getCellViewportRect">;
 
 /** Returns the given columns of a recorded range, mapped to CSS pixels from their top-left corner. */
-export type ColumnSlicer = (left: number, right: number) => DrawingLayer;
+type ColumnSlicer = (left: number, right: number) => DrawingLayer;
 
 /** Measures and records ranges of one worksheet. Sizes are in CSS pixels. */
 export class SheetRenderer {

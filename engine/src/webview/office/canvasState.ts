@@ -6,7 +6,7 @@ import { parseCanvasFont } from "./officeFonts";
 const LINE_CAPS = ["butt", "round", "square"];
 const LINE_JOINS = ["miter", "round", "bevel"];
 
-export interface SolidPaint {
+interface SolidPaint {
   color: number[];
   opacity: number;
 }

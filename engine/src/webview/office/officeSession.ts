@@ -16,7 +16,7 @@ const RASTERIZED_FONT_PIXELS = 64;
 const MAX_RASTERIZED_TEXT_WIDTH = 16_384;
 const RESOURCE_LIMIT_ERROR_NAME = /LimitError$/;
 
-export type PageGenerator = AsyncGenerator<DrawnPage, ConversionReport>;
+type PageGenerator = AsyncGenerator<DrawnPage, ConversionReport>;
 
 interface Session {
   pages: PageGenerator;

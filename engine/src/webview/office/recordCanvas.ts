@@ -15,7 +15,7 @@ type RectParameters = Parameters<CanvasRect["fillRect"]>;
 type TextParameters = Parameters<CanvasText["fillText"]>;
 type PathParameters = [pathOrRule?: Path2D | CanvasFillRule];
 
-export interface Recording {
+interface Recording {
   /** Includes what the clips hide, until `cropItems` removes it. */
   items: DrawingItem[];
   /** In pixels. The renderer chooses it, within the largest canvas. */

@@ -16,7 +16,7 @@ interface ItemBase {
   opacity: number;
 }
 
-export interface PathItem extends ItemBase {
+interface PathItem extends ItemBase {
   kind: "path";
   /** PDF operators that set the colour and paint the path. */
   operators: string;

@@ -14,7 +14,7 @@ const MIN_SHADOW_LEVEL = 0.5;
 
 type Color = [red: number, green: number, blue: number];
 
-export interface PaperEstimate {
+interface PaperEstimate {
   /** The brightness of blank paper in each cell, row by row. */
   levels: number[];
   /** The paper's colour, with its largest channel at 1. */
