@@ -112,6 +112,30 @@ function findAnchors(sequences: Sequences): Match[] {
   return keepOrderedMatches(candidates);
 }
 
+/** Matches the common prefix and the common suffix. */
+function matchEnds({ original, revised }: Sequences): Match[] {
+  const sharedLength = Math.min(original.length, revised.length);
+  const prefix: Match[] = [];
+  for (
+    let index = 0;
+    index < sharedLength && original[index] === revised[index];
+    index++
+  )
+    prefix.push({ original: index, revised: index });
+  const suffix: Match[] = [];
+  for (
+    let count = 1;
+    count <= sharedLength - prefix.length &&
+    original.at(-count) === revised.at(-count);
+    count++
+  )
+    suffix.push({
+      original: original.length - count,
+      revised: revised.length - count,
+    });
+  return [...prefix, ...suffix.reverse()];
+}
+
 /** Returns a common subsequence: the longest one, unless the sequences differ widely. */
 export function matchSequences(sequences: Sequences): Match[] {
   if (sequences.original.length === 0 || sequences.revised.length === 0)
@@ -119,7 +143,7 @@ export function matchSequences(sequences: Sequences): Match[] {
   const exactMatches = matchExactly(sequences);
   if (exactMatches) return exactMatches;
   const anchors = findAnchors(sequences);
-  if (anchors.length === 0) return [];
+  if (anchors.length === 0) return matchEnds(sequences);
   const gapMatches = listGaps(anchors, sequences).flatMap((gap) =>
     matchSequences(sliceGap(sequences, gap)).map((match) =>
       mapVersions((version) => gap[version].start + match[version]),
