@@ -49,6 +49,16 @@ test("fields that the author ordered by columns keep that order", async ({
   expect(fields.map(({ name }) => name).join("")).toBe("acbd");
 });
 
+test("a widget in a file with no /AcroForm is offered", async ({
+  readFields,
+}) => {
+  const fields = await readFields((form) =>
+    form.addWidget({ FT: "Tx", T: PDFString.of("name") }),
+  );
+
+  expect(fields).toMatchObject([{ name: "name" }]);
+});
+
 test("a hidden field is not offered", async ({ readFields }) => {
   expect(
     await readFields((form) => form.addField("name", { F: HIDDEN_FLAG })),

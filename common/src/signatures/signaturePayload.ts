@@ -3,7 +3,7 @@ import * as z from "zod";
 export const INK_COLORS = { black: "#111827", blue: "#1e3a8a" } as const;
 
 /** A filled shape whose bounds are (0, 0) to (`width`, `height`), with y down. */
-export const signatureOutlineSchema = z.object({
+const signatureOutlineSchema = z.object({
   /** SVG path data with absolute commands, filled by the nonzero rule. */
   path: z.string().regex(/^M[MLQCZ\d .-]+$/),
   width: z.number().positive(),

@@ -7,6 +7,7 @@ import {
 import { describeFields } from "../forms/describeFields";
 import { labelWidgets } from "../forms/labelWidgets";
 import { previewWidget } from "../forms/previewWidget";
+import { hasForm } from "../pdf/forms/hasForm";
 import { isXfaOnly, readFields } from "../pdf/forms/readFields";
 import { openPdfObjects } from "../pdf/objects/openPdfObjects";
 import { getOpenDocument } from "../pdf/PdfDocument";
@@ -15,6 +16,9 @@ import { bindQuery, type WorkerFunctions } from "../worker/bindings";
 import { cachePerFile } from "../worker/fileCache";
 
 const getForm = cachePerFile(async (file, context) => {
+  // Loading the object model would delay the first page of every other document.
+  if (!hasForm(await getOpenDocument(file, context)))
+    return { fields: [], isXfaOnly: false };
   const pdf = await openPdfObjects(file, context);
   const fields = readFields(pdf);
   return { fields, isXfaOnly: isXfaOnly(pdf, fields) };

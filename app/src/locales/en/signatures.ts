@@ -14,7 +14,7 @@ export const signatures = {
   namePlaceholder: "Your name",
   style: "Handwriting",
   fonts: { dancingScript: "Flowing", greatVibes: "Formal", caveat: "Casual" },
-  uploadHint: "Sign on plain paper and take a photo.\nOnly the ink is kept.",
+  uploadHint: "Sign on plain paper and take a photo. Only the ink is kept.",
   sources: { camera: "Camera", photos: "Photos", documents: "Files" },
   tracing: "Removing the paper…",
   addToPage: "Add to page",

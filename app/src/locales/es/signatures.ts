@@ -17,7 +17,7 @@ export const signatures: typeof english = {
   style: "Caligrafía",
   fonts: { dancingScript: "Fluida", greatVibes: "Formal", caveat: "Informal" },
   uploadHint:
-    "Firma en un papel liso y hazle una foto.\nSolo se conserva la tinta.",
+    "Firma en un papel liso y hazle una foto. Solo se conserva la tinta.",
   sources: { camera: "Cámara", photos: "Fotos", documents: "Archivos" },
   tracing: "Quitando el papel…",
   addToPage: "Añadir a la página",
