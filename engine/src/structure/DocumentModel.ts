@@ -94,11 +94,17 @@ export interface Picture extends BlockBase {
 
 export type Block = TextBlock | Table | Picture;
 
+/** The horizontal extent between the margins of a page. */
+export interface PageFrame extends Interval {
+  pageCenter: number;
+  /** Columns become one, so positions within the frame mean nothing. */
+  hasColumns: boolean;
+}
+
 export interface ModelPage {
   pageIndex: number;
   size: Size;
-  /** The horizontal extent between the margins. */
-  frame: Interval;
+  frame: PageFrame;
   /** The vertical extent of the body as printed; null for a blank page. */
   bodyExtent: Interval | null;
   /** Whether it opens with the rest of a table. */

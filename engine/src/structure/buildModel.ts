@@ -9,12 +9,13 @@ import {
 } from "../speech/PageLines";
 import { sortInReadingOrder } from "../speech/sortInReadingOrder";
 import type { PageLayout } from "./analyzePage";
-import type { Block, ListMarker, ModelPage } from "./DocumentModel";
+import { splitBands } from "./bands";
+import type { Block, ListMarker, ModelPage, PageFrame } from "./DocumentModel";
 import { getBounds, getYInterval } from "./intervals";
 import { collectVocabulary } from "./joinLines";
-import { measureFrame, type PageFrame } from "./measureFormat";
+import { measureFrame } from "./measureFormat";
 import { findParagraphs } from "./paragraphs";
-import type { Phrase } from "./phrases";
+import { isProse, type Phrase } from "./phrases";
 import { joinContinuedTables } from "./tables/joinTables";
 import { groupTextRows } from "./tables/textRows";
 import {
@@ -73,9 +74,10 @@ function addTextBlocks(
   const draftsByIndex = new Map(
     drafts.map((draft) => [draft.layout.pageIndex, draft]),
   );
+  const getDraft = ({ pageIndex }: Phrase): PageDraft => draftsByIndex.get(pageIndex)!;
   let lastMarker: ListMarker | undefined;
-  for (const paragraph of findParagraphs(lines, traits.bodyFontSize)) {
-    const { frame, blocks } = draftsByIndex.get(paragraph[0].pageIndex)!;
+  for (const paragraph of findParagraphs(lines, traits.bodyFontSize, (line) => getDraft(line).frame)) {
+    const { frame, blocks } = getDraft(paragraph[0]);
     const block = toTextBlock(paragraph, frame, traits, lastMarker);
     if (block.kind === "listItem") lastMarker = block.marker;
     blocks.push(block);
@@ -133,11 +135,17 @@ function completePage(
     continuesTable: false,
     blocks: [
       ...runningBlocks.filter(({ kind }) => kind === "header"),
-      ...blocks,
+      ...(frame.hasColumns ? blocks : splitBands(blocks).flat()),
       ...turnedBlocks,
       ...runningBlocks.filter(({ kind }) => kind === "footer"),
     ],
   };
+}
+
+/** Tables are often set smaller than the prose around them. */
+function measureBodyFontSize(layouts: readonly PageLayout[], lines: readonly Phrase[]): number {
+  const wrappedLines = lines.filter((line) => isProse(line) && /^\p{Ll}/u.test(line.text));
+  return Math.max(getMedian(layouts.flatMap(({ wordSizes }) => wordSizes)), getMedian(wrappedLines.map(({ fontSize }) => fontSize)));
 }
 
 /** Builds the structured model of a document from the layouts of its pages. */
@@ -145,7 +153,7 @@ export function buildModel(layouts: readonly PageLayout[]): ModelPage[] {
   const drafts = createDrafts(layouts);
   const lines = drafts.flatMap(({ bodyLines }) => bodyLines);
   const traits = {
-    bodyFontSize: getMedian(layouts.flatMap(({ wordSizes }) => wordSizes)),
+    bodyFontSize: measureBodyFontSize(layouts, lines),
     vocabulary: collectVocabulary(lines),
   };
   addTextBlocks(drafts, lines, traits);

@@ -7,21 +7,32 @@ import { containsCenter, getArea, getBounds } from "./intervals";
 import type { PageContent } from "./PageContent";
 
 /** At this scale a rule or a speck fades, and a picture stays darker than the paper. */
-export const ILLUSTRATION_PIXELS_PER_POINT = 1 / 8;
+export const THUMBNAIL_OPTIONS = { pixelsPerPoint: 1 / 8, maxPixelCount: 10_000 };
+const MIN_PAPER_LEVEL = 120;
 const MIN_INK_CONTRAST = 40;
 const MIN_INK_COVERAGE = 0.3;
 const MIN_SIDE_PIXELS = 5;
 const MAX_LABEL_COUNT = 8;
 
+function readGreens({ buffer }: Raster): number[] {
+  return [...new Uint8Array(buffer).filter((_, offset) => offset % 4 === 1)];
+}
+
+/** Whether most of a page is one light tone, which a cover photo is not. */
+export function isMostlyPaper(thumbnail: Raster): boolean {
+  const greens = readGreens(thumbnail);
+  const paper = getMedian(greens);
+  return paper >= MIN_PAPER_LEVEL && greens.filter((green) => Math.abs(paper - green) < MIN_INK_CONTRAST).length > greens.length / 2;
+}
+
 /** Finds the pictures on a scanned page: the areas of `thumbnail` that are neither paper nor text. */
 export function findIllustrations(
-  { buffer, width, height }: Raster,
+  thumbnail: Raster,
   { lines, size }: PageContent,
 ): Rect[] {
+  const { width, height } = thumbnail;
   const pixelSize = size.width / width;
-  const greens = [
-    ...new Uint8Array(buffer).filter((_, offset) => offset % 4 === 1),
-  ];
+  const greens = readGreens(thumbnail);
   const paper = getMedian(greens);
   const lineRects = lines.map(({ words }) =>
     inflateRect(getBounds(words), pixelSize / 2),

@@ -3,7 +3,7 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import { getSum } from "@sheaf/common/getSum";
 import { clusterByDistance, type Cluster } from "./clusterByDistance";
 import type { Picture, Table } from "./DocumentModel";
-import { containsCenter, getArea, getBounds } from "./intervals";
+import { containsCenter, coversMostOfPage, getArea, getBounds } from "./intervals";
 import type { PageContent, PlacedImage } from "./PageContent";
 import { isProse, type Phrase } from "./phrases";
 import { WHITE } from "./spans";
@@ -14,7 +14,7 @@ const MAX_SHAPE_GAP = 10;
 const MIN_IMAGE_SIDE = 10;
 const MIN_DRAWING_SIDE = 20;
 /** A shape with more text on it is a panel behind that text. */
-const MAX_LABEL_COVERAGE = 0.15;
+const MAX_LABEL_COVERAGE = 0.18;
 const MAX_PROSE_LABEL_COUNT = 1;
 const MIN_BAR_COUNT = 4;
 const MAX_COVER_WORD_COUNT = 50;
@@ -36,11 +36,15 @@ function findLabels(rect: Rect, phrases: readonly Phrase[]): Phrase[] {
   );
 }
 
+function isCoveredByText(rect: Rect, labels: readonly Phrase[]): boolean {
+  const overlaps = labels.flatMap((label) => intersectRects(rect, label.rect) ?? []);
+  return getSum(overlaps.map(getArea)) > MAX_LABEL_COVERAGE * getArea(rect);
+}
+
 function isBehindText(rect: Rect, labels: readonly Phrase[]): boolean {
   return (
     labels.filter(isProse).length > MAX_PROSE_LABEL_COUNT ||
-    getSum(labels.map((label) => getArea(label.rect))) >
-      MAX_LABEL_COVERAGE * getArea(rect)
+    isCoveredByText(rect, labels)
   );
 }
 
@@ -104,7 +108,6 @@ function listShapes(
   tables: readonly Table[],
 ): Part[] {
   const prose = phrases.filter(isProse);
-  const pageArea = page.size.width * page.size.height;
   return [
     ...page.curves.map((rect): Part => ({ kind: "curve", rect })),
     ...page.fills
@@ -113,7 +116,7 @@ function listShapes(
     ...page.rulings.map((rect): Part => ({ kind: "ruling", rect })),
   ].filter(
     ({ rect }) =>
-      (getArea(rect) < pageArea / 2 || phrases.length === 0) &&
+      (!coversMostOfPage(rect, page.size) || phrases.length === 0) &&
       !tables.some((table) =>
         containsCenter(inflateRect(table.rect, MAX_SHAPE_GAP), rect),
       ) &&
@@ -141,7 +144,7 @@ export function findPictures(
   }));
 
   const isInset = ({ rect }: Part): boolean =>
-    getArea(rect) < getArea(pageRect) / 2;
+    !coversMostOfPage(rect, page.size);
 
   for (const cluster of clusterByDistance(
     [...listShapes(page, phrases, tables), ...images.filter(isInset)],
@@ -164,7 +167,7 @@ export function findPictures(
   );
   for (const layer of [backgrounds, images.filter(isInset)])
     for (const { rect, items } of clusterByDistance(layer, MAX_TILE_GAP))
-      if (getShorterSide(rect) >= MIN_IMAGE_SIDE)
+      if (getShorterSide(rect) >= MIN_IMAGE_SIDE && !isCoveredByText(rect, phrases.filter((phrase) => containsCenter(rect, phrase.rect))))
         pictures.push(toPicture(items, [], pageRect));
   return { pictures, phrases };
 }

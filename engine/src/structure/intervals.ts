@@ -1,5 +1,5 @@
 import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
-import type { Rect } from "@sheaf/common/geometry/types";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
 
 /** A stretch of one axis, in points. */
 export interface Interval {
@@ -57,6 +57,10 @@ export function containsCenter(outer: Rect, inner: Rect): boolean {
 
 export function getArea({ w, h }: Rect): number {
   return w * h;
+}
+
+export function coversMostOfPage(rect: Rect, { width, height }: Size): boolean {
+  return getArea(rect) >= (width * height) / 2;
 }
 
 export function getSpread(values: readonly number[]): number {

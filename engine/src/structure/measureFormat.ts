@@ -2,7 +2,7 @@ import { getMedian } from "@sheaf/common/getMedian";
 import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import { isSameRow } from "../speech/PageLines";
 import type { PageLayout } from "./analyzePage";
-import type { Alignment, ParagraphFormat } from "./DocumentModel";
+import type { Alignment, PageFrame, ParagraphFormat } from "./DocumentModel";
 import {
   getBounds,
   getLength,
@@ -20,24 +20,23 @@ const MIN_CENTERED_INDENT = 12;
 const MAX_MARGIN_SHARE = 0.18;
 const MIN_COLUMN_LINE_COUNT = 5;
 
-export interface PageFrame extends Interval {
-  pageCenter: number;
-  /** Columns become one, so positions within the frame mean nothing. */
-  hasColumns: boolean;
-}
-
 export function measureFrame(
   { size, tables }: PageLayout,
   bodyLines: readonly Phrase[],
 ): PageFrame {
-  const { start, end } = getXInterval(getBounds([...bodyLines, ...tables]));
+  const extents = [
+    ...bodyLines.map(({ rect }) => getXInterval(rect)),
+    ...tables.flatMap((table) => (table.borders === "grid" ? table.columns : table.textExtents)),
+  ];
+  const start = Math.min(...extents.map((extent) => extent.start));
+  const end = Math.max(...extents.map((extent) => extent.end));
   const maxMargin = MAX_MARGIN_SHARE * size.width;
   const pageCenter = size.width / 2;
   const prose = bodyLines.filter(isProse).map(({ rect }) => getXInterval(rect));
   const leftMargin = Math.max(0, Math.min(start, maxMargin));
   return {
     start: leftMargin,
-    end: Math.min(size.width, Math.max(end || 0, size.width - leftMargin)),
+    end: Math.min(size.width, Math.max(end, size.width - leftMargin)),
     pageCenter,
     hasColumns:
       prose.filter((line) => line.end < pageCenter).length >=

@@ -2,7 +2,9 @@ import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import { groupParagraphs } from "../speech/groupParagraphs";
 import { getRowDistance, isSameRow } from "../speech/PageLines";
 import { isNextInColumn } from "../speech/sortInReadingOrder";
+import { getBounds, getHorizontalGap, getLength } from "./intervals";
 import { parseListMarker } from "./listMarkers";
+import type { PageFrame } from "./DocumentModel";
 import { isUnspacedScript, type Phrase } from "./phrases";
 import { isRightToLeft } from "./spans";
 
@@ -12,6 +14,8 @@ const RAGGED_EDGE_WIDTH = 4;
 const MAX_HEADING_PITCH = 1.5;
 const MAX_CODE_PITCH = 3;
 export const MIN_HEADING_SIZE_RATIO = 1.15;
+const MAX_VERSE_WIDTH_SHARE = 0.85;
+const CAPITAL_START = /^[\p{Lu}\d]/u;
 const SENTENCE_END = /[.!?:;。]["'”’)\]\d]*$/;
 
 export type Paragraph = [Phrase, ...Phrase[]];
@@ -35,32 +39,41 @@ function startsWithMarker({ words: [first, second] }: Phrase): boolean {
   );
 }
 
+function startsBold({ words }: Phrase): boolean {
+  return words[0]?.style.isBold ?? false;
+}
+
+/** Whether a bold title ends, or a title or a run-in label starts. */
+function isWeightChange(previous: Phrase, line: Phrase): boolean {
+  if (!CAPITAL_START.test(line.text)) return false;
+  return isBold(previous) ? !startsBold(line) : startsBold(line) && SENTENCE_END.test(previous.text);
+}
+
+function isIndented(previous: Phrase, line: Phrase): boolean {
+  return line.rect.x - previous.rect.x >= MIN_FIRST_LINE_INDENT * line.fontSize && !startsWithMarker(previous) && !isRightToLeft(line.text);
+}
+
+function isLeftShort(previous: Phrase, line: Phrase): boolean {
+  const freeWidth = line.rect.w - previous.rect.w - (line.words[0]?.rect.w ?? 0);
+  const areLoneWords = previous.words.length + line.words.length === 2 && !isUnspacedScript(previous.text) && !previous.text.endsWith("-");
+  return areLoneWords || freeWidth > RAGGED_EDGE_WIDTH * line.fontSize;
+}
+
 /** Speech can run on across these breaks, but a document cannot. */
 function isVisibleBreak(previous: Phrase, line: Phrase): boolean {
   if (isSameRow(previous, line)) return false;
-  const endsSentence = SENTENCE_END.test(previous.text);
-  if (
-    isBold(previous) !== isBold(line) &&
-    /^[\p{Lu}\d]/u.test(line.text) &&
-    (isBold(line) ? endsSentence : !line.words[0]?.style.isBold)
-  )
-    return true;
-  if (!isNextInColumn(previous, line)) return false;
-  if (endsSentence && startsWithMarker(line)) return true;
-  const isIndented =
-    line.rect.x - previous.rect.x >= MIN_FIRST_LINE_INDENT * line.fontSize &&
-    !startsWithMarker(previous) &&
-    !isRightToLeft(line.text);
-  const freeWidth =
-    line.rect.w - previous.rect.w - (line.words[0]?.rect.w ?? 0);
-  const isLoneWord =
-    previous.words.length === 1 &&
-    !isUnspacedScript(previous.text) &&
-    !previous.text.endsWith("-");
+  if (isWeightChange(previous, line) || (isCode(previous) && isCode(line))) return true;
+  const opensParagraph = SENTENCE_END.test(previous.text) && (startsWithMarker(line) || isIndented(previous, line));
+  return isNextInColumn(previous, line) && (opensParagraph || isLeftShort(previous, line));
+}
+
+/** The lines of an address or a poem start with capitals and stop well before the margin. */
+function isSetLineByLine(lines: readonly Phrase[], frame: PageFrame): boolean {
   return (
-    (endsSentence && isIndented) ||
-    freeWidth > RAGGED_EDGE_WIDTH * line.fontSize ||
-    (isLoneWord && line.words.length === 1)
+    !frame.hasColumns &&
+    getBounds(lines).w < MAX_VERSE_WIDTH_SHARE * getLength(frame) &&
+    lines.slice(1).every(({ text }) => CAPITAL_START.test(text)) &&
+    !lines.some(startsWithMarker)
   );
 }
 
@@ -76,7 +89,7 @@ function isOneBlock(
     return (
       previous.pageIndex === line.pageIndex &&
       pitch > 0 &&
-      pitch <= MAX_CODE_PITCH
+      pitch <= MAX_CODE_PITCH && getHorizontalGap(previous.rect, line.rect) <= RAGGED_EDGE_WIDTH * line.fontSize
     );
   return (
     isNextInColumn(previous, line) &&
@@ -89,17 +102,15 @@ function isOneBlock(
 }
 
 /** Groups lines that are in reading order. A paragraph runs on across columns and pages. */
-export function findParagraphs(
-  lines: readonly Phrase[],
-  bodyFontSize: number,
-): Paragraph[] {
-  const paragraphs = (groupParagraphs(lines) as Phrase[][]).flatMap(
-    (paragraph) =>
-      groupConsecutive(
-        paragraph,
-        (previous, line) => !isVisibleBreak(previous, line),
-      ),
+export function findParagraphs(lines: readonly Phrase[], bodyFontSize: number, getFrame: (line: Phrase) => PageFrame): Paragraph[] {
+  const paragraphs = (groupParagraphs(lines) as Paragraph[]).flatMap((paragraph) =>
+    isSetLineByLine(paragraph, getFrame(paragraph[0]))
+      ? groupConsecutive(paragraph, isSameRow)
+      : groupConsecutive(paragraph, (previous, line) => !isVisibleBreak(previous, line)),
   );
+  // What looked like the rest of a paragraph, and was split off again, returns to its position.
+  const indexes = new Map(lines.map((line, index) => [line, index]));
+  paragraphs.sort(([first], [second]) => indexes.get(first)! - indexes.get(second)!);
   return groupConsecutive(paragraphs, (above, below) =>
     isOneBlock(above, below, bodyFontSize),
   ).map((group) => group.flat() as Paragraph);

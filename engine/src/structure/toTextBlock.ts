@@ -4,14 +4,13 @@ import type {
   Block,
   Heading,
   ListItem,
-  ListMarker,
-  PlainBlock,
+  ListMarker, PageFrame, ParagraphFormat, PlainBlock,
   TextBlock,
 } from "./DocumentModel";
 import { getBounds } from "./intervals";
 import { joinCodeLines, joinLines, type Vocabulary } from "./joinLines";
 import { parseListMarker } from "./listMarkers";
-import { measureFormat, type PageFrame } from "./measureFormat";
+import { measureFormat } from "./measureFormat";
 import {
   isBold,
   isCode,
@@ -21,6 +20,7 @@ import {
 import { createPhrase } from "./phrases";
 import { getMainStyle, getText, isRightToLeft } from "./spans";
 
+const MIN_BOLD_HEADING_SIZE_RATIO = 0.9;
 const MAX_HEADING_LENGTH = 160;
 const MAX_HEADING_LINE_COUNT = 3;
 const MAX_HEADING_LEVEL = 6;
@@ -70,7 +70,7 @@ function isHeading(
     Math.min(...paragraph.map(({ fontSize }) => fontSize)) / bodyFontSize;
   return (
     (sizeRatio >= MIN_HEADING_SIZE_RATIO ||
-      (sizeRatio >= 1 && paragraph.every(isBold))) &&
+      (sizeRatio >= MIN_BOLD_HEADING_SIZE_RATIO && paragraph.every(isBold))) &&
     paragraph.length <= MAX_HEADING_LINE_COUNT &&
     text.length <= MAX_HEADING_LENGTH &&
     /\p{L}{2}/u.test(text) &&
@@ -100,11 +100,15 @@ export function toTextBlock(
   )
     return { ...block, kind: "heading", level: 1 };
   if (!marker) return block;
-  const spans = joinLines(
-    [createPhrase(otherWords, firstLine), ...otherLines],
-    traits.vocabulary,
-  );
-  return { ...block, kind: "listItem", level: 1, marker, spans };
+  const content = createPhrase(otherWords, firstLine);
+  const spans = joinLines([content, ...otherLines], traits.vocabulary);
+  const format: ParagraphFormat = {
+    ...block.format,
+    alignment: block.format.alignment === "justify" ? "justify" : "left",
+    indent: content.rect.x - frame.start,
+    firstLineIndent: firstLine.rect.x - content.rect.x,
+  };
+  return { ...block, kind: "listItem", level: 1, marker, spans, format };
 }
 
 /** A larger heading is on a higher level. */

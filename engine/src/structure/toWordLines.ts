@@ -8,6 +8,7 @@ import { getFontFamily } from "./fontFamilies";
 import { containsCenter, getBounds, getHorizontalGap } from "./intervals";
 import type { SpanStyle, Word, WordLine } from "./PageContent";
 import { sanitizeText } from "./sanitizeText";
+import { isRightToLeft } from "./spans";
 
 /** The part of a word's box that lies above its baseline. */
 export const ASCENT_RATIO = 0.8;
@@ -106,6 +107,15 @@ function readLineWords(
   });
 }
 
+/** PDFium drops the space after a Latin word in a right-to-left line. */
+function restoreSpaces(words: readonly Word[]): void {
+  words.forEach((word, index) => {
+    const previous = words[index - 1];
+    if (previous && !word.followsSpace && isRightToLeft(word.text))
+      word.followsSpace = getHorizontalGap(previous.rect, word.rect) > (MAX_LETTER_GAP / 2) * word.style.fontSize;
+  });
+}
+
 function applyLinks(words: readonly Word[], links: readonly WebLink[]): void {
   for (const word of words) {
     const link = links.find(({ rect }) => containsCenter(rect, word.rect));
@@ -125,6 +135,7 @@ export function toWordLines(
     const words = readLineWords(pageText, line, runs).filter(
       ({ text }) => text !== "",
     );
+    restoreSpaces(words);
     applyLinks(words, links);
     const isRecognized = runs.every(({ isInvisible }) => isInvisible);
     return words.length > 0 ? [{ words, angle: line.angle, isRecognized }] : [];

@@ -57,7 +57,7 @@ function readLoadedPage(
 ): SourcePage {
   const links = readLinks(document, textPage).filter((link) => "url" in link);
   return {
-    ...readPageGraphics(textPage),
+    ...readPageGraphics(document, textPage),
     pageIndex,
     size: getDisplayedSize(textPage.geometry),
     lines: toWordLines(readStyledText(textPage), links),

@@ -19,6 +19,7 @@ import {
   type OpenPage,
   type PageObject,
 } from "../pageObjects";
+import type { PdfDocument } from "../PdfDocument";
 import { readOutputs } from "../readOutputs";
 import type { TextPage } from "../text/TextPage";
 import { readPixelSize, readRawData } from "./imageObjects";
@@ -29,6 +30,8 @@ const MAX_RULING_THICKNESS = 3;
 const MAX_EDGE_SLANT = 1.5;
 const HAIRLINE_WIDTH = 0.2;
 const MAX_CHANNEL = 255;
+/** The colour that PDFium reports for a tiling pattern. */
+const PATTERN_STAND_IN = "#bfbfbf";
 
 function isThin({ w, h }: Rect, maxThickness: number): boolean {
   return Math.min(w, h) <= maxThickness;
@@ -56,8 +59,15 @@ function readFillColor({ runtime }: OpenPage, { pointer }: PageObject): string {
   );
 }
 
+function hasFillPattern(document: PdfDocument, { pointer }: PageObject): boolean {
+  const { fn } = document.runtime;
+  const bitmap = fn.FPDFPageObj_GetRenderedFillPattern(document.pointer, pointer);
+  fn.FPDFBitmap_Destroy(bitmap);
+  return Boolean(bitmap);
+}
+
 /** Sorts what a page draws, other than text, into rulings, fills, curves and images. */
-export function readPageGraphics({
+export function readPageGraphics(document: PdfDocument, {
   runtime,
   page: pointer,
   geometry,
@@ -86,8 +96,9 @@ export function readPageGraphics({
 
   function addFill(path: PageObject, bounds: Rect): void {
     if (isThin(bounds, MAX_RULING_THICKNESS)) return addRuling(bounds);
-    for (const rect of toVisibleRects(bounds))
-      graphics.fills.push({ rect, color: readFillColor(page, path) });
+    const color = readFillColor(page, path);
+    if (color === PATTERN_STAND_IN && hasFillPattern(document, path)) return;
+    for (const rect of toVisibleRects(bounds)) graphics.fills.push({ rect, color });
   }
 
   function addPath(path: PageObject): void {

@@ -28,9 +28,9 @@ const MIN_CELL_COUNT = 6;
 const DIAGRAM_COVERAGE = { min: 0.05, max: 0.95 };
 const MIN_DIAGRAM_CURVE_COUNT = 2;
 const CELL_PADDING = 4;
-/** Displayed mathematics lines up too. */
-const FORMULA = /[=⇒⇔→↦∈⊆≤≥∀∃∑∫]/;
-const MAX_FORMULA_SHARE = 0.2;
+/** Displayed mathematics and program code line up too. */
+const FORMULA = /[=⇒⇔→↦∈⊆≤≥∀∃∑∫{}\uf8e5-\uf8fe]/;
+const MAX_FORMULA_SHARE = 0.15;
 
 const ANCHORS: ((extent: Interval) => number)[] = [
   ({ start }) => start,

@@ -70,7 +70,7 @@ function continuesRun(run: readonly TextRow[], row: TextRow): boolean {
   if (!last || !reference) return false;
   if (
     getVerticalGap(last.rect, row.rect) >
-    MAX_ROW_GAP * Math.min(last.rect.h, row.rect.h)
+    (MAX_ROW_GAP * (last.rect.h + row.rect.h)) / 2
   )
     return false;
   if (!hasSeveralPhrases(row))

@@ -8,7 +8,7 @@ import type { Cell, TableRow } from "../../../structure/DocumentModel";
 import { isUnspacedScript } from "../../../structure/phrases";
 import {
   getCellText,
-  getLegibleColor,
+  ensureLegible,
   getMainStyle,
 } from "../../../structure/spans";
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
@@ -25,14 +25,14 @@ const TEXT_FORMAT = "@";
 
 function toSheetCell(cell: Cell, decimalMark: DecimalMark): SheetCell {
   const text = getCellText(cell);
-  const style = text === "" ? null : getMainStyle(cell.spans);
+  const style = text === "" ? null : getMainStyle(ensureLegible(cell.spans, cell.fillColor));
   const appearance = {
     align: cell.alignment,
     alignVertical: "top",
     wrap: text.includes("\n") || text.length > COLUMN_WIDTHS.max,
     fontWeight: style?.isBold ? "bold" : undefined,
     fontStyle: style?.isItalic ? "italic" : undefined,
-    textColor: style ? getLegibleColor(style, cell.fillColor) : undefined,
+    textColor: style?.color,
     backgroundColor: cell.fillColor ?? undefined,
     borderColor: BORDER_COLOR,
     borderStyle: "thin",

@@ -6,54 +6,19 @@ import type { Rect, Size } from "@sheaf/common/geometry/types";
 import type { PageOptions } from "@sheaf/common/tools/fromPdf/documentTools";
 import type { ExtractionReport } from "@sheaf/common/tools/fromPdf/extractionReport";
 import PptxGenJS from "pptxgenjs";
-import { isGraphicOrSlantedText } from "../../../pdf/extraction/readPageContent";
-import type { PdfDocument } from "../../../pdf/PdfDocument";
-import { renderPage } from "../../../pdf/rasterizePage";
-import type { EncodedPicture } from "../../../structure/DocumentModel";
-import type { PageContent } from "../../../structure/PageContent";
 import type { OperationInputs } from "../../../worker/bindings";
 import type { OperationContext } from "../../../worker/OperationContext";
-import { isBlank } from "../../compress/rasterAnalysis";
-import { encodePicture } from "../encodePicture";
 import { getTitle } from "../getTitle";
-import { mapPageContents } from "../mapPageContents";
+import { collectResults } from "../pages/convertPage";
+import { mapPages } from "../pages/mapPages";
+import type { SlideContent } from "../pages/readSlide";
 import { toDataUrl } from "../toDataUrl";
-import { eraseWords } from "./eraseWords";
-import { findTextBoxes, type TextBox } from "./textBoxes";
+import { POINTS_PER_INCH } from "../units";
+import { repackPresentation } from "./repackPresentation";
+import type { TextBox } from "./textBoxes";
 
-const POINTS_PER_INCH = 72;
 /** PowerPoint's limits, in points. */
 const SLIDE_SIDES = { min: POINTS_PER_INCH, max: 56 * POINTS_PER_INCH };
-/** Full HD on a 16:9 slide, and about 150 dpi on A4. */
-const BACKGROUND_PIXEL_COUNT = 2_100_000;
-
-interface SlideContent {
-  size: Size;
-  background: EncodedPicture | null;
-  textBoxes: TextBox[];
-}
-
-async function readSlide(
-  page: PageContent,
-  document: PdfDocument,
-  context: OperationContext,
-): Promise<SlideContent> {
-  const { size, lines, images } = page;
-  const raster = await renderPage(document, page.pageIndex, {
-    pixelsPerPoint: Infinity,
-    maxPixelCount: BACKGROUND_PIXEL_COUNT,
-    isDrawn: (object) => isGraphicOrSlantedText(document, object),
-  });
-  eraseWords(
-    raster,
-    lines.flatMap(({ words, isRecognized }) => (isRecognized ? words : [])),
-    raster.width / size.width,
-  );
-  const background = isBlank(raster)
-    ? null
-    : await encodePicture(raster, images.length > 0 ? "jpg" : "png", context);
-  return { size, background, textBoxes: findTextBoxes(page) };
-}
 
 function getSlideRect({ width, height }: Size): Rect {
   const scale = Math.min(1, SLIDE_SIDES.max / Math.max(width, height));
@@ -135,12 +100,7 @@ export async function convertToPowerPoint(
   { pageRanges }: PageOptions,
   context: OperationContext,
 ): Promise<ExtractionReport> {
-  const { results: slides, report } = await mapPageContents(
-    input,
-    pageRanges,
-    context,
-    (page, document) => readSlide(page, document, context),
-  );
+  const { results: slides, report } = collectResults(await mapPages("readSlide", undefined, input, pageRanges, context));
   const presentation = Object.assign(new PptxGenJS(), {
     title: getTitle(input),
     subject: "",
@@ -152,9 +112,8 @@ export async function convertToPowerPoint(
   presentation.defineLayout({ name: "page", width, height });
   presentation.layout = "page";
   for (const slide of slides) addSlide(presentation, slide, slideRect);
-  // Only the default output, a Blob, honours `compression`.
-  const file = (await presentation.write({ compression: true })) as Blob;
-  await context.writeOutput(new Uint8Array(await file.arrayBuffer()), {
+  const bytes = await presentation.write({ outputType: "uint8array" });
+  await context.writeOutput(repackPresentation(bytes as Uint8Array), {
     extension: "pptx",
   });
   return report;

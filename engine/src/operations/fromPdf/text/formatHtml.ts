@@ -11,13 +11,13 @@ import {
 } from "../../../structure/DocumentModel";
 import { continuesList } from "../../../structure/listMarkers";
 import type { Span } from "../../../structure/PageContent";
-import { BLACK, getLegibleColor, getText } from "../../../structure/spans";
+import { BLACK, ensureLegible, getText } from "../../../structure/spans";
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
 import { toDataUrl } from "../toDataUrl";
+import { toPixels } from "../units";
 import { formatElement, formatStartTag } from "./formatElement";
 import { groupBlocks } from "./groupBlocks";
 
-const PIXELS_PER_POINT = 96 / 72;
 const LIST_TYPES = { decimal: null, lowerLetter: "a", lowerRoman: "i" };
 const HEAD = `<meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -42,8 +42,8 @@ function formatStyle(properties: Record<string, string | null>): string | null {
   );
 }
 
-function formatSpan({ text, style }: Span, fillColor: string | null): string {
-  const color = getLegibleColor(style, fillColor);
+function formatSpan({ text, style }: Span): string {
+  const { color } = style;
   let html = escapeMarkup(text)
     .replaceAll("\n", "<br>\n")
     .replaceAll("\t", " &emsp;");
@@ -65,7 +65,7 @@ function formatSpans(
   spans: readonly Span[],
   fillColor: string | null = null,
 ): string {
-  return spans.map((span) => formatSpan(span, fillColor)).join("");
+  return ensureLegible(spans, fillColor).map(formatSpan).join("");
 }
 
 function formatTable(table: Table): string {
@@ -94,10 +94,7 @@ function formatTable(table: Table): string {
 
 function formatPicture({ encoded, text, rect }: Picture): string {
   if (!encoded) return text && formatElement("p", {}, escapeMarkup(text));
-  const [width, height] = [
-    Math.round(rect.w * PIXELS_PER_POINT),
-    Math.round(rect.h * PIXELS_PER_POINT),
-  ];
+  const [width, height] = [rect.w, rect.h].map(toPixels);
   return formatElement(
     "figure",
     {},

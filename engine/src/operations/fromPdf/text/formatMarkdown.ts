@@ -14,8 +14,9 @@ import { groupBlocks } from "./groupBlocks";
 const INLINE_SYNTAX = /[\\`*_[\]<|~]|&(?=#?\w+;)|!$/g;
 const BLOCK_SYNTAX = /^[#>+=:-]|(?<=^\d+)[.)](?!\S)|#$/g;
 const UNSAFE_URL_CHARACTERS = /[ ()<>\\|]/g;
-/** Emphasis that starts or ends on punctuation is not always recognized. */
-const EMPHASIZED_PART = /[\p{L}\p{N}](.*[\p{L}\p{N}\p{M}])?/u;
+const TRIMMED_PART = /\S(.*\S)?/;
+/** Emphasis that touches a word is recognized only if it starts and ends on a letter. */
+const ALPHANUMERIC_PART = /[\p{L}\p{N}](.*[\p{L}\p{N}\p{M}])?/u;
 const LIST_INDENT = "    ";
 const HARD_BREAK = "  \n";
 
@@ -38,19 +39,20 @@ function formatSpans(spans: readonly Span[]): string {
       first.style.url === second.style.url &&
       getEmphasis(first.style) === getEmphasis(second.style),
   );
+  const texts = runs.map((run) => escapeInline(getText(run)));
+  const touchesNext = (index: number): boolean => /\S$/.test(texts[index] ?? "") && /^\S/.test(texts[index + 1] ?? "");
   return runs
-    .map((run) => {
+    .map((run, index) => {
       const { style } = run[0];
       const emphasis = getEmphasis(style);
-      const text = escapeInline(getText(run)).replace(
-        EMPHASIZED_PART,
+      const text = texts[index]!.replace(touchesNext(index - 1) || touchesNext(index) ? ALPHANUMERIC_PART : TRIMMED_PART,
         `${emphasis}$&${emphasis}`,
       );
       const url = style.url?.replace(
         UNSAFE_URL_CHARACTERS,
         (character) => `%${character.charCodeAt(0).toString(16)}`,
       );
-      return url ? text.replace(/\S.*/, (label) => `[${label}](${url})`) : text;
+      return url ? text.replace(TRIMMED_PART, (label) => `[${label}](${url})`) : text;
     })
     .join("");
 }

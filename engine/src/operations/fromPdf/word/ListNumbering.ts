@@ -2,7 +2,7 @@ import type { ILevelsOptions, INumberingOptions } from "docx";
 import type { ListItem, ListMarker } from "../../../structure/DocumentModel";
 import { continuesList } from "../../../structure/listMarkers";
 import { getMainStyle } from "../../../structure/spans";
-import { toHalfPoints, toTwips } from "./units";
+import { toHalfPoints, toTwips } from "../units";
 
 /** In font sizes. */
 const INDENT_PER_LEVEL = 2;

@@ -19,7 +19,7 @@ import { createPageBody } from "./createPageBody";
 import { ListNumbering } from "./ListNumbering";
 import { planSections, type PlannedPage, type Section } from "./planSections";
 import { createRunningParagraphs } from "./runningText";
-import { toHalfPoints, toTwips } from "./units";
+import { toHalfPoints, toTwips } from "../units";
 
 /** Word's limit of 22 inches, in points. */
 const MAX_PAGE_SIDE = 1584;

@@ -1,161 +1,64 @@
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getSum } from "@sheaf/common/getSum";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
-import {
-  HeadingLevel,
-  ImageRun,
-  Paragraph,
-  type FileChild,
-  type IParagraphOptions,
-} from "docx";
-import {
-  getBodyBlocks,
-  type Block,
-  type Picture,
-  type TextBlock,
-} from "../../../structure/DocumentModel";
-import {
-  getBounds,
-  getHorizontalGap,
-  getVerticalGap,
-} from "../../../structure/intervals";
-import { createRuns } from "./createRuns";
-import { createTable } from "./createTable";
+import { Table, TableBorders, TableCell, TableRow, type Paragraph } from "docx";
+import { splitBands, splitColumns } from "../../../structure/bands";
+import { getBodyBlocks, type Block } from "../../../structure/DocumentModel";
+import { getBounds, getLength, toIntervals } from "../../../structure/intervals";
+import { toTwips } from "../units";
+import { createBlock, createSpacer, type Container } from "./createBlock";
+import { createBackdrop } from "./createPicture";
+import { getFixedLayout } from "./createTable";
 import type { ListNumbering } from "./ListNumbering";
-import { getParagraphProperties } from "./paragraphProperties";
 import type { PlannedPage } from "./planSections";
-import { toPixels, toTwips } from "./units";
 
 /** In points. `afterBreak` applies at the top of a column, where the PDF shows no gap. */
-const GAPS = { afterBreak: 8, max: 144 };
-const PICTURE_LINE_SLACK = 8;
-const HEADING_STYLES = [
-  HeadingLevel.HEADING_1,
-  HeadingLevel.HEADING_2,
-  HeadingLevel.HEADING_3,
-  HeadingLevel.HEADING_4,
-  HeadingLevel.HEADING_5,
-  HeadingLevel.HEADING_6,
-];
+const GAPS = { afterBreak: 8, max: 96 };
+/** A taller band, as a share of the page, is running text in columns, which must be free to flow. */
+const MAX_BAND_HEIGHT_SHARE = 0.3;
 
-function areSideBySidePictures(left: Block, right: Block): boolean {
-  return (
-    left.kind === "picture" &&
-    right.kind === "picture" &&
-    getVerticalGap(left.rect, right.rect) < 0 &&
-    getHorizontalGap(left.rect, right.rect) >= 0
-  );
+function measureGap(above: Rect | undefined, { y }: Rect, page: PlannedPage): number {
+  if (!above) return page.startsNewPage ? Math.max(0, y - page.textArea.y) : GAPS.afterBreak;
+  if (y < above.y) return GAPS.afterBreak;
+  return Math.min(Math.max(0, y - above.y - above.h), page.backdrop ? Infinity : GAPS.max);
 }
 
-function describePictures(
-  pictures: readonly Picture[],
-  { frame, textArea }: PlannedPage,
-  gap: number,
-): IParagraphOptions {
-  const bounds = getBounds(pictures);
-  const width = getSum(pictures.map(({ rect }) => rect.w));
-  const scale = Math.min(
-    1,
-    textArea.w / width,
-    Math.max(1, textArea.h - gap - PICTURE_LINE_SLACK) / bounds.h,
-  );
-  const children = pictures.flatMap(({ encoded, rect, text }) =>
-    encoded
-      ? new ImageRun({
-          type: encoded.extension,
-          data: encoded.bytes,
-          transformation: {
-            width: toPixels(scale * rect.w),
-            height: toPixels(scale * rect.h),
-          },
-          altText: { name: "", description: text },
-        })
-      : [],
-  );
-  const indent = Math.max(
-    0,
-    Math.min(bounds.x - frame.start, textArea.w - scale * width),
-  );
-  return {
-    children,
-    indent: { left: toTwips(indent) },
-    spacing: { before: toTwips(gap) },
-  };
+function createStack(blocks: readonly Block[], above: Rect | undefined, container: Container): (Paragraph | Table)[] {
+  return blocks.flatMap((block, index) => createBlock(block, measureGap(blocks[index - 1]?.rect ?? above, block.rect, container.page), container));
 }
 
-function describeText(
-  block: TextBlock,
-  gap: number,
-  numbering: ListNumbering,
-): IParagraphOptions {
-  const options = {
-    ...getParagraphProperties(block, gap),
-    children: createRuns(block.spans),
-  };
-  if (block.kind === "heading")
-    return {
-      ...options,
-      heading: HEADING_STYLES[block.level - 1],
-      outlineLevel: block.level - 1,
-      keepNext: true,
-    };
-  if (block.kind !== "listItem") return options;
-  return {
-    ...options,
-    indent: undefined,
-    alignment: options.alignment === "both" ? "both" : undefined,
-    numbering: numbering.addItem(block),
-  };
-}
-
-function measureGap(
-  above: Rect | undefined,
-  { y }: Rect,
-  page: PlannedPage,
-): number {
-  if (!above)
-    return page.startsNewPage
-      ? Math.max(0, y - page.textArea.y)
-      : GAPS.afterBreak;
-  return y < above.y
-    ? GAPS.afterBreak
-    : Math.min(Math.max(0, y - above.y - above.h), GAPS.max);
-}
-
-export function createPageBody(
-  page: PlannedPage,
-  hasPageBreak: boolean,
-  numbering: ListNumbering,
-): FileChild[] {
-  const rows = groupConsecutive(getBodyBlocks(page), areSideBySidePictures);
-  const rects = rows.map(getBounds);
-  return rows.flatMap((row, index) => {
-    const [block] = row;
-    const gap =
-      block.kind === "aside"
-        ? 0
-        : measureGap(rects[index - 1], getBounds(row), page);
-    const pageBreakBefore = (hasPageBreak && index === 0) || undefined;
-    if (block.kind === "table") {
-      // A table has no spacing of its own, and Word joins two tables that touch.
-      const spacer = new Paragraph({
-        pageBreakBefore,
-        keepNext: true,
-        spacing: { line: toTwips(Math.max(1, gap)), lineRule: "exact" },
-      });
-      return [
-        spacer,
-        createTable(block, block.rect.x - page.frame.start, page.textArea.w),
-      ];
-    }
-    const options =
-      block.kind === "picture"
-        ? describePictures(
-            row.filter((item) => item.kind === "picture"),
-            page,
-            gap,
-          )
-        : describeText(block, gap, numbering);
-    return [new Paragraph({ ...options, pageBreakBefore })];
+/** Keeps blocks side by side, as two addresses are, in a table without borders. */
+function createSideBySide(columns: readonly Block[][], top: number, container: Container): Table {
+  const rects = columns.map(getBounds);
+  const gapCenters = rects.slice(1).map(({ x }, index) => (rects[index]!.x + rects[index]!.w + x) / 2);
+  const cells = toIntervals([container.start, ...gapCenters, container.end]);
+  const children = cells.map(
+    (cell, index) => new TableCell({ children: createStack(columns[index]!, { x: 0, y: top, w: 0, h: 0 }, { ...container, ...cell }) }),
+  );
+  return new Table({
+    ...getFixedLayout(cells.map((cell) => toTwips(Math.max(1, getLength(cell))))),
+    rows: [new TableRow({ children })],
+    borders: TableBorders.NONE,
+    margins: { left: 0, right: 0 },
   });
+}
+
+function createBand(band: readonly Block[], above: Rect | undefined, container: Container): (Paragraph | Table)[] {
+  const [columns, bounds] = [splitColumns(band), getBounds(band)];
+  const isSideBySide = columns.length > 1 && bounds.h <= MAX_BAND_HEIGHT_SHARE * container.page.size.height && band.every(({ kind }) => kind !== "table");
+  return isSideBySide
+    ? [createSpacer(measureGap(above, bounds, container.page)), createSideBySide(columns, bounds.y, container)]
+    : createStack(band, above, container);
+}
+
+export function createPageBody(page: PlannedPage, hasPageBreak: boolean, numbering: ListNumbering): (Paragraph | Table)[] {
+  const { frame, textArea, backdrop } = page;
+  const container = { page, numbering, start: frame.start, end: frame.start + textArea.w };
+  const blocks = getBodyBlocks(page).filter((block) => block !== backdrop && block.kind !== "aside");
+  const bands = frame.hasColumns ? [blocks] : splitBands(blocks);
+  const bandRects = bands.map(getBounds);
+  const opening = createSpacer(0, { pageBreakBefore: hasPageBreak, children: backdrop && createBackdrop(backdrop) });
+  return [
+    ...(hasPageBreak || backdrop ? [opening] : []),
+    ...bands.flatMap((band, index) => createBand(band, bandRects[index - 1], container)),
+    ...page.blocks.filter(({ kind }) => kind === "aside").flatMap((aside) => createBlock(aside, 0, container)),
+  ];
 }

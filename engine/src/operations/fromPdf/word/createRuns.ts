@@ -6,17 +6,15 @@ import {
   type ParagraphChild,
 } from "docx";
 import type { Span, SpanStyle } from "../../../structure/PageContent";
-import { getLegibleColor, isRightToLeft } from "../../../structure/spans";
-import { toHalfPoints } from "./units";
+import { isRightToLeft } from "../../../structure/spans";
+import { toHalfPoints } from "../units";
 
 export function getRunProperties(
-  style: SpanStyle,
-  fillColor: string | null = null,
-): IRunOptions {
+  style: SpanStyle): IRunOptions {
   return {
     font: style.fontFamily,
     size: toHalfPoints(style.fontSize),
-    color: getLegibleColor(style, fillColor),
+    color: style.color,
     bold: style.isBold || undefined,
     italics: style.isItalic || undefined,
     superScript: style.script === "superscript",
@@ -33,11 +31,9 @@ function getRunContent(text: string): IRunOptions {
 }
 
 export function createRuns(
-  spans: readonly Span[],
-  fillColor: string | null = null,
-): ParagraphChild[] {
+  spans: readonly Span[]): ParagraphChild[] {
   return spans.flatMap(({ text, style }): ParagraphChild[] => {
-    const properties = getRunProperties(style, fillColor);
+    const properties = getRunProperties(style);
     const runs = text
       .split(/([\t\n])/)
       .filter(Boolean)

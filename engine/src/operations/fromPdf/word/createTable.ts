@@ -8,18 +8,17 @@ import {
   TableLayoutType,
   TableRow,
   WidthType,
-  type ITableBordersOptions,
+  type ITableBordersOptions, type ITableOptions,
 } from "docx";
 import type { Cell, Table } from "../../../structure/DocumentModel";
 import { getLength } from "../../../structure/intervals";
 import {
-  getCellText,
-  getMainStyle,
+  ensureLegible, getCellText, getMainStyle,
   isRightToLeft,
 } from "../../../structure/spans";
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
 import { createRuns } from "./createRuns";
-import { toHalfPoints, toTwips } from "./units";
+import { toHalfPoints, toTwips } from "../units";
 
 /** Narrower than Word's own, so that text which filled its cell in the PDF still fits. In font sizes. */
 const CELL_MARGIN = 0.2;
@@ -50,7 +49,7 @@ function createCell(
       ? { bidirectional: true }
       : { alignment }),
     run: { size: toHalfPoints(fontSize) },
-    children: createRuns(spans, fillColor),
+    children: createRuns(ensureLegible(spans, fillColor)),
   });
   return new TableCell({
     width: { size: widthTwips, type: WidthType.DXA },
@@ -62,6 +61,11 @@ function createCell(
     verticalAlign: "center",
     children: [paragraph],
   });
+}
+
+/** `columnWidths` are in twips. */
+export function getFixedLayout(columnWidths: number[]): Omit<ITableOptions, "rows"> {
+  return { columnWidths, width: { size: getSum(columnWidths), type: WidthType.DXA }, layout: TableLayoutType.FIXED };
 }
 
 /** `indent` and `maxWidth` are in points. */
@@ -99,14 +103,11 @@ export function createTable(
       }),
   );
   return new WordTable({
-    rows,
-    columnWidths,
-    width: { size: getSum(columnWidths), type: WidthType.DXA },
+    ...getFixedLayout(columnWidths), rows,
     indent: {
       size: toTwips(Math.max(0, Math.min(indent, maxWidth - table.rect.w))),
       type: WidthType.DXA,
     },
-    layout: TableLayoutType.FIXED,
     borders: getBorders(table),
     margins: { left: margin, right: margin },
   });

@@ -1,7 +1,7 @@
 import type { IParagraphOptions } from "docx";
 import type { TextBlock } from "../../../structure/DocumentModel";
 import { getMainStyle, getText, isRightToLeft } from "../../../structure/spans";
-import { toTwips } from "./units";
+import { toTwips } from "../units";
 
 /** Word's single line spacing, in font sizes. */
 const SINGLE_PITCH = 1.18;

@@ -2,7 +2,9 @@ import { clamp } from "@sheaf/common/clamp";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/getMedian";
 import { groupConsecutive } from "@sheaf/common/groupConsecutive";
-import type { ModelPage } from "../../../structure/DocumentModel";
+import { getBodyBlocks, type ModelPage, type Picture } from "../../../structure/DocumentModel";
+import { containsCenter, coversMostOfPage } from "../../../structure/intervals";
+import { getMainStyle } from "../../../structure/spans";
 import {
   isSameRunningText,
   readRunningText,
@@ -14,6 +16,7 @@ const MIN_FULL_PAGE_SHARE = 0.75;
 /** In points. */
 const VERTICAL_MARGINS = { min: 14, max: 108 };
 const SIZE_TOLERANCE = 12;
+const MIN_CHAPTER_TITLE_SIZE = 20;
 /** Room for substituted fonts, which run a little wider and taller. */
 const SLACK = { width: 2, height: 24 };
 
@@ -22,6 +25,8 @@ export interface PlannedPage extends ModelPage {
   runningText: RunningText;
   /** The area within the margins. */
   textArea: Rect;
+  /** A picture with the text on it, as on a cover. */
+  backdrop: Picture | undefined;
 }
 
 export type Section = [PlannedPage, ...PlannedPage[]];
@@ -61,6 +66,21 @@ function endsWithBreak({ size, bodyExtent }: ModelPage): boolean {
   );
 }
 
+function findBackdrop({ blocks, size }: ModelPage): Picture | undefined {
+  return blocks
+    .filter((block) => block.kind === "picture")
+    .find(({ rect }) => coversMostOfPage(rect, size) && blocks.some((other) => other.kind !== "picture" && containsCenter(rect, other.rect)));
+}
+
+function startsChapter(page: ModelPage): boolean {
+  const [first] = getBodyBlocks(page);
+  return first?.kind === "heading" && getMainStyle(first.spans).fontSize >= MIN_CHAPTER_TITLE_SIZE;
+}
+
+function needsPageBreak(previous: ModelPage, page: ModelPage): boolean {
+  return !page.continuesTable && (endsWithBreak(previous) || startsChapter(page) || [previous, page].some(findBackdrop));
+}
+
 /** Starts a section wherever the paper, the header or the footer changes. */
 export function planSections(pages: readonly ModelPage[]): Section[] {
   return groupConsecutive(pages, (previous, page) =>
@@ -70,12 +90,12 @@ export function planSections(pages: readonly ModelPage[]): Section[] {
     const plannedPages = run.map((page, index): PlannedPage => {
       const previous = run[index - 1];
       const startsNewPage =
-        !previous || (endsWithBreak(previous) && !page.continuesTable);
+        !previous || needsPageBreak(previous, page);
       return {
         ...page,
         startsNewPage,
         textArea,
-        runningText: readRunningText(run, index),
+        backdrop: findBackdrop(page), runningText: readRunningText(run, index),
       };
     });
     return groupConsecutive(plannedPages, (previous, page) =>

@@ -5,7 +5,7 @@ import {
   type ModelPage,
   type TextBlock,
 } from "../../../structure/DocumentModel";
-import { getText } from "../../../structure/spans";
+import { ensureLegible, getText } from "../../../structure/spans";
 import { createRuns, getRunProperties } from "./createRuns";
 import { getParagraphProperties } from "./paragraphProperties";
 
@@ -89,7 +89,7 @@ export function createRunningParagraphs(
   const paragraphs = blocks
     .filter((block) => block.kind === kind)
     .map((block) => {
-      const children = block.spans.flatMap(({ text, style }) => {
+      const children = ensureLegible(block.spans).flatMap(({ text, style }) => {
         const [before = "", after] = text.split(PAGE_FIELD);
         const field = new TextRun({
           ...getRunProperties(style),

@@ -1,0 +1,81 @@
+import { clamp } from "@sheaf/common/clamp";
+import { memoize } from "../../../memoize";
+import { TEXT_OBJECT } from "../../../pdf/pageObjects";
+import type { PdfDocument } from "../../../pdf/PdfDocument";
+import { rasterizePage, renderPage } from "../../../pdf/rasterizePage";
+import { isInMargin } from "../../../speech/omitRunningText";
+import { analyzePage, type PageLayout } from "../../../structure/analyzePage";
+import type { Picture } from "../../../structure/DocumentModel";
+import { findIllustrations, THUMBNAIL_OPTIONS } from "../../../structure/findIllustrations";
+import { coversMostOfPage } from "../../../structure/intervals";
+import type { PageContent } from "../../../structure/PageContent";
+import type { TaskContext } from "../../../worker/TaskContext";
+import { convertPage, type ConvertedPage } from "./convertPage";
+import { encodePicture } from "./encodePicture";
+
+const PIXELS_PER_POINT = { min: 96 / 72, drawing: 200 / 72, max: 300 / 72 };
+const MAX_PICTURE_PIXELS = 4_000_000;
+/** A smaller image is a logo or an icon, which JPEG would blur. */
+const MIN_PHOTO_PIXELS = 100_000;
+
+const getSeenFingerprints = memoize<PdfDocument, Set<string>>(() => new Set());
+
+/** Replaces a scan's one page-sized image with the pictures in it. */
+function isolateIllustrations(
+  page: PageContent,
+  document: PdfDocument,
+): PageContent {
+  if (!page.lines.some(({ isRecognized }) => isRecognized)) return page;
+  const thumbnail = rasterizePage(document, page.pageIndex, THUMBNAIL_OPTIONS);
+  const hash = page.images.map((image) => image.hash).join();
+  const images = findIllustrations(thumbnail, page).map((rect) => ({
+    rect,
+    hash,
+    pixelsPerPoint: PIXELS_PER_POINT.drawing,
+  }));
+  return { ...page, images, curves: [] };
+}
+
+/** Keeps a background, or a logo in the margin, only where it first appears. */
+export function omitRepeatedPictures(layout: PageLayout, seenFingerprints: Set<string>): PageLayout {
+  const { size } = layout;
+  const bounds = { x: 0, y: 0, w: size.width, h: size.height };
+  const pictures = layout.pictures.filter(
+    (picture) => !seenFingerprints.has(picture.fingerprint) || !(isInMargin(picture, { bounds }) || coversMostOfPage(picture.rect, size)),
+  );
+  for (const { fingerprint } of pictures) seenFingerprints.add(fingerprint);
+  return { ...layout, pictures };
+}
+
+async function renderPicture(
+  picture: Picture,
+  document: PdfDocument,
+  pageIndex: number): Promise<Picture> {
+  const isPhoto = picture.pixelsPerPoint !== null && picture.text === "";
+  const raster = await renderPage(document, pageIndex, {
+    region: picture.rect,
+    pixelsPerPoint: clamp(
+      picture.pixelsPerPoint ?? 0,
+      isPhoto ? PIXELS_PER_POINT.min : PIXELS_PER_POINT.drawing,
+      PIXELS_PER_POINT.max,
+    ),
+    maxPixelCount: MAX_PICTURE_PIXELS,
+    isDrawn:
+      picture.text === "" ? ({ type }) => type !== TEXT_OBJECT : undefined,
+  });
+  const extension =
+    isPhoto && raster.width * raster.height >= MIN_PHOTO_PIXELS ? "jpg" : "png";
+  return {
+    ...picture,
+    encoded: await encodePicture(raster, extension),
+  };
+}
+
+export function readLayout(document: PdfDocument, pageIndex: number, context: TaskContext, { includesPictures }: { includesPictures: boolean }): Promise<ConvertedPage<PageLayout>> {
+  return convertPage(document, pageIndex, context, async (page) => {
+    const layout = omitRepeatedPictures(analyzePage(isolateIllustrations(page, document)), getSeenFingerprints(document));
+    if (!includesPictures) return layout;
+    const renderings = layout.pictures.map((picture) => renderPicture(picture, document, pageIndex));
+    return { ...layout, pictures: await Promise.all(renderings) };
+  });
+}
