@@ -74,9 +74,14 @@ function addTextBlocks(
   const draftsByIndex = new Map(
     drafts.map((draft) => [draft.layout.pageIndex, draft]),
   );
-  const getDraft = ({ pageIndex }: Phrase): PageDraft => draftsByIndex.get(pageIndex)!;
+  const getDraft = ({ pageIndex }: Phrase): PageDraft =>
+    draftsByIndex.get(pageIndex)!;
   let lastMarker: ListMarker | undefined;
-  for (const paragraph of findParagraphs(lines, traits.bodyFontSize, (line) => getDraft(line).frame)) {
+  for (const paragraph of findParagraphs(
+    lines,
+    traits.bodyFontSize,
+    (line) => getDraft(line).frame,
+  )) {
     const { frame, blocks } = getDraft(paragraph[0]);
     const block = toTextBlock(paragraph, frame, traits, lastMarker);
     if (block.kind === "listItem") lastMarker = block.marker;
@@ -143,9 +148,17 @@ function completePage(
 }
 
 /** Tables are often set smaller than the prose around them. */
-function measureBodyFontSize(layouts: readonly PageLayout[], lines: readonly Phrase[]): number {
-  const wrappedLines = lines.filter((line) => isProse(line) && /^\p{Ll}/u.test(line.text));
-  return Math.max(getMedian(layouts.flatMap(({ wordSizes }) => wordSizes)), getMedian(wrappedLines.map(({ fontSize }) => fontSize)));
+function measureBodyFontSize(
+  layouts: readonly PageLayout[],
+  lines: readonly Phrase[],
+): number {
+  const wrappedLines = lines.filter(
+    (line) => isProse(line) && /^\p{Ll}/u.test(line.text),
+  );
+  return Math.max(
+    getMedian(layouts.flatMap(({ wordSizes }) => wordSizes)),
+    getMedian(wrappedLines.map(({ fontSize }) => fontSize)),
+  );
 }
 
 /** Builds the structured model of a document from the layouts of its pages. */

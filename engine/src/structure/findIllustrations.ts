@@ -7,7 +7,10 @@ import { containsCenter, getArea, getBounds } from "./intervals";
 import type { PageContent } from "./PageContent";
 
 /** At this scale a rule or a speck fades, and a picture stays darker than the paper. */
-export const THUMBNAIL_OPTIONS = { pixelsPerPoint: 1 / 8, maxPixelCount: 10_000 };
+export const THUMBNAIL_OPTIONS = {
+  pixelsPerPoint: 1 / 8,
+  maxPixelCount: 10_000,
+};
 const MIN_PAPER_LEVEL = 120;
 const MIN_INK_CONTRAST = 40;
 const MIN_INK_COVERAGE = 0.3;
@@ -22,7 +25,12 @@ function readGreens({ buffer }: Raster): number[] {
 export function isMostlyPaper(thumbnail: Raster): boolean {
   const greens = readGreens(thumbnail);
   const paper = getMedian(greens);
-  return paper >= MIN_PAPER_LEVEL && greens.filter((green) => Math.abs(paper - green) < MIN_INK_CONTRAST).length > greens.length / 2;
+  return (
+    paper >= MIN_PAPER_LEVEL &&
+    greens.filter((green) => Math.abs(paper - green) < MIN_INK_CONTRAST)
+      .length >
+      greens.length / 2
+  );
 }
 
 /** Finds the pictures on a scanned page: the areas of `thumbnail` that are neither paper nor text. */

@@ -3,7 +3,12 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import { getSum } from "@sheaf/common/getSum";
 import { clusterByDistance, type Cluster } from "./clusterByDistance";
 import type { Picture, Table } from "./DocumentModel";
-import { containsCenter, coversMostOfPage, getArea, getBounds } from "./intervals";
+import {
+  containsCenter,
+  coversMostOfPage,
+  getArea,
+  getBounds,
+} from "./intervals";
 import type { PageContent, PlacedImage } from "./PageContent";
 import { isProse, type Phrase } from "./phrases";
 import { WHITE } from "./spans";
@@ -37,7 +42,9 @@ function findLabels(rect: Rect, phrases: readonly Phrase[]): Phrase[] {
 }
 
 function isCoveredByText(rect: Rect, labels: readonly Phrase[]): boolean {
-  const overlaps = labels.flatMap((label) => intersectRects(rect, label.rect) ?? []);
+  const overlaps = labels.flatMap(
+    (label) => intersectRects(rect, label.rect) ?? [],
+  );
   return getSum(overlaps.map(getArea)) > MAX_LABEL_COVERAGE * getArea(rect);
 }
 
@@ -167,7 +174,13 @@ export function findPictures(
   );
   for (const layer of [backgrounds, images.filter(isInset)])
     for (const { rect, items } of clusterByDistance(layer, MAX_TILE_GAP))
-      if (getShorterSide(rect) >= MIN_IMAGE_SIDE && !isCoveredByText(rect, phrases.filter((phrase) => containsCenter(rect, phrase.rect))))
+      if (
+        getShorterSide(rect) >= MIN_IMAGE_SIDE &&
+        !isCoveredByText(
+          rect,
+          phrases.filter((phrase) => containsCenter(rect, phrase.rect)),
+        )
+      )
         pictures.push(toPicture(items, [], pageRect));
   return { pictures, phrases };
 }

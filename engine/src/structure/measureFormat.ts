@@ -26,7 +26,9 @@ export function measureFrame(
 ): PageFrame {
   const extents = [
     ...bodyLines.map(({ rect }) => getXInterval(rect)),
-    ...tables.flatMap((table) => (table.borders === "grid" ? table.columns : table.textExtents)),
+    ...tables.flatMap((table) =>
+      table.borders === "grid" ? table.columns : table.textExtents,
+    ),
   ];
   const start = Math.min(...extents.map((extent) => extent.start));
   const end = Math.max(...extents.map((extent) => extent.end));

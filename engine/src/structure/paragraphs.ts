@@ -46,25 +46,41 @@ function startsBold({ words }: Phrase): boolean {
 /** Whether a bold title ends, or a title or a run-in label starts. */
 function isWeightChange(previous: Phrase, line: Phrase): boolean {
   if (!CAPITAL_START.test(line.text)) return false;
-  return isBold(previous) ? !startsBold(line) : startsBold(line) && SENTENCE_END.test(previous.text);
+  return isBold(previous)
+    ? !startsBold(line)
+    : startsBold(line) && SENTENCE_END.test(previous.text);
 }
 
 function isIndented(previous: Phrase, line: Phrase): boolean {
-  return line.rect.x - previous.rect.x >= MIN_FIRST_LINE_INDENT * line.fontSize && !startsWithMarker(previous) && !isRightToLeft(line.text);
+  return (
+    line.rect.x - previous.rect.x >= MIN_FIRST_LINE_INDENT * line.fontSize &&
+    !startsWithMarker(previous) &&
+    !isRightToLeft(line.text)
+  );
 }
 
 function isLeftShort(previous: Phrase, line: Phrase): boolean {
-  const freeWidth = line.rect.w - previous.rect.w - (line.words[0]?.rect.w ?? 0);
-  const areLoneWords = previous.words.length + line.words.length === 2 && !isUnspacedScript(previous.text) && !previous.text.endsWith("-");
+  const freeWidth =
+    line.rect.w - previous.rect.w - (line.words[0]?.rect.w ?? 0);
+  const areLoneWords =
+    previous.words.length + line.words.length === 2 &&
+    !isUnspacedScript(previous.text) &&
+    !previous.text.endsWith("-");
   return areLoneWords || freeWidth > RAGGED_EDGE_WIDTH * line.fontSize;
 }
 
 /** Speech can run on across these breaks, but a document cannot. */
 function isVisibleBreak(previous: Phrase, line: Phrase): boolean {
   if (isSameRow(previous, line)) return false;
-  if (isWeightChange(previous, line) || (isCode(previous) && isCode(line))) return true;
-  const opensParagraph = SENTENCE_END.test(previous.text) && (startsWithMarker(line) || isIndented(previous, line));
-  return isNextInColumn(previous, line) && (opensParagraph || isLeftShort(previous, line));
+  if (isWeightChange(previous, line) || (isCode(previous) && isCode(line)))
+    return true;
+  const opensParagraph =
+    SENTENCE_END.test(previous.text) &&
+    (startsWithMarker(line) || isIndented(previous, line));
+  return (
+    isNextInColumn(previous, line) &&
+    (opensParagraph || isLeftShort(previous, line))
+  );
 }
 
 /** The lines of an address or a poem start with capitals and stop well before the margin. */
@@ -89,7 +105,9 @@ function isOneBlock(
     return (
       previous.pageIndex === line.pageIndex &&
       pitch > 0 &&
-      pitch <= MAX_CODE_PITCH && getHorizontalGap(previous.rect, line.rect) <= RAGGED_EDGE_WIDTH * line.fontSize
+      pitch <= MAX_CODE_PITCH &&
+      getHorizontalGap(previous.rect, line.rect) <=
+        RAGGED_EDGE_WIDTH * line.fontSize
     );
   return (
     isNextInColumn(previous, line) &&
@@ -102,15 +120,25 @@ function isOneBlock(
 }
 
 /** Groups lines that are in reading order. A paragraph runs on across columns and pages. */
-export function findParagraphs(lines: readonly Phrase[], bodyFontSize: number, getFrame: (line: Phrase) => PageFrame): Paragraph[] {
-  const paragraphs = (groupParagraphs(lines) as Paragraph[]).flatMap((paragraph) =>
-    isSetLineByLine(paragraph, getFrame(paragraph[0]))
-      ? groupConsecutive(paragraph, isSameRow)
-      : groupConsecutive(paragraph, (previous, line) => !isVisibleBreak(previous, line)),
+export function findParagraphs(
+  lines: readonly Phrase[],
+  bodyFontSize: number,
+  getFrame: (line: Phrase) => PageFrame,
+): Paragraph[] {
+  const paragraphs = (groupParagraphs(lines) as Paragraph[]).flatMap(
+    (paragraph) =>
+      isSetLineByLine(paragraph, getFrame(paragraph[0]))
+        ? groupConsecutive(paragraph, isSameRow)
+        : groupConsecutive(
+            paragraph,
+            (previous, line) => !isVisibleBreak(previous, line),
+          ),
   );
   // What looked like the rest of a paragraph, and was split off again, returns to its position.
   const indexes = new Map(lines.map((line, index) => [line, index]));
-  paragraphs.sort(([first], [second]) => indexes.get(first)! - indexes.get(second)!);
+  paragraphs.sort(
+    ([first], [second]) => indexes.get(first)! - indexes.get(second)!,
+  );
   return groupConsecutive(paragraphs, (above, below) =>
     isOneBlock(above, below, bodyFontSize),
   ).map((group) => group.flat() as Paragraph);

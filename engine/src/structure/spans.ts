@@ -9,7 +9,9 @@ const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 const RIGHT_TO_LEFT_START = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
 function toPlainText({ text, style }: Span): string {
-  return style.script === "superscript" ? text.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit))) : text;
+  return style.script === "superscript"
+    ? text.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)))
+    : text;
 }
 
 /** Raised digits stay raised, so that a footnote mark does not become part of a number. */
@@ -33,9 +35,16 @@ export function getMainStyle(spans: readonly Span[]): SpanStyle {
 }
 
 /** Light text loses its dark background in a flowing document, and must stay visible. */
-export function ensureLegible(spans: readonly Span[], fillColor: string | null = null): Span[] {
-  const isLegible = (color: string): boolean => getContrastRatio(color, fillColor ?? WHITE) >= MIN_LEGIBLE_CONTRAST;
-  return spans.map(({ text, style }) => ({ text, style: { ...style, color: [style.color, BLACK].find(isLegible) ?? WHITE } }));
+export function ensureLegible(
+  spans: readonly Span[],
+  fillColor: string | null = null,
+): Span[] {
+  const isLegible = (color: string): boolean =>
+    getContrastRatio(color, fillColor ?? WHITE) >= MIN_LEGIBLE_CONTRAST;
+  return spans.map(({ text, style }) => ({
+    text,
+    style: { ...style, color: [style.color, BLACK].find(isLegible) ?? WHITE },
+  }));
 }
 
 function isSameStyle(first: SpanStyle, second: SpanStyle): boolean {

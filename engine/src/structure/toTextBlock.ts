@@ -4,7 +4,10 @@ import type {
   Block,
   Heading,
   ListItem,
-  ListMarker, PageFrame, ParagraphFormat, PlainBlock,
+  ListMarker,
+  PageFrame,
+  ParagraphFormat,
+  PlainBlock,
   TextBlock,
 } from "./DocumentModel";
 import { getBounds } from "./intervals";

@@ -112,7 +112,9 @@ function restoreSpaces(words: readonly Word[]): void {
   words.forEach((word, index) => {
     const previous = words[index - 1];
     if (previous && !word.followsSpace && isRightToLeft(word.text))
-      word.followsSpace = getHorizontalGap(previous.rect, word.rect) > (MAX_LETTER_GAP / 2) * word.style.fontSize;
+      word.followsSpace =
+        getHorizontalGap(previous.rect, word.rect) >
+        (MAX_LETTER_GAP / 2) * word.style.fontSize;
   });
 }
 

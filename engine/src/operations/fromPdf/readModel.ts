@@ -1,9 +1,16 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { InputInfo } from "@sheaf/common/model/files";
-import type { PageOptions, TextOptions } from "@sheaf/common/tools/fromPdf/documentTools";
+import type {
+  PageOptions,
+  TextOptions,
+} from "@sheaf/common/tools/fromPdf/documentTools";
 import type { ExtractionReport } from "@sheaf/common/tools/fromPdf/extractionReport";
 import { buildModel } from "../../structure/buildModel";
-import { getBodyBlocks, type Block, type ModelPage } from "../../structure/DocumentModel";
+import {
+  getBodyBlocks,
+  type Block,
+  type ModelPage,
+} from "../../structure/DocumentModel";
 import type { OperationContext } from "../../worker/OperationContext";
 import { collectResults } from "./pages/convertPage";
 import { mapPages } from "./pages/mapPages";
@@ -19,10 +26,20 @@ export async function readModel(
   }: PageOptions & Partial<TextOptions>,
   context: OperationContext,
 ): Promise<{ pages: ModelPage[]; report: ExtractionReport }> {
-  const { results, report } = collectResults(await mapPages("readLayout", { includesPictures }, input, pageRanges, context));
+  const { results, report } = collectResults(
+    await mapPages(
+      "readLayout",
+      { includesPictures },
+      input,
+      pageRanges,
+      context,
+    ),
+  );
   // Each worker of a pool has kept its own first copy.
   const seenFingerprints = new Set<string>();
-  const layouts = results.map((layout) => omitRepeatedPictures(layout, seenFingerprints));
+  const layouts = results.map((layout) =>
+    omitRepeatedPictures(layout, seenFingerprints),
+  );
   const pages = buildModel(layouts).map((page) =>
     includesRunningText ? page : { ...page, blocks: getBodyBlocks(page) },
   );

@@ -59,19 +59,24 @@ function readFillColor({ runtime }: OpenPage, { pointer }: PageObject): string {
   );
 }
 
-function hasFillPattern(document: PdfDocument, { pointer }: PageObject): boolean {
+function hasFillPattern(
+  document: PdfDocument,
+  { pointer }: PageObject,
+): boolean {
   const { fn } = document.runtime;
-  const bitmap = fn.FPDFPageObj_GetRenderedFillPattern(document.pointer, pointer);
+  const bitmap = fn.FPDFPageObj_GetRenderedFillPattern(
+    document.pointer,
+    pointer,
+  );
   fn.FPDFBitmap_Destroy(bitmap);
   return Boolean(bitmap);
 }
 
 /** Sorts what a page draws, other than text, into rulings, fills, curves and images. */
-export function readPageGraphics(document: PdfDocument, {
-  runtime,
-  page: pointer,
-  geometry,
-}: TextPage): PageGraphics {
+export function readPageGraphics(
+  document: PdfDocument,
+  { runtime, page: pointer, geometry }: TextPage,
+): PageGraphics {
   const page = { runtime, pointer };
   const toDisplay = getPdfToDisplayMatrix(geometry);
   const pageRect = toDisplayedRect(geometry.cropBox, geometry);
@@ -98,7 +103,8 @@ export function readPageGraphics(document: PdfDocument, {
     if (isThin(bounds, MAX_RULING_THICKNESS)) return addRuling(bounds);
     const color = readFillColor(page, path);
     if (color === PATTERN_STAND_IN && hasFillPattern(document, path)) return;
-    for (const rect of toVisibleRects(bounds)) graphics.fills.push({ rect, color });
+    for (const rect of toVisibleRects(bounds))
+      graphics.fills.push({ rect, color });
   }
 
   function addPath(path: PageObject): void {

@@ -24,18 +24,35 @@ const SANS_NAME =
   /sans|arial|arimo|helvet|calibri|carlito|verdana|tahoma|gothic|grotes|myriad|frutiger|univers|futura|segoe|roboto/i;
 const SERIF_NAME =
   /serif|times|tinos|roman|georgia|cambria|garamond|^cm(r|bx)/i;
+const CASED_LETTERS = /^\p{LC}+$/u;
 
-function readStyle({ runtime }: TextPage, textObject: Ptr): TextStyle {
+interface TextState {
+  font: Ptr;
+  renderMode: number;
+  /** Red, green, blue and alpha. */
+  channels: number[];
+}
+
+function readTextState({ runtime }: TextPage, textObject: Ptr): TextState {
   const { fn } = runtime;
-  const font = fn.FPDFTextObj_GetFont(textObject);
+  return {
+    font: fn.FPDFTextObj_GetFont(textObject),
+    renderMode: fn.FPDFTextObj_GetTextRenderMode(textObject),
+    channels: readOutputs(runtime, "i32", 4, (at) =>
+      fn.FPDFPageObj_GetFillColor(textObject, at(0), at(1), at(2), at(3)),
+    ),
+  };
+}
+
+function readStyle(
+  { runtime }: TextPage,
+  { font, renderMode, channels: [red = 0, green = 0, blue = 0] }: TextState,
+): TextStyle {
+  const { fn } = runtime;
   const fontName = readUtf8(runtime, (buffer, byteCount) =>
     fn.FPDFFont_GetBaseFontName(font, buffer, byteCount),
   ).replace(SUBSET_PREFIX, "");
   const flags = Math.max(0, fn.FPDFFont_GetFlags(font));
-  const renderMode = fn.FPDFTextObj_GetTextRenderMode(textObject);
-  const [red = 0, green = 0, blue = 0] = readOutputs(runtime, "i32", 4, (at) =>
-    fn.FPDFPageObj_GetFillColor(textObject, at(0), at(1), at(2), at(3)),
-  );
   return {
     fontName,
     isBold: BOLD_NAME.test(fontName) || renderMode === FILL_AND_STROKE_MODE,
@@ -57,14 +74,23 @@ function createStyleReader(
   const { runtime, pointer } = textPage;
   const stylesByObject = new Map<Ptr, TextStyle>();
   const stylesByJson = new Map<string, TextStyle>();
+  // Browsers write every letter as an object of its own.
+  const stylesByState = new Map<string, TextStyle>();
+
+  function internStyle(style: TextStyle): TextStyle {
+    const json = JSON.stringify(style);
+    if (!stylesByJson.has(json)) stylesByJson.set(json, style);
+    return stylesByJson.get(json) ?? style;
+  }
+
   return (characterIndex) => {
     const object = runtime.fn.FPDFText_GetTextObject(pointer, characterIndex);
     let style = stylesByObject.get(object);
     if (!style) {
-      const newStyle = readStyle(textPage, object);
-      const json = JSON.stringify(newStyle);
-      style = stylesByJson.get(json) ?? newStyle;
-      stylesByJson.set(json, style);
+      const state = readTextState(textPage, object);
+      const key = `${state.font} ${state.renderMode} ${state.channels}`;
+      style = stylesByState.get(key) ?? internStyle(readStyle(textPage, state));
+      stylesByState.set(key, style);
       stylesByObject.set(object, style);
     }
     return style;
@@ -78,6 +104,16 @@ function readOrigin({ runtime, pointer }: TextPage, index: number): Point {
   return { x, y };
 }
 
+/** A style costs several calls to read, so a word whose ends agree is not read letter by letter. */
+function continuesWord(
+  previous: PositionedGlyph,
+  { glyph }: PositionedGlyph,
+): boolean {
+  return (
+    !glyph.followsSpace && CASED_LETTERS.test(previous.glyph.text + glyph.text)
+  );
+}
+
 export function readRuns(
   textPage: TextPage,
   text: string,
@@ -87,11 +123,17 @@ export function readRuns(
   const getStyle = createStyleReader(textPage);
   const groups = glyphsByLine.flatMap((line) =>
     groupConsecutive(
-      line.map(({ glyph, start }) => ({
-        glyph,
-        start,
-        style: getStyle(glyph.characterIndex),
-      })),
+      groupConsecutive(line, continuesWord).flatMap((word) => {
+        const firstStyle = getStyle(word[0].glyph.characterIndex);
+        const isUniform =
+          getStyle((word.at(-1) ?? word[0]).glyph.characterIndex) ===
+          firstStyle;
+        return word.map(({ glyph, start }) => ({
+          glyph,
+          start,
+          style: isUniform ? firstStyle : getStyle(glyph.characterIndex),
+        }));
+      }),
       (previous, { glyph, style }) =>
         previous.style === style && previous.glyph.fontSize === glyph.fontSize,
     ),

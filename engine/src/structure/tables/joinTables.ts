@@ -1,12 +1,14 @@
 import {
   getBodyBlocks,
+  type Block,
   type Cell,
   type ModelPage,
+  type PlainBlock,
   type Table,
   type TableRow,
 } from "../DocumentModel";
-import { getMidpoint, type Interval } from "../intervals";
-import { getCellText } from "../spans";
+import { findIntervalIndex, getMidpoint, type Interval } from "../intervals";
+import { getCellText, getMainStyle, getText } from "../spans";
 
 const MAX_HEADER_ROW_COUNT = 4;
 const EMPTY_CELL: Cell = {
@@ -48,6 +50,12 @@ export function countRepeatedRows(table: Table, next: Table): number {
   return cutsSpan ? 0 : repeatedCount;
 }
 
+function isAscending(indexes: readonly number[]): boolean {
+  return indexes.every(
+    (index, position) => index > (indexes[position - 1] ?? -1),
+  );
+}
+
 /** Returns the index in `table` of each column of `next`, or null if they do not line up. */
 function matchColumns(table: Table, next: Table): number[] | null {
   const findColumnIndex = (extent: Interval): number =>
@@ -56,16 +64,16 @@ function matchColumns(table: Table, next: Table): number[] | null {
         start <= getMidpoint(extent) && getMidpoint(extent) < end,
     );
   const indexes = next.textExtents.map(findColumnIndex);
-  const isAscending = indexes.every(
-    (index, position) => index > (indexes[position - 1] ?? -1),
-  );
+
   // Only an unruled table loses a column on a page where that column is empty.
   const mayLackColumns =
     next.borders !== "grid" && next.rows.every((row) => !row.includes(null));
   const minColumnCount = mayLackColumns
     ? Math.floor(table.columns.length / 2) + 1
     : table.columns.length;
-  return isAscending && indexes.length >= minColumnCount ? indexes : null;
+  return isAscending(indexes) && indexes.length >= minColumnCount
+    ? indexes
+    : null;
 }
 
 function getContinuedRows(table: Table, next: Table): TableRow[] | null {
@@ -95,16 +103,50 @@ export function hasHeaderRow({ rows }: Table): boolean {
   return firstRow !== undefined && isBold(firstRow) && !otherRows.every(isBold);
 }
 
+/** A last row alone on its page looks like a line of text with tabs. */
+function toContinuedRow(
+  table: Table,
+  { spans, rect, format }: PlainBlock,
+  frame: Interval,
+): TableRow[] | null {
+  const startXs = [
+    rect.x,
+    ...format.tabStops.map(({ position }) => frame.start + position),
+  ];
+  const xEdges = [...table.columns.map(({ start }) => start), Infinity];
+  const indexes = startXs.map((x) => findIntervalIndex(xEdges, x));
+  const isRow =
+    format.linePitch === null &&
+    isAscending(indexes) &&
+    indexes.length > table.columns.length / 2;
+  if (!isRow || table.borders === "grid") return null;
+  const [texts, style] = [getText(spans).split("\t"), getMainStyle(spans)];
+  const row = table.columns.map((_, index) => {
+    const text = texts[indexes.indexOf(index)];
+    const { alignment } = table.rows.at(-1)?.[index] ?? EMPTY_CELL;
+    return { ...EMPTY_CELL, alignment, spans: text ? [{ text, style }] : [] };
+  });
+  return texts.length === indexes.length ? [row] : null;
+}
+
+function findContinuation(
+  table: Table,
+  block: Block | undefined,
+  frame: Interval,
+): TableRow[] | null {
+  if (block?.kind === "table") return getContinuedRows(table, block);
+  return block?.kind === "paragraph"
+    ? toContinuedRow(table, block, frame)
+    : null;
+}
+
 /** Moves the rows of a table that opens a page to the table that closed the page before. */
 export function joinContinuedTables(pages: readonly ModelPage[]): void {
   let openTable: Table | undefined;
   for (const page of pages) {
     const body = getBodyBlocks(page).filter(({ kind }) => kind !== "aside");
     const [first, last] = [body[0], body.at(-1)];
-    const rows =
-      openTable &&
-      first?.kind === "table" &&
-      getContinuedRows(openTable, first);
+    const rows = openTable && findContinuation(openTable, first, page.frame);
     if (rows) {
       openTable?.rows.push(...rows);
       page.continuesTable = true;

@@ -6,7 +6,10 @@ import { rasterizePage, renderPage } from "../../../pdf/rasterizePage";
 import { isInMargin } from "../../../speech/omitRunningText";
 import { analyzePage, type PageLayout } from "../../../structure/analyzePage";
 import type { Picture } from "../../../structure/DocumentModel";
-import { findIllustrations, THUMBNAIL_OPTIONS } from "../../../structure/findIllustrations";
+import {
+  findIllustrations,
+  THUMBNAIL_OPTIONS,
+} from "../../../structure/findIllustrations";
 import { coversMostOfPage } from "../../../structure/intervals";
 import type { PageContent } from "../../../structure/PageContent";
 import type { TaskContext } from "../../../worker/TaskContext";
@@ -37,11 +40,18 @@ function isolateIllustrations(
 }
 
 /** Keeps a background, or a logo in the margin, only where it first appears. */
-export function omitRepeatedPictures(layout: PageLayout, seenFingerprints: Set<string>): PageLayout {
+export function omitRepeatedPictures(
+  layout: PageLayout,
+  seenFingerprints: Set<string>,
+): PageLayout {
   const { size } = layout;
   const bounds = { x: 0, y: 0, w: size.width, h: size.height };
   const pictures = layout.pictures.filter(
-    (picture) => !seenFingerprints.has(picture.fingerprint) || !(isInMargin(picture, { bounds }) || coversMostOfPage(picture.rect, size)),
+    (picture) =>
+      !seenFingerprints.has(picture.fingerprint) ||
+      !(
+        isInMargin(picture, { bounds }) || coversMostOfPage(picture.rect, size)
+      ),
   );
   for (const { fingerprint } of pictures) seenFingerprints.add(fingerprint);
   return { ...layout, pictures };
@@ -50,7 +60,8 @@ export function omitRepeatedPictures(layout: PageLayout, seenFingerprints: Set<s
 async function renderPicture(
   picture: Picture,
   document: PdfDocument,
-  pageIndex: number): Promise<Picture> {
+  pageIndex: number,
+): Promise<Picture> {
   const isPhoto = picture.pixelsPerPoint !== null && picture.text === "";
   const raster = await renderPage(document, pageIndex, {
     region: picture.rect,
@@ -71,11 +82,21 @@ async function renderPicture(
   };
 }
 
-export function readLayout(document: PdfDocument, pageIndex: number, context: TaskContext, { includesPictures }: { includesPictures: boolean }): Promise<ConvertedPage<PageLayout>> {
+export function readLayout(
+  document: PdfDocument,
+  pageIndex: number,
+  context: TaskContext,
+  { includesPictures }: { includesPictures: boolean },
+): Promise<ConvertedPage<PageLayout>> {
   return convertPage(document, pageIndex, context, async (page) => {
-    const layout = omitRepeatedPictures(analyzePage(isolateIllustrations(page, document)), getSeenFingerprints(document));
+    const layout = omitRepeatedPictures(
+      analyzePage(isolateIllustrations(page, document)),
+      getSeenFingerprints(document),
+    );
     if (!includesPictures) return layout;
-    const renderings = layout.pictures.map((picture) => renderPicture(picture, document, pageIndex));
+    const renderings = layout.pictures.map((picture) =>
+      renderPicture(picture, document, pageIndex),
+    );
     return { ...layout, pictures: await Promise.all(renderings) };
   });
 }

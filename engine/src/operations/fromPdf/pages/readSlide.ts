@@ -22,7 +22,8 @@ export interface SlideContent {
 
 async function toSlide(
   page: PageContent,
-  document: PdfDocument): Promise<SlideContent> {
+  document: PdfDocument,
+): Promise<SlideContent> {
   const { size, lines, images } = page;
   const raster = await renderPage(document, page.pageIndex, {
     pixelsPerPoint: Infinity,
@@ -40,6 +41,12 @@ async function toSlide(
   return { size, background, textBoxes: findTextBoxes(page) };
 }
 
-export function readSlide(document: PdfDocument, pageIndex: number, context: TaskContext): Promise<ConvertedPage<SlideContent>> {
-  return convertPage(document, pageIndex, context, (page) => toSlide(page, document));
+export function readSlide(
+  document: PdfDocument,
+  pageIndex: number,
+  context: TaskContext,
+): Promise<ConvertedPage<SlideContent>> {
+  return convertPage(document, pageIndex, context, (page) =>
+    toSlide(page, document),
+  );
 }

@@ -12,16 +12,36 @@ import { encodePicture } from "./encodePicture";
 const MAX_SIDE_PIXELS = 16_383;
 const WEBP_QUALITY = 0.85;
 
-export async function writePageImage(document: PdfDocument, pageIndex: number, context: TaskContext, { format, dpi }: { format: PageImageFormat; dpi: number }): Promise<OperationOutput> {
+export async function writePageImage(
+  document: PdfDocument,
+  pageIndex: number,
+  context: TaskContext,
+  { format, dpi }: { format: PageImageFormat; dpi: number },
+): Promise<OperationOutput> {
   document.trimMemory();
   const { width, height } = document.getPageSize(pageIndex);
   const raster = await renderPage(document, pageIndex, {
-    pixelsPerPoint: Math.min(dpi / POINTS_PER_INCH, MAX_SIDE_PIXELS / Math.max(width, height)),
+    pixelsPerPoint: Math.min(
+      dpi / POINTS_PER_INCH,
+      MAX_SIDE_PIXELS / Math.max(width, height),
+    ),
     maxPixelCount: MAX_CANVAS_PIXELS,
   });
-  const { bytes, extension } = await encodePicture(raster, format === "jpg" ? "jpg" : "png");
+  const { bytes, extension } = await encodePicture(
+    raster,
+    format === "jpg" ? "jpg" : "png",
+  );
   let file = await context.writeFile(bytes, extension);
   // WebKit cannot encode WEBP.
-  if (format === "webp") file = await context.callHost("convertImage", { file, format, quality: WEBP_QUALITY });
-  return { file, extension: format, label: formatOrdinal(pageIndex, document.pageCount) };
+  if (format === "webp")
+    file = await context.callHost("convertImage", {
+      file,
+      format,
+      quality: WEBP_QUALITY,
+    });
+  return {
+    file,
+    extension: format,
+    label: formatOrdinal(pageIndex, document.pageCount),
+  };
 }

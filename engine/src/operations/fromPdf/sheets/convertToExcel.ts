@@ -25,7 +25,10 @@ const TEXT_FORMAT = "@";
 
 function toSheetCell(cell: Cell, decimalMark: DecimalMark): SheetCell {
   const text = getCellText(cell);
-  const style = text === "" ? null : getMainStyle(ensureLegible(cell.spans, cell.fillColor));
+  const style =
+    text === ""
+      ? null
+      : getMainStyle(ensureLegible(cell.spans, cell.fillColor));
   const appearance = {
     align: cell.alignment,
     alignVertical: "top",

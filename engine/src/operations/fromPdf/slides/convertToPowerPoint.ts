@@ -100,7 +100,9 @@ export async function convertToPowerPoint(
   { pageRanges }: PageOptions,
   context: OperationContext,
 ): Promise<ExtractionReport> {
-  const { results: slides, report } = collectResults(await mapPages("readSlide", undefined, input, pageRanges, context));
+  const { results: slides, report } = collectResults(
+    await mapPages("readSlide", undefined, input, pageRanges, context),
+  );
   const presentation = Object.assign(new PptxGenJS(), {
     title: getTitle(input),
     subject: "",

@@ -10,7 +10,9 @@ export function repackPresentation(bytes: Uint8Array): Uint8Array {
     if (path.endsWith("/")) continue;
     parts[path] = path.startsWith("ppt/media/")
       ? [content, { level: 0 }]
-      : strToU8(strFromU8(content).replace(REPEATED_PARAGRAPH_PROPERTIES, "</a:r>"));
+      : strToU8(
+          strFromU8(content).replace(REPEATED_PARAGRAPH_PROPERTIES, "</a:r>"),
+        );
   }
   return zipSync(parts, { level: 1 });
 }

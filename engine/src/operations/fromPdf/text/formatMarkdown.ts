@@ -40,19 +40,25 @@ function formatSpans(spans: readonly Span[]): string {
       getEmphasis(first.style) === getEmphasis(second.style),
   );
   const texts = runs.map((run) => escapeInline(getText(run)));
-  const touchesNext = (index: number): boolean => /\S$/.test(texts[index] ?? "") && /^\S/.test(texts[index + 1] ?? "");
+  const touchesNext = (index: number): boolean =>
+    /\S$/.test(texts[index] ?? "") && /^\S/.test(texts[index + 1] ?? "");
   return runs
     .map((run, index) => {
       const { style } = run[0];
       const emphasis = getEmphasis(style);
-      const text = texts[index]!.replace(touchesNext(index - 1) || touchesNext(index) ? ALPHANUMERIC_PART : TRIMMED_PART,
+      const text = texts[index]!.replace(
+        touchesNext(index - 1) || touchesNext(index)
+          ? ALPHANUMERIC_PART
+          : TRIMMED_PART,
         `${emphasis}$&${emphasis}`,
       );
       const url = style.url?.replace(
         UNSAFE_URL_CHARACTERS,
         (character) => `%${character.charCodeAt(0).toString(16)}`,
       );
-      return url ? text.replace(TRIMMED_PART, (label) => `[${label}](${url})`) : text;
+      return url
+        ? text.replace(TRIMMED_PART, (label) => `[${label}](${url})`)
+        : text;
     })
     .join("");
 }

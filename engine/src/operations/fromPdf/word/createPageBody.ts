@@ -2,7 +2,11 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import { Table, TableBorders, TableCell, TableRow, type Paragraph } from "docx";
 import { splitBands, splitColumns } from "../../../structure/bands";
 import { getBodyBlocks, type Block } from "../../../structure/DocumentModel";
-import { getBounds, getLength, toIntervals } from "../../../structure/intervals";
+import {
+  getBounds,
+  getLength,
+  toIntervals,
+} from "../../../structure/intervals";
 import { toTwips } from "../units";
 import { createBlock, createSpacer, type Container } from "./createBlock";
 import { createBackdrop } from "./createPicture";
@@ -15,50 +19,113 @@ const GAPS = { afterBreak: 8, max: 96 };
 /** A taller band, as a share of the page, is running text in columns, which must be free to flow. */
 const MAX_BAND_HEIGHT_SHARE = 0.3;
 
-function measureGap(above: Rect | undefined, { y }: Rect, page: PlannedPage): number {
-  if (!above) return page.startsNewPage ? Math.max(0, y - page.textArea.y) : GAPS.afterBreak;
+function measureGap(
+  above: Rect | undefined,
+  { y }: Rect,
+  page: PlannedPage,
+): number {
+  if (!above)
+    return page.startsNewPage
+      ? Math.max(0, y - page.textArea.y)
+      : GAPS.afterBreak;
   if (y < above.y) return GAPS.afterBreak;
-  return Math.min(Math.max(0, y - above.y - above.h), page.backdrop ? Infinity : GAPS.max);
+  return Math.min(
+    Math.max(0, y - above.y - above.h),
+    page.backdrop ? Infinity : GAPS.max,
+  );
 }
 
-function createStack(blocks: readonly Block[], above: Rect | undefined, container: Container): (Paragraph | Table)[] {
-  return blocks.flatMap((block, index) => createBlock(block, measureGap(blocks[index - 1]?.rect ?? above, block.rect, container.page), container));
+function createStack(
+  blocks: readonly Block[],
+  above: Rect | undefined,
+  container: Container,
+): (Paragraph | Table)[] {
+  return blocks.flatMap((block, index) =>
+    createBlock(
+      block,
+      measureGap(blocks[index - 1]?.rect ?? above, block.rect, container.page),
+      container,
+    ),
+  );
 }
 
 /** Keeps blocks side by side, as two addresses are, in a table without borders. */
-function createSideBySide(columns: readonly Block[][], top: number, container: Container): Table {
+function createSideBySide(
+  columns: readonly Block[][],
+  top: number,
+  container: Container,
+): Table {
   const rects = columns.map(getBounds);
-  const gapCenters = rects.slice(1).map(({ x }, index) => (rects[index]!.x + rects[index]!.w + x) / 2);
+  const gapCenters = rects
+    .slice(1)
+    .map(({ x }, index) => (rects[index]!.x + rects[index]!.w + x) / 2);
   const cells = toIntervals([container.start, ...gapCenters, container.end]);
   const children = cells.map(
-    (cell, index) => new TableCell({ children: createStack(columns[index]!, { x: 0, y: top, w: 0, h: 0 }, { ...container, ...cell }) }),
+    (cell, index) =>
+      new TableCell({
+        children: createStack(
+          columns[index]!,
+          { x: 0, y: top, w: 0, h: 0 },
+          { ...container, ...cell },
+        ),
+      }),
   );
   return new Table({
-    ...getFixedLayout(cells.map((cell) => toTwips(Math.max(1, getLength(cell))))),
+    ...getFixedLayout(
+      cells.map((cell) => toTwips(Math.max(1, getLength(cell)))),
+    ),
     rows: [new TableRow({ children })],
     borders: TableBorders.NONE,
     margins: { left: 0, right: 0 },
   });
 }
 
-function createBand(band: readonly Block[], above: Rect | undefined, container: Container): (Paragraph | Table)[] {
+function createBand(
+  band: readonly Block[],
+  above: Rect | undefined,
+  container: Container,
+): (Paragraph | Table)[] {
   const [columns, bounds] = [splitColumns(band), getBounds(band)];
-  const isSideBySide = columns.length > 1 && bounds.h <= MAX_BAND_HEIGHT_SHARE * container.page.size.height && band.every(({ kind }) => kind !== "table");
+  const isSideBySide =
+    columns.length > 1 &&
+    bounds.h <= MAX_BAND_HEIGHT_SHARE * container.page.size.height &&
+    band.every(({ kind }) => kind !== "table");
   return isSideBySide
-    ? [createSpacer(measureGap(above, bounds, container.page)), createSideBySide(columns, bounds.y, container)]
+    ? [
+        createSpacer(measureGap(above, bounds, container.page)),
+        createSideBySide(columns, bounds.y, container),
+      ]
     : createStack(band, above, container);
 }
 
-export function createPageBody(page: PlannedPage, hasPageBreak: boolean, numbering: ListNumbering): (Paragraph | Table)[] {
+export function createPageBody(
+  page: PlannedPage,
+  hasPageBreak: boolean,
+  numbering: ListNumbering,
+): (Paragraph | Table)[] {
   const { frame, textArea, backdrop } = page;
-  const container = { page, numbering, start: frame.start, end: frame.start + textArea.w };
-  const blocks = getBodyBlocks(page).filter((block) => block !== backdrop && block.kind !== "aside");
+  const container = {
+    page,
+    numbering,
+    start: frame.start,
+    end: frame.start + textArea.w,
+  };
+  const blocks = getBodyBlocks(page).filter(
+    (block) => block !== backdrop && block.kind !== "aside",
+  );
   const bands = frame.hasColumns ? [blocks] : splitBands(blocks);
   const bandRects = bands.map(getBounds);
-  const opening = createSpacer(0, { pageBreakBefore: hasPageBreak, children: backdrop && createBackdrop(backdrop) });
+  const opening = createSpacer(0, {
+    pageBreakBefore: hasPageBreak,
+    children: backdrop && createBackdrop(backdrop),
+  });
   return [
     ...(hasPageBreak || backdrop ? [opening] : []),
-    ...bands.flatMap((band, index) => createBand(band, bandRects[index - 1], container)),
-    ...page.blocks.filter(({ kind }) => kind === "aside").flatMap((aside) => createBlock(aside, 0, container)),
+    ...bands.flatMap((band, index) =>
+      createBand(band, bandRects[index - 1], container),
+    ),
+    ...page.blocks
+      .filter(({ kind }) => kind === "aside")
+      .flatMap((aside) => createBlock(aside, 0, container)),
   ];
 }

@@ -9,8 +9,7 @@ import type { Span, SpanStyle } from "../../../structure/PageContent";
 import { isRightToLeft } from "../../../structure/spans";
 import { toHalfPoints } from "../units";
 
-export function getRunProperties(
-  style: SpanStyle): IRunOptions {
+export function getRunProperties(style: SpanStyle): IRunOptions {
   return {
     font: style.fontFamily,
     size: toHalfPoints(style.fontSize),
@@ -30,8 +29,7 @@ function getRunContent(text: string): IRunOptions {
     : { text, rightToLeft: isRightToLeft(text) || undefined };
 }
 
-export function createRuns(
-  spans: readonly Span[]): ParagraphChild[] {
+export function createRuns(spans: readonly Span[]): ParagraphChild[] {
   return spans.flatMap(({ text, style }): ParagraphChild[] => {
     const properties = getRunProperties(style);
     const runs = text

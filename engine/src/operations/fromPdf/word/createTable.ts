@@ -8,12 +8,15 @@ import {
   TableLayoutType,
   TableRow,
   WidthType,
-  type ITableBordersOptions, type ITableOptions,
+  type ITableBordersOptions,
+  type ITableOptions,
 } from "docx";
 import type { Cell, Table } from "../../../structure/DocumentModel";
 import { getLength } from "../../../structure/intervals";
 import {
-  ensureLegible, getCellText, getMainStyle,
+  ensureLegible,
+  getCellText,
+  getMainStyle,
   isRightToLeft,
 } from "../../../structure/spans";
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
@@ -64,8 +67,14 @@ function createCell(
 }
 
 /** `columnWidths` are in twips. */
-export function getFixedLayout(columnWidths: number[]): Omit<ITableOptions, "rows"> {
-  return { columnWidths, width: { size: getSum(columnWidths), type: WidthType.DXA }, layout: TableLayoutType.FIXED };
+export function getFixedLayout(
+  columnWidths: number[],
+): Omit<ITableOptions, "rows"> {
+  return {
+    columnWidths,
+    width: { size: getSum(columnWidths), type: WidthType.DXA },
+    layout: TableLayoutType.FIXED,
+  };
 }
 
 /** `indent` and `maxWidth` are in points. */
@@ -103,7 +112,8 @@ export function createTable(
       }),
   );
   return new WordTable({
-    ...getFixedLayout(columnWidths), rows,
+    ...getFixedLayout(columnWidths),
+    rows,
     indent: {
       size: toTwips(Math.max(0, Math.min(indent, maxWidth - table.rect.w))),
       type: WidthType.DXA,

@@ -2,7 +2,11 @@ import { clamp } from "@sheaf/common/clamp";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/getMedian";
 import { groupConsecutive } from "@sheaf/common/groupConsecutive";
-import { getBodyBlocks, type ModelPage, type Picture } from "../../../structure/DocumentModel";
+import {
+  getBodyBlocks,
+  type ModelPage,
+  type Picture,
+} from "../../../structure/DocumentModel";
 import { containsCenter, coversMostOfPage } from "../../../structure/intervals";
 import { getMainStyle } from "../../../structure/spans";
 import {
@@ -69,16 +73,31 @@ function endsWithBreak({ size, bodyExtent }: ModelPage): boolean {
 function findBackdrop({ blocks, size }: ModelPage): Picture | undefined {
   return blocks
     .filter((block) => block.kind === "picture")
-    .find(({ rect }) => coversMostOfPage(rect, size) && blocks.some((other) => other.kind !== "picture" && containsCenter(rect, other.rect)));
+    .find(
+      ({ rect }) =>
+        coversMostOfPage(rect, size) &&
+        blocks.some(
+          (other) =>
+            other.kind !== "picture" && containsCenter(rect, other.rect),
+        ),
+    );
 }
 
 function startsChapter(page: ModelPage): boolean {
   const [first] = getBodyBlocks(page);
-  return first?.kind === "heading" && getMainStyle(first.spans).fontSize >= MIN_CHAPTER_TITLE_SIZE;
+  return (
+    first?.kind === "heading" &&
+    getMainStyle(first.spans).fontSize >= MIN_CHAPTER_TITLE_SIZE
+  );
 }
 
 function needsPageBreak(previous: ModelPage, page: ModelPage): boolean {
-  return !page.continuesTable && (endsWithBreak(previous) || startsChapter(page) || [previous, page].some(findBackdrop));
+  return (
+    !page.continuesTable &&
+    (endsWithBreak(previous) ||
+      startsChapter(page) ||
+      [previous, page].some(findBackdrop))
+  );
 }
 
 /** Starts a section wherever the paper, the header or the footer changes. */
@@ -89,13 +108,13 @@ export function planSections(pages: readonly ModelPage[]): Section[] {
     const textArea = measureTextArea(run);
     const plannedPages = run.map((page, index): PlannedPage => {
       const previous = run[index - 1];
-      const startsNewPage =
-        !previous || needsPageBreak(previous, page);
+      const startsNewPage = !previous || needsPageBreak(previous, page);
       return {
         ...page,
         startsNewPage,
         textArea,
-        backdrop: findBackdrop(page), runningText: readRunningText(run, index),
+        backdrop: findBackdrop(page),
+        runningText: readRunningText(run, index),
       };
     });
     return groupConsecutive(plannedPages, (previous, page) =>

@@ -1,0 +1,34 @@
+import { detectDecimalMark, parseNumber } from "./parseNumber";
+
+test.each([
+  ["1,250.50", ".", 1250.5, "#,##0.00"],
+  ["$ (1,200)", ".", -1200, '"$"#,##0;("$"#,##0)'],
+  ["5.9%", ".", 0.059, "0.0%"],
+  ["△747", ".", -747, "0"],
+  ["12.50-", ".", -12.5, "0.00"],
+  ["1,23,456", ".", 123456, "#,##0"],
+  ["1.250,50 €", ",", 1250.5, '#,##0.00" €"'],
+  ["1 234 567,8", ",", 1234567.8, "#,##0.0"],
+])("%s with decimal mark %s is %d", (text, decimalMark, value, format) => {
+  expect(parseNumber(text, decimalMark)).toEqual({ value, format });
+});
+
+test.each([
+  "007",
+  "+34600123456",
+  "600 123 456",
+  "4111111111111111",
+  "1-10",
+  "1.2.3",
+  "03/01",
+  "1e5",
+  "1)",
+  "",
+])('"%s" stays text', (text) => {
+  expect(parseNumber(text, ".")).toBeNull();
+});
+
+test("unambiguous amounts decide the decimal mark of ambiguous ones", () => {
+  expect(detectDecimalMark(["1.234", "12,50"])).toBe(",");
+  expect(detectDecimalMark(["1.234", "12.50"])).toBe(".");
+});

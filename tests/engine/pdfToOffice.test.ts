@@ -1,0 +1,143 @@
+import { unzipSync } from "fflate";
+import { rgb } from "pdf-lib";
+import { createNumberedPdf, createPdf } from "../support/createPdf";
+import { isRed } from "../support/createPictures";
+import { expect, test } from "../support/engineTest";
+import {
+  createArticle,
+  findElements,
+  LETTER,
+  PARAGRAPH,
+  readOfficeParts,
+  stripTags,
+} from "../support/fromPdfFixtures";
+import { decodeImage, findPixelBounds } from "../support/pixels";
+
+const EMUS_PER_POINT = 12_700;
+
+async function convertToWord(runTool, pdf) {
+  const parts = readOfficeParts(
+    (await runTool("pdf-to-word", [await pdf])).bytes,
+  );
+  const body = parts["word/document.xml"];
+  const findParagraph = (text) =>
+    findElements(body, "w:p").find((xml) => stripTags(xml) === text);
+  return { parts, body, findParagraph };
+}
+
+test("Word gets a heading, flowing paragraphs, a list, a table and a picture", async ({
+  runTool,
+}) => {
+  const { body, findParagraph } = await convertToWord(runTool, createArticle());
+
+  expect(findParagraph("Harbour dues")).toContain('w:val="Heading1"');
+  expect(findParagraph(PARAGRAPH)).not.toContain("<w:br");
+  expect(findParagraph("Show your papers")).toContain("<w:numPr>");
+  expect(findElements(body, "w:tc").map(stripTags)).toEqual([
+    "Berth",
+    "Fee",
+    "North quay",
+    "1,250.50",
+  ]);
+  expect(body).toMatch(/<\/w:tbl>.*<wp:inline/s);
+});
+
+test("Word keeps bold, italic, size and colour", async ({ runTool }) => {
+  const { findParagraph } = await convertToWord(runTool, createArticle());
+
+  for (const property of [
+    "<w:b/>",
+    "<w:i/>",
+    '<w:sz w:val="24"/>',
+    '<w:color w:val="ff0000"/>',
+  ])
+    expect(findParagraph("Pay on arrival.")).toContain(property);
+});
+
+test("white text stays visible in Word without its dark banner", async ({
+  runTool,
+}) => {
+  const pdf = createPdf((document, font) => {
+    const page = document.addPage(LETTER);
+    page.drawRectangle({ x: 0, y: 600, width: 612, height: 60 });
+    page.drawText("Welcome", { x: 72, y: 620, font, color: rgb(1, 1, 1) });
+  });
+
+  const { findParagraph } = await convertToWord(runTool, pdf);
+
+  expect(findParagraph("Welcome")).toContain('<w:color w:val="000000"/>');
+});
+
+test("a running footer becomes Word's footer, with a page number field", async ({
+  runTool,
+}) => {
+  const pdf = createPdf((document, font) => {
+    ["Tides", "Winds", "Lights"].forEach((text, index) => {
+      const page = document.addPage(LETTER);
+      page.drawText(text, { x: 72, y: 500, size: 11, font });
+      page.drawText(`Page ${index + 1} of 3`, { x: 72, y: 40, size: 9, font });
+    });
+  });
+
+  const { parts, body } = await convertToWord(runTool, pdf);
+
+  expect(stripTags(body)).toBe("TidesWindsLights");
+  expect(findElements(body, "w:sectPr")).toHaveLength(1);
+  expect(stripTags(parts["word/footer1.xml"])).toBe("Page PAGE of 3");
+});
+
+test("two addresses stay side by side in Word", async ({ runTool }) => {
+  const pdf = createPdf((document, font) => {
+    const page = document.addPage(LETTER);
+    const options = { y: 600, size: 11, lineHeight: 14, font };
+    page.drawText("Ana Ruiz\nMill Lane\nCork", { ...options, x: 72 });
+    page.drawText("Port Office\nQuay Street\nGalway", { ...options, x: 400 });
+  });
+
+  const { body } = await convertToWord(runTool, pdf);
+
+  expect(
+    findElements(body, "w:tc").map((cell) =>
+      findElements(cell, "w:p").map(stripTags),
+    ),
+  ).toEqual([
+    ["Ana Ruiz", "Mill Lane", "Cork"],
+    ["Port Office", "Quay Street", "Galway"],
+  ]);
+});
+
+test("PowerPoint has one slide per page, with its text in position", async ({
+  runTool,
+}) => {
+  const { bytes } = await runTool("pdf-to-powerpoint", [
+    await createNumberedPdf("Page ", 2),
+  ]);
+
+  const slides = Object.entries(readOfficeParts(bytes))
+    .filter(([path]) => /slides\/slide\d+\.xml$/.test(path))
+    .map(([, xml]) => xml);
+  const [, x, y] = /<a:off x="(\d+)" y="(\d+)"/.exec(
+    findElements(slides[1], "p:sp")[0],
+  );
+  expect(slides.map((xml) => findElements(xml, "a:t").map(stripTags))).toEqual([
+    ["Page 1"],
+    ["Page 2"],
+  ]);
+  expect(x / EMUS_PER_POINT).toBeCloseTo(72, 0);
+  expect(y / EMUS_PER_POINT).toBeCloseTo(66, 0);
+});
+
+test("a slide's background has the page's graphics and none of its text", async ({
+  runTool,
+}) => {
+  const { bytes } = await runTool("pdf-to-powerpoint", [await createArticle()]);
+
+  const [, picture] = Object.entries(unzipSync(bytes)).find(([path]) =>
+    path.startsWith("ppt/media/"),
+  );
+  const background = await decodeImage(picture);
+  // The red line of text lies above the picture's red corner.
+  expect(
+    (findPixelBounds(background, isRed).y * 792) / background.height,
+  ).toBeCloseTo(372, -1);
+});

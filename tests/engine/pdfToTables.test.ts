@@ -1,0 +1,135 @@
+import Papa from "papaparse";
+import { degrees } from "pdf-lib";
+import { createPdf } from "../support/createPdf";
+import { expect, test } from "../support/engineTest";
+import {
+  createLinesPdf,
+  createTablePdf,
+  drawTable,
+  findElements,
+  LETTER,
+  readOfficeParts,
+  stripTags,
+} from "../support/fromPdfFixtures";
+
+const HEADER = ["Date", "Details", "Paid out", "Paid in"];
+const FUEL = ["03/01", "Fuel", "40.00", ""];
+const REFUND = ["04/01", "Refund", "", "12.00"];
+const ROPE = ["05/01", "Rope", "8.50", ""];
+const PAINT = ["06/01", "Paint", "19.90", ""];
+
+async function convertToRows(runTool, pdf) {
+  const { bytes } = await runTool("pdf-to-csv", [await pdf]);
+  return Papa.parse(bytes.toString().trimEnd(), { delimiter: "," }).data;
+}
+
+async function convertToSheet(runTool, rows) {
+  const parts = readOfficeParts(
+    (await runTool("pdf-to-excel", [await createTablePdf([rows])])).bytes,
+  );
+  const sheet = parts["xl/worksheets/sheet1.xml"];
+  const strings = findElements(parts["xl/sharedStrings.xml"] ?? "", "si").map(
+    stripTags,
+  );
+  const values = findElements(sheet, "c").map((cell) =>
+    cell.includes('t="s"') ? strings[stripTags(cell)] : Number(stripTags(cell)),
+  );
+  return { sheet, values };
+}
+
+for (const [kind, isRuled] of [
+  ["a ruled", true],
+  ["an unruled", false],
+]) {
+  test(`${kind} table keeps a wrapped cell in one row, and its empty cells`, async ({
+    runTool,
+  }) => {
+    const rows = [
+      HEADER,
+      ["02/01", "Card payment\nHarbour Cafe", "6.20", ""],
+      REFUND,
+      ROPE,
+    ];
+
+    expect(
+      await convertToRows(runTool, createTablePdf([rows], { isRuled })),
+    ).toEqual(rows);
+  });
+
+  test(`${kind} table continues across pages, with or without its header`, async ({
+    runTool,
+  }) => {
+    const pdf = createTablePdf(
+      [[HEADER, FUEL, REFUND], [HEADER, REFUND, FUEL], [ROPE, PAINT], [FUEL]],
+      { isRuled },
+    );
+
+    expect(await convertToRows(runTool, pdf)).toEqual([
+      HEADER,
+      FUEL,
+      REFUND,
+      REFUND,
+      FUEL,
+      ROPE,
+      PAINT,
+      FUEL,
+    ]);
+  });
+}
+
+test("a table on a rotated page is read upright", async ({ runTool }) => {
+  const pdf = createPdf((document, font) => {
+    const page = document.addPage(LETTER);
+    drawTable(page, font, [HEADER, FUEL]);
+    page.setRotation(degrees(90));
+  });
+
+  expect(await convertToRows(runTool, pdf)).toEqual([HEADER, FUEL]);
+});
+
+test("CSV neutralizes formulas and leaves signed numbers alone", async ({
+  runTool,
+}) => {
+  const pdf = createTablePdf([
+    [
+      ["=1+1", "@SUM(A1)", "-2+3"],
+      ["-4.50", "+7%", "+A1"],
+    ],
+  ]);
+
+  expect(await convertToRows(runTool, pdf)).toEqual([
+    ["'=1+1", "'@SUM(A1)", "'-2+3"],
+    ["-4.50", "+7%", "'+A1"],
+  ]);
+});
+
+test("Excel stores amounts as numbers, and codes and formulas as text", async ({
+  runTool,
+}) => {
+  const { sheet, values } = await convertToSheet(runTool, [
+    ["1,250.50", "(30)", "12%"],
+    ["007", "=1+1", "4111111111111111"],
+  ]);
+
+  expect(values).toEqual([
+    1250.5,
+    -30,
+    0.12,
+    "007",
+    "=1+1",
+    "4111111111111111",
+  ]);
+  expect(sheet).not.toContain("<f>");
+});
+
+test("Excel merges a cell that spans columns", async ({ runTool }) => {
+  const { sheet } = await convertToSheet(runTool, [["January"], HEADER, FUEL]);
+
+  expect(sheet).toContain('<mergeCell ref="A1:D1"/>');
+});
+
+test("a file with no table fails with NO_TABLES_FOUND", async ({ runTool }) => {
+  await expect(
+    runTool("pdf-to-excel", [await createLinesPdf(["Only a note."])]),
+  ).rejects.toMatchObject({ code: "NO_TABLES_FOUND" });
+});
