@@ -11,7 +11,7 @@ import { sortInReadingOrder } from "../speech/sortInReadingOrder";
 import type { PageLayout } from "./analyzePage";
 import { splitBands } from "./bands";
 import type { Block, ListMarker, ModelPage, PageFrame } from "./DocumentModel";
-import { getBounds, getYInterval } from "./intervals";
+import { getBounds, getVerticalGap, getYInterval } from "./intervals";
 import { collectVocabulary } from "./joinLines";
 import { measureFrame } from "./measureFormat";
 import { findParagraphs } from "./paragraphs";
@@ -51,8 +51,14 @@ function createDrafts(layouts: readonly PageLayout[]): PageDraft[] {
     const nearbyPages = NEARBY_PAGE_OFFSETS.flatMap(
       (offset) => pages[index + offset] ?? [],
     );
-    const runningLines = findRunningText(page, nearbyPages).filter((line) =>
-      isInMargin(line, page),
+    // A row that a table leaves on the next page can look like a header with a page number.
+    const previousTables = layouts[index - 1]?.tables ?? [];
+    const runningLines = findRunningText(page, nearbyPages).filter(
+      (line) =>
+        isInMargin(line, page) &&
+        previousTables.every(
+          ({ rect }) => getVerticalGap(rect, line.rect) > -line.rect.h / 2,
+        ),
     );
     const bodyLines = sortInReadingOrder(
       page.lines.filter((line) => !runningLines.includes(line)),

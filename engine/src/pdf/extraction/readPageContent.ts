@@ -4,7 +4,12 @@ import { getMainAngle, isSlanted } from "../../structure/angles";
 import type { PageContent } from "../../structure/PageContent";
 import { toWordLines } from "../../structure/toWordLines";
 import { readLinks } from "../navigation/readPageLinks";
-import { getObjectMatrix, TEXT_OBJECT, type PageObject } from "../pageObjects";
+import {
+  getObjectMatrix,
+  listTextPointers,
+  TEXT_OBJECT,
+  type PageObject,
+} from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { isScannedPage } from "../text/isScannedPage";
 import { readStyledText } from "../text/readPageText";
@@ -50,18 +55,30 @@ function hasContentAnnotations(
   });
 }
 
+/** PDFium skips a lone character that its font cannot draw, as in some Chinese OCR layers. */
+function hasUnreadText({ runtime, page, characterCount }: TextPage): boolean {
+  return (
+    listTextPointers({ runtime, pointer: page }).length > 2 * characterCount
+  );
+}
+
 function readLoadedPage(
   document: PdfDocument,
   pageIndex: number,
   textPage: TextPage,
 ): SourcePage {
   const links = readLinks(document, textPage).filter((link) => "url" in link);
+  const lines = toWordLines(readStyledText(textPage), links);
+  const hasBrokenLayer =
+    lines.some(({ isRecognized }) => isRecognized) && hasUnreadText(textPage);
   return {
     ...readPageGraphics(document, textPage),
     pageIndex,
     size: getDisplayedSize(textPage.geometry),
-    lines: toWordLines(readStyledText(textPage), links),
-    mayBeScanned: isScannedPage(textPage),
+    lines: lines.filter(
+      ({ isRecognized }) => !(hasBrokenLayer && isRecognized),
+    ),
+    mayBeScanned: hasBrokenLayer || isScannedPage(textPage),
   };
 }
 

@@ -77,7 +77,7 @@ function isTabular(grid: Grid, columnCount: number): boolean {
   );
   const hasRecords =
     occupiedCounts.filter((count) => count > 1).length > 1 ||
-    occupiedCounts[0] === columnCount;
+    (occupiedCounts[0] ?? 0) > columnCount / 2;
   return (
     hasRecords &&
     getMedian(cellCounts) * MAX_TYPICAL_COLUMN_SPAN >= columnCount &&

@@ -9,6 +9,7 @@ import {
 } from "../DocumentModel";
 import { findIntervalIndex, getMidpoint, type Interval } from "../intervals";
 import { getCellText, getMainStyle, getText } from "../spans";
+import { isNumeric } from "./textRows";
 
 const MAX_HEADER_ROW_COUNT = 4;
 const EMPTY_CELL: Cell = {
@@ -126,7 +127,12 @@ function toContinuedRow(
     const { alignment } = table.rows.at(-1)?.[index] ?? EMPTY_CELL;
     return { ...EMPTY_CELL, alignment, spans: text ? [{ text, style }] : [] };
   });
-  return texts.length === indexes.length ? [row] : null;
+  const continuesNumbers = row.some(
+    ({ spans: cellSpans }, index) =>
+      cellSpans.some(isNumeric) &&
+      table.rows.at(-1)?.[index]?.spans.some(isNumeric),
+  );
+  return continuesNumbers && texts.length === indexes.length ? [row] : null;
 }
 
 function findContinuation(

@@ -14,7 +14,7 @@ export interface TextRow {
   rect: Rect;
 }
 
-export function isNumeric({ text }: Phrase): boolean {
+export function isNumeric({ text }: { text: string }): boolean {
   return NUMERIC_TEXT.test(text);
 }
 
