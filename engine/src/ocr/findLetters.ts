@@ -18,7 +18,7 @@ export interface Letters {
   letterSize: number;
 }
 
-export function getLongerSide({ w, h }: Rect): number {
+function getLongerSide({ w, h }: Rect): number {
   return Math.max(w, h);
 }
 

@@ -24,7 +24,7 @@ const MIN_LONG_SIDE_PIXELS = 2000;
 const MAX_PIXEL_COUNT = 9_000_000;
 const MAX_LAYER_SIZE_RATIO = 2;
 
-export interface PageRecognition extends Recognition {
+interface PageRecognition extends Recognition {
   pageIndex: number;
 }
 

@@ -17,7 +17,7 @@ const FPDF_ANNOT = 0x1;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const EPDF_RENDER_WIDGETS = 0x8000;
 
-export interface RasterizeOptions {
+interface RasterizeOptions {
   pixelsPerPoint: number;
   /** `pixelsPerPoint` is reduced until the raster fits. */
   maxPixelCount: number;
