@@ -45,11 +45,26 @@ function ensureDictionary(owner: Dictionary, key: string): Dictionary {
   return owner.getDictionary(key)!;
 }
 
+/** Whether every object that a page names exists, in which case its content need not be read. */
+function isComplete(page: Dictionary, streams: readonly PdfValue[]): boolean {
+  const resources = page.getDictionary("Resources");
+  if (!resources) return false;
+  const named = ["Font", "XObject"]
+    .filter((category) => resources.has(category))
+    .flatMap((category) => [
+      ...(resources.getDictionary(category)?.values() ?? [null]),
+    ]);
+  return [...streams, ...named].every(
+    (value) => resolveValue(value) !== null && value !== SUBSTITUTE_FONT,
+  );
+}
+
 /** Makes a page independent of its old tree, and replaces the fonts that it has lost. */
 export function restorePage(page: Dictionary): PageCondition {
   copyInheritedEntries(page);
   const contents = page.get("Contents") ? [page.get("Contents")!] : [];
   const streams = contents.flatMap((value) => resolveValue(value));
+  if (isComplete(page, streams)) return "intact";
   const parts = streams.map(tryDecodeStream).filter((part) => part !== null);
   if (parts.length === 0) return streams.length > 0 ? "lost" : "intact";
 
