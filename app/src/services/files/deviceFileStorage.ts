@@ -34,12 +34,20 @@ export function createDeviceFileStorage(): FileStorage {
     async copyFile(sourceUri, targetUri) {
       const source = new File(sourceUri);
       validateFreeSpace(source.size ?? 0);
-      await source.copy(new File(targetUri), { overwrite: true });
+      // File.copy writes 0 bytes from an Android provider that streams through a pipe.
+      if (sourceUri.startsWith("content:"))
+        await LegacyFileSystem.copyAsync({ from: sourceUri, to: targetUri });
+      else await source.copy(new File(targetUri), { overwrite: true });
     },
     moveFile: (sourceUri, targetUri) =>
       new File(sourceUri).move(new File(targetUri), { overwrite: true }),
-    deleteEntry: (uri) =>
-      LegacyFileSystem.deleteAsync(uri, { idempotent: true }),
+    async deleteEntry(uri) {
+      const { exists, isDirectory } = Paths.info(uri);
+      if (isDirectory)
+        await LegacyFileSystem.deleteAsync(uri, { idempotent: true });
+      // On iOS deleteAsync rejects a file in tmp, where the document picker puts its copies.
+      else if (exists) new File(uri).delete();
+    },
     readBase64: (uri, position, length) =>
       LegacyFileSystem.readAsStringAsync(uri, {
         encoding: "base64",
