@@ -3,6 +3,8 @@ import type { FileStorage } from "../files/FileStorage";
 import type { FilePart, Upload } from "./createHttpServices";
 
 const WRITE_CHUNK_BYTES = 1024 * 1024;
+// Longer than any caller waits. By default iOS fails a request that is idle for 60 seconds.
+const NATIVE_TIMEOUT_MS = 600_000;
 
 function sendForm(
   { url, acceptedType, signal, output }: Upload,
@@ -16,6 +18,7 @@ function sendForm(
     request.open("POST", url);
     request.setRequestHeader("Accept", acceptedType);
     request.responseType = "blob";
+    request.timeout = NATIVE_TIMEOUT_MS;
     request.upload.onprogress = ({ loaded, total }) =>
       output.onUploadProgress(loaded, total);
     request.onload = () => resolve(request);
