@@ -15,6 +15,7 @@ import {
   type PageContentProps,
 } from "../../../common/pageCanvas/CanvasPage";
 import { toCanvasPoint } from "../../../common/pageCanvas/viewport";
+import { usePageObjects } from "../hooks/usePageObjects";
 import { useEditor, useEditorState } from "../state/Editor";
 import { getSelectedObject } from "../state/editorStore";
 import { ObjectFrame } from "./ObjectFrame";
@@ -25,12 +26,16 @@ const HEIGHT = 84;
 const FINGER_CLEARANCE = 44;
 const EDGE_MARGIN = 4;
 const MAGNIFICATION = 2;
+/** Mounting a second copy of more objects would stall the start of a drag. */
+const MAX_MAGNIFIED_OBJECT_COUNT = 80;
 
 function Lens(props: PageContentProps & { pageIndex: number }): ReactElement {
   const styles = useStyles();
   const object = useEditorState(getSelectedObject);
   const { liveEdit, canvas } = useEditor();
   const { motion } = canvas;
+  const showsObjects =
+    usePageObjects(props.pageIndex).length <= MAX_MAGNIFIED_OBJECT_COUNT;
   const focus = useDerivedValue(() => {
     const edit = liveEdit.get();
     return (
@@ -76,7 +81,12 @@ function Lens(props: PageContentProps & { pageIndex: number }): ReactElement {
   return (
     <Animated.View aria-hidden testID="loupe" style={[styles.lens, position]}>
       <Animated.View style={[StyleSheet.absoluteFill, magnification]}>
-        <CanvasPage {...props} />
+        <CanvasPage
+          {...props}
+          renderLayerContent={
+            showsObjects ? props.renderLayerContent : undefined
+          }
+        />
         <ObjectFrame object={object} />
       </Animated.View>
       <View style={styles.rim} />
