@@ -5,6 +5,7 @@ import reactNative from "eslint-plugin-react-native";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
+import { phoneRuntimeConfigs } from "./dev/lint/phoneRuntimeConfigs.js";
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "tests/**"];
 const WORKSPACES = ["app", "dev", "engine", "server"];
@@ -100,5 +101,6 @@ export default defineConfig([
     files: ["{app,common,engine}/src/**"],
     rules: { "no-console": "error" },
   },
+  phoneRuntimeConfigs.map((config) => ({ ...config, ignores: TEST_FILES })),
   ...["app", "common", "engine", "server"].map(restrictImports),
 ]);
