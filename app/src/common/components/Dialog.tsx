@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { createStylesHook } from "../../app/theme/theme";
 import { RADII, SCREEN_MARGIN } from "../../app/theme/tokens";
 import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
+
+const MAX_WIDTH = 420;
 
 interface DialogProps {
   title: string;
@@ -39,13 +41,18 @@ export function DialogPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  // On iOS, Paper applies maxWidth to an inner layer and paints the outer one too.
+  const width = Math.min(
+    useWindowDimensions().width - 2 * SCREEN_MARGIN,
+    MAX_WIDTH,
+  );
   return (
     <Modal
       visible
       onDismiss={onClose}
       overlayAccessibilityLabel={t("common.close")}
-      style={[styles.overlay, { paddingBottom: keyboardHeight }]}
-      contentContainerStyle={styles.panel}
+      style={{ paddingBottom: keyboardHeight }}
+      contentContainerStyle={[styles.panel, { width }]}
     >
       <ScrollView
         role="dialog"
@@ -75,11 +82,10 @@ export function DialogPanel({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  overlay: { paddingHorizontal: SCREEN_MARGIN },
   panel: {
-    width: "100%",
-    maxWidth: 420,
-    maxHeight: "96%",
+    flexShrink: 1,
+    maxHeight: "100%",
+    marginVertical: 8,
     alignSelf: "center",
     borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
