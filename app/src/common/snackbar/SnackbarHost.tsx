@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Portal, Snackbar } from "react-native-paper";
 import { MAX_CONTENT_WIDTH, RADII } from "../../app/theme/tokens";
 import {
@@ -13,6 +14,7 @@ const DURATION_WITH_ACTION_MS = 7000;
 
 export function SnackbarHost(): ReactElement | null {
   const { message, messageCount, bottomOffset } = useSnackbarStore();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   if (!message) return null;
 
   // Paper also dismisses after the action, which may have shown the next message.
@@ -33,7 +35,10 @@ export function SnackbarHost(): ReactElement | null {
           }
         }
         onDismiss={dismissMessage}
-        wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
+        wrapperStyle={[
+          styles.wrapper,
+          { bottom: bottomOffset + keyboardHeight },
+        ]}
         style={styles.snackbar}
       >
         {message.text}
