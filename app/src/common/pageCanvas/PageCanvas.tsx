@@ -8,6 +8,7 @@ import {
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useAnimatedReaction } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import { useStore } from "zustand";
 import { createStylesHook } from "../../app/theme/theme";
@@ -53,6 +54,7 @@ export function PageCanvas({
   ...contentProps
 }: PageCanvasProps): ReactElement {
   const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
   const { canvas } = contentProps;
   const { motion, trackViewport } = canvas;
   const gesture = useCanvasGesture(canvas, {
@@ -78,7 +80,7 @@ export function PageCanvas({
   return (
     <View
       testID="page-canvas"
-      style={styles.canvas}
+      style={[styles.canvas, { marginLeft: left, marginRight: right }]}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })
       }

@@ -49,6 +49,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginTop: 10,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
+    // This gives the view a background drawable, without which Android also passes its taps to the canvas.
+    borderRadius: RADII.pill,
   },
   pill: {
     paddingHorizontal: 10,
