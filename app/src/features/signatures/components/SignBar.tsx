@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { Chip } from "../../../common/components/Chip";
 import { IconButton } from "../../../common/components/IconButton";
 import { ChipRow, FloatingPanel } from "../../editor/controls/FloatingBar";
@@ -41,6 +41,7 @@ export function SignBar(): ReactElement {
           horizontal
           alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
         >
           <ChipRow>
             {signatures.map((signature) => (
@@ -85,3 +86,5 @@ export function SignBar(): ReactElement {
     </FloatingPanel>
   );
 }
+
+const styles = StyleSheet.create({ scroller: { flexGrow: 0 } });
