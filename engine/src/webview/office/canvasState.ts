@@ -75,7 +75,15 @@ export function readTextPlacement(
   ...[text, x, y, maxWidth = Infinity]: Parameters<CanvasText["fillText"]>
 ): Omit<TextItem, "kind" | "bounds" | "clip" | keyof SolidPaint> {
   const isRightToLeft = context.direction === "rtl";
-  const width = Math.min(context.measureText(text).width, maxWidth);
+  const letterSpacing = parseFloat(context.letterSpacing) || 0;
+  // A WebKit without letterSpacing stores it as a plain property, which measureText ignores.
+  const unmeasuredWidth = Object.hasOwn(context, "letterSpacing")
+    ? letterSpacing * [...text].length
+    : 0;
+  const width = Math.min(
+    context.measureText(text).width + unmeasuredWidth,
+    maxWidth,
+  );
   const anchorRatio = {
     left: 0,
     center: 0.5,
@@ -92,7 +100,7 @@ export function readTextPlacement(
     cssFont,
     style: parseCanvasFont(cssFont),
     direction: isRightToLeft ? "rtl" : "ltr",
-    letterSpacing: parseFloat(context.letterSpacing) || 0,
+    letterSpacing,
     matrix: multiplyMatrices([1, 0, 0, 1, left, baseline], readMatrix(context)),
   };
 }
