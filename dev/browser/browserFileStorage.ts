@@ -87,6 +87,13 @@ export function createBrowserFileStorage(): FileStorage {
       encodeBase64((await readBlob(uri)).slice(position, position + length)),
     appendBase64: (uri, base64) =>
       writeBlob(uri, new Blob([blobs.get(uri) ?? "", decodeBase64(base64)])),
+    async appendRange(uri, sourceUri, position, length) {
+      const range = (await readBlob(sourceUri)).slice(
+        position,
+        position + length,
+      );
+      await writeBlob(uri, new Blob([await readBlob(uri), range]));
+    },
     readText: async (uri) => (await readBlob(uri)).text(),
     writeText: (uri, text) => writeBlob(uri, new Blob([text])),
     getImageUri(uri) {

@@ -21,6 +21,21 @@ async function getEntrySize(entryPath: string): Promise<number | null> {
   return sizes.reduce<number>((total, size) => total + (size ?? 0), 0);
 }
 
+async function readRange(
+  uri: string,
+  position: number,
+  length: number,
+): Promise<Buffer> {
+  const file = await fs.open(fileURLToPath(uri));
+  try {
+    const buffer = Buffer.allocUnsafe(length);
+    const { bytesRead } = await file.read(buffer, 0, length, position);
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await file.close();
+  }
+}
+
 /** A FileStorage whose sandbox is a directory on this computer. */
 export function createNodeFileStorage(sandboxDirectory: string): FileStorage {
   return {
@@ -50,23 +65,18 @@ export function createNodeFileStorage(sandboxDirectory: string): FileStorage {
       fs.rename(fileURLToPath(sourceUri), fileURLToPath(targetUri)),
     deleteEntry: (uri) =>
       fs.rm(fileURLToPath(uri), { recursive: true, force: true }),
-    async readBase64(uri, position, length) {
-      const file = await fs.open(fileURLToPath(uri));
-      try {
-        const { buffer, bytesRead } = await file.read(
-          Buffer.allocUnsafe(length),
-          0,
-          length,
-          position,
-        );
-        return buffer.toString("base64", 0, bytesRead);
-      } finally {
-        await file.close();
-      }
-    },
+    readBase64: async (uri, position, length) =>
+      (await readRange(uri, position, length)).toString("base64"),
     appendBase64: (uri, base64) =>
       fs
         .appendFile(fileURLToPath(uri), base64, "base64")
+        .catch(rethrowWriteError),
+    appendRange: async (uri, sourceUri, position, length) =>
+      fs
+        .appendFile(
+          fileURLToPath(uri),
+          await readRange(sourceUri, position, length),
+        )
         .catch(rethrowWriteError),
     readText: (uri) => fs.readFile(fileURLToPath(uri), "utf8"),
     writeText: (uri, text) =>

@@ -14,6 +14,12 @@ export interface FileHandle {
   sizeBytes: number;
 }
 
+export interface FileRange {
+  fileId: string;
+  position: number;
+  length: number;
+}
+
 export interface OperationRequest {
   toolId: ToolId;
   inputs: InputInfo[];
@@ -60,7 +66,7 @@ export interface PrintLayout extends Size {
 
 /** What the app calls on the engine page. */
 export interface EngineMethods {
-  /** Starts a worker ahead of its first use. */
+  /** Starts a worker ahead of its first use, and resolves when it is ready. */
   prepareWorker(params: { workerName: string }): void;
   runOperation(
     params: OperationRequest & { workerName: string },
@@ -78,13 +84,14 @@ export interface HostMethods {
   openAsset(params: { assetName: string }): FileHandle;
   /** Returns null unless the web view can read a file:// URL itself. */
   getFileUrl(params: { fileId: string }): string | null;
-  readChunk(params: { fileId: string; position: number; length: number }): {
-    base64: string;
-  };
+  readChunk(params: FileRange): { base64: string };
   createFile(params: { extension: FileExtension; base64: string }): {
     fileId: string;
   };
+  /** Appends to one file are written in call order, so a caller need not wait between them. */
   appendChunk(params: { fileId: string; base64: string }): void;
+  /** Appends part of another file, so that those bytes do not cross the bridge. */
+  appendRange(params: { fileId: string; range: FileRange }): void;
   /** Copies a file natively, so that its bytes do not cross the bridge. */
   copyFile(params: { file: FileHandle; extension: FileExtension }): FileHandle;
   /** Re-encodes a picture upright with the system's codecs: HEIC in, WEBP out. */

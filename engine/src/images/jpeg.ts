@@ -1,4 +1,5 @@
 import { concatBytes } from "../concatBytes";
+import { concatFileViews } from "../worker/fileParts";
 import { createDataView, readAscii } from "./binary";
 
 const MARKER_PREFIX = 0xff;
@@ -85,7 +86,7 @@ export function stripJpegMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
       segment.marker < FIRST_APPLICATION_MARKER ||
       COLOR_SIGNATURES.some((signature) => hasSignature(segment, signature)),
   );
-  return concatBytes([
+  return concatFileViews([
     bytes.subarray(0, 2),
     ...keptSegments.map((segment) => segment.bytes),
     Uint8Array.of(MARKER_PREFIX, END_OF_IMAGE),

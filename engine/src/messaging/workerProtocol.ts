@@ -1,7 +1,14 @@
-import type { FileHandle, HostMethods } from "@sheaf/common/bridge/protocol";
+import type {
+  FileHandle,
+  FileRange,
+  HostMethods,
+} from "@sheaf/common/bridge/protocol";
 
 /** The bytes in one bridge message. A multiple of 3, so base64 has no padding. */
 export const CHUNK_BYTES = 1.5 * 1024 * 1024;
+
+/** What one bridge message appends: bytes, or a range that the app copies from a file. */
+export type FilePart = ArrayBuffer | FileRange;
 
 export interface FunctionCall {
   functionName: string;
@@ -10,6 +17,8 @@ export interface FunctionCall {
 
 /** What the page calls on a worker. */
 export interface WorkerMethods {
+  /** Resolves once the worker has evaluated its script and finished preloading. */
+  waitUntilReady(params: null): void;
   runFunction(params: FunctionCall): unknown;
   /** Returns a cached file's bytes, so that they do not cross the bridge twice. */
   exportFileBytes(params: {
@@ -24,7 +33,7 @@ export interface PageMethods {
   loadAsset(params: { assetName: string }): ArrayBuffer;
   loadWasmModule(params: { assetName: string }): WebAssembly.Module;
   readFile(params: { file: FileHandle }): ArrayBuffer;
-  appendChunk(params: { fileId: string; buffer: ArrayBuffer }): void;
+  appendPart(params: { fileId: string; part: FilePart }): void;
   callHost(params: { method: keyof HostMethods; params: unknown }): unknown;
   callPageModule(params: FunctionCall & { bundleName: string }): unknown;
   callPoolWorker(params: FunctionCall & { bundleName: string }): unknown;

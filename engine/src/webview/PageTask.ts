@@ -1,4 +1,8 @@
-import type { FileHandle, HostMethods } from "@sheaf/common/bridge/protocol";
+import type {
+  FileHandle,
+  FileRange,
+  HostMethods,
+} from "@sheaf/common/bridge/protocol";
 import type { ParamsOf, ResultOf } from "@sheaf/common/bridge/RpcPeer";
 import type { FileExtension } from "@sheaf/common/mimeTypes";
 import { getTotalBytes } from "@sheaf/common/model/files";
@@ -22,7 +26,7 @@ export class PageTask {
   readonly preloadedFiles = new Map<string, ArrayBuffer | null>();
   private readonly abortController = new AbortController();
   private readonly pools = new Map<string, WorkerPool>();
-  private lastAppend: Promise<void> = Promise.resolve();
+  private lastEncoding: Promise<unknown> = Promise.resolve();
   private readByteCount = 0;
 
   constructor(
@@ -91,12 +95,22 @@ export class PageTask {
   }
 
   /** Concurrent calls are encoded in parallel and written in call order. */
-  appendChunk(fileId: string, content: Blob | ArrayBuffer): Promise<void> {
-    this.lastAppend = Promise.all([
+  async appendChunk(
+    fileId: string,
+    content: Blob | ArrayBuffer,
+  ): Promise<void> {
+    const encoding = Promise.all([
       encodeBase64(content),
-      this.lastAppend,
-    ]).then(([base64]) => this.callHost("appendChunk", { fileId, base64 }));
-    return this.lastAppend;
+      this.lastEncoding,
+    ]).then(([base64]) => base64);
+    this.lastEncoding = encoding;
+    await this.callHost("appendChunk", { fileId, base64: await encoding });
+  }
+
+  /** Keeps its position among concurrent calls of `appendChunk`. */
+  async appendRange(fileId: string, range: FileRange): Promise<void> {
+    await this.lastEncoding;
+    await this.callHost("appendRange", { fileId, range });
   }
 
   callPoolWorker(workerName: string, call: FunctionCall): Promise<unknown> {

@@ -2,13 +2,22 @@ export function getDataUrlPayload(dataUrl: string): string {
   return dataUrl.replace(/^[^,]*,?/, "");
 }
 
-export function encodeBase64(content: Blob | ArrayBuffer): Promise<string> {
+function readBlobAsBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(getDataUrlPayload(reader.result as string));
     reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(new Blob([content]));
+    reader.readAsDataURL(blob);
   });
+}
+
+/** `toBase64` (Chrome 140, Safari 18.2) saves a Blob's copies to and from another process. */
+export async function encodeBase64(
+  content: Blob | ArrayBuffer,
+): Promise<string> {
+  if (content instanceof Blob) return readBlobAsBase64(content);
+  const bytes: Uint8Array & { toBase64?(): string } = new Uint8Array(content);
+  return bytes.toBase64?.() ?? readBlobAsBase64(new Blob([content]));
 }
 
 export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {

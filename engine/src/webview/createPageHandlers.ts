@@ -12,8 +12,10 @@ export function createPageHandlers(
     loadAsset: ({ assetName }) => assets.loadBytes(assetName),
     loadWasmModule: ({ assetName }) => assets.loadWasmModule(assetName),
     readFile: ({ file }, taskId) => getTask(taskId).readFile(file),
-    appendChunk: ({ fileId, buffer }, taskId) =>
-      getTask(taskId).appendChunk(fileId, buffer),
+    appendPart: ({ fileId, part }, taskId) =>
+      "fileId" in part
+        ? getTask(taskId).appendRange(fileId, part)
+        : getTask(taskId).appendChunk(fileId, part),
     callHost: ({ method, params }, taskId) =>
       getTask(taskId).callHost(method, params as never),
     callPoolWorker: ({ bundleName, ...call }, taskId) =>

@@ -28,7 +28,8 @@ const operationRunner = new OperationRunner(createWorker, queryWorkers);
 const host: Host = new RpcPeer<EngineMethods, HostMethods>(
   {
     async prepareWorker({ workerName }) {
-      await operationRunner.prepareWorker(workerName);
+      const worker = await operationRunner.prepareWorker(workerName);
+      await worker.call("waitUntilReady", null);
     },
     runOperation: ({ workerName, ...request }, taskId) =>
       runTask(taskId, request.inputs, (task) =>

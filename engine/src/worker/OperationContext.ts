@@ -47,7 +47,7 @@ export class OperationContext extends TaskContext {
   ): Promise<void> {
     const file = await this.appendFile(
       await this.createFile(properties.extension),
-      bytes,
+      [bytes],
       (writtenCount) => {
         if (this.isOnLastItem)
           this.sendProgress("writing", writtenCount, bytes.length);

@@ -1,8 +1,11 @@
 import type { FileHandle, HostMethods } from "@sheaf/common/bridge/protocol";
 import type { ParamsOf, ResultOf } from "@sheaf/common/bridge/RpcPeer";
 import type { FileExtension } from "@sheaf/common/mimeTypes";
-import { CHUNK_BYTES } from "../messaging/workerProtocol";
+import { generateFileParts, registerFileBuffer } from "./fileParts";
 import { getPage } from "./pageChannel";
+
+// The worker produces one part while the page encodes and the app writes the others.
+const MAX_PENDING_APPEND_COUNT = 12;
 
 /** File access for the query or Job that a worker is running. */
 export class TaskContext {
@@ -19,15 +22,15 @@ export class TaskContext {
     )) as ResultOf<HostMethods[Name]>;
   }
 
-  /** Reads a file, or its first `maxBytes` bytes, without caching it. */
+  /** Reads a file, or its first `maxBytes` bytes, without caching it. The result is read-only. */
   async readFile(
     { id, sizeBytes }: FileHandle,
     maxBytes: number = sizeBytes,
   ): Promise<Uint8Array<ArrayBuffer>> {
     const file = { id, sizeBytes: Math.min(sizeBytes, maxBytes) };
-    return new Uint8Array(
-      await getPage().call("readFile", { file }, this.taskId),
-    );
+    const buffer = await getPage().call("readFile", { file }, this.taskId);
+    registerFileBuffer(buffer, id);
+    return new Uint8Array(buffer);
   }
 
   async createFile(extension: FileExtension): Promise<FileHandle> {
@@ -40,38 +43,29 @@ export class TaskContext {
 
   /** Appends to a file that this task created or copied, and returns its new handle. */
   async appendFile(
-    file: FileHandle,
-    bytes: Uint8Array,
+    { id: fileId, sizeBytes }: FileHandle,
+    chunks: Iterable<Uint8Array>,
     onProgress?: (writtenCount: number) => void,
   ): Promise<FileHandle> {
-    const appendChunk = async (position: number): Promise<void> => {
-      if (position >= bytes.length) return;
-      const { buffer } = bytes.slice(position, position + CHUNK_BYTES);
-      await getPage().call(
-        "appendChunk",
-        { fileId: file.id, buffer },
-        this.taskId,
+    const pendingAppends: Promise<void>[] = [];
+    let writtenCount = 0;
+    for (const part of generateFileParts(chunks)) {
+      onProgress?.(writtenCount);
+      writtenCount += "fileId" in part ? part.length : part.byteLength;
+      pendingAppends.push(
+        getPage().call("appendPart", { fileId, part }, this.taskId),
       );
-    };
-    // Two chunks at a time, so that the page encodes one while the app writes the other.
-    for (
-      let position = 0;
-      position < bytes.length;
-      position += 2 * CHUNK_BYTES
-    ) {
-      onProgress?.(position);
-      await Promise.all([
-        appendChunk(position),
-        appendChunk(position + CHUNK_BYTES),
-      ]);
+      if (pendingAppends.length >= MAX_PENDING_APPEND_COUNT)
+        await pendingAppends.shift();
     }
-    return { id: file.id, sizeBytes: file.sizeBytes + bytes.length };
+    await Promise.all(pendingAppends);
+    return { id: fileId, sizeBytes: sizeBytes + writtenCount };
   }
 
   async writeFile(
     bytes: Uint8Array,
     extension: FileExtension,
   ): Promise<FileHandle> {
-    return this.appendFile(await this.createFile(extension), bytes);
+    return this.appendFile(await this.createFile(extension), [bytes]);
   }
 }

@@ -20,6 +20,9 @@ export function serveWorker(
   }
 
   connectToPage({
+    async waitUntilReady() {
+      await preloading;
+    },
     async runFunction({ functionName, params }, taskId) {
       const runFunction = functions[functionName];
       if (!runFunction)
@@ -49,5 +52,5 @@ export function serveWorker(
   });
 
   // The first call repeats a failed load and reports its error.
-  preload?.().catch(() => undefined);
+  const preloading = preload?.().catch(() => undefined);
 }

@@ -20,7 +20,8 @@ export interface TaskOptions extends TaskControls {
 export class EngineTask {
   readonly id = createUuid();
   private readonly createdFileIds = new Set<string>();
-  private readonly pendingWrites = new Set<Promise<unknown>>();
+  /** By file id. */
+  private readonly lastWrites = new Map<string, Promise<void>>();
 
   constructor(
     private readonly files: FileStorage,
@@ -43,21 +44,23 @@ export class EngineTask {
     return fileId;
   }
 
+  /** The writes to one file run in call order, and none runs after one has failed. */
   async writeFile(
     fileId: string,
     write: (uri: string) => Promise<void>,
   ): Promise<void> {
     const uri = this.getCreatedUri(fileId);
-    const pendingWrite = this.files
-      .createDirectory(this.options.directoryUri)
-      .then(() => write(uri));
-    this.pendingWrites.add(pendingWrite);
-    await pendingWrite.finally(() => this.pendingWrites.delete(pendingWrite));
+    const previousWrite =
+      this.lastWrites.get(fileId) ??
+      this.files.createDirectory(this.options.directoryUri);
+    const lastWrite = previousWrite.then(() => write(uri));
+    this.lastWrites.set(fileId, lastWrite);
+    await lastWrite;
   }
 
   /** A write that ended after its directory was deleted would leave a file behind. */
   async waitForWrites(): Promise<void> {
-    await Promise.allSettled([...this.pendingWrites]);
+    await Promise.allSettled([...this.lastWrites.values()]);
   }
 
   private getCreatedUri(fileId: string): string {

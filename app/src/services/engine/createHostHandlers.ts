@@ -82,6 +82,14 @@ export function createHostHandlers(
         files.appendBase64(uri, base64),
       ),
 
+    appendRange({ fileId, range }, taskId) {
+      const task = getTask(taskId);
+      const sourceUri = task.getReadableUri(range.fileId);
+      return task.writeFile(fileId, (uri) =>
+        files.appendRange(uri, sourceUri, range.position, range.length),
+      );
+    },
+
     async copyFile({ file, extension }, taskId) {
       const task = getTask(taskId);
       const fileId = task.allocateFileId(extension);

@@ -19,6 +19,13 @@ export interface FileStorage {
   readBase64(uri: string, position: number, length: number): Promise<string>;
   /** Creates the file if it is missing. */
   appendBase64(uri: string, base64: string): Promise<void>;
+  /** Appends `length` bytes of `sourceUri` from `position` to an existing file. */
+  appendRange(
+    uri: string,
+    sourceUri: string,
+    position: number,
+    length: number,
+  ): Promise<void>;
   readText(uri: string): Promise<string>;
   writeText(uri: string, text: string): Promise<void>;
   /** Returns the URI from which an Image loads the file. */

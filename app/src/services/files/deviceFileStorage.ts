@@ -1,6 +1,12 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { MEGABYTE } from "@sheaf/common/limits";
-import { Directory, File, Paths } from "expo-file-system";
+import {
+  Directory,
+  File,
+  FileMode,
+  Paths,
+  type FileHandle,
+} from "expo-file-system";
 // Only the legacy API reads a byte range as base64 and appends asynchronously.
 import * as LegacyFileSystem from "expo-file-system/legacy";
 import type { FileStorage } from "./FileStorage";
@@ -15,6 +21,19 @@ function validateFreeSpace(byteCount: number): void {
       "STORAGE_FULL",
       `freeBytes ${freeBytes} is too small for byteCount ${byteCount}`,
     );
+  }
+}
+
+function withFileHandle<Result>(
+  uri: string,
+  mode: FileMode,
+  action: (handle: FileHandle) => Result,
+): Result {
+  const handle = new File(uri).open(mode);
+  try {
+    return action(handle);
+  } finally {
+    handle.close();
   }
 }
 
@@ -60,6 +79,16 @@ export function createDeviceFileStorage(): FileStorage {
         encoding: "base64",
         append: true,
       });
+    },
+    async appendRange(uri, sourceUri, position, length) {
+      validateFreeSpace(length);
+      const bytes = withFileHandle(sourceUri, FileMode.ReadOnly, (source) => {
+        source.offset = position;
+        return source.readBytes(length);
+      });
+      withFileHandle(uri, FileMode.Append, (target) =>
+        target.writeBytes(bytes),
+      );
     },
     readText: (uri) => new File(uri).text(),
     async writeText(uri, text) {

@@ -9,7 +9,6 @@ import {
 } from "@libpdf/core";
 import type { FileHandle } from "@sheaf/common/bridge/protocol";
 import type { Size } from "@sheaf/common/geometry/types";
-import { concatBytes } from "../../concatBytes";
 import { RevisionWriter } from "../../pdf/objects/RevisionWriter";
 import type { OperationContext } from "../../worker/OperationContext";
 
@@ -78,7 +77,7 @@ export class StreamingPdfWriter {
   private async flushObjects(): Promise<FileHandle> {
     this.file = await this.context.appendFile(
       this.file ?? (await this.context.createFile("pdf")),
-      concatBytes(this.writer.takeChunks()),
+      this.writer.takeChunks(),
     );
     return this.file;
   }

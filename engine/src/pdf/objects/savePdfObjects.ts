@@ -63,7 +63,7 @@ export async function writeAppendedOutput(
     context.callHost("copyFile", { file, extension: "pdf" }),
     serializeRevision(pdf, source),
   ]);
-  context.addOutput(await context.appendFile(copy, concatBytes(chunks)), {
+  context.addOutput(await context.appendFile(copy, chunks), {
     extension: "pdf",
     pageCount: pdf.getPageCount(),
   });
