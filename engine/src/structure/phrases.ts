@@ -11,6 +11,7 @@ import { getMainStyle } from "./spans";
 /** In font sizes. A monospaced space is 0.6. */
 const MAX_WORD_GAP = 0.75;
 const MAX_RECOGNIZED_WORD_GAP = 1.3;
+const MAX_LEADER_GAP = 2.5;
 const MAX_MARKER_GAP = 3;
 const DRAWN_BULLET_SIZES = { min: 0.15, max: 0.55 };
 const MIN_PROSE_WORD_COUNT = 5;
@@ -76,7 +77,8 @@ function splitWords(
   const groups = groupConsecutive(
     [...words].sort((first, second) => first.rect.x - second.rect.x),
     (left, right) =>
-      getHorizontalGap(left.rect, right.rect) <= maxGap * left.style.fontSize &&
+      getHorizontalGap(left.rect, right.rect) <=
+        (right.text === "." ? MAX_LEADER_GAP : maxGap) * left.style.fontSize &&
       !isDivided(left, right, rulings),
   );
   if (groups.length === 1) return [words];

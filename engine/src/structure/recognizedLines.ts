@@ -14,8 +14,12 @@ import { sanitizeText } from "./sanitizeText";
 import { BLACK } from "./spans";
 import { ASCENT_RATIO } from "./toWordLines";
 
-/** Estimated sizes within this ratio of the page's usual size are taken to equal it. */
-const MAX_ESTIMATE_RATIO = 1.3;
+/** Estimated sizes within this ratio of the usual size are taken to equal it. */
+const MAX_ESTIMATE_RATIO = 1.35;
+
+function isSimilarSize(first: number, second: number): boolean {
+  return Math.max(first / second, second / first) <= MAX_ESTIMATE_RATIO;
+}
 
 function createPlainStyle(fontSize: number): SpanStyle {
   return {
@@ -52,7 +56,14 @@ function toWordLine({ words, height }: RecognizedLine): WordLine[] {
 export function toRecognizedLines(
   paragraphs: readonly RecognizedParagraph[],
 ): WordLine[] {
-  return paragraphs.flatMap(({ lines }) => lines.flatMap(toWordLine));
+  return paragraphs.flatMap(({ lines }) => {
+    const height = getMedian(lines.map((line) => line.height));
+    return lines.flatMap((line) =>
+      toWordLine(
+        isSimilarSize(line.height, height) ? { ...line, height } : line,
+      ),
+    );
+  });
 }
 
 /** OCR estimates a size for every word or line, and knows no font or colour. */
@@ -65,8 +76,7 @@ export function unifyRecognizedStyles(lines: readonly WordLine[]): WordLine[] {
   return lines.map((line) => {
     if (!line.isRecognized) return line;
     const size = getMedian(listSizes(line));
-    const isUsual =
-      Math.max(size / usualSize, usualSize / size) <= MAX_ESTIMATE_RATIO;
+    const isUsual = isSimilarSize(size, usualSize);
     const style = createPlainStyle(isUsual ? usualSize : size);
     return { ...line, words: line.words.map((word) => ({ ...word, style })) };
   });

@@ -7,6 +7,7 @@ import type {
 import { getFontFamily } from "./fontFamilies";
 import { containsCenter, getBounds, getHorizontalGap } from "./intervals";
 import type { SpanStyle, Word, WordLine } from "./PageContent";
+import { repairRightToLeft } from "./repairRightToLeft";
 import { sanitizeText } from "./sanitizeText";
 import { isRightToLeft } from "./spans";
 
@@ -107,17 +108,6 @@ function readLineWords(
   });
 }
 
-/** PDFium drops the space after a Latin word in a right-to-left line. */
-function restoreSpaces(words: readonly Word[]): void {
-  words.forEach((word, index) => {
-    const previous = words[index - 1];
-    if (previous && !word.followsSpace && isRightToLeft(word.text))
-      word.followsSpace =
-        getHorizontalGap(previous.rect, word.rect) >
-        (MAX_LETTER_GAP / 2) * word.style.fontSize;
-  });
-}
-
 function applyLinks(words: readonly Word[], links: readonly WebLink[]): void {
   for (const word of words) {
     const link = links.find(({ rect }) => containsCenter(rect, word.rect));
@@ -137,7 +127,7 @@ export function toWordLines(
     const words = readLineWords(pageText, line, runs).filter(
       ({ text }) => text !== "",
     );
-    restoreSpaces(words);
+    if (words.some(({ text }) => isRightToLeft(text))) repairRightToLeft(words);
     applyLinks(words, links);
     const isRecognized = runs.every(({ isInvisible }) => isInvisible);
     return words.length > 0 ? [{ words, angle: line.angle, isRecognized }] : [];

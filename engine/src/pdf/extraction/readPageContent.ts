@@ -1,7 +1,9 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
 import { getMainAngle, isSlanted } from "../../structure/angles";
+import { insertAddedLines } from "../../structure/insertAddedLines";
 import type { PageContent } from "../../structure/PageContent";
+import { getText } from "../../structure/spans";
 import { toWordLines } from "../../structure/toWordLines";
 import { readLinks } from "../navigation/readPageLinks";
 import {
@@ -107,9 +109,21 @@ export function readPageContent(
       );
     return { content, isStale: isFlattened || turnCount > 0 };
   });
-  return result?.isStale
-    ? withTextPage(document, pageIndex, readPage)
-    : (result?.content ?? null);
+  if (!result?.isStale) return result?.content ?? null;
+  const page = withTextPage(document, pageIndex, readPage);
+  const printedTexts = new Set(
+    result.content.lines.map(({ words }) => getText(words)),
+  );
+  const addedLines = page.lines.filter(
+    ({ words }) => isFlattened && !printedTexts.has(getText(words)),
+  );
+  return {
+    ...page,
+    lines: insertAddedLines(
+      page.lines.filter((line) => !addedLines.includes(line)),
+      addedLines,
+    ),
+  };
 }
 
 /** Whether an object is anything but text along an edge of the page. */

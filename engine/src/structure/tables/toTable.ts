@@ -17,6 +17,8 @@ import { groupTextRows, isNumeric } from "./textRows";
 
 /** In points. */
 const ALIGNMENT_TOLERANCE = 2;
+/** Of the free width in a cell. */
+const MAX_CENTER_OFFSET_SHARE = 0.12;
 
 export interface FoundTable {
   table: Table;
@@ -67,7 +69,12 @@ function findSharedAlignment(
 function getAlignment(cell: GridCell): Cell["alignment"] {
   if (!isOccupied(cell)) return "left";
   const offset = getMidpoint(getTextExtent(cell)) - getMidpoint(cell.x);
-  if (Math.abs(offset) <= ALIGNMENT_TOLERANCE / 2) return "center";
+  if (
+    Math.abs(offset) <=
+    MAX_CENTER_OFFSET_SHARE *
+      (getLength(cell.x) - getLength(getTextExtent(cell)))
+  )
+    return "center";
   return offset > (cell.phrases.every(isNumeric) ? 0 : 2 * ALIGNMENT_TOLERANCE)
     ? "right"
     : "left";

@@ -49,11 +49,16 @@ export function MarkdownPreview({
 }: {
   markdown: string;
 }): ReactElement {
+  const styles = useStyles();
   const [renderer] = useState(() => new InertRenderer());
   const source = markdown
     .replace(PICTURE_DEFINITIONS, "")
     .replace(PICTURE_REFERENCES, "]()");
-  return <View>{useMarkdown(source, { renderer, styles: useStyles() })}</View>;
+  return (
+    <View style={styles.blocks}>
+      {useMarkdown(source, { renderer, styles })}
+    </View>
+  );
 }
 
 const useStyles = createStylesHook(({ colors }) => {
@@ -65,7 +70,7 @@ const useStyles = createStylesHook(({ colors }) => {
   } as const;
   const heading = {
     ...text,
-    marginVertical: 6,
+    marginVertical: 0,
     paddingBottom: 0,
     borderBottomWidth: 0,
   };
@@ -82,7 +87,8 @@ const useStyles = createStylesHook(({ colors }) => {
     h4: minorHeading,
     h5: minorHeading,
     h6: minorHeading,
-    paragraph: { paddingVertical: 5 },
+    blocks: { gap: 10 },
+    paragraph: { paddingVertical: 0 },
     code: { padding: 12, backgroundColor: colors.background },
     codeText: { ...CODE_STYLE, color: colors.text },
     table: { borderColor: colors.border },

@@ -6,7 +6,7 @@ const textFields = {
   pageRanges,
   includesRunningText: {
     label: "Keep headers and footers",
-    hint: "Page numbers and lines that every page repeats",
+    hint: "Page numbers and repeated lines",
   },
   includesPictures: {
     label: "Include pictures",

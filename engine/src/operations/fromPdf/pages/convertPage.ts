@@ -28,8 +28,8 @@ import type { TaskContext } from "../../../worker/TaskContext";
 const MIN_SCAN_COVERAGE = 0.5;
 /** Fewer reliable words are noise, or a script that OCR does not read. */
 const MIN_RELIABLE_SHARE = 0.2;
-/** A line below this is part of an illustration. */
-const MIN_LINE_CONFIDENCE = 45;
+/** A line below this, with no reliable word, is part of an illustration. */
+const MIN_LINE_CONFIDENCE = 55;
 
 export interface ConvertedPage<Result> {
   pageIndex: number;
@@ -74,7 +74,10 @@ async function recognizeLines(
   const isText = countReliableWords(words) > MIN_RELIABLE_SHARE * words.length;
   const legible = filterLines(
     paragraphs,
-    (line) => isText && getMeanConfidence(line.words) >= MIN_LINE_CONFIDENCE,
+    (line) =>
+      isText &&
+      (getMeanConfidence(line.words) >= MIN_LINE_CONFIDENCE ||
+        countReliableWords(line.words) > 0),
   );
   return { lines: toRecognizedLines(legible), isDoubtful };
 }

@@ -1,5 +1,8 @@
 import { clamp } from "@sheaf/common/clamp";
+import { getMedian } from "@sheaf/common/getMedian";
+import { getSum } from "@sheaf/common/getSum";
 import { memoize } from "../../../memoize";
+import type { Raster } from "../../../messaging/Raster";
 import { TEXT_OBJECT } from "../../../pdf/pageObjects";
 import type { PdfDocument } from "../../../pdf/PdfDocument";
 import { rasterizePage, renderPage } from "../../../pdf/rasterizePage";
@@ -10,7 +13,11 @@ import {
   findIllustrations,
   THUMBNAIL_OPTIONS,
 } from "../../../structure/findIllustrations";
-import { coversMostOfPage } from "../../../structure/intervals";
+import {
+  coversMostOfPage,
+  getArea,
+  getBounds,
+} from "../../../structure/intervals";
 import type { PageContent } from "../../../structure/PageContent";
 import type { TaskContext } from "../../../worker/TaskContext";
 import { convertPage, type ConvertedPage } from "./convertPage";
@@ -20,16 +27,43 @@ const PIXELS_PER_POINT = { min: 96 / 72, drawing: 200 / 72, max: 300 / 72 };
 const MAX_PICTURE_PIXELS = 4_000_000;
 /** A smaller image is a logo or an icon, which JPEG would blur. */
 const MIN_PHOTO_PIXELS = 100_000;
+const MAX_INSET_COVERAGE = 0.85;
+const MIN_SENTENCE_WORD_COUNT = 5;
+const MAX_SIGN_WORD_COUNT = 15;
 
 const getSeenFingerprints = memoize<PdfDocument, Set<string>>(() => new Set());
+
+/** Whether OCR read a sign in a photo, or the labels of a chart beside the page's own text. */
+function isLetteredPicture(
+  { lines, images, size }: PageContent,
+  thumbnail: Raster,
+): boolean {
+  const wordCounts = lines
+    .filter(({ isRecognized }) => isRecognized)
+    .map(({ words }) => words.length);
+  const isInset =
+    wordCounts.length < lines.length &&
+    getArea(getBounds(images)) < MAX_INSET_COVERAGE * size.width * size.height;
+  return isInset
+    ? getMedian(wordCounts) < MIN_SENTENCE_WORD_COUNT
+    : !isMostlyPaper(thumbnail) && getSum(wordCounts) <= MAX_SIGN_WORD_COUNT;
+}
 
 /** Replaces a scan's one page-sized image with the pictures in it. */
 function isolateIllustrations(
   page: PageContent,
   document: PdfDocument,
+  includesPictures: boolean,
 ): PageContent {
-  if (!page.lines.some(({ isRecognized }) => isRecognized)) return page;
+  const ownLines = page.lines.filter(({ isRecognized }) => !isRecognized);
+  if (ownLines.length === page.lines.length) return page;
   const thumbnail = rasterizePage(document, page.pageIndex, THUMBNAIL_OPTIONS);
+  if (
+    includesPictures &&
+    page.images.length > 0 &&
+    isLetteredPicture(page, thumbnail)
+  )
+    return { ...page, lines: ownLines };
   const hash = page.images.map((image) => image.hash).join();
   const images = findIllustrations(thumbnail, page).map((rect) => ({
     rect,
@@ -90,7 +124,7 @@ export function readLayout(
 ): Promise<ConvertedPage<PageLayout>> {
   return convertPage(document, pageIndex, context, async (page) => {
     const layout = omitRepeatedPictures(
-      analyzePage(isolateIllustrations(page, document)),
+      analyzePage(isolateIllustrations(page, document, includesPictures)),
       getSeenFingerprints(document),
     );
     if (!includesPictures) return layout;

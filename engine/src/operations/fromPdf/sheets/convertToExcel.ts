@@ -1,4 +1,5 @@
 import { clamp } from "@sheaf/common/clamp";
+import { getSum } from "@sheaf/common/getSum";
 import type { TableOptions } from "@sheaf/common/tools/fromPdf/documentTools";
 import type { TableReport } from "@sheaf/common/tools/fromPdf/extractionReport";
 import writeXlsxFile, {
@@ -19,6 +20,8 @@ import { groupTables, readTables, stackRows } from "./readTables";
 
 /** In characters. */
 const COLUMN_WIDTHS = { min: 8, max: 60, padding: 3 };
+/** In points. */
+const ROW_HEIGHTS = { line: 16, max: 409 };
 const BORDER_COLOR = "#bfbfbf";
 /** Keeps a cell as text when the user edits it, too. */
 const TEXT_FORMAT = "@";
@@ -29,10 +32,25 @@ function toSheetCell(cell: Cell, decimalMark: DecimalMark): SheetCell {
     text === ""
       ? null
       : getMainStyle(ensureLegible(cell.spans, cell.fillColor));
+  const lineCount = getSum(
+    text
+      .split("\n")
+      .map(({ length }) =>
+        Math.ceil(length / (COLUMN_WIDTHS.max * cell.columnSpan)),
+      ),
+  );
   const appearance = {
     align: cell.alignment,
     alignVertical: "top",
-    wrap: text.includes("\n") || text.length > COLUMN_WIDTHS.max,
+    wrap: lineCount > 1,
+    // Spreadsheets do not fit a row that has a merged cell.
+    height:
+      lineCount > cell.rowSpan
+        ? Math.min(
+            (lineCount - cell.rowSpan + 1) * ROW_HEIGHTS.line,
+            ROW_HEIGHTS.max,
+          )
+        : undefined,
     fontWeight: style?.isBold ? "bold" : undefined,
     fontStyle: style?.isItalic ? "italic" : undefined,
     textColor: style?.color,

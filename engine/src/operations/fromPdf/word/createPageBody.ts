@@ -98,6 +98,14 @@ function createBand(
     : createStack(band, above, container);
 }
 
+/** A gap that two columns of text happen to share must not interleave them. */
+function splitBandsInOrder(blocks: Block[]): Block[][] {
+  const bands = splitBands(blocks);
+  return bands.flat().every((block, index) => block === blocks[index])
+    ? bands
+    : [blocks];
+}
+
 export function createPageBody(
   page: PlannedPage,
   hasPageBreak: boolean,
@@ -113,7 +121,7 @@ export function createPageBody(
   const blocks = getBodyBlocks(page).filter(
     (block) => block !== backdrop && block.kind !== "aside",
   );
-  const bands = frame.hasColumns ? [blocks] : splitBands(blocks);
+  const bands = splitBandsInOrder(blocks);
   const bandRects = bands.map(getBounds);
   const opening = createSpacer(0, {
     pageBreakBefore: hasPageBreak,

@@ -8,6 +8,7 @@ import {
   TableLayoutType,
   TableRow,
   WidthType,
+  type IIndentAttributesProperties,
   type ITableBordersOptions,
   type ITableOptions,
 } from "docx";
@@ -25,6 +26,8 @@ import { toHalfPoints, toTwips } from "../units";
 
 /** Narrower than Word's own, so that text which filled its cell in the PDF still fits. In font sizes. */
 const CELL_MARGIN = 0.2;
+/** In points. */
+const INDENT_SLACK = 6;
 const VISIBLE_BORDER = { style: BorderStyle.SINGLE, size: 4, color: "808080" };
 const NO_BORDER = { style: BorderStyle.NONE, size: 0, color: "auto" };
 
@@ -41,16 +44,37 @@ function getBorders({ borders }: Table): ITableBordersOptions {
   };
 }
 
+/** An unruled column's edges lie in the middle of the gaps, away from its text. */
+function getCellIndent(
+  { borders, columns, textExtents }: Table,
+  { alignment, columnSpan }: Cell,
+  columnIndex: number,
+): IIndentAttributesProperties {
+  const [column, text] = [columns[columnIndex], textExtents[columnIndex]];
+  if (
+    !column ||
+    !text ||
+    borders === "grid" ||
+    columnSpan > 1 ||
+    alignment === "center"
+  )
+    return {};
+  const distance =
+    alignment === "left" ? text.start - column.start : column.end - text.end;
+  return { [alignment]: toTwips(Math.max(0, distance - INDENT_SLACK)) };
+}
+
 function createCell(
   cell: Cell,
   widthTwips: number,
   fontSize: number,
+  indent: IIndentAttributesProperties,
 ): TableCell {
   const { spans, fillColor, alignment, columnSpan, rowSpan } = cell;
   const paragraph = new Paragraph({
     ...(isRightToLeft(getCellText(cell))
       ? { bidirectional: true }
-      : { alignment }),
+      : { alignment, indent }),
     run: { size: toHalfPoints(fontSize) },
     children: createRuns(ensureLegible(spans, fillColor)),
   });
@@ -106,6 +130,7 @@ export function createTable(
                 cell,
                 getSum(columnWidths.slice(index, index + cell.columnSpan)),
                 fontSize,
+                getCellIndent(table, cell, index),
               )
             : [],
         ),

@@ -57,7 +57,9 @@ function measureTextArea(pages: [ModelPage, ...ModelPage[]]): Rect {
   const top = toMargin(-getMedian(extents.map(({ start }) => -start)));
   const bottom = Math.min(
     top,
-    toMargin(height - getMedian(extents.map(({ end }) => end)) - SLACK.height),
+    toMargin(
+      height - Math.max(...extents.map(({ end }) => end)) - SLACK.height,
+    ),
   );
   return { x: left, y: top, w: right - left, h: height - top - bottom };
 }
