@@ -11,6 +11,7 @@ import { analyzePage, type PageLayout } from "../../../structure/analyzePage";
 import type { Picture } from "../../../structure/DocumentModel";
 import {
   findIllustrations,
+  isMostlyPaper,
   THUMBNAIL_OPTIONS,
 } from "../../../structure/findIllustrations";
 import {
