@@ -1,20 +1,23 @@
+import { parseHexColor } from "./color/parseHexColor";
+import { getSum } from "./getSum";
+
 /** WCAG's minimum for text. QR scanners need about as much. */
 export const MIN_CONTRAST_RATIO = 4.5;
 
 const CHANNEL_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
+function linearizeChannel(channel: number): number {
+  return channel <= 0.04045
+    ? channel / 12.92
+    : ((channel + 0.055) / 1.055) ** 2.4;
+}
+
 function getRelativeLuminance(color: string): number {
-  return CHANNEL_WEIGHTS.reduce((luminance, weight, index) => {
-    const channel =
-      parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
-    return (
-      luminance +
-      weight *
-        (channel <= 0.04045
-          ? channel / 12.92
-          : ((channel + 0.055) / 1.055) ** 2.4)
-    );
-  }, 0);
+  return getSum(
+    parseHexColor(color).map(
+      (channel, index) => CHANNEL_WEIGHTS[index]! * linearizeChannel(channel),
+    ),
+  );
 }
 
 /** Returns the WCAG contrast ratio, from 1 to 21, of two `#rrggbb` colours. */

@@ -1,13 +1,11 @@
 import * as z from "zod";
+import { colorSchema } from "../color/colorSchema";
+import { BLACK } from "../color/namedColors";
 import { formValuePayloadSchema } from "../forms/formValuePayload";
+import { pointSchema, rectSchema } from "../geometry/schemas";
 import { signaturePayloadSchema } from "../signatures/signaturePayload";
 import { FONT_FAMILIES, TEXT_ALIGNMENTS } from "../text/textStyle";
-import {
-  colorSchema,
-  editOpBaseSchema,
-  pointSchema,
-  rectSchema,
-} from "./editOpBase";
+import { editOpBaseSchema } from "./editOpBase";
 
 export const INK_SHAPES = [
   "freehand",
@@ -23,7 +21,6 @@ export const HIGHLIGHT_STYLES = [
 ] as const;
 export const CHECK_MARKS = ["tick", "cross", "dot"] as const;
 
-const BLACK = "#000000";
 const MAX_FONT_SIZE = 1000;
 const MAX_STROKE_WIDTH = 1000;
 

@@ -1,3 +1,4 @@
+import { interpolatePoints } from "../geometry/points";
 import type { Point } from "../geometry/types";
 
 const PATH_SEGMENT = /([MLQCZ])([^MLQCZ]*)/g;
@@ -24,17 +25,6 @@ export function parsePath(path: string): PathSegment[] {
       })),
     }),
   );
-}
-
-export function interpolatePoints(
-  start: Point,
-  end: Point,
-  ratio: number,
-): Point {
-  return {
-    x: start.x + (end.x - start.x) * ratio,
-    y: start.y + (end.y - start.y) * ratio,
-  };
 }
 
 /** De Casteljau's algorithm. */

@@ -1,3 +1,4 @@
+import { WHITE } from "../color/namedColors";
 import { getBoundingRect, getRectCenter } from "../geometry/rects";
 import type { Point, Rect } from "../geometry/types";
 import type { EditOpOf } from "./EditOp";
@@ -9,7 +10,6 @@ import {
   getRectPath,
 } from "./paths";
 
-const WHITE = "#ffffff";
 const CHECK_STROKE_RATIO = 0.12;
 const RULE_THICKNESS_RATIO = 0.07;
 const STRIKEOUT_POSITION_RATIO = 0.55;

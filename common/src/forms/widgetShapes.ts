@@ -1,5 +1,6 @@
 import { getEllipsePath, getRectPath } from "../editor/paths";
 import { getShape, type Shape } from "../editor/shapes";
+import { createCenteredRect } from "../geometry/createRect";
 import { getRectCenter, inflateRect } from "../geometry/rects";
 import type { Rect } from "../geometry/types";
 import type { FormField, WidgetStyle } from "./FormField";
@@ -13,7 +14,7 @@ export function fillRects(rects: Rect[], color: string): Shape {
 
 function getCenteredSquare(rect: Rect, sideRatio: number): Rect {
   const side = Math.min(rect.w, rect.h) * sideRatio;
-  return inflateRect({ ...getRectCenter(rect), w: 0, h: 0 }, side / 2);
+  return createCenteredRect(getRectCenter(rect), side, side);
 }
 
 function getBorderRects(

@@ -1,3 +1,4 @@
+import { toRadians } from "./angles";
 import type { Matrix } from "./matrix";
 import type { Point, Rect } from "./types";
 
@@ -18,7 +19,7 @@ export function getRectToRectMatrix(source: Rect, target: Rect): Matrix {
 
 /** Turns the x axis towards the y axis: counterclockwise in PDF space, clockwise as displayed. */
 export function getRotationMatrix(degrees: number, { x, y }: Point): Matrix {
-  const radians = (degrees * Math.PI) / 180;
+  const radians = toRadians(degrees);
   const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
   return [cos, sin, -sin, cos, x - x * cos + y * sin, y - x * sin - y * cos];
 }

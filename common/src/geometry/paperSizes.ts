@@ -24,3 +24,5 @@ export function getPaperSize(
     ? { width, height }
     : { width: height, height: width };
 }
+
+export const ORIENTATION_CHOICES = ["auto", ...PAGE_ORIENTATIONS] as const;

@@ -72,3 +72,21 @@ export function getDistanceToRect(point: Point, { x, y, w, h }: Rect): number {
     Math.max(y - point.y, 0, point.y - y - h),
   );
 }
+
+export function transposeRect({ x, y, w, h }: Rect): Rect {
+  "worklet";
+  return { x: y, y: x, w: h, h: w };
+}
+
+export function containsRect(outer: Rect, inner: Rect): boolean {
+  return (
+    inner.x >= outer.x &&
+    inner.y >= outer.y &&
+    inner.x + inner.w <= outer.x + outer.w &&
+    inner.y + inner.h <= outer.y + outer.h
+  );
+}
+
+export function scaleRect({ x, y, w, h }: Rect, scale: number): Rect {
+  return { x: x * scale, y: y * scale, w: w * scale, h: h * scale };
+}

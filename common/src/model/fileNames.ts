@@ -1,3 +1,5 @@
+import { truncateToBytes } from "../text/utf8";
+
 // File systems allow 255 bytes; the rest is left for a counter and an extension.
 const MAX_BASE_NAME_BYTES = 220;
 const FALLBACK_BASE_NAME = "File";
@@ -13,20 +15,6 @@ export interface FileNameParts {
 export function splitFileName(name: string): FileNameParts {
   const extension = /(?!^)\.[a-z][a-z0-9]{0,7}$/i.exec(name)?.[0] ?? "";
   return { baseName: name.slice(0, name.length - extension.length), extension };
-}
-
-export function getUtf8Length(character: string): number {
-  const codePoint = character.codePointAt(0) ?? 0;
-  return (
-    1 + [0x80, 0x800, 0x10000].filter((limit) => codePoint >= limit).length
-  );
-}
-
-function truncateToBytes(text: string, maxBytes: number): string {
-  let byteCount = 0;
-  return [...text]
-    .filter((character) => (byteCount += getUtf8Length(character)) <= maxBytes)
-    .join("");
 }
 
 /** Returns `baseName` in a form that iOS, Android and FAT volumes accept. */

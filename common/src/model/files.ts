@@ -1,3 +1,5 @@
+import { getSum } from "../getSum";
+
 export interface FileRef {
   id: string;
   uri: string;
@@ -20,5 +22,11 @@ export interface InputFile extends FileRef {
 export type InputInfo = Omit<InputFile, "uri" | "addedAt">;
 
 export function getTotalBytes(files: readonly { sizeBytes: number }[]): number {
-  return files.reduce((total, file) => total + file.sizeBytes, 0);
+  return getSum(files.map((file) => file.sizeBytes));
+}
+
+export function getTotalPageCount(
+  files: readonly Pick<FileRef, "pageCount">[],
+): number {
+  return getSum(files.map((file) => file.pageCount ?? 0));
 }

@@ -54,3 +54,10 @@ export function getFontAssetName({
   if (isSignatureFont(fontFamily)) return `${fontFamily}.ttf`;
   return `${fontFamily}${bold ? "Bold" : ""}${italic ? "Italic" : ""}.ttf`;
 }
+
+/** The share of a box's spare width that lies left of the text. */
+export const FREE_SPACE_RATIOS: Record<TextAlignment, number> = {
+  left: 0,
+  center: 0.5,
+  right: 1,
+};

@@ -1,5 +1,5 @@
 import type { Point, Rect } from "@sheaf/common/geometry/types";
-import { createGrayImage, type GrayImage } from "../signatures/grayImage";
+import { toGrayImage, type GrayImage } from "../grayscale/GrayImage";
 import type { RegionRaster } from "./rasterizeRegion";
 
 /** The share of pixels that are no brighter than the paper. */
@@ -7,10 +7,10 @@ const PAPER_QUANTILE = 0.6;
 const INK_CONTRAST = 50;
 const FAINT_CONTRAST = 10;
 
-function getQuantile({ values }: GrayImage, quantile: number): number {
+function getQuantile({ pixels }: GrayImage, quantile: number): number {
   const histogram = new Uint32Array(256);
-  for (const value of values) histogram[value]!++;
-  let remainingCount = quantile * values.length;
+  for (const value of pixels) histogram[value]!++;
+  let remainingCount = quantile * pixels.length;
   return histogram.findIndex((count) => (remainingCount -= count) <= 0);
 }
 
@@ -35,7 +35,7 @@ export class InkMask {
     return (
       x >= 0 &&
       x < this.width &&
-      (this.image.values[y * this.width + x] ?? Infinity) < this.threshold
+      (this.image.pixels[y * this.width + x] ?? Infinity) < this.threshold
     );
   }
 
@@ -82,7 +82,7 @@ export interface InkMasks {
 }
 
 export function createInkMasks(raster: RegionRaster): InkMasks {
-  const image = createGrayImage(raster, 0);
+  const image = toGrayImage(raster);
   return {
     dark: new InkMask(
       image,

@@ -1,9 +1,9 @@
+import { findNearest } from "@sheaf/common/geometry/findNearest";
 import { getDistanceToRect, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { TapParams } from "@sheaf/common/queries/editorQueries";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { findEnclosures, type Enclosure } from "./findEnclosures";
-import { findNearest } from "./findNearest";
 import { createInkMasks, type InkMask } from "./InkMask";
 import { rasterizeRegion } from "./rasterizeRegion";
 

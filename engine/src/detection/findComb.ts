@@ -1,3 +1,4 @@
+import { findNearest } from "@sheaf/common/geometry/findNearest";
 import {
   getDistanceToRect,
   getRectCenter,
@@ -8,7 +9,6 @@ import type { Point } from "@sheaf/common/geometry/types";
 import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type { Comb } from "@sheaf/common/queries/editorQueries";
 import type { Enclosure } from "./findEnclosures";
-import { findNearest } from "./findNearest";
 import type { InkMask } from "./InkMask";
 
 // Lengths are in points.

@@ -1,6 +1,6 @@
+import { findNearest } from "@sheaf/common/geometry/findNearest";
 import type { Point } from "@sheaf/common/geometry/types";
 import type { RuledLine } from "@sheaf/common/queries/editorQueries";
-import { findNearest } from "./findNearest";
 import type { InkMask } from "./InkMask";
 
 // Lengths are in points.

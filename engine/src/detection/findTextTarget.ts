@@ -1,3 +1,4 @@
+import { findNearest } from "@sheaf/common/geometry/findNearest";
 import {
   containsPoint,
   getDistanceToRect,
@@ -13,7 +14,6 @@ import type { PdfDocument } from "../pdf/PdfDocument";
 import { readStyledPageText } from "../pdf/text/readPageText";
 import { findComb } from "./findComb";
 import { findEnclosures, type Enclosure } from "./findEnclosures";
-import { findNearest } from "./findNearest";
 import { findRuledLine } from "./findRuledLine";
 import { createInkMasks, type InkMask, type InkMasks } from "./InkMask";
 import { rasterizeRegion } from "./rasterizeRegion";

@@ -1,3 +1,5 @@
+import { findMostFrequent } from "@sheaf/common/collections/findMostFrequent";
+import { WHITE } from "@sheaf/common/color/namedColors";
 import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/getMedian";
@@ -5,7 +7,6 @@ import { formatHexColor } from "@sheaf/common/formatHexColor";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { rasterizeRegion, type RegionRaster } from "./rasterizeRegion";
 
-const WHITE = "#ffffff";
 const RING_WIDTH = 4;
 /** Colours within this distance on every channel count as one, despite a scanner's noise. */
 const COLOR_TOLERANCE = 16;
@@ -31,22 +32,11 @@ function readRingColors(
   return colors;
 }
 
-function findCommonestColor(
-  colors: readonly Uint8Array[],
-): Uint8Array | undefined {
-  const countByBin = new Map<number, number>();
-  let commonestColor: Uint8Array | undefined;
-  let maxCount = 0;
-  for (const color of colors) {
-    const bin = color.reduce(
-      (key, value) => (key << 8) | Math.floor(value / COLOR_TOLERANCE),
-      0,
-    );
-    const count = (countByBin.get(bin) ?? 0) + 1;
-    countByBin.set(bin, count);
-    if (count > maxCount) [commonestColor, maxCount] = [color, count];
-  }
-  return commonestColor;
+function getColorBin(color: Uint8Array): number {
+  return color.reduce(
+    (bin, value) => (bin << 8) | Math.floor(value / COLOR_TOLERANCE),
+    0,
+  );
 }
 
 /** Returns the dominant `#rrggbb` colour in a thin ring around `rect`. Print that crosses the ring does not tint it. */
@@ -61,16 +51,16 @@ export function getPaperColor(
     inflateRect(rect, RING_WIDTH),
   );
   const colors = raster ? readRingColors(raster, rect) : [];
-  const commonestColor = findCommonestColor(colors);
-  if (!commonestColor) return WHITE;
+  const dominantColor = findMostFrequent(colors, getColorBin)?.item;
+  if (!dominantColor) return WHITE;
   const paperColors = colors.filter((color) =>
     color.every(
       (value, channel) =>
-        Math.abs(value - (commonestColor[channel] ?? 0)) <= COLOR_TOLERANCE,
+        Math.abs(value - (dominantColor[channel] ?? 0)) <= COLOR_TOLERANCE,
     ),
   );
   return formatHexColor(
-    Array.from(commonestColor, (_, channel) =>
+    Array.from(dominantColor, (_, channel) =>
       getMedian(paperColors.map((color) => color[channel] ?? 0)),
     ),
   );

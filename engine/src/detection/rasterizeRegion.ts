@@ -1,3 +1,4 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { Raster } from "../messaging/Raster";
@@ -18,8 +19,10 @@ export function rasterizeRegion(
   pageIndex: number,
   rect: Rect,
 ): RegionRaster | null {
-  const { width, height } = document.getPageSize(pageIndex);
-  const region = intersectRects(rect, { x: 0, y: 0, w: width, h: height });
+  const region = intersectRects(
+    rect,
+    toOriginRect(document.getPageSize(pageIndex)),
+  );
   if (!region) return null;
   const raster = rasterizePage(document, pageIndex, {
     region,

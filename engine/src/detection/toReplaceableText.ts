@@ -3,12 +3,13 @@ import type { ReplaceableText } from "@sheaf/common/queries/editorQueries";
 import type { TextRun } from "@sheaf/common/text/PageText";
 import {
   BASELINE_RATIO,
+  FREE_SPACE_RATIOS,
   TEXT_ALIGNMENTS,
   type FontFamily,
   type TextAlignment,
   type TextStyle,
 } from "@sheaf/common/text/textStyle";
-import { FREE_SPACE_RATIOS, layoutText } from "../text/layoutText";
+import { layoutText } from "../text/layoutText";
 import { loadFonts } from "../text/loadFonts";
 import type { TextCell } from "./textCells";
 

@@ -10,7 +10,10 @@ import type { FormField, WidgetStyle } from "@sheaf/common/forms/FormField";
 import { fillRects } from "@sheaf/common/forms/widgetShapes";
 import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
-import { LINE_HEIGHT_RATIO } from "@sheaf/common/text/textStyle";
+import {
+  FREE_SPACE_RATIOS,
+  LINE_HEIGHT_RATIO,
+} from "@sheaf/common/text/textStyle";
 import { layoutText, type TextLayout } from "../text/layoutText";
 import { loadFonts, type FontSet } from "../text/loadFonts";
 
@@ -19,7 +22,6 @@ const SELECTION_COLOR = "#99c1da";
 const PASSWORD_CHARACTER = "•";
 const SHRINK_STEP_RATIO = 0.94;
 const MIN_FONT_SIZE = 1;
-const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 
 export interface PlacedText extends Point {
   layout: TextLayout;
@@ -54,7 +56,7 @@ function layoutLine(
   }
   return {
     layout,
-    x: textInset + (textWidth - layout.width) * ALIGNMENT_RATIOS[style.align],
+    x: textInset + (textWidth - layout.width) * FREE_SPACE_RATIOS[style.align],
     y: row.y + (row.h - layout.height) / 2,
   };
 }
@@ -90,7 +92,7 @@ function layoutComb(
   const freeCellCount = Math.round((width - layout.width) / cellWidth);
   return {
     layout,
-    x: Math.floor(freeCellCount * ALIGNMENT_RATIOS[style.align]) * cellWidth,
+    x: Math.floor(freeCellCount * FREE_SPACE_RATIOS[style.align]) * cellWidth,
     y: (height - layout.height) / 2,
   };
 }

@@ -1,3 +1,4 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import type { Raster } from "../messaging/Raster";
@@ -40,7 +41,7 @@ export function decodeImage(
   options: DecodeOptions,
   context: TaskContext,
 ): Promise<Raster> {
-  const { region = { x: 0, y: 0, w: image.width, h: image.height } } = options;
+  const { region = toOriginRect(image) } = options;
   return callImageDecoder(
     "decodeRegion",
     { image, region, size: getBoundedSize(region, options) },

@@ -1,5 +1,5 @@
 import type { Rect } from "@sheaf/common/geometry/types";
-import { WHITE, type GrayImage } from "./GrayImage";
+import { WHITE, type GrayImage } from "../grayscale/GrayImage";
 
 /** How far from the darkest ink towards white a pixel still counts as ink. */
 const INK_RANGE = 0.62;

@@ -1,7 +1,8 @@
+import { transposeRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/getMedian";
+import type { GrayImage } from "../grayscale/GrayImage";
 import { findComponents } from "./findComponents";
-import type { GrayImage } from "./GrayImage";
 
 const MIN_LETTER_PIXELS = 5;
 const MAX_SIZE_RATIO = 2;
@@ -40,10 +41,6 @@ function areSideBySide(first: Rect, second: Rect): boolean {
   );
 }
 
-function transpose({ x, y, w, h }: Rect): Rect {
-  return { x: y, y: x, w: h, h: w };
-}
-
 /** Returns the indexes of the rectangles that have a neighbour on their left or right. */
 function findHorizontalNeighbours(rects: readonly Rect[]): number[] {
   const sorted = rects
@@ -67,7 +64,7 @@ export function findLetters(image: GrayImage): Letters {
   );
   const indexes = new Set([
     ...findHorizontalNeighbours(candidates),
-    ...findHorizontalNeighbours(candidates.map(transpose)),
+    ...findHorizontalNeighbours(candidates.map(transposeRect)),
   ]);
   const letters = candidates.filter((_, index) => indexes.has(index));
   return {

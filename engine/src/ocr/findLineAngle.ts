@@ -1,3 +1,4 @@
+import { toRadians } from "@sheaf/common/geometry/angles";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Point, Size } from "@sheaf/common/geometry/types";
 import type { Letters } from "./findLetters";
@@ -15,7 +16,7 @@ function measureSharpness(
   binSize: number,
   radius: number,
 ): number {
-  const radians = (degrees * Math.PI) / 180;
+  const radians = toRadians(degrees);
   const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
   const bins = new Float32Array(Math.ceil((2 * radius) / binSize) + 4);
   for (const { x, y } of points) {

@@ -1,3 +1,4 @@
+import { toRadians } from "@sheaf/common/geometry/angles";
 import {
   transformPoint,
   transformRect,
@@ -10,9 +11,10 @@ import {
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { OcrLanguage } from "@sheaf/common/text/ocrLanguages";
+import type { GrayImage } from "../grayscale/GrayImage";
+import { extractRegion } from "../grayscale/warpImage";
 import type { Letters } from "./findLetters";
 import { findLineAngle } from "./findLineAngle";
-import { extractRegion, type GrayImage } from "./GrayImage";
 import {
   countReliableWords,
   getMeanConfidence,
@@ -46,7 +48,7 @@ function getUprightMatrix(
     MAX_LETTER_SIZE / letterSize,
     Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height)),
   );
-  const radians = (degrees * Math.PI) / 180;
+  const radians = toRadians(degrees);
   const [cos, sin] = [scale * Math.cos(radians), scale * Math.sin(radians)];
   return [cos, -sin, sin, cos, 0, 0];
 }

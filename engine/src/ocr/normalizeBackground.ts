@@ -1,5 +1,7 @@
+import { clamp } from "@sheaf/common/clamp";
 import { getMedian } from "@sheaf/common/getMedian";
-import { forEachRow, warpImage, WHITE, type GrayImage } from "./GrayImage";
+import { forEachRow, WHITE, type GrayImage } from "../grayscale/GrayImage";
+import { warpImage } from "../grayscale/warpImage";
 
 const TILES_PER_SIDE = 48;
 const MIN_TILE_SIZE = 32;
@@ -59,7 +61,7 @@ export function normalizeBackground(image: GrayImage): void {
     height: Math.ceil(height / size) + 2,
   };
   const getOffset = (index: number, length: number): number =>
-    Math.max(0, Math.min((index - 1) * size, length - size));
+    clamp((index - 1) * size, 0, length - size);
   const tiles = Array.from({ length: grid.width * grid.height }, (_, index) =>
     measureTile(
       image,

@@ -1,3 +1,4 @@
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { PageText } from "@sheaf/common/text/PageText";
 import type { OcrLanguageChoice } from "@sheaf/common/text/ocrLanguages";
@@ -17,7 +18,7 @@ import {
 } from "./Recognition";
 import { recognizeRaster } from "./recognizeRaster";
 
-const PIXELS_PER_POINT = 300 / 72;
+const PIXELS_PER_POINT = 300 / POINTS_PER_INCH;
 /** A small page, such as a receipt, often holds a picture of a higher resolution. */
 const MIN_LONG_SIDE_PIXELS = 2000;
 /** A4 and Letter at 300 dpi. */

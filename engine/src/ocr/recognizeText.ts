@@ -1,14 +1,16 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { invertMatrix, transformRect } from "@sheaf/common/geometry/matrix";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type {
   OcrLanguage,
   OcrLanguageChoice,
 } from "@sheaf/common/text/ocrLanguages";
+import { toGrayImage } from "../grayscale/GrayImage";
+import { extractRegion } from "../grayscale/warpImage";
 import type { Raster } from "../messaging/Raster";
 import { detectOcrLanguage } from "./detectOcrLanguage";
 import { findLetters } from "./findLetters";
 import { findOrientation } from "./findOrientation";
-import { extractRegion, toGrayImage } from "./GrayImage";
 import { normalizeBackground } from "./normalizeBackground";
 import {
   getMeanConfidence,
@@ -56,10 +58,7 @@ export async function recognizeText({
     choice === "auto" ? detectOcrLanguage(words, language) : choice;
 
   const orientation = await findOrientation(source, sourceLetters, language);
-  const bounds = transformRect(
-    { x: 0, y: 0, w: source.width, h: source.height },
-    orientation.matrix,
-  );
+  const bounds = transformRect(toOriginRect(source), orientation.matrix);
   const { image, matrix } = extractRegion(source, orientation.matrix, bounds);
   language = detectLanguage(orientation.sampleWords);
 

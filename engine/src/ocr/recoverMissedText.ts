@@ -6,8 +6,12 @@ import {
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { OcrLanguage } from "@sheaf/common/text/ocrLanguages";
+import {
+  createWhiteImage,
+  forEachRow,
+  type GrayImage,
+} from "../grayscale/GrayImage";
 import type { Letters } from "./findLetters";
-import { createWhiteImage, forEachRow, type GrayImage } from "./GrayImage";
 import {
   countReliableWords,
   filterLines,

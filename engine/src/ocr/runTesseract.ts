@@ -5,9 +5,9 @@ import createRelaxedSimdCore from "tesseract.js-core/tesseract-core-relaxedsimd-
 import createSimdCore from "tesseract.js-core/tesseract-core-simd-lstm.js";
 import { relaxedSimd } from "wasm-feature-detect";
 import { concatBytes } from "../concatBytes";
+import type { GrayImage } from "../grayscale/GrayImage";
 import { memoizeAsync } from "../memoizeAsync";
 import { loadAsset, loadInstantiateWasmHook } from "../worker/assets";
-import type { GrayImage } from "./GrayImage";
 import type { RecognizedLine, RecognizedParagraph } from "./Recognition";
 
 const LSTM_ENGINE_MODE = 1;

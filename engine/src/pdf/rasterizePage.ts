@@ -1,4 +1,5 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { Raster } from "../messaging/Raster";
 import { filterObjects, type PageObject } from "./pageObjects";
@@ -38,7 +39,7 @@ function rasterizeLoadedPage(
   const { runtime } = document;
   const pageSize = document.getPageSize(pageIndex);
   const {
-    region = { x: 0, y: 0, w: pageSize.width, h: pageSize.height },
+    region = toOriginRect(pageSize),
     includesAnnotations = true,
     isDrawn,
     maxPixelCount,

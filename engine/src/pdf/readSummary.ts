@@ -2,16 +2,16 @@ import { NULL_PTR } from "@embedpdf/engine-runtime";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { MAX_PAGE_COUNT } from "@sheaf/common/limits";
 import type { PdfSummary } from "@sheaf/common/queries/documentQueries";
+import { hasAcroForm } from "./forms/hasForm";
 import type { PdfDocument } from "./PdfDocument";
 
-const FORMTYPE_NONE = 0;
-
 // Only signature fields count: a usage-rights signature is in /Perms instead.
-function hasDigitalSignature({
-  runtime: { fn },
-  pointer,
-}: PdfDocument): boolean {
-  if (fn.FPDF_GetFormType(pointer) === FORMTYPE_NONE) return false;
+function hasDigitalSignature(document: PdfDocument): boolean {
+  if (!hasAcroForm(document)) return false;
+  const {
+    runtime: { fn },
+    pointer,
+  } = document;
   const formModel = fn.EPDFForm_LoadModel(pointer);
   const signatureModel = fn.EPDFSig_LoadModel(pointer, formModel);
   const signedStates = Array.from(

@@ -1,11 +1,7 @@
 import type { Size } from "@sheaf/common/geometry/types";
+import { padImage, toGrayImage, type GrayImage } from "../grayscale/GrayImage";
+import { blurImage, closeImage } from "../grayscale/kernels";
 import type { Raster } from "../messaging/Raster";
-import {
-  blurImage,
-  closeImage,
-  createGrayImage,
-  type GrayImage,
-} from "./grayImage";
 
 /** Half the widest pen stroke, as a fraction of the photo's longer side. */
 const MAX_STROKE_RADIUS = 0.02;
@@ -27,17 +23,17 @@ export interface InkMap extends Size {
  * a stroke that touches the edge of a tight crop does not extend into it.
  */
 function clearMargin(image: GrayImage, margin: number): GrayImage {
-  const { width, height, values } = image;
+  const { width, height, pixels } = image;
   const isInMargin = (index: number): boolean => {
     const [x, y] = [index % width, Math.floor(index / width)];
     return Math.min(x, y, width - 1 - x, height - 1 - y) < margin;
   };
-  const marginValues = values.filter((_, index) => isInMargin(index)).sort();
+  const marginValues = pixels.filter((_, index) => isInMargin(index)).sort();
   const minValue =
     marginValues[Math.floor(marginValues.length * MAX_INKED_EDGE_RATIO)]!;
   return {
     ...image,
-    values: values.map((value, index) =>
+    pixels: pixels.map((value, index) =>
       value < minValue && isInMargin(index) ? minValue : value,
     ),
   };
@@ -52,8 +48,9 @@ export function measureInk(raster: Raster): InkMap {
   );
   // The margin makes a strip of desk along an edge too wide to be a stroke.
   const margin = radius + 1;
-  const photo = blurImage(clearMargin(createGrayImage(raster, margin), margin));
-  const paper = closeImage(photo, radius).values;
+  const paddedImage = padImage(toGrayImage(raster), margin);
+  const photo = blurImage(clearMargin(paddedImage, margin));
+  const paper = closeImage(photo, radius).pixels;
   const minPaperValue =
     MIN_PAPER_BRIGHTNESS * paper.reduce((max, value) => Math.max(max, value));
 
@@ -62,7 +59,7 @@ export function measureInk(raster: Raster): InkMap {
     for (let x = 0; x < width; x++) {
       const index = (y + margin) * photo.width + x + margin;
       if (paper[index]! > minPaperValue)
-        densities[y * width + x] = 1 - photo.values[index]! / paper[index]!;
+        densities[y * width + x] = 1 - photo.pixels[index]! / paper[index]!;
     }
   }
   return { width, height, densities };

@@ -1,4 +1,5 @@
 import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
@@ -35,14 +36,14 @@ export function getTypicalValue(
 export function toPageLines(
   pageIndex: number,
   { lines }: PageText,
-  { width, height }: Size,
+  pageSize: Size,
 ): Omit<PageLines, "isScanned"> {
   const angle = getTypicalValue(lines, "angle");
   const matrix = getRotationMatrix(-angle, { x: 0, y: 0 });
   const hasMainAngle = (line: TextLine): boolean =>
     Math.abs(((line.angle - angle + 540) % 360) - 180) <= MAX_ANGLE_DIFFERENCE;
   return {
-    bounds: transformRect({ x: 0, y: 0, w: width, h: height }, matrix),
+    bounds: transformRect(toOriginRect(pageSize), matrix),
     lines: lines.filter(hasMainAngle).map((line) => ({
       ...line,
       pageIndex,

@@ -2,6 +2,7 @@ import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { Size } from "@sheaf/common/geometry/types";
 import {
   BASELINE_RATIO,
+  FREE_SPACE_RATIOS,
   LINE_HEIGHT_RATIO,
   type CombOptions,
   type TextAlignment,
@@ -22,12 +23,6 @@ const CONTROL_CHARACTERS = /\p{Cc}/gu;
 const TAB_SPACES = "    ";
 /** Keeps rounding from wrapping text in a box of its own measured width. */
 const WRAP_TOLERANCE = 0.02;
-/** The share of a box's spare width that lies left of the text. */
-export const FREE_SPACE_RATIOS: Record<TextAlignment, number> = {
-  left: 0,
-  center: 0.5,
-  right: 1,
-};
 
 export interface LayoutOptions extends CombOptions {
   fontSize: number;

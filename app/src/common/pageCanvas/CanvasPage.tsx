@@ -1,3 +1,4 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { InputFile } from "@sheaf/common/model/files";
 import { memo, useMemo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
@@ -8,12 +9,7 @@ import { getPageScale } from "./canvasLayout";
 import { getLivePlacement } from "./CanvasMotion";
 import { LayerImage, type PageRenderer } from "./LayerImage";
 import type { PageCanvasController } from "./PageCanvasController";
-import {
-  getBaseLayer,
-  getDetailLayer,
-  getPageRect,
-  type PageLayer,
-} from "./pageLayers";
+import { getBaseLayer, getDetailLayer, type PageLayer } from "./pageLayers";
 import { getStretchStyle } from "./placementStyles";
 import { toCanvasRect } from "./viewport";
 
@@ -60,7 +56,7 @@ export const CanvasPage = memo(function CanvasPage({
   );
 
   const unzoomed = { x: 0, y: 0, scale: getPageScale(layout, pageIndex) };
-  const frame = toCanvasRect(unzoomed, getPageRect(pageSize));
+  const frame = toCanvasRect(unzoomed, toOriginRect(pageSize));
   const { w: width, h: height } = frame;
   // Each page is placed relative to the screen: native transforms are float32,
   // which would lose whole pixels at the offsets of a long document.

@@ -1,3 +1,4 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { getPageScale, type CanvasLayout } from "./canvasLayout";
@@ -13,11 +14,6 @@ const MAX_BASE_MAGNIFICATION = 1.05;
 export interface PageLayer extends Size {
   pageIndex: number;
   region: Rect;
-}
-
-export function getPageRect({ width, height }: Size): Rect {
-  "worklet";
-  return { x: 0, y: 0, w: width, h: height };
 }
 
 /** `scale`, in pixels per point, is reduced until the layer fits in `maxSize`. */
@@ -47,7 +43,7 @@ export function getBaseLayer(
   pageSize: Size,
 ): PageLayer {
   const scale = getPageScale(layout, pageIndex);
-  return createLayer(pageIndex, getPageRect(pageSize), scale, layout);
+  return createLayer(pageIndex, toOriginRect(pageSize), scale, layout);
 }
 
 /** Returns the visible part of a magnified page, or null if it needs none. */

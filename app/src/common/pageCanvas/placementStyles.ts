@@ -1,3 +1,4 @@
+import { scaleRect } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import type { ImageStyle, ViewStyle } from "react-native";
 
@@ -21,11 +22,9 @@ export function getStretchStyle(size: Size, target: Rect): ImageStyle {
 
 /** Places a view of a page overlay on `rect`. `scale` is the overlay's. */
 export function getOverlayRectStyle(rect: Rect, scale: number): ViewStyle {
-  return {
-    position: "absolute",
-    left: rect.x * scale,
-    top: rect.y * scale,
-    width: rect.w * scale,
-    height: rect.h * scale,
-  };
+  return getRectStyle(scaleRect(rect, scale));
+}
+
+export function getRectStyle({ x, y, w, h }: Rect): ViewStyle {
+  return { position: "absolute", left: x, top: y, width: w, height: h };
 }

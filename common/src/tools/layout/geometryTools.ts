@@ -1,20 +1,24 @@
 import * as z from "zod";
+import {
+  MILLIMETRES_PER_INCH,
+  POINTS_PER_INCH,
+} from "../../geometry/lengthUnits";
+import { ORIENTATION_CHOICES } from "../../geometry/paperSizes";
 import type { Size } from "../../geometry/types";
 import type { OptionValues } from "../../model/job";
 import { defineTool, type OptionIssue } from "../ToolDefinition";
 import type { ToolId } from "../toolIds";
 import { findPageSelectionIssues } from "../validateOptions";
-import {
-  LAYOUT_WORKER,
-  ORIENTATION_CHOICES,
-  pageRangesSchema,
-} from "./layoutOptions";
+import { LAYOUT_WORKER, pageRangesSchema } from "./layoutOptions";
 
 export const CROP_WORKER = "crop";
 
 const SPACING_RANGE = { min: 0, max: 48 };
 const MIN_CROP_FRACTION = 0.01;
-const POINTS_PER_UNIT = { mm: 72 / 25.4, in: 72 };
+const POINTS_PER_UNIT = {
+  mm: POINTS_PER_INCH / MILLIMETRES_PER_INCH,
+  in: POINTS_PER_INCH,
+};
 /** The upper bound is the 14,400 points that PDF readers support. */
 const SIDE_RANGES = {
   mm: { minimum: 10, maximum: 5080 },

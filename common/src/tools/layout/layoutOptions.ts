@@ -1,6 +1,5 @@
 import * as z from "zod";
-import { colorSchema } from "../../editor/editOpBase";
-import { PAGE_ORIENTATIONS } from "../../geometry/paperSizes";
+import { colorSchema } from "../../color/colorSchema";
 import { TEXT_FONT_FAMILIES } from "../../text/textStyle";
 import type { OptionField } from "../OptionField";
 import type { OptionIssue } from "../ToolDefinition";
@@ -9,8 +8,6 @@ import type { ErrorCode } from "../../errors/errorCodes";
 export const LAYOUT_WORKER = "layout";
 
 const MAX_STAMP_TEXT_LENGTH = 300;
-
-export const ORIENTATION_CHOICES = ["auto", ...PAGE_ORIENTATIONS] as const;
 
 export const STAMP_COLORS = [
   "#000000",

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { colorSchema } from "../../editor/editOpBase";
+import { colorSchema } from "../../color/colorSchema";
 import { IMAGE_MIME_TYPES } from "../../images/imageTypes";
 import { EDGE_POSITIONS, STAMP_POSITIONS } from "../../layout/positions";
 import { NUMERAL_STYLES, toToken } from "../../layout/templates";

@@ -1,19 +1,12 @@
 import * as z from "zod";
 import { ToolError } from "../../errors/ToolError";
-import { getUtf8Length } from "../../model/fileNames";
+import { countUtf8Bytes } from "../../text/utf8";
 import { defineTool } from "../ToolDefinition";
 import { captureIssue } from "../validateOptions";
 
 const MIN_PASSWORD_LENGTH = 6;
 /** AES-256 encryption in PDF ignores the rest, and readers disagree on where to cut. */
 const MAX_PASSWORD_BYTES = 127;
-
-function countUtf8Bytes(text: string): number {
-  return [...text].reduce(
-    (total, character) => total + getUtf8Length(character),
-    0,
-  );
-}
 
 const protectOptionsSchema = z
   .object({

@@ -1,6 +1,6 @@
 import * as z from "zod";
-import { rectSchema } from "../../editor/editOpBase";
 import { ToolError } from "../../errors/ToolError";
+import { rectSchema } from "../../geometry/schemas";
 import type { InputInfo } from "../../model/files";
 import { parsePageSelection } from "../../pages/pageRanges";
 import { defineQuery } from "../../queries/QueryDefinition";

@@ -1,12 +1,10 @@
 import * as z from "zod";
-import { PAGE_ORIENTATIONS } from "../../geometry/paperSizes";
+import { ORIENTATION_CHOICES } from "../../geometry/paperSizes";
 
 export const PAPER_CHOICES = ["a4", "letter", "legal"] as const;
 
 /** `fit` gives each page the shape of its content. */
 export const PAGE_SIZE_CHOICES = [...PAPER_CHOICES, "fit"] as const;
-
-export const ORIENTATION_CHOICES = ["auto", ...PAGE_ORIENTATIONS] as const;
 
 export const paperSchema = z.enum(PAPER_CHOICES).default("a4");
 

@@ -1,8 +1,8 @@
 import * as z from "zod";
+import { colorSchema } from "../../color/colorSchema";
 import { getContrastRatio, MIN_CONTRAST_RATIO } from "../../getContrastRatio";
 import { ANY_MIME_TYPE, MIME_TYPES } from "../../mimeTypes";
 import { canEncodeQrText, QR_BACKGROUND_COLOR } from "../../qr/qrCode";
-import { colorSchema } from "../../editor/editOpBase";
 import { defineTool, type ToolDefinition } from "../ToolDefinition";
 import type { ToolId } from "../toolIds";
 

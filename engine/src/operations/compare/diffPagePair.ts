@@ -4,7 +4,7 @@ import {
   type Change,
   type Versions,
 } from "@sheaf/common/compare/Comparison";
-import { inflateRect } from "@sheaf/common/geometry/rects";
+import { inflateRect, scaleRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { PdfDocument } from "../../pdf/PdfDocument";
 import { rasterizePage } from "../../pdf/rasterizePage";
@@ -92,10 +92,6 @@ function findMasks(pages: Pages, hasTextChanges: boolean): Rect[] | null {
   return hasReflowed
     ? null
     : lines.map(({ rect }) => inflateRect(rect, MASK_PADDING));
-}
-
-function scaleRect({ x, y, w, h }: Rect, scale: number): Rect {
-  return { x: x * scale, y: y * scale, w: w * scale, h: h * scale };
 }
 
 function renderPages(

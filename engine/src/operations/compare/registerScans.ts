@@ -1,4 +1,5 @@
 import type { Versions } from "@sheaf/common/compare/Comparison";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
 import { CHANNEL_MAX, getPixel, type PixelImage } from "./PixelImage";
@@ -69,7 +70,7 @@ export function registerScans(
       // Tiles overlap, so that different shifts leave no seam. What only one scan covers is skipped.
       const originalPart = intersectRects(
         inflateRect(tileRect, MAX_LOCAL_SHIFT),
-        { x: 0, y: 0, w: original.width, h: original.height },
+        toOriginRect(original),
       );
       const rect =
         originalPart &&

@@ -1,4 +1,5 @@
 import { PdfName, PdfNumber, type PDF } from "@libpdf/core";
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import type { Size } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import {
@@ -15,7 +16,6 @@ import { createImagePdf } from "./createImagePdf";
 import type { ImageSettings } from "./imageSettings";
 import type { DrawnImage } from "./listImages";
 
-const POINTS_PER_INCH = 72;
 /** Resampling by less than this would blur an image for almost no gain. */
 const MAX_RESAMPLING_RATIO = 0.95;
 /** Above this many pixels in one image, MozJPEG takes seconds. */

@@ -6,6 +6,7 @@ import {
   PdfString,
   type PdfObject,
 } from "@libpdf/core";
+import { parseHexColor } from "@sheaf/common/color/parseHexColor";
 import type { EditOpOf } from "@sheaf/common/editor/EditOp";
 import { getPathPolylines } from "@sheaf/common/editor/parsePath";
 import { getHighlightRects, getShape } from "@sheaf/common/editor/shapes";
@@ -17,7 +18,6 @@ import {
 import { getRectCorners } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
 import { createNumberArray } from "../../pdf/objects/readObjects";
-import { parseColor } from "../../pdf/writing/operators";
 import { isMarkup, type DrawnOp } from "./planStages";
 
 const MARKUP_SUBTYPES = {
@@ -61,7 +61,7 @@ function getMarkupEntries(
 ): Entries {
   const { path, color, strokeWidth, isMultiplied } = getShape(editOp);
   const styleEntries = {
-    C: createNumberArray(parseColor(color)),
+    C: createNumberArray(parseHexColor(color)),
     ...(isMultiplied && { BM: PdfName.of("Multiply") }),
   };
   if (editOp.type === "highlight" && strokeWidth === null)

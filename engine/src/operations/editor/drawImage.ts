@@ -1,6 +1,7 @@
 import { PdfDict, PdfNumber, type PdfRef } from "@libpdf/core";
 import type { EditOpOf } from "@sheaf/common/editor/EditOp";
 import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
+import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import {
   multiplyMatrices,
   transformRect,
@@ -10,8 +11,6 @@ import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { transformOperators } from "../../pdf/writing/operators";
 import type { Drawing } from "./Drawing";
-
-const UNIT_SQUARE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 /** Maps an image's unit square, whose y axis points up, to displayed points. */
 function getImageMatrix({ rect, payload }: EditOpOf<"image">): Matrix {

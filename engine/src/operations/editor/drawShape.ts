@@ -1,4 +1,5 @@
 import { PdfDict, PdfName } from "@libpdf/core";
+import { parseHexColor } from "@sheaf/common/color/parseHexColor";
 import { getPathPolylines } from "@sheaf/common/editor/parsePath";
 import type { Shape } from "@sheaf/common/editor/shapes";
 import { getBoundingRect, inflateRect } from "@sheaf/common/geometry/rects";
@@ -6,7 +7,6 @@ import {
   formatFillColor,
   formatOperator,
   formatPath,
-  parseColor,
 } from "../../pdf/writing/operators";
 import type { Drawing } from "./Drawing";
 
@@ -16,7 +16,7 @@ function formatPaintedPath({ path, color, strokeWidth }: Shape): string {
   if (strokeWidth === null)
     return `${formatFillColor(color)}${formatPath(path)}f\n`;
   const strokeStyle =
-    formatOperator(parseColor(color), "RG") +
+    formatOperator(parseHexColor(color), "RG") +
     formatOperator([strokeWidth], "w");
   return `${strokeStyle}${ROUND_CAPS_AND_JOINS}${formatPath(path)}S\n`;
 }

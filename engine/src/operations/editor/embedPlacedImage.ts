@@ -1,4 +1,5 @@
 import type { PDF, PdfRef } from "@libpdf/core";
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { decodeImage } from "../../images/decodeImage";
 import { embedImage, encodePhoto } from "../../images/embedImage";
@@ -6,7 +7,7 @@ import { embedRaster } from "../../images/embedRaster";
 import { isOpaquePhoto, type EncodedImage } from "../../images/loadImage";
 import type { TaskContext } from "../../worker/TaskContext";
 
-const MAX_PIXELS_PER_POINT = 300 / 72;
+const MAX_PIXELS_PER_POINT = 300 / POINTS_PER_INCH;
 
 /** Embeds `image` once, at no more than 300 dpi in the largest of `rects`. */
 export async function embedPlacedImage(

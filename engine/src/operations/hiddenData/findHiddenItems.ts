@@ -4,7 +4,7 @@ import { findJpegExif, stripJpegMetadata } from "../../images/jpeg";
 import {
   getSubtype,
   isFlattenable,
-  readAnnotations,
+  listAnnotations,
 } from "../../pdf/annotations/readAnnotations";
 import { removeAnnotations } from "../../pdf/annotations/removeAnnotations";
 import {
@@ -44,10 +44,6 @@ function readText(
   key: string,
 ): string | undefined {
   return dict?.getString(key, getResolver(pdf))?.asString();
-}
-
-function listAnnotations(pdf: PDF): PdfDict[] {
-  return pdf.getPages().flatMap(({ dict }) => readAnnotations(pdf, dict));
 }
 
 /** A photo keeps its camera's EXIF, with its location, when it is placed in a PDF. */

@@ -1,3 +1,4 @@
+import { getDirectionDegrees, toRadians } from "@sheaf/common/geometry/angles";
 import {
   invertMatrix,
   transformPoint,
@@ -43,9 +44,8 @@ export function toTextSegments({
 }: RecognizedLine): TextSegment[] {
   if (!words[0]) return [];
   const [origin, end] = words[0].baseline;
-  const lineDegrees =
-    (Math.atan2(end.y - origin.y, end.x - origin.x) * 180) / Math.PI;
-  const radians = (getWritingDegrees(lineDegrees) * Math.PI) / 180;
+  const lineDegrees = getDirectionDegrees(origin, end);
+  const radians = toRadians(getWritingDegrees(lineDegrees));
   const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
   const lineMatrix: Matrix = [cos, sin, -sin, cos, origin.x, origin.y];
   const toLineSpace = invertMatrix(lineMatrix);

@@ -1,4 +1,5 @@
 import { PdfArray, PdfDict, type PDF, type PdfObject } from "@libpdf/core";
+import { chunkItems } from "@sheaf/common/chunkItems";
 import { getChild, type PdfContainer } from "../../pdf/content/objectGraph";
 import {
   getResolver,
@@ -20,9 +21,8 @@ function readTreeEntries(pdf: PDF): Entry[] {
     if (!node || visited.has(node)) return [];
     visited.add(node);
     const items = node.getArray("Names", getResolver(pdf))?.toArray() ?? [];
-    const entries = Array.from(
-      { length: Math.floor(items.length / 2) },
-      (_, index) => items.slice(2 * index, 2 * index + 2) as Entry,
+    const entries = chunkItems(items, 2).filter(
+      (pair): pair is Entry => pair.length === 2,
     );
     return entries.concat(readDicts(pdf, node.get("Kids")).flatMap(readNode));
   }

@@ -1,3 +1,4 @@
+import { getDirectionDegrees } from "@sheaf/common/geometry/angles";
 import { getUnionRect, inflateRect } from "@sheaf/common/geometry/rects";
 import type { PageText } from "@sheaf/common/text/PageText";
 import type { RecognizedParagraph } from "../../ocr/Recognition";
@@ -20,15 +21,12 @@ export function toPageText(
       const box = inflateRect(rect, INK_MARGIN);
       characterRects.push(...text.split("").map(() => box), null);
     }
-    const [from, to] = words[0].baseline;
     lines.push({
       text: words.map(({ text }) => text).join(" "),
       start,
       end: characterRects.length - 1,
       rect: getUnionRect(words.map(({ rect }) => rect)),
-      angle: Math.round(
-        (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI,
-      ),
+      angle: Math.round(getDirectionDegrees(...words[0].baseline)),
       fontSize: height,
     });
   }

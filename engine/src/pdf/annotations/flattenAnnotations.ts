@@ -16,8 +16,8 @@ import {
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
 import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
+import { findAcroForm } from "../forms/fieldEntries";
 import { formatMatrix, PageContentWriter } from "../objects/PageContentWriter";
-import { getResolver } from "../objects/readObjects";
 import {
   readBox,
   readFormMatrix,
@@ -61,10 +61,7 @@ function getPlacementMatrix(
 /** Readers supply these entries for an appearance, but not for a form in page content. */
 function completeFormEntries(pdf: PDF, appearance: PdfStream): void {
   appearance.set("Subtype", PdfName.of("Form"));
-  const defaultResources = pdf
-    .getCatalog()
-    .getDict("AcroForm", getResolver(pdf))
-    ?.get("DR");
+  const defaultResources = findAcroForm(pdf)?.get("DR");
   if (defaultResources && !appearance.has("Resources"))
     appearance.set("Resources", defaultResources);
 }

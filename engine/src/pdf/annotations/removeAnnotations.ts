@@ -1,5 +1,6 @@
 import { PdfArray, PdfDict, type PDF } from "@libpdf/core";
 import { clearDict } from "../content/objectGraph";
+import { findAcroForm } from "../forms/fieldEntries";
 import { getResolver, resolveObject } from "../objects/readObjects";
 import {
   getSubtype,
@@ -28,8 +29,7 @@ function filterChildren(
 
 /** A field whose widgets are all removed is removed too, and joins `removed`. */
 function pruneFields(pdf: PDF, removed: Set<PdfDict>): void {
-  const catalog = pdf.getCatalog();
-  const form = catalog.getDict("AcroForm", getResolver(pdf));
+  const form = findAcroForm(pdf);
   if (!form) return;
   const visited = new Set<PdfDict>();
   const pruneField = (field: PdfDict): boolean => {
@@ -47,7 +47,7 @@ function pruneFields(pdf: PDF, removed: Set<PdfDict>): void {
   const hasWidgets = listAnnotations(pdf).some(
     (annotation) => getSubtype(pdf, annotation) === "Widget",
   );
-  if (!hasWidgets) catalog.delete("AcroForm");
+  if (!hasWidgets) pdf.getCatalog().delete("AcroForm");
 }
 
 function pruneStructureTree(pdf: PDF, removed: ReadonlySet<PdfDict>): void {

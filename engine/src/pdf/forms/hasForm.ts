@@ -17,11 +17,14 @@ function hasWidget(
   return false;
 }
 
+export function hasAcroForm({ runtime, pointer }: PdfDocument): boolean {
+  return runtime.fn.FPDF_GetFormType(pointer) !== FORMTYPE_NONE;
+}
+
 /** Whether there is an /AcroForm, or a widget that a merging tool left without one. */
 export function hasForm(document: PdfDocument): boolean {
-  const { runtime, pointer, pageCount } = document;
-  if (runtime.fn.FPDF_GetFormType(pointer) !== FORMTYPE_NONE) return true;
-  return Array.from({ length: pageCount }).some((_, pageIndex) =>
+  if (hasAcroForm(document)) return true;
+  return Array.from({ length: document.pageCount }).some((_, pageIndex) =>
     hasWidget(document, pageIndex),
   );
 }

@@ -1,5 +1,7 @@
 import type { PDF, PdfDict } from "@libpdf/core";
 import { clamp } from "@sheaf/common/clamp";
+import { BLACK } from "@sheaf/common/color/namedColors";
+import { formatHexColor } from "@sheaf/common/formatHexColor";
 import type {
   FieldKind,
   ToggleMark,
@@ -16,7 +18,6 @@ import {
 
 const FONT_OPERATOR = /\/(\S+)\s+([\d.]+)\s+Tf/g;
 const COLOR_OPERATOR = /((?:\s[\d.]+){1,4}) (?:g|rg|k)\b/g;
-const BLACK = "#000000";
 
 /** By ZapfDingbats character. */
 const MARK_BY_CAPTION: Record<string, ToggleMark> = {
@@ -37,11 +38,10 @@ function formatColor(components: number[]): string | null {
     3: components,
     4: components.slice(0, 3).map((ink) => (1 - ink) * (1 - black)),
   }[components.length];
-  const formatChannel = (channel: number): string =>
-    Math.round(clamp(channel, 0, 1) * 255)
-      .toString(16)
-      .padStart(2, "0");
-  return channels ? `#${channels.map(formatChannel).join("")}` : null;
+  if (!channels) return null;
+  return formatHexColor(
+    channels.map((channel) => Math.round(clamp(channel, 0, 1) * 255)),
+  );
 }
 
 /** `fontName` is a PostScript name or one of Acrobat's four-letter aliases. */

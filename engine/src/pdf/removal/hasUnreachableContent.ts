@@ -1,4 +1,5 @@
 import type { PDF } from "@libpdf/core";
+import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
@@ -10,7 +11,6 @@ import type { PageObject } from "../pageObjects";
 import { readPageGeometry } from "../readPageGeometry";
 import { measureSharpestEdge } from "./measureSharpestEdge";
 
-const UNIT_SQUARE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 /** A cell that repeats this often in a fill is a texture, not a picture. */
 const MIN_TEXTURE_REPEAT_COUNT = 4;
 /** PowerPoint stores a slide's gradient as a picture in a pattern; it holds no secret. */

@@ -1,4 +1,5 @@
 import { PdfDict, PdfStream, type PDF } from "@libpdf/core";
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import { multiplyMatrices, transformRect } from "@sheaf/common/geometry/matrix";
 import {
   getDisplayToPdfMatrix,
@@ -15,7 +16,7 @@ import { renderPage } from "../rasterizePage";
 import type { PageRemoval } from "./ContentRemoval";
 import { listPixelRows } from "./listPixelRows";
 
-const PIXELS_PER_POINT = 200 / 72;
+const PIXELS_PER_POINT = 200 / POINTS_PER_INCH;
 const WHITE = 255;
 
 /** Replaces a page of `output` with a picture of that page in `source`, less the rectangles. */

@@ -1,3 +1,4 @@
+import { toRadians } from "@sheaf/common/geometry/angles";
 import { getRectCenter, getUnionRect } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/getMedian";
 import { groupConsecutive } from "@sheaf/common/groupConsecutive";
@@ -25,7 +26,7 @@ function isOnSameLine(previous: Glyph, glyph: Glyph): boolean {
   if (Math.min(turn, 360 - turn) > MAX_TURN_DEGREES) return false;
   const from = getRectCenter(previous.rect);
   const to = getRectCenter(glyph.rect);
-  const radians = (glyph.angle * Math.PI) / 180;
+  const radians = toRadians(glyph.angle);
   const cos = Math.cos(radians);
   const sin = Math.sin(radians);
   const advance = (to.x - from.x) * cos + (to.y - from.y) * sin;

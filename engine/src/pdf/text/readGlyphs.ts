@@ -1,3 +1,4 @@
+import { toDegrees } from "@sheaf/common/geometry/angles";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
 import { withAllocation } from "../runtime";
@@ -78,8 +79,7 @@ function decodeGeometry(
       h: roundPoints(Math.abs(opposite.y - corner.y)),
     },
     angle:
-      Math.round((Math.atan2(baseline.y, baseline.x) * 180) / Math.PI + 360) %
-      360,
+      Math.round(toDegrees(Math.atan2(baseline.y, baseline.x)) + 360) % 360,
     fontSize: roundPoints(Math.abs(fontSize * verticalScale)),
   };
 }

@@ -1,5 +1,7 @@
-import { interpolatePoints, parsePath } from "@sheaf/common/editor/parsePath";
+import { parseHexColor } from "@sheaf/common/color/parseHexColor";
+import { parsePath } from "@sheaf/common/editor/parsePath";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
+import { interpolatePoints } from "@sheaf/common/geometry/points";
 import type { Point } from "@sheaf/common/geometry/types";
 import { formatNumber } from "../objects/serializeObject";
 
@@ -13,15 +15,8 @@ export function formatOperator(
   return `${operands.map(formatNumber).join(" ")} ${operator}\n`;
 }
 
-/** Returns the red, green and blue of `#rrggbb`, each from 0 to 1. */
-export function parseColor(color: string): number[] {
-  return [1, 3, 5].map(
-    (index) => parseInt(color.slice(index, index + 2), 16) / 255,
-  );
-}
-
 export function formatFillColor(color: string): string {
-  return formatOperator(parseColor(color), "rg");
+  return formatOperator(parseHexColor(color), "rg");
 }
 
 /** Returns `operators` drawn through `matrix`, leaving the graphics state unchanged. */

@@ -1,3 +1,5 @@
+import { chunkItems } from "@sheaf/common/chunkItems";
+
 const MAX_BLOCK_ENTRY_COUNT = 100;
 
 /** Returns a 16-bit value as four hexadecimal digits. */
@@ -13,11 +15,12 @@ export function createToUnicodeMap(texts: readonly string[]): string {
       .map((unit) => formatCode(unit.charCodeAt(0)));
     return `<${formatCode(code)}> <${codeUnits.join("")}>`;
   });
-  let blocks = "";
-  while (entries.length > 0) {
-    const block = entries.splice(0, MAX_BLOCK_ENTRY_COUNT);
-    blocks += `${block.length} beginbfchar\n${block.join("\n")}\nendbfchar\n`;
-  }
+  const blocks = chunkItems(entries, MAX_BLOCK_ENTRY_COUNT)
+    .map(
+      (block) =>
+        `${block.length} beginbfchar\n${block.join("\n")}\nendbfchar\n`,
+    )
+    .join("");
   return `/CIDInit /ProcSet findresource begin
 12 dict begin
 begincmap

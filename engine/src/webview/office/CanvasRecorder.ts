@@ -1,5 +1,7 @@
+import { EMPTY_RECT, UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { multiplyMatrices, transformRect } from "@sheaf/common/geometry/matrix";
 import {
+  containsRect,
   getRectCorners,
   inflateRect,
   intersectRects,
@@ -16,14 +18,8 @@ import {
 } from "./canvasState";
 import type { ImageStore } from "./ImageStore";
 import type { PathRecorder } from "./PathRecorder";
-import {
-  containsRect,
-  getTextItemBounds,
-  removeHiddenCharacters,
-} from "./textItems";
+import { getTextItemBounds, removeHiddenCharacters } from "./textItems";
 
-const EMPTY_RECT = { x: 0, y: 0, w: 0, h: 0 };
-const UNIT_SQUARE = { x: 0, y: 0, w: 1, h: 1 };
 /** In canvas pixels. A thinner shape, such as a rule, cannot cover a character. */
 const MIN_COVERING_SIZE = 6;
 const OPAQUE_ALPHA = 255;

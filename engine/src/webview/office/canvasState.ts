@@ -1,6 +1,7 @@
+import { parseHexColor } from "@sheaf/common/color/parseHexColor";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
 import type { TextItem } from "../../operations/toPdf/office/Drawing";
-import { formatOperator, parseColor } from "../../pdf/writing/operators";
+import { formatOperator } from "../../pdf/writing/operators";
 import { parseCanvasFont } from "./officeFonts";
 
 const LINE_CAPS = ["butt", "round", "square"];
@@ -30,7 +31,7 @@ export function readSolidPaint(
   if (typeof style !== "string" || getShadowReach(context) > 0) return null;
   // A canvas normalizes every colour to #rrggbb or rgba().
   if (style.startsWith("#"))
-    return { color: parseColor(style), opacity: context.globalAlpha };
+    return { color: parseHexColor(style), opacity: context.globalAlpha };
   const channels = (style.match(/[\d.]+/g) ?? []).map(Number);
   return {
     color: channels.slice(0, 3).map((channel) => channel / 255),

@@ -1,5 +1,5 @@
 import { multiplyMatrices, transformRect } from "@sheaf/common/geometry/matrix";
-import { intersectRects } from "@sheaf/common/geometry/rects";
+import { containsRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getSum } from "@sheaf/common/getSum";
 import { groupConsecutive } from "@sheaf/common/groupConsecutive";
@@ -30,15 +30,6 @@ export function getTextItemBounds({
   return transformRect(
     { x: 0, y: -ASCENT * fontSize, w: width, h: (ASCENT + DESCENT) * fontSize },
     matrix,
-  );
-}
-
-export function containsRect(outer: Rect, inner: Rect): boolean {
-  return (
-    inner.x >= outer.x &&
-    inner.y >= outer.y &&
-    inner.x + inner.w <= outer.x + outer.w &&
-    inner.y + inner.h <= outer.y + outer.h
   );
 }
 

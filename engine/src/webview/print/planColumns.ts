@@ -1,3 +1,4 @@
+import { clamp } from "@sheaf/common/clamp";
 import { getSum } from "@sheaf/common/getSum";
 import { splitByCapacity } from "../../operations/toPdf/splitByCapacity";
 
@@ -21,7 +22,7 @@ function distributeWidth(
 ): number[] {
   for (let limit = availableWidth; ; limit--) {
     const widths = columns.map(({ minWidth, naturalWidth }) =>
-      Math.max(minWidth, Math.min(naturalWidth, limit)),
+      clamp(naturalWidth, minWidth, limit),
     );
     if (getSum(widths) <= availableWidth || limit <= 0) return widths;
   }

@@ -1,7 +1,7 @@
+import { WHITE } from "@sheaf/common/color/namedColors";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../../common/components/Chip";
-import { WHITE } from "../state/toolStyles";
 import { ChipRow, FloatingBar } from "./FloatingBar";
 import type { StyleControlsProps } from "./StyleControlsProps";
 

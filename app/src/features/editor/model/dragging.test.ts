@@ -1,9 +1,10 @@
+import { rotatePoint } from "@sheaf/common/geometry/points";
 import { getRectCenter, getRectCorners } from "@sheaf/common/geometry/rects";
 import fc from "fast-check";
 import { applyDrag } from "./dragging";
 import { createObject } from "./EditorObject";
 import { findDragAction, getHandles } from "./handles";
-import { getObjectBounds, rotatePoint } from "./objectGeometry";
+import { getObjectBounds } from "./objectGeometry";
 
 const PAGE_SIZE = { width: 600, height: 800 };
 const RECT = { x: 100, y: 100, w: 120, h: 60 };

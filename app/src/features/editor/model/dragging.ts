@@ -1,15 +1,16 @@
 import { clamp } from "@sheaf/common/clamp";
+import { getDirectionDegrees } from "@sheaf/common/geometry/angles";
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
+import { rotatePoint } from "@sheaf/common/geometry/points";
 import { getBoundingRect, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
 import { withPayload, type EditorObject } from "./EditorObject";
 import type { DragAction } from "./handles";
 import {
   clampPointToPage,
-  createCenteredRect,
   getObjectBounds,
   getRotation,
   keepOnPage,
-  rotatePoint,
   translateObject,
   withRect,
 } from "./objectGeometry";
@@ -153,10 +154,10 @@ function rotateImage(
 ): DragResult {
   "worklet";
   const center = getRectCenter(image.rect);
-  const getDegrees = ({ x, y }: Point): number =>
-    (Math.atan2(y - center.y, x - center.x) * 180) / Math.PI;
   const { rotation, isSnapped } = snapRotation(
-    image.payload.rotation + getDegrees(current) - getDegrees(start),
+    image.payload.rotation +
+      getDirectionDegrees(center, current) -
+      getDirectionDegrees(center, start),
   );
   return {
     object: keepOnPage(

@@ -1,7 +1,8 @@
 import type { EditOp } from "@sheaf/common/editor/EditOp";
+import { rotatePoint } from "@sheaf/common/geometry/points";
 import { getDistanceToRect, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
-import { getRotation, rotatePoint } from "./objectGeometry";
+import { getRotation } from "./objectGeometry";
 import { TOUCH_METRICS } from "./touchMetrics";
 
 /** What a drag does. A `side` of -1, 0 or 1 is the left or top edge, neither, or the right or bottom edge. */

@@ -1,5 +1,6 @@
 import { clamp } from "@sheaf/common/clamp";
 import type { EditOp } from "@sheaf/common/editor/EditOp";
+import { rotatePoint } from "@sheaf/common/geometry/points";
 import {
   getBoundingRect,
   getRectCenter,
@@ -7,26 +8,6 @@ import {
 } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
 import { withPayload, type EditorObject } from "./EditorObject";
-
-/** Rotates clockwise. */
-export function rotatePoint(
-  point: Point,
-  center: Point,
-  degrees: number,
-): Point {
-  "worklet";
-  const angle = (degrees * Math.PI) / 180;
-  const [dx, dy] = [point.x - center.x, point.y - center.y];
-  return {
-    x: center.x + dx * Math.cos(angle) - dy * Math.sin(angle),
-    y: center.y + dx * Math.sin(angle) + dy * Math.cos(angle),
-  };
-}
-
-export function createCenteredRect(center: Point, w: number, h: number): Rect {
-  "worklet";
-  return { x: center.x - w / 2, y: center.y - h / 2, w, h };
-}
 
 export function getRotation(editOp: EditOp): number {
   "worklet";

@@ -1,4 +1,4 @@
-import { getUnionRect } from "@sheaf/common/geometry/rects";
+import { getUnionRect, transposeRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
 
 const ROTATION_STEP_DEGREES = 45;
@@ -19,11 +19,6 @@ export interface Guides {
 }
 
 export const NO_GUIDES: Guides = { vertical: null, horizontal: null };
-
-function transposeRect({ x, y, w, h }: Rect): Rect {
-  "worklet";
-  return { x: y, y: x, w: h, h: w };
-}
 
 function snapAlongX(
   rect: Rect,

@@ -1,9 +1,10 @@
+import { colorSchema } from "@sheaf/common/color/colorSchema";
+import { WHITE } from "@sheaf/common/color/namedColors";
 import {
   CHECK_MARKS,
   HIGHLIGHT_STYLES,
   INK_SHAPES,
 } from "@sheaf/common/editor/EditOp";
-import { colorSchema } from "@sheaf/common/editor/editOpBase";
 import type { Size } from "@sheaf/common/geometry/types";
 import { TEXT_ALIGNMENTS, FONT_FAMILIES } from "@sheaf/common/text/textStyle";
 import * as z from "zod";
@@ -15,7 +16,6 @@ const FORMAT_VERSION = 1;
 
 // These colours go into the document, so they do not follow the theme.
 const [BLACK, BLUE, RED, GREEN] = ["#111827", "#1d4ed8", "#dc2626", "#15803d"];
-export const WHITE = "#ffffff";
 const YELLOW_MARKER = "#ffe94d";
 export const TEXT_COLORS = [BLACK, BLUE, RED, GREEN, WHITE];
 export const PEN_COLORS = [BLACK, BLUE, RED];

@@ -1,3 +1,4 @@
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
 import { findCheckBoxQuery } from "@sheaf/common/queries/editorQueries";
 import type { ReactElement } from "react";
@@ -6,7 +7,7 @@ import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
 import { CheckControls } from "../controls/CheckControls";
 import { useToolStyle } from "../controls/useToolStyle";
 import { createObject } from "../model/EditorObject";
-import { clampRectToPage, createCenteredRect } from "../model/objectGeometry";
+import { clampRectToPage } from "../model/objectGeometry";
 import {
   changeObjects,
   getObjects,

@@ -1,7 +1,7 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { findNearest } from "@sheaf/common/geometry/findNearest";
 import { containsPoint } from "@sheaf/common/geometry/rects";
 import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
-import { getPageRect } from "../../../common/pageCanvas/pageLayers";
 import {
   activateField,
   findTappedField,
@@ -49,7 +49,7 @@ async function dispatchTap(editor: Editor, tap: PagePoint): Promise<void> {
   if (field) return activateField(editor, field);
 
   const isOnPage = containsPoint(
-    getPageRect(editor.canvas.getPageSize(tap.pageIndex)),
+    toOriginRect(editor.canvas.getPageSize(tap.pageIndex)),
     tap,
   );
   const onTap = tool ? tool.onTap : handleTextTap;

@@ -1,4 +1,5 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import type { Size } from "@sheaf/common/geometry/types";
 import { IMAGE_MIME_TYPES } from "@sheaf/common/images/imageTypes";
 import { renderImageQuery } from "@sheaf/common/queries/imageQueries";
@@ -11,7 +12,7 @@ import { openPicker, type PickerKind } from "../../intake/hooks/useInputList";
 import { importSource } from "../../intake/services/importSource";
 import { ChipRow, FloatingBar } from "../controls/FloatingBar";
 import { createObject } from "../model/EditorObject";
-import { clampRectToPage, createCenteredRect } from "../model/objectGeometry";
+import { clampRectToPage } from "../model/objectGeometry";
 import { placeObject, setActiveTool } from "../state/actions";
 import { useEditor, type Editor } from "../state/Editor";
 import { useToolStylesStore } from "../state/toolStyles";

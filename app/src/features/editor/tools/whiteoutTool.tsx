@@ -1,10 +1,10 @@
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { getBoundingRect, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { ReactElement } from "react";
 import { useToolStyle } from "../controls/useToolStyle";
 import { WhiteoutControls } from "../controls/WhiteoutControls";
 import { UNPLACED, type Drawing } from "../gestures/createDrawingHandler";
 import { createObject } from "../model/EditorObject";
-import { createCenteredRect } from "../model/objectGeometry";
 import { TOUCH_METRICS } from "../model/touchMetrics";
 import { placeObject } from "../state/actions";
 import type { Editor } from "../state/Editor";

@@ -1,3 +1,4 @@
+import { getTotalPageCount } from "@sheaf/common/model/files";
 import { useKeepAwake } from "expo-keep-awake";
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
@@ -20,10 +21,7 @@ function describePosition(
     current: Math.min(Math.floor(completedCount) + 1, totalCount),
     total: totalCount,
   };
-  const pageCount = inputs.reduce(
-    (total, input) => total + (input.pageCount ?? 0),
-    0,
-  );
+  const pageCount = getTotalPageCount(inputs);
   if (totalCount === pageCount) return t("jobs.pagePosition", position);
   return totalCount === inputs.length ? t("jobs.filePosition", position) : null;
 }

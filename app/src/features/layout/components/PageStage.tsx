@@ -1,3 +1,4 @@
+import { EMPTY_RECT, toOriginRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Size } from "@sheaf/common/geometry/types";
@@ -5,7 +6,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { Skeleton } from "../../../common/components/Skeleton";
-import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
 import { LIST_THUMBNAIL_SIZE } from "../../../common/previews/Thumbnail";
 
@@ -25,7 +26,7 @@ export function PageStage({
   renderOverlay,
 }: PageStageProps): ReactElement {
   const styles = useStyles();
-  const [bounds, setBounds] = useState({ x: 0, y: 0, w: 0, h: 0 });
+  const [bounds, setBounds] = useState(EMPTY_RECT);
   const rect = fitInRect(
     image ?? LIST_THUMBNAIL_SIZE,
     inflateRect(bounds, -margin),
@@ -34,11 +35,11 @@ export function PageStage({
     <View
       style={styles.stage}
       onLayout={({ nativeEvent: { layout } }) =>
-        setBounds({ x: 0, y: 0, w: layout.width, h: layout.height })
+        setBounds(toOriginRect(layout))
       }
     >
       {rect.w > 0 && (
-        <View style={[styles.page, getOverlayRectStyle(rect, 1)]}>
+        <View style={[styles.page, getRectStyle(rect)]}>
           {image ? (
             <>
               <LocalImage

@@ -1,9 +1,8 @@
+import { MILLIMETRES_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import type { OptionValues } from "@sheaf/common/model/job";
 import type { ReactElement } from "react";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { LayoutScreen } from "./LayoutScreen";
-
-const MILLIMETRES_PER_INCH = 25.4;
 
 function convertLength(length: unknown, targetUnit: unknown): number {
   return targetUnit === "in"

@@ -1,12 +1,10 @@
 import { clamp } from "@sheaf/common/clamp";
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
 import type { RuledLine } from "@sheaf/common/queries/editorQueries";
-import {
-  clampRectToPage,
-  createCenteredRect,
-} from "../../editor/model/objectGeometry";
+import { clampRectToPage } from "../../editor/model/objectGeometry";
 
 /** The size of a signature written by hand, as fractions of the page's shorter side. */
 const MAX_WIDTH_RATIO = 0.24;

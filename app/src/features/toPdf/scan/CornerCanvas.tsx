@@ -8,6 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 import { useAppTheme } from "../../../app/theme/theme";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
 import {
   CORNER_INDEXES,
@@ -16,7 +17,6 @@ import {
   type CornerIndex,
 } from "./CornerHandle";
 import { Loupe } from "./Loupe";
-import { getRectStyle } from "./Stage";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

@@ -18,9 +18,10 @@ import { Screen } from "../../../common/components/Screen";
 import { Skeleton } from "../../../common/components/Skeleton";
 import { useBackButton } from "../../../common/hooks/useBackButton";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
 import { CornerCanvas } from "./CornerCanvas";
-import { getRectStyle, Stage } from "./Stage";
+import { Stage } from "./Stage";
 
 const PHOTO_PARAMS = { maxSidePixels: 1800 };
 /** Keeps a handle at the photo's edge clear of the system's edge gestures. */

@@ -17,10 +17,11 @@ import {
 import { AppText } from "../../../common/components/AppText";
 import { ErrorView } from "../../../common/components/ErrorView";
 import { IconButton } from "../../../common/components/IconButton";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
 import type { ScanProps } from "./ScanProps";
-import { getRectStyle, Stage } from "./Stage";
+import { Stage } from "./Stage";
 
 interface ScanPreviewProps {
   file: InputFile;

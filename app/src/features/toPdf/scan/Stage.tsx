@@ -1,11 +1,8 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
-
-export function getRectStyle({ x, y, w, h }: Rect): ViewStyle {
-  return { position: "absolute", left: x, top: y, width: w, height: h };
-}
 
 /** Fills the space behind a page, and renders its content once that space is measured. */
 export function Stage({
@@ -19,8 +16,7 @@ export function Stage({
     <View
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen under another one can measure as empty.
-        if (layout.width > 0)
-          setBounds({ x: 0, y: 0, w: layout.width, h: layout.height });
+        if (layout.width > 0) setBounds(toOriginRect(layout));
       }}
       style={styles.stage}
     >

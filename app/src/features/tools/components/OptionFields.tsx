@@ -1,3 +1,4 @@
+import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type { InputFile } from "@sheaf/common/model/files";
 import type { OptionValues } from "@sheaf/common/model/job";
 import type { OptionField } from "@sheaf/common/tools/OptionField";
@@ -31,14 +32,10 @@ function isCardRow({ kind }: Field): boolean {
 
 /** Puts consecutive card rows into one group, and every other field into its own. */
 function groupFields(fields: readonly Field[]): [Field, ...Field[]][] {
-  const groups: [Field, ...Field[]][] = [];
-  for (const field of fields) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup && isCardRow(field) && isCardRow(lastGroup[0]))
-      lastGroup.push(field);
-    else groups.push([field]);
-  }
-  return groups;
+  return groupConsecutive(
+    fields,
+    (previous, field) => isCardRow(previous) && isCardRow(field),
+  );
 }
 
 export function getVisibleFields(

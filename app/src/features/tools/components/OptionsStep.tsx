@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { getTotalBytes } from "@sheaf/common/model/files";
+import { getTotalBytes, getTotalPageCount } from "@sheaf/common/model/files";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../common/components/Button";
@@ -37,10 +37,7 @@ export function OptionsStep({
   );
 
   const fileCountText = t("common.fileCount", { count: inputs.length });
-  const pageCount = inputs.reduce(
-    (total, input) => total + (input.pageCount ?? 0),
-    0,
-  );
+  const pageCount = getTotalPageCount(inputs);
   const totalsText = describeFile({
     pageCount: pageCount || null,
     sizeBytes: getTotalBytes(inputs),

@@ -1,3 +1,4 @@
+import { clamp } from "@sheaf/common/clamp";
 import type { ToolDefinition } from "@sheaf/common/tools/ToolDefinition";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -56,8 +57,7 @@ export function ToolGrid({
 }): ReactElement | null {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
-  const tileWidth =
-    MIN_TILE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const tileWidth = MIN_TILE_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE);
   const columnCount = Math.min(
     Math.floor(gridWidth / tileWidth),
     MAX_COLUMN_COUNT,

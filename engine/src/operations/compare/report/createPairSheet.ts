@@ -1,4 +1,5 @@
 import { PdfDict, PdfNumber } from "@libpdf/core";
+import { parseHexColor } from "@sheaf/common/color/parseHexColor";
 import {
   VERSIONS,
   type Version,
@@ -12,7 +13,6 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import {
   formatFillColor,
   formatOperator,
-  parseColor,
 } from "../../../pdf/writing/operators";
 import type { PdfTextWriter } from "../../../pdf/writing/PdfTextWriter";
 import type { Sheet } from "../../layout/geometry/imposeSheets";
@@ -57,7 +57,7 @@ function drawRects(
     formatOperator([x, y, w, h], `re ${paintOperator}`),
   );
   const colors =
-    formatFillColor(color) + formatOperator(parseColor(color), "RG");
+    formatFillColor(color) + formatOperator(parseHexColor(color), "RG");
   return `q /Highlight gs 0.4 w ${colors}${paths.join("")}Q\n`;
 }
 

@@ -1,3 +1,4 @@
+import { findMostFrequent } from "@sheaf/common/collections/findMostFrequent";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
@@ -13,15 +14,11 @@ interface SheetPlan {
 }
 
 function findCommonSize(sizes: readonly Size[]): Size {
-  const counts = new Map<string, number>();
-  let common = { size: getPaperSize("a4"), count: 0 };
-  for (const size of sizes) {
-    const key = `${Math.round(size.width)}x${Math.round(size.height)}`;
-    const count = (counts.get(key) ?? 0) + 1;
-    counts.set(key, count);
-    if (count > common.count) common = { size, count };
-  }
-  return common.size;
+  const mostFrequent = findMostFrequent(
+    sizes,
+    ({ width, height }) => `${Math.round(width)}x${Math.round(height)}`,
+  );
+  return mostFrequent?.item ?? getPaperSize("a4");
 }
 
 function listSheetSizes(

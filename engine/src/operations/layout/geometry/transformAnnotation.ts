@@ -16,10 +16,10 @@ import {
 import type { PdfBox } from "@sheaf/common/geometry/pageTransform";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import { strFromU8, strToU8 } from "fflate";
+import { findAcroForm } from "../../../pdf/forms/fieldEntries";
 import {
   createNumberArray,
   findInherited,
-  getResolver,
   readArray,
   readNumbers,
   resolveObject,
@@ -58,7 +58,7 @@ export function transformBox(
 /** Scales the size at which a reader draws text that is typed later. */
 function scaleFontSize(pdf: PDF, annotation: PdfDict, scale: number): void {
   if (!["Widget", "FreeText"].includes(getSubtype(pdf, annotation))) return;
-  const form = pdf.getCatalog().getDict("AcroForm", getResolver(pdf));
+  const form = findAcroForm(pdf);
   const appearance = resolveObject(
     pdf,
     findInherited(pdf, annotation, "DA") ?? form?.get("DA"),

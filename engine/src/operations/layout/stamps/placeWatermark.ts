@@ -1,4 +1,5 @@
 import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import {
   multiplyMatrices,
   transformPoint,
@@ -52,8 +53,8 @@ export function placeWatermark(
   pageSize: Size,
   { angle, size, arrangement, position }: Placement,
 ): Matrix[] {
-  const markRect = { x: 0, y: 0, w: markSize.width, h: markSize.height };
-  const pageRect = { x: 0, y: 0, w: pageSize.width, h: pageSize.height };
+  const markRect = toOriginRect(markSize);
+  const pageRect = toOriginRect(pageSize);
   const bounds = inflateRect(
     pageRect,
     -Math.min(pageRect.w, pageRect.h) * MARGIN_FRACTION,

@@ -1,3 +1,4 @@
+import { findMostFrequent } from "@sheaf/common/collections/findMostFrequent";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import Papa from "papaparse";
 
@@ -21,14 +22,11 @@ function findTypicalLength(rows: readonly string[][]): {
   length: number;
   rowCount: number;
 } {
-  const rowCounts = new Map<number, number>();
-  let typical = { length: 1, rowCount: 0 };
-  for (const { length } of rows.filter((row) => row.length > 1)) {
-    const rowCount = (rowCounts.get(length) ?? 0) + 1;
-    rowCounts.set(length, rowCount);
-    if (rowCount > typical.rowCount) typical = { length, rowCount };
-  }
-  return typical;
+  const typical = findMostFrequent(
+    rows.filter((row) => row.length > 1),
+    (row) => row.length,
+  );
+  return { length: typical?.item.length ?? 1, rowCount: typical?.count ?? 0 };
 }
 
 // Papa Parse's own guess fails on a two-column table under a title row.

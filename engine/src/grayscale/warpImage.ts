@@ -1,46 +1,6 @@
 import { invertMatrix, type Matrix } from "@sheaf/common/geometry/matrix";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
-import type { Raster } from "../messaging/Raster";
-
-export const WHITE = 255;
-
-/** One byte per pixel, row by row. */
-export interface GrayImage extends Size {
-  pixels: Uint8Array;
-}
-
-export function createWhiteImage({ width, height }: Size): GrayImage {
-  return { width, height, pixels: new Uint8Array(width * height).fill(WHITE) };
-}
-
-/** Converts to luma, composited on white. */
-export function toGrayImage({ width, height, buffer }: Raster): GrayImage {
-  const source = new Uint32Array(buffer);
-  const pixels = new Uint8Array(width * height);
-  for (let index = 0; index < pixels.length; index++) {
-    const abgr = source[index] ?? 0;
-    const luma =
-      (77 * (abgr & 255) +
-        150 * ((abgr >> 8) & 255) +
-        29 * ((abgr >> 16) & 255)) >>
-      8;
-    pixels[index] = WHITE - ((WHITE - luma) * (abgr >>> 24)) / 255;
-  }
-  return { width, height, pixels };
-}
-
-/** Calls `action` with the pixel offsets of each row of `rect`, clipped to the image. */
-export function forEachRow(
-  { width, height }: Size,
-  rect: Rect,
-  action: (start: number, end: number) => void,
-): void {
-  const left = Math.max(0, Math.floor(rect.x));
-  const right = Math.min(width, Math.ceil(rect.x + rect.w));
-  const bottom = Math.min(height, rect.y + rect.h);
-  for (let y = Math.max(0, Math.floor(rect.y)); y < bottom && left < right; y++)
-    action(y * width + left, y * width + right);
-}
+import { createWhiteImage, type GrayImage } from "./GrayImage";
 
 /** Resamples bilinearly. `matrix` maps the image's pixels to the result's. */
 export function warpImage(
