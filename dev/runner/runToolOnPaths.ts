@@ -1,6 +1,3 @@
-import fs from "node:fs/promises";
-import path from "node:path";
-import { fileURLToPath, pathToFileURL } from "node:url";
 import { runJob } from "@sheaf/app/features/jobs/services/runJob";
 import { tools as toolStrings } from "@sheaf/app/locales/en/tools";
 import type { TaskControls } from "@sheaf/app/services/engine/EngineTask";
@@ -8,11 +5,14 @@ import {
   getDocumentUri,
   getJobOutputsPath,
 } from "@sheaf/app/services/files/directories";
-import { createUuid } from "@sheaf/common/createUuid";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import { FileNameAllocator } from "@sheaf/common/model/fileNames";
 import type { InputFile } from "@sheaf/common/model/files";
 import type { OutputFile } from "@sheaf/common/model/OutputFile";
 import { getTool } from "@sheaf/common/tools/catalog";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
 import * as z from "zod";
 import type { HeadlessApp } from "./HeadlessApp";
 

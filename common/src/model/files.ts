@@ -1,4 +1,4 @@
-import { getSum } from "../getSum";
+import { getSum } from "../math/getSum";
 
 export interface FileRef {
   id: string;

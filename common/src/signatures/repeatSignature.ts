@@ -1,6 +1,6 @@
-import { clamp } from "../clamp";
 import type { EditOpOf } from "../editor/EditOp";
 import type { Size } from "../geometry/types";
+import { clamp } from "../math/clamp";
 
 /** Keeps the distance to the nearer edge, so initials stay in their corner on pages of any size. */
 function anchorOffset(

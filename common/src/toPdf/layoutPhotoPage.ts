@@ -1,7 +1,7 @@
 import { fitInRect } from "../geometry/fitInRect";
 import { getPaperSize, PAGE_ORIENTATIONS } from "../geometry/paperSizes";
 import type { Rect, Size } from "../geometry/types";
-import { getSum } from "../getSum";
+import { getSum } from "../math/getSum";
 import type { PhotoOptions } from "../tools/toPdf/photoTools";
 
 /** Around and between the photos, in points. */

@@ -1,3 +1,4 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { findNearest } from "@sheaf/common/geometry/findNearest";
 import {
   getDistanceToRect,
@@ -6,7 +7,6 @@ import {
   inflateRect,
 } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type { Comb } from "@sheaf/common/queries/editorQueries";
 import type { Enclosure } from "./findEnclosures";
 import type { InkMask } from "./InkMask";

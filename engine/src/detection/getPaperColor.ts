@@ -1,9 +1,9 @@
 import { findMostFrequent } from "@sheaf/common/collections/findMostFrequent";
+import { formatHexColor } from "@sheaf/common/color/formatHexColor";
 import { WHITE } from "@sheaf/common/color/namedColors";
 import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/getMedian";
-import { formatHexColor } from "@sheaf/common/formatHexColor";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { rasterizeRegion, type RegionRaster } from "./rasterizeRegion";
 

@@ -1,5 +1,5 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { FormField } from "@sheaf/common/forms/FormField";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type { AcroField } from "../pdf/forms/AcroField";
 import { sortByReadingOrder } from "./sortByReadingOrder";
 

@@ -1,6 +1,6 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getRectCenter, getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type { PageText, TextBox, TextLine } from "@sheaf/common/text/PageText";
 import { getWords } from "@sheaf/common/text/textBoxes";
 import { isOnSameRow } from "./sortByReadingOrder";

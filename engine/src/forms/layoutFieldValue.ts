@@ -1,4 +1,3 @@
-import { clamp } from "@sheaf/common/clamp";
 import type { Shape } from "@sheaf/common/editor/shapes";
 import {
   getBorderWidth,
@@ -10,6 +9,7 @@ import type { FormField, WidgetStyle } from "@sheaf/common/forms/FormField";
 import { fillRects } from "@sheaf/common/forms/widgetShapes";
 import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import {
   FREE_SPACE_RATIOS,
   LINE_HEIGHT_RATIO,

@@ -1,5 +1,5 @@
-import { clamp } from "@sheaf/common/clamp";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { Raster } from "../messaging/Raster";
 
 export const WHITE = 255;

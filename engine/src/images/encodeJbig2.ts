@@ -1,5 +1,5 @@
 import type { Size } from "@sheaf/common/geometry/types";
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import { ArithmeticEncoder } from "./ArithmeticEncoder";
 
 const PAGE_INFORMATION_SEGMENT = 48;

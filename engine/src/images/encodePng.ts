@@ -1,9 +1,9 @@
 import { buf as computeCrc } from "crc-32";
 import { strToU8 } from "fflate";
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import type { Raster } from "../messaging/Raster";
-import { ALPHA_CHANNEL, hasTransparency } from "./hasTransparency";
 import { deflateBytes, filterChannels } from "./embedRaster";
+import { ALPHA_CHANNEL, hasTransparency } from "./hasTransparency";
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10);
 const BIT_DEPTH = 8;

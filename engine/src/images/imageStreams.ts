@@ -11,7 +11,7 @@ import {
 } from "@libpdf/core";
 import type { Size } from "@sheaf/common/geometry/types";
 import { unzlibSync } from "fflate";
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import { readAscii } from "./binary";
 import { readJpegColorInfo } from "./jpeg";
 import { findChunkPayload, readPngChunks } from "./png";

@@ -1,4 +1,4 @@
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import { concatFileViews } from "../worker/fileParts";
 import { createDataView, readAscii } from "./binary";
 

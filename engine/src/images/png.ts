@@ -1,4 +1,4 @@
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import { createDataView, readAscii } from "./binary";
 
 const SIGNATURE_BYTES = 8;

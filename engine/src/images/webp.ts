@@ -1,4 +1,4 @@
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import { createDataView, readAscii } from "./binary";
 import { findChunkPayload, type ImageChunk } from "./png";
 

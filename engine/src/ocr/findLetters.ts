@@ -1,6 +1,6 @@
 import { transposeRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { GrayImage } from "../grayscale/GrayImage";
 import { findComponents } from "./findComponents";
 

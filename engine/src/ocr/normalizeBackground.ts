@@ -1,5 +1,5 @@
-import { clamp } from "@sheaf/common/clamp";
-import { getMedian } from "@sheaf/common/getMedian";
+import { clamp } from "@sheaf/common/math/clamp";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import { forEachRow, WHITE, type GrayImage } from "../grayscale/GrayImage";
 import { warpImage } from "../grayscale/warpImage";
 

@@ -1,8 +1,8 @@
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
-import type { PageText } from "@sheaf/common/text/PageText";
 import type { OcrLanguageChoice } from "@sheaf/common/text/ocrLanguages";
-import { mapConcurrently } from "../mapConcurrently";
+import type { PageText } from "@sheaf/common/text/PageText";
+import { mapConcurrently } from "../concurrency/mapConcurrently";
 import { getPoolSize } from "../messaging/poolSize";
 import { TEXT_OBJECT } from "../pdf/pageObjects";
 import type { PdfDocument } from "../pdf/PdfDocument";

@@ -4,9 +4,9 @@ import { gunzipSync, strToU8 } from "fflate";
 import createRelaxedSimdCore from "tesseract.js-core/tesseract-core-relaxedsimd-lstm.js";
 import createSimdCore from "tesseract.js-core/tesseract-core-simd-lstm.js";
 import { relaxedSimd } from "wasm-feature-detect";
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import type { GrayImage } from "../grayscale/GrayImage";
-import { memoizeAsync } from "../memoizeAsync";
+import { memoizeAsync } from "../memoization/memoizeAsync";
 import { loadAsset, loadInstantiateWasmHook } from "../worker/assets";
 import type { RecognizedLine, RecognizedParagraph } from "./Recognition";
 

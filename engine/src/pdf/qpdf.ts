@@ -1,7 +1,7 @@
 import createQpdfModule, { type QpdfInstance } from "@neslinesli93/qpdf-wasm";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { strFromU8 } from "fflate";
-import { memoizeAsync } from "../memoizeAsync";
+import { memoizeAsync } from "../memoization/memoizeAsync";
 import { loadAsset } from "../worker/assets";
 
 const INPUT_PATH = "/input.pdf";

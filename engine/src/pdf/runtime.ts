@@ -4,7 +4,7 @@ import {
   type Ptr,
 } from "@embedpdf/engine-runtime";
 import { ensureInitialized } from "@embedpdf/engine-services";
-import { memoizeAsync } from "../memoizeAsync";
+import { memoizeAsync } from "../memoization/memoizeAsync";
 import { loadInstantiateWasmHook } from "../worker/assets";
 import { trackSystemFontRequests } from "./systemFontRequests";
 

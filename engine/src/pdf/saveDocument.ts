@@ -1,6 +1,6 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
 import { ToolError } from "@sheaf/common/errors/ToolError";
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import type { PdfDocument } from "./PdfDocument";
 import { withAllocation } from "./runtime";
 

@@ -1,5 +1,5 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
-import { memoizeAsync } from "../memoizeAsync";
+import { memoizeAsync } from "../memoization/memoizeAsync";
 import { loadAsset } from "../worker/assets";
 import { listTextPointers, type OpenPage } from "./pageObjects";
 import type { PdfDocument } from "./PdfDocument";

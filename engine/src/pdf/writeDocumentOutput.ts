@@ -1,4 +1,4 @@
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import type { OperationContext } from "../worker/OperationContext";
 import { writeChunks } from "../worker/writeChunks";
 import { loadPdfObjects } from "./objects/openPdfObjects";

@@ -1,6 +1,6 @@
 import { MEGABYTE } from "@sheaf/common/limits";
 import type { InputInfo } from "@sheaf/common/model/files";
-import { mapConcurrently } from "../mapConcurrently";
+import { mapConcurrently } from "../concurrency/mapConcurrently";
 import { getPoolSize } from "../messaging/poolSize";
 import type * as textIndexer from "../pdf/text/textIndexer";
 import { getFileBytes } from "../worker/fileCache";

@@ -3,7 +3,7 @@ import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { PageText, TextLine } from "@sheaf/common/text/PageText";
 
 const MAX_ANGLE_DIFFERENCE = 10;

@@ -1,4 +1,4 @@
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { Sentence, SpeechPage } from "@sheaf/common/queries/viewerQueries";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { getRangeRects } from "@sheaf/common/text/textBoxes";

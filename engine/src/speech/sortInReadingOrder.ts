@@ -1,6 +1,6 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import {
   getRowDistance,
   isProseWidth,

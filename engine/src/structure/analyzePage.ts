@@ -1,5 +1,5 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { Size } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import { isSameRow } from "../speech/PageLines";
 import type { Picture, Table } from "./DocumentModel";
 import { findPictures } from "./findPictures";

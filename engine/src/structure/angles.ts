@@ -1,7 +1,7 @@
 import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { WordLine } from "./PageContent";
 
 const MAX_SKEW_DEGREES = 5;

@@ -1,4 +1,4 @@
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { Block } from "./DocumentModel";
 import {

@@ -1,6 +1,6 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
-import { getMedian } from "@sheaf/common/getMedian";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import { findRunningText, isInMargin } from "../speech/omitRunningText";
 import {
   isSameRow,

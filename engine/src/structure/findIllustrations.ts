@@ -1,6 +1,6 @@
 import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { Raster } from "../messaging/Raster";
 import { clusterByDistance } from "./clusterByDistance";
 import { containsCenter, getArea, getBounds } from "./intervals";

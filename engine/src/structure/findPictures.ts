@@ -1,6 +1,6 @@
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getSum } from "@sheaf/common/getSum";
+import { getSum } from "@sheaf/common/math/getSum";
 import { clusterByDistance, type Cluster } from "./clusterByDistance";
 import type { Picture, Table } from "./DocumentModel";
 import {

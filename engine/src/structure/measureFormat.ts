@@ -1,5 +1,5 @@
-import { getMedian } from "@sheaf/common/getMedian";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import { isSameRow } from "../speech/PageLines";
 import type { PageLayout } from "./analyzePage";
 import type { Alignment, PageFrame, ParagraphFormat } from "./DocumentModel";

@@ -1,6 +1,6 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import { isProseWidth, type Line } from "../speech/PageLines";
 import { isLevel } from "./angles";
 import { getBounds, getHorizontalGap } from "./intervals";

@@ -5,7 +5,7 @@ import {
   transformRect,
 } from "@sheaf/common/geometry/matrix";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { RecognizedLine, RecognizedParagraph } from "../ocr/Recognition";
 import { getLevelRect, getMainAngle } from "./angles";
 import { SANS_FAMILY } from "./fontFamilies";

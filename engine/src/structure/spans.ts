@@ -1,4 +1,4 @@
-import { getContrastRatio } from "@sheaf/common/getContrastRatio";
+import { getContrastRatio } from "@sheaf/common/color/getContrastRatio";
 import type { Cell } from "./DocumentModel";
 import type { Span, SpanStyle } from "./PageContent";
 

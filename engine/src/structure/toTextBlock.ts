@@ -1,4 +1,4 @@
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getRowDistance, isSameRow } from "../speech/PageLines";
 import type {
   Block,

@@ -1,5 +1,5 @@
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
-import { memoizeAsync } from "../memoizeAsync";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { memoizeAsync } from "../memoization/memoizeAsync";
 import {
   loadFontFile,
   UNITS_PER_EM,

@@ -1,4 +1,4 @@
-import { memoizeAsync } from "../memoizeAsync";
+import { memoizeAsync } from "../memoization/memoizeAsync";
 import { loadAsset } from "../worker/assets";
 import { getHarfBuzz, type HarfBuzz } from "./harfbuzz";
 import { OutlineReader, type Contour } from "./OutlineReader";

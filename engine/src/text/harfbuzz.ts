@@ -1,4 +1,4 @@
-import { memoizeAsync } from "../memoizeAsync";
+import { memoizeAsync } from "../memoization/memoizeAsync";
 import { loadWasmModule } from "../worker/assets";
 
 const WASM_PAGE_BYTES = 65_536;

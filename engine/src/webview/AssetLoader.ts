@@ -1,4 +1,4 @@
-import { memoizeAsync } from "../memoizeAsync";
+import { memoizeAsync } from "../memoization/memoizeAsync";
 import {
   getModuleAssetName,
   getWorkerAssetName,

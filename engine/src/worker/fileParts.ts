@@ -1,5 +1,5 @@
 import type { FileRange } from "@sheaf/common/bridge/protocol";
-import { concatBytes } from "../concatBytes";
+import { concatBytes } from "../bytes/concatBytes";
 import { CHUNK_BYTES, type FilePart } from "../messaging/workerProtocol";
 
 /** Small enough that writing overlaps with producing a file of a few megabytes. */

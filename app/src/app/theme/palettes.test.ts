@@ -1,4 +1,4 @@
-import { getContrastRatio } from "@sheaf/common/getContrastRatio";
+import { getContrastRatio } from "@sheaf/common/color/getContrastRatio";
 import { DARK_PALETTE, LIGHT_PALETTE } from "./palettes";
 
 const TEXT_BACKGROUNDS = {

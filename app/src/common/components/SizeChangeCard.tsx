@@ -1,4 +1,4 @@
-import { clamp } from "@sheaf/common/clamp";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

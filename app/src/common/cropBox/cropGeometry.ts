@@ -1,5 +1,5 @@
-import { clamp } from "@sheaf/common/clamp";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 
 /** How far from an edge a touch still takes it, in pixels. */
 export const HANDLE_REACH = 24;

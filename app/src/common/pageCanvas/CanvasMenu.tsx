@@ -1,6 +1,6 @@
-import { clamp } from "@sheaf/common/clamp";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import { useState, type ReactElement, type ReactNode } from "react";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { createStylesHook } from "../../app/theme/theme";

@@ -1,5 +1,5 @@
-import { clamp } from "@sheaf/common/clamp";
 import type { Rect } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import { getPageTop, PAGE_MARGIN, type CanvasLayout } from "./canvasLayout";
 import {
   clampViewport,

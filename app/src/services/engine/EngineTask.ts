@@ -1,6 +1,6 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
-import { createUuid } from "@sheaf/common/createUuid";
 import { MIME_TYPES, type FileExtension } from "@sheaf/common/mimeTypes";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import type { StepProgress } from "@sheaf/common/model/job";
 import type { FileStorage } from "../files/FileStorage";
 

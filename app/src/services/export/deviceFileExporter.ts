@@ -1,5 +1,5 @@
-import { createUuid } from "@sheaf/common/createUuid";
 import { toToolError } from "@sheaf/common/errors/ToolError";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import { FileNameAllocator } from "@sheaf/common/model/fileNames";
 import { Directory, File } from "expo-file-system";
 import * as Sharing from "expo-sharing";

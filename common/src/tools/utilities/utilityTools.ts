@@ -1,6 +1,9 @@
 import * as z from "zod";
 import { colorSchema } from "../../color/colorSchema";
-import { getContrastRatio, MIN_CONTRAST_RATIO } from "../../getContrastRatio";
+import {
+  getContrastRatio,
+  MIN_CONTRAST_RATIO,
+} from "../../color/getContrastRatio";
 import { ANY_MIME_TYPE, MIME_TYPES } from "../../mimeTypes";
 import { canEncodeQrText, QR_BACKGROUND_COLOR } from "../../qr/qrCode";
 import { defineTool, type ToolDefinition } from "../ToolDefinition";

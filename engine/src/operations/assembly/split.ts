@@ -11,7 +11,7 @@ import type {
   SplitOptions,
   SplitReport,
 } from "@sheaf/common/tools/assembly/splitTool";
-import { mapConcurrently } from "../../mapConcurrently";
+import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { assemblePages } from "../../pdf/assembly/assemblePages";
 import { openSource } from "../../pdf/assembly/openSource";
 import { readBookmarks } from "../../pdf/assembly/outline";

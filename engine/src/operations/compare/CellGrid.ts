@@ -1,6 +1,6 @@
 import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getSum } from "@sheaf/common/getSum";
+import { getSum } from "@sheaf/common/math/getSum";
 
 const CELL_SIZE = 12;
 /** Changed cells this close belong to one difference. */

@@ -7,8 +7,8 @@ import {
   type Version,
   type Versions,
 } from "@sheaf/common/compare/Comparison";
-import { getSum } from "@sheaf/common/getSum";
-import { memoize } from "../../memoize";
+import { getSum } from "@sheaf/common/math/getSum";
+import { memoize } from "../../memoization/memoize";
 import type { PdfDocument } from "../../pdf/PdfDocument";
 import {
   joinWords,

@@ -1,3 +1,4 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import {
   mapVersions,
   type Change,
@@ -9,7 +10,6 @@ import {
   inflateRect,
   intersectRects,
 } from "@sheaf/common/geometry/rects";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import { joinWords, type Word } from "./ComparedPage";
 import {
   listGaps,

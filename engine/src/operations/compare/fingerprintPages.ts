@@ -7,6 +7,7 @@ import {
   type PdfRef,
 } from "@libpdf/core";
 import { strToU8 } from "fflate";
+import { hashBytes } from "../../bytes/hashBytes";
 import {
   getSubtype,
   readAnnotations,
@@ -17,7 +18,6 @@ import {
   serializeObject,
   type SerializeHooks,
 } from "../../pdf/objects/serializeObject";
-import { hashBytes } from "../../hashBytes";
 
 /** These do not affect what is drawn. */
 const IGNORED_KEYS = new Set([

@@ -6,7 +6,7 @@ import {
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
-import { areBytesEqual } from "../../areBytesEqual";
+import { areBytesEqual } from "../../bytes/areBytesEqual";
 import { listContainers, replaceValues } from "../../pdf/content/objectGraph";
 import { listAppearances } from "../../pdf/content/ResourceWalker";
 import {

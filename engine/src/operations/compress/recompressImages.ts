@@ -2,17 +2,17 @@ import { PdfName, PdfNumber, type PDF } from "@libpdf/core";
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import type { Size } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
+import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import {
   createColorSpace,
   createFlateEntries,
 } from "../../images/imageStreams";
-import { mapConcurrently } from "../../mapConcurrently";
 import { getPoolSize } from "../../messaging/poolSize";
 import { clearDict } from "../../pdf/content/objectGraph";
 import { createPoolClient } from "../../worker/remoteClients";
 import type { TaskContext } from "../../worker/TaskContext";
-import type { encodeImage, RecompressedImage } from "./encodeImage";
 import { createImagePdf } from "./createImagePdf";
+import type { encodeImage, RecompressedImage } from "./encodeImage";
 import type { ImageSettings } from "./imageSettings";
 import type { DrawnImage } from "./listImages";
 

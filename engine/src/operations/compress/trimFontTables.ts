@@ -1,4 +1,4 @@
-import { concatBytes } from "../../concatBytes";
+import { concatBytes } from "../../bytes/concatBytes";
 import { createDataView, readAscii } from "../../images/binary";
 
 const SFNT_SIGNATURES = ["\0\x01\0\0", "true", "OTTO"];

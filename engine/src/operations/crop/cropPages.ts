@@ -1,5 +1,5 @@
 import type { PDF } from "@libpdf/core";
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
 import { LARGE_JOB_BYTES } from "@sheaf/common/limits";
 import type { InputInfo } from "@sheaf/common/model/files";
@@ -8,7 +8,7 @@ import {
   CROP_WORKER,
   type CropOptions,
 } from "@sheaf/common/tools/layout/geometryTools";
-import { mapConcurrently } from "../../mapConcurrently";
+import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { getPoolSize } from "../../messaging/poolSize";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { toBoxRect } from "../../pdf/objects/readPageGeometry";

@@ -1,7 +1,7 @@
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { Raster } from "../../messaging/Raster";
 import type { PdfDocument } from "../../pdf/PdfDocument";
 import { rasterizePage } from "../../pdf/rasterizePage";

@@ -15,7 +15,7 @@ import {
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { SignaturePayload } from "@sheaf/common/signatures/signaturePayload";
 import { loadImage } from "../../images/loadImage";
-import { memoizeAsync } from "../../memoizeAsync";
+import { memoizeAsync } from "../../memoization/memoizeAsync";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { createNumberArray, getResolver } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";

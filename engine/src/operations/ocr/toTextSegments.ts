@@ -1,10 +1,10 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getDirectionDegrees, toRadians } from "@sheaf/common/geometry/angles";
 import {
   invertMatrix,
   transformPoint,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type { RecognizedLine } from "../../ocr/Recognition";
 
 const FONT_SIZE_PER_LINE_HEIGHT = 1.1;

@@ -3,7 +3,7 @@ import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
 import type { SearchTarget } from "@sheaf/common/tools/privacy/redactTool";
-import { mapConcurrently } from "../../mapConcurrently";
+import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { getPoolSize } from "../../messaging/poolSize";
 import { recognizePage } from "../../ocr/recognizePages";
 import { loadWithAppearances } from "../../pdf/annotations/loadWithAppearances";

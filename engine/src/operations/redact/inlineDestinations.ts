@@ -1,5 +1,5 @@
 import { PdfArray, PdfDict, type PDF, type PdfObject } from "@libpdf/core";
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { getChild, type PdfContainer } from "../../pdf/content/objectGraph";
 import {
   getResolver,

@@ -1,4 +1,4 @@
-import { concatBytes } from "../../concatBytes";
+import { concatBytes } from "../../bytes/concatBytes";
 import { scanContent } from "../../pdf/content/scanContent";
 import { LINE_FEED } from "../../pdf/syntax/ascii";
 import { decodeStream } from "../../pdf/syntax/filters";

@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
-import { memoize } from "../../memoize";
+import { memoize } from "../../memoization/memoize";
 import { decodeStream } from "../syntax/filters";
 import {
   createKeyedTree,

@@ -1,4 +1,4 @@
-import { memoize } from "../../memoize";
+import { memoize } from "../../memoization/memoize";
 import {
   createKeyedTree,
   readKeyedTree,
@@ -10,8 +10,8 @@ import {
   resolveValue,
   type PdfValue,
 } from "../syntax/values";
-import { appendToGroup } from "./grouping";
 import type { Excerpt } from "./Excerpt";
+import { appendToGroup } from "./grouping";
 import type { Source, SourcePage } from "./Source";
 
 export interface Destination {

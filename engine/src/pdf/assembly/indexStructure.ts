@@ -1,4 +1,4 @@
-import { memoize } from "../../memoize";
+import { memoize } from "../../memoization/memoize";
 import { readKeyedTree } from "../syntax/keyedTrees";
 import { toDictionary, type Dictionary, type PdfValue } from "../syntax/values";
 import { appendToGroup } from "./grouping";

@@ -1,5 +1,5 @@
 import type { Bookmark } from "@sheaf/common/pages/planSplit";
-import { memoize } from "../../memoize";
+import { memoize } from "../../memoization/memoize";
 import { decodeText } from "../syntax/textStrings";
 import {
   createDictionary,

@@ -1,4 +1,4 @@
-import { memoize } from "../../memoize";
+import { memoize } from "../../memoization/memoize";
 import {
   createKeyedTree,
   readKeyedTree,

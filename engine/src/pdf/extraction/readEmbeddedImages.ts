@@ -1,6 +1,6 @@
 import type { Size } from "@sheaf/common/geometry/types";
 import { MEGABYTE } from "@sheaf/common/limits";
-import { hashBytes } from "../../hashBytes";
+import { hashBytes } from "../../bytes/hashBytes";
 import { hasTransparency } from "../../images/hasTransparency";
 import { readJpegColorInfo, stripJpegMetadata } from "../../images/jpeg";
 import type { Raster } from "../../messaging/Raster";

@@ -1,4 +1,4 @@
-import { formatHexColor } from "@sheaf/common/formatHexColor";
+import { formatHexColor } from "@sheaf/common/color/formatHexColor";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import {
   getPdfToDisplayMatrix,
@@ -10,7 +10,7 @@ import {
   intersectRects,
 } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
-import { hashBytes } from "../../hashBytes";
+import { hashBytes } from "../../bytes/hashBytes";
 import type { PageGraphics } from "../../structure/PageContent";
 import {
   IMAGE_OBJECT,

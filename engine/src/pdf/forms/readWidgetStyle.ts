@@ -1,12 +1,12 @@
 import type { PDF, PdfDict } from "@libpdf/core";
-import { clamp } from "@sheaf/common/clamp";
+import { formatHexColor } from "@sheaf/common/color/formatHexColor";
 import { BLACK } from "@sheaf/common/color/namedColors";
-import { formatHexColor } from "@sheaf/common/formatHexColor";
 import type {
   FieldKind,
   ToggleMark,
   WidgetStyle,
 } from "@sheaf/common/forms/FormField";
+import { clamp } from "@sheaf/common/math/clamp";
 import { TEXT_ALIGNMENTS, type FontStyle } from "@sheaf/common/text/textStyle";
 import { getResolver, readNumbers } from "../objects/readObjects";
 import {

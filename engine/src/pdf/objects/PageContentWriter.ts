@@ -8,7 +8,7 @@ import {
 } from "@libpdf/core";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
 import { strToU8 } from "fflate";
-import { concatBytes } from "../../concatBytes";
+import { concatBytes } from "../../bytes/concatBytes";
 import { measureStateDepth } from "./measureStateDepth";
 import {
   decodeStream,

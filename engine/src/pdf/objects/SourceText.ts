@@ -1,5 +1,5 @@
 import { PdfRef, PdfStream, type PDF } from "@libpdf/core";
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { strFromU8, strToU8 } from "fflate";
 import {
   ENTRY_TYPES,

@@ -6,7 +6,7 @@ import {
   type PDF,
   type PdfRef,
 } from "@libpdf/core";
-import { concatBytes } from "../../concatBytes";
+import { concatBytes } from "../../bytes/concatBytes";
 import { getPdfSource } from "./openPdfObjects";
 import { findInherited, getResolver, pickEntries } from "./readObjects";
 import { Rewriter } from "./serializeRewrite";

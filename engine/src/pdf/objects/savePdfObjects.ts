@@ -3,7 +3,7 @@ import type {
   FileHandle,
   OutputProperties,
 } from "@sheaf/common/bridge/protocol";
-import { concatBytes } from "../../concatBytes";
+import { concatBytes } from "../../bytes/concatBytes";
 import type { OperationContext } from "../../worker/OperationContext";
 import type { TaskContext } from "../../worker/TaskContext";
 import { writeChunks } from "../../worker/writeChunks";

@@ -7,7 +7,7 @@ import {
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
-import { areBytesEqual } from "../../areBytesEqual";
+import { areBytesEqual } from "../../bytes/areBytesEqual";
 import { decodeStream } from "../objects/readObjects";
 
 /** PDFium keeps real numbers as 32-bit floats. */

@@ -1,3 +1,4 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import {
   getRectCenter,
   getUnionRect,
@@ -5,9 +6,8 @@ import {
   intersectRects,
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
-import { deleteGlyphs, deleteObjects } from "./isolateObjects";
 import { listLeafObjects, TEXT_OBJECT, type OpenPage } from "../pageObjects";
+import { deleteGlyphs, deleteObjects } from "./isolateObjects";
 
 /** Gives a hairline or a blank glyph an area. */
 export const MIN_EXTENT = 0.01;

@@ -1,5 +1,5 @@
 import { PdfStream, type PDF } from "@libpdf/core";
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
 import { removeXmpThumbnails } from "../content/removeXmpThumbnails";

@@ -1,13 +1,13 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import {
   containsPoint,
   getRectCenter,
   intersectRects,
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type { PdfDocument } from "../PdfDocument";
-import type { ContentRemoval } from "./ContentRemoval";
 import { readStyledPageText } from "../text/readPageText";
+import type { ContentRemoval } from "./ContentRemoval";
 
 // Lengths are in points.
 const MAX_GRAZE_WIDTH = 3;

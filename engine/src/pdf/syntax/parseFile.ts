@@ -1,6 +1,6 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { strFromU8 } from "fflate";
-import { memoize } from "../../memoize";
+import { memoize } from "../../memoization/memoize";
 import {
   ENTRY_TYPES,
   readCrossReferences,

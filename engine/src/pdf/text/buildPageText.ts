@@ -1,7 +1,7 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { toRadians } from "@sheaf/common/geometry/angles";
 import { getRectCenter, getUnionRect } from "@sheaf/common/geometry/rects";
-import { getMedian } from "@sheaf/common/getMedian";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { PageText } from "@sheaf/common/text/PageText";
 import type { Glyph } from "./readGlyphs";
 

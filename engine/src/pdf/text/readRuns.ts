@@ -1,10 +1,10 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
-import { formatHexColor } from "@sheaf/common/formatHexColor";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { formatHexColor } from "@sheaf/common/color/formatHexColor";
 import { transformPoint } from "@sheaf/common/geometry/matrix";
 import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type { TextRun, TextStyle } from "@sheaf/common/text/PageText";
 import { readOutputs, readUtf8 } from "../readOutputs";
 import type { PositionedGlyph } from "./buildPageText";

@@ -1,4 +1,4 @@
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 
 const MAX_BLOCK_ENTRY_COUNT = 100;
 

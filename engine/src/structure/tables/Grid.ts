@@ -1,5 +1,5 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import { findIntervalIndex, toIntervals, type Interval } from "../intervals";
 import type { Phrase } from "../phrases";
 import { isRuled, SNAP_DISTANCE, type Rule, type Rules } from "./rules";

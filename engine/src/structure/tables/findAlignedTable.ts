@@ -1,7 +1,7 @@
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/getMedian";
-import { getSum } from "@sheaf/common/getSum";
+import { getMedian } from "@sheaf/common/math/getMedian";
+import { getSum } from "@sheaf/common/math/getSum";
 import {
   getArea,
   getBounds,

@@ -1,5 +1,5 @@
-import { getSum } from "@sheaf/common/getSum";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { getSum } from "@sheaf/common/math/getSum";
 import { getRowDistance } from "../../speech/PageLines";
 import { isNextInColumn } from "../../speech/sortInReadingOrder";
 import { getHorizontalGap, getVerticalGap } from "../intervals";

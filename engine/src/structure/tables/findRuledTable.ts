@@ -1,5 +1,5 @@
 import { getBoundingRect, getRectCenter } from "@sheaf/common/geometry/rects";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import { containsCenter, findIntervalIndex, toIntervals } from "../intervals";
 import type { Fill } from "../PageContent";
 import { isProse, type Phrase } from "../phrases";

@@ -1,5 +1,5 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import {
   getLength,
   getMidpoint,

@@ -1,5 +1,5 @@
 import { getRectCenter } from "@sheaf/common/geometry/rects";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import { findIntervalIndex, getVerticalGap } from "../intervals";
 import type { Phrase } from "../phrases";
 import { isNumeric, type TextRow } from "./textRows";

@@ -1,4 +1,4 @@
-import { getSum } from "@sheaf/common/getSum";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { ExcelOptions } from "@sheaf/common/tools/toPdf/officeTools";
 import {
   fontResolver,

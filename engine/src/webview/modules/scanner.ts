@@ -1,5 +1,5 @@
-import { clamp } from "@sheaf/common/clamp";
 import type { Point } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import {
   isConvexQuadrilateral,
   type Quadrilateral,

@@ -4,7 +4,7 @@ import { math } from "@silurus/ooxml/math";
 import { threeD } from "@silurus/ooxml/three-d";
 import { tiff } from "@silurus/ooxml/tiff";
 import type { LoadOptions } from "@silurus/ooxml/xlsx";
-import { memoizeAsync } from "../../memoizeAsync";
+import { memoizeAsync } from "../../memoization/memoizeAsync";
 import { UNPACKED_SIZE_LIMITS } from "../../operations/toPdf/office/unpackedSize";
 import type { AssetLoader } from "../AssetLoader";
 import { encodeBase64 } from "../base64";

@@ -4,8 +4,8 @@ import {
   type TextStyle,
 } from "@sheaf/common/text/textStyle";
 import type { FontFaceDeclaration } from "@silurus/ooxml/docx";
-import { memoize } from "../../memoize";
-import { memoizeAsync } from "../../memoizeAsync";
+import { memoize } from "../../memoization/memoize";
+import { memoizeAsync } from "../../memoization/memoizeAsync";
 import type { AssetLoader } from "../AssetLoader";
 import { measureText } from "./textItems";
 

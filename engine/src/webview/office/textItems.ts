@@ -1,8 +1,8 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { multiplyMatrices, transformRect } from "@sheaf/common/geometry/matrix";
 import { containsRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getSum } from "@sheaf/common/getSum";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { getSum } from "@sheaf/common/math/getSum";
 import type {
   DrawingItem,
   TextItem,

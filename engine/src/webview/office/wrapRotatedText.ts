@@ -1,3 +1,4 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { multiplyMatrices } from "@sheaf/common/geometry/matrix";
 import {
   containsPoint,
@@ -5,7 +6,6 @@ import {
   getUnionRect,
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
 import type {
   DrawingItem,
   TextItem,

@@ -1,8 +1,8 @@
 import type { PrintLayout } from "@sheaf/common/bridge/protocol";
-import { clamp } from "@sheaf/common/clamp";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
 import type { Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { SvgOptions } from "@sheaf/common/tools/toPdf/printTools";
 import DOMPurify from "dompurify";
 import type { PrintableDocument } from "../../operations/toPdf/print/printDocument";

@@ -1,6 +1,6 @@
 import type { PrintLayout } from "@sheaf/common/bridge/protocol";
 import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
-import { getSum } from "@sheaf/common/getSum";
+import { getSum } from "@sheaf/common/math/getSum";
 import { escapeMarkup } from "@sheaf/common/text/escapeMarkup";
 import type { TableOptions } from "@sheaf/common/tools/toPdf/printTools";
 import type { CsvTable } from "../../operations/toPdf/print/parseCsv";
@@ -9,6 +9,7 @@ import {
   FONT_STACKS,
   POINTS_PER_PIXEL,
 } from "../../operations/toPdf/print/printStyles";
+import { splitByCapacity } from "../../operations/toPdf/splitByCapacity";
 import {
   CELL_PADDING,
   measureColumns,
@@ -16,7 +17,6 @@ import {
   type TableColumn,
 } from "./measureTable";
 import { planColumns, type PlannedColumn } from "./planColumns";
-import { splitByCapacity } from "../../operations/toPdf/splitByCapacity";
 
 const PAGE_MARGIN = 36;
 const FONT_SIZE = 9;

@@ -1,5 +1,5 @@
-import { clamp } from "@sheaf/common/clamp";
-import { getSum } from "@sheaf/common/getSum";
+import { clamp } from "@sheaf/common/math/clamp";
+import { getSum } from "@sheaf/common/math/getSum";
 import { splitByCapacity } from "../../operations/toPdf/splitByCapacity";
 
 /** Widths include padding, and are in font sizes. */

@@ -1,6 +1,6 @@
-import { clamp } from "@sheaf/common/clamp";
 import type { Point } from "@sheaf/common/geometry/types";
-import { getSum } from "@sheaf/common/getSum";
+import { clamp } from "@sheaf/common/math/clamp";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { Quadrilateral } from "@sheaf/common/toPdf/ScanPage";
 
 const SAMPLES_PER_SIDE = 32;

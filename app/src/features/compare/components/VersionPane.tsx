@@ -1,4 +1,3 @@
-import { clamp } from "@sheaf/common/clamp";
 import {
   groupAreasByPage,
   type Change,
@@ -11,6 +10,7 @@ import {
   inflateRect,
 } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { InputFile } from "@sheaf/common/model/files";
 import { useCallback, useEffect, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,13 +19,13 @@ import { createStylesHook } from "../../../app/theme/theme";
 import { AppText } from "../../../common/components/AppText";
 import { FileNameCaption } from "../../../common/components/FileNameCaption";
 import { StatusPill } from "../../../common/components/StatusPill";
+import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
 import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
 import {
   useCurrentPageIndex,
   usePageCanvas,
 } from "../../../common/pageCanvas/usePageCanvas";
-import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
 import { ChangeHighlight } from "./ChangeHighlight";
 import { VERSION_TONES, type ChangeSelection } from "./ChangeSelection";
 

@@ -1,4 +1,4 @@
-import { createUuid } from "@sheaf/common/createUuid";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ThemedSlider } from "../../../common/components/SliderRow";

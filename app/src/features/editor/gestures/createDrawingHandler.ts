@@ -1,5 +1,5 @@
-import { createUuid } from "@sheaf/common/createUuid";
 import type { Point } from "@sheaf/common/geometry/types";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import type { SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { getPageSize } from "../../../common/pageCanvas/canvasLayout";

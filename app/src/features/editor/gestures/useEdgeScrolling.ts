@@ -1,4 +1,4 @@
-import { clamp } from "@sheaf/common/clamp";
+import { clamp } from "@sheaf/common/math/clamp";
 import { useCallback, useEffect } from "react";
 import {
   useFrameCallback,

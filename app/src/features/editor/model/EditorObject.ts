@@ -1,10 +1,10 @@
-import { createUuid } from "@sheaf/common/createUuid";
 import {
   editOpSchema,
   type EditOp,
   type EditOpOf,
 } from "@sheaf/common/editor/EditOp";
 import type { ShapeOp } from "@sheaf/common/editor/shapes";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import type * as z from "zod";
 
 export type ObjectType = EditOp["type"];

@@ -1,9 +1,9 @@
-import { clamp } from "@sheaf/common/clamp";
 import { getDirectionDegrees } from "@sheaf/common/geometry/angles";
 import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { rotatePoint } from "@sheaf/common/geometry/points";
 import { getBoundingRect, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import { withPayload, type EditorObject } from "./EditorObject";
 import type { DragAction } from "./handles";
 import {

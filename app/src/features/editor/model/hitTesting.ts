@@ -1,4 +1,3 @@
-import { clamp } from "@sheaf/common/clamp";
 import type { EditOp, EditOpOf } from "@sheaf/common/editor/EditOp";
 import { getHighlightRects } from "@sheaf/common/editor/shapes";
 import {
@@ -7,6 +6,7 @@ import {
   getRectCorners,
 } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { MarkupAnnotation } from "@sheaf/common/queries/editorQueries";
 import { getDistanceToFrame } from "./handles";
 

@@ -1,4 +1,3 @@
-import { clamp } from "@sheaf/common/clamp";
 import type { EditOp } from "@sheaf/common/editor/EditOp";
 import { rotatePoint } from "@sheaf/common/geometry/points";
 import {
@@ -7,6 +6,7 @@ import {
   getRectCorners,
 } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import { withPayload, type EditorObject } from "./EditorObject";
 
 export function getRotation(editOp: EditOp): number {

@@ -1,4 +1,4 @@
-import { clamp } from "@sheaf/common/clamp";
+import { clamp } from "@sheaf/common/math/clamp";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {

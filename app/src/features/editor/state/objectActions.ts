@@ -1,4 +1,4 @@
-import { createUuid } from "@sheaf/common/createUuid";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import { withPayload, type EditorObject } from "../model/EditorObject";
 import { keepOnPage, translateObject } from "../model/objectGeometry";
 import { fitTextBox } from "../text/fitTextBox";

@@ -1,6 +1,6 @@
-import { clamp } from "@sheaf/common/clamp";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import type {
   Comb,
   ReplaceableText,

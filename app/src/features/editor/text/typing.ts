@@ -1,4 +1,4 @@
-import { createUuid } from "@sheaf/common/createUuid";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import type { EditorObject } from "../model/EditorObject";
 import { changeObjects, setSelection } from "../state/actions";
 import type { Editor } from "../state/Editor";

@@ -1,6 +1,6 @@
-import { createUuid } from "@sheaf/common/createUuid";
 import { toToolError } from "@sheaf/common/errors/ToolError";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import {
   FileNameAllocator,
   splitFileName,

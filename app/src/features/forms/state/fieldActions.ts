@@ -1,8 +1,8 @@
 import { isWidgetChecked } from "@sheaf/common/forms/fieldValues";
 import type { FormField } from "@sheaf/common/forms/FormField";
 import type { FieldValue } from "@sheaf/common/forms/formValuePayload";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import { getFieldLabelsQuery } from "@sheaf/common/queries/formQueries";
-import { createUuid } from "@sheaf/common/createUuid";
 import { playHaptic } from "../../../common/haptics";
 import {
   changeObjects,

@@ -1,7 +1,7 @@
-import { clamp } from "@sheaf/common/clamp";
 import { getMaxFontSize } from "@sheaf/common/forms/fieldTextMetrics";
 import { isToggleField } from "@sheaf/common/forms/FormField";
 import type { Point } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import { REVEAL_MARGIN } from "../../../common/pageCanvas/navigation";
 import type { PageCanvasController } from "../../../common/pageCanvas/PageCanvasController";
 import type { FieldTarget } from "../model/fieldTargets";

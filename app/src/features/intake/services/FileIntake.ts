@@ -1,7 +1,7 @@
-import { createUuid } from "@sheaf/common/createUuid";
 import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
 import { MAX_INPUT_BYTES } from "@sheaf/common/limits";
 import { isAcceptedType, MIME_TYPES } from "@sheaf/common/mimeTypes";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import type { InputFile } from "@sheaf/common/model/files";
 import {
   detectMimeTypeQuery,

@@ -1,7 +1,7 @@
 import type { OperationResult } from "@sheaf/common/bridge/protocol";
-import { createUuid } from "@sheaf/common/createUuid";
 import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import type { InputFile } from "@sheaf/common/model/files";
 import { getPdfSummaryQuery } from "@sheaf/common/queries/documentQueries";
 import type { TaskControls } from "../../../services/engine/EngineTask";

@@ -1,5 +1,5 @@
-import { createUuid } from "@sheaf/common/createUuid";
 import { toToolError, type ToolError } from "@sheaf/common/errors/ToolError";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import { getTotalBytes } from "@sheaf/common/model/files";
 import type { Job, JobStatus, StepProgress } from "@sheaf/common/model/job";
 import { create } from "zustand";

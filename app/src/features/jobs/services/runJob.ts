@@ -2,9 +2,9 @@ import type {
   OperationOutput,
   OperationResult,
 } from "@sheaf/common/bridge/protocol";
-import { createUuid } from "@sheaf/common/createUuid";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import type { InputFile } from "@sheaf/common/model/files";
 import type { OptionValues } from "@sheaf/common/model/job";
 import type { OutputFile } from "@sheaf/common/model/OutputFile";

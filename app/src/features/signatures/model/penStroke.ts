@@ -1,6 +1,6 @@
-import { clamp } from "@sheaf/common/clamp";
 import { getFreehandPath } from "@sheaf/common/editor/paths";
 import type { Point } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import { getStroke, type StrokeOptions } from "perfect-freehand";
 
 /** In pixels per second: the speed at which the line is thinnest. */

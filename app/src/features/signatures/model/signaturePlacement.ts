@@ -1,8 +1,8 @@
-import { clamp } from "@sheaf/common/clamp";
 import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { RuledLine } from "@sheaf/common/queries/editorQueries";
 import { clampRectToPage } from "../../editor/model/objectGeometry";
 

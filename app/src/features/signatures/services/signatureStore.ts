@@ -1,4 +1,4 @@
-import { createUuid } from "@sheaf/common/createUuid";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import { signaturePayloadSchema } from "@sheaf/common/signatures/signaturePayload";
 import { SIGNATURE_FONT_FAMILIES } from "@sheaf/common/text/textStyle";
 import * as z from "zod";

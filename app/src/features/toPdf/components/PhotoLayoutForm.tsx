@@ -1,4 +1,4 @@
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import type { PhotoOptions } from "@sheaf/common/tools/toPdf/photoTools";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";

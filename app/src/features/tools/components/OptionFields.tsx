@@ -1,4 +1,4 @@
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { InputFile } from "@sheaf/common/model/files";
 import type { OptionValues } from "@sheaf/common/model/job";
 import type { OptionField } from "@sheaf/common/tools/OptionField";

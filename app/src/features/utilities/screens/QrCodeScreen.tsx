@@ -1,4 +1,4 @@
-import { createUuid } from "@sheaf/common/createUuid";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import type { InputFile } from "@sheaf/common/model/files";
 import type { OptionValues } from "@sheaf/common/model/job";
 import type { OutputFile } from "@sheaf/common/model/OutputFile";

@@ -7,7 +7,7 @@ import {
   type Versions,
 } from "@sheaf/common/compare/Comparison";
 import type { InputInfo } from "@sheaf/common/model/files";
-import { concatBytes } from "../../../concatBytes";
+import { concatBytes } from "../../../bytes/concatBytes";
 import { loadWithAppearances } from "../../../pdf/annotations/loadWithAppearances";
 import { removeAnnotations } from "../../../pdf/annotations/removeAnnotations";
 import { assemblePages } from "../../../pdf/assembly/assemblePages";

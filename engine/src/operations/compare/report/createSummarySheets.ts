@@ -3,7 +3,7 @@ import {
   type Change,
   type Versions,
 } from "@sheaf/common/compare/Comparison";
-import { getSum } from "@sheaf/common/getSum";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { PdfTextWriter } from "../../../pdf/writing/PdfTextWriter";
 import type { Sheet } from "../../layout/geometry/imposeSheets";

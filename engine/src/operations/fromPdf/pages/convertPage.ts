@@ -1,7 +1,7 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
-import { getSum } from "@sheaf/common/getSum";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { ExtractionReport } from "@sheaf/common/tools/fromPdf/extractionReport";
-import { memoize } from "../../../memoize";
+import { memoize } from "../../../memoization/memoize";
 import {
   countReliableWords,
   filterLines,

@@ -1,16 +1,16 @@
 import { MEGABYTE } from "@sheaf/common/limits";
 import type { InputInfo } from "@sheaf/common/model/files";
 import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
-import { mapConcurrently } from "../../../mapConcurrently";
+import { mapConcurrently } from "../../../concurrency/mapConcurrently";
 import { getPoolSize } from "../../../messaging/poolSize";
 import type { OperationContext } from "../../../worker/OperationContext";
 import { createPoolClient } from "../../../worker/remoteClients";
-import * as pageTasks from "./pageTasks";
 import type {
   PageTaskName,
   PageTaskOptions,
   PageTaskResult,
 } from "./pageTasks";
+import * as pageTasks from "./pageTasks";
 
 /** Fewer pages are done before a pool has started. */
 const MIN_POOLED_PAGE_COUNTS: Record<PageTaskName, number> = {

@@ -1,7 +1,7 @@
-import { clamp } from "@sheaf/common/clamp";
-import { getMedian } from "@sheaf/common/getMedian";
-import { getSum } from "@sheaf/common/getSum";
-import { memoize } from "../../../memoize";
+import { clamp } from "@sheaf/common/math/clamp";
+import { getMedian } from "@sheaf/common/math/getMedian";
+import { getSum } from "@sheaf/common/math/getSum";
+import { memoize } from "../../../memoization/memoize";
 import type { Raster } from "../../../messaging/Raster";
 import { TEXT_OBJECT } from "../../../pdf/pageObjects";
 import type { PdfDocument } from "../../../pdf/PdfDocument";

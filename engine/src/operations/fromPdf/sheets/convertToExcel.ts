@@ -1,5 +1,5 @@
-import { clamp } from "@sheaf/common/clamp";
-import { getSum } from "@sheaf/common/getSum";
+import { clamp } from "@sheaf/common/math/clamp";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { TableOptions } from "@sheaf/common/tools/fromPdf/documentTools";
 import type { TableReport } from "@sheaf/common/tools/fromPdf/extractionReport";
 import writeXlsxFile, {
@@ -8,8 +8,8 @@ import writeXlsxFile, {
 import type { Cell, TableRow } from "../../../structure/DocumentModel";
 import { isUnspacedScript } from "../../../structure/phrases";
 import {
-  getCellText,
   ensureLegible,
+  getCellText,
   getMainStyle,
 } from "../../../structure/spans";
 import { hasHeaderRow } from "../../../structure/tables/joinTables";

@@ -1,5 +1,5 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
-import { getSum } from "@sheaf/common/getSum";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { PageOptions } from "@sheaf/common/tools/fromPdf/documentTools";
 import type {

@@ -1,8 +1,8 @@
-import { clamp } from "@sheaf/common/clamp";
 import { getRectToRectMatrix } from "@sheaf/common/geometry/createMatrix";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { transformRect, type Matrix } from "@sheaf/common/geometry/matrix";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { PageOptions } from "@sheaf/common/tools/fromPdf/documentTools";
 import type { ExtractionReport } from "@sheaf/common/tools/fromPdf/extractionReport";
 import PptxGenJS from "pptxgenjs";

@@ -1,5 +1,5 @@
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
-import { getMedian } from "@sheaf/common/getMedian";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import type { Raster } from "../../../messaging/Raster";
 import type { Word } from "../../../structure/PageContent";
 

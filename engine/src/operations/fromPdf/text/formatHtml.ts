@@ -1,4 +1,4 @@
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { escapeMarkup } from "@sheaf/common/text/escapeMarkup";
 import {
   isTextBlock,

@@ -1,4 +1,4 @@
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { Block, ModelPage } from "../../../structure/DocumentModel";
 import { getHorizontalGap, getVerticalGap } from "../../../structure/intervals";
 

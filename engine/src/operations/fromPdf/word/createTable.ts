@@ -1,13 +1,13 @@
-import { getSum } from "@sheaf/common/getSum";
+import { getSum } from "@sheaf/common/math/getSum";
 import {
   BorderStyle,
   Paragraph,
   ShadingType,
-  Table as WordTable,
   TableCell,
   TableLayoutType,
   TableRow,
   WidthType,
+  Table as WordTable,
   type IIndentAttributesProperties,
   type ITableBordersOptions,
   type ITableOptions,
@@ -21,8 +21,8 @@ import {
   isRightToLeft,
 } from "../../../structure/spans";
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
-import { createRuns } from "./createRuns";
 import { toHalfPoints, toTwips } from "../units";
+import { createRuns } from "./createRuns";
 
 /** Narrower than Word's own, so that text which filled its cell in the PDF still fits. In font sizes. */
 const CELL_MARGIN = 0.2;

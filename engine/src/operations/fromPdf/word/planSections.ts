@@ -1,7 +1,7 @@
-import { clamp } from "@sheaf/common/clamp";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/getMedian";
-import { groupConsecutive } from "@sheaf/common/groupConsecutive";
+import { clamp } from "@sheaf/common/math/clamp";
+import { getMedian } from "@sheaf/common/math/getMedian";
 import {
   getBodyBlocks,
   type ModelPage,

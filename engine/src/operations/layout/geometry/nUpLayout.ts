@@ -1,4 +1,4 @@
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
 import {

@@ -7,7 +7,7 @@ import {
   type PdfDict,
   type PdfObject,
 } from "@libpdf/core";
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import {
   transformPoint,
   transformRect,
@@ -16,6 +16,7 @@ import {
 import type { PdfBox } from "@sheaf/common/geometry/pageTransform";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import { strFromU8, strToU8 } from "fflate";
+import { getSubtype } from "../../../pdf/annotations/readAnnotations";
 import { findAcroForm } from "../../../pdf/forms/fieldEntries";
 import {
   createNumberArray,
@@ -26,7 +27,6 @@ import {
 } from "../../../pdf/objects/readObjects";
 import { readBox, toBoxRect } from "../../../pdf/objects/readPageGeometry";
 import { formatNumber } from "../../../pdf/objects/serializeObject";
-import { getSubtype } from "../../../pdf/annotations/readAnnotations";
 
 const POINT_LIST_KEYS = ["QuadPoints", "Vertices", "L", "CL"];
 const FONT_SIZE_OPERAND = /[\d.]+(?=\s+Tf)/;

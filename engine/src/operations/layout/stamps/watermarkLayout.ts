@@ -1,8 +1,8 @@
 import { PdfDict, PdfName, PdfNumber, type PdfRef } from "@libpdf/core";
-import { createUuid } from "@sheaf/common/createUuid";
+import { ToolError } from "@sheaf/common/errors/ToolError";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
 import type { Size } from "@sheaf/common/geometry/types";
-import { ToolError } from "@sheaf/common/errors/ToolError";
+import { createUuid } from "@sheaf/common/model/createUuid";
 import {
   watermarkTool,
   type WatermarkOptions,

@@ -1,4 +1,4 @@
-import { clamp } from "@sheaf/common/clamp";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { ScanFilter } from "@sheaf/common/toPdf/ScanPage";
 import type { Raster } from "../../../messaging/Raster";
 import { estimatePaper, GRID_SIZE } from "./estimatePaper";

@@ -1,5 +1,5 @@
-import { getMedian } from "@sheaf/common/getMedian";
-import { getSum } from "@sheaf/common/getSum";
+import { getMedian } from "@sheaf/common/math/getMedian";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { Raster } from "../../../messaging/Raster";
 
 /** Cells along each side. One is a few lines of text high, so it always contains paper. */

@@ -4,11 +4,11 @@ import type { InputInfo } from "@sheaf/common/model/files";
 import type { PhotoOptions } from "@sheaf/common/tools/toPdf/photoTools";
 import { layoutPhotoPage } from "@sheaf/common/toPdf/layoutPhotoPage";
 import { strToU8 } from "fflate";
+import { mapWithLookahead } from "../../../concurrency/mapWithLookahead";
 import { embedImage } from "../../../images/embedImage";
 import { loadImage, type EncodedImage } from "../../../images/loadImage";
 import { formatMatrix } from "../../../pdf/objects/PageContentWriter";
 import type { OperationContext } from "../../../worker/OperationContext";
-import { mapWithLookahead } from "../mapWithLookahead";
 import { StreamingPdfWriter } from "../StreamingPdfWriter";
 
 type PhotoLoader = (

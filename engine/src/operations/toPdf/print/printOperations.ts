@@ -1,5 +1,5 @@
 import type { PrintLayout } from "@sheaf/common/bridge/protocol";
-import { chunkItems } from "@sheaf/common/chunkItems";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
 import { escapeMarkup } from "@sheaf/common/text/escapeMarkup";
 import type {

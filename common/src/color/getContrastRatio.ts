@@ -1,5 +1,5 @@
-import { parseHexColor } from "./color/parseHexColor";
-import { getSum } from "./getSum";
+import { getSum } from "../math/getSum";
+import { parseHexColor } from "./parseHexColor";
 
 /** WCAG's minimum for text. QR scanners need about as much. */
 export const MIN_CONTRAST_RATIO = 4.5;
