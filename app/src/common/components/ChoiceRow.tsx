@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from "react";
+import { ChoiceSheet } from "./ChoiceSheet";
 import type { IconName } from "./Icon";
 import { ListRow } from "./ListRow";
-import { RadioList } from "./RadioList";
-import { Sheet } from "./Sheet";
 import type { FieldStrings } from "../../locales/ToolStrings";
 
 interface ChoiceRowProps<Value> {
@@ -28,11 +27,6 @@ export function ChoiceRow<Value extends string>({
     description: strings.descriptions?.[choice],
   }));
 
-  function selectValue(selected: Value): void {
-    setIsOpen(false);
-    onChange(selected);
-  }
-
   return (
     <>
       <ListRow
@@ -41,19 +35,15 @@ export function ChoiceRow<Value extends string>({
         value={strings.choices?.[value]}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        title={strings.label}
-        subtitle={strings.hint}
+      <ChoiceSheet
+        label={strings.label}
+        hint={strings.hint}
+        choices={choices}
+        value={value}
+        onChange={onChange}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
-      >
-        <RadioList
-          label={strings.label}
-          choices={choices}
-          value={value}
-          onChange={selectValue}
-        />
-      </Sheet>
+      />
     </>
   );
 }

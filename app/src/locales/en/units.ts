@@ -4,6 +4,7 @@ export const units = {
   from: "From",
   to: "To",
   swap: "Swap units",
+  otherUnits: "In other units",
   changeSign: "Change sign",
   notNumber: "Enter a number, like 12.5",
   categories: {

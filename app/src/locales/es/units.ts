@@ -6,6 +6,7 @@ export const units: typeof english = {
   from: "De",
   to: "A",
   swap: "Intercambiar unidades",
+  otherUnits: "En otras unidades",
   changeSign: "Cambiar de signo",
   notNumber: "Escribe un número, como 12,5",
   categories: {

@@ -13,12 +13,13 @@ import { CopyableRows } from "../components/CopyableRows";
 import { HeadlineCard } from "../components/HeadlineCard";
 import { LoadingCards } from "../components/LoadingCards";
 import { useLookup } from "../hooks/useLookup";
+import { getCountryName } from "../services/getCountryName";
 
 // The database's licence, CC BY 4.0, requires this link beside its results.
 const ATTRIBUTION_URL = "https://db-ip.com";
 
 function LocationCards({ ip, city, country }: IpLocation): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { openUrl } = useServices();
   const labels = t("utilities.ip", { returnObjects: true });
   return (
@@ -33,7 +34,10 @@ function LocationCards({ ip, city, country }: IpLocation): ReactElement {
         <CopyableRows
           rows={[
             { label: labels.city, value: city },
-            { label: labels.country, value: country },
+            {
+              label: labels.country,
+              value: `${getCountryName(country, i18n.language)} (${country})`,
+            },
           ]}
         />
       )}

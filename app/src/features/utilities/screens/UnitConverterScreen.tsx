@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../../common/components/Button";
-import { ListCard } from "../../../common/components/Card";
 import { ChipGroup } from "../../../common/components/ChipGroup";
-import { ChoiceRow } from "../../../common/components/ChoiceRow";
 import type { IconName } from "../../../common/components/Icon";
 import { IconButton } from "../../../common/components/IconButton";
 import { Screen } from "../../../common/components/Screen";
+import { Section } from "../../../common/components/Section";
 import { TextField } from "../../../common/components/TextField";
 import { ToolHeader } from "../../tools/components/ToolHeader";
 import type { ToolScreenProps } from "../../tools/ToolView";
+import { CopyableRows } from "../components/CopyableRows";
 import { HeadlineCard } from "../components/HeadlineCard";
+import { UnitPairRow } from "../components/UnitPairRow";
 import { formatQuantity, parseQuantity } from "../services/quantities";
 import {
   convertValue,
@@ -53,6 +53,21 @@ export function UnitConverterScreen({ tool }: ToolScreenProps): ReactElement {
     label: t(`units.categories.${id}`),
   }));
 
+  const units = getUnitIds(category).map((id) => ({
+    value: id,
+    label: unitNames[id] ?? id,
+  }));
+  const formatResult = (unitId: string): string | null =>
+    isNumber
+      ? formatQuantity(
+          convertValue(value, { ...pair, toUnitId: unitId }),
+          language,
+        )
+      : null;
+  const otherResults = units
+    .filter((unit) => unit.value !== fromUnitId && unit.value !== toUnitId)
+    .map((unit) => ({ label: unit.label, value: formatResult(unit.value) }));
+
   // The decimal keypad of iOS has no minus key.
   const signButton = (
     <IconButton
@@ -75,9 +90,7 @@ export function UnitConverterScreen({ tool }: ToolScreenProps): ReactElement {
       <HeadlineCard
         icon={CATEGORY_ICONS[category]}
         label={t("units.result")}
-        value={
-          isNumber ? formatQuantity(convertValue(value, pair), language) : null
-        }
+        value={formatResult(toUnitId)}
         caption={unitNames[toUnitId] ?? toUnitId}
       />
       <TextField
@@ -94,30 +107,12 @@ export function UnitConverterScreen({ tool }: ToolScreenProps): ReactElement {
         trailing={signButton}
         onChangeText={setText}
       />
-      <ListCard>
-        <ChoiceRow
-          icon="ray-start-arrow"
-          strings={{ label: t("units.from"), choices: unitNames }}
-          values={getUnitIds(category)}
-          value={fromUnitId}
-          onChange={(id) => setPair({ ...pair, fromUnitId: id })}
-        />
-        <ChoiceRow
-          icon="ray-end"
-          strings={{ label: t("units.to"), choices: unitNames }}
-          values={getUnitIds(category)}
-          value={toUnitId}
-          onChange={(id) => setPair({ ...pair, toUnitId: id })}
-        />
-      </ListCard>
-      <Button
-        variant="tonal"
-        icon="swap-vertical"
-        label={t("units.swap")}
-        onPress={() =>
-          setPair({ category, fromUnitId: toUnitId, toUnitId: fromUnitId })
-        }
-      />
+      <UnitPairRow pair={pair} units={units} onChange={setPair} />
+      {isNumber && (
+        <Section isMinor title={t("units.otherUnits")}>
+          <CopyableRows rows={otherResults} />
+        </Section>
+      )}
     </Screen>
   );
 }
