@@ -7,7 +7,7 @@ import globals from "globals";
 import typescript from "typescript-eslint";
 import { phoneRuntimeConfigs } from "./dev/lint/phoneRuntimeConfigs.js";
 
-const TEST_FILES = ["**/*.test.{ts,tsx}", "tests/**"];
+const TEST_FILES = ["**/*.test.{ts,tsx}", "tests/**", "dev/screenshots/**"];
 const WORKSPACES = ["app", "dev", "engine", "server"];
 
 /** Restricts the source of `workspace` to importing itself and `common`. */

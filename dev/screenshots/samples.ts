@@ -1,0 +1,19 @@
+import fs from "node:fs";
+
+function readSample(name) {
+  return {
+    name,
+    bytes: fs.readFileSync(new URL(`../samples/${name}`, import.meta.url)),
+  };
+}
+
+export const SAMPLE_PAGE_WIDTH = 595;
+
+export const SAMPLES = {
+  application: readSample("Rental application.pdf"),
+  book: readSample("Coastal navigation.pdf"),
+  form: readSample("Membership form.pdf"),
+  invoice: readSample("Invoice.pdf"),
+  photo: readSample("Lighthouse.jpg"),
+  scan: readSample("Scanned invoice.pdf"),
+};

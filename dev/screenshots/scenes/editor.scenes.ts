@@ -1,0 +1,74 @@
+import {
+  highlightDeposit,
+  openSignaturePad,
+  selectEditorTool,
+  tickCheckboxes,
+  typeAnswers,
+  typeSignature,
+} from "../editorSteps";
+import { SAMPLES } from "../samples";
+import { scene } from "../scene";
+
+scene("Text, Check and drafts", async ({ app, captureState }) => {
+  await app.openDocument("edit", SAMPLES.application);
+  await captureState("editor");
+  await typeAnswers(app);
+  await app.canvas.tapAt({ x: 150, y: 250 });
+  await captureState("editor-text-selected");
+  await tickCheckboxes(app);
+  await captureState("editor-check");
+  await selectEditorTool(app, "text");
+  await app.canvas.tapAt({ x: 420, y: 320 });
+  await app.fillField("editor.text.input", "zofia@example.com");
+  await captureState("editor-text-typing");
+  await app.tapControl("common.done");
+  await app.tapControl("common.close");
+  await captureState("editor-close-dialog");
+  await app.tapControl("editor.close.keepDraft");
+  await app.tapControl("files.title", "tab");
+  await captureState("files-draft");
+});
+
+scene("Drawing tools and Image", async ({ app, captureState }) => {
+  await app.openDocument("edit", SAMPLES.application);
+  await highlightDeposit(app);
+  await captureState("editor-highlight");
+  await selectEditorTool(app, "whiteout");
+  await app.canvas.dragBetween({ x: 371, y: 483 }, { x: 465, y: 500 });
+  await captureState("editor-whiteout");
+  await selectEditorTool(app, "pen");
+  await app.tapControl("common.colors.red", "radio");
+  await app.canvas.dragBetween({ x: 126, y: 501 }, { x: 280, y: 501 });
+  await captureState("editor-pen");
+  await app.phone.page.getByLabel(app.matchLabel("common.customColor")).tap();
+  await captureState("editor-color-picker");
+  await app.dismissOverlay();
+  await selectEditorTool(app, "image");
+  await captureState("editor-image-sources");
+  await app.pickFiles("editor.image.photos", SAMPLES.photo);
+  await app.getControl("editor.objects.image", "img").waitFor();
+  await captureState("editor-image");
+});
+
+scene("Sign", async ({ app, captureState }) => {
+  await app.openDocument("edit", SAMPLES.application);
+  await openSignaturePad(app);
+  await captureState("sign-draw");
+  await app.tapControl("signatures.kinds.uploaded.action", "radio");
+  await captureState("sign-upload");
+  await typeSignature(app);
+  await captureState("sign-type");
+  await app.tapControl("signatures.addToPage");
+  await app.getControl("editor.objects.signature", "img").waitFor();
+  await captureState("sign-placed");
+});
+
+scene("Fill forms", async ({ app, captureState }) => {
+  await app.openDocument("fill-forms", SAMPLES.form);
+  await captureState("fill-forms");
+  await app.canvas.tapAt({ x: 300, y: 301 });
+  await captureState("fill-forms-options");
+  await app.dismissOverlay();
+  await app.tapControl("forms.previous");
+  await captureState("fill-forms-field");
+});

@@ -1,0 +1,84 @@
+import { SAMPLES } from "../samples";
+import { scene } from "../scene";
+
+scene("Tools Home", async ({ app, captureState }) => {
+  await captureState("home");
+  await app.getControl("tools.pdf-to-word.name").scrollIntoViewIfNeeded();
+  await captureState("home-scrolled");
+  await app.getControl("tools.url-parser.name").scrollIntoViewIfNeeded();
+  await captureState("home-scrolled-to-end");
+  await app.fillField("home.search", "");
+  await captureState("home-search-suggestions");
+  await app.fillField("home.search", "word");
+  await captureState("home-search-results");
+  await app.fillField("home.search", "xylophone");
+  await captureState("home-search-no-match");
+});
+
+scene("Settings", async ({ app, captureState }) => {
+  await app.tapControl("settings.title", "tab");
+  await captureState("settings");
+  await app.tapRow("settings.rows.saveLocation.label");
+  await captureState("settings-choice-sheet");
+  await app.dismissOverlay();
+  await app.tapRow("signatures.saved");
+  await captureState("settings-no-signatures");
+  await app.dismissOverlay();
+  await app.tapRow("about.title");
+  await captureState("settings-about");
+});
+
+scene("Result and Files", async ({ app, captureState }) => {
+  await app.tapControl("files.title", "tab");
+  await captureState("files-empty");
+  await app.tapControl("files.browseTools");
+  await app.openTool(
+    "merge",
+    SAMPLES.application,
+    SAMPLES.invoice,
+    SAMPLES.book,
+  );
+  await app.getControl("tool.run").tap({ trial: true });
+  await captureState("merge-order");
+  await app.runJob();
+  await captureState("result");
+  await app.tapControl("files.renameFile");
+  await captureState("result-rename");
+  await app.tapControl("common.cancel");
+  await app.tapControl("files.runAnotherTool");
+  await captureState("result-tool-picker");
+  await app.tapRow("tools.split.name");
+  await app.tapControl("tools.split.fields.mode.choices.half", "radio");
+  await app.runJob();
+  await captureState("result-multiple");
+  await app.tapControl("common.done");
+  await app.tapControl("files.title", "tab");
+  await captureState("files");
+  await app.tapControl("files.moreActions");
+  await captureState("files-menu");
+  await app.tapControl("common.delete");
+  await captureState("files-deleted");
+  await app.tapControl("settings.title", "tab");
+  await app.tapRow("settings.clearHistory");
+  await captureState("settings-clear-history");
+});
+
+scene("Engine loading", async ({ app, page, phone, captureState }) => {
+  // A request that is never answered keeps the engine starting.
+  await page.route(/engine.*\.html/, () => {});
+  await phone.restartApp();
+  await app.openTool("compress");
+  await captureState("tool-choose-file");
+  await app.pickFiles("tool.chooseFile_one", SAMPLES.scan);
+  await captureState("tool-loading", { timeoutMs: 500 });
+});
+
+scene("Engine offline", async ({ app, page, phone, captureState }) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, "onLine", { value: false }),
+  );
+  await page.route(/engine.*\.html/, (route) => route.abort());
+  await phone.restartApp();
+  await app.waitForText("home.offline");
+  await captureState("home-offline");
+});

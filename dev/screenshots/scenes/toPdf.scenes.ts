@@ -1,0 +1,30 @@
+import { createPaperPhoto } from "../../../tests/support/createPictures";
+import { createDocx, formatParagraph } from "../../fixtures/officeFiles";
+import { SAMPLES } from "../samples";
+import { scene } from "../scene";
+
+scene("Photos and Word to PDF", async ({ app, captureState }) => {
+  await app.openTool("jpg-to-pdf");
+  await captureState("tool-choose-photos");
+  await app.pickFiles("tool.choosePhoto_other", SAMPLES.photo, SAMPLES.photo);
+  await app.getControl("tool.run").tap({ trial: true });
+  await captureState("jpg-to-pdf");
+  await app.runJob();
+  await app.tapControl("common.done");
+  await app.openTool("word-to-pdf", {
+    name: "Cover letter.docx",
+    bytes: createDocx(formatParagraph("Dear Marta")),
+  });
+  await app.getControl("tool.run").waitFor();
+  await captureState("word-to-pdf");
+});
+
+scene("Scan", async ({ app, captureState }) => {
+  await app.openTool("camera-to-pdf");
+  await captureState("scan-empty");
+  await app.pickFiles("toPdf.scan.takePhoto", createPaperPhoto());
+  await app.getControl("toPdf.scan.corners").waitFor();
+  await captureState("scan-page");
+  await app.tapControl("toPdf.scan.corners");
+  await captureState("scan-corners");
+});

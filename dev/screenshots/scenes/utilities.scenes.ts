@@ -1,0 +1,62 @@
+import { createPresentation } from "../../../tests/support/createPresentation";
+import { scene } from "../scene";
+
+scene("Local utilities", async ({ app, captureState }) => {
+  await app.openTool("qr-code");
+  await captureState("qr-code-empty");
+  await app.fillField("utilities.qr.text", "https://example.com/menu");
+  await captureState("qr-code");
+  await app.tapControl("common.back");
+  await app.openTool("unit-converter");
+  await captureState("unit-converter");
+  await app.tapRow("units.from");
+  await captureState("unit-converter-units");
+  await app.dismissOverlay();
+  await app.tapControl("common.back");
+  await app.openTool("url-parser");
+  await captureState("url-parser-empty");
+  await app.fillField(
+    "utilities.url.address",
+    "https://example.com/tides/today?port=Oslo&units=metric#chart",
+  );
+  await captureState("url-parser");
+  await app.tapControl("common.back");
+  await app.openTool("user-agent");
+  await captureState("user-agent");
+});
+
+scene("Lookups", async ({ app, context, captureState }) => {
+  await app.openTool("dns-lookup");
+  await captureState("dns-lookup-empty");
+  await app.fillField("utilities.dns.domain", "example.com");
+  await app.tapControl("utilities.dns.lookUp");
+  await captureState("dns-lookup");
+  await app.tapControl("common.back");
+  await app.openTool("ip-location");
+  await captureState("ip-location");
+  await context.setOffline(true);
+  await app.tapControl("utilities.ip.refresh");
+  await captureState("ip-location-offline");
+});
+
+scene(
+  "Remote conversion",
+  async ({ app, page, context, previewUrl, captureState }) => {
+    // In this failure mode the fake never answers, so Progress stays on the screen.
+    await page.goto(`${previewUrl}?server=timeout`);
+    await app.openTool(
+      "powerpoint-to-pdf",
+      await createPresentation("Revenue"),
+    );
+    await app.waitForText("utilities.consent.title");
+    await captureState("remote-consent");
+    await app.tapControl("utilities.consent.agree", "checkbox");
+    await app.tapControl("tool.run");
+    await captureState("progress");
+    await app.tapControl("common.cancel");
+    await context.setOffline(true);
+    await app.tapControl("tool.run");
+    await app.waitForText("common.retry");
+    await captureState("progress-failed");
+  },
+);
