@@ -1,7 +1,6 @@
-import path from "node:path";
 import { Linter } from "eslint";
+import path from "node:path";
 import typescript from "typescript-eslint";
-import { workletRule } from "./workletRule";
 
 function listProblems(source) {
   const config = {

@@ -1,3 +1,4 @@
+import { appendToGroup } from "../collections/appendToGroup";
 import type { Rect } from "../geometry/types";
 
 export const VERSIONS = ["original", "revised"] as const;
@@ -51,11 +52,8 @@ export function groupAreasByPage(
 ): Map<number, { rect: Rect; changeIndex: number }[]> {
   const areasByPage = new Map<number, { rect: Rect; changeIndex: number }[]>();
   changes.forEach((change, changeIndex) => {
-    for (const { pageIndex, rect } of change[version].areas) {
-      const areas = areasByPage.get(pageIndex) ?? [];
-      areas.push({ rect, changeIndex });
-      areasByPage.set(pageIndex, areas);
-    }
+    for (const { pageIndex, rect } of change[version].areas)
+      appendToGroup(areasByPage, pageIndex, { rect, changeIndex });
   });
   return areasByPage;
 }

@@ -58,18 +58,26 @@ export function getPdfToDisplayMatrix(geometry: PageGeometry): Matrix {
   return invertMatrix(getDisplayToPdfMatrix(geometry));
 }
 
-export function toPdfBox(rect: Rect, geometry: PageGeometry): PdfBox {
-  const { x, y, w, h } = transformRect(rect, getDisplayToPdfMatrix(geometry));
+/** The result is in PDF space, so `y` is its bottom edge. */
+export function toBoxRect([left, bottom, right, top]: PdfBox): Rect {
+  return { x: left, y: bottom, w: right - left, h: top - bottom };
+}
+
+/** The inverse of `toBoxRect`. */
+export function toRectBox({ x, y, w, h }: Rect): PdfBox {
   return [x, y, x + w, y + h];
 }
 
+/** Converts a displayed rectangle to PDF space. */
+export function toPdfRect(rect: Rect, geometry: PageGeometry): Rect {
+  return transformRect(rect, getDisplayToPdfMatrix(geometry));
+}
+
+export function toPdfBox(rect: Rect, geometry: PageGeometry): PdfBox {
+  return toRectBox(toPdfRect(rect, geometry));
+}
+
 /** Accepts any two opposite corners, as a PDF rectangle does. */
-export function toDisplayedRect(
-  [left, bottom, right, top]: PdfBox,
-  geometry: PageGeometry,
-): Rect {
-  return transformRect(
-    { x: left, y: bottom, w: right - left, h: top - bottom },
-    getPdfToDisplayMatrix(geometry),
-  );
+export function toDisplayedRect(box: PdfBox, geometry: PageGeometry): Rect {
+  return transformRect(toBoxRect(box), getPdfToDisplayMatrix(geometry));
 }

@@ -40,7 +40,10 @@ export function getBoundingRect(points: readonly Point[]): Rect {
 /** `rects` must not be empty. */
 export function getUnionRect(rects: readonly Rect[]): Rect {
   "worklet";
-  return getBoundingRect(rects.flatMap((rect) => getRectCorners(rect)));
+  const corners: Point[] = [];
+  for (const { x, y, w, h } of rects)
+    corners.push({ x, y }, { x: x + w, y: y + h });
+  return getBoundingRect(corners);
 }
 
 /** Moves every edge outwards by `margin`, or inwards if it is negative. */
@@ -89,4 +92,18 @@ export function containsRect(outer: Rect, inner: Rect): boolean {
 
 export function scaleRect({ x, y, w, h }: Rect, scale: number): Rect {
   return { x: x * scale, y: y * scale, w: w * scale, h: h * scale };
+}
+
+/** Returns the union of the items' rectangles. `items` must not be empty. */
+export function getBounds(items: readonly { rect: Rect }[]): Rect {
+  return getUnionRect(items.map(({ rect }) => rect));
+}
+
+export function getArea({ w, h }: Rect): number {
+  "worklet";
+  return w * h;
+}
+
+export function containsCenter(outer: Rect, inner: Rect): boolean {
+  return containsPoint(outer, getRectCenter(inner));
 }

@@ -2,7 +2,7 @@ import { getUnionRect } from "../geometry/rects";
 import type { Rect } from "../geometry/types";
 import type { PageText, TextBox, TextRange } from "./PageText";
 
-function getBounds(pageText: PageText, { start, end }: TextRange): Rect[] {
+function getRangeBounds(pageText: PageText, { start, end }: TextRange): Rect[] {
   const rects = pageText.characterRects
     .slice(start, end)
     .filter((rect) => rect !== null);
@@ -17,7 +17,7 @@ export function getWords(pageText: PageText, range?: TextRange): TextBox[] {
   return [...matches].flatMap(({ index, 0: text }) => {
     const start = (range?.start ?? 0) + index;
     const word = { text, start, end: start + text.length };
-    return getBounds(pageText, word).map((rect) => ({ ...word, rect }));
+    return getRangeBounds(pageText, word).map((rect) => ({ ...word, rect }));
   });
 }
 
@@ -28,7 +28,7 @@ export function getRangeRects(pageText: PageText, range: TextRange): Rect[] {
     const end = Math.min(range.end, line.end);
     if (start >= end) return [];
     return line.angle % 90 === 0
-      ? getBounds(pageText, { start, end })
+      ? getRangeBounds(pageText, { start, end })
       : getWords(pageText, { start, end }).map(({ rect }) => rect);
   });
 }

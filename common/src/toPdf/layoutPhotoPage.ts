@@ -1,5 +1,6 @@
 import { fitInRect } from "../geometry/fitInRect";
 import { getPaperSize, PAGE_ORIENTATIONS } from "../geometry/paperSizes";
+import { getArea } from "../geometry/rects";
 import type { Rect, Size } from "../geometry/types";
 import { getSum } from "../math/getSum";
 import type { PhotoOptions } from "../tools/toPdf/photoTools";
@@ -62,7 +63,7 @@ function getFittedPageSize(photo: Size, grid: Grid, margin: number): Size {
 }
 
 function getPhotoArea({ photoRects }: PhotoPageLayout): number {
-  return getSum(photoRects.map(({ w, h }) => w * h));
+  return getSum(photoRects.map(getArea));
 }
 
 /** Arranges one page's photos as large as `options` allow. The preview and the PDF both use it. */

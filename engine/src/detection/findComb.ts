@@ -1,12 +1,13 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { findNearest } from "@sheaf/common/geometry/findNearest";
 import {
+  getBounds,
   getDistanceToRect,
   getRectCenter,
-  getUnionRect,
   inflateRect,
 } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { Comb } from "@sheaf/common/queries/editorQueries";
 import type { Enclosure } from "./findEnclosures";
 import type { InkMask } from "./InkMask";
@@ -57,8 +58,8 @@ function isPrinted(mask: InkMask, { pixelRect }: Enclosure): boolean {
 }
 
 function createComb(mask: InkMask, cells: [Enclosure, ...Enclosure[]]): Comb {
-  const bounds = getUnionRect(cells.map(({ rect }) => rect));
-  const innerWidth = cells.reduce((total, { rect }) => total + rect.w, 0);
+  const bounds = getBounds(cells);
+  const innerWidth = getSum(cells.map(({ rect }) => rect.w));
   const gap = (bounds.w - innerWidth) / Math.max(1, cells.length - 1);
   const rect = { ...bounds, x: bounds.x - gap / 2, w: bounds.w + gap };
   return {

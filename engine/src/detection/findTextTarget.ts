@@ -1,3 +1,4 @@
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { findNearest } from "@sheaf/common/geometry/findNearest";
 import {
   containsPoint,
@@ -73,12 +74,7 @@ export async function findTextTarget(
   document: PdfDocument,
   { pageIndex, point }: TapParams,
 ): Promise<TextTarget | null> {
-  const strip = {
-    x: point.x - STRIP_WIDTH / 2,
-    y: point.y - STRIP_HEIGHT / 2,
-    w: STRIP_WIDTH,
-    h: STRIP_HEIGHT,
-  };
+  const strip = createCenteredRect(point, STRIP_WIDTH, STRIP_HEIGHT);
   const raster = rasterizeRegion(document, pageIndex, strip);
   if (!raster) return null;
   const masks = createInkMasks(raster);

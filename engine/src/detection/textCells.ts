@@ -1,5 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { getUnionRect } from "@sheaf/common/geometry/rects";
+import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type {
   StyledPageText,
@@ -88,7 +88,7 @@ function createCell(
     start,
     end,
     text: pageText.text.slice(start, end),
-    rect: getUnionRect(characters.map(({ rect }) => rect)),
+    rect: getBounds(characters),
     mainRun: characters
       .map(({ run }) => run)
       .reduce((longest, run) =>

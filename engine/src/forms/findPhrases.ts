@@ -1,5 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { getRectCenter, getUnionRect } from "@sheaf/common/geometry/rects";
+import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { PageText, TextBox, TextLine } from "@sheaf/common/text/PageText";
 import { getWords } from "@sheaf/common/text/textBoxes";
@@ -46,7 +46,7 @@ export function findPhrases(pageText: PageText, widgetRects: Rect[]): Phrase[] {
         .map(({ text }) => text)
         .join(" ")
         .replace(TRAILING_PUNCTUATION, ""),
-      rect: getUnionRect(words.map(({ rect }) => rect)),
+      rect: getBounds(words),
     }))
     .filter(({ text }) => hasWord(text));
 }

@@ -7,6 +7,7 @@ import {
 import { getValueText, listValues } from "@sheaf/common/forms/fieldValues";
 import type { FormField, WidgetStyle } from "@sheaf/common/forms/FormField";
 import { fillRects } from "@sheaf/common/forms/widgetShapes";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
 import { clamp } from "@sheaf/common/math/clamp";
@@ -141,7 +142,7 @@ function createTextFrame(
     height,
     style,
     fontSize: getMaxFontSize(field, style, height),
-    innerRect: inflateRect({ x: 0, y: 0, w: width, h: height }, -borderWidth),
+    innerRect: inflateRect(toOriginRect({ width, height }), -borderWidth),
     textInset,
     textWidth: width - 2 * textInset,
   };

@@ -26,13 +26,17 @@ function sortByRows<Item extends { rect: Rect }>(items: Item[]): Item[] {
   const getLineY = ({ rect }: Item): number =>
     getRectCenter(getFirstLine(rect)).y;
   const rows: [Item, ...Item[]][] = [];
-  for (const item of [...items].sort((a, b) => getLineY(a) - getLineY(b))) {
+  for (const item of [...items].sort(
+    (first, second) => getLineY(first) - getLineY(second),
+  )) {
     const row = rows.at(-1);
     if (row && isOnSameRow(getFirstLine(row[0].rect), getFirstLine(item.rect)))
       row.push(item);
     else rows.push([item]);
   }
-  return rows.flatMap((row) => row.sort((a, b) => a.rect.x - b.rect.x));
+  return rows.flatMap((row) =>
+    row.sort((first, second) => first.rect.x - second.rect.x),
+  );
 }
 
 /**

@@ -2,7 +2,7 @@ import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { clamp } from "@sheaf/common/math/clamp";
 import type { Raster } from "../messaging/Raster";
 
-export const WHITE = 255;
+export const WHITE_LEVEL = 255;
 
 /** One byte per pixel, row by row. */
 export interface GrayImage extends Size {
@@ -10,7 +10,11 @@ export interface GrayImage extends Size {
 }
 
 export function createWhiteImage({ width, height }: Size): GrayImage {
-  return { width, height, pixels: new Uint8Array(width * height).fill(WHITE) };
+  return {
+    width,
+    height,
+    pixels: new Uint8Array(width * height).fill(WHITE_LEVEL),
+  };
 }
 
 /** Converts to luma, composited on white. */
@@ -24,7 +28,7 @@ export function toGrayImage({ width, height, buffer }: Raster): GrayImage {
         150 * ((abgr >> 8) & 255) +
         29 * ((abgr >> 16) & 255)) >>
       8;
-    pixels[index] = WHITE - ((WHITE - luma) * (abgr >>> 24)) / 255;
+    pixels[index] = WHITE_LEVEL - ((WHITE_LEVEL - luma) * (abgr >>> 24)) / 255;
   }
   return { width, height, pixels };
 }

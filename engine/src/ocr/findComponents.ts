@@ -1,5 +1,5 @@
 import type { Rect } from "@sheaf/common/geometry/types";
-import { WHITE, type GrayImage } from "../grayscale/GrayImage";
+import { WHITE_LEVEL, type GrayImage } from "../grayscale/GrayImage";
 
 /** How far from the darkest ink towards white a pixel still counts as ink. */
 const INK_RANGE = 0.62;
@@ -17,10 +17,10 @@ interface Run {
 }
 
 function getInkThreshold({ pixels }: GrayImage): number {
-  let darkest = WHITE;
+  let darkest = WHITE_LEVEL;
   for (let index = 0; index < pixels.length; index++)
-    darkest = Math.min(darkest, pixels[index] ?? WHITE);
-  return Math.min(MAX_INK_LEVEL, darkest + INK_RANGE * (WHITE - darkest));
+    darkest = Math.min(darkest, pixels[index] ?? WHITE_LEVEL);
+  return Math.min(MAX_INK_LEVEL, darkest + INK_RANGE * (WHITE_LEVEL - darkest));
 }
 
 function findRuns(
@@ -31,7 +31,7 @@ function findRuns(
   const runs: Run[] = [];
   for (let x = 0; x < width; x++) {
     const start = x;
-    while (x < width && (pixels[y * width + x] ?? WHITE) < threshold) x++;
+    while (x < width && (pixels[y * width + x] ?? WHITE_LEVEL) < threshold) x++;
     if (x > start)
       runs.push({
         start,

@@ -1,6 +1,10 @@
 import { clamp } from "@sheaf/common/math/clamp";
 import { getMedian } from "@sheaf/common/math/getMedian";
-import { forEachRow, WHITE, type GrayImage } from "../grayscale/GrayImage";
+import {
+  forEachRow,
+  WHITE_LEVEL,
+  type GrayImage,
+} from "../grayscale/GrayImage";
 import { warpImage } from "../grayscale/warpImage";
 
 const TILES_PER_SIDE = 48;
@@ -21,7 +25,7 @@ function measureTile(
   y: number,
   size: number,
 ): Tile {
-  const tile = { min: WHITE, max: 0, total: 0, count: 0 };
+  const tile = { min: WHITE_LEVEL, max: 0, total: 0, count: 0 };
   forEachRow(image, { x, y, w: size, h: size }, (start, end) => {
     for (let index = start; index < end; index += 2) {
       const value = image.pixels[index] ?? 0;
@@ -72,7 +76,9 @@ export function normalizeBackground(image: GrayImage): void {
   );
 
   const isInverted = isLightOnDark(tiles);
-  const levels = tiles.map(({ min, max }) => (isInverted ? WHITE - min : max));
+  const levels = tiles.map(({ min, max }) =>
+    isInverted ? WHITE_LEVEL - min : max,
+  );
   const minLevel = Math.max(1, MIN_SHADOW_BRIGHTNESS * getMedian(levels));
   const background = warpImage(
     {
@@ -84,11 +90,11 @@ export function normalizeBackground(image: GrayImage): void {
   ).pixels;
   for (let index = 0; index < pixels.length; index++) {
     const value = isInverted
-      ? WHITE - (pixels[index] ?? 0)
+      ? WHITE_LEVEL - (pixels[index] ?? 0)
       : (pixels[index] ?? 0);
     pixels[index] = Math.min(
-      WHITE,
-      (value * WHITE) / (background[index] ?? WHITE),
+      WHITE_LEVEL,
+      (value * WHITE_LEVEL) / (background[index] ?? WHITE_LEVEL),
     );
   }
 }

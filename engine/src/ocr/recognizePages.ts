@@ -1,5 +1,5 @@
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
-import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
+import { containsCenter } from "@sheaf/common/geometry/rects";
 import type { OcrLanguageChoice } from "@sheaf/common/text/ocrLanguages";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { mapConcurrently } from "../concurrency/mapConcurrently";
@@ -39,7 +39,7 @@ function omitExistingWords(
       ({ fontSize }) => fontSize < MAX_LAYER_SIZE_RATIO * height,
     );
     const existingWords = words.filter((word) =>
-      lines.some(({ rect }) => containsPoint(rect, getRectCenter(word.rect))),
+      lines.some(({ rect }) => containsCenter(rect, word.rect)),
     );
     return existingWords.length <= words.length / 2;
   });

@@ -1,7 +1,7 @@
 import {
   containsPoint,
+  getBounds,
   getRectCenter,
-  getUnionRect,
   inflateRect,
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
@@ -69,7 +69,7 @@ function isolateRects(image: GrayImage, rects: readonly Rect[]): GrayImage {
 }
 
 function getParagraphRect(paragraph: RecognizedParagraph): Rect {
-  return getUnionRect(getRecognizedWords([paragraph]).map(({ rect }) => rect));
+  return getBounds(getRecognizedWords([paragraph]));
 }
 
 /** Inserts each of `additions` after the nearest paragraph that starts above it in its column. */

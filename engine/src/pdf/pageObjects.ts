@@ -5,6 +5,7 @@ import {
   transformRect,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
+import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { readOutputs } from "./readOutputs";
 import { readFloats } from "./runtime";
@@ -52,7 +53,7 @@ function readBounds(runtime: PdfRuntimeModule, pointer: Ptr): Rect {
     (at) =>
       runtime.fn.FPDFPageObj_GetBounds(pointer, at(0), at(1), at(2), at(3)),
   );
-  return { x: left, y: bottom, w: right - left, h: top - bottom };
+  return toBoxRect([left, bottom, right, top]);
 }
 
 export function listRootPointers({

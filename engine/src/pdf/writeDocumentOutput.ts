@@ -1,3 +1,4 @@
+import { getTotalLength } from "@sheaf/common/collections/getTotalLength";
 import { concatBytes } from "../bytes/concatBytes";
 import type { OperationContext } from "../worker/OperationContext";
 import { writeChunks } from "../worker/writeChunks";
@@ -28,7 +29,7 @@ export async function writeDocumentOutput(
 ): Promise<void> {
   const { pageCount } = document;
   const chunks = saveDocumentChunks(document, saveOptions);
-  const outputBytes = chunks.reduce((total, { length }) => total + length, 0);
+  const outputBytes = getTotalLength(chunks);
   const file = hasGrown(outputBytes, inputBytes)
     ? await writeRewrittenFile(
         await loadPdfObjects(concatBytes(chunks), password, pageCount),

@@ -1,3 +1,4 @@
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { MEGABYTE } from "@sheaf/common/limits";
 import type { InputInfo } from "@sheaf/common/model/files";
 import { mapConcurrently } from "../concurrency/mapConcurrently";
@@ -49,10 +50,7 @@ export async function indexText(
     { length: pageCount },
     (_, offset) => (startPageIndex + offset) % pageCount,
   ).reverse();
-  const chunks = Array.from(
-    { length: Math.ceil(pageCount / CHUNK_PAGE_COUNT) },
-    () => pageIndexes.splice(0, CHUNK_PAGE_COUNT),
-  );
+  const chunks = chunkItems(pageIndexes, CHUNK_PAGE_COUNT);
   await mapConcurrently(
     chunks,
     CHUNKS_PER_WORKER * getPoolSize(),

@@ -1,6 +1,7 @@
+import { getTotalLength } from "@sheaf/common/collections/getTotalLength";
 import {
+  getBounds,
   getRectCenter,
-  getUnionRect,
   inflateRect,
   intersectRects,
 } from "@sheaf/common/geometry/rects";
@@ -22,7 +23,7 @@ export interface InkRegion {
 }
 
 function countPoints({ rings }: InkRegion): number {
-  return rings.reduce((count, ring) => count + ring.length, 0);
+  return getTotalLength(rings);
 }
 
 /** Whether a region is a fold, a rule or the sheet's edge that crosses the whole photo. */
@@ -51,23 +52,25 @@ export function selectSignatureRegions(
   const candidates = regions.filter((region) => !isCrossingLine(region, size));
   const strokes = candidates
     .filter(({ rect }) => Math.max(rect.w, rect.h) > MAX_DOT_SIZE * side)
-    .sort((a, b) => getWeight(b, size) - getWeight(a, size));
+    .sort((first, second) => getWeight(second, size) - getWeight(first, size));
   if (!strokes[0]) return [];
 
   const [gapX, gapY] = [MAX_WORD_GAP * side, MAX_LINE_GAP * side];
   let bounds = strokes[0].rect;
   for (let strokeCount = 1; ;) {
     const { x, y, w, h } = bounds;
-    const reach = {
+    const searchArea = {
       x: x - gapX,
       y: y - gapY,
       w: w + 2 * gapX,
       h: h + 2 * gapY,
     };
-    const reached = strokes.filter(({ rect }) => intersectRects(rect, reach));
-    if (reached.length <= strokeCount) break;
-    strokeCount = reached.length;
-    bounds = getUnionRect(reached.map(({ rect }) => rect));
+    const adjacentStrokes = strokes.filter(({ rect }) =>
+      intersectRects(rect, searchArea),
+    );
+    if (adjacentStrokes.length <= strokeCount) break;
+    strokeCount = adjacentStrokes.length;
+    bounds = getBounds(adjacentStrokes);
   }
   const dotArea = inflateRect(bounds, MAX_DOT_GAP * side);
   return candidates.filter(({ rect }) => intersectRects(rect, dotArea));

@@ -1,5 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { getUnionRect } from "@sheaf/common/geometry/rects";
+import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import {
   getRowDistance,
@@ -72,7 +72,7 @@ export function sortInReadingOrder(lines: readonly Line[]): Line[] {
       isSameRow(previous, line) || isNextInColumn(previous, line),
   ).map((blockLines) => ({
     lines: blockLines,
-    rect: getUnionRect(blockLines.map(({ rect }) => rect)),
+    rect: getBounds(blockLines),
   }));
 
   const sorted: Block[] = [];

@@ -1,4 +1,5 @@
 import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/math/getMedian";
@@ -48,6 +49,5 @@ export function getLevelRect(
     cos > sin
       ? (bounds.w - height * sin) / cos
       : (bounds.h - height * cos) / sin;
-  const { x, y } = getRectCenter(bounds);
-  return { x: x - width / 2, y: y - height / 2, w: width, h: height };
+  return createCenteredRect(getRectCenter(bounds), width, height);
 }

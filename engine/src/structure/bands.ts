@@ -1,8 +1,8 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { Block } from "./DocumentModel";
 import {
-  getBounds,
   getHorizontalGap,
   getVerticalGap,
   getXInterval,

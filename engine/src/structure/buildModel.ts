@@ -1,5 +1,6 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { getRectCenter } from "@sheaf/common/geometry/rects";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
+import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { findRunningText, isInMargin } from "../speech/omitRunningText";
 import {
@@ -11,7 +12,7 @@ import { sortInReadingOrder } from "../speech/sortInReadingOrder";
 import type { PageLayout } from "./analyzePage";
 import { splitBands } from "./bands";
 import type { Block, ListMarker, ModelPage, PageFrame } from "./DocumentModel";
-import { getBounds, getVerticalGap, getYInterval } from "./intervals";
+import { getVerticalGap, getYInterval } from "./intervals";
 import { collectVocabulary } from "./joinLines";
 import { measureFrame } from "./measureFormat";
 import { findParagraphs } from "./paragraphs";
@@ -38,7 +39,7 @@ interface PageDraft {
 
 function toPageLines({ size, phrases }: PageLayout): PageLines {
   return {
-    bounds: { x: 0, y: 0, w: size.width, h: size.height },
+    bounds: toOriginRect(size),
     lines: phrases.filter(({ angle }) => angle === 0),
     isScanned: false,
   };

@@ -1,5 +1,6 @@
+import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getBounds, getHorizontalGap, getVerticalGap } from "./intervals";
+import { getHorizontalGap, getVerticalGap } from "./intervals";
 
 export interface Cluster<Item> {
   rect: Rect;

@@ -1,9 +1,14 @@
-import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
+import {
+  containsCenter,
+  containsPoint,
+  getArea,
+  getBounds,
+  inflateRect,
+} from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import type { Raster } from "../messaging/Raster";
 import { clusterByDistance } from "./clusterByDistance";
-import { containsCenter, getArea, getBounds } from "./intervals";
 import type { PageContent } from "./PageContent";
 
 /** At this scale a rule or a speck fades, and a picture stays darker than the paper. */

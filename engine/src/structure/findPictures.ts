@@ -1,17 +1,19 @@
-import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
+import { WHITE } from "@sheaf/common/color/namedColors";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
+import {
+  containsCenter,
+  getArea,
+  getBounds,
+  inflateRect,
+  intersectRects,
+} from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getSum } from "@sheaf/common/math/getSum";
 import { clusterByDistance, type Cluster } from "./clusterByDistance";
 import type { Picture, Table } from "./DocumentModel";
-import {
-  containsCenter,
-  coversMostOfPage,
-  getArea,
-  getBounds,
-} from "./intervals";
+import { coversMostOfPage } from "./intervals";
 import type { PageContent, PlacedImage } from "./PageContent";
 import { isProse, type Phrase } from "./phrases";
-import { WHITE } from "./spans";
 
 /** In points. */
 const MAX_TILE_GAP = 1;
@@ -141,7 +143,7 @@ export function findPictures(
   pagePhrases: readonly Phrase[],
   tables: readonly Table[],
 ): { pictures: Picture[]; phrases: Phrase[] } {
-  const pageRect = { x: 0, y: 0, w: page.size.width, h: page.size.height };
+  const pageRect = toOriginRect(page.size);
   const pictures: Picture[] = [];
   let phrases = [...pagePhrases];
   let images = page.images.map((image): Part => ({
@@ -168,7 +170,7 @@ export function findPictures(
     images = images.filter((image) => !cluster.items.includes(image));
   }
 
-  // Clustered apart, or a background would swallow the photos on it.
+  // Clustered apart, or a background would merge with the photos on it.
   const backgrounds = images.filter(
     (image) => !isInset(image) && !isStationery(image.rect, page),
   );

@@ -1,5 +1,4 @@
-import { getDistanceToRect } from "@sheaf/common/geometry/rects";
-import { getBounds } from "./intervals";
+import { getBounds, getDistanceToRect } from "@sheaf/common/geometry/rects";
 import type { WordLine } from "./PageContent";
 
 /** A label on the answer's own row wins over one above it, unless it is this many times further away. */

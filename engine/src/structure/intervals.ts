@@ -1,4 +1,4 @@
-import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
+import { getArea } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 
 /** A stretch of one axis, in points. */
@@ -51,30 +51,10 @@ export function findIntervalIndex(
   return index;
 }
 
-export function containsCenter(outer: Rect, inner: Rect): boolean {
-  return containsPoint(outer, getRectCenter(inner));
-}
-
-export function getArea({ w, h }: Rect): number {
-  return w * h;
-}
-
 export function coversMostOfPage(rect: Rect, { width, height }: Size): boolean {
   return getArea(rect) >= (width * height) / 2;
 }
 
 export function getSpread(values: readonly number[]): number {
   return Math.max(...values) - Math.min(...values);
-}
-
-/** Returns the union of the items' rectangles. `items` must not be empty. */
-export function getBounds(items: readonly { rect: Rect }[]): Rect {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { rect } of items) {
-    left = Math.min(left, rect.x);
-    top = Math.min(top, rect.y);
-    right = Math.max(right, rect.x + rect.w);
-    bottom = Math.max(bottom, rect.y + rect.h);
-  }
-  return { x: left, y: top, w: right - left, h: bottom - top };
 }

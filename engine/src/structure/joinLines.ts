@@ -1,5 +1,5 @@
+import { getBounds } from "@sheaf/common/geometry/rects";
 import { getRowDistance, isSameRow } from "../speech/PageLines";
-import { getBounds } from "./intervals";
 import type { Span } from "./PageContent";
 import { isUnspacedScript, type Phrase } from "./phrases";
 import { appendSpan } from "./spans";

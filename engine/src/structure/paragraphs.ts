@@ -1,9 +1,10 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { getBounds } from "@sheaf/common/geometry/rects";
 import { groupParagraphs } from "../speech/groupParagraphs";
 import { getRowDistance, isSameRow } from "../speech/PageLines";
 import { isNextInColumn } from "../speech/sortInReadingOrder";
 import type { PageFrame } from "./DocumentModel";
-import { getBounds, getHorizontalGap, getLength } from "./intervals";
+import { getHorizontalGap, getLength } from "./intervals";
 import { parseListMarker } from "./listMarkers";
 import { isUnspacedScript, type Phrase } from "./phrases";
 import { isRightToLeft } from "./spans";

@@ -1,9 +1,9 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { getRectCenter } from "@sheaf/common/geometry/rects";
+import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { isProseWidth, type Line } from "../speech/PageLines";
 import { isLevel } from "./angles";
-import { getBounds, getHorizontalGap } from "./intervals";
+import { getHorizontalGap } from "./intervals";
 import { BULLET, parseListMarker } from "./listMarkers";
 import type { PageContent, Word } from "./PageContent";
 import { getMainStyle } from "./spans";

@@ -1,4 +1,7 @@
+import { BLACK } from "@sheaf/common/color/namedColors";
+import { getDirectionDegrees } from "@sheaf/common/geometry/angles";
 import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import {
   multiplyMatrices,
   transformPoint,
@@ -11,7 +14,6 @@ import { getLevelRect, getMainAngle } from "./angles";
 import { SANS_FAMILY } from "./fontFamilies";
 import type { PageContent, SpanStyle, WordLine } from "./PageContent";
 import { sanitizeText } from "./sanitizeText";
-import { BLACK } from "./spans";
 import { ASCENT_RATIO } from "./toWordLines";
 
 /** Estimated sizes within this ratio of the usual size are taken to equal it. */
@@ -37,8 +39,7 @@ function createPlainStyle(fontSize: number): SpanStyle {
 function toWordLine({ words, height }: RecognizedLine): WordLine[] {
   const [first, last] = [words[0]?.baseline[0], words.at(-1)?.baseline[1]];
   if (!first || !last) return [];
-  const angle =
-    (Math.atan2(last.y - first.y, last.x - first.x) * 180) / Math.PI;
+  const angle = getDirectionDegrees(first, last);
   const style = createPlainStyle(height);
   const placedWords = words.map(({ text, baseline: [start, end] }) => {
     const level = {
@@ -101,9 +102,9 @@ export function straightenPage(page: PageContent): PageContent {
     ...line,
     angle: line.angle - angle,
     words: line.words.map((word) => {
-      const { x, y } = transformPoint(getRectCenter(word.rect), matrix);
+      const center = transformPoint(getRectCenter(word.rect), matrix);
       const { w, h } = getLevelRect(word.rect, line.angle, word.style.fontSize);
-      return { ...word, rect: { x: x - w / 2, y: y - h / 2, w, h } };
+      return { ...word, rect: createCenteredRect(center, w, h) };
     }),
   }));
   return { ...page, size, lines };

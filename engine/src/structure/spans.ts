@@ -1,9 +1,8 @@
 import { getContrastRatio } from "@sheaf/common/color/getContrastRatio";
+import { BLACK, WHITE } from "@sheaf/common/color/namedColors";
 import type { Cell } from "./DocumentModel";
 import type { Span, SpanStyle } from "./PageContent";
 
-export const BLACK = "#000000";
-export const WHITE = "#ffffff";
 const MIN_LEGIBLE_CONTRAST = 1.4;
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 const RIGHT_TO_LEFT_START = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;

@@ -1,4 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { getBounds } from "@sheaf/common/geometry/rects";
 import { getRowDistance, isSameRow } from "../speech/PageLines";
 import type {
   Block,
@@ -10,7 +11,6 @@ import type {
   PlainBlock,
   TextBlock,
 } from "./DocumentModel";
-import { getBounds } from "./intervals";
 import { joinCodeLines, joinLines, type Vocabulary } from "./joinLines";
 import { parseListMarker } from "./listMarkers";
 import { measureFormat } from "./measureFormat";

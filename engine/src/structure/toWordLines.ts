@@ -1,3 +1,4 @@
+import { containsCenter, getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type {
   StyledPageText,
@@ -5,7 +6,7 @@ import type {
   TextRun,
 } from "@sheaf/common/text/PageText";
 import { getFontFamily } from "./fontFamilies";
-import { containsCenter, getBounds, getHorizontalGap } from "./intervals";
+import { getHorizontalGap } from "./intervals";
 import type { SpanStyle, Word, WordLine } from "./PageContent";
 import { repairRightToLeft } from "./repairRightToLeft";
 import { sanitizeText } from "./sanitizeText";

@@ -1,4 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { getSum } from "@sheaf/common/math/getSum";
 import { memoizeAsync } from "../memoization/memoizeAsync";
 import {
   loadFontFile,
@@ -65,7 +66,7 @@ export class Font {
       return {
         glyph: this.getClusterGlyph(parts, clusterText, isRightToLeft),
         textIndex: startIndex + textIndex,
-        advance: parts.reduce((total, { advance }) => total + advance, 0),
+        advance: getSum(parts.map(({ advance }) => advance)),
       };
     });
   }

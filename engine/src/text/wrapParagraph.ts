@@ -1,3 +1,4 @@
+import { getSum } from "@sheaf/common/math/getSum";
 import { LineBreaker } from "linebreak";
 import type { Cluster } from "./Font";
 import type { ShapedParagraph } from "./shapeParagraph";
@@ -5,7 +6,7 @@ import type { ShapedParagraph } from "./shapeParagraph";
 const THAI_PHRASE = /\p{sc=Thai}+/gu;
 
 export function getTotalAdvance(clusters: readonly Cluster[]): number {
-  return clusters.reduce((total, { advance }) => total + advance, 0);
+  return getSum(clusters.map(({ advance }) => advance));
 }
 
 /** Returns the indexes before which a line may break. Thai has no spaces, so it needs a dictionary. */

@@ -1,4 +1,5 @@
 import { PDF } from "@libpdf/core";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import type { Size } from "@sheaf/common/geometry/types";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
@@ -34,13 +35,11 @@ async function createPhotoPage(
   const image = await embedImage(pdf, await loadImage(file, context), context);
   const isTurned =
     (image.width - image.height) * (paper.width - paper.height) < 0;
-  const { width, height } = isTurned
+  const pageSize = isTurned
     ? { width: paper.height, height: paper.width }
     : paper;
-  const { x, y, w, h } = fitInRect(image, { x: 0, y: 0, w: width, h: height });
-  pdf
-    .addPage({ width, height })
-    .drawImage(image, { x, y, width: w, height: h });
+  const { x, y, w, h } = fitInRect(image, toOriginRect(pageSize));
+  pdf.addPage(pageSize).drawImage(image, { x, y, width: w, height: h });
   return new Source(parseFile(savePdfObjects(pdf))).getPage(0);
 }
 

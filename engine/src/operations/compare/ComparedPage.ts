@@ -1,4 +1,5 @@
 import type { PageArea } from "@sheaf/common/compare/Comparison";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { PageText, TextLine } from "@sheaf/common/text/PageText";
 import { getWords } from "@sheaf/common/text/textBoxes";
@@ -56,11 +57,10 @@ export function parsePage(
   document: PdfDocument,
   pageIndex: number,
 ): ParsedPage {
-  const { width, height } = document.getPageSize(pageIndex);
   const pageText = readPageText(document, pageIndex);
   return {
     pageIndex,
-    rect: { x: 0, y: 0, w: width, h: height },
+    rect: toOriginRect(document.getPageSize(pageIndex)),
     lines: pageText.lines.map((line) => readLine(pageText, line, pageIndex)),
   };
 }

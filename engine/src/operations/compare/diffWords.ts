@@ -6,6 +6,7 @@ import {
   type Versions,
 } from "@sheaf/common/compare/Comparison";
 import {
+  getBounds,
   getUnionRect,
   inflateRect,
   intersectRects,
@@ -73,7 +74,7 @@ function mergeAreas(words: readonly Word[]): PageArea[] {
     areAdjacentInRow,
   ).map((row) => ({
     pageIndex: row[0].pageIndex,
-    rect: getUnionRect(row.map(({ rect }) => rect)),
+    rect: getBounds(row),
   }));
 }
 

@@ -3,7 +3,7 @@ import {
   VERSIONS,
   type Versions,
 } from "@sheaf/common/compare/Comparison";
-import { getRectCenter, getUnionRect } from "@sheaf/common/geometry/rects";
+import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { ComparedPage, Line, ParsedPage, Word } from "./ComparedPage";
 
 const MARGIN_FRACTION = 0.15;
@@ -13,7 +13,7 @@ const LOWERCASE_START = /^\p{Ll}/u;
 /** Returns the first and the last row of text, if they are near the page's edge. */
 function findEdgeLines({ lines, rect: pageRect }: ParsedPage): Line[] {
   if (lines.length === 0) return [];
-  const textRect = getUnionRect(lines.map(({ rect }) => rect));
+  const textRect = getBounds(lines);
   const margin = pageRect.h * MARGIN_FRACTION;
   return lines.filter(({ rect }) => {
     const { y } = getRectCenter(rect);

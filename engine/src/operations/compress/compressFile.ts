@@ -1,5 +1,7 @@
 import type { PDF } from "@libpdf/core";
+import { getTotalLength } from "@sheaf/common/collections/getTotalLength";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
+import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
 import type {
   CompressOptions,
   CompressReport,
@@ -27,7 +29,7 @@ import { recompressImages } from "./recompressImages";
 
 /** A smaller saving would be displayed as 0%. */
 const MAX_SIZE_RATIO = 0.995;
-const A4_LONG_SIDE = 842;
+const A4_LONG_SIDE = getPaperSize("a4").height;
 const MAX_PASS_COUNT = Math.ceil(Math.log2(TARGET_SIZE_STEPS.length + 1));
 
 interface Compression {
@@ -44,8 +46,7 @@ interface SerializedFile {
 function serializeFile(pdf: PDF): SerializedFile {
   const options = { forcesObjectStreams: true };
   const chunks = [...serializeRewrite(pdf, getPdfSource(pdf).bytes, options)];
-  const sizeBytes = chunks.reduce((total, { length }) => total + length, 0);
-  return { chunks, sizeBytes };
+  return { chunks, sizeBytes: getTotalLength(chunks) };
 }
 
 /** Applies the steps that change no pixel, and returns what each page draws. */

@@ -1,13 +1,13 @@
 import { PdfArray, PdfStream, type PDF, type PdfDict } from "@libpdf/core";
-import type { PageGeometry } from "@sheaf/common/geometry/pageTransform";
+import {
+  toBoxRect,
+  type PageGeometry,
+} from "@sheaf/common/geometry/pageTransform";
 import type { Size } from "@sheaf/common/geometry/types";
 import { getChild, isImage } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
 import { getResolver, resolveObject } from "../../pdf/objects/readObjects";
-import {
-  readPageGeometry,
-  toBoxRect,
-} from "../../pdf/objects/readPageGeometry";
+import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 
 /** A smaller image cannot save more than a JPEG's headers cost. */
 const MIN_IMAGE_BYTES = 1500;

@@ -1,6 +1,6 @@
 import type { PDF } from "@libpdf/core";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
-import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
+import { toBoxRect, toPdfBox } from "@sheaf/common/geometry/pageTransform";
 import { LARGE_JOB_BYTES } from "@sheaf/common/limits";
 import type { InputInfo } from "@sheaf/common/model/files";
 import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
@@ -11,7 +11,6 @@ import {
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { getPoolSize } from "../../messaging/poolSize";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
-import { toBoxRect } from "../../pdf/objects/readPageGeometry";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
 import { removeContent } from "../../pdf/removal/removeContent";
 import { removeCoveredAnnotations } from "../../pdf/removal/removeCoveredAnnotations";

@@ -1,14 +1,14 @@
+import { toOriginRect, UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/math/getMedian";
+import { WHITE_LEVEL } from "../../grayscale/GrayImage";
 import type { Raster } from "../../messaging/Raster";
 import type { PdfDocument } from "../../pdf/PdfDocument";
 import { rasterizePage } from "../../pdf/rasterizePage";
 
 const RASTER_OPTIONS = { pixelsPerPoint: 2, maxPixelCount: 200_000 };
-const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
-const WHITE = 255;
 /** A darker border is a design or a photo, and not a margin. */
 const MIN_PAPER_LEVEL = 150;
 /** How much darker than the paper a pixel of content is. Scanned paper is uneven. */
@@ -17,7 +17,7 @@ const SCANNED_PAPER_CONTRAST = 28;
 
 /** Returns the darkest channel, so that yellow counts as content. */
 function getLevel(pixel: number = 0): number {
-  return Math.min(pixel & WHITE, (pixel >> 8) & WHITE, (pixel >> 16) & WHITE);
+  return Math.min(pixel & 0xff, (pixel >> 8) & 0xff, (pixel >> 16) & 0xff);
 }
 
 function measurePaperLevel(pixels: Uint32Array, width: number): number {
@@ -30,10 +30,12 @@ function measurePaperLevel(pixels: Uint32Array, width: number): number {
 function findContentPixels({ buffer, width, height }: Raster): Rect | null {
   const pixels = new Uint32Array(buffer);
   const paperLevel = measurePaperLevel(pixels, width);
-  if (paperLevel < MIN_PAPER_LEVEL) return { x: 0, y: 0, w: width, h: height };
+  if (paperLevel < MIN_PAPER_LEVEL) return toOriginRect({ width, height });
   const threshold =
     paperLevel -
-    (paperLevel === WHITE ? WHITE_PAPER_CONTRAST : SCANNED_PAPER_CONTRAST);
+    (paperLevel === WHITE_LEVEL
+      ? WHITE_PAPER_CONTRAST
+      : SCANNED_PAPER_CONTRAST);
 
   let [left, top, right, bottom] = [width, height, 0, 0];
   for (let y = 0; y < height; y++) {
@@ -65,11 +67,11 @@ export function findTrimmedBox(
 ): Rect {
   const raster = rasterizePage(document, pageIndex, RASTER_OPTIONS);
   const contentRect = findContentPixels(raster);
-  if (!contentRect) return WHOLE_PAGE;
+  if (!contentRect) return UNIT_SQUARE;
   const pixelsPerPoint = raster.width / document.getPageSize(pageIndex).width;
   const box = transformRect(
     inflateRect(contentRect, padding * pixelsPerPoint),
     [1 / raster.width, 0, 0, 1 / raster.height, 0, 0],
   );
-  return intersectRects(box, WHOLE_PAGE) ?? WHOLE_PAGE;
+  return intersectRects(box, UNIT_SQUARE) ?? UNIT_SQUARE;
 }

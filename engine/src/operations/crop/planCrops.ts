@@ -1,14 +1,11 @@
+import { getRectToRectMatrix } from "@sheaf/common/geometry/createMatrix";
+import { toOriginRect, UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
-import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
-import {
-  containsPoint,
-  getRectCorners,
-  intersectRects,
-} from "@sheaf/common/geometry/rects";
+import { toPdfRect } from "@sheaf/common/geometry/pageTransform";
+import { containsRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { CropOptions } from "@sheaf/common/tools/layout/geometryTools";
-import { toBoxRect } from "../../pdf/objects/readPageGeometry";
 import { listLeafObjects, TEXT_OBJECT } from "../../pdf/pageObjects";
 import type { PdfDocument } from "../../pdf/PdfDocument";
 import { readPageGeometry } from "../../pdf/readPageGeometry";
@@ -37,11 +34,10 @@ function getCropRect(
   pageIndex: number,
   { box, padding }: CropOptions,
 ): Rect {
-  const { width, height } = document.getPageSize(pageIndex);
-  const pageRect = { x: 0, y: 0, w: width, h: height };
+  const pageRect = toOriginRect(document.getPageSize(pageIndex));
   const rect = transformRect(
     box ?? findTrimmedBox(document, pageIndex, padding),
-    [width, 0, 0, height, 0, 0],
+    getRectToRectMatrix(UNIT_SQUARE, pageRect),
   );
   return intersectRects(rect, pageRect) ?? pageRect;
 }
@@ -52,16 +48,12 @@ function hasContentOutside(
   rect: Rect,
 ): boolean {
   return document.withPage(pageIndex, (pointer) => {
-    const box = toBoxRect(
-      toPdfBox(rect, readPageGeometry(document, pageIndex, pointer)),
-    );
+    const box = toPdfRect(rect, readPageGeometry(document, pageIndex, pointer));
     // Text is removed glyph by glyph, and other objects only whole.
     return listLeafObjects({ runtime: document.runtime, pointer }).some(
       ({ type, bounds }) =>
         type === TEXT_OBJECT
-          ? !getRectCorners(bounds).every((corner) =>
-              containsPoint(box, corner),
-            )
+          ? !containsRect(box, bounds)
           : isOutside(bounds, box),
     );
   });

@@ -1,4 +1,5 @@
-export const POINTS_PER_INCH = 72;
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
+
 const PIXELS_PER_INCH = 96;
 const TWIPS_PER_POINT = 20;
 

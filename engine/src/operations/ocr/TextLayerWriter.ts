@@ -1,5 +1,6 @@
 import type { PDF, PdfDict } from "@libpdf/core";
 import { getDisplayToPdfMatrix } from "@sheaf/common/geometry/pageTransform";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { RecognizedParagraph } from "../../ocr/Recognition";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
@@ -65,7 +66,7 @@ export class TextLayerWriter {
   private writeSegment({ matrix, fontSize, words }: TextSegment): string {
     const unitsPerPoint = UNITS_PER_EM / fontSize;
     const clusters = words.flatMap((word) => this.fitWord(word, unitsPerPoint));
-    const width = words.reduce((total, word) => total + word.advance, 0);
+    const width = getSum(words.map(({ advance }) => advance));
     return transformOperators(
       matrix,
       this.textWriter.writeText({
@@ -81,10 +82,7 @@ export class TextLayerWriter {
   /** Returns the letters of `word` and the space after it. */
   private fitWord(word: SegmentWord, unitsPerPoint: number): Cluster[] {
     const letters = this.font.shapeRun(word.text, 0, false);
-    const naturalWidth = letters.reduce(
-      (total, { glyph }) => total + glyph.width,
-      0,
-    );
+    const naturalWidth = getSum(letters.map(({ glyph }) => glyph.width));
     const scale = (word.width * unitsPerPoint) / Math.max(1, naturalWidth);
     let [exactEnd, roundedEnd] = [0, 0];
     const clusters = letters.map(({ glyph }) => {

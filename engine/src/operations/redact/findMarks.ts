@@ -1,4 +1,5 @@
-import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
+import { containsCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
 import type { SearchMatch } from "@sheaf/common/queries/textQueries";
@@ -71,7 +72,7 @@ function createAreaMark(
   const pageText = readPageText(document, pageIndex);
   const texts = pageText.lines.map((line) =>
     getWords(pageText, line)
-      .filter((word) => containsPoint(rect, getRectCenter(word.rect)))
+      .filter((word) => containsCenter(rect, word.rect))
       .map(({ text }) => text)
       .join(" "),
   );
@@ -90,9 +91,9 @@ export function findAreaMarks(
       createAreaMark(document, page - 1, rect),
     ),
     ...pageIndexes.map((pageIndex) => {
-      const { width: w, height: h } = document.getPageSize(pageIndex);
+      const pageRect = toOriginRect(document.getPageSize(pageIndex));
       return {
-        ...createAreaMark(document, pageIndex, { x: 0, y: 0, w, h }),
+        ...createAreaMark(document, pageIndex, pageRect),
         isWholePage: true,
       };
     }),

@@ -1,4 +1,5 @@
 import type { PDF } from "@libpdf/core";
+import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { getDisplayToPdfMatrix } from "@sheaf/common/geometry/pageTransform";
 import { inflateRect } from "@sheaf/common/geometry/rects";
@@ -7,7 +8,6 @@ import type {
   RedactOptions,
   RedactReport,
 } from "@sheaf/common/tools/privacy/redactTool";
-import { appendToGroup } from "../../pdf/assembly/grouping";
 import { dropUnusedResources } from "../../pdf/content/dropUnusedResources";
 import { listUsesByPage } from "../../pdf/content/ResourceWalker";
 import {

@@ -1,5 +1,5 @@
 import { getDirectionDegrees } from "@sheaf/common/geometry/angles";
-import { getUnionRect, inflateRect } from "@sheaf/common/geometry/rects";
+import { getBounds, inflateRect } from "@sheaf/common/geometry/rects";
 import type { PageText } from "@sheaf/common/text/PageText";
 import type { RecognizedParagraph } from "../../ocr/Recognition";
 
@@ -25,7 +25,7 @@ export function toPageText(
       text: words.map(({ text }) => text).join(" "),
       start,
       end: characterRects.length - 1,
-      rect: getUnionRect(words.map(({ rect }) => rect)),
+      rect: getBounds(words),
       angle: Math.round(getDirectionDegrees(...words[0].baseline)),
       fontSize: height,
     });

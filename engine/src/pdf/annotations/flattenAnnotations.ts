@@ -15,6 +15,7 @@ import {
   transformRect,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
+import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
 import { findAcroForm } from "../forms/fieldEntries";
 import { formatMatrix, PageContentWriter } from "../objects/PageContentWriter";
@@ -22,7 +23,6 @@ import {
   readBox,
   readFormMatrix,
   readPageGeometry,
-  toBoxRect,
 } from "../objects/readPageGeometry";
 import {
   findAppearance,

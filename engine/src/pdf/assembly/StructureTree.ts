@@ -12,7 +12,7 @@ import {
   type PdfValue,
 } from "../syntax/values";
 import type { Excerpt, ObjectCopy } from "./Excerpt";
-import { getSpanningTree } from "./grouping";
+import { getSpanningTree } from "./getSpanningTree";
 import {
   indexStructure,
   isStructureElement,

@@ -7,7 +7,7 @@ import {
 } from "../syntax/values";
 import { retargetActions } from "./actions";
 import type { Excerpt, ObjectCopy } from "./Excerpt";
-import { getSpanningTree } from "./grouping";
+import { getSpanningTree } from "./getSpanningTree";
 import type { Source } from "./Source";
 
 export interface FieldNode extends ObjectCopy {

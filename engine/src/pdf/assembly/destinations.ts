@@ -1,3 +1,4 @@
+import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import { memoize } from "../../memoization/memoize";
 import {
   createKeyedTree,
@@ -11,7 +12,6 @@ import {
   type PdfValue,
 } from "../syntax/values";
 import type { Excerpt } from "./Excerpt";
-import { appendToGroup } from "./grouping";
 import type { Source, SourcePage } from "./Source";
 
 export interface Destination {

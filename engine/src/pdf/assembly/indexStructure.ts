@@ -1,7 +1,7 @@
+import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import { memoize } from "../../memoization/memoize";
 import { readKeyedTree } from "../syntax/keyedTrees";
 import { toDictionary, type Dictionary, type PdfValue } from "../syntax/values";
-import { appendToGroup } from "./grouping";
 import type { Source, SourcePage } from "./Source";
 
 /** A structure element, or a reference to marked content or to an object. */

@@ -5,6 +5,7 @@ import {
   transformRect,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
+import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { readAnnotations } from "../annotations/readAnnotations";
 import {
@@ -16,11 +17,7 @@ import {
   findInherited,
   resolveObject,
 } from "../objects/readObjects";
-import {
-  readBox,
-  readFormMatrix,
-  toBoxRect,
-} from "../objects/readPageGeometry";
+import { readBox, readFormMatrix } from "../objects/readPageGeometry";
 import { getChild, getChildren, isImage } from "./objectGraph";
 import {
   RESOURCE_CATEGORIES,

@@ -1,4 +1,5 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import { toDegrees } from "@sheaf/common/geometry/angles";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
 import { getMainAngle, isSlanted } from "../../structure/angles";
 import { insertAddedLines } from "../../structure/insertAddedLines";
@@ -133,5 +134,5 @@ export function isGraphicOrSlantedText(
 ): boolean {
   if (object.type !== TEXT_OBJECT) return true;
   const [a, b] = getObjectMatrix(document, object);
-  return isSlanted((Math.atan2(b, a) * 180) / Math.PI);
+  return isSlanted(toDegrees(Math.atan2(b, a)));
 }

@@ -1,4 +1,5 @@
 import type { PDF, PdfDict, PDFPage } from "@libpdf/core";
+import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import {
   isToggleField,
   type FieldKind,
@@ -127,9 +128,7 @@ export function readFields(
     const name =
       partialNames.reverse().join(".") ||
       `#${location.pageIndex}-${location.annotationIndex}`;
-    const group = groups.get(name);
-    if (group) group.push(location);
-    else groups.set(name, [location]);
+    appendToGroup(groups, name, location);
   }
   return applySignatureLocks(
     pdf,

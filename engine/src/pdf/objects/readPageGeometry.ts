@@ -11,7 +11,6 @@ import {
   type PageGeometry,
   type PdfBox,
 } from "@sheaf/common/geometry/pageTransform";
-import type { Rect } from "@sheaf/common/geometry/types";
 import {
   findInherited,
   getResolver,
@@ -37,11 +36,6 @@ export function readBox(
     Math.max(x1, x2),
     Math.max(y1, y2),
   ]);
-}
-
-/** The result is in PDF space, so `y` is its bottom edge. */
-export function toBoxRect([left, bottom, right, top]: PdfBox): Rect {
-  return { x: left, y: bottom, w: right - left, h: top - bottom };
 }
 
 /** Applies the defaults that PDFium does, so that it agrees with the rendered page. */

@@ -1,4 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import {
   getRectCenter,
   getUnionRect,
@@ -21,8 +22,7 @@ export function isOutside(bounds: Rect, box: Rect): boolean {
 /** Returns the part of a glyph's box that meets its outline but not those of its neighbours. */
 function getGlyphCore(rect: Rect): Rect {
   const [w, h] = [rect.w * GLYPH_CORE_SCALE, rect.h * GLYPH_CORE_SCALE];
-  const { x, y } = getRectCenter(rect);
-  return inflateRect({ x: x - w / 2, y: y - h / 2, w, h }, MIN_EXTENT);
+  return inflateRect(createCenteredRect(getRectCenter(rect), w, h), MIN_EXTENT);
 }
 
 /** Adjacent glyphs of a line share one rectangle. */

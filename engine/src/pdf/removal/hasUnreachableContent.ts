@@ -1,14 +1,14 @@
 import type { PDF } from "@libpdf/core";
 import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
-import { intersectRects } from "@sheaf/common/geometry/rects";
+import { getArea, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { isImage } from "../content/objectGraph";
 import type { ResourceUse } from "../content/ResourceWalker";
-import type { PdfDocument } from "../PdfDocument";
-import type { PageRemoval } from "./ContentRemoval";
 import type { PageObject } from "../pageObjects";
+import type { PdfDocument } from "../PdfDocument";
 import { readPageGeometry } from "../readPageGeometry";
+import type { PageRemoval } from "./ContentRemoval";
 import { measureSharpestEdge } from "./measureSharpestEdge";
 
 /** A cell that repeats this often in a fill is a texture, not a picture. */
@@ -40,7 +40,7 @@ function showsPatternDetail(
   );
   const isPictureFill = (object: PageObject): boolean =>
     touchesAny(object.bounds, all) &&
-    object.bounds.w * object.bounds.h < MIN_TEXTURE_REPEAT_COUNT * cellArea &&
+    getArea(object.bounds) < MIN_TEXTURE_REPEAT_COUNT * cellArea &&
     hasPatternFill(document, object);
   const areas = { pageIndex, geometry, rects: all };
   return (
@@ -65,7 +65,7 @@ export function hasUnreachableContent(
     const { kind, bounds } = container;
     const extent = isText ? bounds : transformRect(UNIT_SQUARE, matrix);
     if (kind === "softMask" && touchesAny(extent, removal.all)) return true;
-    if (kind === "pattern") cellArea = Math.max(cellArea, bounds.w * bounds.h);
+    if (kind === "pattern") cellArea = Math.max(cellArea, getArea(bounds));
   }
   return cellArea > 0 && showsPatternDetail(document, removal, cellArea);
 }

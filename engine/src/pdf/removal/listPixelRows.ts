@@ -1,4 +1,5 @@
 import { getRectToRectMatrix } from "@sheaf/common/geometry/createMatrix";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
@@ -10,7 +11,7 @@ export function listPixelRows(
   region: Rect,
   area: Rect,
 ): Uint8Array[] {
-  const rasterRect = { x: 0, y: 0, w: width, h: height };
+  const rasterRect = toOriginRect({ width, height });
   const pixels = intersectRects(
     transformRect(area, getRectToRectMatrix(region, rasterRect)),
     rasterRect,

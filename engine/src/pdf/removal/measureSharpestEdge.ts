@@ -1,6 +1,7 @@
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import {
   getPdfToDisplayMatrix,
+  toBoxRect,
   type PageGeometry,
 } from "@sheaf/common/geometry/pageTransform";
 import {
@@ -10,7 +11,6 @@ import {
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { MAX_PAGE_IMAGE_PIXELS } from "@sheaf/common/limits";
-import { toBoxRect } from "../objects/readPageGeometry";
 import type { PageObject } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { rasterizePage } from "../rasterizePage";

@@ -1,10 +1,10 @@
 import { PdfStream, type PDF } from "@libpdf/core";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { ToolError } from "@sheaf/common/errors/ToolError";
-import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
+import { toPdfRect } from "@sheaf/common/geometry/pageTransform";
 import { removeXmpThumbnails } from "../content/removeXmpThumbnails";
 import { ResourceWalker } from "../content/ResourceWalker";
-import { readPageGeometry, toBoxRect } from "../objects/readPageGeometry";
+import { readPageGeometry } from "../objects/readPageGeometry";
 import { blankReplacedStreams } from "./blankReplacedStreams";
 import { listDescribedContent } from "./clearTagText";
 import type { ContentRemoval, PageRemoval } from "./ContentRemoval";
@@ -37,7 +37,7 @@ function groupByPage(
       text: [],
       outside: [],
     };
-    page[scope].push(toBoxRect(toPdfBox(rect, readPageGeometry(pdf, dict))));
+    page[scope].push(toPdfRect(rect, readPageGeometry(pdf, dict)));
     pages.set(pageIndex, page);
   }
   return [...pages.values()];

@@ -1,4 +1,5 @@
 import type { PDF, PdfDict } from "@libpdf/core";
+import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { AppearancePainter } from "../annotations/flattenAnnotations";
 import {
@@ -7,7 +8,7 @@ import {
   readAnnotations,
 } from "../annotations/readAnnotations";
 import { removeAnnotations } from "../annotations/removeAnnotations";
-import { readBox, toBoxRect } from "../objects/readPageGeometry";
+import { readBox } from "../objects/readPageGeometry";
 import type { PageRemoval } from "./ContentRemoval";
 import { getAreaCoverage } from "./coverage";
 import { isOutside } from "./eraseOutside";

@@ -4,20 +4,21 @@ import { multiplyMatrices, transformRect } from "@sheaf/common/geometry/matrix";
 import {
   getDisplayToPdfMatrix,
   getPdfToDisplayMatrix,
+  toBoxRect,
 } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { strToU8 } from "fflate";
+import { WHITE_LEVEL } from "../../grayscale/GrayImage";
 import { embedRaster } from "../../images/embedRaster";
 import { formatMatrix } from "../objects/PageContentWriter";
-import { readPageGeometry, toBoxRect } from "../objects/readPageGeometry";
+import { readPageGeometry } from "../objects/readPageGeometry";
 import type { PdfDocument } from "../PdfDocument";
 import { renderPage } from "../rasterizePage";
 import type { PageRemoval } from "./ContentRemoval";
 import { listPixelRows } from "./listPixelRows";
 
 const PIXELS_PER_POINT = 200 / POINTS_PER_INCH;
-const WHITE = 255;
 
 /** Replaces a page of `output` with a picture of that page in `source`, less the rectangles. */
 export async function replacePageWithRaster(
@@ -38,7 +39,7 @@ export async function replacePageWithRaster(
   });
   for (const rect of [...all, ...text]) {
     for (const row of listPixelRows(raster, region, toDisplayed(rect)))
-      row.fill(WHITE);
+      row.fill(WHITE_LEVEL);
   }
 
   const { x, y, w, h } = region;

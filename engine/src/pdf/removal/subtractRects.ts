@@ -1,3 +1,4 @@
+import { interpolatePoints } from "@sheaf/common/geometry/points";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
 
 export type Line = [start: Point, end: Point];
@@ -25,13 +26,10 @@ function subtractRect([start, end]: Line, { x, y, w, h }: Rect): Line[] {
     Math.min(1, exitX, exitY),
   ];
   if (entry >= exit) return [[start, end]];
-  const getPoint = (fraction: number): Point => ({
-    x: start.x + fraction * (end.x - start.x),
-    y: start.y + fraction * (end.y - start.y),
-  });
+
   const parts: Line[] = [];
-  if (entry > 0) parts.push([start, getPoint(entry)]);
-  if (exit < 1) parts.push([getPoint(exit), end]);
+  if (entry > 0) parts.push([start, interpolatePoints(start, end, entry)]);
+  if (exit < 1) parts.push([interpolatePoints(start, end, exit), end]);
   return parts;
 }
 

@@ -3,11 +3,7 @@ import {
   transformRect,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
-import {
-  containsPoint,
-  getRectCorners,
-  inflateRect,
-} from "@sheaf/common/geometry/rects";
+import { containsRect, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import {
   getObjectMatrix,
@@ -34,10 +30,8 @@ function tileRect(rect: Rect, imageMatrix: Matrix): Rect[] {
   const toImage = invertMatrix(imageMatrix);
   function splitTile(tile: Rect): Rect[] {
     const cleared = transformRect(transformRect(tile, toImage), imageMatrix);
-    const fits = getRectCorners(cleared).every((corner) =>
-      containsPoint(limit, corner),
-    );
-    return fits || Math.max(tile.w, tile.h) <= 2 * overshoot
+    return containsRect(limit, cleared) ||
+      Math.max(tile.w, tile.h) <= 2 * overshoot
       ? [tile]
       : splitInHalf(tile).flatMap(splitTile);
   }

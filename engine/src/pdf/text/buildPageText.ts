@@ -1,6 +1,6 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { toRadians } from "@sheaf/common/geometry/angles";
-import { getRectCenter, getUnionRect } from "@sheaf/common/geometry/rects";
+import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import type { PageText } from "@sheaf/common/text/PageText";
 import type { Glyph } from "./readGlyphs";
@@ -67,7 +67,7 @@ export function buildPageText(glyphs: readonly Glyph[]): {
       text,
       start,
       end: characterRects.length,
-      rect: getUnionRect(line.map(({ rect }) => rect)),
+      rect: getBounds(line),
       angle: line[0].angle,
       fontSize: getMedian(line.map(({ fontSize }) => fontSize)),
     });

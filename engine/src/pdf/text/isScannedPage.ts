@@ -1,3 +1,6 @@
+import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
+import { getArea } from "@sheaf/common/geometry/rects";
+import { getSum } from "@sheaf/common/math/getSum";
 import { IMAGE_OBJECT, listLeafObjects } from "../pageObjects";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "./TextPage";
 
@@ -7,11 +10,9 @@ const MAX_STAMP_CHARACTER_COUNT = 500;
 const MIN_PICTURE_COVERAGE = 0.1;
 
 function getPictureCoverage({ runtime, page, geometry }: TextPage): number {
-  const [left, bottom, right, top] = geometry.cropBox;
-  const pictureArea = listLeafObjects({ runtime, pointer: page }, [
-    IMAGE_OBJECT,
-  ]).reduce((total, { bounds }) => total + bounds.w * bounds.h, 0);
-  return pictureArea / ((right - left) * (top - bottom));
+  const images = listLeafObjects({ runtime, pointer: page }, [IMAGE_OBJECT]);
+  const pictureArea = getSum(images.map(({ bounds }) => getArea(bounds)));
+  return pictureArea / getArea(toBoxRect(geometry.cropBox));
 }
 
 function hasOcrLayer({

@@ -1,10 +1,13 @@
-import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
+import {
+  getArea,
+  getBounds,
+  inflateRect,
+  intersectRects,
+} from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { getSum } from "@sheaf/common/math/getSum";
 import {
-  getArea,
-  getBounds,
   getGap,
   getMidpoint,
   getXInterval,

@@ -1,6 +1,10 @@
-import { getBoundingRect, getRectCenter } from "@sheaf/common/geometry/rects";
+import {
+  containsCenter,
+  getBoundingRect,
+  getRectCenter,
+} from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
-import { containsCenter, findIntervalIndex, toIntervals } from "../intervals";
+import { findIntervalIndex, toIntervals } from "../intervals";
 import type { Fill } from "../PageContent";
 import { isProse, type Phrase } from "../phrases";
 import {

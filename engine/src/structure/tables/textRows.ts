@@ -1,6 +1,5 @@
-import { getRectCenter } from "@sheaf/common/geometry/rects";
+import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { getBounds } from "../intervals";
 import type { Phrase } from "../phrases";
 
 /** Between the centres of two phrases, in font sizes. */

@@ -1,7 +1,7 @@
-import { containsPoint } from "@sheaf/common/geometry/rects";
+import { WHITE } from "@sheaf/common/color/namedColors";
+import { containsPoint, getBounds } from "@sheaf/common/geometry/rects";
 import type { Cell, Table } from "../DocumentModel";
 import {
-  getBounds,
   getLength,
   getMidpoint,
   getSpread,
@@ -11,7 +11,7 @@ import {
 } from "../intervals";
 import type { Fill, Span } from "../PageContent";
 import type { Phrase } from "../phrases";
-import { appendSpan, isRightToLeft, WHITE } from "../spans";
+import { appendSpan, isRightToLeft } from "../spans";
 import { isAbsorbed, isOccupied, type Grid, type GridCell } from "./Grid";
 import { groupTextRows, isNumeric } from "./textRows";
 

@@ -1,4 +1,8 @@
-import { EMPTY_RECT, UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
+import {
+  EMPTY_RECT,
+  toOriginRect,
+  UNIT_SQUARE,
+} from "@sheaf/common/geometry/createRect";
 import { multiplyMatrices, transformRect } from "@sheaf/common/geometry/matrix";
 import {
   containsRect,
@@ -205,7 +209,7 @@ export class CanvasRecorder {
 
   private getCanvasRect(): Rect {
     const { width, height } = this.context.canvas;
-    return { x: 0, y: 0, w: width, h: height };
+    return toOriginRect({ width, height });
   }
 
   private getVisiblePart(bounds: Rect): Rect | null {

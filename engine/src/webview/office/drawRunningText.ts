@@ -1,3 +1,4 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { Size } from "@sheaf/common/geometry/types";
 import type { DrawingLayer } from "../../operations/toPdf/office/Drawing";
 import { ImageStore } from "./ImageStore";
@@ -55,7 +56,7 @@ export async function drawRunningText(
   });
   return {
     items,
-    crop: { x: 0, y: 0, w: width, h: height },
+    crop: toOriginRect({ width, height }),
     matrix: [1, 0, 0, 1, 0, 0],
   };
 }

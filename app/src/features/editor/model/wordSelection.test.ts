@@ -1,4 +1,5 @@
-import { findWord, getLineRects } from "./wordSelection";
+import { findWord } from "@sheaf/common/geometry/findNearest";
+import { getLineRects } from "./wordSelection";
 
 /** Each line has three words, 30 points apart. */
 function createWords(...lineOrigins) {

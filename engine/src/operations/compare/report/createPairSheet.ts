@@ -6,6 +6,7 @@ import {
   type Versions,
 } from "@sheaf/common/compare/Comparison";
 import { getRectToRectMatrix } from "@sheaf/common/geometry/createMatrix";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
@@ -80,12 +81,9 @@ export async function createPairSheet(
       rect.w,
     );
     if (page) {
-      const { width, height } = getDisplayedSize(page.geometry);
-      rect = fitInRect({ width, height }, rect);
-      const matrix = getRectToRectMatrix(
-        { x: 0, y: 0, w: width, h: height },
-        rect,
-      );
+      const pageSize = getDisplayedSize(page.geometry);
+      rect = fitInRect(pageSize, rect);
+      const matrix = getRectToRectMatrix(toOriginRect(pageSize), rect);
       sheet.placements.push({ page, rect });
       sheet.overlayOperators +=
         drawRects([rect], REPORT_COLORS.outline, "S") +

@@ -1,6 +1,7 @@
 import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
 import { isWidgetChecked } from "@sheaf/common/forms/fieldValues";
 import { getMarkShape } from "@sheaf/common/forms/widgetShapes";
+import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import { strFromU8, strToU8 } from "fflate";
 import { findAppearance } from "../../../pdf/annotations/readAnnotations";
 import {
@@ -10,7 +11,7 @@ import {
 } from "../../../pdf/forms/AcroField";
 import { findAppearanceStates } from "../../../pdf/forms/readWidgets";
 import { decodeStream } from "../../../pdf/objects/readObjects";
-import { readBox, toBoxRect } from "../../../pdf/objects/readPageGeometry";
+import { readBox } from "../../../pdf/objects/readPageGeometry";
 import { transformOperators } from "../../../pdf/writing/operators";
 import {
   createAppearance,

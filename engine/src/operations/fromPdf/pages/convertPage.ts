@@ -1,4 +1,5 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import { getArea } from "@sheaf/common/geometry/rects";
 import { getSum } from "@sheaf/common/math/getSum";
 import type { ExtractionReport } from "@sheaf/common/tools/fromPdf/extractionReport";
 import { memoize } from "../../../memoization/memoize";
@@ -19,7 +20,6 @@ import {
   isMostlyPaper,
   THUMBNAIL_OPTIONS,
 } from "../../../structure/findIllustrations";
-import { getArea } from "../../../structure/intervals";
 import type { PageContent, WordLine } from "../../../structure/PageContent";
 import { toRecognizedLines } from "../../../structure/recognizedLines";
 import type { TaskContext } from "../../../worker/TaskContext";

@@ -1,3 +1,6 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
+import { getArea, getBounds } from "@sheaf/common/geometry/rects";
 import { clamp } from "@sheaf/common/math/clamp";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { getSum } from "@sheaf/common/math/getSum";
@@ -14,17 +17,17 @@ import {
   isMostlyPaper,
   THUMBNAIL_OPTIONS,
 } from "../../../structure/findIllustrations";
-import {
-  coversMostOfPage,
-  getArea,
-  getBounds,
-} from "../../../structure/intervals";
+import { coversMostOfPage } from "../../../structure/intervals";
 import type { PageContent } from "../../../structure/PageContent";
 import type { TaskContext } from "../../../worker/TaskContext";
 import { convertPage, type ConvertedPage } from "./convertPage";
 import { encodePicture } from "./encodePicture";
 
-const PIXELS_PER_POINT = { min: 96 / 72, drawing: 200 / 72, max: 300 / 72 };
+const PIXELS_PER_POINT = {
+  min: 96 / POINTS_PER_INCH,
+  drawing: 200 / POINTS_PER_INCH,
+  max: 300 / POINTS_PER_INCH,
+};
 const MAX_PICTURE_PIXELS = 4_000_000;
 /** A smaller image is a logo or an icon, which JPEG would blur. */
 const MIN_PHOTO_PIXELS = 100_000;
@@ -80,7 +83,7 @@ export function omitRepeatedPictures(
   seenFingerprints: Set<string>,
 ): PageLayout {
   const { size } = layout;
-  const bounds = { x: 0, y: 0, w: size.width, h: size.height };
+  const bounds = toOriginRect(size);
   const pictures = layout.pictures.filter(
     (picture) =>
       !seenFingerprints.has(picture.fingerprint) ||

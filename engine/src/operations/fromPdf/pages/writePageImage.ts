@@ -1,11 +1,11 @@
 import type { OperationOutput } from "@sheaf/common/bridge/protocol";
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import type { PageImageFormat } from "@sheaf/common/tools/fromPdf/fromPdfTools";
 import type { PdfDocument } from "../../../pdf/PdfDocument";
 import { renderPage } from "../../../pdf/rasterizePage";
 import type { TaskContext } from "../../../worker/TaskContext";
 import { formatOrdinal } from "../formatOrdinal";
-import { POINTS_PER_INCH } from "../units";
 import { encodePicture } from "./encodePicture";
 
 /** The limit of WEBP. */

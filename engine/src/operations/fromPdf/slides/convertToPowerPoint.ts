@@ -1,6 +1,9 @@
 import { getRectToRectMatrix } from "@sheaf/common/geometry/createMatrix";
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import { transformRect, type Matrix } from "@sheaf/common/geometry/matrix";
+import { scaleRect } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { clamp } from "@sheaf/common/math/clamp";
 import type { PageOptions } from "@sheaf/common/tools/fromPdf/documentTools";
@@ -13,7 +16,6 @@ import { collectResults } from "../pages/convertPage";
 import { mapPages } from "../pages/mapPages";
 import type { SlideContent } from "../pages/readSlide";
 import { toDataUrl } from "../toDataUrl";
-import { POINTS_PER_INCH } from "../units";
 import { repackPresentation } from "./repackPresentation";
 import type { TextBox } from "./textBoxes";
 
@@ -28,14 +30,7 @@ function getSlideRect({ width, height }: Size): Rect {
 }
 
 function toInches(rect: Rect): Rect {
-  return transformRect(rect, [
-    1 / POINTS_PER_INCH,
-    0,
-    0,
-    1 / POINTS_PER_INCH,
-    0,
-    0,
-  ]);
+  return scaleRect(rect, 1 / POINTS_PER_INCH);
 }
 
 function addTextBox(
@@ -87,10 +82,7 @@ function addSlide(
     };
   else if (background)
     slide.addImage({ ...toInches(pageRect), data: toDataUrl(background) });
-  const toSlide = getRectToRectMatrix(
-    { x: 0, y: 0, w: size.width, h: size.height },
-    pageRect,
-  );
+  const toSlide = getRectToRectMatrix(toOriginRect(size), pageRect);
   for (const box of textBoxes) addTextBox(slide, box, toSlide);
 }
 

@@ -1,3 +1,4 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import type { Raster } from "../../../messaging/Raster";
@@ -19,7 +20,7 @@ export function eraseWords(
     const { x, y, w, h } = inflateRect(rect, MARGIN * style.fontSize);
     const area = intersectRects(
       { x: toPixels(x), y: toPixels(y), w: toPixels(w), h: toPixels(h) },
-      { x: 0, y: 0, w: width, h: height },
+      toOriginRect({ width, height }),
     );
     if (!area) continue;
     const rows = Array.from({ length: area.h }, (_, index) => {

@@ -1,6 +1,6 @@
+import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getLevelRect, isSlanted } from "../../../structure/angles";
-import { getBounds } from "../../../structure/intervals";
 import { appendPhrase } from "../../../structure/joinLines";
 import type { PageContent, Span } from "../../../structure/PageContent";
 import { splitPhrases, type Phrase } from "../../../structure/phrases";

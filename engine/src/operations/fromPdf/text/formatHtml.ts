@@ -1,4 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { BLACK } from "@sheaf/common/color/namedColors";
 import { escapeMarkup } from "@sheaf/common/text/escapeMarkup";
 import {
   isTextBlock,
@@ -11,7 +12,7 @@ import {
 } from "../../../structure/DocumentModel";
 import { continuesList } from "../../../structure/listMarkers";
 import type { Span } from "../../../structure/PageContent";
-import { BLACK, ensureLegible, getText } from "../../../structure/spans";
+import { ensureLegible, getText } from "../../../structure/spans";
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
 import { toDataUrl } from "../toDataUrl";
 import { toPixels } from "../units";

@@ -1,12 +1,9 @@
+import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { Table, TableBorders, TableCell, TableRow, type Paragraph } from "docx";
 import { splitBands, splitColumns } from "../../../structure/bands";
 import { getBodyBlocks, type Block } from "../../../structure/DocumentModel";
-import {
-  getBounds,
-  getLength,
-  toIntervals,
-} from "../../../structure/intervals";
+import { getLength, toIntervals } from "../../../structure/intervals";
 import { toTwips } from "../units";
 import { createBlock, createSpacer, type Container } from "./createBlock";
 import { createBackdrop } from "./createPicture";

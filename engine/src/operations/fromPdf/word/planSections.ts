@@ -1,4 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { containsCenter } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { clamp } from "@sheaf/common/math/clamp";
 import { getMedian } from "@sheaf/common/math/getMedian";
@@ -7,7 +8,7 @@ import {
   type ModelPage,
   type Picture,
 } from "../../../structure/DocumentModel";
-import { containsCenter, coversMostOfPage } from "../../../structure/intervals";
+import { coversMostOfPage } from "../../../structure/intervals";
 import { getMainStyle } from "../../../structure/spans";
 import {
   isSameRunningText,

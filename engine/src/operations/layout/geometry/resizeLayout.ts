@@ -3,6 +3,7 @@ import { getRectToRectMatrix } from "@sheaf/common/geometry/createMatrix";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import {
   getDisplayedSize,
+  toBoxRect,
   type PageGeometry,
   type PdfBox,
 } from "@sheaf/common/geometry/pageTransform";
@@ -14,7 +15,6 @@ import {
   type ResizeOptions,
 } from "@sheaf/common/tools/layout/geometryTools";
 import { PageContentWriter } from "../../../pdf/objects/PageContentWriter";
-import { toBoxRect } from "../../../pdf/objects/readPageGeometry";
 import { formatOperator } from "../../../pdf/writing/operators";
 import { getSelectedPages, type PageLayout } from "../PageLayout";
 import { createPatternTransformer } from "./createPatternTransformer";

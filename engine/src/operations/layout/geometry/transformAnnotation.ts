@@ -13,7 +13,7 @@ import {
   transformRect,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
-import type { PdfBox } from "@sheaf/common/geometry/pageTransform";
+import { toBoxRect, type PdfBox } from "@sheaf/common/geometry/pageTransform";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import { strFromU8, strToU8 } from "fflate";
 import { getSubtype } from "../../../pdf/annotations/readAnnotations";
@@ -25,7 +25,7 @@ import {
   readNumbers,
   resolveObject,
 } from "../../../pdf/objects/readObjects";
-import { readBox, toBoxRect } from "../../../pdf/objects/readPageGeometry";
+import { readBox } from "../../../pdf/objects/readPageGeometry";
 import { formatNumber } from "../../../pdf/objects/serializeObject";
 
 const POINT_LIST_KEYS = ["QuadPoints", "Vertices", "L", "CL"];

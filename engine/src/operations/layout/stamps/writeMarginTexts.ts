@@ -1,3 +1,4 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
 import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
@@ -37,7 +38,7 @@ type MarginTexts = Partial<Record<EdgePosition, string>>;
 function getTextBounds({ width, height }: Size, margin: number): Rect {
   const maxMargin = Math.min(width, height) * MAX_MARGIN_FRACTION;
   return inflateRect(
-    { x: 0, y: 0, w: width, h: height },
+    toOriginRect({ width, height }),
     -Math.min(margin, maxMargin),
   );
 }

@@ -1,12 +1,4 @@
-export function appendToGroup<Key, Item>(
-  groups: Map<Key, Item[]>,
-  key: Key,
-  item: NoInfer<Item>,
-): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
+import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 
 /**
  * Returns the smallest tree that contains `leaves`, as children by parent, with
