@@ -43,3 +43,29 @@ test("a refused camera permission fails with PERMISSION_DENIED", async () => {
     code: "PERMISSION_DENIED",
   });
 });
+
+test("Android's photo picker is asked for at most 100 photos", async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: null });
+
+  await deviceFilePicker.pickPhotos(200);
+
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      selectionLimit: Platform.select({ android: 100, ios: 200 }),
+    }),
+  );
+});
+
+test("a camera photo is named after the local date", async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 8, 23, 30) });
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({
+    granted: true,
+  });
+  ImagePicker.launchCameraAsync.mockResolvedValue({
+    assets: [{ uri: "file:///cache/3f2a.jpeg", fileName: "3f2a.jpeg" }],
+  });
+
+  const [photo] = await deviceFilePicker.takePhoto();
+
+  expect(photo.name).toBe("IMG_2027-01-08.jpg");
+});

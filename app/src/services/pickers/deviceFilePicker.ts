@@ -5,6 +5,9 @@ import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
 import type { FilePicker, PickedFile } from "./FilePicker";
 
+// Android throws if selectionLimit exceeds MediaStore.getPickImagesMaxLimit().
+const MAX_ANDROID_PHOTO_COUNT = 100;
+
 // Android providers report these types for valid files with an unusual or missing extension.
 function getAndroidTypes(mimeTypes: readonly string[]): string[] {
   const acceptsText = mimeTypes.some((mimeType) =>
@@ -13,14 +16,18 @@ function getAndroidTypes(mimeTypes: readonly string[]): string[] {
   return [...mimeTypes, MIME_TYPES.bin, ...(acceptsText ? ["text/*"] : [])];
 }
 
+function createPhotoName(): string {
+  const now = new Date();
+  const dateParts = [now.getFullYear(), now.getMonth() + 1, now.getDate()];
+  return `IMG_${dateParts.map((part) => String(part).padStart(2, "0")).join("-")}.jpg`;
+}
+
 function toPickedPhotos({
   assets,
 }: ImagePicker.ImagePickerResult): PickedFile[] {
   return (assets ?? []).map(({ uri, fileName, fileSize }) => ({
     uri,
-    name:
-      fileName ??
-      `IMG_${new Date().toISOString().slice(0, "yyyy-mm-dd".length)}.jpg`,
+    name: fileName ?? createPhotoName(),
     sizeBytes: fileSize ?? null,
     isTemporaryCopy: uri.startsWith("file:"),
   }));
@@ -49,7 +56,10 @@ export const deviceFilePicker: FilePicker = {
         mediaTypes: "images",
         quality: 1,
         allowsMultipleSelection: maxCount > 1,
-        selectionLimit: maxCount,
+        selectionLimit:
+          Platform.OS === "android"
+            ? Math.min(maxCount, MAX_ANDROID_PHOTO_COUNT)
+            : maxCount,
         orderedSelection: true,
       }),
     );
@@ -62,8 +72,10 @@ export const deviceFilePicker: FilePicker = {
         "PERMISSION_DENIED",
         "camera permission is not granted",
       );
-    return toPickedPhotos(
+    const photos = toPickedPhotos(
       await ImagePicker.launchCameraAsync({ mediaTypes: "images", quality: 1 }),
     );
+    // Android names the camera's file with a UUID.
+    return photos.map((photo) => ({ ...photo, name: createPhotoName() }));
   },
 };
