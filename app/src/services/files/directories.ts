@@ -3,6 +3,9 @@ import type { FileStorage } from "./FileStorage";
 /** Copies and renderings of users' files that only a running flow needs. */
 const TEMPORARY_AREAS = ["inputs", "previews", "jobs", "exports"] as const;
 
+/** Where Expo's modules write a file before the app moves or deletes it. */
+const EXPO_MODULE_DIRECTORIES = ["ImagePicker", "ImageManipulator", "Print"];
+
 type TemporaryArea = (typeof TEMPORARY_AREAS)[number];
 
 export function getTemporaryUri(
@@ -29,8 +32,8 @@ export function getJobOutputsPath(jobId: string): string {
 /** Deletes what a killed process left behind. Call it before any flow starts. */
 export async function deleteTemporaryFiles(files: FileStorage): Promise<void> {
   await Promise.all(
-    TEMPORARY_AREAS.map((area) =>
-      files.deleteEntry(getTemporaryUri(files, area)),
+    [...TEMPORARY_AREAS, ...EXPO_MODULE_DIRECTORIES].map((name) =>
+      files.deleteEntry(`${files.cacheDirectoryUri}/${name}`),
     ),
   );
 }

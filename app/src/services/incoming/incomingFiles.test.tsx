@@ -1,6 +1,10 @@
 import { Platform } from "react-native";
 import { parseIncomingFile } from "./incomingFiles";
 
+jest.mock("expo-file-system", () => ({
+  File: jest.fn(() => ({ size: 1234 })),
+}));
+
 const [uri, expected] = Platform.select({
   ios: [
     "file:///app/Documents/Inbox/Tax%20form.pdf",
@@ -14,6 +18,10 @@ const [uri, expected] = Platform.select({
 
 test("a PDF from another app keeps its name, and only the system's own copy is temporary", () => {
   expect(parseIncomingFile(uri)).toMatchObject(expected);
+});
+
+test("the size is known before intake copies the file", () => {
+  expect(parseIncomingFile(uri).sizeBytes).toBe(1234);
 });
 
 test("a URI without a file name gets the fallback name", () => {

@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import * as Linking from "expo-linking";
 import { Platform } from "react-native";
 import type { PickedFile } from "../pickers/FilePicker";
@@ -21,7 +22,7 @@ export function parseIncomingFile(uri: string | null): PickedFile | null {
   return {
     uri,
     name: getDisplayName(uri),
-    sizeBytes: null,
+    sizeBytes: new File(uri).size,
     isTemporaryCopy: IOS_INBOX_PATH.test(uri),
   };
 }
