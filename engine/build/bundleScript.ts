@@ -15,7 +15,7 @@ export async function bundleScripts(
     write: false,
     format: "iife",
     platform: "browser",
-    target: ["safari16.4", "chrome100"],
+    target: ["safari16.4", "chrome110"],
     // Emscripten reads import.meta.url at load, even when given its binary.
     define: { "import.meta.url": '"file:///engine.html"' },
     // Emscripten requires these only when it runs in Node.

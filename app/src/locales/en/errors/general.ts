@@ -62,7 +62,8 @@ export const generalErrors = {
   CANCELLED: { title: "Cancelled", message: "Nothing was changed." },
   ENGINE_UNAVAILABLE: {
     title: "The tools didn't load",
-    message: "Try again. If it keeps happening, close Sheaf and open it again.",
+    message:
+      "Try again. If it keeps happening, update Android System WebView or, on an iPhone, exclude Sheaf from Lockdown Mode.",
   },
   ENGINE_CRASHED: {
     title: "The tool stopped",

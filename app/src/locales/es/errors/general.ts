@@ -63,7 +63,7 @@ export const generalErrors = {
   ENGINE_UNAVAILABLE: {
     title: "Las herramientas no se cargaron",
     message:
-      "Inténtalo de nuevo. Si sigue ocurriendo, cierra Sheaf y vuelve a abrirlo.",
+      "Inténtalo de nuevo. Si sigue ocurriendo, actualiza WebView del sistema Android o, en un iPhone, excluye Sheaf del modo de aislamiento.",
   },
   ENGINE_CRASHED: {
     title: "La herramienta se detuvo",
