@@ -27,18 +27,26 @@ function toMark({ pageIndex, rects, snippet }: SearchMatch): Mark {
   return { pageIndex, rects, texts: [snippet.text] };
 }
 
-export async function findMatchMarks(
-  source: RedactionSource,
-  { searchTerms, searchPatterns, keptMatchKeys, scanHandling }: RedactOptions,
-  context: OperationContext,
-): Promise<{ marks: Mark[]; unsearchedPageIndexes: number[] }> {
+export function createSearchFinder({
+  searchTerms,
+  searchPatterns,
+}: RedactOptions): TextFinder {
   const finders = [
     ...searchTerms.map((term) => ({ term })),
     ...searchPatterns.map((pattern) => ({ pattern })),
   ].map(createTargetFinder);
-  if (finders.length === 0) return { marks: [], unsearchedPageIndexes: [] };
-  const findRanges: TextFinder = (text) =>
-    finders.flatMap((find) => find(text));
+  return (text) => finders.flatMap((find) => find(text));
+}
+
+export async function findMatchMarks(
+  source: RedactionSource,
+  options: RedactOptions,
+  context: OperationContext,
+): Promise<{ marks: Mark[]; unsearchedPageIndexes: number[] }> {
+  const { searchTerms, searchPatterns, keptMatchKeys, scanHandling } = options;
+  if (searchTerms.length + searchPatterns.length === 0)
+    return { marks: [], unsearchedPageIndexes: [] };
+  const findRanges = createSearchFinder(options);
 
   const { pageCount } = source.document;
   const pages = Array.from({ length: pageCount }, (_, pageIndex) =>

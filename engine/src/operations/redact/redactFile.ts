@@ -22,9 +22,15 @@ import { removeContent } from "../../pdf/removal/removeContent";
 import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
-import { findHiddenItems } from "../hiddenData/findHiddenItems";
-import { findAreaMarks, findMatchMarks, type Mark } from "./findMarks";
+import { eraseNestedMatches } from "./eraseNestedMatches";
+import {
+  createSearchFinder,
+  findAreaMarks,
+  findMatchMarks,
+  type Mark,
+} from "./findMarks";
 import { getRedactionSource } from "./RedactionSource";
+import { removeUnsearchedData } from "./removeUnsearchedData";
 import { scrubStrings } from "./scrubStrings";
 
 /** Glyph boxes are rounded, and those of an OCR layer can have no area. */
@@ -85,18 +91,25 @@ export async function redactFile(
     (index, count) => context.reportProgress(index, count),
   );
 
-  // A file or a script can hold a term in a form that no search finds.
-  const { attachments, scripts, metadataStreams } = findHiddenItems(pdf);
-  for (const items of [attachments, scripts, metadataStreams]) items.remove();
-  dropUnusedResources(pdf, listUsesByPage(pdf).flat());
+  const removedAttachmentCount = removeUnsearchedData(pdf);
+  let uses = listUsesByPage(pdf).flat();
+  const nestedCount = await eraseNestedMatches(
+    pdf,
+    uses,
+    createSearchFinder(options),
+  );
+  if (nestedCount > 0) uses = listUsesByPage(pdf).flat();
+  const markCount = marks.length + nestedCount;
+  dropUnusedResources(pdf, uses);
   const coveredTexts = marks
     .flatMap(({ texts }) => texts)
     .filter(({ length }) => length >= MIN_COPY_LENGTH);
   const hadCopies = scrubStrings(
     pdf,
+    uses,
     new Set([...options.searchTerms, ...coveredTexts]),
   );
-  if (marks.length === 0 && !hadCopies) {
+  if (markCount === 0 && !hadCopies) {
     const code =
       unsearchedPageIndexes.length > 0 ? "SCANS_NOT_SEARCHED" : "NO_MATCHES";
     throw new ToolError(code, "searchTerms and searchPatterns match no text");
@@ -105,8 +118,8 @@ export async function redactFile(
   paintMarks(pdf, marks);
   await writeRewrittenOutput(pdf, context);
   return {
-    markCount: marks.length,
-    removedAttachmentCount: attachments.count,
+    markCount,
+    removedAttachmentCount,
     rasterizedPageIndexes,
     unsearchedPageIndexes,
   };

@@ -1,11 +1,14 @@
 import { PdfArray, PdfDict, PdfString, type PDF } from "@libpdf/core";
 import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
 import {
+  getChild,
   listContainers,
   replaceValues,
   type PdfContainer,
 } from "../../pdf/content/objectGraph";
+import type { ResourceUse } from "../../pdf/content/ResourceWalker";
 import { inlineDestinations, listDestinationNames } from "./inlineDestinations";
+import { listInlineStrings, replaceInlineStrings } from "./inlineStrings";
 
 /** Strings that readers interpret. A short term would otherwise corrupt them. */
 const TECHNICAL_KEYS = new Set(
@@ -13,6 +16,8 @@ const TECHNICAL_KEYS = new Set(
     " ",
   ),
 );
+const STANDARD_INFO_KEY =
+  /^(Author|CreationDate|Creator|Keywords|ModDate|Producer|Subject|Title|Trapped)$/;
 /** Links and identifiers join a name's words with these. The substitute keeps each offset. */
 const WORD_SEPARATOR = /%20|[-_+.]/g;
 const REPLACEMENT = "█";
@@ -54,31 +59,46 @@ function scrubText(text: string, finders: readonly TextFinder[]): string {
 
 /**
  * Removes `terms` from properties, bookmarks, tags, links and every other
- * string outside page content. Returns whether there were any.
+ * string that no page displays. Returns whether there were any.
  */
-export function scrubStrings(pdf: PDF, terms: Iterable<string>): boolean {
+export function scrubStrings(
+  pdf: PDF,
+  uses: readonly ResourceUse[],
+  terms: Iterable<string>,
+): boolean {
   const containers = listContainers(pdf);
   const texts = new Map(
     containers
       .flatMap(listTextStrings)
       .map((string) => [string, string.asString()]),
   );
-  const allText = [...texts.values(), ...listDestinationNames(pdf)].join("\0");
+  const inlineStrings = listInlineStrings(pdf, uses);
+  const info = getChild(pdf, pdf.context.info.trailer, "Info");
+  const customKeys = Array.from(
+    info?.keys() ?? [],
+    ({ value }) => value,
+  ).filter((key) => !STANDARD_INFO_KEY.test(key));
+  const allText = [
+    ...texts.values(),
+    ...listDestinationNames(pdf),
+    ...customKeys,
+    ...inlineStrings.flatMap(({ strings }) => strings.map(({ text }) => text)),
+  ].join("\0");
   const finders = [...terms]
     .map(createCopyFinder)
     .filter((findRanges) => findRanges(allText).length > 0);
   if (finders.length === 0) return false;
 
-  inlineDestinations(
-    pdf,
-    containers,
-    (name) => scrubText(name, finders) !== name,
-  );
+  const hasTerm = (text: string): boolean => scrubText(text, finders) !== text;
+  inlineDestinations(pdf, containers, hasTerm);
   replaceValues(containers, (value) => {
     const text = value instanceof PdfString && texts.get(value);
     if (!text) return undefined;
     const scrubbed = scrubText(text, finders);
     return scrubbed === text ? undefined : PdfString.fromString(scrubbed);
   });
+  for (const entry of inlineStrings)
+    replaceInlineStrings(pdf, entry, (text) => scrubText(text, finders));
+  for (const key of customKeys.filter(hasTerm)) info?.delete(key);
   return true;
 }
