@@ -212,27 +212,28 @@ const UNREACHABLE_PICTURES = {
 };
 
 for (const [containerName, addPage] of Object.entries(UNREACHABLE_PICTURES)) {
-  test(`a page whose covered picture is inside ${containerName} is rasterized`, async ({
-    runTool,
-  }) => {
-    const stripes = Uint8Array.from({ length: 600 * 600 }, (_, index) =>
-      index % 20 < 10 ? 0 : 255,
-    );
-    const input = await createRawPdf((pdf) =>
-      addPage(pdf, { XObject: { Image: pdf.addImage(stripes, 600) } }),
-    );
+  for (const [toolId, createOptions] of Object.entries(COVER_OPTIONS))
+    test(`${toolId} rasterizes and reports a page whose covered picture is inside ${containerName}`, async ({
+      runTool,
+    }) => {
+      const stripes = Uint8Array.from({ length: 600 * 600 }, (_, index) =>
+        index % 20 < 10 ? 0 : 255,
+      );
+      const input = await createRawPdf((pdf) =>
+        addPage(pdf, { XObject: { Image: pdf.addImage(stripes, 600) } }),
+      );
 
-    const { bytes, report } = await runTool(
-      "redact",
-      [input],
-      COVER_OPTIONS.redact(TOP_HALF),
-    );
+      const { bytes, report } = await runTool(
+        toolId,
+        [input],
+        createOptions(TOP_HALF),
+      );
 
-    expect(report.rasterizedPageIndexes).toEqual([0]);
-    expect((await readStoredImages(bytes)).map(({ width }) => width)).toEqual([
-      1667,
-    ]);
-  });
+      expect(report.rasterizedPageIndexes).toEqual([0]);
+      expect((await readStoredImages(bytes)).map(({ width }) => width)).toEqual(
+        [1667],
+      );
+    });
 }
 
 test("a box that brushes the descenders of the line above keeps that line", async ({

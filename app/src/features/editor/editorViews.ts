@@ -1,8 +1,14 @@
-import type { ToolViews } from "../tools/ToolView";
+import { RasterizedPagesWarning } from "../redact/components/PagesWarning";
+import type { ToolView, ToolViews } from "../tools/ToolView";
 import { EditorScreen } from "./screens/EditorScreen";
 
+const editorView: ToolView = {
+  Workspace: EditorScreen,
+  ResultDetails: RasterizedPagesWarning,
+};
+
 export const editorViews: ToolViews = {
-  edit: { Workspace: EditorScreen },
-  sign: { Workspace: EditorScreen },
-  "fill-forms": { Workspace: EditorScreen },
+  edit: editorView,
+  sign: editorView,
+  "fill-forms": editorView,
 };

@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import { CompareResult } from "../compare/components/CompareResult";
 import { CompareScreen } from "../compare/screens/CompareScreen";
+import { RasterizedPagesWarning } from "../redact/components/PagesWarning";
 import type { ToolViews } from "../tools/ToolView";
 import { AnnotationResult } from "./components/AnnotationResult";
 import { MetadataForm } from "./components/MetadataForm";
@@ -12,7 +13,7 @@ import { ResizeScreen } from "./screens/ResizeScreen";
 import { WatermarkScreen } from "./screens/WatermarkScreen";
 
 export const layoutViews: ToolViews = {
-  crop: { Workspace: CropScreen },
+  crop: { Workspace: CropScreen, ResultDetails: RasterizedPagesWarning },
   resize: { Workspace: ResizeScreen },
   "page-numbers": { Workspace: PageNumbersScreen },
   "header-footer": { Workspace: HeaderFooterScreen },

@@ -5,6 +5,7 @@ import type { InputInfo } from "../../model/files";
 import { parsePageSelection } from "../../pages/pageRanges";
 import { defineQuery } from "../../queries/QueryDefinition";
 import type { SearchBatch, SearchMatch } from "../../queries/textQueries";
+import { removalReportSchema } from "../removalReport";
 import { defineTool } from "../ToolDefinition";
 import { captureIssue } from "../validateOptions";
 
@@ -31,10 +32,9 @@ const optionsSchema = z.object({
 export type RedactOptions = z.infer<typeof optionsSchema>;
 
 /** Counts only: a report is stored, so it never holds a search term. */
-export const redactReportSchema = z.object({
+export const redactReportSchema = removalReportSchema.extend({
   markCount: z.number(),
   removedAttachmentCount: z.number(),
-  rasterizedPageIndexes: z.array(z.number()),
   /** Pages without text, in which the search terms could not be looked for. */
   unsearchedPageIndexes: z.array(z.number()),
 });

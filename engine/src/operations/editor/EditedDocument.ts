@@ -14,6 +14,7 @@ import type { OperationContext } from "../../worker/OperationContext";
 export class EditedDocument {
   /** Whether something was removed that an appended revision would leave in the file. */
   requiresRewrite = false;
+  readonly rasterizedPageIndexes = new Set<number>();
   private pdf: PDF | null = null;
 
   constructor(
@@ -31,7 +32,9 @@ export class EditedDocument {
   }
 
   async applyRemovals(removals: ContentRemoval[]): Promise<void> {
-    await removeContent(await this.getObjects(), removals);
+    const pdf = await this.getObjects();
+    for (const pageIndex of await removeContent(pdf, removals))
+      this.rasterizedPageIndexes.add(pageIndex);
   }
 
   async writeOutput(context: OperationContext): Promise<void> {

@@ -3,6 +3,7 @@ import {
   editorTools,
   type EditorOptions,
 } from "@sheaf/common/tools/editor/editorTools";
+import type { RemovalReport } from "@sheaf/common/tools/removalReport";
 import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import { getOpenDocument } from "../../pdf/PdfDocument";
 import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
@@ -33,6 +34,7 @@ async function applyObjectEdits(
     const { overwritesValue } = await fillForm(
       await document.getObjects(),
       formValues,
+      { precedesFlattening: locksForm },
     );
     if (overwritesValue) document.requiresRewrite = !document.keepsSignature;
   }
@@ -76,7 +78,7 @@ async function saveEdits(
   [input]: OperationInputs,
   options: EditorOptions,
   context: OperationContext,
-): Promise<void> {
+): Promise<RemovalReport> {
   const source = await getOpenDocument(input, context);
   const document = new EditedDocument(
     input,
@@ -89,6 +91,7 @@ async function saveEdits(
     await applyStage(document, { ...stage, removals }, context);
   }
   await document.writeOutput(context);
+  return { rasterizedPageIndexes: [...document.rasterizedPageIndexes] };
 }
 
 export const editorOperations: WorkerFunctions = Object.assign(

@@ -68,7 +68,8 @@ export async function flattenDocument(
   pdf: PDF,
   options: FlattenOptions = { flattensFields: true, flattensAnnotations: true },
 ): Promise<number> {
-  if (options.flattensFields) await fillForm(pdf, []);
+  if (options.flattensFields)
+    await fillForm(pdf, [], { precedesFlattening: true });
   if (options.flattensAnnotations) await drawBareTextBoxes(pdf);
   return flattenAnnotations(pdf, options);
 }

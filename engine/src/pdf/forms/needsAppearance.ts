@@ -1,7 +1,9 @@
 import type { PDF } from "@libpdf/core";
-import { isEmptyValue } from "@sheaf/common/forms/fieldValues";
+import { isEmptyValue, isWidgetChecked } from "@sheaf/common/forms/fieldValues";
+import { isToggleField } from "@sheaf/common/forms/FormField";
+import { findAppearance } from "../annotations/readAnnotations";
 import { getResolver } from "../objects/readObjects";
-import type { AcroField } from "./AcroField";
+import type { AcroField, AcroWidget } from "./AcroField";
 import { findAcroForm } from "./fieldEntries";
 
 /** Whether the file leaves it to the reader to draw `field`. */
@@ -15,9 +17,16 @@ export function needsAppearance(
     getResolver(pdf),
   )?.value;
   const hasContent = !isEmptyValue(field.value) || field.kind === "list";
+  // An unticked box often has an appearance for its on state only.
+  const hasAppearance = (widget: AcroWidget): boolean =>
+    isToggleField(field) && !isWidgetChecked(widget, field.value)
+      ? widget.dict.has("AP")
+      : findAppearance(pdf, widget.dict) !== null;
   return field.widgets.some(
-    ({ dict, style }) =>
-      (areAllStale || !dict.has("AP")) &&
-      (hasContent || style.backgroundColor || style.borderColor),
+    (widget) =>
+      (hasContent ||
+        widget.style.backgroundColor ||
+        widget.style.borderColor) &&
+      (areAllStale || !hasAppearance(widget)),
   );
 }

@@ -44,9 +44,14 @@ export function findAppearanceStates(
   return normal?.type === "dict" ? (normal as PdfDict) : undefined;
 }
 
-function readOnState(pdf: PDF, widget: PdfDict): string | undefined {
+function readOnState(
+  pdf: PDF,
+  widget: PdfDict,
+  isSingleCheckBox: boolean,
+): string | undefined {
   const states = [...(findAppearanceStates(pdf, widget)?.keys() ?? [])];
-  return [...states, widget.get("AS")]
+  const value = isSingleCheckBox ? findInherited(pdf, widget, "V") : undefined;
+  return [...states, widget.get("AS"), value]
     .map((state) => readText(pdf, state))
     .find((state) => state !== OFF_STATE && state !== "");
 }
@@ -72,7 +77,7 @@ export function readWidgets(
     const degrees = dict.getDict("MK", resolver)?.getNumber("R", resolver);
     const rotation = normalizeRotation(degrees?.value ?? 0);
     const onState =
-      readOnState(pdf, dict) ??
+      readOnState(pdf, dict, kind === "checkBox" && locations.length === 1) ??
       (kind === "radioGroup" ? String(widgetIndex) : DEFAULT_ON_STATE);
     const exportValues = readArray(pdf, findInherited(pdf, dict, "Opt")).map(
       (option) => readText(pdf, option),

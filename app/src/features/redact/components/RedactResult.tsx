@@ -1,33 +1,9 @@
-import { formatPageRanges } from "@sheaf/common/pages/formatPageRanges";
 import { redactReportSchema } from "@sheaf/common/tools/privacy/redactTool";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../common/components/Notice";
 import type { ResultDetailsProps } from "../../tools/ToolView";
-
-function PagesWarning({
-  kind,
-  pageIndexes,
-}: {
-  kind: "unsearched" | "rasterized";
-  pageIndexes: number[];
-}): ReactElement | null {
-  const { t } = useTranslation();
-  if (pageIndexes.length === 0) return null;
-  const pages = formatPageRanges(
-    [...pageIndexes].sort((first, second) => first - second),
-  );
-  return (
-    <Notice
-      tone="warning"
-      title={t(`privacy.redact.${kind}.title`, {
-        count: pageIndexes.length,
-        pages,
-      })}
-      message={t(`privacy.redact.${kind}.message`)}
-    />
-  );
-}
+import { PagesWarning } from "./PagesWarning";
 
 export function RedactResult({
   entry,

@@ -1,7 +1,8 @@
 import type { PDF } from "@libpdf/core";
-import { ToolError } from "@sheaf/common/errors/ToolError";
+import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
 import { isEmptyValue } from "@sheaf/common/forms/fieldValues";
 import type { FormValuePayload } from "@sheaf/common/forms/formValuePayload";
+import type { AcroField } from "../../../pdf/forms/AcroField";
 import { findAcroForm } from "../../../pdf/forms/fieldEntries";
 import { isXfaOnly, readFields } from "../../../pdf/forms/readFields";
 import {
@@ -19,10 +20,28 @@ interface FillResult {
   overwritesValue: boolean;
 }
 
-/** Sets field values. Afterwards every field has a current appearance stream, even with no `payloads`. */
+/** A value that no bundled font covers gets no appearance, so that each reader draws it in its own fonts. */
+async function drawFieldIfSupported(
+  pdf: PDF,
+  field: AcroField,
+  textWriter: PdfTextWriter,
+): Promise<void> {
+  try {
+    await drawField(pdf, field, textWriter);
+  } catch (error) {
+    if (toToolError(error).code !== "UNSUPPORTED_CHARACTERS") throw error;
+    for (const { dict } of field.widgets) dict.delete("AP");
+  }
+}
+
+/**
+ * Sets field values, and draws every field that lacks a current appearance stream.
+ * With `precedesFlattening`, an existing value that cannot be drawn is an error too.
+ */
 export async function fillForm(
   pdf: PDF,
   payloads: readonly FormValuePayload[],
+  { precedesFlattening }: { precedesFlattening: boolean },
 ): Promise<FillResult> {
   const fields = readFields(pdf);
   if (isXfaOnly(pdf, fields))
@@ -32,8 +51,10 @@ export async function fillForm(
   for (const field of fields) {
     const value = changes.get(field) ?? field.value;
     if (changes.has(field)) writeFieldValue(pdf, field, value);
-    if (changes.has(field) || field.needsAppearance)
+    if (changes.has(field) || (field.needsAppearance && precedesFlattening))
       await drawField(pdf, { ...field, value }, textWriter);
+    else if (field.needsAppearance)
+      await drawFieldIfSupported(pdf, field, textWriter);
   }
   textWriter.embedFonts();
 
