@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { PDFDocument, PDFString } from "pdf-lib";
 import { createNumberedPdf } from "../support/createPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
@@ -9,7 +10,9 @@ import {
   createAwkwardPdf,
   createSinglePagePdf,
 } from "../support/layoutFixtures";
-import { readPages, readPageTexts } from "../support/readPdf";
+import { getPixel } from "../support/pixels";
+import { createRawPdf } from "../support/rawPdf";
+import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
 
 const TOP_HALF = { x: 0, y: 0, w: 1, h: 0.5 };
 
@@ -104,4 +107,59 @@ test("text and notes outside the box leave the file", async ({ runTool }) => {
 
   expect(await readPageTexts(await restorePageBox(bytes))).toEqual(["Label"]);
   expect(await dumpPdfObjects(bytes)).not.toContain("private note");
+});
+
+/** `/Picture Do` draws dark noise over 400 by 600 points. */
+function createPicturePdf(...pageContents) {
+  return createRawPdf(({ addPage, addForm, addImage }) => {
+    const Image = addImage(
+      randomBytes(100 * 100).map((sample) => sample >> 2),
+      100,
+    );
+    const Picture = addForm("400 0 0 600 0 0 cm /Image Do", {
+      XObject: { Image },
+    });
+    for (const content of pageContents)
+      addPage(content, { XObject: { Picture } });
+  });
+}
+
+const isDarkAt = (image, x, y) => getPixel(image, x, y)[0] < 64;
+
+test("a picture that crosses the box loses its outside pixels", async ({
+  runTool,
+}) => {
+  const input = await createPicturePdf("/Picture Do");
+
+  const { bytes } = await runTool("crop", [input], { box: TOP_HALF });
+
+  const page = await renderPdfPage(await restorePageBox(bytes));
+  expect([299, 330].map((y) => isDarkAt(page, 200, y))).toEqual([true, false]);
+});
+
+test("a picture stays whole for a page that is not cropped", async ({
+  runTool,
+}) => {
+  const input = await createPicturePdf("/Picture Do", "/Picture Do");
+
+  const { bytes } = await runTool("crop", [input], {
+    box: TOP_HALF,
+    pageRanges: "1",
+  });
+
+  expect(
+    isDarkAt(await renderPdfPage(bytes, { pageNumber: 2 }), 200, 590),
+  ).toBe(true);
+});
+
+test("a picture drawn twice keeps what either copy shows", async ({
+  runTool,
+}) => {
+  const input = await createPicturePdf(
+    "/Picture Do 1 0 0 1 400 300 cm /Picture Do",
+  );
+
+  const { bytes } = await runTool("crop", [input], { box: TOP_HALF });
+
+  expect(isDarkAt(await renderPdfPage(bytes), 500, 290)).toBe(true);
 });

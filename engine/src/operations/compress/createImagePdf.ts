@@ -8,7 +8,7 @@ import {
   PdfStream,
   type PdfObject,
 } from "@libpdf/core";
-import type { Size } from "@sheaf/common/geometry/types";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { strToU8 } from "fflate";
 import { resolveObject } from "../../pdf/objects/readObjects";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
@@ -50,11 +50,13 @@ function copyObject(
 /**
  * Returns a PDF whose one page, of `size`, shows an image without its masks.
  * A worker decodes it with PDFium and needs no copy of the whole document.
+ * The page is white outside `clip`.
  */
 export function createImagePdf(
   source: PDF,
   { original, kind }: DrawnImage,
   { width, height }: Size,
+  clip?: Rect,
 ): ArrayBuffer {
   // A mask or a bilevel image is shown as its raw samples, so it keeps its own colour entries.
   const isColor = kind === "color";
@@ -69,7 +71,10 @@ export function createImagePdf(
   const pdf = PDF.create();
   const page = pdf.addPage({ width, height }).dict;
   const images = PdfDict.of({ Image: copyObject(source, pdf, image) });
-  const content = strToU8(`${width} 0 0 ${height} 0 0 cm /Image Do`);
+  const clipping = clip
+    ? `${clip.x} ${clip.y} ${clip.w} ${clip.h} re W n `
+    : "";
+  const content = strToU8(`${clipping}${width} 0 0 ${height} 0 0 cm /Image Do`);
   page.set("Resources", PdfDict.of({ XObject: images }));
   page.set("Contents", pdf.register(new PdfStream([], content)));
   return savePdfObjects(pdf).buffer;

@@ -21,6 +21,8 @@ interface EncodeRequest {
   quality: number;
   /** The web view's encoder is many times faster than MozJPEG, and its files larger. */
   prefersSpeed: boolean;
+  isLossless?: boolean;
+  allowsBlank?: boolean;
 }
 
 interface EncodedSamples {
@@ -47,14 +49,19 @@ async function encodeSoftMask(
 
 async function encodeSamples(
   raster: Raster,
-  { kind, quality, prefersSpeed }: EncodeRequest,
+  { kind, quality, prefersSpeed, isLossless }: EncodeRequest,
   context: TaskContext,
 ): Promise<EncodedSamples> {
-  if (kind === "softMask") return encodeSoftMask(raster, quality);
   if (kind === "bilevel") {
     const bytes = encodeJbig2(binarizeRaster(raster), raster);
     return { filter: "JBIG2Decode", componentCount: 1, bytes };
   }
+  if (isLossless) {
+    const channels = isGray(raster) ? [0] : [0, 1, 2];
+    const bytes = await deflateBytes(filterChannels(raster, channels));
+    return { filter: "FlateDecode", componentCount: channels.length, bytes };
+  }
+  if (kind === "softMask") return encodeSoftMask(raster, quality);
   if (prefersSpeed) {
     const params = { raster, format: "jpg", quality: quality / 100 } as const;
     const buffer = await callRasterModule("encodeRaster", params, context);
@@ -87,7 +94,7 @@ export async function encodeImage(
       }),
   );
   // PDFium draws nothing, and reports no error, for an image that it cannot decode.
-  if (isBlank(raster)) return null;
+  if (!request.allowsBlank && isBlank(raster)) return null;
   const { width, height } = raster;
   return { width, height, ...(await encodeSamples(raster, request, context)) };
 }

@@ -21,11 +21,11 @@ const MAX_RESAMPLING_RATIO = 0.95;
 /** Above this many pixels in one image, MozJPEG takes seconds. */
 const MAX_MOZJPEG_PIXELS = 4_000_000;
 /** A0 at 200 dpi. A larger drawing is left alone rather than made illegible. */
-const MAX_BILEVEL_PIXELS = 64_000_000;
+export const MAX_DECODED_PIXELS = 64_000_000;
 
-const callEncoder = createPoolClient<{ encodeImage: typeof encodeImage }>(
-  "imageEncoder",
-);
+export const callEncoder = createPoolClient<{
+  encodeImage: typeof encodeImage;
+}>("imageEncoder");
 
 function getTargetSize(
   { kind, pixelSize, drawnSize }: DrawnImage,
@@ -58,7 +58,7 @@ function restoreImage({ stream, original }: DrawnImage): void {
   for (const [key, value] of original) stream.set(key, value);
 }
 
-function replaceImage(
+export function replaceImage(
   pdf: PDF,
   { stream, kind }: DrawnImage,
   { bytes, filter, componentCount, width, height }: RecompressedImage,
@@ -94,7 +94,7 @@ export async function recompressImages(
     restoreImage(image);
     const size = getTargetSize(image, settings);
     const pixelCount = size.width * size.height;
-    if (pixelCount > MAX_BILEVEL_PIXELS) return;
+    if (pixelCount > MAX_DECODED_PIXELS) return;
     const request = {
       pdfBuffer: createImagePdf(pdf, image, size),
       kind: image.kind,

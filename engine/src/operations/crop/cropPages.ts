@@ -8,6 +8,7 @@ import {
   CROP_WORKER,
   type CropOptions,
 } from "@sheaf/common/tools/layout/geometryTools";
+import type { RemovalReport } from "@sheaf/common/tools/removalReport";
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { getPoolSize } from "../../messaging/poolSize";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
@@ -20,6 +21,7 @@ import { createPoolClient } from "../../worker/remoteClients";
 import { assertHasRealPages } from "../layout/assertHasRealPages";
 import { setPageBox } from "../layout/geometry/setPageBox";
 import { readLayoutPages } from "../layout/PageLayout";
+import { clearOutsidePixels } from "./clearOutsidePixels";
 import { planCrops, type PageCrop } from "./planCrops";
 
 const PAGES_PER_BATCH = 24;
@@ -60,11 +62,12 @@ async function planAllCrops(
   return crops.flat();
 }
 
-async function removeOutsideContent(
+/** Returns the indexes of the pages that were rasterized. */
+function removeOutsideContent(
   pdf: PDF,
   crops: readonly PageCrop[],
   context: OperationContext,
-): Promise<void> {
+): Promise<number[]> {
   const removals = crops
     .filter(({ hasContentOutside }) => hasContentOutside)
     .map(({ pageIndex, rect }) => ({
@@ -72,7 +75,7 @@ async function removeOutsideContent(
       rect,
       scope: "outside" as const,
     }));
-  await removeContent(pdf, removals, (count) =>
+  return removeContent(pdf, removals, (count) =>
     context.reportProgress(
       crops.length - removals.length + count,
       crops.length,
@@ -84,11 +87,11 @@ export async function cropPages(
   [input]: OperationInputs,
   options: CropOptions,
   context: OperationContext,
-): Promise<void> {
+): Promise<RemovalReport> {
   const crops = await planAllCrops(input, options, context);
   const pdf = await openPdfObjects(input, context);
   assertHasRealPages(pdf);
-  await removeOutsideContent(pdf, crops, context);
+  const rasterizedPageIndexes = await removeOutsideContent(pdf, crops, context);
   const pages = readLayoutPages(pdf);
   const annotationRemovals = crops.map(({ pageIndex, rect }) => {
     const { dict, geometry } = pages[pageIndex]!;
@@ -97,5 +100,13 @@ export async function cropPages(
     return { pageIndex, all: [], text: [], outside: [toBoxRect(box)] };
   });
   removeCoveredAnnotations(pdf, annotationRemovals);
+  // Trimming cuts off only blank margins, which hide nothing.
+  if (options.box)
+    await clearOutsidePixels(
+      pdf,
+      new Set(crops.map(({ pageIndex }) => pageIndex)),
+      context,
+    );
   await writeRewrittenOutput(pdf, context);
+  return { rasterizedPageIndexes };
 }

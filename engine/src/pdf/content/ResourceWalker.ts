@@ -66,7 +66,11 @@ export class ResourceWalker {
   private visits = new Map<PdfDict, Set<string>>();
   private uses: ResourceUse[] = [];
 
-  constructor(private readonly pdf: PDF) {}
+  /** Without `listsEveryPosition`, a form that a page repeats at one scale is entered once. */
+  constructor(
+    private readonly pdf: PDF,
+    private readonly listsEveryPosition = false,
+  ) {}
 
   listUses(page: PdfDict): ResourceUse[] {
     const { pdf } = this;
@@ -183,7 +187,7 @@ export class ResourceWalker {
       scope.container ??= { kind, bounds };
     }
     // A map repeats one symbol thousands of times, at few scales.
-    const visitKey = `${scope.matrix.slice(0, 4)} ${scope.container?.kind}`;
+    const visitKey = `${scope.matrix.slice(0, this.listsEveryPosition ? 6 : 4)} ${scope.container?.kind}`;
     if (!this.markVisited(stream, visitKey)) return;
     this.addUse(stream, null, scope);
     this.walkContent(stream, () => decodeStream(pdf, stream), scope);

@@ -1,0 +1,109 @@
+import type { PDF, PdfDict } from "@libpdf/core";
+import { invertMatrix, transformRect } from "@sheaf/common/geometry/matrix";
+import {
+  getUnionRect,
+  inflateRect,
+  intersectRects,
+} from "@sheaf/common/geometry/rects";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
+import { mapConcurrently } from "../../concurrency/mapConcurrently";
+import { getPoolSize } from "../../messaging/poolSize";
+import { isImage } from "../../pdf/content/objectGraph";
+import {
+  ResourceWalker,
+  type ResourceUse,
+} from "../../pdf/content/ResourceWalker";
+import { readArray, resolveObject } from "../../pdf/objects/readObjects";
+import {
+  readPageGeometry,
+  toBoxRect,
+} from "../../pdf/objects/readPageGeometry";
+import type { OperationContext } from "../../worker/OperationContext";
+import { createImagePdf } from "../compress/createImagePdf";
+import { listImages } from "../compress/listImages";
+import {
+  callEncoder,
+  MAX_DECODED_PIXELS,
+  replaceImage,
+} from "../compress/recompressImages";
+
+const UNIT_SQUARE: Rect = { x: 0, y: 0, w: 1, h: 1 };
+/** Readers interpolate, so cleared pixels right at the edge would lighten it. */
+const MARGIN_PIXELS = 3;
+const JPEG_QUALITY = 85;
+const LOSSY_FILTERS = ["DCTDecode", "JPXDecode"];
+
+function isLossy(pdf: PDF, image: PdfDict): boolean {
+  const filter = resolveObject(pdf, image.get("Filter"));
+  return [filter, ...readArray(pdf, filter)].some(
+    (name) => name?.type === "name" && LOSSY_FILTERS.includes(name.value),
+  );
+}
+
+/** Returns the part of each image's unit square that some page shows. */
+function findVisibleAreas(
+  pdf: PDF,
+  usesByPage: readonly ResourceUse[][],
+  croppedPageIndexes: ReadonlySet<number>,
+): Map<PdfDict, Rect> {
+  const areas = new Map<PdfDict, Rect>();
+  for (const [pageIndex, uses] of usesByPage.entries()) {
+    const { cropBox } = readPageGeometry(pdf, pdf.getPage(pageIndex)!.dict);
+    for (const { resource, matrix, container } of uses) {
+      if (!isImage(pdf, resource)) continue;
+      const box = transformRect(toBoxRect(cropBox), invertMatrix(matrix));
+      const area =
+        croppedPageIndexes.has(pageIndex) && !container
+          ? intersectRects(box, UNIT_SQUARE)
+          : UNIT_SQUARE;
+      if (area)
+        areas.set(resource, getUnionRect([areas.get(resource) ?? area, area]));
+    }
+  }
+  return areas;
+}
+
+/** Returns null if `area` and its margin take in every pixel. */
+function toPixelClip(area: Rect, { width, height }: Size): Rect | null {
+  const { x, y, w, h } = inflateRect(
+    transformRect(area, [width, 0, 0, height, 0, 0]),
+    MARGIN_PIXELS,
+  );
+  if (x <= 0 && y <= 0 && x + w >= width && y + h >= height) return null;
+  return {
+    x: Math.round(x),
+    y: Math.round(y),
+    w: Math.round(w),
+    h: Math.round(h),
+  };
+}
+
+/** Whitens the pixels that the new crop boxes hide. An image that was lossless stays so. */
+export async function clearOutsidePixels(
+  pdf: PDF,
+  croppedPageIndexes: ReadonlySet<number>,
+  context: OperationContext,
+): Promise<void> {
+  const walker = new ResourceWalker(pdf, true);
+  const usesByPage = pdf.getPages().map(({ dict }) => walker.listUses(dict));
+  const areas = findVisibleAreas(pdf, usesByPage, croppedPageIndexes);
+  const images = listImages(pdf, usesByPage, () => 1);
+  await mapConcurrently(images, getPoolSize(), async (image) => {
+    const { stream, kind, pixelSize } = image;
+    const clip = toPixelClip(areas.get(stream) ?? UNIT_SQUARE, pixelSize);
+    const pixelCount = pixelSize.width * pixelSize.height;
+    if (!clip || pixelCount > MAX_DECODED_PIXELS) return;
+    context.reportProgress(image.pageIndex, usesByPage.length);
+    const request = {
+      pdfBuffer: createImagePdf(pdf, image, pixelSize, clip),
+      kind,
+      quality: JPEG_QUALITY,
+      prefersSpeed: pixelCount <= MAX_CANVAS_PIXELS,
+      isLossless: !isLossy(pdf, stream),
+      allowsBlank: true,
+    };
+    const result = await callEncoder("encodeImage", request, context);
+    if (result) replaceImage(pdf, image, result);
+  });
+}
