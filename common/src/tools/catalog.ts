@@ -9,6 +9,7 @@ import { toPdfTools } from "./toPdf/toPdfTools";
 import { layoutTools } from "./layout/layoutTools";
 import { utilityTools } from "./utilities/utilityTools";
 import { fromPdfTools } from "./fromPdf/fromPdfTools";
+import { imageTools } from "./images/imageTools";
 
 const definitions: ToolDefinition[] = [
   ...utilityTools,
@@ -19,6 +20,7 @@ const definitions: ToolDefinition[] = [
   ...readingTools,
   ...toPdfTools,
   ...fromPdfTools,
+  ...imageTools,
 ];
 
 /** Every tool, in display order. */

@@ -13,6 +13,8 @@ const callImageDecoder =
 interface DecodeOptions {
   /** In upright pixels. Defaults to the whole picture. */
   region?: Rect;
+  /** The exact size of the result, instead of the limits below. */
+  size?: Size;
   maxSidePixels?: number;
   /** Defaults to MAX_CANVAS_PIXELS, the largest Raster that encodeRaster takes. */
   maxPixelCount?: number;
@@ -35,7 +37,7 @@ function getBoundedSize(
   return { width: boundLength(w), height: boundLength(h) };
 }
 
-/** Decodes to upright 8-bit sRGB with alpha, reduced to fit the limits and never enlarged. */
+/** Decodes to upright 8-bit sRGB with alpha, reduced to fit the limits. */
 export function decodeImage(
   image: EncodedImage,
   options: DecodeOptions,
@@ -44,7 +46,7 @@ export function decodeImage(
   const { region = toOriginRect(image) } = options;
   return callImageDecoder(
     "decodeRegion",
-    { image, region, size: getBoundedSize(region, options) },
+    { image, region, size: options.size ?? getBoundedSize(region, options) },
     context,
   );
 }

@@ -1,11 +1,13 @@
 import { concatBytes } from "../bytes/concatBytes";
 import { concatFileViews } from "../worker/fileParts";
 import { createDataView, readAscii } from "./binary";
+import type { ExifOrientation } from "./orientation";
 
 const MARKER_PREFIX = 0xff;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const FIRST_APPLICATION_MARKER = 0xe0;
+const EXIF_MARKER = 0xe1;
 /** Baseline, extended and progressive Huffman coding: what DCTDecode reads. */
 const HUFFMAN_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 
@@ -90,6 +92,41 @@ export function stripJpegMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
     bytes.subarray(0, 2),
     ...keptSegments.map((segment) => segment.bytes),
     Uint8Array.of(MARKER_PREFIX, END_OF_IMAGE),
+  ]);
+}
+
+/** Adds an EXIF segment with only an orientation to a JPEG that has no such segment. */
+export function insertJpegOrientation(
+  bytes: Uint8Array,
+  orientation: ExifOrientation,
+): Uint8Array {
+  const tiffHeader = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
+  const entryCount = [0, 1];
+  // Tag 0x0112, of type SHORT and count 1.
+  const entry = [0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0];
+  const nextDirectoryOffset = [0, 0, 0, 0];
+  const payload = [
+    ...new TextEncoder().encode(`${EXIF_SIGNATURE}\0`),
+    ...tiffHeader,
+    ...entryCount,
+    ...entry,
+    ...nextDirectoryOffset,
+  ];
+  // A JFIF segment must stay the first.
+  const offset =
+    bytes[3] === FIRST_APPLICATION_MARKER
+      ? 4 + createDataView(bytes).getUint16(4)
+      : 2;
+  return concatBytes([
+    bytes.subarray(0, offset),
+    Uint8Array.of(
+      MARKER_PREFIX,
+      EXIF_MARKER,
+      0,
+      payload.length + 2,
+      ...payload,
+    ),
+    bytes.subarray(offset),
   ]);
 }
 

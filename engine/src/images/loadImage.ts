@@ -5,6 +5,7 @@ import { MAX_IMAGE_MEGAPIXELS } from "@sheaf/common/images/imageTypes";
 import exifr from "exifr";
 import { imageMeta } from "image-meta";
 import type { TaskContext } from "../worker/TaskContext";
+import { stripGifMetadata } from "./gif";
 import { findJpegExif, stripJpegMetadata } from "./jpeg";
 import {
   orientSize,
@@ -22,7 +23,7 @@ const HEIF_HEADER_BYTES = 64 * 1024;
 const HEIF_ALPHA_PLANE = /urn:mpeg:(hevc:2015:auxid:1|mpegB:[\w:]+:alpha)/;
 
 interface MetadataCodec {
-  findExif(bytes: Uint8Array): Uint8Array | undefined;
+  findExif?(bytes: Uint8Array): Uint8Array | undefined;
   stripMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer>;
 }
 
@@ -30,6 +31,7 @@ const METADATA_CODECS: Record<string, MetadataCodec> = {
   jpg: { findExif: findJpegExif, stripMetadata: stripJpegMetadata },
   png: { findExif: findPngExif, stripMetadata: stripPngMetadata },
   webp: { findExif: findWebpExif, stripMetadata: stripWebpMetadata },
+  gif: { stripMetadata: stripGifMetadata },
 };
 
 /** A picture that the web view can decode. Its size is the upright size in pixels. */
@@ -78,6 +80,21 @@ function convertWithSystem(
   });
 }
 
+/** `bytes` must have a format that the web view decodes. */
+export async function parseImage(
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<EncodedImage> {
+  const { format, ...storedSize } = probeImage(bytes);
+  const codec = METADATA_CODECS[format];
+  const orientation = await readOrientation(codec?.findExif?.(bytes));
+  return {
+    ...orientSize(storedSize, orientation),
+    format,
+    orientation,
+    bytes: codec?.stripMetadata(bytes) ?? bytes,
+  };
+}
+
 /**
  * Reads a picture file without decoding it, except for HEIC and AVIF.
  * Fails with IMAGE_TOO_LARGE or IMAGE_UNREADABLE.
@@ -88,19 +105,10 @@ export async function loadImage(
 ): Promise<EncodedImage> {
   try {
     const bytes = await context.readFile(file);
-    const { format, ...storedSize } = probeImage(bytes);
-    if (SYSTEM_DECODED_FORMATS.includes(format)) {
-      const converted = await convertWithSystem(file, bytes, context);
-      return await loadImage(converted, context);
-    }
-    const codec = METADATA_CODECS[format];
-    const orientation = await readOrientation(codec?.findExif(bytes));
-    return {
-      ...orientSize(storedSize, orientation),
-      format,
-      orientation,
-      bytes: codec?.stripMetadata(bytes) ?? bytes,
-    };
+    if (!SYSTEM_DECODED_FORMATS.includes(probeImage(bytes).format))
+      return await parseImage(bytes);
+    const converted = await convertWithSystem(file, bytes, context);
+    return await loadImage(converted, context);
   } catch (error) {
     throw toToolError(error, "IMAGE_UNREADABLE");
   }

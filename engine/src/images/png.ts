@@ -51,3 +51,7 @@ export function stripPngMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
       .map((chunk) => chunk.bytes),
   ]);
 }
+
+export function isAnimatedPng(bytes: Uint8Array): boolean {
+  return readPngChunks(bytes).some(({ type }) => type === "acTL");
+}

@@ -4,8 +4,9 @@ import { findChunkPayload, type ImageChunk } from "./png";
 
 const FILE_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
-const METADATA_CHUNK_TYPES = ["EXIF", "XMP "];
-/** The bits of VP8X's first byte that announce those chunks. */
+/** The chunks that define pixels, transparency, colour and animation. */
+const RENDERING_CHUNK_TYPE = /^(VP8[ LX]|ALPH|ICCP|ANIM|ANMF)$/;
+/** The bits of VP8X's first byte that announce EXIF and XMP. */
 const METADATA_FLAGS = 0b1100;
 const EXIF_PREFIX = "Exif\0\0";
 
@@ -37,8 +38,8 @@ export function findWebpExif(bytes: Uint8Array): Uint8Array | undefined {
 }
 
 export function stripWebpMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
-  const chunks = readWebpChunks(bytes).filter(
-    ({ type }) => !METADATA_CHUNK_TYPES.includes(type),
+  const chunks = readWebpChunks(bytes).filter(({ type }) =>
+    RENDERING_CHUNK_TYPE.test(type),
   );
   const stripped = concatBytes([
     bytes.subarray(0, FILE_HEADER_BYTES),
@@ -56,4 +57,8 @@ export function stripWebpMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
 export function isOpaqueLossyWebp(bytes: Uint8Array): boolean {
   const types = readWebpChunks(bytes).map(({ type }) => type);
   return types.includes("VP8 ") && !types.includes("ALPH");
+}
+
+export function isAnimatedWebp(bytes: Uint8Array): boolean {
+  return readWebpChunks(bytes).some(({ type }) => type === "ANIM");
 }

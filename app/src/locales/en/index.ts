@@ -6,6 +6,7 @@ import { errors } from "./errors";
 import { files } from "./files";
 import { forms } from "./forms";
 import { home } from "./home";
+import { images } from "./images";
 import { intake } from "./intake";
 import { jobs } from "./jobs";
 import { layout } from "./layout";
@@ -32,6 +33,7 @@ export const en = {
   forms,
   fromPdf,
   home,
+  images,
   intake,
   jobs,
   layout,

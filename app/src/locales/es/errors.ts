@@ -7,6 +7,7 @@ import { toPdfErrors } from "./errors/toPdf";
 import { layoutErrors } from "./errors/layout";
 import { utilityErrors } from "./errors/utilities";
 import { fromPdfErrors } from "./errors/fromPdf";
+import { imageErrors } from "./errors/images";
 
 export const errors = {
   ...generalErrors,
@@ -16,5 +17,6 @@ export const errors = {
   ...privacyErrors,
   ...toPdfErrors,
   ...fromPdfErrors,
+  ...imageErrors,
   ...utilityErrors,
 } satisfies ErrorStrings;

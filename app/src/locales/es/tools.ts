@@ -7,6 +7,7 @@ import { toPdfTools } from "./tools/toPdf";
 import { layoutTools } from "./tools/layout";
 import { utilityTools } from "./tools/utilities";
 import { fromPdfTools } from "./tools/fromPdf";
+import { imageTools } from "./tools/images";
 
 export const tools: ToolStringsById = {
   ...editorTools,
@@ -15,6 +16,7 @@ export const tools: ToolStringsById = {
   ...readingTools,
   ...toPdfTools,
   ...fromPdfTools,
+  ...imageTools,
   ...layoutTools,
   ...utilityTools,
 };

@@ -1,10 +1,12 @@
 import * as z from "zod";
 import { colorSchema } from "../../color/colorSchema";
+import type { ErrorCode } from "../../errors/errorCodes";
 import { IMAGE_MIME_TYPES } from "../../images/imageTypes";
 import { EDGE_POSITIONS, STAMP_POSITIONS } from "../../layout/positions";
 import { NUMERAL_STYLES, toToken } from "../../layout/templates";
 import { TEXT_FONT_FAMILIES } from "../../text/textStyle";
-import { defineTool } from "../ToolDefinition";
+import type { OptionField } from "../OptionField";
+import { defineTool, type OptionIssue } from "../ToolDefinition";
 import { findPageSelectionIssues } from "../validateOptions";
 import {
   LAYOUT_WORKER,
@@ -76,7 +78,7 @@ export const headerFooterTool = defineTool<HeaderFooterOptions>({
   ],
 });
 
-const watermarkSchema = stampSchema.extend({
+export const watermarkSchema = stampSchema.extend({
   kind: z.enum(["text", "image"]).default("text"),
   text: stampTextSchema.default("CONFIDENTIAL"),
   /** The name of the Job's attachment. */
@@ -94,56 +96,62 @@ const watermarkSchema = stampSchema.extend({
 
 export type WatermarkOptions = z.infer<typeof watermarkSchema>;
 
-const isTextWatermark = ({ kind }: WatermarkOptions): boolean =>
+type WatermarkContent = Pick<WatermarkOptions, "kind" | "text" | "imageName">;
+
+const isTextWatermark = ({ kind }: WatermarkContent): boolean =>
   kind === "text";
+
+export const WATERMARK_FIELDS: OptionField<WatermarkContent>[] = [
+  { name: "kind", kind: "segments", values: ["text", "image"] },
+  { name: "text", kind: "text", isVisible: isTextWatermark },
+  { name: "arrangement", kind: "segments", values: ["single", "tiled"] },
+  {
+    name: "opacity",
+    kind: "slider",
+    min: 0.05,
+    max: 1,
+    step: 0.05,
+    unit: "fraction",
+  },
+  {
+    name: "size",
+    kind: "slider",
+    ...SIZE_RANGE,
+    step: 0.05,
+    unit: "fraction",
+  },
+  { name: "angle", kind: "slider", ...ANGLE_RANGE, step: 5, unit: "degrees" },
+  {
+    name: "color",
+    kind: "color",
+    presets: STAMP_COLORS,
+    isVisible: isTextWatermark,
+  },
+  {
+    name: "fontFamily",
+    kind: "segments",
+    values: TEXT_FONT_FAMILIES,
+    isVisible: isTextWatermark,
+  },
+];
+
+export function findWatermarkIssues(
+  { kind, text, imageName }: WatermarkContent,
+  emptyTextCode: ErrorCode,
+): OptionIssue[] {
+  return kind === "text"
+    ? requireOption(text.trim() !== "", "text", emptyTextCode)
+    : requireOption(imageName !== "", "imageName", "STAMP_IMAGE_MISSING");
+}
 
 export const watermarkTool = defineTool<WatermarkOptions>({
   ...STAMP_TOOL,
   id: "watermark",
   attachmentTypes: IMAGE_MIME_TYPES,
   optionsSchema: watermarkSchema,
-  fields: [
-    { name: "kind", kind: "segments", values: ["text", "image"] },
-    { name: "text", kind: "text", isVisible: isTextWatermark },
-    { name: "arrangement", kind: "segments", values: ["single", "tiled"] },
-    {
-      name: "opacity",
-      kind: "slider",
-      min: 0.05,
-      max: 1,
-      step: 0.05,
-      unit: "fraction",
-    },
-    {
-      name: "size",
-      kind: "slider",
-      ...SIZE_RANGE,
-      step: 0.05,
-      unit: "fraction",
-    },
-    { name: "angle", kind: "slider", ...ANGLE_RANGE, step: 5, unit: "degrees" },
-    {
-      name: "color",
-      kind: "color",
-      presets: STAMP_COLORS,
-      isVisible: isTextWatermark,
-    },
-    {
-      name: "fontFamily",
-      kind: "segments",
-      values: TEXT_FONT_FAMILIES,
-      isVisible: isTextWatermark,
-    },
-    { name: "pageRanges", kind: "pageRanges" },
-  ],
+  fields: [...WATERMARK_FIELDS, { name: "pageRanges", kind: "pageRanges" }],
   findIssues: (options, inputs) => [
-    ...(isTextWatermark(options)
-      ? requireOption(options.text.trim() !== "", "text", "STAMP_TEXT_EMPTY")
-      : requireOption(
-          options.imageName !== "",
-          "imageName",
-          "STAMP_IMAGE_MISSING",
-        )),
+    ...findWatermarkIssues(options, "STAMP_TEXT_EMPTY"),
     ...findPageSelectionIssues(options, inputs),
   ],
 });

@@ -15,24 +15,16 @@ import {
   transformOperators,
 } from "../../../pdf/writing/operators";
 import { PdfTextWriter } from "../../../pdf/writing/PdfTextWriter";
-import {
-  assertNoMissingCharacters,
-  layoutText,
-} from "../../../text/layoutText";
-import { loadFonts } from "../../../text/loadFonts";
 import { cachePerFile } from "../../../worker/fileCache";
 import {
   getSelectedPages,
   type LayoutRequest,
   type PageLayout,
 } from "../PageLayout";
+import { layoutWatermarkText } from "./layoutWatermarkText";
 import { placeWatermark } from "./placeWatermark";
 import { StampWriter } from "./StampWriter";
 
-/** The mark is scaled to each page afterwards. */
-const LAYOUT_FONT_SIZE = 48;
-/** A sentence wraps at about this many font sizes, so that it stays legible. */
-const MAX_LINE_EMS = 20;
 const RESOURCE_ID_LENGTH = 8;
 
 type WatermarkRequest = LayoutRequest<WatermarkOptions>;
@@ -49,24 +41,13 @@ async function createTextMark({
   pdf,
   options,
 }: WatermarkRequest): Promise<Mark> {
-  const text = options.text.trim();
-  const fonts = await loadFonts(
-    { fontFamily: options.fontFamily, bold: true },
-    text,
-  );
-  const style = { fontSize: LAYOUT_FONT_SIZE, align: "center" } as const;
-  const { width } = layoutText(text, fonts, {
-    ...style,
-    boxWidth: MAX_LINE_EMS * LAYOUT_FONT_SIZE,
-  });
-  const layout = layoutText(text, fonts, { ...style, boxWidth: width });
-  assertNoMissingCharacters(layout);
+  const layout = await layoutWatermarkText(options);
   const textWriter = new PdfTextWriter(pdf);
   const operators =
     formatFillColor(options.color) + textWriter.writeText(layout);
   textWriter.embedFonts();
   const resources = PdfDict.of({ Font: PdfDict.of(textWriter.fontResources) });
-  return { width, height: layout.height, operators, resources };
+  return { width: layout.width, height: layout.height, operators, resources };
 }
 
 async function createImageMark({
