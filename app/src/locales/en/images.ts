@@ -12,7 +12,7 @@ export const images = {
   firstFrame: "This picture is animated. The result is its first frame.",
   discard: {
     title: "Discard your changes?",
-    message: "They haven't been saved. Your original photo stays as it is.",
+    message: "They haven’t been saved. Your original photo stays as it is.",
     confirmLabel: "Discard",
   },
   compress: {
