@@ -29,6 +29,7 @@ async function runConversion({
   const request = {
     tool: getTool("powerpoint-to-pdf"),
     inputs: [{ name: "A.pptx", mimeType: MIME_TYPES.pptx }],
+    attachments: [],
     options: { consentGiven },
   };
   let errorCode = null;
