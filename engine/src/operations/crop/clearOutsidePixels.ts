@@ -1,4 +1,5 @@
 import type { PDF, PdfDict } from "@libpdf/core";
+import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import { invertMatrix, transformRect } from "@sheaf/common/geometry/matrix";
 import {
   getUnionRect,
@@ -15,10 +16,7 @@ import {
   type ResourceUse,
 } from "../../pdf/content/ResourceWalker";
 import { readArray, resolveObject } from "../../pdf/objects/readObjects";
-import {
-  readPageGeometry,
-  toBoxRect,
-} from "../../pdf/objects/readPageGeometry";
+import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import type { OperationContext } from "../../worker/OperationContext";
 import { createImagePdf } from "../compress/createImagePdf";
 import { listImages } from "../compress/listImages";

@@ -1,5 +1,5 @@
 import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
-import { toPdfBox } from "@sheaf/common/geometry/pageTransform";
+import { toPdfBox, toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { TextFinder } from "@sheaf/common/text/findText";
 import { getChild } from "../../pdf/content/objectGraph";
 import {
@@ -8,10 +8,7 @@ import {
 } from "../../pdf/content/ResourceWalker";
 import { readPageContent } from "../../pdf/objects/PageContentWriter";
 import { pickEntries } from "../../pdf/objects/readObjects";
-import {
-  readPageGeometry,
-  toBoxRect,
-} from "../../pdf/objects/readPageGeometry";
+import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import {
   createExcerpt,
   type SourcePage,
