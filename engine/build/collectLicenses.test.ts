@@ -9,6 +9,18 @@ test("the list has the app's and the engine's libraries", () => {
   );
 });
 
+test.each([
+  ["@expo-google-fonts/tinos", /SIL Open Font License/i],
+  ["FreeType", /The FreeType Project LICENSE/],
+  ["Tesseract and its language data", /Apache License/],
+])("%s is listed with the text of its licence", (name, expectedText) => {
+  expect(notices[names.indexOf(name)].text).toMatch(expectedText);
+});
+
+test("every entry has a licence and a text", () => {
+  expect(notices.filter(({ license, text }) => !license || !text)).toEqual([]);
+});
+
 test.each(["pdf-lib", "metro", "express"])(
   "the list omits %s, which does not ship",
   (name) => {

@@ -5,5 +5,4 @@ export const about = {
   privacyMessage:
     "Sheaf has no account and no analytics. Tools run on this device, except those marked with a cloud, and a file is only sent after you agree.",
   licenses: "Open-source licences",
-  licensedUnder: "Its authors publish it under the {{license}} licence.",
 };

@@ -7,5 +7,4 @@ export const about: typeof english = {
   privacyMessage:
     "Sheaf no usa cuentas ni analíticas. Las herramientas funcionan en este dispositivo, salvo las marcadas con una nube, y solo se envía un archivo si tú lo aceptas.",
   licenses: "Licencias de código abierto",
-  licensedUnder: "Sus autores lo publican con la licencia {{license}}.",
 };

@@ -1,6 +1,5 @@
 import type { LicenseNotice } from "@sheaf/common/model/LicenseNotice";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "../../../common/components/AppText";
 import { ListRow } from "../../../common/components/ListRow";
 import { Sheet } from "../../../common/components/Sheet";
@@ -24,7 +23,6 @@ export function LicenseRow({
 }: {
   notice: LicenseNotice;
 }): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const caption = joinCaption(version, license);
   return (
@@ -41,7 +39,7 @@ export function LicenseRow({
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
       >
-        <LicenseText text={text || t("about.licensedUnder", { license })} />
+        <LicenseText text={text} />
       </Sheet>
     </>
   );
