@@ -1,18 +1,19 @@
-import { FileIntake } from "@sheaf/app/features/intake/services/FileIntake";
-import type { JobServices } from "@sheaf/app/features/jobs/services/runJob";
-import { EngineClient } from "@sheaf/app/services/engine/EngineClient";
-import type { EngineServices } from "@sheaf/app/services/engine/EngineServices";
 import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
-import { selectRemoteServices } from "../fakes/selectRemoteServices";
+import { FileIntake } from "@sheaf/app/features/intake/services/FileIntake";
+import type { JobServices } from "@sheaf/app/features/jobs/services/runJob";
+import { EngineClient } from "@sheaf/app/services/engine/EngineClient";
+import type { EngineServices } from "@sheaf/app/services/engine/EngineServices";
+import { getAssetPath } from "@sheaf/engine/build/assetPaths";
 import { ChromiumPrintEngine } from "../system/ChromiumPrintEngine";
+import { selectRemoteServices } from "../fakes/selectRemoteServices";
+import { postWithFetch } from "./postWithFetch";
 import type { EngineBrowser } from "./EngineBrowser";
 import { hostEnginePage } from "./hostEnginePage";
 import { createNodeFileStorage } from "./nodeFileStorage";
 import { createNodePrinter, nodeImageManipulator } from "./nodeSystemServices";
-import { postWithFetch } from "./postWithFetch";
 
 /** The app's intake and Job code with no screens, on the engine in a desktop browser. */
 export interface HeadlessApp extends JobServices {

@@ -1,10 +1,11 @@
-import type { EngineConnection } from "@sheaf/app/services/engine/EngineConnection";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import fs from "node:fs/promises";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
+import type { EngineConnection } from "@sheaf/app/services/engine/EngineConnection";
+import { getAssetPath } from "@sheaf/engine/build/assetPaths";
 import { WebSocketServer } from "ws";
 import { insertBridgeScript } from "../webView/insertBridgeScript";
 import type { EngineBrowser } from "./EngineBrowser";
