@@ -19,6 +19,8 @@ export interface ToolStrings {
   hint: string;
   /** Comma-separated words and intents that find the tool in search. */
   keywords: string;
+  /** Replaces "Run". */
+  runLabel?: string;
   /** On the Progress screen: "Merging files". */
   progressLabel?: string;
   /** Marks output names: "merged" gives `Report (merged).pdf`. */

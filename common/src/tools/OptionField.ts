@@ -38,8 +38,7 @@ interface PlainControl {
     | "integer"
     | "decimal"
     | "byteSize"
-    | "switch"
-    | "checkbox";
+    | "switch";
 }
 
 /** One control of the generic options form. */

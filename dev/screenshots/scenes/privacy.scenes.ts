@@ -27,9 +27,9 @@ scene("Passwords", async ({ app, captureState }) => {
   await captureState("password-prompt", { timeoutMs: 1500 });
   await app.fillField("intake.password", PASSWORD);
   await app.tapControl("common.open");
-  await app.tapRow("tools.unlock.fields.ownershipConfirmed.label", "checkbox");
+  await app.waitForText("privacy.unlock.noticeTitle");
   await captureState("unlock");
-  await app.runJob();
+  await app.runJob("tools.unlock.runLabel");
   await captureState("unlock-result");
 });
 

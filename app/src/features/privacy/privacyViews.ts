@@ -26,7 +26,12 @@ export const privacyViews: ToolViews = {
     ResultDetails: SuccessNotice,
     getInitialOptions: () => ({ newPassword: "", repeatedPassword: "" }),
   },
-  unlock: { Form: UnlockForm, ResultDetails: SuccessNotice },
+  unlock: {
+    Form: UnlockForm,
+    ResultDetails: SuccessNotice,
+    // The tool's runLabel is the confirmation, so no Job starts without it.
+    getInitialOptions: () => ({ ownershipConfirmed: true }),
+  },
   repair: { ResultDetails: RepairResult },
   "web-optimize": { ResultDetails: SuccessNotice },
 };

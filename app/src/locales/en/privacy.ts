@@ -5,12 +5,16 @@ export const privacy = {
     missedMessage:
       "{{size}} is as small as this file gets. Remove some pages, or split it into parts.",
     unchangedTitle: "This file didn’t get any smaller",
-    unchangedMessage: "So here is your original, unchanged, to save or share.",
+    unchangedMessage: "Here’s your original to save or share.",
   },
   protect: {
     noticeTitle: "Keep this password safe",
     noticeMessage:
       "Sheaf doesn’t store it, and can’t open the file without it.",
+  },
+  unlock: {
+    noticeTitle: "Is this file yours?",
+    noticeMessage: "Unlock it only if you own it, or its owner allows you to.",
   },
   success: {
     protect: {
@@ -35,7 +39,7 @@ export const privacy = {
       "{{count, number}} page lost fonts or pictures, and may look wrong.",
     incomplete_other:
       "{{count, number}} pages lost fonts or pictures, and may look wrong.",
-    check: "Check that none is missing before you delete the damaged file.",
+    check: "Check that no page is missing before you delete the damaged file.",
   },
   hiddenData: {
     found: "Found in this file",
@@ -88,7 +92,7 @@ export const privacy = {
     showOnPage: "Show on page {{page}}",
     drawBoxes: "Draw boxes",
     drawHint: "Drag to cover. Two fingers scroll.",
-    reviewHint: "Tap a mark to take it back.",
+    reviewHint: "Tap a mark to remove it.",
     boxRemoved: "Box removed",
     pagesHint: "Tap the pages to black out completely",
     run: "Redact",

@@ -14,6 +14,11 @@ export const privacy: typeof english = {
     noticeTitle: "Guarda bien esta contraseña",
     noticeMessage: "Sheaf no la almacena y no puede abrir el archivo sin ella.",
   },
+  unlock: {
+    noticeTitle: "¿Este archivo es tuyo?",
+    noticeMessage:
+      "Desbloquéalo solo si es tuyo o su propietario te lo permite.",
+  },
   success: {
     protect: {
       title: "Protegido con AES-256",
@@ -86,7 +91,7 @@ export const privacy: typeof english = {
     shortPage: "p. {{page}}",
     showOnPage: "Ver en la página {{page}}",
     drawBoxes: "Dibujar recuadros",
-    drawHint: "Arrastra para tapar. Dos dedos desplazan.",
+    drawHint: "Tapa con un dedo, desplázate con dos.",
     reviewHint: "Toca una marca para quitarla.",
     boxRemoved: "Recuadro quitado",
     pagesHint: "Toca las páginas que quieres tachar enteras",

@@ -45,7 +45,6 @@ export const unlockTool = defineTool({
   id: "unlock",
   workerName: "privacy",
   optionsSchema: z.object({ ownershipConfirmed: z.boolean().default(false) }),
-  fields: [{ name: "ownershipConfirmed", kind: "checkbox" }],
   findIssues: ({ ownershipConfirmed }, [input]) =>
     captureIssue("ownershipConfirmed", () => {
       if (input && !input.encrypted)

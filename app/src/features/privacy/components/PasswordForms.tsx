@@ -19,10 +19,17 @@ export function ProtectForm({ tool, form, file }: ToolViewProps): ReactElement {
   );
 }
 
-export function UnlockForm({ tool, form, file }: ToolViewProps): ReactElement {
+export function UnlockForm({ file }: ToolViewProps): ReactElement {
   const { t } = useTranslation();
   if (file.encrypted)
-    return <OptionFields tool={tool} form={form} inputs={[file]} />;
+    return (
+      <Notice
+        tone="info"
+        icon="account-check-outline"
+        title={t("privacy.unlock.noticeTitle")}
+        message={t("privacy.unlock.noticeMessage")}
+      />
+    );
   return (
     <Notice
       tone="info"

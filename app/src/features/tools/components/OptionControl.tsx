@@ -22,7 +22,7 @@ import { Section } from "../../../common/components/Section";
 import { SegmentedControl } from "../../../common/components/SegmentedControl";
 import { SliderRow } from "../../../common/components/SliderRow";
 import { TextField } from "../../../common/components/TextField";
-import { CheckboxRow, SwitchRow } from "../../../common/components/ToggleRows";
+import { SwitchRow } from "../../../common/components/ToggleRows";
 import type { FieldStrings } from "../../../locales/ToolStrings";
 
 const CHOICE_GROUPS = {
@@ -113,12 +113,6 @@ export function OptionControl(
     onChangeText: onChange,
   };
   const numberProps = { label, ...message, value: Number(value), onChange };
-  const toggleProps = {
-    title: label,
-    description: hint,
-    value: value === true,
-    onChange,
-  };
 
   switch (field.kind) {
     case "radio":
@@ -137,9 +131,14 @@ export function OptionControl(
         />
       );
     case "switch":
-      return <SwitchRow {...toggleProps} />;
-    case "checkbox":
-      return <CheckboxRow {...toggleProps} />;
+      return (
+        <SwitchRow
+          title={label}
+          description={hint}
+          value={value === true}
+          onChange={onChange}
+        />
+      );
     case "text":
       return <TextField {...textProps} />;
     case "password":

@@ -27,7 +27,7 @@ interface OptionFieldsProps {
 }
 
 function isCardRow({ kind }: Field): boolean {
-  return ["slider", "color", "switch", "checkbox"].includes(kind);
+  return ["slider", "color", "switch"].includes(kind);
 }
 
 /** Puts consecutive card rows into one group, and every other field into its own. */

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../common/components/Button";
 import { FieldMessage } from "../../../common/components/FieldMessage";
 import { translateError } from "../../../common/formatting/translateError";
+import { useToolStrings } from "../hooks/useToolStrings";
 import type { ToolViewProps } from "../ToolView";
 import { getVisibleFields } from "./OptionFields";
 
@@ -13,6 +14,7 @@ export function RunButton({
   selection,
 }: Pick<ToolViewProps, "tool" | "form" | "selection">): ReactElement {
   const { t } = useTranslation();
+  const { runLabel = t("tool.run") } = useToolStrings()(tool.id);
   const fields = getVisibleFields(tool, form.values, selection.inputs);
   const issue = form.issues.find(
     ({ optionName }) => !fields.some(({ name }) => name === optionName),
@@ -32,7 +34,7 @@ export function RunButton({
         />
       )}
       <Button
-        label={t("tool.run")}
+        label={runLabel}
         isDisabled={!form.canRun || selection.pendingImport !== null}
         onPress={form.runTool}
       />

@@ -66,21 +66,16 @@ export const privacyTools: ToolStringsById = {
     name: "Unlock PDF",
     hint: "Remove the password from a PDF you own",
     keywords: "remove password, decrypt, unprotect, open, restrictions, locked",
+    runLabel: "It’s mine, unlock it",
     progressLabel: "Removing the password",
     nameSuffix: "unlocked",
-    fields: {
-      ownershipConfirmed: {
-        label: "This file is mine",
-        hint: "Or its owner allows me to remove the password",
-      },
-    },
   },
   repair: {
     shortName: "Repair",
     name: "Repair PDF",
     hint: "Recover the pages of a PDF that won’t open",
     keywords:
-      "fix, recover, restore, corrupt, damaged, broken, won't open, incomplete download",
+      "fix, recover, restore, corrupt, damaged, broken, won’t open, incomplete download",
     progressLabel: "Recovering pages",
     nameSuffix: "repaired",
   },

@@ -68,14 +68,9 @@ export const privacyTools: ToolStringsById = {
     hint: "Quita la contraseña de un PDF tuyo",
     keywords:
       "quitar contraseña, clave, descifrar, desproteger, abrir, restricciones, bloqueado",
+    runLabel: "Es mío, desbloquéalo",
     progressLabel: "Quitando la contraseña",
     nameSuffix: "desbloqueado",
-    fields: {
-      ownershipConfirmed: {
-        label: "Este archivo es mío",
-        hint: "O su propietario me permite quitar la contraseña",
-      },
-    },
   },
   repair: {
     shortName: "Reparar",
