@@ -14,7 +14,7 @@ test("splitting 10 pages every 3 previews and saves files of 3, 3, 3 and 1 pages
 }) => {
   await phone.tapControl("Every N pages", "radio");
   await phone.fillField("Pages per file", "3");
-  await expect(phone.getText("You'll get 4 files")).toBeVisible();
+  await expect(phone.getText("You’ll get 4 files")).toBeVisible();
 
   await phone.tapControl("Run");
   const { bytes } = await phone.saveResult("Save all as ZIP");

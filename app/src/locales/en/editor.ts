@@ -71,7 +71,7 @@ export const editor = {
   highlight: {
     highlight: "Marker",
     underline: "Underline",
-    strikeout: "Strike-through",
+    strikeout: "Strikethrough",
   },
   whiteout: { matchPaper: "Match paper", white: "White" },
   check: { tick: "Tick", cross: "Cross", dot: "Dot" },

@@ -4,7 +4,7 @@ export const fromPdf = {
   showMore: "Show more",
   restInFile: "The rest is in the file.",
   tooLongToCopy: "Too long to copy. Save or share the file instead.",
-  previewFailed: "The preview couldn't be loaded.",
+  previewFailed: "The preview couldn’t be loaded.",
   picture: "Picture",
   tableCount_one: "{{count, number}} table",
   tableCount_other: "{{count, number}} tables",

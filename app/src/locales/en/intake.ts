@@ -9,7 +9,7 @@ export const intake = {
   legacyOffice: {
     title: "An older Office format",
     message:
-      "Sheaf can't read .doc or .xls on this device. Save it as .docx or .xlsx, or convert it online.",
+      "Sheaf can’t open .doc or .xls on this device. Save it as .docx or .xlsx, or convert it online.",
   },
   removeFile: "Remove {{fileName}}",
   moveFile: "Move {{fileName}}",

@@ -47,12 +47,12 @@ export const pages = {
   },
   discard: {
     title: "Discard your changes?",
-    message: "They haven't been saved to a new file yet.",
+    message: "They haven’t been saved to a new file yet.",
     confirm: "Discard",
   },
   split: {
-    partCount_one: "You'll get {{count, number}} file",
-    partCount_other: "You'll get {{count, number}} files",
+    partCount_one: "You’ll get {{count, number}} file",
+    partCount_other: "You’ll get {{count, number}} files",
     partName: "File {{partNumber}}",
     partPages_one: "Page {{range}}",
     partPages_other: "Pages {{range}}",
@@ -75,7 +75,7 @@ export const pages = {
   combine: {
     passwordTitle: "Still protected",
     passwordMessage: "The new file opens with the password of {{fileName}}.",
-    dynamicFormTitle: "A form couldn't be included",
+    dynamicFormTitle: "A form couldn’t be included",
     dynamicFormMessage:
       "{{fileName}} is an XFA form that only Adobe Reader on a computer can show, so the new file has its placeholder page. Print the form to PDF there, then add that copy.",
   },

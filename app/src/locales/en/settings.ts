@@ -18,7 +18,7 @@ export const settings = {
       choices: { ask: "Ask each time", lastDirectory: "Last folder" },
       descriptions: {
         ask: "Choose a folder whenever you save",
-        lastDirectory: "Ask only when that folder is not available",
+        lastDirectory: "Ask only when that folder isn’t available",
       },
     },
     language: {
@@ -28,7 +28,7 @@ export const settings = {
     remoteConsent: {
       label: "Sending files",
       hint: "Only PowerPoint to PDF and Any File to PDF send a file, to an outside conversion service.",
-      choices: { ask: "Ask each time", remembered: "Don't ask" },
+      choices: { ask: "Ask each time", remembered: "Don’t ask" },
     },
     adConsent: {
       label: "Ads",

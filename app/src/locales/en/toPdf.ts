@@ -10,8 +10,8 @@ export const toPdf = {
         "Only pictures stored inside the file are included. Nothing is downloaded.",
     },
     rasterizedCharacterCount: {
-      title_one: "{{count, number}} character isn't searchable",
-      title_other: "{{count, number}} characters aren't searchable",
+      title_one: "{{count, number}} character isn’t searchable",
+      title_other: "{{count, number}} characters aren’t searchable",
       message:
         "Sheaf has no font for some of this text, so it was added as a picture.",
     },
@@ -53,7 +53,7 @@ export const toPdf = {
       down: "Move down",
     },
     discardTitle: "Discard this scan?",
-    discardMessage: "These pages haven't been saved as a PDF yet.",
+    discardMessage: "These pages haven’t been saved as a PDF yet.",
     discard: "Discard",
   },
 };

@@ -14,9 +14,9 @@ export const utilities = {
     invalid: "This is not a web address. Check for spaces or a wrong port.",
     emptyTitle: "Take a link apart",
     emptyMessage:
-      "Paste an address to see its host, path and parameters. Sheaf doesn't open it.",
+      "Paste an address to see its host, path and parameters. Sheaf doesn’t open it.",
     protocol: "Protocol",
-    username: "User name",
+    username: "Username",
     host: "Host",
     port: "Port",
     defaultPort: "Port (default)",
@@ -25,7 +25,7 @@ export const utilities = {
     query: "Query parameters",
   },
   userAgent: {
-    headline: "This device's web view",
+    headline: "This device’s web view",
     fullString: "User agent string",
     browser: "Browser",
     engine: "Engine",
@@ -36,7 +36,7 @@ export const utilities = {
     address: "Your public IP address",
     city: "City",
     country: "Country",
-    approximate: "The location is your provider's, so it is approximate.",
+    approximate: "The location is your provider’s, so it is approximate.",
     unknownLocation: "No location is known for this address.",
     attribution: "IP geolocation by DB-IP",
     refresh: "Refresh",
@@ -49,7 +49,7 @@ export const utilities = {
     types: {
       A: "The IPv4 addresses that a domain points to.",
       AAAA: "The IPv6 addresses that a domain points to.",
-      MX: "The servers that receive a domain's mail.",
+      MX: "The servers that receive a domain’s mail.",
       TXT: "Text notes, such as mail policies and proofs of ownership.",
       CNAME: "The other name that this one is an alias of.",
       NS: "The name servers in charge of a domain.",

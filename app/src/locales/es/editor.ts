@@ -33,7 +33,7 @@ export const editor: typeof english = {
     editText: "Editar texto",
     addText: "Añadir texto",
     duplicate: "Duplicar",
-    bringForward: "Traer adelante",
+    bringForward: "Traer al frente",
     delete: "Eliminar",
   },
   text: {

@@ -9,7 +9,7 @@ export const jobs: typeof english = {
   },
   pagePosition: "Página {{current, number}} de {{total, number}}",
   filePosition: "Archivo {{current}} de {{total}}",
-  continueAnyway: "Continuar de todos modos",
+  continueAnyway: "Continuar igualmente",
   goBack: "Volver",
   filesReady: "{{count, number}} archivos listos",
   totalSize: "{{size}} en total",

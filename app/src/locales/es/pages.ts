@@ -56,7 +56,7 @@ export const pages: typeof english = {
   split: {
     partCount_one: "Obtendrás {{count, number}} archivo",
     partCount_other: "Obtendrás {{count, number}} archivos",
-    partName: "Parte {{partNumber}}",
+    partName: "Archivo {{partNumber}}",
     partPages_one: "Página {{range}}",
     partPages_other: "Páginas {{range}}",
     showMore: "Mostrar más",
@@ -68,11 +68,11 @@ export const pages: typeof english = {
       "Cada una tiene su propio archivo. Comprime antes el PDF para que quepan.",
   },
   add: {
-    files: "Páginas que se añaden",
+    files: "Páginas nuevas",
     filesInstead: "O añade páginas de",
     pdf: "Un PDF",
     photos: "Fotos",
-    sourceRanges: "Páginas que se toman",
+    sourceRanges: "Páginas de ese PDF",
   },
   combine: {
     passwordTitle: "Sigue protegido",

@@ -11,7 +11,7 @@ export const tool: typeof english = {
   startWithFile_other: "Empieza con {{count}} archivos",
   startWithPhoto_one: "Empieza con una foto",
   startWithPhoto_other: "Empieza con una o varias fotos",
-  startWithRange: "Empieza con entre {{minInputs}} y {{maxInputs}} archivos",
+  startWithRange: "Elige de {{minInputs}} a {{maxInputs}} archivos",
   sizeLimit_one: "Hasta 200 MB",
   sizeLimit_other: "Hasta 200 MB por archivo",
   addFiles: "Añadir archivos",

@@ -2,7 +2,7 @@ import type { viewer as english } from "../en/viewer";
 
 export const viewer: typeof english = {
   page: "Página {{page}}",
-  backToPage: "Volver a la {{page}}",
+  backToPage: "Volver a la pág. {{page}}",
   contents: "Contenido",
   bookmarks: "Marcadores",
   pages: "Páginas",
@@ -70,8 +70,8 @@ export const viewer: typeof english = {
     skipped_one: "{{count, number}} página no necesitaba OCR",
     skipped_other: "{{count, number}} páginas no necesitaban OCR",
     unneeded: {
-      title: "Ya se podía buscar",
-      message: "Estas páginas ya tienen su texto, así que no se añadió nada.",
+      title: "Este PDF ya tiene texto",
+      message: "Ya puedes buscar en estas páginas, así que no se añadió nada.",
     },
     nothingFound: {
       title: "No se reconoció ningún texto",

@@ -10,10 +10,10 @@ export const formErrors = {
   },
   FIELD_READ_ONLY: {
     title: "This field is locked",
-    message: "The form doesn't allow changes to “{{fieldName}}”.",
+    message: "The form doesn’t allow changes to “{{fieldName}}”.",
   },
   FIELD_VALUE_INVALID: {
-    title: "This answer doesn't fit",
+    title: "This answer doesn’t fit",
     message: "Choose one of the answers that “{{fieldName}}” offers.",
   },
   FIELD_VALUE_TOO_LONG: {

@@ -2,7 +2,7 @@ export const fromPdfErrors = {
   NO_TEXT_FOUND: {
     title: "No text found",
     message:
-      "These pages are blank, or are pictures that Sheaf can't read. It reads scans of printed English, Spanish, French, German and Portuguese.",
+      "These pages are blank, or are pictures that Sheaf can’t read. It reads scans of printed English, Spanish, French, German and Portuguese.",
   },
   NO_TABLES_FOUND: {
     title: "No tables found",

@@ -9,14 +9,12 @@ export const generalErrors = {
       "It may not have finished downloading. Get it again, or choose another file.",
   },
   FILE_UNREADABLE: {
-    title: "Can't read this file",
-    message:
-      "It may have been moved, or not be downloaded yet. Choose it again.",
+    title: "Can’t read this file",
+    message: "It may have moved, or may still be downloading. Choose it again.",
   },
   WRONG_FILE_TYPE: {
     title: "Not the right kind of file",
-    message:
-      "Its contents are not in a format that this tool takes. Choose another file.",
+    message: "This tool can’t open its format. Choose another file.",
   },
   CORRUPT_FILE: {
     title: "This file is damaged",
@@ -37,17 +35,17 @@ export const generalErrors = {
   PERMISSION_DENIED: {
     title: "Sheaf needs your permission",
     message:
-      "Access to your camera, photos or files is turned off. Allow it in your device's settings.",
+      "Access to your camera, photos or files is turned off. Allow it in your device’s settings.",
   },
   STORAGE_FULL: {
     title: "Not enough space",
     message: "Your device is full. Free up some space and try again.",
   },
   WRITE_FAILED: {
-    title: "Couldn't save",
-    message: "The file couldn't be saved there. Try another folder.",
+    title: "Couldn’t save",
+    message: "The file couldn’t be saved there. Try another folder.",
   },
-  UNKNOWN_TOOL: { message: "This tool is not available." },
+  UNKNOWN_TOOL: { message: "This tool isn’t available." },
   TOO_FEW_INPUTS: { message: "Choose at least {{minimum}} files." },
   TOO_MANY_INPUTS: {
     title: "Too many files",
@@ -57,11 +55,11 @@ export const generalErrors = {
   SIGNATURE_WOULD_BREAK: {
     title: "This file is digitally signed",
     message:
-      "The signature will not be valid in the new file. Your original stays as it is.",
+      "The signature won’t be valid in the new file. Your original stays as it is.",
   },
   CANCELLED: { title: "Cancelled", message: "Nothing was changed." },
   ENGINE_UNAVAILABLE: {
-    title: "The tools didn't load",
+    title: "The tools didn’t load",
     message:
       "Try again. If it keeps happening, update Android System WebView or, on an iPhone, exclude Sheaf from Lockdown Mode.",
   },
@@ -71,8 +69,8 @@ export const generalErrors = {
       "Your device may be low on memory. Close other apps and try again.",
   },
   INTERNAL_ERROR: {
-    title: "That didn't work",
-    message: "Sheaf couldn't finish this. Your files are unchanged.",
+    title: "That didn’t work",
+    message: "Sheaf couldn’t finish this. Your files are unchanged.",
   },
   INVALID_OPTION: { message: "Enter a valid value." },
   VALUE_TOO_SMALL: { message: "Use {{minimum, number}} or more." },
@@ -89,7 +87,7 @@ export const generalErrors = {
     message_one: "This file has only one page.",
   },
   UNSUPPORTED_CHARACTERS: {
-    title: "Some characters can't be written",
+    title: "Some characters can’t be written",
     message: "Sheaf has no font for {{characters}}. Remove or replace them.",
   },
 };

@@ -1,10 +1,10 @@
 export const utilityErrors = {
-  QR_TEXT_EMPTY: { message: "Enter the text or link to encode." },
+  QR_TEXT_EMPTY: { message: "Enter some text or a link." },
   QR_TEXT_TOO_LONG: {
     message: "This is too long for a QR code. Shorten it, or use a link.",
   },
   QR_COLOR_TOO_LIGHT: {
-    message: "Cameras can't scan a colour this light. Choose a darker one.",
+    message: "Cameras can’t scan a colour this light. Choose a darker one.",
   },
   CONSENT_REQUIRED: {
     message: "Agree to send the file before you run this tool.",
@@ -21,26 +21,25 @@ export const utilityErrors = {
   REMOTE_TIMEOUT: {
     title: "This took too long",
     message:
-      "The conversion didn't finish in time. Try again on a faster connection, or with a smaller file.",
+      "The conversion didn’t finish in time. Try again on a faster connection, or with a smaller file.",
   },
   REMOTE_UNSUPPORTED_TYPE: {
-    title: "This format can't be converted",
+    title: "This format can’t be converted",
     message:
       "The service takes documents, spreadsheets, slides, pictures and UTF-8 text.",
   },
   REMOTE_CONVERSION_FAILED: {
-    title: "Couldn't convert this file",
+    title: "Couldn’t convert this file",
     message:
       "It is damaged or has a password. Save a new copy without one and try again.",
   },
   REMOTE_INVALID_REPLY: {
     title: "No PDF came back",
-    message:
-      "The reply was not a PDF. On public Wi-Fi, sign in to the network first.",
+    message: "If you’re on public Wi-Fi, sign in to the network and try again.",
   },
   DNS_FAILED: {
     title: "The lookup failed",
-    message: "The domain's name servers didn't answer. Try again in a moment.",
+    message: "The domain’s name servers didn’t answer. Try again in a moment.",
   },
   RATE_LIMITED: {
     title: "Too many requests",
@@ -54,9 +53,9 @@ export const utilityErrors = {
     title: "The service has a problem",
     message: "Try again later.",
   },
-  INVALID_REQUEST: { message: "The request didn't arrive whole. Try again." },
+  INVALID_REQUEST: { message: "The connection dropped partway. Try again." },
   SERVER_NOT_CONFIGURED: {
-    title: "Online tools are not set up",
+    title: "Online tools aren’t set up",
     message: "This copy of Sheaf has no server. Every other tool still works.",
   },
 };

@@ -59,7 +59,7 @@ export const assemblyTools: ToolStringsById = {
   "remove-pages": {
     shortName: "Remove pages",
     name: "Remove pages",
-    hint: "Delete the pages you don't need",
+    hint: "Delete the pages you don’t need",
     keywords: "delete, erase, drop, discard, get rid of a page",
     progressLabel: "Removing pages",
     nameSuffix: "pages removed",

@@ -10,7 +10,7 @@ const textFields = {
   },
   includesPictures: {
     label: "Include pictures",
-    hint: "They are stored inside the file",
+    hint: "Stored inside the file",
   },
 };
 
@@ -18,7 +18,7 @@ const pictureFields = {
   pageRanges,
   dpi: {
     label: "Resolution",
-    choices: { 72: "Small", 150: "Standard", 300: "High" },
+    choices: { 72: "Low", 150: "Standard", 300: "High" },
     descriptions: {
       72: "72 dpi, for previews and chat",
       150: "150 dpi, sharp on a screen",
@@ -136,7 +136,7 @@ export const fromPdfTools: ToolStringsById = {
     nameSuffix: "Base64",
     fields: {
       isDataUrl: {
-        label: "Write a data URL",
+        label: "Format as a data URL",
         hint: "Starts with “data:application/pdf;base64,”",
       },
     },
@@ -144,7 +144,7 @@ export const fromPdfTools: ToolStringsById = {
   "extract-text": {
     shortName: "Extract text",
     name: "Extract text",
-    hint: "See a PDF's text and copy it, even from a scan",
+    hint: "See a PDF’s text and copy it, even from a scan",
     keywords: "copy text, get text, paste, words, clipboard",
     progressLabel: "Reading the text",
     fields: textFields,

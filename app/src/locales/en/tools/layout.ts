@@ -38,7 +38,7 @@ export const layoutTools: ToolStringsById = {
     keywords: "trim, margins, cut, white space, borders, shipping label, area",
     progressLabel: "Cropping pages",
     nameSuffix: "cropped",
-    fields: { padding: { label: "Leave a gap" } },
+    fields: { padding: { label: "Margin" } },
   },
   resize: {
     shortName: "Resize",
@@ -159,7 +159,7 @@ export const layoutTools: ToolStringsById = {
     fields: {
       flattensFields: {
         label: "Form fields",
-        hint: "Answers stay visible, but can't be changed",
+        hint: "Answers stay visible, but can’t be changed",
       },
       flattensAnnotations: {
         label: "Highlights, drawings and stamps",

@@ -82,7 +82,7 @@ export const toPdfTools: ToolStringsById = {
   "word-to-pdf": {
     shortName: "Word",
     name: "Word to PDF",
-    hint: "Keep a document's layout on every device",
+    hint: "Keep a document’s layout on every device",
     keywords: "docx, doc, office, document, letter, resume, cv",
     progressLabel,
   },
@@ -162,7 +162,7 @@ export const toPdfTools: ToolStringsById = {
   "json-to-pdf": {
     shortName: "JSON",
     name: "JSON to PDF",
-    hint: "Indent data so that it is easy to read",
+    hint: "Indent data so it’s easy to read",
     keywords: "data, api, pretty print, format",
     progressLabel,
     fields: { textSize, pageSize, orientation },

@@ -15,12 +15,11 @@ export const generalErrors = {
   },
   WRONG_FILE_TYPE: {
     title: "Tipo de archivo incorrecto",
-    message:
-      "Su contenido no tiene un formato que admita esta herramienta. Elige otro archivo.",
+    message: "Esta herramienta no admite su formato. Elige otro archivo.",
   },
   CORRUPT_FILE: {
     title: "Este archivo está dañado",
-    message: "Reparar suele recuperar sus páginas.",
+    message: "Reparar PDF suele recuperar sus páginas.",
   },
   TOO_MANY_PAGES: {
     title: "Demasiadas páginas",
@@ -67,8 +66,7 @@ export const generalErrors = {
   },
   ENGINE_CRASHED: {
     title: "La herramienta se detuvo",
-    message:
-      "Puede que falte memoria. Cierra otras aplicaciones e inténtalo de nuevo.",
+    message: "Puede que falte memoria. Cierra otras apps e inténtalo de nuevo.",
   },
   INTERNAL_ERROR: {
     title: "Algo salió mal",

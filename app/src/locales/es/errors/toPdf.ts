@@ -19,7 +19,7 @@ export const toPdfErrors = {
       "«{{fileName}}» está dañada o este dispositivo no puede leer su formato. Vuelve atrás y quítala.",
   },
   PRINT_FAILED: {
-    title: "No se pudieron maquetar las páginas",
+    title: "No se pudieron crear las páginas",
     message: "Cierra otras apps para liberar memoria y vuelve a intentarlo.",
   },
   NOTHING_TO_PRINT: {
@@ -44,7 +44,7 @@ export const toPdfErrors = {
   JSON_MALFORMED: {
     title: "El JSON no es válido",
     message:
-      "Falta o sobra algo en la línea {{line}}. «Texto a PDF» puede convertir el archivo tal como está.",
+      "Falta o sobra algo en la línea {{line}}. Texto a PDF puede convertir el archivo tal como está.",
   },
   CSV_MALFORMED: {
     title: "No se pueden separar las columnas",
@@ -63,7 +63,7 @@ export const toPdfErrors = {
   OFFICE_FILE_TOO_LARGE: {
     title: "Demasiado contenido",
     message:
-      "Este archivo contiene más de lo que un teléfono puede maquetar. Divídelo y convierte cada parte.",
+      "Este archivo contiene más de lo que un teléfono puede procesar. Divídelo y convierte cada parte.",
   },
   OFFICE_FILE_UNREADABLE: {
     title: "No se puede convertir aquí",

@@ -36,7 +36,7 @@ export const utilityErrors = {
   REMOTE_INVALID_REPLY: {
     title: "No se recibió un PDF",
     message:
-      "La respuesta no era un PDF. En una wifi pública, inicia sesión primero en la red.",
+      "Si usas una wifi pública, inicia sesión en la red e inténtalo de nuevo.",
   },
   DNS_FAILED: {
     title: "La consulta falló",
@@ -56,7 +56,7 @@ export const utilityErrors = {
     message: "Inténtalo más tarde.",
   },
   INVALID_REQUEST: {
-    message: "La solicitud no llegó completa. Inténtalo de nuevo.",
+    message: "La conexión se cortó. Inténtalo de nuevo.",
   },
   SERVER_NOT_CONFIGURED: {
     title: "Las herramientas en línea no están configuradas",

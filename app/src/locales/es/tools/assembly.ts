@@ -25,7 +25,7 @@ export const assemblyTools: ToolStringsById = {
           everyN: "Cada N páginas",
           everyPage: "Cada página",
           size: "Tamaño",
-          half: "La mitad",
+          half: "Mitades",
           bookmarks: "Marcadores",
         },
       },
@@ -84,7 +84,7 @@ export const assemblyTools: ToolStringsById = {
   rotate: {
     shortName: "Girar",
     name: "Girar páginas",
-    hint: "Pon las páginas del derecho",
+    hint: "Corrige la orientación de las páginas",
     keywords:
       "rotar, voltear, de lado, al revés, horizontal, vertical, orientación",
     progressLabel: "Girando páginas",

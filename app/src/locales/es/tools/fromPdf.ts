@@ -136,7 +136,7 @@ export const fromPdfTools: ToolStringsById = {
     nameSuffix: "Base64",
     fields: {
       isDataUrl: {
-        label: "Escribir una URL de datos",
+        label: "Como URL de datos",
         hint: "Empieza por «data:application/pdf;base64,»",
       },
     },

@@ -10,7 +10,7 @@ const textSize = {
   label: "Tamaño del texto",
   choices: { small: "Pequeño", medium: "Mediano", large: "Grande" },
 };
-const progressLabel = "Maquetando las páginas";
+const progressLabel = "Creando las páginas";
 
 const photoStrings = {
   progressLabel: "Añadiendo fotos",

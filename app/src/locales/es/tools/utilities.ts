@@ -51,7 +51,7 @@ export const utilityTools: ToolStringsById = {
     progressLabel: "Convirtiendo en línea",
   },
   "any-to-pdf": {
-    shortName: "Cualquiera",
+    shortName: "Cualquier archivo",
     name: "Cualquier archivo a PDF",
     hint: "Office antiguo, OpenDocument, RTF y más",
     keywords:
