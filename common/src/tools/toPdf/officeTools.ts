@@ -4,16 +4,18 @@ import { defineTool } from "../ToolDefinition";
 import {
   ORIENTATION_FIELD,
   orientationSchema,
+  PAPER_CHOICES,
   PAPER_FIELD,
-  paperSchema,
 } from "./pageOptions";
 
 const workerName = "officeToPdf";
 const SCALING_CHOICES = ["fitWidth", "actualSize"] as const;
+/** `auto` takes each sheet's own paper size. */
+const SHEET_PAPER_CHOICES = ["auto", ...PAPER_CHOICES] as const;
 
 const excelSchema = z.object({
   scaling: z.enum(SCALING_CHOICES).default("fitWidth"),
-  pageSize: paperSchema,
+  pageSize: z.enum(SHEET_PAPER_CHOICES).default("auto"),
   orientation: orientationSchema,
 });
 
@@ -33,7 +35,7 @@ export const excelToPdfTool = defineTool({
   optionsSchema: excelSchema,
   fields: [
     { name: "scaling", kind: "radio", values: SCALING_CHOICES },
-    PAPER_FIELD,
+    { ...PAPER_FIELD, values: SHEET_PAPER_CHOICES },
     ORIENTATION_FIELD,
   ],
 });

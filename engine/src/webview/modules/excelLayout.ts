@@ -16,6 +16,7 @@ import {
   readPrintSettings,
   type PrintSettings,
 } from "../office/readPrintSettings";
+import { readSheetXml } from "../office/readSheetXml";
 import { listPrintAreas } from "../office/sheetRanges";
 import { SheetRenderer } from "../office/SheetRenderer";
 import type { PageTask } from "../PageTask";
@@ -53,6 +54,17 @@ interface WorkbookRequest {
   options: ExcelOptions;
 }
 
+function applyOptions(
+  settings: PrintSettings,
+  { pageSize, orientation }: ExcelOptions,
+): PrintSettings {
+  return {
+    ...settings,
+    paperName: pageSize === "auto" ? settings.paperName : pageSize,
+    orientation: orientation === "auto" ? settings.orientation : orientation,
+  };
+}
+
 async function* drawSheet(
   renderer: SheetRenderer,
   settings: PrintSettings,
@@ -61,10 +73,6 @@ async function* drawSheet(
   const { sheet } = renderer;
   const extent = await findPrintedExtent(renderer);
   if (!extent) return;
-  const orientation =
-    options.orientation === "auto" && settings.isLandscape
-      ? "landscape"
-      : options.orientation;
   const fields = {
     A: sheet.name,
     F: fileName,
@@ -73,10 +81,12 @@ async function* drawSheet(
   };
   for (const area of listPrintAreas(sheet, extent)) {
     let pageNumber = 0;
-    for await (const page of drawSheetArea(renderer, area, {
-      ...options,
-      orientation,
-    })) {
+    for await (const page of drawSheetArea(
+      renderer,
+      area,
+      settings,
+      options.scaling,
+    )) {
       const counters = {
         P: String(++pageNumber),
         N: String(pageNumber + page.remainingPageCount),
@@ -124,8 +134,14 @@ export function openDocument(request: WorkbookRequest, task: PageTask): void {
         viewer,
         images,
       );
-      const settings = readPrintSettings(new Uint8Array(buffer), sheetIndex);
-      yield* drawSheet(renderer, settings, request);
+      const settings = readPrintSettings(
+        readSheetXml(new Uint8Array(buffer), sheetIndex),
+      );
+      yield* drawSheet(
+        renderer,
+        applyOptions(settings, request.options),
+        request,
+      );
     }
     return { uncalculatedFormulaCount };
   });

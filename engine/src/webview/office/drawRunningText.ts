@@ -3,7 +3,6 @@ import type { Size } from "@sheaf/common/geometry/types";
 import type { DrawingLayer } from "../../operations/toPdf/office/Drawing";
 import { ImageStore } from "./ImageStore";
 import { parseRunningText } from "./parseRunningText";
-import { PAGE_MARGIN } from "./planSheetPages";
 import type { PrintSettings } from "./readPrintSettings";
 import { recordCanvas } from "./recordCanvas";
 
@@ -13,7 +12,7 @@ const COLOR = "#444444";
 
 /** Draws a sheet's header and footer in the top and bottom margins of a page. */
 export async function drawRunningText(
-  { header, footer }: PrintSettings,
+  { header, footer, margins }: PrintSettings,
   fields: Record<string, string>,
   { width, height }: Size,
 ): Promise<DrawingLayer> {
@@ -24,9 +23,9 @@ export async function drawRunningText(
   ): void {
     const sections = parseRunningText(notation, fields);
     const placements = [
-      [sections.L, "left", PAGE_MARGIN],
+      [sections.L, "left", margins.left],
       [sections.C, "center", width / 2],
-      [sections.R, "right", width - PAGE_MARGIN],
+      [sections.R, "right", width - margins.right],
     ] as const;
     for (const [text, textAlign, x] of placements) {
       context.textAlign = textAlign;
@@ -38,7 +37,7 @@ export async function drawRunningText(
             line.trim(),
             x,
             centerY + (index - (length - 1) / 2) * LINE_HEIGHT,
-            width - 2 * PAGE_MARGIN,
+            width - margins.left - margins.right,
           ),
         );
     }
@@ -51,8 +50,8 @@ export async function drawRunningText(
       fillStyle: COLOR,
       textBaseline: "middle",
     });
-    drawBand(context, header, PAGE_MARGIN / 2);
-    drawBand(context, footer, height - PAGE_MARGIN / 2);
+    drawBand(context, header, margins.top / 2);
+    drawBand(context, footer, height - margins.bottom / 2);
   });
   return {
     items,

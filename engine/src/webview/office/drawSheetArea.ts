@@ -4,7 +4,8 @@ import type {
   DrawingLayer,
   DrawnPage,
 } from "../../operations/toPdf/office/Drawing";
-import { PAGE_MARGIN, planSheetPages } from "./planSheetPages";
+import { planSheetPages } from "./planSheetPages";
+import type { PrintSettings } from "./readPrintSettings";
 import type { CellRange } from "./sheetRanges";
 import type { SheetRenderer } from "./SheetRenderer";
 
@@ -12,14 +13,17 @@ import type { SheetRenderer } from "./SheetRenderer";
 export async function* drawSheetArea(
   renderer: SheetRenderer,
   area: CellRange,
-  options: ExcelOptions,
+  settings: PrintSettings,
+  scaling: ExcelOptions["scaling"],
 ): AsyncGenerator<DrawnPage> {
   const { setup, titleRange, rowSpans, columnSpans } = planSheetPages(
     renderer,
     area,
-    options,
+    settings,
+    scaling,
   );
   const { width, height, scale } = setup;
+  const { margins, isCentered } = settings;
   const sliceTitles =
     titleRange && rowSpans.length > 1
       ? await renderer.recordRange(titleRange)
@@ -32,9 +36,13 @@ export async function* drawSheetArea(
       remainingPageCount--;
       const body = sliceRows(left, right);
       if (body.items.every(({ kind }) => kind === "path")) continue;
-      const x = renderer.sheet.rightToLeft
-        ? width - PAGE_MARGIN - renderer.measureColumns(left, right) * scale
-        : PAGE_MARGIN;
+      const freeWidth =
+        width -
+        margins.left -
+        margins.right -
+        renderer.measureColumns(left, right) * scale;
+      const startOffset = renderer.sheet.rightToLeft ? freeWidth : 0;
+      const x = margins.left + (isCentered ? freeWidth / 2 : startOffset);
       const placeLayer = (
         layer: DrawingLayer,
         offset: number,
@@ -46,7 +54,7 @@ export async function* drawSheetArea(
           0,
           scale,
           x,
-          PAGE_MARGIN + offset * scale,
+          margins.top + offset * scale,
         ]),
       });
       const layers =

@@ -1,64 +1,128 @@
-import { strFromU8, unzipSync } from "fflate";
+import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
+import { clamp } from "@sheaf/common/math/clamp";
+import type {
+  PageOrientation,
+  PaperName,
+} from "@sheaf/common/geometry/paperSizes";
 
-const WORKBOOK_PATH = "xl/workbook.xml";
-const RELATIONSHIPS_PATH = "xl/_rels/workbook.xml.rels";
-const LANDSCAPE_SETUP = /<(\w+:)?pageSetup [^>]*orientation="landscape"/;
+/** In points. The largest margins leave room for cells on the smallest paper. */
+const MARGIN = { default: 40, max: 180, minForRunningText: 24 };
+/** Excel's own range. */
+export const ZOOM_LIMITS = { min: 0.1, max: 4 };
+/** Excel omits the attribute for Letter. */
+const DEFAULT_PAPER_CODE = 1;
+const PAPER_NAMES_BY_CODE: Record<number, PaperName> = {
+  1: "letter",
+  3: "tabloid",
+  5: "legal",
+  8: "a3",
+  9: "a4",
+  11: "a5",
+  17: "tabloid",
+};
 
-/** What the layout library does not read from a sheet. */
+/** How the rows, or the columns, are divided into pages. */
+export interface Pagination {
+  /** Infinity unless the sheet is fitted to a number of pages in this direction. */
+  maxPageCount: number;
+  /** The row or column numbers that a manual page break follows, in ascending order. */
+  breaks: number[];
+}
+
+/** A sheet's page setup, which the layout library does not read. */
 export interface PrintSettings {
-  isLandscape: boolean;
+  paperName: PaperName;
+  orientation: PageOrientation | "auto";
+  /** In points. */
+  margins: Record<"top" | "right" | "bottom" | "left", number>;
+  zoom: number;
+  isCentered: boolean;
+  rows: Pagination;
+  columns: Pagination;
   /** In Excel's notation, such as `&CPage &P`. */
   header: string;
   footer: string;
 }
 
-function readPart(archive: Uint8Array, path: string): string {
-  const part = unzipSync(archive, { filter: ({ name }) => name === path })[
-    path
-  ];
-  return part ? strFromU8(part) : "";
+// Paths start at the root, because a custom view has elements of the same names.
+function findElements(sheetXml: Document, path: string): Element[] {
+  return [...sheetXml.querySelectorAll(`:root > ${path}`)];
 }
 
-function parseXml(xml: string): Document {
-  return new DOMParser().parseFromString(xml, "application/xml");
+function readNumber(
+  element: Element | undefined,
+  name: string,
+  defaultValue: number,
+): number {
+  const value = parseFloat(element?.getAttribute(name) ?? "");
+  return Number.isFinite(value) ? value : defaultValue;
 }
 
-function findSheetPath(archive: Uint8Array, sheetIndex: number): string {
-  const sheet = parseXml(readPart(archive, WORKBOOK_PATH)).querySelectorAll(
-    "sheet",
-  )[sheetIndex];
-  const target = [
-    ...parseXml(readPart(archive, RELATIONSHIPS_PATH)).querySelectorAll(
-      "Relationship",
-    ),
-  ]
-    .find(
-      (relationship) =>
-        relationship.getAttribute("Id") === sheet?.getAttribute("r:id"),
-    )
-    ?.getAttribute("Target");
-  return target?.startsWith("/") ? target.slice(1) : `xl/${target}`;
+function readBoolean(element: Element | undefined, name: string): boolean {
+  return ["1", "true"].includes(element?.getAttribute(name) ?? "");
 }
 
-/** Call after the library has parsed the sheet, which limits its unpacked size. */
-export function readPrintSettings(
-  archive: Uint8Array,
-  sheetIndex: number,
-): PrintSettings {
-  // The settings follow the cells, which are too many to build a DOM of.
-  const xml = readPart(archive, findSheetPath(archive, sheetIndex));
-  // A custom view, which comes earlier, has settings of its own.
-  const settingsXml = xml.slice(
-    Math.max(xml.lastIndexOf("sheetData"), xml.lastIndexOf("customSheetViews")),
+function readPagination(
+  sheetXml: Document,
+  fitAttribute: "fitToWidth" | "fitToHeight",
+  breaksElement: "colBreaks" | "rowBreaks",
+): Pagination {
+  const [properties] = findElements(sheetXml, "sheetPr > pageSetUpPr");
+  const [setup] = findElements(sheetXml, "pageSetup");
+  const maxPageCount = readNumber(setup, fitAttribute, 1);
+  // Excel ignores manual breaks in a direction that it fits.
+  if (readBoolean(properties, "fitToPage") && maxPageCount > 0)
+    return { maxPageCount, breaks: [] };
+  const breaks = findElements(sheetXml, `${breaksElement} > brk`)
+    .map((element) => readNumber(element, "id", 0))
+    .sort((first, second) => first - second);
+  return { maxPageCount: Infinity, breaks };
+}
+
+export function readPrintSettings(sheetXml: Document): PrintSettings {
+  const [setup] = findElements(sheetXml, "pageSetup");
+  const [margins] = findElements(sheetXml, "pageMargins");
+  const [printOptions] = findElements(sheetXml, "printOptions");
+  const [header = "", footer = ""] = ["oddHeader", "oddFooter"].map(
+    (name) => findElements(sheetXml, `headerFooter > ${name}`)[0]?.textContent,
   );
-  function readElementText(name: string): string {
-    const [, content = ""] =
-      new RegExp(`<(?:\\w+:)?${name}[^>]*>([^<]*)`).exec(settingsXml) ?? [];
-    return parseXml(`<text>${content}</text>`).documentElement.textContent;
-  }
+  const readMargin = (side: string, runningText = ""): number =>
+    clamp(
+      POINTS_PER_INCH *
+        readNumber(margins, side, MARGIN.default / POINTS_PER_INCH),
+      runningText ? MARGIN.minForRunningText : 0,
+      MARGIN.max,
+    );
+  const rows = readPagination(sheetXml, "fitToHeight", "rowBreaks");
+  const columns = readPagination(sheetXml, "fitToWidth", "colBreaks");
+  const isFitted = Math.min(rows.maxPageCount, columns.maxPageCount) < Infinity;
+  const zoom = isFitted ? 1 : readNumber(setup, "scale", 0) / 100 || 1;
+  // Excel also writes "portrait" for a sheet that nobody has set up for printing.
+  const isSetUp =
+    isFitted || zoom !== 1 || rows.breaks.length + columns.breaks.length > 0;
+  const defaultOrientation = isSetUp ? "portrait" : "auto";
   return {
-    isLandscape: LANDSCAPE_SETUP.test(settingsXml),
-    header: readElementText("oddHeader"),
-    footer: readElementText("oddFooter"),
+    paperName:
+      (setup &&
+        PAPER_NAMES_BY_CODE[
+          readNumber(setup, "paperSize", DEFAULT_PAPER_CODE)
+        ]) ??
+      "a4",
+    orientation:
+      setup?.getAttribute("orientation") === "landscape"
+        ? "landscape"
+        : defaultOrientation,
+    margins: {
+      top: readMargin("top", header),
+      right: readMargin("right"),
+      bottom: readMargin("bottom", footer),
+      left: readMargin("left"),
+    },
+    zoom: clamp(zoom, ZOOM_LIMITS.min, ZOOM_LIMITS.max),
+    isCentered: readBoolean(printOptions, "horizontalCentered"),
+    rows,
+    columns,
+    header,
+    footer,
   };
 }

@@ -101,7 +101,10 @@ export const toPdfTools: ToolStringsById = {
           actualSize: "Extra columns continue on further pages",
         },
       },
-      pageSize,
+      pageSize: {
+        ...pageSize,
+        choices: { auto: "As in the file", ...paperChoices },
+      },
       orientation,
     },
   },

@@ -107,7 +107,10 @@ export const toPdfTools: ToolStringsById = {
           actualSize: "Las columnas que sobran siguen en otras páginas",
         },
       },
-      pageSize,
+      pageSize: {
+        ...pageSize,
+        choices: { auto: "Según el archivo", ...paperChoices },
+      },
       orientation,
     },
   },
