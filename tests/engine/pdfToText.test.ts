@@ -12,6 +12,7 @@ import {
   PARAGRAPH,
   stripTags,
 } from "../support/fromPdfFixtures";
+import { createRawPdf } from "../support/rawPdf";
 
 const MARKUP_LINES = [
   "<script>alert(1)</script> &amp; <b>",
@@ -50,6 +51,49 @@ test("a paragraph runs on from one column to the next", async ({ runTool }) => {
   });
 
   expect(await convert(runTool, "text", pdf)).toBe(`${lines.join(" ")}\n`);
+});
+
+test("a space drawn under a ligature does not split its word", async ({
+  runTool,
+}) => {
+  const pdf = createRawPdf(({ addObject, addPage }) => {
+    const font = addObject({
+      Type: "Font",
+      Subtype: "Type1",
+      BaseFont: "Helvetica",
+      Encoding: { Differences: [49, "fi"] },
+    });
+    addPage("BT /F 12 Tf 72 400 Td [(Of1) 278 ( ce wi1 code)] TJ ET", {
+      Font: { F: font },
+    });
+  });
+
+  expect(await convert(runTool, "text", pdf)).toBe("Office wifi code\n");
+});
+
+test("a subtitle does not run on into the next page's", async ({ runTool }) => {
+  const subtitles = [
+    "What the harbour charges for a berth",
+    "Where the harbour keeps its moorings",
+  ];
+  const pdf = createPdf((document, font) => {
+    for (const subtitle of subtitles) {
+      const page = document.addPage(LETTER);
+      page.drawText(subtitle, { x: 72, y: 600, size: 16, font });
+      page.drawText(PARAGRAPH, {
+        x: 72,
+        y: 500,
+        size: 11,
+        lineHeight: 13,
+        maxWidth: 300,
+        font,
+      });
+    }
+  });
+
+  expect((await convert(runTool, "text", pdf)).trim().split("\n\n")).toEqual(
+    subtitles.flatMap((subtitle) => [subtitle, PARAGRAPH]),
+  );
 });
 
 for (const [format, toHtml] of [

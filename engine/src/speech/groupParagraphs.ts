@@ -91,6 +91,7 @@ function isPastBreak(lastLine: Line, [line]: Paragraph): boolean {
 /** Returns the index of the paragraph in which the sentence of `lastLine` goes on, or -1. */
 function findContinuation(
   lastLine: Line,
+  isOnlyLine: boolean,
   following: readonly Paragraph[],
 ): number {
   const candidates = following
@@ -110,6 +111,8 @@ function findContinuation(
   )
     return following.indexOf(nextBody);
   const [next] = candidates;
+  // A single line with other text after it is a title, which needs no full stop.
+  if (isOnlyLine && next !== following[0]) return -1;
   return next && isPastBreak(lastLine, next) && isProseWidth(next[0])
     ? following.indexOf(next)
     : -1;
@@ -128,7 +131,9 @@ export function groupParagraphs(lines: readonly Line[]): Line[][] {
       lastLine &&
       wrappedLines.has(lastLine) &&
       !SENTENCE_END.test(lastLine.text);
-    const index = isOpen ? findContinuation(lastLine, remaining) : -1;
+    const index = isOpen
+      ? findContinuation(lastLine, paragraphs.at(-1)?.length === 1, remaining)
+      : -1;
     if (index < 0) paragraphs.push([]);
     paragraphs.at(-1)?.push(...remaining.splice(Math.max(0, index), 1).flat());
   }

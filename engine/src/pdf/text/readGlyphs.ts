@@ -14,6 +14,9 @@ const WRAP_HYPHEN = "\ufffe";
 const WHITE_SPACE = /\s/;
 const ALEF = /[\u0622\u0623\u0625\u0627]/;
 const LAM = "\u0644";
+const LIGATURE_END = /[a-z]/;
+/** In font sizes. */
+const MAX_KERNING = 0.08;
 
 /** A character that is not white space, in displayed points. */
 export interface Glyph {
@@ -93,6 +96,21 @@ function restoreLamAlefOrder(glyphs: readonly Glyph[]): void {
   });
 }
 
+/** InDesign draws a space under a ligature, which would read "Offi ce". A ligature's letters share one box. */
+function dropSpacesUnderLigatures(glyphs: readonly Glyph[]): void {
+  glyphs.forEach((glyph, index) => {
+    const previous = glyph.followsSpace ? glyphs[index - 1] : undefined;
+    if (!previous || previous.rect.x !== glyphs[index - 2]?.rect.x) return;
+    const { x, y, w } = previous.rect;
+    const distance = Math.hypot(glyph.rect.x - x - w, glyph.rect.y - y);
+    if (
+      LIGATURE_END.test(previous.text) &&
+      distance <= MAX_KERNING * glyph.fontSize
+    )
+      glyph.followsSpace = false;
+  });
+}
+
 export function readGlyphs(textPage: TextPage, toDisplay: Matrix): Glyph[] {
   if (textPage.characterCount === 0) return [];
   const records = readRecords(textPage);
@@ -119,5 +137,6 @@ export function readGlyphs(textPage: TextPage, toDisplay: Matrix): Glyph[] {
     followsSpace = isSpace;
   });
   restoreLamAlefOrder(glyphs);
+  dropSpacesUnderLigatures(glyphs);
   return glyphs;
 }
