@@ -1,10 +1,11 @@
 import { unzipSync } from "fflate";
 import { rgb } from "pdf-lib";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
-import { isRed } from "../support/createPictures";
+import { createMarkedPicture, isRed } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
 import {
   createArticle,
+  createLinesPdf,
   findElements,
   LETTER,
   PARAGRAPH,
@@ -103,6 +104,70 @@ test("two addresses stay side by side in Word", async ({ runTool }) => {
   ).toEqual([
     ["Ana Ruiz", "Mill Lane", "Cork"],
     ["Port Office", "Quay Street", "Galway"],
+  ]);
+});
+
+test("a rule under a word is an underline, and one across the page is not", async ({
+  runTool,
+}) => {
+  const pdf = createLinesPdf(["Never moor here.", "Fees apply."], (page) => {
+    page.drawRectangle({ x: 72, y: 648, width: 29, height: 0.5 });
+    page.drawRectangle({ x: 72, y: 598, width: 460, height: 0.5 });
+  });
+
+  const { body } = await convertToWord(runTool, pdf);
+
+  const underlinedRuns = findElements(body, "w:r").filter((run) =>
+    run.includes("<w:u "),
+  );
+  expect(underlinedRuns.map(stripTags)).toEqual(["Never"]);
+});
+
+test("two columns under a title become a two-column section", async ({
+  runTool,
+}) => {
+  const pdf = createPdf((document, font) => {
+    const page = document.addPage(LETTER);
+    page.drawText("Harbour dues", { x: 230, y: 700, size: 24, font });
+    for (const x of [72, 320])
+      page.drawText(`${PARAGRAPH} `.repeat(6), {
+        x,
+        y: 650,
+        size: 11,
+        lineHeight: 13,
+        maxWidth: 220,
+        font,
+      });
+  });
+
+  const { body } = await convertToWord(runTool, pdf);
+
+  expect(body.match(/(?<=<w:cols [^>]*w:num=")\d/g)).toEqual(["1", "2"]);
+});
+
+test("text wraps around a picture that stands beside it", async ({
+  runTool,
+}) => {
+  const pdf = createPdf(async (document, font) => {
+    const page = document.addPage(LETTER);
+    page.drawText(`${PARAGRAPH} `.repeat(9), {
+      x: 72,
+      y: 650,
+      size: 11,
+      lineHeight: 13,
+      maxWidth: 320,
+      font,
+    });
+    const picture = await document.embedPng(
+      new Uint8Array(createMarkedPicture("png").bytes),
+    );
+    page.drawImage(picture, { x: 420, y: 560, width: 120, height: 80 });
+  });
+
+  const { body } = await convertToWord(runTool, pdf);
+
+  expect(findElements(body, "wp:anchor")).toEqual([
+    expect.stringContaining("<wp:wrapSquare"),
   ]);
 });
 

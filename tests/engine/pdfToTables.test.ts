@@ -87,6 +87,21 @@ test("a table on a rotated page is read upright", async ({ runTool }) => {
   expect(await convertToRows(runTool, pdf)).toEqual([HEADER, FUEL]);
 });
 
+test("a footnote mark does not become a digit of an amount", async ({
+  runTool,
+}) => {
+  const pdf = createPdf((document, font) => {
+    const page = document.addPage(LETTER);
+    drawTable(page, font, [
+      ["Berth", "Fee"],
+      ["North", "250"],
+    ]);
+    page.drawText("1", { x: 223, y: 670, size: 6, font });
+  });
+
+  expect((await convertToRows(runTool, pdf))[1][1]).toMatch(/^250 ?¹$/);
+});
+
 test("CSV neutralizes formulas and leaves signed numbers alone", async ({
   runTool,
 }) => {

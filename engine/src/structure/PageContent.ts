@@ -7,6 +7,7 @@ export interface SpanStyle {
   color: string;
   isBold: boolean;
   isItalic: boolean;
+  isUnderlined: boolean;
   isMonospace: boolean;
   script: "superscript" | "subscript" | null;
   /** An http, https, mailto or tel address. */

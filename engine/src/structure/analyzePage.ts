@@ -4,6 +4,7 @@ import { isSameRow } from "../speech/PageLines";
 import type { Picture, Table } from "./DocumentModel";
 import { findPictures } from "./findPictures";
 import { getHorizontalGap } from "./intervals";
+import { markUnderlines } from "./markUnderlines";
 import type { PageContent } from "./PageContent";
 import {
   isMarkerOf,
@@ -47,10 +48,12 @@ export function analyzePage(content: PageContent): PageLayout {
   };
   const { tables, phrases: untabulated } = findTables(splitPhrases(page), page);
   const { pictures, phrases } = findPictures(content, untabulated, tables);
+  const lines = groupConsecutive(phrases, continuesLine).map(mergePhrases);
+  for (const line of lines) markUnderlines(line, page.rulings);
   return {
     pageIndex: page.pageIndex,
     size: page.size,
-    phrases: groupConsecutive(phrases, continuesLine).map(mergePhrases),
+    phrases: lines,
     tables,
     pictures,
     wordSizes: page.lines.flatMap(({ words }) =>

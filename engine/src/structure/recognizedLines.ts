@@ -30,6 +30,7 @@ function createPlainStyle(fontSize: number): SpanStyle {
     color: BLACK,
     isBold: false,
     isItalic: false,
+    isUnderlined: false,
     isMonospace: false,
     script: null,
     url: null,

@@ -15,7 +15,7 @@ function toPlainText({ text, style }: Span): string {
 
 /** Raised digits stay raised, so that a footnote mark does not become part of a number. */
 export function getText(spans: readonly Span[]): string {
-  return spans.map(({ text }) => text).join("");
+  return spans.map(toPlainText).join("");
 }
 
 export function getCellText(cell: Cell | null): string {
@@ -64,7 +64,7 @@ export function appendSpan(
   const last = spans.at(-1);
   if (!last) spans.push({ text, style });
   else if (isSameStyle(last.style, style)) last.text += separator + text;
-  else if (last.style.url || last.style.script)
+  else if (last.style.url || last.style.script || last.style.isUnderlined)
     spans.push({ text: separator + text, style });
   else {
     last.text += separator;

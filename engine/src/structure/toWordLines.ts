@@ -43,6 +43,7 @@ function toSpanStyle(
     color: run.color,
     isBold: run.isBold,
     isItalic: run.isItalic,
+    isUnderlined: false,
     isMonospace: run.isMonospace,
     script: isScript ? script : null,
     url: null,

@@ -35,6 +35,7 @@ export function describeStyle(style: SpanStyle): Attributes {
     color: style.color,
     bold: style.isBold || undefined,
     italic: style.isItalic || undefined,
+    underline: style.isUnderlined || undefined,
     script: style.script ?? undefined,
     url: style.url ?? undefined,
   };

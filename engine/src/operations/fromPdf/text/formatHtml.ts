@@ -57,6 +57,7 @@ function formatSpan({ text, style }: Span): string {
   if (style.isItalic) html = formatElement("em", {}, html);
   if (style.isBold) html = formatElement("strong", {}, html);
   if (style.url) return formatElement("a", { href: style.url }, html);
+  if (style.isUnderlined) html = formatElement("u", {}, html);
   return color === BLACK
     ? html
     : formatElement("span", { style: formatStyle({ color }) }, html);

@@ -19,6 +19,7 @@ import { createPageBody } from "./createPageBody";
 import { ListNumbering } from "./ListNumbering";
 import { planSections, type PlannedPage, type Section } from "./planSections";
 import { createRunningParagraphs } from "./runningText";
+import { COLUMN_GAP } from "./textColumns";
 import { toHalfPoints, toTwips } from "../units";
 
 /** Word's limit of 22 inches, in points. */
@@ -29,6 +30,7 @@ function getSectionProperties({
   textArea,
   startsNewPage,
   runningText,
+  columnCount,
 }: PlannedPage): ISectionOptions["properties"] {
   const { width, height } = size;
   const scale = Math.min(1, MAX_PAGE_SIDE / Math.max(width, height));
@@ -44,6 +46,7 @@ function getSectionProperties({
   ];
   return {
     type: startsNewPage ? SectionType.NEXT_PAGE : SectionType.CONTINUOUS,
+    column: { count: columnCount, space: toTwips(COLUMN_GAP) },
     page: {
       // The library swaps the two sides of a landscape page.
       size: {
@@ -99,6 +102,8 @@ function createStyles(pages: readonly ModelPage[]): IStylesOptions {
   return {
     default: {
       document: { run: { font: fontFamily, size: toHalfPoints(fontSize) } },
+      // The library's own style for this level is italic.
+      heading4: { run: { italics: false } },
     },
   };
 }

@@ -6,8 +6,10 @@ import { getBodyBlocks, type Block } from "../../../structure/DocumentModel";
 import { getLength, toIntervals } from "../../../structure/intervals";
 import { toTwips } from "../units";
 import { createBlock, createSpacer, type Container } from "./createBlock";
-import { createBackdrop } from "./createPicture";
+import { createBackdrop, createWrappedPicture } from "./createPicture";
 import { getFixedLayout } from "./createTable";
+import { findPictureAnchors } from "./findPictureAnchors";
+import { getColumnWidth } from "./textColumns";
 import type { ListNumbering } from "./ListNumbering";
 import type { PlannedPage } from "./planSections";
 
@@ -37,13 +39,31 @@ function createStack(
   above: Rect | undefined,
   container: Container,
 ): (Paragraph | Table)[] {
-  return blocks.flatMap((block, index) =>
-    createBlock(
-      block,
-      measureGap(blocks[index - 1]?.rect ?? above, block.rect, container.page),
-      container,
-    ),
+  const anchors = [...findPictureAnchors(blocks, container.page.frame)];
+  const inlineBlocks = blocks.filter((block) =>
+    anchors.every(([picture]) => picture !== block),
   );
+  return inlineBlocks.flatMap((block, index) => {
+    const gap = measureGap(
+      inlineBlocks[index - 1]?.rect ?? above,
+      block.rect,
+      container.page,
+    );
+    const children = anchors
+      .filter(([, anchor]) => anchor === block)
+      .flatMap(([picture]) =>
+        createWrappedPicture(picture, {
+          x: picture.rect.x - container.start,
+          y: picture.rect.y - block.rect.y + gap,
+        }),
+      );
+    return [
+      ...(children.length > 0
+        ? [createSpacer(0, { children, keepNext: true })]
+        : []),
+      ...createBlock(block, gap, container),
+    ];
+  });
 }
 
 /** Keeps blocks side by side, as two addresses are, in a table without borders. */
@@ -85,6 +105,7 @@ function createBand(
   const [columns, bounds] = [splitColumns(band), getBounds(band)];
   const isSideBySide =
     columns.length > 1 &&
+    container.page.columnCount === 1 &&
     bounds.h <= MAX_BAND_HEIGHT_SHARE * container.page.size.height &&
     band.every(({ kind }) => kind !== "table");
   return isSideBySide
@@ -108,12 +129,12 @@ export function createPageBody(
   hasPageBreak: boolean,
   numbering: ListNumbering,
 ): (Paragraph | Table)[] {
-  const { frame, textArea, backdrop } = page;
+  const { frame, textArea, backdrop, columnCount } = page;
   const container = {
     page,
     numbering,
     start: frame.start,
-    end: frame.start + textArea.w,
+    end: frame.start + getColumnWidth(textArea.w, columnCount),
   };
   const blocks = getBodyBlocks(page).filter(
     (block) => block !== backdrop && block.kind !== "aside",

@@ -16,6 +16,7 @@ export function getRunProperties(style: SpanStyle): IRunOptions {
     color: style.color,
     bold: style.isBold || undefined,
     italics: style.isItalic || undefined,
+    underline: style.isUnderlined ? {} : undefined,
     superScript: style.script === "superscript",
     subScript: style.script === "subscript",
   };

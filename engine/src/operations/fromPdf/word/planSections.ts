@@ -15,6 +15,7 @@ import {
   readRunningText,
   type RunningText,
 } from "./runningText";
+import { splitByColumnCount, type PagePart } from "./textColumns";
 
 /** A page that ends above this share of its height was ended on purpose. */
 const MIN_FULL_PAGE_SHARE = 0.75;
@@ -25,7 +26,8 @@ const MIN_CHAPTER_TITLE_SIZE = 20;
 /** Room for substituted fonts, which run a little wider and taller. */
 const SLACK = { width: 2, height: 24 };
 
-export interface PlannedPage extends ModelPage {
+/** A page, or one part of a page whose column count changes. */
+export interface PlannedPage extends ModelPage, PagePart {
   startsNewPage: boolean;
   runningText: RunningText;
   /** The area within the margins. */
@@ -50,12 +52,15 @@ function measureTextArea(pages: [ModelPage, ...ModelPage[]]): Rect {
   const maxMargin = Math.min(VERTICAL_MARGINS.max, height / 6);
   const toMargin = (distance: number): number =>
     clamp(distance, Math.min(VERTICAL_MARGINS.min, maxMargin), maxMargin);
-  const left = -getMedian(pages.map(({ frame }) => -frame.start));
+  // A slide cannot flow on, so the fullest one must fit.
+  const chooseEdge = (edges: number[]): number =>
+    width > height && edges.length > 0 ? Math.max(...edges) : getMedian(edges);
+  const left = -chooseEdge(pages.map(({ frame }) => -frame.start));
   const right = Math.min(
     width,
-    getMedian(pages.map(({ frame }) => frame.end)) + SLACK.width,
+    chooseEdge(pages.map(({ frame }) => frame.end)) + SLACK.width,
   );
-  const top = toMargin(-getMedian(extents.map(({ start }) => -start)));
+  const top = toMargin(-chooseEdge(extents.map(({ start }) => -start)));
   const bottom = Math.min(
     top,
     toMargin(
@@ -103,7 +108,44 @@ function needsPageBreak(previous: ModelPage, page: ModelPage): boolean {
   );
 }
 
-/** Starts a section wherever the paper, the header or the footer changes. */
+function isSameSection(previous: PlannedPage, page: PlannedPage): boolean {
+  return (
+    previous.columnCount === page.columnCount &&
+    isSameRunningText(previous.runningText, page.runningText)
+  );
+}
+
+/** Word balances the columns where a section ends, which in the middle of a page breaks the reading order. */
+function interruptsColumns(
+  previous: PlannedPage | undefined,
+  page: PlannedPage,
+): boolean {
+  return (
+    page.columnCount > 1 &&
+    previous?.columnCount === page.columnCount &&
+    !page.startsNewPage &&
+    !isSameSection(previous, page)
+  );
+}
+
+/** Keeps one column if the header changes from page to page. That of a title page may differ. */
+function planColumns(pages: PlannedPage[]): PlannedPage[] {
+  const parts = pages.flatMap((page) =>
+    page.backdrop
+      ? page
+      : splitByColumnCount(page).map((part, index) => ({
+          ...page,
+          ...part,
+          startsNewPage: page.startsNewPage && index === 0,
+        })),
+  );
+  const interruptions = parts.filter((part, index) =>
+    interruptsColumns(parts[index - 1], part),
+  );
+  return interruptions.length > 1 ? pages : parts;
+}
+
+/** Starts a section wherever the paper, the column count, the header or the footer changes. */
 export function planSections(pages: readonly ModelPage[]): Section[] {
   return groupConsecutive(pages, (previous, page) =>
     isSameSize(previous.size, page.size),
@@ -116,12 +158,11 @@ export function planSections(pages: readonly ModelPage[]): Section[] {
         ...page,
         startsNewPage,
         textArea,
+        columnCount: 1,
         backdrop: findBackdrop(page),
         runningText: readRunningText(run, index),
       };
     });
-    return groupConsecutive(plannedPages, (previous, page) =>
-      isSameRunningText(previous.runningText, page.runningText),
-    );
+    return groupConsecutive(planColumns(plannedPages), isSameSection);
   });
 }
