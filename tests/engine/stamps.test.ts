@@ -1,5 +1,5 @@
 import { setEntries } from "../support/createLinkedPdf";
-import { createNumberedPdf } from "../support/createPdf";
+import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
 import {
   createPicture,
@@ -161,6 +161,24 @@ test("a tiled picture covers the page and is embedded once", async ({
     h: 792,
   });
   expect(bytes.toString("latin1").match(/\/Subtype \/Image/g)).toHaveLength(1);
+});
+
+test("a watermark is centred on pages of different sizes that share their resources", async ({
+  runTool,
+}) => {
+  const input = await createPdf((document) => {
+    const Resources = document.context.register(document.context.obj({}));
+    setEntries(document.addPage([400, 600]).node, { Resources });
+    setEntries(document.addPage([600, 400]).node, { Resources });
+  });
+
+  const { bytes } = await runTool("watermark", [input, logo], {
+    ...IMAGE_WATERMARK,
+    opacity: 1,
+  });
+
+  const { x, y, w, h } = await findRedRect(bytes);
+  expectWithinOnePoint({ x: x + w / 2, y: y + h / 2 }, { x: 200, y: 300 });
 });
 
 test("a watermark has the chosen opacity", async ({ runTool }) => {

@@ -105,10 +105,6 @@ export const watermarkLayout: PageLayout<WatermarkOptions> = {
     const opacity = PdfNumber.of(options.opacity);
     const opacityState = pdf.register(PdfDict.of({ ca: opacity, CA: opacity }));
     const name = `W${createUuid().slice(0, RESOURCE_ID_LENGTH)}`;
-    const stamp = {
-      artifactType: "Watermark",
-      operators: `/${name} gs /${name} Do\n`,
-    } as const;
     const stampWriter = new StampWriter(request);
     const formByPageSize = new Map<string, PdfRef>();
 
@@ -118,12 +114,19 @@ export const watermarkLayout: PageLayout<WatermarkOptions> = {
       const form =
         formByPageSize.get(key) ?? registerPageForm(request, mark, pageSize);
       formByPageSize.set(key, form);
+      // Pages of different sizes can share one Resources dictionary.
+      const formName = `${name}_${form.objectNumber}`;
       stampWriter.writeStamps(
         page,
-        [stamp],
+        [
+          {
+            artifactType: "Watermark",
+            operators: `/${name} gs /${formName} Do\n`,
+          },
+        ],
         [
           ["ExtGState", { [name]: opacityState }],
-          ["XObject", { [name]: form }],
+          ["XObject", { [formName]: form }],
         ],
       );
     }
