@@ -72,7 +72,7 @@ async function validateOutput(outputPath: string): Promise<void> {
     String(SWEEP_OPTIONS.protect?.newPassword),
     ...values.password,
   ]);
-  if (!pageCount) throw new Error(`${outputPath} does not open as a PDF`);
+  if (!pageCount) throw new Error("it does not open as a PDF");
 }
 
 async function runTool(
@@ -83,7 +83,7 @@ async function runTool(
   const job = {
     toolId: tool.id,
     inputPaths: Array<string>(tool.minInputs).fill(filePath),
-    options: SWEEP_OPTIONS[tool.id],
+    options: { ...SWEEP_OPTIONS[tool.id], allowSignatureInvalidation: true },
     password,
     outputDirectory: path.join(
       values["output-directory"] ?? temporaryDirectory,
@@ -94,7 +94,11 @@ async function runTool(
   const { outputPaths } = await runToolOnPaths(app, job, {
     signal: AbortSignal.timeout(JOB_TIMEOUT_MS),
   });
-  for (const outputPath of outputPaths) await validateOutput(outputPath);
+  for (const outputPath of outputPaths)
+    await validateOutput(outputPath).catch((error: unknown) => {
+      // Without its ToolError code, this counts as a fault and not as a refusal.
+      throw new Error(`${outputPath} is invalid: ${String(error)}`);
+    });
   countOutcome("succeeded");
 }
 
