@@ -1,4 +1,5 @@
 import { createNumberedPdf } from "../support/createPdf";
+import { createRc4Pdf } from "../support/createRc4Pdf";
 import { encryptPdf } from "../support/encryptPdf";
 import { expect, test } from "../support/engineTest";
 import { readPageTexts } from "../support/readPdf";
@@ -66,6 +67,27 @@ test("unlock removes the password", async ({ runTool }) => {
   );
 
   expect(bytes.toString("latin1")).not.toContain("/Encrypt");
+  expect(await readPageTexts(bytes)).toEqual(["A1"]);
+});
+
+test("unlock removes a non-ASCII RC4 password", async ({ runTool }) => {
+  const password = "contraseña";
+  const input = await createRc4Pdf(["A1"], Buffer.from(password, "latin1"));
+
+  const { bytes } = await runTool("unlock", [input], CONFIRMED, { password });
+
+  expect(await readPageTexts(bytes)).toEqual(["A1"]);
+});
+
+test("a password opens its file when its accent is typed as a combining mark", async ({
+  runTool,
+}) => {
+  const input = await encryptPdf(await createNumberedPdf("A", 1), "contraseña");
+
+  const { bytes } = await runTool("unlock", [input], CONFIRMED, {
+    password: "contrasen\u0303a",
+  });
+
   expect(await readPageTexts(bytes)).toEqual(["A1"]);
 });
 

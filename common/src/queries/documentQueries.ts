@@ -9,7 +9,7 @@ export interface PreviewImage extends Size {
 
 export type PdfSummary = Pick<
   InputFile,
-  "pageCount" | "encrypted" | "hasOutline" | "hasDigitalSignature"
+  "pageCount" | "encrypted" | "password" | "hasOutline" | "hasDigitalSignature"
 >;
 
 export interface RenderPageParams {

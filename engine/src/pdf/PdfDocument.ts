@@ -65,6 +65,10 @@ export class PdfDocument {
     return this.runtime.fn.FPDF_GetPageCount(this.pointer);
   }
 
+  get securityRevision(): number {
+    return this.runtime.fn.FPDF_GetSecurityHandlerRevision(this.pointer);
+  }
+
   /** Returns points per PDF unit. PDFium's own sizes and coordinates ignore it. */
   getUserUnit(pageIndex: number): number {
     const [userUnit = 1] = readFloats(this.runtime, 1, (output) =>

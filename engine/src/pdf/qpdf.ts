@@ -25,7 +25,7 @@ const getWasmUrl = memoizeAsync(async () => {
  */
 export async function runQpdf(
   bytes: Uint8Array,
-  password: string | null,
+  password: Uint8Array,
   commandArguments: readonly string[],
 ): Promise<Uint8Array> {
   const wasmUrl = await getWasmUrl();
@@ -34,7 +34,8 @@ export async function runQpdf(
   fileSystem.writeFile(INPUT_PATH, bytes);
   const exitCode = qpdf.callMain([
     INPUT_PATH,
-    `--password=${password ?? ""}`,
+    "--password-mode=hex-bytes",
+    `--password=${Array.from(password, (byte) => byte.toString(16).padStart(2, "0")).join("")}`,
     "--no-warn",
     "--warning-exit-0",
     ...commandArguments,

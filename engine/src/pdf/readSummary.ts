@@ -23,7 +23,9 @@ function hasDigitalSignature(document: PdfDocument): boolean {
   return signedStates.includes(true);
 }
 
-export function readSummary(document: PdfDocument): PdfSummary {
+export function readSummary(
+  document: PdfDocument,
+): Omit<PdfSummary, "password"> {
   const { runtime, pointer, pageCount } = document;
   if (pageCount === 0) throw new ToolError("CORRUPT_FILE", "pageCount is 0");
   if (pageCount > MAX_PAGE_COUNT) {

@@ -10,11 +10,11 @@ import {
 import { getDisplayDocument } from "../pdf/getDisplayDocument";
 import { getOpenDocument, type PdfDocument } from "../pdf/PdfDocument";
 import { renderPage } from "../pdf/rasterizePage";
-import { readSummary } from "../pdf/readSummary";
 import { bindQuery, type WorkerFunctions } from "../worker/bindings";
 import { callRasterModule } from "../worker/remoteClients";
 import type { TaskContext } from "../worker/TaskContext";
 import { detectMimeType } from "./detectMimeType";
+import { getPdfSummary } from "./getPdfSummary";
 
 export async function writePagePreview(
   document: PdfDocument,
@@ -33,9 +33,7 @@ export async function writePagePreview(
 export const documentQueries: WorkerFunctions = {
   ...bindQuery(detectMimeTypeQuery, detectMimeType),
 
-  ...bindQuery(getPdfSummaryQuery, async (file, _params, context) =>
-    readSummary(await getOpenDocument(file, context)),
-  ),
+  ...bindQuery(getPdfSummaryQuery, getPdfSummary),
 
   ...bindQuery(getPageSizesQuery, async (file, _params, context) => {
     const document = await getOpenDocument(file, context);

@@ -15,6 +15,7 @@ import { captureIssue } from "../validateOptions";
 const optionsSchema = z.object({
   editOps: z.array(editOpSchema).min(1),
   locksForm: z.boolean().default(false),
+  allowSignatureInvalidation: z.boolean().default(false),
 });
 
 export type EditorOptions = z.infer<typeof optionsSchema>;

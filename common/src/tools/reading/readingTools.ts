@@ -29,7 +29,6 @@ export const ocrTool = defineTool<OcrOptions>({
     { name: "pageRanges", kind: "pageRanges" },
   ],
   findIssues: findPageSelectionIssues,
-  invalidatesSignature: () => false,
 });
 
 export const readingTools = [

@@ -5,6 +5,7 @@ import {
 } from "@sheaf/common/tools/editor/editorTools";
 import type { RemovalReport } from "@sheaf/common/tools/removalReport";
 import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
+import { assertIsAppendable } from "../../pdf/objects/savePdfObjects";
 import { getOpenDocument } from "../../pdf/PdfDocument";
 import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
 import {
@@ -85,6 +86,8 @@ async function saveEdits(
     await getFileBytes(input, context),
   );
   document.requiresRewrite = options.editOps.some(removesPageContent);
+  if (document.keepsSignature && !options.allowSignatureInvalidation)
+    assertIsAppendable(await document.getObjects());
   await applyObjectEdits(document, options);
   for (const stage of planStages(resolveDrawnOps(options.editOps, source))) {
     const removals = spareGrazedLetters(source, stage.removals);

@@ -8,6 +8,7 @@ import { PdfDocument } from "../PdfDocument";
 import { saveDocument, type SaveOptions } from "../saveDocument";
 import { resolveObject } from "./readObjects";
 
+const HEADER = "%PDF";
 const MAX_TRAILER_BYTES = 65_536;
 const LAST_XREF_OFFSET = /startxref\s+(\d+)(?![^]*startxref)/;
 
@@ -30,6 +31,8 @@ export function getPdfSource(pdf: PDF): PdfSource {
 }
 
 function findLastXrefOffset(bytes: Uint8Array): number | null {
+  // Readers disagree on whether offsets count the bytes before the header.
+  if (strFromU8(bytes.subarray(0, HEADER.length), true) !== HEADER) return null;
   const trailerText = strFromU8(bytes.subarray(-MAX_TRAILER_BYTES), true);
   return Number(LAST_XREF_OFFSET.exec(trailerText)?.[1]) || null;
 }
