@@ -1,6 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { renderPageQuery } from "@sheaf/common/queries/documentQueries";
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import { MAX_PAGE_COUNT } from "@sheaf/common/limits";
+import { setEntries } from "../support/createLinkedPdf";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
 import { openPdf, readPageTexts } from "../support/readPdf";
@@ -29,31 +31,42 @@ function interceptSecondCall({ files }, methodName, injectFault) {
   };
 }
 
-for (const [stage, methodName] of [
-  ["being written", "appendBase64"],
-  ["being moved into place", "moveFile"],
-]) {
-  test(`Cancel while outputs are ${stage} leaves no file`, async ({
-    app,
-    runTool,
-  }) => {
+const fillDisk = () => {
+  throw new ToolError("STORAGE_FULL", "freeBytes is 0");
+};
+
+/** Each arranges for `injectFault` to run at one stage, and returns the Job's controls. */
+const FAULT_INJECTORS = {
+  "pages are being processed": (_app, injectFault) => {
+    let callCount = 0;
+    return { onProgress: () => ++callCount === 1 && injectFault() };
+  },
+  "outputs are being written": (app, injectFault) =>
+    interceptSecondCall(app, "appendBase64", injectFault),
+  "outputs are being moved into place": (app, injectFault) =>
+    interceptSecondCall(app, "moveFile", injectFault),
+};
+const [PROCESSING, WRITING, MOVING] = Object.entries(FAULT_INJECTORS);
+
+for (const [stage, arrangeFault] of [PROCESSING, WRITING, MOVING]) {
+  test(`Cancel while ${stage} leaves no file`, async ({ app, runTool }) => {
     const abortController = new AbortController();
-    interceptSecondCall(app, methodName, () => abortController.abort());
+    const controls = arrangeFault(app, () => abortController.abort());
 
     await expect(
-      splitEveryPage(runTool, { signal: abortController.signal }),
+      splitEveryPage(runTool, { ...controls, signal: abortController.signal }),
     ).rejects.toMatchObject({ code: "CANCELLED" });
 
     expect(await getStoredByteCount(app)).toBe(0);
   });
+}
 
-  test(`a disk that fills while outputs are ${stage} leaves no file`, async ({
+for (const [stage, arrangeFault] of [WRITING, MOVING]) {
+  test(`a disk that fills while ${stage} leaves no file`, async ({
     app,
     runTool,
   }) => {
-    interceptSecondCall(app, methodName, () => {
-      throw new ToolError("STORAGE_FULL", "freeBytes is 0");
-    });
+    arrangeFault(app, fillDisk);
 
     await expect(splitEveryPage(runTool)).rejects.toMatchObject({
       code: "STORAGE_FULL",
@@ -63,19 +76,45 @@ for (const [stage, methodName] of [
   });
 }
 
-test("a killed web view fails its Job, leaves no file, and Retry succeeds", async ({
+test("a disk that fills while inputs are being copied leaves no file", async ({
   app,
   runTool,
 }) => {
-  interceptSecondCall(app, "appendBase64", () =>
-    app.engine.connection.reportFailure(),
-  );
+  interceptSecondCall(app, "copyFile", fillDisk);
 
-  await expect(splitEveryPage(runTool)).rejects.toMatchObject({
-    code: "ENGINE_CRASHED",
+  await expect(runTool("merge", [bytes, bytes])).rejects.toMatchObject({
+    code: "STORAGE_FULL",
   });
 
   expect(await getStoredByteCount(app)).toBe(0);
+});
+
+for (const [stage, arrangeFault] of [PROCESSING, WRITING]) {
+  test(`a web view killed while ${stage} leaves no file, and Retry succeeds`, async ({
+    app,
+    runTool,
+  }) => {
+    const controls = arrangeFault(app, () =>
+      app.engine.connection.reportFailure(),
+    );
+
+    await expect(splitEveryPage(runTool, controls)).rejects.toMatchObject({
+      code: "ENGINE_CRASHED",
+    });
+
+    expect(await getStoredByteCount(app)).toBe(0);
+    expect((await splitEveryPage(runTool)).outputs).toHaveLength(6);
+  });
+}
+
+test("a web view killed while outputs are being moved into place loses none", async ({
+  app,
+  runTool,
+}) => {
+  interceptSecondCall(app, "moveFile", () =>
+    app.engine.connection.reportFailure(),
+  );
+
   expect((await splitEveryPage(runTool)).outputs).toHaveLength(6);
 });
 
@@ -140,3 +179,16 @@ for (const [description, content, code] of [
     ).rejects.toMatchObject({ code });
   });
 }
+
+test("a PDF past the page limit is refused from its count alone", async ({
+  runTool,
+}) => {
+  const input = await createPdf((document) => {
+    document.addPage();
+    setEntries(document.catalog.Pages(), { Count: MAX_PAGE_COUNT + 1 });
+  });
+
+  await expect(runTool("compress", [input])).rejects.toMatchObject({
+    code: "TOO_MANY_PAGES",
+  });
+});

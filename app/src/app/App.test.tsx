@@ -40,3 +40,19 @@ test("a denied permission is explained, with a link to the system settings", asy
 
   expect(openSystemSettings).toHaveBeenCalled();
 });
+
+test("a start deletes the temporary files of a Job that was killed", async () => {
+  const files = createMemoryFileStorage();
+  for (const uri of [
+    "cache/inputs/a",
+    "cache/previews/a/1.jpg",
+    "cache/jobs/b/1.pdf",
+    "documents/outputs/b/2.pdf",
+  ])
+    files.contents.set(uri, "bytes");
+
+  renderApp({ files });
+
+  await screen.findByText("Merge");
+  expect([...files.contents.keys()]).toEqual([]);
+});

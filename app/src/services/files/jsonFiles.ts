@@ -10,19 +10,37 @@ export async function writeJsonFile(
   uri: string,
   value: unknown,
 ): Promise<void> {
-  await files.writeText(getStagingUri(uri), JSON.stringify(value));
-  await files.moveFile(getStagingUri(uri), uri);
+  const stagingUri = getStagingUri(uri);
+  try {
+    await files.writeText(stagingUri, JSON.stringify(value));
+  } catch (error) {
+    await files.deleteEntry(stagingUri);
+    throw error;
+  }
+  await files.moveFile(stagingUri, uri);
 }
 
-/** Resolves with undefined if the file was never written. */
+/** Resolves with undefined if no write was ever completed. */
 export async function readJsonFile(
   files: FileStorage,
   uri: string,
 ): Promise<unknown> {
+  if ((await files.getSize(uri)) !== null)
+    return JSON.parse(await files.readText(uri));
   // moveFile deletes its target first, so a kill can leave only the staged file.
-  for (const candidateUri of [uri, getStagingUri(uri)]) {
-    if ((await files.getSize(candidateUri)) !== null)
-      return JSON.parse(await files.readText(candidateUri));
+  if ((await files.getSize(getStagingUri(uri))) === null) return undefined;
+  const stagedText = await files.readText(getStagingUri(uri));
+  try {
+    return JSON.parse(stagedText);
+  } catch {
+    return undefined;
   }
-  return undefined;
+}
+
+export async function deleteJsonFile(
+  files: FileStorage,
+  uri: string,
+): Promise<void> {
+  await files.deleteEntry(getStagingUri(uri));
+  await files.deleteEntry(uri);
 }

@@ -3,7 +3,11 @@ import { editorTools } from "@sheaf/common/tools/editor/editorTools";
 import * as z from "zod";
 import { getDocumentUri } from "../../../services/files/directories";
 import type { FileStorage } from "../../../services/files/FileStorage";
-import { readJsonFile, writeJsonFile } from "../../../services/files/jsonFiles";
+import {
+  deleteJsonFile,
+  readJsonFile,
+  writeJsonFile,
+} from "../../../services/files/jsonFiles";
 
 const FORMAT_VERSION = 1;
 const DRAFTS_PATH = "drafts";
@@ -51,7 +55,7 @@ export function deleteDraftRecord(
   files: FileStorage,
   id: string,
 ): Promise<void> {
-  return files.deleteEntry(getDraftUri(files, id, RECORD_NAME));
+  return deleteJsonFile(files, getDraftUri(files, id, RECORD_NAME));
 }
 
 async function readDraftRecord(

@@ -130,8 +130,9 @@ test("an entry that cannot be stored leaves no file", async () => {
   expect(files.contents.size).toBe(0);
 });
 
-test("Clear cache deletes thumbnails and keeps results", async () => {
+test("Clear cache deletes thumbnails, and keeps results and drafts", async () => {
   await addEntry(1);
+  await files.writeText("documents/drafts/b/draft.json", "{}");
   await files.writeText("cache/thumbnails/job-1/a.jpg", "JFIF");
 
   await clearCache(files);
@@ -139,6 +140,7 @@ test("Clear cache deletes thumbnails and keeps results", async () => {
   expect([...files.contents.keys()]).toEqual([
     "documents/outputs/job-1/a.pdf",
     "documents/outputs/job-1/manifest.json",
+    "documents/drafts/b/draft.json",
   ]);
 });
 
