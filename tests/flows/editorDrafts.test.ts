@@ -3,26 +3,9 @@ import { createPicture, findRedRect } from "../support/editOps";
 import { test } from "../support/EditorDriver";
 import { expect } from "../support/flowTest";
 import { readPageTexts } from "../support/readPdf";
+import { readStoredDrafts } from "../support/readStoredDrafts";
 
 const { rule, blank } = FLAT_FORM;
-
-function readStoredDrafts(page) {
-  return page.evaluate(async () => {
-    const waitForResult = (request) =>
-      new Promise(
-        (resolve) => (request.onsuccess = () => resolve(request.result)),
-      );
-    const database = await waitForResult(indexedDB.open("keyval-store"));
-    const store = database.transaction("keyval").objectStore("keyval");
-    const keys = (await waitForResult(store.getAllKeys())).filter((key) =>
-      key.endsWith("draft.json"),
-    );
-    const buffers = await Promise.all(
-      keys.map((key) => waitForResult(store.get(key))),
-    );
-    return buffers.map((buffer) => new TextDecoder().decode(buffer)).join();
-  });
-}
 
 test("a picture and half-typed text survive the app being killed", async ({
   editor,

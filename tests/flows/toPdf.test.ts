@@ -5,6 +5,7 @@ import {
 import { expect, test } from "../support/flowTest";
 import { getPixel } from "../support/pixels";
 import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
+import { readStoredDrafts } from "../support/readStoredDrafts";
 
 async function scanFirstPage(phone) {
   await phone.openTool("Scan to PDF");
@@ -49,6 +50,20 @@ test("Undo restores a deleted page", async ({ phone }) => {
   await scanFirstPage(phone);
   await phone.tapControl("Delete");
   await phone.tapControl("Undo");
+  await phone.tapControl("Save PDF");
+
+  expect(await readPages((await phone.saveResult()).bytes)).toHaveLength(1);
+});
+
+test("a scanned page survives the app being killed", async ({
+  phone,
+  page,
+}) => {
+  await scanFirstPage(phone);
+  await expect.poll(() => readStoredDrafts(page)).toContain("photos");
+
+  await phone.restartApp();
+  await phone.openTool("Scan to PDF");
   await phone.tapControl("Save PDF");
 
   expect(await readPages((await phone.saveResult()).bytes)).toHaveLength(1);

@@ -10,6 +10,7 @@ import { loadHistory } from "../features/files/services/historyStore";
 import { useSettingsStore } from "../features/settings/services/settingsStore";
 import { useSignatureStore } from "../features/signatures/services/signatureStore";
 import { useShortcutsStore } from "../features/tools/services/shortcutsStore";
+import { ScanDraft } from "../features/toPdf/scan/ScanDraft";
 import { useReadingPositionsStore } from "../features/viewer/services/readingPositionsStore";
 import { deleteTemporaryFiles } from "../services/files/directories";
 import { startTranslations } from "./translations";
@@ -32,6 +33,7 @@ export async function loadApp({ files }: AppServices): Promise<void> {
     useReadingPositionsStore.persist.rehydrate(),
     loadHistory(files),
     loadDrafts(files),
+    new ScanDraft(files).deleteUnusedPhotos(),
     deleteTemporaryFiles(files),
   ]);
   await startTranslations();

@@ -11,6 +11,7 @@ interface DiscardGuardProps {
   title: string;
   message: string;
   confirmLabel: string;
+  onDiscard?(): void;
 }
 
 /** Asks before the user leaves a screen whose work exists nowhere else. */
@@ -19,6 +20,7 @@ export function DiscardGuard({
   title,
   message,
   confirmLabel,
+  onDiscard,
 }: DiscardGuardProps): ReactElement | null {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -31,7 +33,10 @@ export function DiscardGuard({
       confirmButton={{
         variant: "destructive",
         label: confirmLabel,
-        onPress: () => navigation.dispatch(blockedAction),
+        onPress() {
+          onDiscard?.();
+          navigation.dispatch(blockedAction);
+        },
       }}
       onClose={() => setBlockedAction(undefined)}
     />

@@ -34,6 +34,7 @@ export const toPdf = {
     nextPage: "Next page",
     corners: "Corners",
     rotate: "Rotate",
+    restored: "Your unsaved scan is back",
     pageDeleted: "Page deleted",
     adjustCorners: "Adjust corners",
     cornersHint: "Drag each dot to a corner of the paper.",

@@ -35,6 +35,7 @@ export const toPdf = {
     nextPage: "Página siguiente",
     corners: "Esquinas",
     rotate: "Girar",
+    restored: "Recuperamos tu escaneo sin guardar",
     pageDeleted: "Página eliminada",
     adjustCorners: "Ajustar esquinas",
     cornersHint: "Arrastra cada punto a una esquina del papel.",

@@ -36,7 +36,10 @@ export function ScanReview(props: ScanProps): ReactElement {
       inputs,
       attachments: [],
       options,
-      onSuccess: () => setSavedSnapshot(snapshot),
+      onSuccess() {
+        setSavedSnapshot(snapshot);
+        pages.dropDraft();
+      },
     });
 
   const header = (
@@ -104,6 +107,7 @@ export function ScanReview(props: ScanProps): ReactElement {
         title={t("toPdf.scan.discardTitle")}
         message={t("toPdf.scan.discardMessage")}
         confirmLabel={t("toPdf.scan.discard")}
+        onDiscard={pages.dropDraft}
       />
     </>
   );

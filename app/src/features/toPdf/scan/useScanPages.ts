@@ -1,6 +1,6 @@
 import type { InputFile } from "@sheaf/common/model/files";
 import type { ScanPage } from "@sheaf/common/toPdf/ScanPage";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../../app/ServicesContext";
 import {
@@ -8,6 +8,8 @@ import {
   showSnackbar,
 } from "../../../common/snackbar/snackbarStore";
 import type { InputSelection } from "../../intake/hooks/useInputList";
+import type { ScannedPhoto } from "./ScanDraft";
+import { useScanDraft } from "./useScanDraft";
 
 const UNEDITED_PAGE: ScanPage = { quarterTurns: 0 };
 
@@ -18,6 +20,8 @@ export interface ScanPages {
   updatePage(file: InputFile, changes: Partial<ScanPage>): void;
   /** Offers Undo. */
   deletePage(file: InputFile): void;
+  /** Call it once the pages are saved or discarded. */
+  dropDraft(): void;
 }
 
 /** Keeps each photo's corners and rotation by file, so that they follow it when pages are reordered. */
@@ -28,6 +32,25 @@ export function useScanPages({ inputs, list }: InputSelection): ScanPages {
     {},
   );
   const [currentIndex, setCurrentIndex] = useState(0);
+
+  const photos = useMemo(
+    () =>
+      inputs.map((file) => ({
+        file,
+        page: pagesByFileId[file.id] ?? UNEDITED_PAGE,
+      })),
+    [inputs, pagesByFileId],
+  );
+  const restorePhotos = useCallback(
+    (restored: ScannedPhoto[]) => {
+      setPagesByFileId(
+        Object.fromEntries(restored.map(({ file, page }) => [file.id, page])),
+      );
+      return list.addSources(restored.map(({ file }) => file));
+    },
+    [list],
+  );
+  const dropDraft = useScanDraft(photos, restorePhotos);
 
   // Each new photo is shown at once, so that the user can check it.
   useEffect(
@@ -76,5 +99,6 @@ export function useScanPages({ inputs, list }: InputSelection): ScanPages {
         [file.id]: { ...getPage(file), ...changes },
       }),
     deletePage,
+    dropDraft,
   };
 }
