@@ -2,6 +2,9 @@ import { scaleRect } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import type { ImageStyle, ViewStyle } from "react-native";
 
+/** In square pixels: about one phone screen. */
+const MAX_DASHED_AREA = 400 * 900;
+
 /** Lays a view out at `size` and stretches it over `target`. Unlike layout, a transform is not rounded to pixels. */
 export function getStretchStyle(size: Size, target: Rect): ImageStyle {
   const { width, height } = size;
@@ -27,4 +30,13 @@ export function getOverlayRectStyle(rect: Rect, scale: number): ViewStyle {
 
 export function getRectStyle({ x, y, w, h }: Rect): ViewStyle {
   return { position: "absolute", left: x, top: y, width: w, height: h };
+}
+
+/** iOS draws a dashed border into a bitmap of the view's size, so a view larger than the screen gets a solid one. */
+export function getDashedBorderStyle(
+  width: number,
+  height: number,
+): Pick<ViewStyle, "borderStyle"> {
+  "worklet";
+  return { borderStyle: width * height > MAX_DASHED_AREA ? "solid" : "dashed" };
 }

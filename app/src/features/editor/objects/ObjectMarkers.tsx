@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import type { PageOverlay } from "../../../common/pageCanvas/CanvasPage";
-import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import {
+  getDashedBorderStyle,
+  getOverlayRectStyle,
+} from "../../../common/pageCanvas/placementStyles";
 import { usePageObjects } from "../hooks/usePageObjects";
 import type { DrawnObject } from "../model/EditorObject";
 import { getObjectBounds } from "../model/objectGeometry";
@@ -27,6 +30,7 @@ const ObjectMarker = memo(function ObjectMarker({
   const styles = useStyles();
   const editor = useEditor();
   const text = object.type === "text" ? object.payload.text : "";
+  const bounds = getObjectBounds(object);
   return (
     <View
       accessible
@@ -35,8 +39,11 @@ const ObjectMarker = memo(function ObjectMarker({
       accessibilityActions={ACTIVATE}
       onAccessibilityAction={() => selectObject(editor, object)}
       style={[
-        getOverlayRectStyle(getObjectBounds(object), scale),
-        isOutlined && styles.outline,
+        getOverlayRectStyle(bounds, scale),
+        isOutlined && [
+          styles.outline,
+          getDashedBorderStyle(bounds.w * scale, bounds.h * scale),
+        ],
       ]}
     />
   );
@@ -62,9 +69,5 @@ export function ObjectMarkers({ pageIndex, scale }: PageOverlay): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  outline: {
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.paperLine,
-  },
+  outline: { borderWidth: 1, borderColor: colors.paperLine },
 }));

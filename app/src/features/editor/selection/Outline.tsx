@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { createStylesHook } from "../../../app/theme/theme";
 import { getLivePlacement } from "../../../common/pageCanvas/CanvasMotion";
+import { getDashedBorderStyle } from "../../../common/pageCanvas/placementStyles";
 import { toCanvasRect } from "../../../common/pageCanvas/viewport";
 import type { LiveEdit } from "../gestures/LiveEdit";
 import { useEditor } from "../state/Editor";
@@ -41,6 +42,7 @@ export function Outline({ variant, getFrame }: OutlineProps): ReactElement {
       opacity: 1,
       width: w,
       height: h,
+      ...(variant === "offered" && getDashedBorderStyle(w, h)),
       transform: [
         { translateX: x },
         { translateY: y },
@@ -65,6 +67,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     pointerEvents: "none",
   },
   selected: { borderWidth: 1, borderRadius: 2 },
-  offered: { borderWidth: 1, borderRadius: 2, borderStyle: "dashed" },
+  offered: { borderWidth: 1, borderRadius: 2 },
   guide: { backgroundColor: colors.guide },
 }));
