@@ -41,7 +41,10 @@ async function renderEditor(file) {
     pictures: [],
     objects,
   });
-  const services = createAppServices({ files: createMemoryFileStorage() });
+  const services = createAppServices({
+    files: createMemoryFileStorage(),
+    loadEngineAsset: async (assetName) => `file:///${assetName}`,
+  });
   services.engine.runQuery = async ({ queryName }) => QUERY_RESULTS[queryName];
   await startTranslations();
   render(
