@@ -31,6 +31,11 @@ export type FileExtension = keyof typeof MIME_TYPES;
 
 export const ANY_MIME_TYPE = "*/*";
 
+export function findFileExtension(mimeType: string): FileExtension | undefined {
+  const extensions = Object.keys(MIME_TYPES) as FileExtension[];
+  return extensions.find((extension) => MIME_TYPES[extension] === mimeType);
+}
+
 export function isAcceptedType(
   mimeType: string,
   acceptedTypes: readonly string[],

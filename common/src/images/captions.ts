@@ -6,6 +6,7 @@ import { FONT_FAMILIES, TEXT_ALIGNMENTS } from "../text/textStyle";
 import { stampTextSchema } from "../tools/layout/layoutOptions";
 
 const SHORT_SIDE_POINTS = 400;
+const MAX_WIDTH_FRACTION = 0.94;
 const [BLACK, WHITE] = ["#000000", "#ffffff"];
 /** The contrast with black above which a colour gets a black outline. */
 const LIGHT_COLOR_CONTRAST = 7;
@@ -45,6 +46,11 @@ export type Caption = z.infer<typeof captionSchema>;
 export function getSizeInPoints({ width, height }: Size): Size {
   const pointsPerPixel = SHORT_SIDE_POINTS / Math.min(width, height);
   return { width: width * pointsPerPixel, height: height * pointsPerPixel };
+}
+
+/** In points. Longer lines wrap. */
+export function getMaxCaptionWidth(pictureSize: Size): number {
+  return getSizeInPoints(pictureSize).width * MAX_WIDTH_FRACTION;
 }
 
 export function getOutlineColor(textColor: string): string {

@@ -1,9 +1,10 @@
-import type { Rect, Size } from "../geometry/types";
+import type { Rect } from "../geometry/types";
 import type { Caption } from "../images/captions";
 import type { OptionValues } from "../model/job";
 import type { CompressImageOptions } from "../tools/images/compressImageTool";
 import { IMAGES_WORKER } from "../tools/images/imageToolDefaults";
 import type { ImageWatermarkOptions } from "../tools/images/markTools";
+import type { ResizeImageOptions } from "../tools/images/scalingTools";
 import type { ToolId } from "../tools/toolIds";
 import type { PreviewImage } from "./documentQueries";
 import type { TextPreview } from "./editorQueries";
@@ -41,8 +42,8 @@ export const previewEditQuery = defineQuery<
   PreviewImage
 >("previewEdit", IMAGES_WORKER);
 
-/** Gives that copy the proportions of a size, and no more pixels. */
-export const previewResizeQuery = defineQuery<Size, PreviewImage>(
+/** Gives that copy the proportions of the resized picture, and no more pixels than it has. */
+export const previewResizeQuery = defineQuery<ResizeImageOptions, PreviewImage>(
   "previewResize",
   IMAGES_WORKER,
 );

@@ -9,7 +9,10 @@ import {
   previewTargetSizeQuery,
   previewUpscaleQuery,
 } from "@sheaf/common/queries/imageToolQueries";
-import { scalePixelSize } from "@sheaf/common/tools/images/scalingTools";
+import {
+  getResizedSize,
+  scalePixelSize,
+} from "@sheaf/common/tools/images/scalingTools";
 import { parseOptions } from "@sheaf/common/tools/validateOptions";
 import { decodeImage } from "../images/decodeImage";
 import { hasTransparency } from "../images/hasTransparency";
@@ -136,7 +139,8 @@ export const imagePreviews = {
     },
   ),
 
-  ...bindQuery(previewResizeQuery, async (file, size, context) => {
+  ...bindQuery(previewResizeQuery, async (file, options, context) => {
+    const size = getResizedSize(await getImage(file, context), options);
     const scale = Math.min(
       1,
       PREVIEW_SIDE_PIXELS / Math.max(size.width, size.height),

@@ -8,12 +8,14 @@ import { AppText } from "./AppText";
 // Native sliders report 32-bit floats, such as 0.30000001.
 const SIGNIFICANT_DIGITS = 6;
 
-interface ThemedSliderProps {
+export interface ThemedSliderProps {
   label: string;
   value: number;
   min: number;
   max: number;
   step: number;
+  /** For a value whose neutral is the middle: the track is not filled. */
+  isCentered?: boolean;
   onChange(value: number): void;
   onChangeEnd?(value: number): void;
 }
@@ -24,6 +26,7 @@ export function ThemedSlider({
   min,
   max,
   step,
+  isCentered,
   onChange,
   onChangeEnd,
 }: ThemedSliderProps): ReactElement {
@@ -43,7 +46,9 @@ export function ThemedSlider({
       step={step}
       onValueChange={(rawValue) => onChange(roundValue(rawValue))}
       onSlidingComplete={(rawValue) => onChangeEnd?.(roundValue(rawValue))}
-      minimumTrackTintColor={colors.primary}
+      minimumTrackTintColor={
+        isCentered ? colors.primaryContainer : colors.primary
+      }
       maximumTrackTintColor={colors.primaryContainer}
       thumbTintColor={colors.primary}
       style={styles.slider}

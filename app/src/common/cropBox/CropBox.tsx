@@ -4,6 +4,7 @@ import { View } from "react-native";
 import {
   Gesture,
   GestureDetector,
+  type GestureType,
   type PanGesture,
 } from "react-native-gesture-handler";
 import Animated, {
@@ -25,6 +26,7 @@ import {
   type CropLimits,
 } from "./cropGeometry";
 
+export const SHADE_OPACITY = 0.6;
 const SHADE_SIDES = ["top", "bottom", "left", "right"] as const;
 
 interface CropBoxProps extends CropLimits {
@@ -32,13 +34,15 @@ interface CropBoxProps extends CropLimits {
   box: Rect;
   /** Called when a drag ends. */
   onChange(box: Rect): void;
+  /** Gestures of an ancestor that a drag must not cancel. */
+  simultaneousGestures?: GestureType[];
   /** Drawn inside the box. */
   children?: ReactNode;
 }
 
 function useCropGesture(
   liveBox: SharedValue<Rect>,
-  { bounds, aspectRatio, onChange }: CropBoxProps,
+  { bounds, aspectRatio, simultaneousGestures = [], onChange }: CropBoxProps,
 ): PanGesture {
   const drag = useSharedValue<{
     handle: CropHandle;
@@ -48,6 +52,7 @@ function useCropGesture(
   return Gesture.Pan()
     .minDistance(2)
     .maxPointers(1)
+    .simultaneousWithExternalGesture(...simultaneousGestures)
     .onBegin(({ x, y }) => {
       const startRect = toPixelRect(liveBox.get(), bounds);
       const handle = findCropHandle(startRect, {
@@ -158,7 +163,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   shade: {
     position: "absolute",
     backgroundColor: colors.overlay,
-    opacity: 0.6,
+    opacity: SHADE_OPACITY,
   },
   frame: { position: "absolute" },
 }));

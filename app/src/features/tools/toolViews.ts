@@ -7,6 +7,7 @@ import { utilityViews } from "../utilities/utilityViews";
 import type { ToolViews } from "./ToolView";
 import { layoutViews } from "../layout/layoutViews";
 import { fromPdfViews } from "../fromPdf/fromPdfViews";
+import { imageViews } from "../images/imageViews";
 
 export const TOOL_VIEWS: ToolViews = {
   ...pageToolViews,
@@ -16,5 +17,6 @@ export const TOOL_VIEWS: ToolViews = {
   ...toPdfViews,
   ...fromPdfViews,
   ...viewerViews,
+  ...imageViews,
   ...utilityViews,
 };

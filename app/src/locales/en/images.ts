@@ -2,8 +2,7 @@ export const images = {
   preview: "Preview of the photo",
   original: "Original",
   holdToCompare: "Hold to see the original",
-  dimensions: "{{width}} × {{height}}",
-  conversion: "{{before}} → {{after}}",
+  add: "Add",
   reset: "Reset",
   wasReset: "Changes reset",
   removePhoto: "Remove this photo",
@@ -16,10 +15,8 @@ export const images = {
     confirmLabel: "Discard",
   },
   compress: {
-    before: "Now",
-    after: "Compressed",
+    quality: "Quality",
     estimate: "≈ {{size}}",
-    commonSizes: "Common sizes",
     unchangedTitle: "Already small enough",
     unchangedMessage:
       "Nothing was lost. Choose a lower quality or size to go further.",
@@ -29,7 +26,6 @@ export const images = {
     percent: "Percent",
     pixels: "Pixels",
     scale: "Scale",
-    commonScales: "Common scales",
     width: "Width",
     height: "Height",
     keepProportions: "Keep proportions",
@@ -37,6 +33,7 @@ export const images = {
   crop: {
     hint: "Drag the frame, pinch to zoom",
     ratio: "Proportions",
+    original: "Original",
     free: "Free",
     circleNote: "Saved as a PNG with transparent corners.",
   },
@@ -55,6 +52,7 @@ export const images = {
     tooLarge:
       "{{factor}}× would give {{megapixels, number}} megapixels. The limit is {{maximum}}.",
   },
+  intensity: "Intensity",
   filter: "Filter",
   filters: {
     vivid: "Vivid",
@@ -109,7 +107,6 @@ export const images = {
     otherValue: "Any settings, notes or previews",
     noneTitle: "Nothing to remove",
     noneMessage: "This photo has no location, device or date.",
-    savedAsJpg: "The clean copy is a JPG.",
     removedTitle: "Metadata removed",
     removedMessage: "No location, device or date is left.",
   },

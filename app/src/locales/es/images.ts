@@ -4,8 +4,7 @@ export const images: typeof english = {
   preview: "Vista previa de la foto",
   original: "Original",
   holdToCompare: "Mantén para ver el original",
-  dimensions: "{{width}} × {{height}}",
-  conversion: "{{before}} → {{after}}",
+  add: "Añadir",
   reset: "Restablecer",
   wasReset: "Cambios restablecidos",
   removePhoto: "Quitar esta foto",
@@ -18,10 +17,8 @@ export const images: typeof english = {
     confirmLabel: "Descartar",
   },
   compress: {
-    before: "Ahora",
-    after: "Comprimida",
+    quality: "Calidad",
     estimate: "≈ {{size}}",
-    commonSizes: "Tamaños habituales",
     unchangedTitle: "Ya ocupa poco",
     unchangedMessage:
       "No se ha perdido nada. Elige menos calidad o un tamaño menor para reducir más.",
@@ -31,7 +28,6 @@ export const images: typeof english = {
     percent: "Porcentaje",
     pixels: "Píxeles",
     scale: "Escala",
-    commonScales: "Escalas habituales",
     width: "Ancho",
     height: "Alto",
     keepProportions: "Mantener proporciones",
@@ -39,6 +35,7 @@ export const images: typeof english = {
   crop: {
     hint: "Arrastra el marco o pellizca",
     ratio: "Proporciones",
+    original: "Original",
     free: "Libre",
     circleNote: "Se guarda como PNG con las esquinas transparentes.",
   },
@@ -57,6 +54,7 @@ export const images: typeof english = {
     tooLarge:
       "{{factor}}× daría {{megapixels, number}} megapíxeles. El límite es {{maximum}}.",
   },
+  intensity: "Intensidad",
   filter: "Filtro",
   filters: {
     vivid: "Vívido",
@@ -111,7 +109,6 @@ export const images: typeof english = {
     otherValue: "Ajustes, notas o miniaturas",
     noneTitle: "No hay nada que quitar",
     noneMessage: "Esta foto no tiene ubicación, dispositivo ni fecha.",
-    savedAsJpg: "La copia limpia es un JPG.",
     removedTitle: "Metadatos eliminados",
     removedMessage: "No queda ubicación, dispositivo ni fecha.",
   },

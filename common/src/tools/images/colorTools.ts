@@ -25,16 +25,6 @@ export const imageFiltersTool = defineTool({
     filter: z.enum(FILTER_NAMES).default("vivid"),
     intensity: z.number().min(0).max(1).default(1),
   }),
-  fields: [
-    {
-      name: "intensity",
-      kind: "slider",
-      min: 0,
-      max: 1,
-      step: 0.01,
-      unit: "fraction",
-    },
-  ],
 });
 
 const adjustmentSchema = z
@@ -59,12 +49,4 @@ export const adjustImageTool = defineTool<Adjustments>({
   ...IMAGE_TOOL,
   id: "adjust-image",
   optionsSchema: adjustmentsSchema,
-  fields: Object.keys(NEUTRAL_ADJUSTMENTS).map((name) => ({
-    name,
-    kind: "slider",
-    min: -MAX_ADJUSTMENT,
-    max: MAX_ADJUSTMENT,
-    step: 2,
-    unit: "none",
-  })),
 });

@@ -5,7 +5,7 @@ import { defineTool } from "../ToolDefinition";
 import { BATCH_IMAGE_TOOL } from "./imageToolDefaults";
 
 const MODES = ["quality", "targetSize"] as const;
-const QUALITY_RANGE = { min: 0.1, max: 0.95 };
+export const QUALITY_RANGE = { min: 0.1, max: 0.95 };
 /** Every format holds a small picture in this size, so every target is reachable. */
 export const MIN_TARGET_BYTES = 2 * KILOBYTE;
 
@@ -31,14 +31,6 @@ export const compressImageTool = defineTool<CompressImageOptions>({
   optionsSchema,
   fields: [
     { name: "mode", kind: "segments", values: MODES },
-    {
-      name: "quality",
-      kind: "slider",
-      ...QUALITY_RANGE,
-      step: 0.05,
-      unit: "fraction",
-      isVisible: ({ mode }) => mode === "quality",
-    },
     {
       name: "targetBytes",
       kind: "byteSize",

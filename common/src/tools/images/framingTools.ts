@@ -78,3 +78,15 @@ export function getCenteredBox(ratio: CropRatio, source: Size): Rect {
   const width = getAspectRatio(ratio, source);
   return fitInRect({ width, height: source.width / source.height }, FULL_BOX);
 }
+
+/** Whole pixels, so that cropping resamples nothing. */
+export function getCropRegion(box: Rect, { width, height }: Size): Rect {
+  const w = Math.max(1, Math.round(Math.min(box.w, 1 - box.x) * width));
+  const h = Math.max(1, Math.round(Math.min(box.h, 1 - box.y) * height));
+  return {
+    x: Math.min(Math.round(box.x * width), width - w),
+    y: Math.min(Math.round(box.y * height), height - h),
+    w,
+    h,
+  };
+}

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { ERROR_CODES } from "../../errors/errorCodes";
+import { ERROR_CODES, type ErrorCode } from "../../errors/errorCodes";
 import { IMAGE_MIME_TYPES } from "../../images/imageTypes";
 import { MAX_PHOTO_COUNT } from "../toPdf/photoTools";
 
@@ -27,3 +27,8 @@ export const batchReportSchema = z.object({
 });
 
 export type BatchReport = z.infer<typeof batchReportSchema>;
+
+/** Whether the picture itself is the cause: the error recurs for it, and not for other pictures. */
+export function isImageError({ code }: { code: ErrorCode }): boolean {
+  return code.startsWith("IMAGE_");
+}

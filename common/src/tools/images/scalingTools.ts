@@ -7,7 +7,7 @@ export const MAX_ENLARGED_MEGAPIXELS = 50;
 export const UPSCALE_FACTORS = [2, 4] as const;
 /** The longest side that every output format and canvas allows. */
 const MAX_SIDE_PIXELS = 16_383;
-const MAX_PERCENT = 400;
+export const MAX_RESIZE_PERCENT = 200;
 
 const sideSchema = z
   .int("IMAGE_SIDE_INVALID")
@@ -18,7 +18,7 @@ const sideSchema = z
 
 const resizeSchema = z.object({
   /** Applies when `width` and `height` are both null. */
-  percent: z.number().min(1).max(MAX_PERCENT).default(50),
+  percent: z.number().min(1).max(MAX_RESIZE_PERCENT).default(50),
   /** In pixels. A null side follows from the other. */
   width: sideSchema,
   height: sideSchema,

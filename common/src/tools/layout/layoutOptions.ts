@@ -7,7 +7,7 @@ import type { ErrorCode } from "../../errors/errorCodes";
 
 export const LAYOUT_WORKER = "layout";
 
-const MAX_STAMP_TEXT_LENGTH = 300;
+export const MAX_STAMP_TEXT_LENGTH = 300;
 
 export const STAMP_COLORS = [
   "#000000",

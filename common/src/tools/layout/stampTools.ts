@@ -20,7 +20,7 @@ import {
 
 const MAX_START_NUMBER = 9_999_999;
 const ANGLE_RANGE = { min: -90, max: 90 };
-const SIZE_RANGE = { min: 0.1, max: 1 };
+export const WATERMARK_SIZE_RANGE = { min: 0.1, max: 1 };
 
 /** A stamp is appended as a revision, so the signed bytes stay intact. */
 const STAMP_TOOL = {
@@ -89,7 +89,11 @@ export const watermarkSchema = stampSchema.extend({
   /** Degrees counterclockwise. */
   angle: z.number().min(ANGLE_RANGE.min).max(ANGLE_RANGE.max).default(45),
   /** A fraction of the largest size that fits the page. */
-  size: z.number().min(SIZE_RANGE.min).max(SIZE_RANGE.max).default(0.8),
+  size: z
+    .number()
+    .min(WATERMARK_SIZE_RANGE.min)
+    .max(WATERMARK_SIZE_RANGE.max)
+    .default(0.8),
   fontFamily: z.enum(TEXT_FONT_FAMILIES).default("sans"),
   color: colorSchema.default("#64748b"),
 });
@@ -116,7 +120,7 @@ export const WATERMARK_FIELDS: OptionField<WatermarkContent>[] = [
   {
     name: "size",
     kind: "slider",
-    ...SIZE_RANGE,
+    ...WATERMARK_SIZE_RANGE,
     step: 0.05,
     unit: "fraction",
   },

@@ -1,6 +1,9 @@
-import { toToolError, type ToolError } from "@sheaf/common/errors/ToolError";
+import { toToolError } from "@sheaf/common/errors/ToolError";
 import type { InputInfo } from "@sheaf/common/model/files";
-import type { BatchReport } from "@sheaf/common/tools/images/imageToolDefaults";
+import {
+  isImageError,
+  type BatchReport,
+} from "@sheaf/common/tools/images/imageToolDefaults";
 import type { ToolDefinition } from "@sheaf/common/tools/ToolDefinition";
 import { loadImage, type EncodedImage } from "../../images/loadImage";
 import type { Raster } from "../../messaging/Raster";
@@ -19,11 +22,6 @@ export interface ImageRequest<Options, Context = TaskContext> {
   image: EncodedImage;
   options: Options;
   context: Context;
-}
-
-/** Other errors, such as full storage, would recur for every picture. */
-function isPictureError({ code }: ToolError): boolean {
-  return code.startsWith("IMAGE_");
 }
 
 /** Writes one output per picture. A bad picture is reported, and fails the Job only if all are bad. */
@@ -54,7 +52,7 @@ export function bindImageTool<Options>(
           code: error.code,
           details: error.details,
         });
-        if (!isPictureError(error) || report.failures.length === inputs.length)
+        if (!isImageError(error) || report.failures.length === inputs.length)
           throw thrown;
       }
     }

@@ -1,6 +1,7 @@
 import { clamp } from "@sheaf/common/math/clamp";
-import type { Rect, Size } from "@sheaf/common/geometry/types";
+import type { Rect } from "@sheaf/common/geometry/types";
 import {
+  getCropRegion,
   FULL_BOX,
   getCenteredBox,
   type CropRatio,
@@ -9,18 +10,6 @@ import { ALPHA_CHANNEL } from "../../images/hasTransparency";
 import type { Raster } from "../../messaging/Raster";
 import type { ImageRequest } from "./bindImageTool";
 import { decodeAtFullSize } from "./imageFiles";
-
-/** Whole pixels, so that cropping resamples nothing. */
-function toPixelRegion(box: Rect, { width, height }: Size): Rect {
-  const w = Math.max(1, Math.round(Math.min(box.w, 1 - box.x) * width));
-  const h = Math.max(1, Math.round(Math.min(box.h, 1 - box.y) * height));
-  return {
-    x: Math.min(Math.round(box.x * width), width - w),
-    y: Math.min(Math.round(box.y * height), height - h),
-    w,
-    h,
-  };
-}
 
 /** Multiplies alpha by the share of each pixel that lies inside the circle, in place. */
 function maskCircle(square: Raster): Raster {
@@ -47,7 +36,7 @@ export function cropImage({
   return decodeAtFullSize(
     image,
     context,
-    toPixelRegion(box ?? getCenteredBox(ratio, image), image),
+    getCropRegion(box ?? getCenteredBox(ratio, image), image),
   );
 }
 
@@ -56,7 +45,7 @@ export async function cropCircle({
   options: { box },
   context,
 }: ImageRequest<{ box: Rect | null }>): Promise<Raster> {
-  const { x, y, w, h } = toPixelRegion(box ?? FULL_BOX, image);
+  const { x, y, w, h } = getCropRegion(box ?? FULL_BOX, image);
   const side = Math.min(w, h);
   const square = {
     x: x + Math.floor((w - side) / 2),

@@ -26,7 +26,7 @@ const MAX_COPY_BYTES = Platform.select({
 });
 
 function isProseTool(toolId: ToolId): boolean {
-  return toolId === "pdf-to-text" || toolId === "extract-text";
+  return ["pdf-to-text", "extract-text", "image-to-text"].includes(toolId);
 }
 
 function Excerpt({

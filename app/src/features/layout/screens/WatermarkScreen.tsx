@@ -1,13 +1,13 @@
 import { STAMP_POSITIONS } from "@sheaf/common/layout/positions";
 import type { OptionValues } from "@sheaf/common/model/job";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "../../../common/components/ChipGroup";
-import { useInputList } from "../../intake/hooks/useInputList";
 import { OptionFields } from "../../tools/components/OptionFields";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { PositionPicker } from "../components/PositionPicker";
 import { WatermarkImagePicker } from "../components/WatermarkImagePicker";
+import { useWatermarkImage } from "../hooks/useWatermarkImage";
 import { LayoutScreen } from "./LayoutScreen";
 
 const CONTENT_FIELD_NAMES = ["kind", "text"];
@@ -16,22 +16,9 @@ const DEFAULT_ANGLES: OptionValues = { text: 45, image: 0 };
 
 export function WatermarkScreen(props: ToolViewProps): ReactElement {
   const { tool, form, selection } = props;
-  const { values, setValues, setAttachments } = form;
+  const { values, setValues } = form;
   const { t } = useTranslation();
-  const images = useInputList({
-    inputTypes: tool.attachmentTypes,
-    maxInputs: 1,
-    acceptsCorruptPdf: false,
-  });
-
-  const imageName = images.inputs[0]?.name ?? "";
-  useEffect(
-    () => setAttachments(images.inputs),
-    [images.inputs, setAttachments],
-  );
-  useEffect(() => {
-    if (imageName !== values.imageName) setValues({ imageName });
-  }, [imageName, values.imageName, setValues]);
+  const images = useWatermarkImage(props);
 
   function setContent(changes: OptionValues): void {
     const keepsAngle =

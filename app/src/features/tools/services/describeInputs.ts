@@ -1,4 +1,4 @@
-import { MIME_TYPES } from "@sheaf/common/mimeTypes";
+import { findFileExtension } from "@sheaf/common/mimeTypes";
 import type { ToolDefinition } from "@sheaf/common/tools/ToolDefinition";
 import type { TFunction } from "i18next";
 import { joinCaption } from "../../../common/formatting/useFormatters";
@@ -8,10 +8,7 @@ const MAX_LISTED_TYPE_COUNT = 5;
 
 function listTypeNames(inputTypes: readonly string[]): string {
   const extensions = inputTypes.flatMap(
-    (inputType) =>
-      Object.entries(MIME_TYPES).find(
-        ([, mimeType]) => mimeType === inputType,
-      )?.[0] ?? [],
+    (inputType) => findFileExtension(inputType) ?? [],
   );
   const listed = extensions
     .slice(0, MAX_LISTED_TYPE_COUNT)

@@ -15,7 +15,6 @@ export const imageTools: ToolStringsById = {
         label: "Compress by",
         choices: { quality: "Quality", targetSize: "File size" },
       },
-      quality: { label: "Quality" },
       targetBytes: { label: "Maximum size" },
     },
   },
@@ -68,7 +67,6 @@ export const imageTools: ToolStringsById = {
       "effect, black and white, grayscale, greyscale, sepia, vintage, image, picture",
     progressLabel: "Applying the filter",
     nameSuffix: "filtered",
-    fields: { intensity: { label: "Intensity" } },
   },
   "adjust-image": {
     shortName: "Adjust",

@@ -15,7 +15,6 @@ export const imageTools: ToolStringsById = {
         label: "Comprimir por",
         choices: { quality: "Calidad", targetSize: "Tamaño" },
       },
-      quality: { label: "Calidad" },
       targetBytes: { label: "Tamaño máximo" },
     },
   },
@@ -68,7 +67,6 @@ export const imageTools: ToolStringsById = {
       "efecto, blanco y negro, escala de grises, sepia, vintage, imagen",
     progressLabel: "Aplicando el filtro",
     nameSuffix: "con filtro",
-    fields: { intensity: { label: "Intensidad" } },
   },
   "adjust-image": {
     shortName: "Ajustar",

@@ -2,6 +2,7 @@ import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
 import { multiplyMatrices } from "@sheaf/common/geometry/matrix";
 import type { Size } from "@sheaf/common/geometry/types";
 import {
+  getMaxCaptionWidth,
   CAPTION_OUTLINE_RATIO,
   getSizeInPoints,
   type Caption,
@@ -16,8 +17,6 @@ import type { Mark } from "../../../webview/modules/markPainter";
 import type { TaskContext } from "../../../worker/TaskContext";
 import { callMarkPainter, createTextContent } from "./markContent";
 
-const MAX_WIDTH_FRACTION = 0.94;
-
 export function layoutCaption(
   caption: Caption,
   pictureSize: Size,
@@ -25,7 +24,7 @@ export function layoutCaption(
   return layoutFittedText(
     caption.text.trim(),
     caption,
-    getSizeInPoints(pictureSize).width * MAX_WIDTH_FRACTION,
+    getMaxCaptionWidth(pictureSize),
   );
 }
 

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useAppTheme } from "../../../app/theme/theme";
+import { AppText } from "../../../common/components/AppText";
+import { StatusPill } from "../../../common/components/StatusPill";
+import { useFormatters } from "../../../common/formatting/useFormatters";
+
+interface SizeComparisonProps {
+  inputBytes: number;
+  /** Undefined until it is first known. */
+  outputBytes: number | undefined;
+  isEstimate: boolean;
+  isStale: boolean;
+}
+
+/** The size that compression will give, beside the size of the input. */
+export function SizeComparison({
+  inputBytes,
+  outputBytes,
+  isEstimate,
+  isStale,
+}: SizeComparisonProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { formatSize, formatPercent } = useFormatters();
+  const size = formatSize(outputBytes ?? 0);
+  const saving =
+    Math.floor(100 * (1 - (outputBytes ?? inputBytes) / inputBytes)) / 100;
+  return (
+    <View role="status" aria-busy={isStale} style={styles.row}>
+      <AppText variant="section" style={styles.sizes}>
+        <AppText color="textSecondary">
+          {t("privacy.sizeChange.before", { size: formatSize(inputBytes) })}
+        </AppText>
+        {outputBytes !== undefined &&
+          (isEstimate ? t("images.compress.estimate", { size }) : size)}
+      </AppText>
+      {isStale && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {!isStale && saving > 0 && (
+        <StatusPill
+          tone="success"
+          label={t("privacy.sizeChange.saving", {
+            percent: formatPercent(saving),
+          })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 30, flexDirection: "row", alignItems: "center", gap: 8 },
+  sizes: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import type { InputFile } from "@sheaf/common/model/files";
+import { previewUpscaleQuery } from "@sheaf/common/queries/imageToolQueries";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { createStylesHook } from "../../../app/theme/theme";
+import { RADII } from "../../../app/theme/tokens";
+import { LocalImage } from "../../../common/previews/LocalImage";
+import { usePreviewImage } from "../../../common/previews/usePreviewImage";
+import { PictureLabel } from "../stage/PictureLabel";
+
+interface UpscaleDetailProps {
+  file: InputFile;
+  /** 1 shows the original pixels. */
+  factor: number;
+  label: string;
+}
+
+/** A close-up of the centre of the picture. */
+export function UpscaleDetail({
+  file,
+  factor,
+  label,
+}: UpscaleDetailProps): ReactElement {
+  const styles = useStyles();
+  const { image } = usePreviewImage(previewUpscaleQuery, file, { factor });
+  return (
+    <View aria-hidden style={styles.detail}>
+      {image && (
+        <LocalImage
+          uri={image.uri}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <PictureLabel text={label} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  detail: {
+    flex: 1,
+    aspectRatio: 5 / 3,
+    overflow: "hidden",
+    borderRadius: RADII.card,
+    backgroundColor: colors.canvas,
+  },
+}));

@@ -1,0 +1,10 @@
+import type { Size } from "@sheaf/common/geometry/types";
+
+export function formatDimensions({ width, height }: Size): string {
+  return `${width} × ${height}`;
+}
+
+/** Returns "4000 × 3000 → 2000 × 1500", or one size if the two are equal. */
+export function formatDimensionChange(source: Size, output: Size): string {
+  return [...new Set([source, output].map(formatDimensions))].join(" → ");
+}

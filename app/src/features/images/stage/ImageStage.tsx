@@ -1,0 +1,74 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
+import { fitInRect } from "@sheaf/common/geometry/fitInRect";
+import { inflateRect } from "@sheaf/common/geometry/rects";
+import { isImageError } from "@sheaf/common/tools/images/imageToolDefaults";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { CONTENT_COLUMN, SCREEN_MARGIN } from "../../../app/theme/tokens";
+import { Notice } from "../../../common/components/Notice";
+import { Skeleton } from "../../../common/components/Skeleton";
+import { translateError } from "../../../common/formatting/translateError";
+import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import type { Picture } from "../hooks/usePicture";
+import { PictureView } from "./PictureView";
+import type { Stage } from "./Stage";
+
+interface ImageStageProps {
+  picture: Picture;
+  /** Defaults to the original. */
+  renderStage?(stage: Stage): ReactNode;
+}
+
+const PLACEHOLDER_SIZE = { width: 4, height: 3 };
+
+function renderOriginal({ original, rect }: Stage): ReactElement {
+  return (
+    <PictureView
+      uri={original.uri}
+      rect={rect}
+      showsTransparency={original.hasTransparency}
+    />
+  );
+}
+
+/** Takes the space that the controls leave, and shows the picture, its placeholder or its error. */
+export function ImageStage({
+  picture: { original, error, retry },
+  renderStage = renderOriginal,
+}: ImageStageProps): ReactElement {
+  const { t } = useTranslation();
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const bounds = inflateRect(toOriginRect(size), -SCREEN_MARGIN);
+  const rect = fitInRect(original?.sourceSize ?? PLACEHOLDER_SIZE, bounds);
+
+  function renderContent(): ReactNode {
+    if (error) {
+      const action = isImageError(error)
+        ? undefined
+        : { label: t("common.retry"), onPress: retry };
+      return (
+        <View style={styles.error}>
+          <Notice tone="error" {...translateError(t, error)} action={action} />
+        </View>
+      );
+    }
+    if (rect.w <= 0) return null;
+    if (!original) return <Skeleton style={getOverlayRectStyle(rect, 1)} />;
+    return renderStage({ original, bounds, rect });
+  }
+
+  return (
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: "hidden" },
+  error: { ...CONTENT_COLUMN, flex: 1, justifyContent: "center" },
+});

@@ -1,0 +1,148 @@
+import {
+  addExifToJpeg,
+  createAnimatedGif,
+  createPicture,
+  createSolidPicture,
+  createTruncatedJpeg,
+} from "../../../tests/support/imageFixtures";
+import { SAMPLES } from "../samples";
+import { scene } from "../scene";
+
+const LOGO = createPicture("png", 600, 800, (context) => {
+  context.strokeStyle = "#7c3aed";
+  context.lineWidth = 90;
+  context.arc(300, 400, 200, 0, 2 * Math.PI);
+  context.stroke();
+});
+
+async function openPhotos(app, toolId, ...files) {
+  await app.openTool(toolId);
+  await app.pickFiles("tool.choosePhoto_one", ...files);
+  await app.getControl("images.preview", "img").waitFor();
+}
+
+async function moveSlider({ phone }, fraction) {
+  const slider = phone.page.getByRole("slider").last();
+  const { x, y, width, height } = await slider.boundingBox();
+  await phone.dragFingers(
+    [await phone.getCenter(slider)],
+    [{ x: x + fraction * width, y: y + height / 2 }],
+  );
+}
+
+async function leaveTool(app, buttonKey = "common.save") {
+  await app.runJob(buttonKey);
+  await app.tapControl("common.done");
+}
+
+scene("Image colours", async ({ app, phone, captureState }) => {
+  await openPhotos(app, "image-filters", SAMPLES.photo);
+  await app.tapControl("images.filters.warm", "radio");
+  await captureState("image-filters");
+  await phone.sendTouch("touchStart", [{ x: 160, y: 200 }]);
+  await app.waitForText("images.original");
+  await captureState("image-original");
+  await phone.liftFingers();
+  await app.tapControl("common.back");
+  await openPhotos(app, "adjust-image", SAMPLES.photo);
+  await moveSlider(app, 0.65);
+  await app.tapControl("images.adjustments.saturation", "tab");
+  await moveSlider(app, 0.3);
+  await captureState("image-adjust");
+});
+
+scene("Image sizes", async ({ app, captureState }) => {
+  await openPhotos(
+    app,
+    "compress-image",
+    SAMPLES.photo,
+    LOGO,
+    createTruncatedJpeg(),
+  );
+  await app.waitForText("images.compress.estimate");
+  await captureState("image-compress");
+  await app.tapControl(
+    "tools.compress-image.fields.mode.choices.targetSize",
+    "radio",
+  );
+  await app.fillField("tools.compress-image.fields.targetBytes.label", "10");
+  await app.phone.getText(/× \d+ →/).waitFor();
+  await captureState("image-compress-target");
+  await app.phone.tapControl("damaged.jpg", "radio");
+  await app.waitForText("errors.IMAGE_UNREADABLE.title");
+  await captureState("image-unreadable");
+  await app.runJob("images.saveAll");
+  await captureState("image-compress-result");
+  await app.tapControl("common.done");
+  await openPhotos(app, "resize-image", SAMPLES.photo);
+  await captureState("image-resize");
+  await app.tapControl("images.resize.pixels", "radio");
+  await captureState("image-resize-pixels");
+  await app.tapControl("common.back");
+  await openPhotos(app, "upscale-image", SAMPLES.photo);
+  await captureState("image-upscale");
+  await app.pickFiles(
+    "common.change",
+    createSolidPicture("#38bdf8", "jpeg", 4800, 3600),
+  );
+  await app.waitForText("images.upscale.tooLarge");
+  await captureState("image-upscale-too-large");
+});
+
+scene("Image framing", async ({ app, captureState }) => {
+  await openPhotos(app, "crop-image", SAMPLES.photo);
+  await app.phone.tapControl("4:5", "radio");
+  await captureState("image-crop");
+  await leaveTool(app);
+  await openPhotos(app, "rotate-image", SAMPLES.photo);
+  await app.tapControl("images.rotate.right");
+  await captureState("image-rotate");
+  await leaveTool(app);
+  await openPhotos(app, "circle-crop", SAMPLES.photo);
+  await captureState("image-circle");
+  await app.runJob("common.save");
+  await captureState("image-circle-result");
+});
+
+scene("Image marks", async ({ app, captureState }) => {
+  await openPhotos(app, "text-on-image", SAMPLES.photo);
+  await app.fillField("images.text.label", "Cabo de Gata");
+  await captureState("image-text");
+  await leaveTool(app);
+  await openPhotos(app, "watermark-image", SAMPLES.photo);
+  await captureState("image-watermark");
+  for (const tabName of ["style", "position", "layout"]) {
+    await app.tapControl(`images.watermark.tabs.${tabName}`, "tab");
+    if (tabName === "layout")
+      await app.tapControl(
+        "tools.watermark-image.fields.arrangement.choices.tiled",
+        "radio",
+      );
+    await captureState(`image-watermark-${tabName}`);
+  }
+  await app.tapControl("images.watermark.tabs.content", "tab");
+  await app.tapControl(
+    "tools.watermark-image.fields.kind.choices.image",
+    "radio",
+  );
+  await app.pickFiles("layout.pickPhoto", LOGO);
+  await app.getControl("layout.removePicture").waitFor();
+  await captureState("image-watermark-logo");
+});
+
+scene("Image formats", async ({ app, captureState }) => {
+  await openPhotos(app, "image-to-webp", LOGO);
+  await captureState("image-to-webp");
+  await app.tapControl("common.back");
+  await openPhotos(app, "image-to-jpg", createAnimatedGif());
+  await captureState("image-animated");
+  await app.tapControl("common.back");
+  await openPhotos(app, "remove-image-metadata", addExifToJpeg(SAMPLES.photo));
+  await app.waitForText("images.metadata.found");
+  await captureState("image-metadata");
+  await app.runJob("common.save");
+  await captureState("image-metadata-result");
+  await app.tapControl("common.done");
+  await openPhotos(app, "image-to-text", SAMPLES.photo);
+  await captureState("image-to-text");
+});
