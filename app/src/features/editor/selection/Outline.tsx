@@ -2,12 +2,12 @@ import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { ReactElement } from "react";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { createStylesHook } from "../../../app/theme/theme";
 import { getLivePlacement } from "../../../common/pageCanvas/CanvasMotion";
 import { getDashedBorderStyle } from "../../../common/pageCanvas/placementStyles";
 import { toCanvasRect } from "../../../common/pageCanvas/viewport";
 import type { LiveEdit } from "../gestures/LiveEdit";
 import { useEditor } from "../state/Editor";
+import { useSelectionStyles } from "./selectionStyles";
 
 /** In pixels. A guide has no thickness of its own. */
 const MARGINS = { selected: 2, offered: 2, guide: 0.5 };
@@ -26,7 +26,7 @@ interface OutlineProps {
 
 /** A line around a rectangle of a page, equally thin at every zoom. */
 export function Outline({ variant, getFrame }: OutlineProps): ReactElement {
-  const styles = useStyles();
+  const styles = useSelectionStyles();
   const { liveEdit, canvas } = useEditor();
   const { motion } = canvas;
   const margin = MARGINS[variant];
@@ -57,16 +57,3 @@ export function Outline({ variant, getFrame }: OutlineProps): ReactElement {
     />
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  outline: {
-    position: "absolute",
-    left: 0,
-    top: 0,
-    borderColor: colors.primaryOnPaper,
-    pointerEvents: "none",
-  },
-  selected: { borderWidth: 1, borderRadius: 2 },
-  offered: { borderWidth: 1, borderRadius: 2 },
-  guide: { backgroundColor: colors.guide },
-}));

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { createStylesHook } from "../../../app/theme/theme";
-import { RADII } from "../../../app/theme/tokens";
 import { Icon } from "../../../common/components/Icon";
 import { getLivePlacement } from "../../../common/pageCanvas/CanvasMotion";
 import { toCanvasPoint } from "../../../common/pageCanvas/viewport";
 import type { EditorObject } from "../model/EditorObject";
 import { getHandles } from "../model/handles";
 import { useEditor } from "../state/Editor";
+import { useSelectionStyles } from "./selectionStyles";
 
 interface HandleProps {
   object: EditorObject;
@@ -20,7 +19,7 @@ function SelectionHandle({
   index,
   isRotation,
 }: HandleProps): ReactElement {
-  const styles = useStyles();
+  const styles = useSelectionStyles();
   const { liveEdit, canvas } = useEditor();
   const { motion } = canvas;
   const position = useAnimatedStyle(() => {
@@ -62,26 +61,3 @@ export function SelectionHandles({
     </>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  handle: {
-    position: "absolute",
-    left: -7,
-    top: -7,
-    width: 14,
-    height: 14,
-    borderWidth: 2,
-    borderRadius: RADII.pill,
-    borderColor: colors.primaryOnPaper,
-    backgroundColor: colors.paper,
-    pointerEvents: "none",
-  },
-  rotation: {
-    left: -14,
-    top: -14,
-    width: 28,
-    height: 28,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-}));

@@ -11,7 +11,7 @@ export const useSelectionStyles = createStylesHook(({ colors }) => ({
     pointerEvents: "none",
   },
   selected: { borderWidth: 1, borderRadius: 2 },
-  offered: { borderWidth: 1, borderRadius: 2, borderStyle: "dashed" },
+  offered: { borderWidth: 1, borderRadius: 2 },
   guide: { backgroundColor: colors.guide },
   /** Keeps an outline visible on a photo of any colour. */
   haloed: { boxShadow: `0 0 0 1px ${colors.paper}` },
