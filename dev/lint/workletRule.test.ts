@@ -1,6 +1,7 @@
 import { Linter } from "eslint";
 import path from "node:path";
 import typescript from "typescript-eslint";
+import { workletRule } from "./workletRule";
 
 function listProblems(source) {
   const config = {

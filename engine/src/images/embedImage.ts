@@ -1,13 +1,8 @@
-import {
-  PdfArray,
-  PdfDict,
-  PDFImage,
-  PdfName,
-  PdfNumber,
-  PdfStream,
-  type PdfRef,
-} from "@libpdf/core";
+import { PdfDict, PDFImage, type PdfRef } from "@libpdf/core";
+import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
+import { toRectBox } from "@sheaf/common/geometry/pageTransform";
 import type { Raster } from "../messaging/Raster";
+import { createFormXObject } from "../pdf/objects/createFormXObject";
 import { callRasterModule } from "../worker/remoteClients";
 import type { TaskContext } from "../worker/TaskContext";
 import { decodeImage } from "./decodeImage";
@@ -31,14 +26,11 @@ function turnUpright(
 ): PdfRef {
   if (orientation === UPRIGHT) return imageRef;
   const entries = {
-    Type: PdfName.of("XObject"),
-    Subtype: PdfName.of("Form"),
-    BBox: new PdfArray([0, 0, 1, 1].map(PdfNumber.of)),
     Resources: PdfDict.of({ XObject: PdfDict.of({ Image: imageRef }) }),
   };
   const content = `${getPdfUprightMatrix(orientation).join(" ")} cm /Image Do`;
   return registry.register(
-    PdfStream.fromDict(entries, new TextEncoder().encode(content)),
+    createFormXObject(content, toRectBox(UNIT_SQUARE), entries),
   );
 }
 

@@ -12,6 +12,7 @@ import {
 import type { Size } from "@sheaf/common/geometry/types";
 import { unzlibSync } from "fflate";
 import { concatBytes } from "../bytes/concatBytes";
+import { createNumberArray } from "../pdf/objects/readObjects";
 import { readAscii } from "./binary";
 import { readJpegColorInfo } from "./jpeg";
 import { findChunkPayload, readPngChunks } from "./png";
@@ -97,8 +98,7 @@ export function registerJpeg(
       info.iccProfile,
     ),
   };
-  if (info.isInverted)
-    entries.Decode = new PdfArray(INVERTED_CMYK_DECODE.map(PdfNumber.of));
+  if (info.isInverted) entries.Decode = createNumberArray(INVERTED_CMYK_DECODE);
   return registerImageStream(registry, size, entries, bytes);
 }
 

@@ -4,6 +4,7 @@ import type {
   Ptr,
 } from "@embedpdf/engine-runtime";
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
 import type { Size } from "@sheaf/common/geometry/types";
 import { MEGABYTE } from "@sheaf/common/limits";
 import { cachePerFile, getFileBytes } from "../worker/fileCache";
@@ -12,7 +13,7 @@ import { getSystemFontRequestCount } from "./systemFontRequests";
 
 const FPDF_ERR_PASSWORD = 4;
 const MAX_LOADED_BYTES = 24 * MEGABYTE;
-const LETTER_SIZE: Size = { width: 612, height: 792 };
+const LETTER_SIZE = getPaperSize("letter");
 
 function createOpenError(
   pdfiumError: number,

@@ -50,8 +50,14 @@ function readBounds(runtime: PdfRuntimeModule, pointer: Ptr): Rect {
     runtime,
     "f32",
     4,
-    (at) =>
-      runtime.fn.FPDFPageObj_GetBounds(pointer, at(0), at(1), at(2), at(3)),
+    (getPointer) =>
+      runtime.fn.FPDFPageObj_GetBounds(
+        pointer,
+        getPointer(0),
+        getPointer(1),
+        getPointer(2),
+        getPointer(3),
+      ),
   );
   return toBoxRect([left, bottom, right, top]);
 }

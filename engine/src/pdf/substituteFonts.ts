@@ -1,6 +1,7 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
 import { memoizeAsync } from "../memoization/memoizeAsync";
 import { loadAsset } from "../worker/assets";
+import { mapRawAnnotations } from "./annotations/pdfiumAnnotations";
 import { listTextPointers, type OpenPage } from "./pageObjects";
 import type { PdfDocument } from "./PdfDocument";
 import { readUtf16, readUtf8 } from "./readOutputs";
@@ -95,20 +96,14 @@ export function readSubstitutedText(page: OpenPage): string {
 
 /** Forms seldom embed the font of their fields. */
 export function readFieldValues(
-  { runtime, pointer }: PdfDocument,
+  document: PdfDocument,
   pageIndex: number,
 ): string {
-  const { fn } = runtime;
-  return Array.from(
-    { length: fn.EPDFPage_GetAnnotCountRaw(pointer, pageIndex) },
-    (_, index) => {
-      const annotation = fn.EPDFPage_GetAnnotRaw(pointer, pageIndex, index);
-      const value = readUtf16(runtime, (buffer, byteCount) =>
-        fn.FPDFAnnot_GetStringValue(annotation, "V", buffer, byteCount),
-      );
-      fn.FPDFPage_CloseAnnot(annotation);
-      return value;
-    },
+  const { runtime } = document;
+  return mapRawAnnotations(document, pageIndex, (annotation) =>
+    readUtf16(runtime, (buffer, byteCount) =>
+      runtime.fn.FPDFAnnot_GetStringValue(annotation, "V", buffer, byteCount),
+    ),
   ).join("");
 }
 

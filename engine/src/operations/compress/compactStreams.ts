@@ -2,11 +2,7 @@ import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
 import { strFromU8 } from "fflate";
 import { deflateBytes } from "../../images/embedRaster";
 import { getChild, listContainers } from "../../pdf/content/objectGraph";
-import {
-  decodeStream,
-  readArray,
-  resolveObject,
-} from "../../pdf/objects/readObjects";
+import { decodeStream, readFilters } from "../../pdf/objects/readObjects";
 import { trimFontTables } from "./trimFontTables";
 
 const GENERAL_FILTERS = [
@@ -19,13 +15,6 @@ const GENERAL_FILTERS = [
 const MIN_STREAM_BYTES = 256;
 /** The second byte of zlib data is below this if the encoder favoured speed. */
 const ZLIB_DEFAULT_LEVEL_FLAG = 0x80;
-
-function readFilters(pdf: PDF, stream: PdfStream): string[] {
-  const filter = resolveObject(pdf, stream.get("Filter"));
-  return [filter, ...readArray(pdf, filter)]
-    .filter((name) => name instanceof PdfName)
-    .map(({ value }) => value);
-}
 
 function isPoorlyCompressed(pdf: PDF, stream: PdfStream): boolean {
   if (stream.data.length < MIN_STREAM_BYTES || stream.has("DecodeParms"))

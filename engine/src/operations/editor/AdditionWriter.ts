@@ -1,5 +1,5 @@
 import {
-  PdfArray,
+  AnnotationFlags,
   PdfDict,
   PdfName,
   PdfNumber,
@@ -16,15 +16,16 @@ import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import type { SignaturePayload } from "@sheaf/common/signatures/signaturePayload";
 import { loadImage } from "../../images/loadImage";
 import { memoizeAsync } from "../../memoization/memoizeAsync";
+import { appendAnnotation } from "../../pdf/annotations/appendAnnotation";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
-import { createNumberArray, getResolver } from "../../pdf/objects/readObjects";
+import { createNumberArray } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import { formatOperator } from "../../pdf/writing/operators";
 import { PdfTextWriter } from "../../pdf/writing/PdfTextWriter";
 import type { OperationContext } from "../../worker/OperationContext";
 import { getAnnotationEntries } from "./annotationEntries";
 import { drawImage } from "./drawImage";
-import { createFormXObject, type Drawing } from "./Drawing";
+import { registerDrawing, type Drawing } from "./Drawing";
 import { drawShape } from "./drawShape";
 import { drawSignature } from "./drawSignature";
 import { drawText } from "./drawText";
@@ -32,7 +33,6 @@ import { embedPlacedImage } from "./embedPlacedImage";
 import { listOpaqueAnnotationRects } from "./listOpaqueAnnotationRects";
 import type { Addition, DrawnOp } from "./planStages";
 
-const PRINT_FLAG = 4;
 /** Keeps the bounding box of a form from clipping anti-aliased edges. */
 const CLIP_MARGIN = 0.5;
 
@@ -99,7 +99,7 @@ export class AdditionWriter {
     const { pdf, contentWriter } = this;
     const fonts = drawing.resources.Font;
     if (!fonts)
-      return `/${contentWriter.addResource(dict, "XObject", createFormXObject(pdf, drawing))} Do\n`;
+      return `/${contentWriter.addResource(dict, "XObject", registerDrawing(pdf, drawing))} Do\n`;
     for (const [name, ref] of Object.entries(fonts))
       contentWriter.getResourceEntries(dict, "Font").set(name, ref);
     return drawing.operators;
@@ -115,16 +115,14 @@ export class AdditionWriter {
     const annotation = pdf.createDict({
       Type: PdfName.of("Annot"),
       P: ref,
-      F: PdfNumber.of(PRINT_FLAG),
+      F: PdfNumber.of(AnnotationFlags.Print),
       Rect: createNumberArray(toPdfBox(drawing.bounds, geometry)),
       AP: PdfDict.of({
-        N: createFormXObject(pdf, drawing, getDisplayToPdfMatrix(geometry)),
+        N: registerDrawing(pdf, drawing, getDisplayToPdfMatrix(geometry)),
       }),
       ...getAnnotationEntries(editOp, geometry),
     });
-    // A new array, because pages can share one.
-    const annotations = dict.getArray("Annots", getResolver(pdf)) ?? [];
-    dict.set("Annots", new PdfArray([...annotations, annotation]));
+    appendAnnotation(pdf, dict, annotation);
   }
 
   private async createDrawing(editOp: DrawnOp): Promise<Drawing | null> {
@@ -163,7 +161,7 @@ export class AdditionWriter {
   /** Initials repeated on every page share one payload, and so one outline. */
   private readonly embedSignature = memoizeAsync(
     async ({ outline, color }: SignaturePayload) =>
-      createFormXObject(
+      registerDrawing(
         this.pdf,
         drawShape({ path: outline.path, color, strokeWidth: null }),
       ),

@@ -1,13 +1,8 @@
-import {
-  PdfDict,
-  PdfName,
-  type PDF,
-  type PdfObject,
-  type PdfRef,
-} from "@libpdf/core";
+import { PdfDict, type PDF, type PdfObject, type PdfRef } from "@libpdf/core";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
+import { toRectBox } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { strToU8 } from "fflate";
+import { createFormXObject } from "../../pdf/objects/createFormXObject";
 import { createNumberArray } from "../../pdf/objects/readObjects";
 
 /** The graphics of one EditOp, in displayed page points. */
@@ -19,25 +14,20 @@ export interface Drawing {
   resources: Record<string, Record<string, PdfObject>>;
 }
 
-export function createFormXObject(
+/** Adds `drawing` to `pdf` as a form XObject. */
+export function registerDrawing(
   pdf: PDF,
   { operators, bounds, resources }: Drawing,
   matrix?: Matrix,
 ): PdfRef {
-  const { x, y, w, h } = bounds;
-  return pdf.createStream(
-    {
-      Type: PdfName.XObject,
-      Subtype: PdfName.of("Form"),
-      BBox: createNumberArray([x, y, x + w, y + h]),
-      ...(matrix && { Matrix: createNumberArray(matrix) }),
-      Resources: new PdfDict(
-        Object.entries(resources).map(([category, entries]) => [
-          category,
-          PdfDict.of(entries),
-        ]),
-      ),
-    },
-    strToU8(operators),
-  );
+  const form = createFormXObject(operators, toRectBox(bounds), {
+    ...(matrix && { Matrix: createNumberArray(matrix) }),
+    Resources: new PdfDict(
+      Object.entries(resources).map(([category, entries]) => [
+        category,
+        PdfDict.of(entries),
+      ]),
+    ),
+  });
+  return pdf.register(form);
 }

@@ -1,5 +1,4 @@
 import { PdfDict, PdfName } from "@libpdf/core";
-import { parseHexColor } from "@sheaf/common/color/parseHexColor";
 import { getPathPolylines } from "@sheaf/common/editor/parsePath";
 import type { Shape } from "@sheaf/common/editor/shapes";
 import { getBoundingRect, inflateRect } from "@sheaf/common/geometry/rects";
@@ -7,6 +6,7 @@ import {
   formatFillColor,
   formatOperator,
   formatPath,
+  formatStrokeColor,
 } from "../../pdf/writing/operators";
 import type { Drawing } from "./Drawing";
 
@@ -16,8 +16,7 @@ function formatPaintedPath({ path, color, strokeWidth }: Shape): string {
   if (strokeWidth === null)
     return `${formatFillColor(color)}${formatPath(path)}f\n`;
   const strokeStyle =
-    formatOperator(parseHexColor(color), "RG") +
-    formatOperator([strokeWidth], "w");
+    formatStrokeColor(color) + formatOperator([strokeWidth], "w");
   return `${strokeStyle}${ROUND_CAPS_AND_JOINS}${formatPath(path)}S\n`;
 }
 

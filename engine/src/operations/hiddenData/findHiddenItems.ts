@@ -14,7 +14,7 @@ import {
 } from "../../pdf/content/objectGraph";
 import {
   getResolver,
-  readArray,
+  readFilters,
   resolveObject,
 } from "../../pdf/objects/readObjects";
 
@@ -38,7 +38,7 @@ export interface HiddenItems {
   remove(): void;
 }
 
-function readText(
+function readStringEntry(
   pdf: PDF,
   dict: PdfDict | undefined,
   key: string,
@@ -48,10 +48,7 @@ function readText(
 
 /** A photo keeps its camera's EXIF, with its location, when it is placed in a PDF. */
 function hasExif(pdf: PDF, dict: PdfDict): dict is PdfStream {
-  const filter = resolveObject(pdf, dict.get("Filter"));
-  const [firstFilter = filter] = readArray(pdf, filter);
-  if (firstFilter?.type !== "name" || firstFilter.value !== "DCTDecode")
-    return false;
+  if (readFilters(pdf, dict)[0] !== "DCTDecode") return false;
   try {
     return dict instanceof PdfStream && findJpegExif(dict.data) !== undefined;
   } catch {
@@ -93,7 +90,7 @@ function findMetadata(
   const photos = dicts.filter((dict) => hasExif(pdf, dict));
   return {
     count: properties.length + streams.count + photos.length,
-    samples: SAMPLED_INFO_KEYS.map((key) => readText(pdf, info, key)),
+    samples: SAMPLED_INFO_KEYS.map((key) => readStringEntry(pdf, info, key)),
     remove() {
       trailer.delete("Info");
       streams.remove();
@@ -107,7 +104,8 @@ function findAttachments(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
   return {
     count: files.length,
     samples: files.map(
-      (file) => readText(pdf, file, "UF") ?? readText(pdf, file, "F"),
+      (file) =>
+        readStringEntry(pdf, file, "UF") ?? readStringEntry(pdf, file, "F"),
     ),
     remove() {
       const catalog = pdf.getCatalog();
@@ -158,7 +156,8 @@ function findComments(pdf: PDF): HiddenItems {
     count: comments.length,
     samples: comments.map(
       (comment) =>
-        readText(pdf, comment, "Contents") || readText(pdf, comment, "T"),
+        readStringEntry(pdf, comment, "Contents") ||
+        readStringEntry(pdf, comment, "T"),
     ),
     remove: () => removeAnnotations(pdf, isComment),
   };

@@ -5,10 +5,12 @@ import {
   getSubtype,
   listAnnotations,
 } from "../../pdf/annotations/readAnnotations";
-import { readText } from "../../pdf/forms/fieldEntries";
 import { readWidgetStyle } from "../../pdf/forms/readWidgetStyle";
-import { createForm } from "../../pdf/objects/createForm";
-import { createNumberArray } from "../../pdf/objects/readObjects";
+import { createFormXObject } from "../../pdf/objects/createFormXObject";
+import {
+  createNumberArray,
+  readObjectText,
+} from "../../pdf/objects/readObjects";
 import { readBox } from "../../pdf/objects/readPageGeometry";
 import {
   formatFillColor,
@@ -29,7 +31,7 @@ async function drawTextBox(
   const box = readBox(pdf, annotation.get("Rect"));
   if (!box) return;
   const [left, bottom, right, top] = box;
-  const text = readText(pdf, annotation.get("Contents"));
+  const text = readObjectText(pdf, annotation.get("Contents"));
   const style = readWidgetStyle(pdf, annotation, "text");
   const layout = layoutText(text, await loadFonts(style, text), {
     fontSize: style.fontSize || DEFAULT_FONT_SIZE,
@@ -48,7 +50,7 @@ async function drawTextBox(
     right,
     top,
   ] as const;
-  const appearance = createForm(content, fullBox, {
+  const appearance = createFormXObject(content, fullBox, {
     Resources: PdfDict.of({ Font: PdfDict.of(writer.fontResources) }),
   });
   annotation.set("Rect", createNumberArray(fullBox));

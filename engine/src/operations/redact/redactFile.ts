@@ -10,16 +10,16 @@ import type {
 } from "@sheaf/common/tools/privacy/redactTool";
 import { dropUnusedResources } from "../../pdf/content/dropUnusedResources";
 import { listUsesByPage } from "../../pdf/content/ResourceWalker";
-import {
-  formatMatrix,
-  PageContentWriter,
-} from "../../pdf/objects/PageContentWriter";
+import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
-import { formatNumber } from "../../pdf/objects/serializeObject";
 import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
 import { removeContent } from "../../pdf/removal/removeContent";
 import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
+import {
+  formatOperator,
+  transformOperators,
+} from "../../pdf/writing/operators";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
 import { eraseNestedMatches } from "./eraseNestedMatches";
@@ -58,7 +58,7 @@ function paintMarks(pdf: PDF, marks: readonly Mark[]): void {
       appendToGroup(
         pathsByPage,
         pageIndex,
-        `${[x, y, w, h].map(formatNumber).join(" ")} re f`,
+        formatOperator([x, y, w, h], "re f"),
       );
   }
   const writer = new PageContentWriter(pdf);
@@ -67,7 +67,7 @@ function paintMarks(pdf: PDF, marks: readonly Mark[]): void {
     const matrix = getDisplayToPdfMatrix(readPageGeometry(pdf, page));
     writer.appendContent(
       page,
-      `${formatMatrix(matrix)} 0 g ${paths.join(" ")}`,
+      transformOperators(matrix, `0 g\n${paths.join("")}`),
     );
   }
 }

@@ -1,5 +1,6 @@
 import { concatBytes } from "../../bytes/concatBytes";
 import { scanContent } from "../../pdf/content/scanContent";
+import { INHERITED_PAGE_KEYS } from "../../pdf/pageDefaults";
 import { LINE_FEED } from "../../pdf/syntax/ascii";
 import { decodeStream } from "../../pdf/syntax/filters";
 import {
@@ -10,7 +11,6 @@ import {
   type PdfValue,
 } from "../../pdf/syntax/values";
 
-const INHERITED_KEYS = ["Resources", "MediaBox", "CropBox", "Rotate"];
 const SUBSTITUTE_FONT = createDictionary({
   Type: "Font",
   Subtype: "Type1",
@@ -32,7 +32,7 @@ export function tryDecodeStream(value: PdfValue): Uint8Array | null {
 function copyInheritedEntries(page: Dictionary): void {
   const ancestors = new Set([page]);
   for (const ancestor of ancestors) {
-    for (const key of INHERITED_KEYS) {
+    for (const key of INHERITED_PAGE_KEYS) {
       if (page.getResolved(key) === null && ancestor.getResolved(key) !== null)
         page.set(key, ancestor.get(key)!);
     }

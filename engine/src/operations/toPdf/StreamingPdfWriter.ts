@@ -9,10 +9,12 @@ import {
 } from "@libpdf/core";
 import type { FileHandle } from "@sheaf/common/bridge/protocol";
 import type { Size } from "@sheaf/common/geometry/types";
+import { createNumberArray } from "../../pdf/objects/readObjects";
 import { RevisionWriter } from "../../pdf/objects/RevisionWriter";
+import { formatFileHeader } from "../../pdf/syntax/formatTokens";
 import type { OperationContext } from "../../worker/OperationContext";
 
-const HEADER = "%PDF-1.7\n%\xe2\xe3\xcf\xd3\n";
+const PDF_VERSION = "1.7";
 const PAGE_TREE_REF = PdfRef.of(1, 0);
 
 /** Writes a new PDF as its objects are registered, so memory does not grow with the page count. */
@@ -27,7 +29,7 @@ export class StreamingPdfWriter {
   private file: FileHandle | undefined;
 
   constructor(private readonly context: OperationContext) {
-    this.writer.writeText(HEADER);
+    this.writer.writeText(formatFileHeader(PDF_VERSION));
     this.writer.addXrefEntry({ kind: "free", objectNumber: 0 });
   }
 
@@ -45,7 +47,7 @@ export class StreamingPdfWriter {
     const page = PdfDict.of({
       Type: PdfName.of("Page"),
       Parent: PAGE_TREE_REF,
-      MediaBox: new PdfArray([0, 0, width, height].map(PdfNumber.of)),
+      MediaBox: createNumberArray([0, 0, width, height]),
       ...entries,
     });
     this.pageRefs.push(this.register(page));

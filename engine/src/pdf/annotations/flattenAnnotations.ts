@@ -18,12 +18,13 @@ import {
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
 import { findAcroForm } from "../forms/fieldEntries";
-import { formatMatrix, PageContentWriter } from "../objects/PageContentWriter";
+import { PageContentWriter } from "../objects/PageContentWriter";
 import {
   readBox,
   readFormMatrix,
   readPageGeometry,
 } from "../objects/readPageGeometry";
+import { formatOperator } from "../writing/operators";
 import {
   findAppearance,
   getSubtype,
@@ -90,7 +91,7 @@ export class AppearancePainter {
     if (!appearance || !matrix || !isDisplayed(pdf, annotation)) return "";
     completeFormEntries(pdf, appearance.stream);
 
-    let content = `${formatMatrix(matrix)} /${writer.addResource(page, "XObject", appearance.ref)} Do`;
+    let content = `${formatOperator(matrix, "cm")}/${writer.addResource(page, "XObject", appearance.ref)} Do`;
     if (getSubtype(pdf, annotation) === "Highlight") {
       this.multiplyState ??= pdf.register(
         PdfDict.of({ BM: PdfName.of("Multiply") }),

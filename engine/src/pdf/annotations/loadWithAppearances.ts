@@ -3,6 +3,7 @@ import { loadPdfObjects } from "../objects/openPdfObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { saveDocument } from "../saveDocument";
 import { withDocument } from "../withDocument";
+import { mapRawAnnotations, SUBTYPE_CODES } from "./pdfiumAnnotations";
 import {
   findAppearance,
   getSubtype,
@@ -14,8 +15,12 @@ import {
 const APPEARANCE_MODE_NORMAL = 0;
 /** PDFium lacks the fonts for most scripts, so text is left to the caller. */
 const TEXT_SUBTYPES = ["FreeText", "Widget"];
-/** FPDF_ANNOT_LINK, _FREETEXT, _POPUP and _WIDGET. */
-const SKIPPED_SUBTYPE_CODES = [2, 3, 16, 20];
+const SKIPPED_SUBTYPE_CODES = [
+  SUBTYPE_CODES.link,
+  SUBTYPE_CODES.freeText,
+  SUBTYPE_CODES.popup,
+  SUBTYPE_CODES.widget,
+];
 
 function lacksAppearance(pdf: PDF, annotation: PdfDict): boolean {
   return (
@@ -26,15 +31,10 @@ function lacksAppearance(pdf: PDF, annotation: PdfDict): boolean {
   );
 }
 
-function generateAppearances({
-  runtime: { fn },
-  pointer,
-  pageCount,
-}: PdfDocument): void {
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    const annotationCount = fn.EPDFPage_GetAnnotCountRaw(pointer, pageIndex);
-    for (let index = 0; index < annotationCount; index++) {
-      const annotation = fn.EPDFPage_GetAnnotRaw(pointer, pageIndex, index);
+function generateAppearances(document: PdfDocument): void {
+  const { fn } = document.runtime;
+  for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
+    mapRawAnnotations(document, pageIndex, (annotation) => {
       const isMarkup = !SKIPPED_SUBTYPE_CODES.includes(
         fn.FPDFAnnot_GetSubtype(annotation),
       );
@@ -43,8 +43,7 @@ function generateAppearances({
         !fn.EPDFAnnot_HasAppearanceStream(annotation, APPEARANCE_MODE_NORMAL)
       )
         fn.EPDFAnnot_GenerateAppearance(annotation);
-      fn.FPDFPage_CloseAnnot(annotation);
-    }
+    });
   }
 }
 

@@ -15,17 +15,21 @@ import type { MarkupAnnotation } from "@sheaf/common/queries/editorQueries";
 import type { PdfDocument } from "../PdfDocument";
 import { readPageGeometry } from "../readPageGeometry";
 import { readFloats } from "../runtime";
+import { mapAnnotations, SUBTYPE_CODES } from "./pdfiumAnnotations";
 
-/** FPDF_ANNOT_HIGHLIGHT, _UNDERLINE, _SQUIGGLY and _STRIKEOUT. */
-const TEXT_MARKUP_SUBTYPES = [9, 10, 11, 12];
-const INK_SUBTYPE = 15;
+const MARKUP_SUBTYPE_CODES = [
+  SUBTYPE_CODES.highlight,
+  SUBTYPE_CODES.underline,
+  SUBTYPE_CODES.squiggly,
+  SUBTYPE_CODES.strikeOut,
+  SUBTYPE_CODES.ink,
+];
 const HIDDEN_FLAG = 2;
 
 function isVisibleMarkup({ fn }: PdfRuntimeModule, annotation: Ptr): boolean {
   return (
-    [...TEXT_MARKUP_SUBTYPES, INK_SUBTYPE].includes(
-      fn.FPDFAnnot_GetSubtype(annotation),
-    ) && (fn.FPDFAnnot_GetFlags(annotation) & HIDDEN_FLAG) === 0
+    MARKUP_SUBTYPE_CODES.includes(fn.FPDFAnnot_GetSubtype(annotation)) &&
+    (fn.FPDFAnnot_GetFlags(annotation) & HIDDEN_FLAG) === 0
   );
 }
 
@@ -62,7 +66,9 @@ function readMarkup(
     );
   };
   const kind =
-    fn.FPDFAnnot_GetSubtype(annotation) === INK_SUBTYPE ? "ink" : "highlight";
+    fn.FPDFAnnot_GetSubtype(annotation) === SUBTYPE_CODES.ink
+      ? "ink"
+      : "highlight";
   const quads = Array.from(
     { length: fn.FPDFAnnot_CountAttachmentPoints(annotation) },
     (_, index) =>
@@ -97,21 +103,15 @@ export function listMarkupAnnotations(
     const toDisplay = getPdfToDisplayMatrix(
       readPageGeometry(document, pageIndex, page),
     );
-    const annotationCount = runtime.fn.FPDFPage_GetAnnotCount(page);
-    const annotations: MarkupAnnotation[] = [];
-    for (
-      let annotationIndex = 0;
-      annotationIndex < annotationCount;
-      annotationIndex++
-    ) {
-      const annotation = runtime.fn.FPDFPage_GetAnnot(page, annotationIndex);
-      const markup =
-        isVisibleMarkup(runtime, annotation) &&
-        readMarkup(runtime, annotation, toDisplay);
-      runtime.fn.FPDFPage_CloseAnnot(annotation);
-      if (markup) annotations.push({ ...markup, annotationIndex });
-    }
-    return annotations;
+    return mapAnnotations(
+      { runtime, pointer: page },
+      (annotation, annotationIndex) => {
+        const markup =
+          isVisibleMarkup(runtime, annotation) &&
+          readMarkup(runtime, annotation, toDisplay);
+        return markup ? [{ ...markup, annotationIndex }] : [];
+      },
+    ).flat();
   });
 }
 

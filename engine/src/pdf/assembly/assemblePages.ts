@@ -1,6 +1,7 @@
 import { strFromU8 } from "fflate";
 import type { Encryption } from "../syntax/encryption";
 import type { OutputPdf } from "../syntax/FileSerializer";
+import { generateFileId } from "../syntax/generateFileId";
 import {
   ByteString,
   createDictionary,
@@ -18,7 +19,6 @@ import { StructureTree } from "./StructureTree";
 
 /** The first version with object streams. */
 const MIN_VERSION = 1.5;
-const FILE_ID_BYTES = 16;
 
 export interface OutputPage {
   page: SourcePage;
@@ -57,9 +57,7 @@ function assignExcerpts(
 }
 
 function createFileId(): PdfValue {
-  const id = new ByteString(
-    strFromU8(crypto.getRandomValues(new Uint8Array(FILE_ID_BYTES)), true),
-  );
+  const id = new ByteString(strFromU8(generateFileId(), true));
   return [id, id];
 }
 

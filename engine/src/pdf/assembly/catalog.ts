@@ -1,5 +1,5 @@
-import { strFromU8, strToU8 } from "fflate";
 import { memoize } from "../../memoization/memoize";
+import { stripXmpThumbnails } from "../stripXmpThumbnails";
 import { decodeStream } from "../syntax/filters";
 import {
   createKeyedTree,
@@ -19,7 +19,7 @@ import {
 import { copyAction, copyDestination } from "./actions";
 import { createDestinationTree } from "./destinations";
 import type { Excerpt } from "./Excerpt";
-import { createForm } from "./form";
+import { createAcroForm } from "./form";
 import { NameScope } from "./NameScope";
 import { createOptionalContent } from "./optionalContent";
 import { createOutline } from "./outline";
@@ -36,24 +36,19 @@ const SETTING_KEYS = [
   "URI",
   "AA",
 ];
-const XMP_THUMBNAILS = /<(\w+:(?:Thumbnails|PageInfo))>.*?<\/\1>/gs;
 
 /** Whether the source's pages are only a placeholder for a form that the viewer lays out from XFA. */
 export function isDynamicForm({ catalog }: Source): boolean {
   return catalog.getResolved("NeedsRendering") === true;
 }
 
-/** Illustrator and InDesign store pictures of pages in the metadata. */
-const removeThumbnails = memoize((metadata: Stream): Stream => {
-  const xml = strFromU8(decodeStream(metadata), true).replace(
-    XMP_THUMBNAILS,
-    "",
-  );
-  return new Stream(
-    createDictionary({ Type: "Metadata", Subtype: "XML" }),
-    strToU8(xml, true),
-  );
-});
+const removeThumbnails = memoize(
+  (metadata: Stream): Stream =>
+    new Stream(
+      createDictionary({ Type: "Metadata", Subtype: "XML" }),
+      stripXmpThumbnails(decodeStream(metadata)),
+    ),
+);
 
 function copyMetadata({ source, omitsPages }: Excerpt): PdfValue {
   const metadata = source.catalog.getResolved("Metadata");
@@ -112,7 +107,7 @@ export function mergeCatalogEntries(
   const firstExcerpts = excerpts.filter(({ isRepeat }) => !isRepeat);
   const sources = firstExcerpts.map(({ source }) => source);
   const attachmentSources = keepsAttachments ? sources : [];
-  const form = createForm(excerpts);
+  const form = createAcroForm(excerpts);
   // Beside other pages, a dynamic form would hide them all.
   const soleDynamicForm =
     sources.length === 1 ? sources.find(isDynamicForm) : undefined;

@@ -1,5 +1,5 @@
 import { strToU8 } from "fflate";
-import { formatName } from "../syntax/formatValue";
+import { formatName } from "../syntax/formatTokens";
 import { Lexer } from "../syntax/Lexer";
 import {
   ByteString,
@@ -85,7 +85,7 @@ function copyForm(
 }
 
 /** Returns the AcroForm. It has no XFA, which would describe the source's pages instead of the output's. */
-export function createForm(
+export function createAcroForm(
   excerpts: readonly Excerpt[],
 ): Dictionary | undefined {
   const [fieldScope, fontScope] = [new NameScope(), new NameScope()];

@@ -12,11 +12,7 @@ import {
   getContentStreams,
   readPageContent,
 } from "../objects/PageContentWriter";
-import {
-  decodeStream,
-  findInherited,
-  resolveObject,
-} from "../objects/readObjects";
+import { decodeStream, findResources } from "../objects/readObjects";
 import { readBox, readFormMatrix } from "../objects/readPageGeometry";
 import { getChild, getChildren, isImage } from "./objectGraph";
 import {
@@ -76,11 +72,11 @@ export class ResourceWalker {
     const { pdf } = this;
     this.uses = [];
     this.visits = new Map();
-    const resources = resolveObject(pdf, findInherited(pdf, page, "Resources"));
+    const resources = findResources(pdf, page);
     const scope: Scope = {
       matrix: IDENTITY_MATRIX,
       container: null,
-      resourceDicts: resources instanceof PdfDict ? [resources] : [],
+      resourceDicts: resources ? [resources] : [],
       ancestors: [],
     };
     for (const stream of getContentStreams(pdf, page))

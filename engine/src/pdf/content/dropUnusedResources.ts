@@ -1,7 +1,7 @@
-import { PdfDict, type PDF } from "@libpdf/core";
+import type { PDF } from "@libpdf/core";
+import { findResources } from "../objects/readObjects";
 import { getChild, getChildren } from "./objectGraph";
 import type { ResourceUse } from "./ResourceWalker";
-import { findInherited, resolveObject } from "../objects/readObjects";
 
 const CATEGORIES = ["XObject", "Font", "Pattern", "Shading"];
 
@@ -17,11 +17,7 @@ export function dropUnusedResources(
   ]);
   const owners = [...pdf.getPages().map(({ dict }) => dict), ...used];
   const resourceDicts = new Set(
-    owners
-      .map((owner) =>
-        resolveObject(pdf, findInherited(pdf, owner, "Resources")),
-      )
-      .filter((resources) => resources instanceof PdfDict),
+    owners.flatMap((owner) => findResources(pdf, owner) ?? []),
   );
   for (const resources of resourceDicts) {
     for (const category of CATEGORIES) {

@@ -1,19 +1,17 @@
 import { PdfStream, type PDF } from "@libpdf/core";
-import { strFromU8, strToU8 } from "fflate";
 import { decodeStream } from "../objects/readObjects";
+import { stripXmpThumbnails } from "../stripXmpThumbnails";
 import { getChild } from "./objectGraph";
 
-const THUMBNAILS = /<((?:xmp|xap):(?:Thumbnails|PageInfo))>[^]*?<\/\1>/g;
-
-/** Illustrator and InDesign store pictures of the pages in the document's XMP. */
+/** XMP that cannot be decoded is removed whole. */
 export function removeXmpThumbnails(pdf: PDF): void {
   const catalog = pdf.getCatalog();
   const xmp = getChild(pdf, catalog, "Metadata");
   if (!(xmp instanceof PdfStream)) return;
   try {
-    const text = strFromU8(decodeStream(pdf, xmp), true);
-    const remainder = text.replace(THUMBNAILS, "");
-    if (remainder !== text) xmp.setData(strToU8(remainder, true));
+    const bytes = decodeStream(pdf, xmp);
+    const remainder = stripXmpThumbnails(bytes);
+    if (remainder.length < bytes.length) xmp.setData(remainder);
   } catch {
     catalog.delete("Metadata");
   }

@@ -1,5 +1,11 @@
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
+import {
+  createOperatorPattern,
+  decodeContent,
+  forEachToken,
+  NAME_PATTERN,
+} from "./tokenizeContent";
 
 const CATEGORY_BY_OPERATOR = {
   Do: "XObject",
@@ -26,32 +32,12 @@ export interface ResourceReference {
   getMatrix(): Matrix;
 }
 
-const DELIMITERS = String.raw`\0\t\n\f\r ()<>[\]{}/%`;
-// Path and text operators are most of a page, so the pattern skips them natively.
-const TOKEN = new RegExp(
-  String.raw`\(|%[^\r\n]*|/[^${DELIMITERS}]*|\b(?:q|Q|cm|ID|${Object.keys(CATEGORY_BY_OPERATOR).join("|")})(?![^${DELIMITERS}])`,
-  "g",
-);
-const INLINE_IMAGE_END = /EI(?=\s+Q\s|\s[\s -~]{8}|\s[\s -~]*$|$)/g;
+const TOKEN_PATTERN = [
+  NAME_PATTERN,
+  createOperatorPattern(["q", "Q", "cm", ...Object.keys(CATEGORY_BY_OPERATOR)]),
+].join("|");
 const NUMBER = /[-+]?(?:\d+\.?\d*|\.\d+)/g;
 const MAX_MATRIX_TEXT_LENGTH = 200;
-
-function findStringEnd(content: string, start: number): number {
-  let depth = 1;
-  let position = start;
-  while (depth > 0 && position < content.length) {
-    const character = content[position++];
-    if (character === "\\") position++;
-    else if (character === "(") depth++;
-    else if (character === ")") depth--;
-  }
-  return position;
-}
-
-function findInlineImageEnd(content: string, start: number): number {
-  INLINE_IMAGE_END.lastIndex = start;
-  return INLINE_IMAGE_END.exec(content)?.index ?? content.length;
-}
 
 function readMatrixBefore(content: string, end: number): Matrix {
   const operands = content
@@ -100,30 +86,23 @@ function decodeName(bytes: Uint8Array): string {
 
 /** Returns each use of a named resource in a content stream, in drawing order. */
 export function scanContent(bytes: Uint8Array): ResourceReference[] {
-  const content = new TextDecoder("latin1").decode(bytes);
+  const content = decodeContent(bytes);
   const references: ResourceReference[] = [];
   const savedTransforms: Transform[] = [];
   let transform: Transform = { position: 0, matrix: IDENTITY_MATRIX };
   let name = "";
-
-  TOKEN.lastIndex = 0;
-  for (let match; (match = TOKEN.exec(content));) {
-    const [token] = match;
-    const end = TOKEN.lastIndex;
-    if (token === "(") TOKEN.lastIndex = findStringEnd(content, end);
-    else if (token === "ID") TOKEN.lastIndex = findInlineImageEnd(content, end);
-    else if (token === "q") savedTransforms.push(transform);
+  forEachToken(content, TOKEN_PATTERN, (token, position) => {
+    if (token === "q") savedTransforms.push(transform);
     else if (token === "Q") transform = savedTransforms.pop() ?? transform;
-    else if (token === "cm")
-      transform = { position: match.index, previous: transform };
+    else if (token === "cm") transform = { position, previous: transform };
     else if (/^\/\w*$/.test(token)) name = token.slice(1);
     else if (token.startsWith("/"))
-      name = decodeName(bytes.subarray(match.index + 1, end));
-    else if (token in CATEGORY_BY_OPERATOR) {
+      name = decodeName(bytes.subarray(position + 1, position + token.length));
+    else {
       const category = CATEGORY_BY_OPERATOR[token as ResourceOperator];
       const getMatrix = resolveTransform.bind(null, content, transform);
       references.push({ category, name, getMatrix });
     }
-  }
+  });
   return references;
 }

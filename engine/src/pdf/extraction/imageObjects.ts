@@ -10,8 +10,12 @@ export function readPixelSize(
   { runtime }: OpenPage,
   { pointer }: PageObject,
 ): Size {
-  const [width = 0, height = 0] = readOutputs(runtime, "i32", 2, (at) =>
-    runtime.fn.FPDFImageObj_GetImagePixelSize(pointer, at(0), at(1)),
+  const [width = 0, height = 0] = readOutputs(runtime, "i32", 2, (getPointer) =>
+    runtime.fn.FPDFImageObj_GetImagePixelSize(
+      pointer,
+      getPointer(0),
+      getPointer(1),
+    ),
   );
   return { width, height };
 }

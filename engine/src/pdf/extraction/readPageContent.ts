@@ -6,6 +6,10 @@ import { insertAddedLines } from "../../structure/insertAddedLines";
 import type { PageContent } from "../../structure/PageContent";
 import { getText } from "../../structure/spans";
 import { toWordLines } from "../../structure/toWordLines";
+import {
+  listSubtypeCodes,
+  SUBTYPE_CODES,
+} from "../annotations/pdfiumAnnotations";
 import { readLinks } from "../navigation/readPageLinks";
 import {
   getObjectMatrix,
@@ -24,8 +28,12 @@ import {
 import { readPageGraphics } from "./readPageGraphics";
 
 const FULL_XFA_FORM = 2;
-/** FPDF_ANNOT_FREETEXT, _STAMP, _INK and _WIDGET. */
-const CONTENT_SUBTYPE_CODES = [3, 13, 15, 20];
+const CONTENT_SUBTYPE_CODES = [
+  SUBTYPE_CODES.freeText,
+  SUBTYPE_CODES.stamp,
+  SUBTYPE_CODES.ink,
+  SUBTYPE_CODES.widget,
+];
 const FLATTEN_FOR_DISPLAY = 0;
 
 export interface SourcePage extends PageContent {
@@ -46,16 +54,12 @@ export function assertHasContent({ runtime, pointer }: PdfDocument): void {
 }
 
 function hasContentAnnotations(
-  { runtime: { fn }, pointer }: PdfDocument,
+  document: PdfDocument,
   pageIndex: number,
 ): boolean {
-  const length = fn.EPDFPage_GetAnnotCountRaw(pointer, pageIndex);
-  return Array.from({ length }).some((_, index) => {
-    const annotation = fn.EPDFPage_GetAnnotRaw(pointer, pageIndex, index);
-    const subtypeCode = fn.FPDFAnnot_GetSubtype(annotation);
-    fn.FPDFPage_CloseAnnot(annotation);
-    return CONTENT_SUBTYPE_CODES.includes(subtypeCode);
-  });
+  return listSubtypeCodes(document, pageIndex).some((code) =>
+    CONTENT_SUBTYPE_CODES.includes(code),
+  );
 }
 
 /** PDFium skips a lone character that its font cannot draw, as in some Chinese OCR layers. */

@@ -19,6 +19,7 @@ import {
   type OpenPage,
   type PageObject,
 } from "../pageObjects";
+import { hasPatternFill, readDrawMode } from "../pathObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { readOutputs } from "../readOutputs";
 import type { TextPage } from "../text/TextPage";
@@ -31,7 +32,7 @@ const MAX_EDGE_SLANT = 1.5;
 const HAIRLINE_WIDTH = 0.2;
 const MAX_CHANNEL = 255;
 /** The colour that PDFium reports for a tiling pattern. */
-const PATTERN_STAND_IN = "#bfbfbf";
+const PATTERN_PLACEHOLDER_COLOR = "#bfbfbf";
 
 function isThin({ w, h }: Rect, maxThickness: number): boolean {
   return Math.min(w, h) <= maxThickness;
@@ -49,27 +50,20 @@ function readFillColor({ runtime }: OpenPage, { pointer }: PageObject): string {
     runtime,
     "i32",
     4,
-    (at) =>
-      runtime.fn.FPDFPageObj_GetFillColor(pointer, at(0), at(1), at(2), at(3)),
+    (getPointer) =>
+      runtime.fn.FPDFPageObj_GetFillColor(
+        pointer,
+        getPointer(0),
+        getPointer(1),
+        getPointer(2),
+        getPointer(3),
+      ),
   );
   return formatHexColor(
     [red, green, blue].map((value) =>
       Math.round(MAX_CHANNEL - ((MAX_CHANNEL - value) * alpha) / MAX_CHANNEL),
     ),
   );
-}
-
-function hasFillPattern(
-  document: PdfDocument,
-  { pointer }: PageObject,
-): boolean {
-  const { fn } = document.runtime;
-  const bitmap = fn.FPDFPageObj_GetRenderedFillPattern(
-    document.pointer,
-    pointer,
-  );
-  fn.FPDFBitmap_Destroy(bitmap);
-  return Boolean(bitmap);
 }
 
 /** Sorts what a page draws, other than text, into rulings, fills, curves and images. */
@@ -102,7 +96,8 @@ export function readPageGraphics(
   function addFill(path: PageObject, bounds: Rect): void {
     if (isThin(bounds, MAX_RULING_THICKNESS)) return addRuling(bounds);
     const color = readFillColor(page, path);
-    if (color === PATTERN_STAND_IN && hasFillPattern(document, path)) return;
+    if (color === PATTERN_PLACEHOLDER_COLOR && hasPatternFill(document, path))
+      return;
     for (const rect of toVisibleRects(bounds))
       graphics.fills.push({ rect, color });
   }
@@ -114,9 +109,7 @@ export function readPageGraphics(
       graphics.curves.push(...toVisibleRects(readClippedBounds(page, path)));
       return;
     }
-    const [fillMode, isStroked] = readOutputs(runtime, "i32", 2, (at) =>
-      runtime.fn.FPDFPath_GetDrawMode(path.pointer, at(0), at(1)),
-    );
+    const { fillMode, isStroked } = readDrawMode(runtime, path.pointer);
     if (isStroked) edges.forEach(addRuling);
     if (fillMode)
       for (const polyline of polylines)

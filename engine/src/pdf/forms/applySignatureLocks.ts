@@ -1,7 +1,11 @@
 import type { PDF, PdfDict } from "@libpdf/core";
-import { getResolver, readArray, readDicts } from "../objects/readObjects";
+import {
+  getResolver,
+  readArray,
+  readDicts,
+  readObjectText,
+} from "../objects/readObjects";
 import type { AcroField } from "./AcroField";
-import { readText } from "./fieldEntries";
 
 const NO_CHANGES_PERMISSION = 1;
 const DEFAULT_PERMISSION = 2;
@@ -26,9 +30,9 @@ export function readCertifiedPermission(pdf: PDF): number | null {
 }
 
 function coversField(pdf: PDF, lock: PdfDict, fieldName: string): boolean {
-  const action = readText(pdf, lock.get("Action"));
+  const action = readObjectText(pdf, lock.get("Action"));
   const isListed = readArray(pdf, lock.get("Fields")).some((name) =>
-    `${fieldName}.`.startsWith(`${readText(pdf, name)}.`),
+    `${fieldName}.`.startsWith(`${readObjectText(pdf, name)}.`),
   );
   return action === "All" || isListed === (action === "Include");
 }

@@ -1,16 +1,8 @@
+import { PdfNumber, type PDF, type PdfDict } from "@libpdf/core";
 import {
-  PdfName,
-  PdfNumber,
-  PdfStream,
-  PdfString,
-  type PDF,
-  type PdfDict,
-  type PdfObject,
-} from "@libpdf/core";
-import {
-  decodeStream,
   findInherited,
   getResolver,
+  readObjectText,
   resolveObject,
 } from "../objects/readObjects";
 
@@ -18,21 +10,12 @@ export function findAcroForm(pdf: PDF): PdfDict | undefined {
   return pdf.getCatalog().getDict("AcroForm", getResolver(pdf));
 }
 
-/** Returns the text of a string, name or stream, or "" for any other object. */
-export function readText(pdf: PDF, object: PdfObject | undefined): string {
-  const value = resolveObject(pdf, object);
-  if (value instanceof PdfName) return value.value;
-  if (value instanceof PdfStream)
-    return PdfString.fromBytes(decodeStream(pdf, value)).asString();
-  return value instanceof PdfString ? value.asString() : "";
-}
-
 export function readInheritedText(
   pdf: PDF,
   dict: PdfDict,
   key: string,
 ): string {
-  return readText(pdf, findInherited(pdf, dict, key));
+  return readObjectText(pdf, findInherited(pdf, dict, key));
 }
 
 export function readInheritedNumber(

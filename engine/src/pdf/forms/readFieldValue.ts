@@ -5,17 +5,18 @@ import { normalizeLineBreaks } from "@sheaf/common/forms/parseFieldValue";
 import {
   findInherited,
   readArray,
+  readObjectText,
   resolveObject,
 } from "../objects/readObjects";
 import type { AcroField, AcroWidget } from "./AcroField";
-import { readInheritedText, readText } from "./fieldEntries";
+import { readInheritedText } from "./fieldEntries";
 
 /** Reads /Opt, whose items are a text or an `[exportValue, label]` pair. */
 export function readChoiceOptions(pdf: PDF, dict: PdfDict): FieldOption[] {
   return readArray(pdf, findInherited(pdf, dict, "Opt")).map((item) => {
     const parts = item instanceof PdfArray ? readArray(pdf, item) : [item];
     const [value = "", label = value] = parts.map((part) =>
-      readText(pdf, part),
+      readObjectText(pdf, part),
     );
     return { value, label };
   });
@@ -24,14 +25,14 @@ export function readChoiceOptions(pdf: PDF, dict: PdfDict): FieldOption[] {
 function readChoiceValues(pdf: PDF, dict: PdfDict): string[] {
   const value = resolveObject(pdf, findInherited(pdf, dict, "V"));
   return (value instanceof PdfArray ? readArray(pdf, value) : [value])
-    .map((item) => readText(pdf, item))
+    .map((item) => readObjectText(pdf, item))
     .filter((text) => text !== "");
 }
 
 /** /AS is what readers display, so it overrides a /V that disagrees. */
 function isChecked(pdf: PDF, { dict, onState }: AcroWidget): boolean {
   const state =
-    readText(pdf, dict.get("AS")) || readInheritedText(pdf, dict, "V");
+    readObjectText(pdf, dict.get("AS")) || readInheritedText(pdf, dict, "V");
   return state === onState;
 }
 

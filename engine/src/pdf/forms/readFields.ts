@@ -5,7 +5,7 @@ import {
   type FieldKind,
   type FormField,
 } from "@sheaf/common/forms/FormField";
-import { getResolver } from "../objects/readObjects";
+import { getResolver, readObjectText } from "../objects/readObjects";
 import type { AcroField, WidgetLocation } from "./AcroField";
 import { applySignatureLocks } from "./applySignatureLocks";
 import {
@@ -13,7 +13,6 @@ import {
   listAncestry,
   readInheritedNumber,
   readInheritedText,
-  readText,
 } from "./fieldEntries";
 import { needsAppearance } from "./needsAppearance";
 import { readChoiceOptions, readFieldValue } from "./readFieldValue";
@@ -58,7 +57,7 @@ function readFormat(
 ): Pick<FormField, "format" | "datePattern"> {
   const resolver = getResolver(pdf);
   const action = fieldDict.getDict("AA", resolver)?.getDict("F", resolver);
-  const script = readText(pdf, action?.get("JS"));
+  const script = readObjectText(pdf, action?.get("JS"));
   const dateMatch = DATE_SCRIPT.exec(script);
   if (dateMatch) return { format: "date", datePattern: dateMatch[1] ?? null };
   if (PHONE_SCRIPT.test(script)) return { format: "phone", datePattern: null };
@@ -124,7 +123,7 @@ export function readFields(
   for (const location of findWidgets(pdf, pages)) {
     const partialNames = listAncestry(pdf, location.dict)
       .filter((node) => node.has("T"))
-      .map((node) => readText(pdf, node.get("T")));
+      .map((node) => readObjectText(pdf, node.get("T")));
     const name =
       partialNames.reverse().join(".") ||
       `#${location.pageIndex}-${location.annotationIndex}`;

@@ -8,12 +8,15 @@ import type {
 } from "@sheaf/common/forms/FormField";
 import { clamp } from "@sheaf/common/math/clamp";
 import { TEXT_ALIGNMENTS, type FontStyle } from "@sheaf/common/text/textStyle";
-import { getResolver, readNumbers } from "../objects/readObjects";
+import {
+  getResolver,
+  readNumbers,
+  readObjectText,
+} from "../objects/readObjects";
 import {
   findAcroForm,
   readInheritedNumber,
   readInheritedText,
-  readText,
 } from "./fieldEntries";
 
 const FONT_OPERATOR = /\/(\S+)\s+([\d.]+)\s+Tf/g;
@@ -66,7 +69,8 @@ function readTextStyle(
   const resolver = getResolver(pdf);
   const acroForm = findAcroForm(pdf);
   const source =
-    readInheritedText(pdf, widget, "DA") || readText(pdf, acroForm?.get("DA"));
+    readInheritedText(pdf, widget, "DA") ||
+    readObjectText(pdf, acroForm?.get("DA"));
   const operators = ` ${source}`.replace(/\s+/g, " ");
   const [, alias = "", fontSize] =
     [...operators.matchAll(FONT_OPERATOR)].at(-1) ?? [];
@@ -76,7 +80,7 @@ function readTextStyle(
     ?.getDict("Font", resolver)
     ?.getDict(alias, resolver);
   return {
-    ...matchFont(readText(pdf, font?.get("BaseFont")) || alias),
+    ...matchFont(readObjectText(pdf, font?.get("BaseFont")) || alias),
     fontSize: Number(fontSize) || 0,
     color: formatColor(color.trim().split(" ").map(Number)) ?? BLACK,
   };
@@ -104,9 +108,10 @@ export function readWidgetStyle(
       border?.getNumber("W", resolver)?.value ??
       readNumbers(pdf, widget.get("Border"))[2] ??
       1,
-    isUnderlined: readText(pdf, border?.get("S")) === "U",
+    isUnderlined: readObjectText(pdf, border?.get("S")) === "U",
     mark:
-      MARK_BY_CAPTION[readText(pdf, characteristics?.get("CA")).charAt(0)] ??
-      (kind === "radioGroup" ? "dot" : "tick"),
+      MARK_BY_CAPTION[
+        readObjectText(pdf, characteristics?.get("CA")).charAt(0)
+      ] ?? (kind === "radioGroup" ? "dot" : "tick"),
   };
 }

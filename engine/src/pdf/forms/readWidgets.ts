@@ -10,11 +10,11 @@ import {
   findInherited,
   getResolver,
   readArray,
+  readObjectText,
   resolveObject,
 } from "../objects/readObjects";
 import { readBox, readPageGeometry } from "../objects/readPageGeometry";
 import { OFF_STATE, type AcroWidget, type WidgetLocation } from "./AcroField";
-import { readText } from "./fieldEntries";
 import { readWidgetStyle } from "./readWidgetStyle";
 
 const DEFAULT_ON_STATE = "Yes";
@@ -52,7 +52,7 @@ function readOnState(
   const states = [...(findAppearanceStates(pdf, widget)?.keys() ?? [])];
   const value = isSingleCheckBox ? findInherited(pdf, widget, "V") : undefined;
   return [...states, widget.get("AS"), value]
-    .map((state) => readText(pdf, state))
+    .map((state) => readObjectText(pdf, state))
     .find((state) => state !== OFF_STATE && state !== "");
 }
 
@@ -80,7 +80,7 @@ export function readWidgets(
       readOnState(pdf, dict, kind === "checkBox" && locations.length === 1) ??
       (kind === "radioGroup" ? String(widgetIndex) : DEFAULT_ON_STATE);
     const exportValues = readArray(pdf, findInherited(pdf, dict, "Opt")).map(
-      (option) => readText(pdf, option),
+      (option) => readObjectText(pdf, option),
     );
     return {
       ...location,

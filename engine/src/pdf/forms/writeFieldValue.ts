@@ -9,9 +9,8 @@ import { isWidgetChecked, listValues } from "@sheaf/common/forms/fieldValues";
 import { isToggleField } from "@sheaf/common/forms/FormField";
 import type { FieldValue } from "@sheaf/common/forms/formValuePayload";
 import { normalizeLineBreaks } from "@sheaf/common/forms/parseFieldValue";
-import { createNumberArray } from "../objects/readObjects";
+import { createNumberArray, readObjectText } from "../objects/readObjects";
 import { OFF_STATE, type AcroField } from "./AcroField";
-import { readText } from "./fieldEntries";
 
 /** The value, its rich text copy, and the selected indexes. */
 const VALUE_KEYS = ["V", "RV", "I"];
@@ -51,7 +50,7 @@ export function writeFieldValue(
     for (const key of VALUE_KEYS) dict.delete(key);
     // macOS Preview and LibreOffice also store typed text as the default value.
     const defaultText = normalizeLineBreaks(
-      readText(pdf, dict.get("DV")),
+      readObjectText(pdf, dict.get("DV")),
       field.isMultiline,
     );
     if (field.kind === "text" && defaultText === field.value) dict.delete("DV");

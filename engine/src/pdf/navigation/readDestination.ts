@@ -14,8 +14,8 @@ function toDisplayedY(
   pdfY: number,
 ): number {
   const { runtime, pointer } = document;
-  const [rotation = 0] = readOutputs(runtime, "i32", 1, (at) =>
-    runtime.fn.EPDF_GetPageRotateByIndex(pointer, pageIndex, at(0)),
+  const [rotation = 0] = readOutputs(runtime, "i32", 1, (getPointer) =>
+    runtime.fn.EPDF_GetPageRotateByIndex(pointer, pageIndex, getPointer(0)),
   );
   if (rotation % 360 !== 0) return 0;
   const tops = [MEDIA_BOX, CROP_BOX].map((boxType) => {
@@ -41,15 +41,15 @@ export function readDestination(
   const pageIndex = runtime.fn.FPDFDest_GetDestPageIndex(pointer, destination);
   if (pageIndex < 0 || pageIndex >= document.pageCount) return null;
   // The three flags are integers, which are non-zero when read as floats too.
-  const [, hasY, , , pdfY = 0] = readOutputs(runtime, "f32", 6, (at) =>
+  const [, hasY, , , pdfY = 0] = readOutputs(runtime, "f32", 6, (getPointer) =>
     runtime.fn.FPDFDest_GetLocationInPage(
       destination,
-      at(0),
-      at(1),
-      at(2),
-      at(3),
-      at(4),
-      at(5),
+      getPointer(0),
+      getPointer(1),
+      getPointer(2),
+      getPointer(3),
+      getPointer(4),
+      getPointer(5),
     ),
   );
   return { pageIndex, y: hasY ? toDisplayedY(document, pageIndex, pdfY) : 0 };

@@ -2,6 +2,7 @@ import type { Ptr } from "@embedpdf/engine-runtime";
 import { toDisplayedRect } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { PageLink } from "@sheaf/common/queries/viewerQueries";
+import { mapAnnotations } from "../annotations/pdfiumAnnotations";
 import type { PdfDocument } from "../PdfDocument";
 import { readOutputs, readUtf16, readUtf8 } from "../readOutputs";
 import { readFloats } from "../runtime";
@@ -57,17 +58,11 @@ function readLinkAnnotations(
   document: PdfDocument,
   textPage: TextPage,
 ): PageLink[] {
-  const { fn } = document.runtime;
-  return Array.from(
-    { length: fn.FPDFPage_GetAnnotCount(textPage.page) },
-    (_, index) => {
-      const annotation = fn.FPDFPage_GetAnnot(textPage.page, index);
-      const link = fn.FPDFAnnot_GetLink(annotation);
-      const links = link ? readLinkAnnotation(document, textPage, link) : [];
-      fn.FPDFPage_CloseAnnot(annotation);
-      return links;
-    },
-  ).flat();
+  const { runtime } = document;
+  return mapAnnotations({ runtime, pointer: textPage.page }, (annotation) => {
+    const link = runtime.fn.FPDFAnnot_GetLink(annotation);
+    return link ? readLinkAnnotation(document, textPage, link) : [];
+  }).flat();
 }
 
 /** Finds addresses that the page only spells out. */
@@ -90,15 +85,15 @@ function readTextLinks(textPage: TextPage): PageLink[] {
       return Array.from(
         { length: fn.FPDFLink_CountRects(webLinks, index) },
         (_, rectIndex) => {
-          const edges = readOutputs(runtime, "f64", 4, (at) =>
+          const edges = readOutputs(runtime, "f64", 4, (getPointer) =>
             fn.FPDFLink_GetRect(
               webLinks,
               index,
               rectIndex,
-              at(0),
-              at(1),
-              at(2),
-              at(3),
+              getPointer(0),
+              getPointer(1),
+              getPointer(2),
+              getPointer(3),
             ),
           );
           return { rect: toLinkRect(textPage, edges), url };

@@ -6,25 +6,19 @@ import {
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
-import type { Matrix } from "@sheaf/common/geometry/matrix";
 import { strToU8 } from "fflate";
 import { concatBytes } from "../../bytes/concatBytes";
-import { measureStateDepth } from "./measureStateDepth";
+import { measureStateDepth } from "../content/measureStateDepth";
 import {
   decodeStream,
-  findInherited,
+  findResources,
   getResolver,
   resolveObject,
 } from "./readObjects";
-import { formatNumber } from "./serializeObject";
 
 const STREAM_SEPARATOR = strToU8("\n");
 
 export type ResourceCategory = "ExtGState" | "Font" | "Properties" | "XObject";
-
-export function formatMatrix(matrix: Matrix): string {
-  return `${matrix.map(formatNumber).join(" ")} cm`;
-}
 
 function getContentRefs(pdf: PDF, page: PdfDict): PdfObject[] {
   const contents = page.get("Contents");
@@ -86,11 +80,8 @@ export class PageContentWriter {
 
   /** Returns a dictionary of the page's resources, which other pages may share. */
   getResourceEntries(page: PdfDict, category: ResourceCategory): PdfDict {
-    const inherited = resolveObject(
-      this.pdf,
-      findInherited(this.pdf, page, "Resources"),
-    );
-    const resources = inherited instanceof PdfDict ? inherited : new PdfDict();
+    const inherited = findResources(this.pdf, page);
+    const resources = inherited ?? new PdfDict();
     if (resources !== inherited) page.set("Resources", resources);
     const existingEntries = resources.getDict(category, getResolver(this.pdf));
     if (existingEntries) return existingEntries;

@@ -1,8 +1,11 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { zlibSync } from "fflate";
-
-const FREE_GENERATION = 65_535;
-/** The sum of the /W widths: type, offset and generation. */
-const STREAM_ROW_BYTES = 7;
+import { ENTRY_TYPES, type CrossReference } from "../syntax/crossReferences";
+import {
+  CROSS_REFERENCE_WIDTHS,
+  FREE_ENTRY,
+  packCrossReferences,
+} from "../syntax/packCrossReferences";
 
 export type XrefEntry = { objectNumber: number } & (
   | { kind: "free" }
@@ -10,47 +13,39 @@ export type XrefEntry = { objectNumber: number } & (
   | { kind: "compressed"; streamNumber: number; memberIndex: number }
 );
 
-interface Subsection {
-  firstNumber: number;
-  entries: XrefEntry[];
-}
+type Subsection = [XrefEntry, ...XrefEntry[]];
 
 /** Groups entries into runs of consecutive object numbers. */
 function groupSubsections(entries: readonly XrefEntry[]): Subsection[] {
-  const subsections: Subsection[] = [];
-  const sortedEntries = [...entries].sort(
-    (first, second) => first.objectNumber - second.objectNumber,
+  return groupConsecutive(
+    [...entries].sort(
+      (first, second) => first.objectNumber - second.objectNumber,
+    ),
+    (previous, entry) => entry.objectNumber === previous.objectNumber + 1,
   );
-  for (const entry of sortedEntries) {
-    const last = subsections.at(-1);
-    if (last && last.firstNumber + last.entries.length === entry.objectNumber)
-      last.entries.push(entry);
-    else
-      subsections.push({ firstNumber: entry.objectNumber, entries: [entry] });
-  }
-  return subsections;
 }
 
-function getFields(entry: XrefEntry): [type: number, number, number] {
-  if (entry.kind === "free") return [0, 0, FREE_GENERATION];
-  if (entry.kind === "inUse") return [1, entry.offset, entry.generation];
-  return [2, entry.streamNumber, entry.memberIndex];
+function toCrossReference(entry: XrefEntry): CrossReference {
+  if (entry.kind === "free") return FREE_ENTRY;
+  return entry.kind === "inUse"
+    ? [ENTRY_TYPES.uncompressed, entry.offset, entry.generation]
+    : [ENTRY_TYPES.compressed, entry.streamNumber, entry.memberIndex];
 }
 
 function formatTableRow(entry: XrefEntry): string {
-  const [, offset, generation] = getFields(entry);
+  const [, offset, generation] = toCrossReference(entry);
   const keyword = entry.kind === "free" ? "f" : "n";
   return `${String(offset).padStart(10, "0")} ${String(generation).padStart(5, "0")} ${keyword} \n`;
 }
 
-function formatRange({ firstNumber, entries }: Subsection): string {
-  return `${firstNumber} ${entries.length}`;
+function formatRange(subsection: Subsection): string {
+  return `${subsection[0].objectNumber} ${subsection.length}`;
 }
 
 export function formatXrefTable(entries: readonly XrefEntry[]): string {
   const subsections = groupSubsections(entries).map(
     (subsection) =>
-      `${formatRange(subsection)}\n${subsection.entries.map(formatTableRow).join("")}`,
+      `${formatRange(subsection)}\n${subsection.map(formatTableRow).join("")}`,
   );
   return `xref\n${subsections.join("")}`;
 }
@@ -61,20 +56,11 @@ export function formatXrefStream(xrefEntries: readonly XrefEntry[]): {
   data: Uint8Array;
 } {
   const subsections = groupSubsections(xrefEntries);
-  const rows = new DataView(
-    new ArrayBuffer(xrefEntries.length * STREAM_ROW_BYTES),
-  );
-  subsections
-    .flatMap((subsection) => subsection.entries)
-    .forEach((entry, index) => {
-      const [type, second, third] = getFields(entry);
-      rows.setUint8(index * STREAM_ROW_BYTES, type);
-      rows.setUint32(index * STREAM_ROW_BYTES + 1, second);
-      rows.setUint16(index * STREAM_ROW_BYTES + 5, third);
-    });
+  const rows = packCrossReferences(subsections.flat().map(toCrossReference));
+  const widths = CROSS_REFERENCE_WIDTHS.join(" ");
   const ranges = subsections.map(formatRange).join(" ");
   return {
-    entries: `/Type/XRef/W[1 4 2]/Index[${ranges}]/Filter/FlateDecode`,
-    data: zlibSync(new Uint8Array(rows.buffer), { level: 1 }),
+    entries: `/Type/XRef/W[${widths}]/Index[${ranges}]/Filter/FlateDecode`,
+    data: zlibSync(rows, { level: 1 }),
   };
 }

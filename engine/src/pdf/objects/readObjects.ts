@@ -1,8 +1,10 @@
 import {
   PdfArray,
   PdfDict,
+  PdfName,
   PdfNumber,
   PdfStream,
+  PdfString,
   type PDF,
   type PdfObject,
   type PdfRef,
@@ -79,4 +81,30 @@ export function decodeStream(pdf: PDF, stream: PdfStream): Uint8Array {
 /** Returns a new dictionary with those of `keys` that `dict` has. */
 export function pickEntries(dict: PdfDict, keys: readonly string[]): PdfDict {
   return new PdfDict([...dict].filter(([key]) => keys.includes(key.value)));
+}
+
+/** Returns the names of a stream's filters, in decoding order. */
+export function readFilters(pdf: PDF, stream: PdfDict): string[] {
+  const filter = resolveObject(pdf, stream.get("Filter"));
+  return [filter, ...readArray(pdf, filter)]
+    .filter((name) => name instanceof PdfName)
+    .map(({ value }) => value);
+}
+
+/** Returns the own or inherited /Resources of a page or form. */
+export function findResources(pdf: PDF, owner: PdfDict): PdfDict | undefined {
+  const resources = resolveObject(pdf, findInherited(pdf, owner, "Resources"));
+  return resources instanceof PdfDict ? resources : undefined;
+}
+
+/** Returns the text of a string, name or stream, or "" for any other object. */
+export function readObjectText(
+  pdf: PDF,
+  object: PdfObject | undefined,
+): string {
+  const value = resolveObject(pdf, object);
+  if (value instanceof PdfName) return value.value;
+  if (value instanceof PdfStream)
+    return PdfString.fromBytes(decodeStream(pdf, value)).asString();
+  return value instanceof PdfString ? value.asString() : "";
 }

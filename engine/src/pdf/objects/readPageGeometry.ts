@@ -11,14 +11,13 @@ import {
   type PageGeometry,
   type PdfBox,
 } from "@sheaf/common/geometry/pageTransform";
+import { DEFAULT_MEDIA_BOX } from "../pageDefaults";
 import {
   findInherited,
   getResolver,
   readNumbers,
   resolveObject,
 } from "./readObjects";
-
-const LETTER_BOX: PdfBox = [0, 0, 612, 792];
 
 function rejectEmptyBox(box: PdfBox): PdfBox | null {
   return box[2] > box[0] && box[3] > box[1] ? box : null;
@@ -41,7 +40,7 @@ export function readBox(
 /** Applies the defaults that PDFium does, so that it agrees with the rendered page. */
 export function readPageGeometry(pdf: PDF, page: PdfDict): PageGeometry {
   const mediaBox =
-    readBox(pdf, findInherited(pdf, page, "MediaBox")) ?? LETTER_BOX;
+    readBox(pdf, findInherited(pdf, page, "MediaBox")) ?? DEFAULT_MEDIA_BOX;
   const cropBox = readBox(pdf, findInherited(pdf, page, "CropBox")) ?? mediaBox;
   const rotate = resolveObject(pdf, findInherited(pdf, page, "Rotate"));
   const userUnit = page.getNumber("UserUnit", getResolver(pdf))?.value ?? 1;

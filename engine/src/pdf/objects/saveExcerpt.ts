@@ -7,16 +7,11 @@ import {
   type PdfRef,
 } from "@libpdf/core";
 import { concatBytes } from "../../bytes/concatBytes";
+import { findAcroForm } from "../forms/fieldEntries";
+import { INHERITED_PAGE_KEYS } from "../pageDefaults";
 import { getPdfSource } from "./openPdfObjects";
-import { findInherited, getResolver, pickEntries } from "./readObjects";
+import { findInherited, pickEntries } from "./readObjects";
 import { Rewriter } from "./serializeRewrite";
-
-export const INHERITED_PAGE_KEYS = [
-  "Resources",
-  "MediaBox",
-  "CropBox",
-  "Rotate",
-];
 
 const DISPLAY_PAGE_KEYS = ["Type", "Contents", "Annots", "Group", "UserUnit"];
 const DISPLAY_FORM_KEYS = ["DA", "DR", "NeedAppearances", "Q"];
@@ -85,6 +80,5 @@ export function saveExcerpt(
     .getPages()
     .slice(firstPageIndex, firstPageIndex + pageCount)
     .map(({ dict }) => copyDisplayEntries(pdf, dict));
-  const form = pdf.getCatalog().getDict("AcroForm", getResolver(pdf));
-  return savePageCopies(pdf, pages, form).bytes;
+  return savePageCopies(pdf, pages, findAcroForm(pdf)).bytes;
 }

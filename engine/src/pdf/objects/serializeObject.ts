@@ -1,11 +1,10 @@
 import type { PdfDict, PdfObject, PdfRef } from "@libpdf/core";
 import { strFromU8, strToU8 } from "fflate";
+import { formatName, formatString } from "../syntax/formatTokens";
 
 const DECIMAL_PLACES = 10;
 const TRAILING_ZEROS = /\.?0+$/;
-const NAME_ESCAPED_CHARACTERS = /[^!-~]|[#%()/<>[\]{}]/g;
 const NON_ASCII = /[^\0-\x7f]/;
-const STRING_ESCAPED_CHARACTERS = /[\\()\r]/g;
 
 export interface SerializeHooks {
   formatRef(ref: PdfRef): string;
@@ -21,22 +20,11 @@ export function formatNumber(value: number): string {
   return value.toFixed(DECIMAL_PLACES).replace(TRAILING_ZEROS, "");
 }
 
-function formatName(name: string, hooks: SerializeHooks): string {
-  if (name.search(NAME_ESCAPED_CHARACTERS) < 0) return `/${name}`;
-  const sourceToken = NON_ASCII.test(name) && hooks.findNameToken(name);
-  if (sourceToken) return sourceToken;
-  return `/${strFromU8(strToU8(name), true).replace(
-    NAME_ESCAPED_CHARACTERS,
-    (character) => `#${character.charCodeAt(0).toString(16).padStart(2, "0")}`,
-  )}`;
-}
-
-// A reader turns an unescaped carriage return into a line feed.
-function formatString(bytes: Uint8Array): string {
-  return `(${strFromU8(bytes, true).replace(
-    STRING_ESCAPED_CHARACTERS,
-    (character) => (character === "\r" ? "\\r" : `\\${character}`),
-  )})`;
+function serializeName(name: string, hooks: SerializeHooks): string {
+  if (!NON_ASCII.test(name)) return formatName(name);
+  return (
+    hooks.findNameToken(name) ?? formatName(strFromU8(strToU8(name), true))
+  );
 }
 
 /** Omits a stream's /Length, which depends on how its data is written. */
@@ -44,7 +32,7 @@ export function serializeEntries(dict: PdfDict, hooks: SerializeHooks): string {
   let text = "";
   for (const [key, value] of dict) {
     if (dict.type === "stream" && key.value === "Length") continue;
-    text += `${formatName(key.value, hooks)} ${serializeObject(value, hooks)}`;
+    text += `${serializeName(key.value, hooks)} ${serializeObject(value, hooks)}`;
   }
   return text;
 }
@@ -58,13 +46,13 @@ export function serializeObject(
     case "ref":
       return hooks.formatRef(object);
     case "name":
-      return formatName(object.value, hooks);
+      return serializeName(object.value, hooks);
     case "number":
       return formatNumber(object.value);
     case "bool":
       return String(object.value);
     case "string":
-      return formatString(hooks.encryptString(object.bytes));
+      return formatString(strFromU8(hooks.encryptString(object.bytes), true));
     case "array":
       return `[${object
         .toArray()

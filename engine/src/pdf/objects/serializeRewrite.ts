@@ -9,7 +9,13 @@ import {
   type PDF,
   type PdfObject,
 } from "@libpdf/core";
-import { strToU8, zlibSync } from "fflate";
+import { zlibSync } from "fflate";
+import { formatFileHeader } from "../syntax/formatTokens";
+import { generateFileId } from "../syntax/generateFileId";
+import {
+  packObjectStream,
+  type ObjectStreamMember,
+} from "../syntax/packObjectStream";
 import { resolveObject } from "./readObjects";
 import { RevisionWriter, type ObjectId } from "./RevisionWriter";
 import { getSourceText } from "./SourceText";
@@ -17,7 +23,6 @@ import { isCopyable, replaceRefs } from "./verbatimText";
 
 const OBJECT_STREAM_VERSION = "1.5";
 const MEMBERS_PER_OBJECT_STREAM = 200;
-const FILE_ID_BYTES = 16;
 
 export interface RewriteOptions {
   /** Raises a version below 1.5, which has no object streams, for a smaller file. */
@@ -62,9 +67,7 @@ function readEncryptDict(pdf: PDF, trailer: PdfDict): PdfDict | null {
 }
 
 function createFileId(): PdfArray {
-  const id = PdfString.fromBytes(
-    crypto.getRandomValues(new Uint8Array(FILE_ID_BYTES)),
-  );
+  const id = PdfString.fromBytes(generateFileId());
   return PdfArray.of(id, id);
 }
 
@@ -73,7 +76,7 @@ export class Rewriter {
   private readonly writer: RevisionWriter;
   private readonly queue: QueuedObject[] = [];
   private readonly refBySourceNumber = new Map<number, string>();
-  private readonly members: { objectNumber: number; body: string }[] = [];
+  private readonly members: ObjectStreamMember[] = [];
   private readonly parsedNumbers: Set<number>;
   private objectCount = 1;
 
@@ -95,7 +98,7 @@ export class Rewriter {
   *serializeFile(version: string): Generator<Uint8Array> {
     const { writer, members } = this;
     const usesObjectStreams = version >= OBJECT_STREAM_VERSION;
-    writer.writeText(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
+    writer.writeText(formatFileHeader(version));
     writer.addXrefEntry({ kind: "free", objectNumber: 0 });
     const trailerEntries = this.serializeTrailerEntries();
 
@@ -185,8 +188,7 @@ export class Rewriter {
   private writeObjectStream(): void {
     const id = this.allocateId();
     const members = this.members.splice(0);
-    let [index, bodies] = ["", ""];
-    members.forEach(({ objectNumber, body }, memberIndex) => {
+    members.forEach(({ objectNumber }, memberIndex) => {
       const streamNumber = id.objectNumber;
       this.writer.addXrefEntry({
         kind: "compressed",
@@ -194,19 +196,16 @@ export class Rewriter {
         streamNumber,
         memberIndex,
       });
-      index += `${objectNumber} ${bodies.length} `;
-      bodies += `${body}\n`;
     });
+    const { data, firstOffset } = packObjectStream(members);
     const entries = {
       Type: PdfName.of("ObjStm"),
       N: PdfNumber.of(members.length),
-      First: PdfNumber.of(index.length),
+      First: PdfNumber.of(firstOffset),
       Filter: PdfName.FlateDecode,
     };
-    const data = zlibSync(strToU8(index + bodies, true), {
-      level: this.scope.minimizesSize ? 9 : 1,
-    });
-    const stream = PdfStream.fromDict(entries, data);
+    const level = this.scope.minimizesSize ? 9 : 1;
+    const stream = PdfStream.fromDict(entries, zlibSync(data, { level }));
     this.writer.writeObject(id, stream, 0);
   }
 }

@@ -1,10 +1,6 @@
 import type { PdfRuntimeModule, Ptr } from "@embedpdf/engine-runtime";
 import { transformPoint } from "@sheaf/common/geometry/matrix";
-import {
-  containsPoint,
-  getBoundingRect,
-  inflateRect,
-} from "@sheaf/common/geometry/rects";
+import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
 import {
   getObjectMatrix,
@@ -12,21 +8,19 @@ import {
   type OpenPage,
   type PageObject,
 } from "../pageObjects";
+import {
+  readClipRects,
+  readDrawMode,
+  readSegmentPoint,
+  SEGMENT_TYPES,
+} from "../pathObjects";
 import { readOutputs } from "../readOutputs";
 import { subtractRects, type Line } from "./subtractRects";
 
-const SEGMENT_TYPES = { curve: 1, move: 2 };
 const FPDF_FILLMODE_NONE = 0;
 const MAX_THIN_WIDTH = 1;
 /** PDFium would still cut a remainder that touched a rectangle. */
 const CLEARANCE = 0.02;
-
-function readPoint(runtime: PdfRuntimeModule, segment: Ptr): Point {
-  const [x = 0, y = 0] = readOutputs(runtime, "f32", 2, (at) =>
-    runtime.fn.FPDFPathSegment_GetPoint(segment, at(0), at(1)),
-  );
-  return { x, y };
-}
 
 /** Returns a path's lines in page space, or null if it has a curve. */
 function readLines(page: OpenPage, path: PageObject): Line[] | null {
@@ -42,7 +36,10 @@ function readLines(page: OpenPage, path: PageObject): Line[] | null {
     const segment = fn.FPDFPath_GetPathSegment(path.pointer, index);
     const type = fn.FPDFPathSegment_GetType(segment);
     if (type === SEGMENT_TYPES.curve) return null;
-    const point = transformPoint(readPoint(page.runtime, segment), matrix);
+    const point = transformPoint(
+      readSegmentPoint(page.runtime, segment),
+      matrix,
+    );
     if (type === SEGMENT_TYPES.move) subpath = [];
     else lines.push([subpath.at(-1) ?? point, point]);
     subpath.push(point);
@@ -56,21 +53,8 @@ function isClipped(
   path: Ptr,
   lines: Line[],
 ): boolean {
-  const { fn } = runtime;
-  const clip = fn.FPDFPageObj_GetClipPath(path);
-  return Array.from({ length: fn.FPDFClipPath_CountPaths(clip) }).some(
-    (_, pathIndex) => {
-      const length = fn.FPDFClipPath_CountPathSegments(clip, pathIndex);
-      const bounds = getBoundingRect(
-        Array.from({ length }, (_, index) =>
-          readPoint(
-            runtime,
-            fn.FPDFClipPath_GetPathSegment(clip, pathIndex, index),
-          ),
-        ),
-      );
-      return lines.flat().some((point) => !containsPoint(bounds, point));
-    },
+  return readClipRects(runtime, path).some((bounds) =>
+    lines.flat().some((point) => !containsPoint(bounds, point)),
   );
 }
 
@@ -91,7 +75,14 @@ function createStroke(
     runtime,
     "i32",
     4,
-    (at) => fn.FPDFPageObj_GetStrokeColor(original, at(0), at(1), at(2), at(3)),
+    (getPointer) =>
+      fn.FPDFPageObj_GetStrokeColor(
+        original,
+        getPointer(0),
+        getPointer(1),
+        getPointer(2),
+        getPointer(3),
+      ),
   );
   fn.FPDFPageObj_SetStrokeColor(stroke, red, green, blue, alpha);
   fn.FPDFPageObj_SetStrokeWidth(stroke, width);
@@ -111,13 +102,11 @@ export function cutThinStroke(
   const { runtime } = page;
   const { fn } = runtime;
   const { pointer: original } = path;
-  const [fillMode = 0, isStroked] = readOutputs(runtime, "i32", 2, (at) =>
-    fn.FPDFPath_GetDrawMode(original, at(0), at(1)),
-  );
+  const { fillMode, isStroked } = readDrawMode(runtime, original);
   if (!isStroked || path.parent || fn.FPDFPageObj_GetDashCount(original) > 0)
     return;
-  const [localWidth = 0] = readOutputs(runtime, "f32", 1, (at) =>
-    fn.FPDFPageObj_GetStrokeWidth(original, at(0)),
+  const [localWidth = 0] = readOutputs(runtime, "f32", 1, (getPointer) =>
+    fn.FPDFPageObj_GetStrokeWidth(original, getPointer(0)),
   );
   const [a, b] = getObjectMatrix(page, path);
   const width = localWidth * Math.hypot(a, b);

@@ -6,6 +6,7 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import { isImage } from "../content/objectGraph";
 import type { ResourceUse } from "../content/ResourceWalker";
 import type { PageObject } from "../pageObjects";
+import { hasPatternFill } from "../pathObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { readPageGeometry } from "../readPageGeometry";
 import type { PageRemoval } from "./ContentRemoval";
@@ -18,15 +19,6 @@ const MAX_GRADIENT_EDGE = 8;
 
 function touchesAny(bounds: Rect, rects: readonly Rect[]): boolean {
   return rects.some((rect) => intersectRects(bounds, rect));
-}
-
-function hasPatternFill(
-  { runtime: { fn }, pointer }: PdfDocument,
-  object: PageObject,
-): boolean {
-  const cell = fn.FPDFPageObj_GetRenderedFillPattern(pointer, object.pointer);
-  if (cell) fn.FPDFBitmap_Destroy(cell);
-  return Boolean(cell);
 }
 
 /** Whether a pattern with a cell of `cellArea` shows any detail under the rectangles. */

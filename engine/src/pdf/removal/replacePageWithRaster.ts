@@ -11,10 +11,10 @@ import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { strToU8 } from "fflate";
 import { WHITE_LEVEL } from "../../grayscale/GrayImage";
 import { embedRaster } from "../../images/embedRaster";
-import { formatMatrix } from "../objects/PageContentWriter";
 import { readPageGeometry } from "../objects/readPageGeometry";
 import type { PdfDocument } from "../PdfDocument";
 import { renderPage } from "../rasterizePage";
+import { transformOperators } from "../writing/operators";
 import type { PageRemoval } from "./ContentRemoval";
 import { listPixelRows } from "./listPixelRows";
 
@@ -47,7 +47,7 @@ export async function replacePageWithRaster(
     [w, 0, 0, -h, x, y + h],
     getDisplayToPdfMatrix(geometry),
   );
-  const content = strToU8(`q ${formatMatrix(matrix)} /Page Do Q`);
+  const content = strToU8(transformOperators(matrix, "/Page Do\n"));
   const images = PdfDict.of({ Page: await embedRaster(output, raster) });
   page.set("Contents", output.register(new PdfStream([], content)));
   page.set("Resources", PdfDict.of({ XObject: images }));

@@ -2,7 +2,14 @@ import { strToU8 } from "fflate";
 import { ENTRY_TYPES, type CrossReference } from "./crossReferences";
 import type { Encryption, ObjectCipher } from "./encryption";
 import { createCompressedStream } from "./filters";
+import { formatFileHeader } from "./formatTokens";
 import { formatValue } from "./formatValue";
+import {
+  CROSS_REFERENCE_WIDTHS,
+  FREE_ENTRY,
+  packCrossReferences,
+} from "./packCrossReferences";
+import { packObjectStream, type ObjectStreamMember } from "./packObjectStream";
 import type { PdfFile } from "./parseFile";
 import {
   Dictionary,
@@ -13,11 +20,6 @@ import {
 } from "./values";
 
 const OBJECTS_PER_STREAM = 500;
-const CROSS_REFERENCE_WIDTHS = [1, 4, 2];
-const CROSS_REFERENCE_BYTES = 7;
-const FREE_ENTRY: CrossReference = [ENTRY_TYPES.free, 0, 0xffff];
-// The bytes above 127 mark the file as binary.
-const BINARY_COMMENT = "%\xe2\xe3\xcf\xd3";
 
 export interface OutputPdf extends PdfFile {
   encryption?: Encryption;
@@ -29,14 +31,14 @@ export interface OutputPdf extends PdfFile {
 export class FileSerializer {
   private readonly objectNumbers = new Map<IndirectObject, number>();
   private readonly entries: CrossReference[] = [FREE_ENTRY];
-  private pendingObjects: { objectNumber: number; text: string }[] = [];
+  private pendingObjects: ObjectStreamMember[] = [];
   private position = 0;
 
   constructor(private readonly file: OutputPdf) {}
 
   *generateChunks(): Generator<Uint8Array> {
     const { version, trailer } = this.file;
-    yield this.emitText(`%PDF-${version}\n${BINARY_COMMENT}\n`);
+    yield this.emitText(formatFileHeader(version));
     // Formatting a value adds the objects that it refers to, and a Map iterates over later additions.
     this.formatValue(trailer);
     for (const [{ value }, objectNumber] of this.objectNumbers) {
@@ -49,7 +51,7 @@ export class FileSerializer {
       else
         this.pendingObjects.push({
           objectNumber,
-          text: this.formatValue(value),
+          body: this.formatValue(value),
         });
       if (this.pendingObjects.length === OBJECTS_PER_STREAM)
         yield* this.emitObjectStream();
@@ -124,20 +126,17 @@ export class FileSerializer {
 
   private emitObjectStream(): Generator<Uint8Array> {
     const streamNumber = this.allocateNumber();
-    let header = "";
-    let body = "";
-    this.pendingObjects.forEach(({ objectNumber, text }, index) => {
+    this.pendingObjects.forEach(({ objectNumber }, index) => {
       this.entries[objectNumber] = [
         ENTRY_TYPES.compressed,
         streamNumber,
         index,
       ];
-      header += `${objectNumber} ${body.length} `;
-      body += `${text}\n`;
     });
+    const { data, firstOffset } = packObjectStream(this.pendingObjects);
     const stream = createCompressedStream(
-      { Type: "ObjStm", N: this.pendingObjects.length, First: header.length },
-      strToU8(header + body, true),
+      { Type: "ObjStm", N: this.pendingObjects.length, First: firstOffset },
+      data,
     );
     this.pendingObjects = [];
     return this.emitStream(
@@ -145,19 +144,6 @@ export class FileSerializer {
       stream,
       this.createCipher(streamNumber),
     );
-  }
-
-  private packEntries(): Uint8Array {
-    const view = new DataView(
-      new ArrayBuffer(this.entries.length * CROSS_REFERENCE_BYTES),
-    );
-    this.entries.forEach(([type, location, generation], objectNumber) => {
-      const offset = objectNumber * CROSS_REFERENCE_BYTES;
-      view.setUint8(offset, type);
-      view.setUint32(offset + 1, location);
-      view.setUint16(offset + 5, generation);
-    });
-    return new Uint8Array(view.buffer);
   }
 
   // A reader needs both of these objects before it can decrypt, so neither has a cipher.
@@ -182,7 +168,7 @@ export class FileSerializer {
     };
     yield* this.emitStream(
       streamNumber,
-      createCompressedStream(entries, this.packEntries()),
+      createCompressedStream(entries, packCrossReferences(this.entries)),
     );
     yield this.emitText(`startxref\n${startOffset}\n%%EOF\n`);
   }

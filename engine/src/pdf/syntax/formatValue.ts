@@ -1,4 +1,5 @@
 import type { ObjectCipher } from "./encryption";
+import { formatName, formatString } from "./formatTokens";
 import {
   ByteString,
   Dictionary,
@@ -7,8 +8,6 @@ import {
   type PdfValue,
 } from "./values";
 
-const NAME_ESCAPES = /[^!-~]|[#%()/<>[\]{}]/g;
-const STRING_ESCAPES = /[()\\\r]/g;
 // PDF has no exponent notation, which String uses outside this range.
 const MIN_PLAIN_MAGNITUDE = 1e-6;
 const MAX_PLAIN_MAGNITUDE = Number.MAX_SAFE_INTEGER;
@@ -25,26 +24,6 @@ function formatNumber(value: number): string {
   return magnitude > 0 && magnitude < MIN_PLAIN_MAGNITUDE
     ? value.toFixed(MAX_FRACTION_DIGITS)
     : String(value);
-}
-
-function escapeNameCharacter(character: string): string {
-  return `#${character.charCodeAt(0).toString(16).padStart(2, "0")}`;
-}
-
-function escapeStringCharacter(character: string): string {
-  return character === "\r" ? "\\r" : `\\${character}`;
-}
-
-// A file repeats a few hundred names many thousands of times.
-const formattedNames = new Map<string, string>();
-
-export function formatName(name: string): string {
-  let text = formattedNames.get(name);
-  if (!text) {
-    text = `/${name.replace(NAME_ESCAPES, escapeNameCharacter)}`;
-    formattedNames.set(name, text);
-  }
-  return text;
 }
 
 function formatDictionary(
@@ -70,7 +49,7 @@ export function formatValue(value: PdfValue, context: FormatContext): string {
   if (value instanceof ByteString) {
     const binary =
       context.cipher?.transformString(value.binary) ?? value.binary;
-    return `(${binary.replace(STRING_ESCAPES, escapeStringCharacter)})`;
+    return formatString(binary);
   }
   return context.formatReference(toIndirectObject(value));
 }

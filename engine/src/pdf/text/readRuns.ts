@@ -38,8 +38,14 @@ function readTextState({ runtime }: TextPage, textObject: Ptr): TextState {
   return {
     font: fn.FPDFTextObj_GetFont(textObject),
     renderMode: fn.FPDFTextObj_GetTextRenderMode(textObject),
-    channels: readOutputs(runtime, "i32", 4, (at) =>
-      fn.FPDFPageObj_GetFillColor(textObject, at(0), at(1), at(2), at(3)),
+    channels: readOutputs(runtime, "i32", 4, (getPointer) =>
+      fn.FPDFPageObj_GetFillColor(
+        textObject,
+        getPointer(0),
+        getPointer(1),
+        getPointer(2),
+        getPointer(3),
+      ),
     ),
   };
 }
@@ -98,8 +104,13 @@ function createStyleReader(
 }
 
 function readOrigin({ runtime, pointer }: TextPage, index: number): Point {
-  const [x = 0, y = 0] = readOutputs(runtime, "f64", 2, (at) =>
-    runtime.fn.FPDFText_GetCharOrigin(pointer, index, at(0), at(1)),
+  const [x = 0, y = 0] = readOutputs(runtime, "f64", 2, (getPointer) =>
+    runtime.fn.FPDFText_GetCharOrigin(
+      pointer,
+      index,
+      getPointer(0),
+      getPointer(1),
+    ),
   );
   return { x, y };
 }

@@ -50,3 +50,7 @@ export function formatPath(path: string): string {
   }
   return operators;
 }
+
+export function formatStrokeColor(color: string): string {
+  return formatOperator(parseHexColor(color), "RG");
+}

@@ -1,5 +1,4 @@
 import { PdfDict, PdfNumber } from "@libpdf/core";
-import { parseHexColor } from "@sheaf/common/color/parseHexColor";
 import {
   VERSIONS,
   type Version,
@@ -14,6 +13,7 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import {
   formatFillColor,
   formatOperator,
+  formatStrokeColor,
 } from "../../../pdf/writing/operators";
 import type { PdfTextWriter } from "../../../pdf/writing/PdfTextWriter";
 import type { Sheet } from "../../layout/geometry/imposeSheets";
@@ -57,8 +57,7 @@ function drawRects(
   const paths = rects.map(({ x, y, w, h }) =>
     formatOperator([x, y, w, h], `re ${paintOperator}`),
   );
-  const colors =
-    formatFillColor(color) + formatOperator(parseHexColor(color), "RG");
+  const colors = formatFillColor(color) + formatStrokeColor(color);
   return `q /Highlight gs 0.4 w ${colors}${paths.join("")}Q\n`;
 }
 

@@ -9,7 +9,7 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import type { AcroField, AcroWidget } from "../../../pdf/forms/AcroField";
 import { getWidgetGeometry } from "../../../pdf/forms/getWidgetGeometry";
 import { transformOperators } from "../../../pdf/writing/operators";
-import { createFormXObject, type Drawing } from "../Drawing";
+import { registerDrawing, type Drawing } from "../Drawing";
 import { drawShape } from "../drawShape";
 
 /** Returns the widget's bounds in the space that its value is drawn in: upright, with y down. */
@@ -43,7 +43,7 @@ export function createAppearance(
   const frame = transformOperators(matrix, formatShapes(frameShapes));
   // The next editor of the field replaces only the part that is marked /Tx.
   const value = `/Tx BMC\n${transformOperators(matrix, valueOperators)}EMC\n`;
-  return createFormXObject(pdf, {
+  return registerDrawing(pdf, {
     operators: frame + value,
     bounds,
     resources,

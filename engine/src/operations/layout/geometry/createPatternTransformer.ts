@@ -2,7 +2,7 @@ import { PdfDict, PdfStream, type PDF, type PdfRef } from "@libpdf/core";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
 import {
   createNumberArray,
-  findInherited,
+  findResources,
   getResolver,
   resolveObject,
 } from "../../../pdf/objects/readObjects";
@@ -35,8 +35,8 @@ export function createPatternTransformer(
 ): (page: PdfDict, matrix: Matrix) => void {
   const cache = new Map<PdfDict, Map<string, PdfRef>>();
   return (page, matrix) => {
-    const resources = resolveObject(pdf, findInherited(pdf, page, "Resources"));
-    if (!(resources instanceof PdfDict)) return;
+    const resources = findResources(pdf, page);
+    if (!resources) return;
     const patterns = resources.getDict("Pattern", getResolver(pdf));
     if (!patterns?.size) return;
     const copiesByMatrix = cache.get(patterns) ?? new Map<string, PdfRef>();

@@ -15,20 +15,20 @@ import {
 } from "@sheaf/common/geometry/pageTransform";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { strToU8 } from "fflate";
-import { createForm } from "../../../pdf/objects/createForm";
+import { readAnnotations } from "../../../pdf/annotations/readAnnotations";
+import { clearDict } from "../../../pdf/content/objectGraph";
+import { createFormXObject } from "../../../pdf/objects/createFormXObject";
 import {
   getContentStreams,
   readPageContent,
 } from "../../../pdf/objects/PageContentWriter";
-import { clearDict } from "../../../pdf/content/objectGraph";
 import {
   createNumberArray,
   findInherited,
   getResolver,
   pickEntries,
 } from "../../../pdf/objects/readObjects";
-import { INHERITED_PAGE_KEYS } from "../../../pdf/objects/saveExcerpt";
-import { readAnnotations } from "../../../pdf/annotations/readAnnotations";
+import { INHERITED_PAGE_KEYS } from "../../../pdf/pageDefaults";
 import { transformOperators } from "../../../pdf/writing/operators";
 import type { LayoutPage } from "../PageLayout";
 import { movePageObjects, type PageMove } from "./movePageObjects";
@@ -57,7 +57,7 @@ function registerPageForm(
   const [stream, ...otherStreams] = getContentStreams(pdf, page);
   // A single stream is reused without decoding it.
   const onlyStream = otherStreams.length === 0 ? stream : undefined;
-  const form = createForm(
+  const form = createFormXObject(
     onlyStream?.data ?? readPageContent(pdf, page),
     geometry.cropBox,
     {

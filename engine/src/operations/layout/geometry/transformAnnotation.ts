@@ -13,7 +13,11 @@ import {
   transformRect,
   type Matrix,
 } from "@sheaf/common/geometry/matrix";
-import { toBoxRect, type PdfBox } from "@sheaf/common/geometry/pageTransform";
+import {
+  toBoxRect,
+  toRectBox,
+  type PdfBox,
+} from "@sheaf/common/geometry/pageTransform";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import { strFromU8, strToU8 } from "fflate";
 import { getSubtype } from "../../../pdf/annotations/readAnnotations";
@@ -48,11 +52,8 @@ export function transformBox(
   [left = 0, bottom = 0, right = 0, top = 0]: readonly number[],
   matrix: Matrix,
 ): number[] {
-  const { x, y, w, h } = transformRect(
-    toBoxRect([left, bottom, right, top]),
-    matrix,
-  );
-  return [x, y, x + w, y + h];
+  const rect = toBoxRect([left, bottom, right, top]);
+  return [...toRectBox(transformRect(rect, matrix))];
 }
 
 /** Scales the size at which a reader draws text that is typed later. */

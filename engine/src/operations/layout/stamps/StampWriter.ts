@@ -1,6 +1,5 @@
 import {
   AnnotationFlags,
-  PdfArray,
   PdfDict,
   PdfName,
   PdfNumber,
@@ -10,16 +9,14 @@ import {
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { getDisplayToPdfMatrix } from "@sheaf/common/geometry/pageTransform";
 import type { StampOptions } from "@sheaf/common/tools/layout/layoutOptions";
+import { appendAnnotation } from "../../../pdf/annotations/appendAnnotation";
 import { readCertifiedPermission } from "../../../pdf/forms/applySignatureLocks";
-import { createForm } from "../../../pdf/objects/createForm";
+import { createFormXObject } from "../../../pdf/objects/createFormXObject";
 import {
   PageContentWriter,
   type ResourceCategory,
 } from "../../../pdf/objects/PageContentWriter";
-import {
-  createNumberArray,
-  getResolver,
-} from "../../../pdf/objects/readObjects";
+import { createNumberArray } from "../../../pdf/objects/readObjects";
 import { assertIsAppendable } from "../../../pdf/objects/savePdfObjects";
 import { transformOperators } from "../../../pdf/writing/operators";
 import type { LayoutPage, LayoutRequest } from "../PageLayout";
@@ -92,7 +89,7 @@ export class StampWriter {
     resources: StampResources,
   ): void {
     const { pdf } = this;
-    const appearance = createForm(content, geometry.cropBox, {
+    const appearance = createFormXObject(content, geometry.cropBox, {
       Resources: new PdfDict(
         resources.map(([category, refByName]) => [
           category,
@@ -107,10 +104,6 @@ export class StampWriter {
       F: PdfNumber.of(AnnotationFlags.Print | AnnotationFlags.ReadOnly),
       AP: PdfDict.of({ N: pdf.register(appearance) }),
     });
-    const annotations = dict.getArray("Annots", getResolver(pdf)) ?? [];
-    dict.set(
-      "Annots",
-      new PdfArray([...annotations, pdf.register(annotation)]),
-    );
+    appendAnnotation(pdf, dict, pdf.register(annotation));
   }
 }

@@ -9,7 +9,7 @@ import {
 } from "@sheaf/common/tools/layout/stampTools";
 import { embedImage } from "../../../images/embedImage";
 import { loadImage } from "../../../images/loadImage";
-import { createForm } from "../../../pdf/objects/createForm";
+import { createFormXObject } from "../../../pdf/objects/createFormXObject";
 import {
   formatFillColor,
   transformOperators,
@@ -87,11 +87,15 @@ function registerPageForm(
     transformOperators(matrix, mark.operators),
   );
   return pdf.register(
-    createForm(copies.join(""), [0, 0, pageSize.width, pageSize.height], {
-      Resources: mark.resources,
-      // As a group, joined letters do not darken where they overlap.
-      Group: PdfDict.of({ S: PdfName.of("Transparency") }),
-    }),
+    createFormXObject(
+      copies.join(""),
+      [0, 0, pageSize.width, pageSize.height],
+      {
+        Resources: mark.resources,
+        // As a group, joined letters do not darken where they overlap.
+        Group: PdfDict.of({ S: PdfName.of("Transparency") }),
+      },
+    ),
   );
 }
 

@@ -7,7 +7,7 @@ import { strToU8 } from "fflate";
 import { mapWithLookahead } from "../../../concurrency/mapWithLookahead";
 import { embedImage } from "../../../images/embedImage";
 import { loadImage, type EncodedImage } from "../../../images/loadImage";
-import { formatMatrix } from "../../../pdf/objects/PageContentWriter";
+import { transformOperators } from "../../../pdf/writing/operators";
 import type { OperationContext } from "../../../worker/OperationContext";
 import { StreamingPdfWriter } from "../StreamingPdfWriter";
 
@@ -30,12 +30,14 @@ function addPhotoPage(
   options: PhotoOptions,
 ): Promise<void> {
   const layout = layoutPhotoPage(photos, options);
-  const content = layout.photoRects.map(
-    ({ x, y, w, h }, index) =>
-      `q ${formatMatrix([w, 0, 0, h, x, layout.height - y - h])} /Photo${index} Do Q`,
+  const content = layout.photoRects.map(({ x, y, w, h }, index) =>
+    transformOperators(
+      [w, 0, 0, h, x, layout.height - y - h],
+      `/Photo${index} Do\n`,
+    ),
   );
   return writer.addPage(layout, {
-    Contents: writer.register(new PdfStream([], strToU8(content.join("\n")))),
+    Contents: writer.register(new PdfStream([], strToU8(content.join("")))),
     Resources: PdfDict.of({
       XObject: new PdfDict(
         photos.map(({ ref }, index) => [`Photo${index}`, ref]),

@@ -4,7 +4,7 @@ import { strToU8 } from "fflate";
 import { createNumberArray } from "./readObjects";
 
 /** Returns a form XObject. `content` is clipped to `box`. */
-export function createForm(
+export function createFormXObject(
   content: string | Uint8Array,
   box: PdfBox,
   entries: Record<string, PdfObject>,

@@ -1,0 +1,12 @@
+import { PDF, PdfArray, PdfDict, PdfRef } from "@libpdf/core";
+import { getResolver } from "../objects/readObjects";
+
+export function appendAnnotation(
+  pdf: PDF,
+  page: PdfDict,
+  annotation: PdfRef,
+): void {
+  // A new array, because pages can share one.
+  const annotations = page.getArray("Annots", getResolver(pdf)) ?? [];
+  page.set("Annots", new PdfArray([...annotations, annotation]));
+}

@@ -1,0 +1,67 @@
+import type { PdfRuntimeModule, Ptr } from "@embedpdf/engine-runtime";
+import { getBoundingRect } from "@sheaf/common/geometry/rects";
+import type { Point, Rect } from "@sheaf/common/geometry/types";
+import type { PageObject } from "./pageObjects";
+import { PdfDocument } from "./PdfDocument";
+import { readOutputs } from "./readOutputs";
+
+/** PDFium's FPDF_SEGMENT_* codes. */
+export const SEGMENT_TYPES = { curve: 1, move: 2 };
+
+export function readSegmentPoint(
+  runtime: PdfRuntimeModule,
+  segment: Ptr,
+): Point {
+  const [x = 0, y = 0] = readOutputs(runtime, "f32", 2, (getPointer) =>
+    runtime.fn.FPDFPathSegment_GetPoint(segment, getPointer(0), getPointer(1)),
+  );
+  return { x, y };
+}
+
+/** Returns the bounds, in the parent's space, of each clipping path with at most `maxSegmentCount` segments. */
+export function readClipRects(
+  runtime: PdfRuntimeModule,
+  object: Ptr,
+  maxSegmentCount = Infinity,
+): Rect[] {
+  const { fn } = runtime;
+  const clip = fn.FPDFPageObj_GetClipPath(object);
+  const pathCount = fn.FPDFClipPath_CountPaths(clip);
+  const rects: Rect[] = [];
+  for (let pathIndex = 0; pathIndex < pathCount; pathIndex++) {
+    const length = fn.FPDFClipPath_CountPathSegments(clip, pathIndex);
+    if (length <= 0 || length > maxSegmentCount) continue;
+    const points = Array.from({ length }, (_, index) =>
+      readSegmentPoint(
+        runtime,
+        fn.FPDFClipPath_GetPathSegment(clip, pathIndex, index),
+      ),
+    );
+    rects.push(getBoundingRect(points));
+  }
+  return rects;
+}
+
+/** `fillMode` is an FPDF_FILLMODE_* code, which is 0 for no fill. */
+export function readDrawMode(
+  runtime: PdfRuntimeModule,
+  path: Ptr,
+): { fillMode: number; isStroked: boolean } {
+  const [fillMode = 0, strokeFlag] = readOutputs(
+    runtime,
+    "i32",
+    2,
+    (getPointer) =>
+      runtime.fn.FPDFPath_GetDrawMode(path, getPointer(0), getPointer(1)),
+  );
+  return { fillMode, isStroked: Boolean(strokeFlag) };
+}
+
+export function hasPatternFill(
+  { runtime: { fn }, pointer }: PdfDocument,
+  object: PageObject,
+): boolean {
+  const cell = fn.FPDFPageObj_GetRenderedFillPattern(pointer, object.pointer);
+  if (cell) fn.FPDFBitmap_Destroy(cell);
+  return Boolean(cell);
+}
