@@ -9,6 +9,10 @@ test("the list has the app's and the engine's libraries", () => {
   );
 });
 
+test("the list has an optional dependency that Metro bundles", () => {
+  expect(names).toContain("react-native-haptic-feedback");
+});
+
 test.each([
   ["@expo-google-fonts/tinos", /SIL Open Font License/i],
   ["FreeType", /The FreeType Project LICENSE/],

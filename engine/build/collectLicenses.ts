@@ -18,7 +18,10 @@ interface PackageManifest {
   version: string;
   license?: string;
   private?: boolean;
+  /** Set by a binary for the build machine. */
+  os?: string[];
   dependencies?: Record<string, string>;
+  optionalDependencies?: Record<string, string>;
 }
 
 function findPackageDirectory(
@@ -63,7 +66,8 @@ function collectPackageNotices(rootDirectory: string): LicenseNotice[] {
     const manifest = JSON.parse(
       readFileSync(path.join(directory, "package.json"), "utf8"),
     ) as PackageManifest;
-    const { name, version, license = "", dependencies = {} } = manifest;
+    if (manifest.os) continue;
+    const { name, version, license = "" } = manifest;
     if (!manifest.private)
       notices.set(name, {
         name,
@@ -71,7 +75,7 @@ function collectPackageNotices(rootDirectory: string): LicenseNotice[] {
         license,
         text: readLicenseText(directory) || getStandardText(license),
       });
-    Object.keys(dependencies)
+    Object.keys({ ...manifest.dependencies, ...manifest.optionalDependencies })
       .filter((dependency) => !BUILD_TOOL.test(dependency))
       .flatMap((dependency) => findPackageDirectory(dependency, directory))
       .forEach((dependencyDirectory) => directories.add(dependencyDirectory));

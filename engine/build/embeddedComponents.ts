@@ -42,6 +42,8 @@ export const EMBEDDED_COMPONENTS: EmbeddedComponent[] = [
   ["ONNX Runtime", "MIT", "Microsoft Corporation"],
   // @expo/vector-icons
   ["Material Design Icons", "Apache-2.0", "Pictogrammers"],
+  // The module loader that Metro adds to a bundle
+  ["Metro runtime", "MIT", "Meta Platforms, Inc."],
   // The Gradle and CocoaPods dependencies of react-native and of Expo's modules
   ["AndroidX", "Apache-2.0", "The Android Open Source Project"],
   ["AndroidSVG", "Apache-2.0", "Paul LeBeau, Cave Rock Software Ltd."],
