@@ -1,4 +1,5 @@
 import type { FileStorage } from "@sheaf/app/services/files/FileStorage";
+import { encodeLatin1 } from "@sheaf/common/text/encodeLatin1";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { decodeBase64, encodeBase64 } from "@sheaf/engine/webview/base64";
 import * as indexedDb from "idb-keyval";
@@ -87,12 +88,18 @@ export function createBrowserFileStorage(): FileStorage {
       encodeBase64((await readBlob(uri)).slice(position, position + length)),
     appendBase64: (uri, base64) =>
       writeBlob(uri, new Blob([blobs.get(uri) ?? "", decodeBase64(base64)])),
-    async appendRange(uri, sourceUri, position, length) {
-      const range = (await readBlob(sourceUri)).slice(
-        position,
-        position + length,
+    async appendSegments(uri, segments) {
+      const parts = await Promise.all(
+        segments.map(async (segment) => {
+          if (typeof segment === "string") return encodeLatin1(segment);
+          const source = await readBlob(segment.uri);
+          return source.slice(
+            segment.position,
+            segment.position + segment.length,
+          );
+        }),
       );
-      await writeBlob(uri, new Blob([await readBlob(uri), range]));
+      await writeBlob(uri, new Blob([await readBlob(uri), ...parts]));
     },
     readText: async (uri) => (await readBlob(uri)).text(),
     writeText: (uri, text) => writeBlob(uri, new Blob([text])),

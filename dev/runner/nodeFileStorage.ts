@@ -1,7 +1,11 @@
+import { closeSync, openSync, readSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
-import type { FileStorage } from "@sheaf/app/services/files/FileStorage";
+import type {
+  FileStorage,
+  StorageRange,
+} from "@sheaf/app/services/files/FileStorage";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 
 function rethrowWriteError(error: NodeJS.ErrnoException): never {
@@ -21,19 +25,21 @@ async function getEntrySize(entryPath: string): Promise<number | null> {
   return sizes.reduce<number>((total, size) => total + (size ?? 0), 0);
 }
 
-async function readRange(
-  uri: string,
-  position: number,
-  length: number,
-): Promise<Buffer> {
-  const file = await fs.open(fileURLToPath(uri));
+// Synchronous, like the phone's file handles.
+function readRange({ uri, position, length }: StorageRange): Buffer {
+  const descriptor = openSync(fileURLToPath(uri), "r");
   try {
     const buffer = Buffer.allocUnsafe(length);
-    const { bytesRead } = await file.read(buffer, 0, length, position);
-    return buffer.subarray(0, bytesRead);
+    return buffer.subarray(0, readSync(descriptor, buffer, { position }));
   } finally {
-    await file.close();
+    closeSync(descriptor);
   }
+}
+
+function readSegment(segment: StorageRange | string): Buffer {
+  return typeof segment === "string"
+    ? Buffer.from(segment, "latin1")
+    : readRange(segment);
 }
 
 /** A FileStorage whose sandbox is a directory on this computer. */
@@ -66,16 +72,16 @@ export function createNodeFileStorage(sandboxDirectory: string): FileStorage {
     deleteEntry: (uri) =>
       fs.rm(fileURLToPath(uri), { recursive: true, force: true }),
     readBase64: async (uri, position, length) =>
-      (await readRange(uri, position, length)).toString("base64"),
+      readRange({ uri, position, length }).toString("base64"),
     appendBase64: (uri, base64) =>
       fs
         .appendFile(fileURLToPath(uri), base64, "base64")
         .catch(rethrowWriteError),
-    appendRange: async (uri, sourceUri, position, length) =>
+    appendSegments: async (uri, segments) =>
       fs
         .appendFile(
           fileURLToPath(uri),
-          await readRange(sourceUri, position, length),
+          Buffer.concat(segments.map(readSegment)),
         )
         .catch(rethrowWriteError),
     readText: (uri) => fs.readFile(fileURLToPath(uri), "utf8"),

@@ -20,6 +20,9 @@ export interface FileRange {
   length: number;
 }
 
+/** A range, or a few bytes as a string with one character per byte. */
+export type FileSegment = FileRange | string;
+
 export interface OperationRequest {
   toolId: ToolId;
   inputs: InputInfo[];
@@ -90,8 +93,8 @@ export interface HostMethods {
   };
   /** Appends to one file are written in call order, so a caller need not wait between them. */
   appendChunk(params: { fileId: string; base64: string }): void;
-  /** Appends part of another file, so that those bytes do not cross the bridge. */
-  appendRange(params: { fileId: string; range: FileRange }): void;
+  /** Appends parts of other files, so that those bytes do not cross the bridge. */
+  appendSegments(params: { fileId: string; segments: FileSegment[] }): void;
   /** Copies a file natively, so that its bytes do not cross the bridge. */
   copyFile(params: { file: FileHandle; extension: FileExtension }): FileHandle;
   /** Re-encodes a picture upright with the system's codecs: HEIC in, WEBP out. */

@@ -1,14 +1,14 @@
 import type {
   FileHandle,
-  FileRange,
+  FileSegment,
   HostMethods,
 } from "@sheaf/common/bridge/protocol";
 
 /** The bytes in one bridge message. A multiple of 3, so base64 has no padding. */
 export const CHUNK_BYTES = 1.5 * 1024 * 1024;
 
-/** What one bridge message appends: bytes, or a range that the app copies from a file. */
-export type FilePart = ArrayBuffer | FileRange;
+/** What one bridge message appends: bytes, or segments that the app copies from files. */
+export type FilePart = ArrayBuffer | FileSegment[];
 
 export interface FunctionCall {
   functionName: string;

@@ -1,6 +1,6 @@
 import type {
   FileHandle,
-  FileRange,
+  FileSegment,
   HostMethods,
 } from "@sheaf/common/bridge/protocol";
 import type { ParamsOf, ResultOf } from "@sheaf/common/bridge/RpcPeer";
@@ -108,9 +108,9 @@ export class PageTask {
   }
 
   /** Keeps its position among concurrent calls of `appendChunk`. */
-  async appendRange(fileId: string, range: FileRange): Promise<void> {
+  async appendSegments(fileId: string, segments: FileSegment[]): Promise<void> {
     await this.lastEncoding;
-    await this.callHost("appendRange", { fileId, range });
+    await this.callHost("appendSegments", { fileId, segments });
   }
 
   callPoolWorker(workerName: string, call: FunctionCall): Promise<unknown> {

@@ -13,8 +13,8 @@ export function createPageHandlers(
     loadWasmModule: ({ assetName }) => assets.loadWasmModule(assetName),
     readFile: ({ file }, taskId) => getTask(taskId).readFile(file),
     appendPart: ({ fileId, part }, taskId) =>
-      "fileId" in part
-        ? getTask(taskId).appendRange(fileId, part)
+      Array.isArray(part)
+        ? getTask(taskId).appendSegments(fileId, part)
         : getTask(taskId).appendChunk(fileId, part),
     callHost: ({ method, params }, taskId) =>
       getTask(taskId).callHost(method, params as never),

@@ -1,5 +1,6 @@
 import type { FileHandle, HostMethods } from "@sheaf/common/bridge/protocol";
 import type { ParamsOf, ResultOf } from "@sheaf/common/bridge/RpcPeer";
+import { getTotalLength } from "@sheaf/common/collections/getTotalLength";
 import type { FileExtension } from "@sheaf/common/mimeTypes";
 import { generateFileParts, registerFileBuffer } from "./fileParts";
 import { getPage } from "./pageChannel";
@@ -51,7 +52,9 @@ export class TaskContext {
     let writtenCount = 0;
     for (const part of generateFileParts(chunks)) {
       onProgress?.(writtenCount);
-      writtenCount += "fileId" in part ? part.length : part.byteLength;
+      writtenCount += Array.isArray(part)
+        ? getTotalLength(part)
+        : part.byteLength;
       pendingAppends.push(
         getPage().call("appendPart", { fileId, part }, this.taskId),
       );

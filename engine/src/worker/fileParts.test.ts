@@ -2,6 +2,7 @@ import {
   BUFFER_PART_BYTES,
   concatFileViews,
   generateFileParts,
+  MAX_INLINE_BYTES,
   MAX_RANGE_BYTES,
   MIN_RANGE_BYTES,
   registerFileBuffer,
@@ -10,10 +11,10 @@ import {
 const fileBytes = new Uint8Array(MAX_RANGE_BYTES + 100);
 registerFileBuffer(fileBytes.buffer, "input");
 
-/** Returns each range, and the length of each buffer. */
+/** Returns each list of segments, and the length of each buffer. */
 function describeParts(chunks) {
   return Array.from(generateFileParts(chunks), (part) =>
-    "fileId" in part ? part : part.byteLength,
+    Array.isArray(part) ? part : part.byteLength,
   );
 }
 
@@ -29,14 +30,28 @@ test("chunks are regrouped into full buffers", () => {
   ]);
 });
 
-test("a long view of a file becomes ranges between its neighbours", () => {
-  const chunks = [new Uint8Array(3), fileBytes.subarray(40), new Uint8Array(2)];
+const shortView = fileBytes.subarray(500, 500 + MIN_RANGE_BYTES);
+const shortRange = { fileId: "input", position: 500, length: MIN_RANGE_BYTES };
 
-  expect(describeParts(chunks)).toEqual([
-    3,
-    { fileId: "input", position: 40, length: MAX_RANGE_BYTES },
-    { fileId: "input", position: 40 + MAX_RANGE_BYTES, length: 60 },
-    2,
+test("a long view of a file becomes several parts", () => {
+  expect(describeParts([fileBytes.subarray(40)])).toEqual([
+    [{ fileId: "input", position: 40, length: MAX_RANGE_BYTES }],
+    [{ fileId: "input", position: 40 + MAX_RANGE_BYTES, length: 60 }],
+  ]);
+});
+
+test("ranges and the few bytes between them are one part", () => {
+  expect(describeParts([shortView, Uint8Array.of(0, 255), shortView])).toEqual([
+    [shortRange, "\0\xff", shortRange],
+  ]);
+});
+
+test("a view that would need its own message joins the buffer before it", () => {
+  const longBuffer = new Uint8Array(MAX_INLINE_BYTES + 1);
+
+  expect(describeParts([shortView, longBuffer, shortView])).toEqual([
+    [shortRange],
+    longBuffer.length + shortView.length,
   ]);
 });
 
@@ -45,13 +60,7 @@ test("a short view of a file is sent as bytes", () => {
 });
 
 test("a concatenation omits the bytes between its views", () => {
-  const bytes = concatFileViews([
-    fileBytes.subarray(0, 2),
-    fileBytes.subarray(500, 500 + MIN_RANGE_BYTES),
-  ]);
+  const bytes = concatFileViews([fileBytes.subarray(0, 2), shortView]);
 
-  expect(describeParts([bytes])).toEqual([
-    2,
-    { fileId: "input", position: 500, length: MIN_RANGE_BYTES },
-  ]);
+  expect(describeParts([bytes])).toEqual([["\0\0", shortRange]]);
 });

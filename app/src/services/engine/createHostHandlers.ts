@@ -82,11 +82,15 @@ export function createHostHandlers(
         files.appendBase64(uri, base64),
       ),
 
-    appendRange({ fileId, range }, taskId) {
+    appendSegments({ fileId, segments }, taskId) {
       const task = getTask(taskId);
-      const sourceUri = task.getReadableUri(range.fileId);
+      const resolvedSegments = segments.map((segment) =>
+        typeof segment === "string"
+          ? segment
+          : { ...segment, uri: task.getReadableUri(segment.fileId) },
+      );
       return task.writeFile(fileId, (uri) =>
-        files.appendRange(uri, sourceUri, range.position, range.length),
+        files.appendSegments(uri, resolvedSegments),
       );
     },
 

@@ -1,3 +1,9 @@
+export interface StorageRange {
+  uri: string;
+  position: number;
+  length: number;
+}
+
 /** The app's sandbox. A write that finds the disk full fails with STORAGE_FULL. */
 export interface FileStorage {
   /** Kept until the app deletes it. No trailing slash. */
@@ -19,12 +25,10 @@ export interface FileStorage {
   readBase64(uri: string, position: number, length: number): Promise<string>;
   /** Creates the file if it is missing. */
   appendBase64(uri: string, base64: string): Promise<void>;
-  /** Appends `length` bytes of `sourceUri` from `position` to an existing file. */
-  appendRange(
+  /** Appends to an existing file. A string has one character per byte. */
+  appendSegments(
     uri: string,
-    sourceUri: string,
-    position: number,
-    length: number,
+    segments: readonly (StorageRange | string)[],
   ): Promise<void>;
   readText(uri: string): Promise<string>;
   writeText(uri: string, text: string): Promise<void>;

@@ -1,5 +1,7 @@
+import { getTotalLength } from "@sheaf/common/collections/getTotalLength";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { MEGABYTE } from "@sheaf/common/limits";
+import { encodeLatin1 } from "@sheaf/common/text/encodeLatin1";
 import {
   Directory,
   File,
@@ -9,7 +11,7 @@ import {
 } from "expo-file-system";
 // Only the legacy API reads a byte range as base64 and appends asynchronously.
 import * as LegacyFileSystem from "expo-file-system/legacy";
-import type { FileStorage } from "./FileStorage";
+import type { FileStorage, StorageRange } from "./FileStorage";
 
 const MIN_FREE_BYTES = 5 * MEGABYTE;
 
@@ -24,17 +26,25 @@ function validateFreeSpace(byteCount: number): void {
   }
 }
 
-function withFileHandle<Result>(
+/** Opens each `uri` once. The caller closes `handles`. */
+function openHandle(
+  handles: Map<string, FileHandle>,
   uri: string,
   mode: FileMode,
-  action: (handle: FileHandle) => Result,
-): Result {
-  const handle = new File(uri).open(mode);
-  try {
-    return action(handle);
-  } finally {
-    handle.close();
-  }
+): FileHandle {
+  const handle = handles.get(uri) ?? new File(uri).open(mode);
+  handles.set(uri, handle);
+  return handle;
+}
+
+function readSegment(
+  handles: Map<string, FileHandle>,
+  segment: StorageRange | string,
+): Uint8Array {
+  if (typeof segment === "string") return encodeLatin1(segment);
+  const source = openHandle(handles, segment.uri, FileMode.ReadOnly);
+  source.offset = segment.position;
+  return source.readBytes(segment.length);
 }
 
 export function createDeviceFileStorage(): FileStorage {
@@ -80,15 +90,16 @@ export function createDeviceFileStorage(): FileStorage {
         append: true,
       });
     },
-    async appendRange(uri, sourceUri, position, length) {
-      validateFreeSpace(length);
-      const bytes = withFileHandle(sourceUri, FileMode.ReadOnly, (source) => {
-        source.offset = position;
-        return source.readBytes(length);
-      });
-      withFileHandle(uri, FileMode.Append, (target) =>
-        target.writeBytes(bytes),
-      );
+    async appendSegments(uri, segments) {
+      validateFreeSpace(getTotalLength(segments));
+      const handles = new Map<string, FileHandle>();
+      try {
+        const target = openHandle(handles, uri, FileMode.Append);
+        for (const segment of segments)
+          target.writeBytes(readSegment(handles, segment));
+      } finally {
+        handles.forEach((handle) => handle.close());
+      }
     },
     readText: (uri) => new File(uri).text(),
     async writeText(uri, text) {

@@ -30,6 +30,7 @@ export class Excerpt {
   /** The source's first excerpt. It has every page that the later ones have. */
   readonly first: Excerpt;
   private readonly copies = new Map<PdfValue | undefined, ObjectCopy>();
+  private readonly keptObjects = new Set<IndirectObject>();
 
   constructor(
     readonly source: Source,
@@ -67,10 +68,23 @@ export class Excerpt {
     return this.copies.get(original);
   }
 
+  /** Includes an object that needs no edit, which only a repeat has to copy. */
+  keepObject(original: IndirectObject): void {
+    if (this.isRepeat) this.copyObject(original);
+    else this.keptObjects.add(original);
+  }
+
+  findOutputObject(original: IndirectObject): IndirectObject | undefined {
+    return this.keptObjects.has(original)
+      ? original
+      : this.findCopy(original)?.object;
+  }
+
   /** Makes references to the originals resolve to the copies. Call it after the last edit. */
   registerCopies(substitutions: Map<IndirectObject, IndirectObject>): void {
     const getOwnCopy = (object: IndirectObject): IndirectObject =>
       this.findCopy(object)?.object ?? object;
+    for (const object of this.keptObjects) substitutions.set(object, object);
     for (const { original, object, dictionary } of this.copies.values()) {
       substitutions.set(object, object);
       if (this.isRepeat)

@@ -82,6 +82,16 @@ function appendToIds(element: Dictionary, suffix: string): void {
     element.set("A", element.getArray("A").map(renameHeaders));
 }
 
+function keepSubtree(excerpt: Excerpt, value: PdfValue): void {
+  const dictionary = toDictionary(value);
+  if (!dictionary) return;
+  // A repeat replaces the references in a direct array only.
+  const children = dictionary.getResolved("K");
+  if (Array.isArray(children)) dictionary.set("K", children);
+  if (value instanceof IndirectObject) excerpt.keepObject(value);
+  for (const child of dictionary.getArray("K")) keepSubtree(excerpt, child);
+}
+
 /** The output's tag tree, which screen readers use. */
 export class StructureTree {
   readonly rootObject = new IndirectObject(() => this.createRoot());
@@ -127,6 +137,10 @@ export class StructureTree {
   ): CopiedNode {
     if (!isStructureElement(toDictionary(node.value)))
       return { value: resolveValue(node.value), isComplete: true };
+    if (node.isSelfContained) {
+      keepSubtree(excerpt, node.value);
+      return { value: node.value, isComplete: true };
+    }
 
     const { object, dictionary } = excerpt.copyObject(
       toIndirectObject(node.value),
@@ -165,7 +179,7 @@ export class StructureTree {
         : entry;
       const copies = mapReferences(
         parents,
-        (element) => excerpt.findCopy(element)?.object ?? null,
+        (element) => excerpt.findOutputObject(element) ?? null,
       );
       this.parentTree.set(this.parentTree.size, toIndirectObject(copies));
     }

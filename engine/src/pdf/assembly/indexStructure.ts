@@ -10,6 +10,10 @@ export interface StructureNode {
   parent: StructureNode | null;
   /** The position in reading order. */
   order: number;
+  /** A leaf's page, or the annotation that it refers to. */
+  owner: SourcePage | PdfValue | undefined;
+  /** Whether the node and all below it belong to one page and suit any output unchanged. */
+  isSelfContained: boolean;
 }
 
 export function isStructureElement(
@@ -18,14 +22,28 @@ export function isStructureElement(
   return dictionary?.has("S") ?? false;
 }
 
-/** Reads a source's tag tree once, so that each output visits only the tags of its own pages. */
+function hasHeaders(attributes: PdfValue): boolean {
+  return !!toDictionary(attributes)?.getArray("Headers").length;
+}
+
+/** Ids are renamed in a merge, and a tagged stream or annotation gets a new key in the parent tree. */
+function needsEditing(dictionary: Dictionary, parent: StructureNode): boolean {
+  return (
+    dictionary.has("ID") ||
+    dictionary.has("Obj") ||
+    dictionary.has("Stm") ||
+    dictionary.getArray("A").some(hasHeaders) ||
+    (isStructureElement(dictionary) && dictionary.get("P") !== parent.value)
+  );
+}
+
+/**
+ * Reads a source's tag tree once, so that each output visits only the tags of
+ * its own pages. A self-contained subtree counts as one leaf.
+ */
 export const indexStructure = memoize((source: Source) => {
   const root = source.catalog.getDictionary("StructTreeRoot");
-  /** By page, or by the annotation that the leaf refers to. */
-  const leavesByOwner = new Map<
-    SourcePage | PdfValue | undefined,
-    StructureNode[]
-  >();
+  const leaves: StructureNode[] = [];
   const visitedNodes = new Set<Dictionary>();
   let nodeCount = 0;
   // An empty element, such as a blank table cell, may name no page.
@@ -35,27 +53,47 @@ export const indexStructure = memoize((source: Source) => {
     value: PdfValue,
     parent: StructureNode | null,
     parentPage: PdfValue | undefined,
-  ): void {
+  ): StructureNode | null {
     const dictionary = toDictionary(value);
-    if (value === null || (dictionary && visitedNodes.has(dictionary))) return;
+    if (value === null || (dictionary && visitedNodes.has(dictionary)))
+      return null;
     if (dictionary) visitedNodes.add(dictionary);
-    const node = { value, parent, order: nodeCount++ };
+    const node: StructureNode = {
+      value,
+      parent,
+      order: nodeCount++,
+      owner: undefined,
+      isSelfContained:
+        !!parent && !(dictionary && needsEditing(dictionary, parent)),
+    };
     const page = dictionary?.get("Pg") ?? parentPage;
     const children = dictionary?.getArray("K") ?? [];
-    for (const child of children) visitNode(child, node, page);
-    if (children.length > 0) return;
+    for (const child of children) {
+      const childNode = visitNode(child, node, page);
+      node.owner ??= childNode?.owner;
+      node.isSelfContained &&=
+        !!childNode?.owner &&
+        childNode.isSelfContained &&
+        childNode.owner === node.owner;
+    }
 
-    if (page) lastPage = source.findPage(page);
-    const isAnnotationReference = dictionary?.getDictionary("Obj")?.has("Rect");
-    appendToGroup(
-      leavesByOwner,
-      isAnnotationReference ? dictionary?.get("Obj") : lastPage,
-      node,
-    );
+    if (children.length === 0) {
+      if (page) lastPage = source.findPage(page);
+      const isAnnotationReference = dictionary
+        ?.getDictionary("Obj")
+        ?.has("Rect");
+      node.owner = isAnnotationReference ? dictionary?.get("Obj") : lastPage;
+      leaves.push(node);
+    } else if (node.isSelfContained) {
+      leaves.splice(-children.length, children.length, node);
+    }
+    return node;
   }
 
   for (const child of root?.getArray("K") ?? [])
     visitNode(child, null, undefined);
+  const leavesByOwner = new Map<StructureNode["owner"], StructureNode[]>();
+  for (const leaf of leaves) appendToGroup(leavesByOwner, leaf.owner, leaf);
   return {
     root,
     leavesByOwner,

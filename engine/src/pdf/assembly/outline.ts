@@ -66,15 +66,21 @@ function copyItems(
   items: OutlineItem[],
   isParentKept: boolean,
 ): OutlineItem[] {
-  return items.flatMap((item) => {
+  const copies: OutlineItem[] = [];
+  for (const item of items) {
     const isKept = item.page ? excerpt.pages.has(item.page) : isParentKept;
+    if (!isKept && item.children.length === 0) continue;
     const children = copyItems(excerpt, item.children, isKept);
     const isGroup = !item.page && item.children.length > 0;
-    if (isGroup ? children.length === 0 : !isKept) return children;
+    if (isGroup ? children.length === 0 : !isKept) {
+      for (const child of children) copies.push(child);
+      continue;
+    }
     const dictionary = new Dictionary(item.dictionary);
     retargetActions(excerpt, dictionary);
-    return { ...item, dictionary, children };
-  });
+    copies.push({ ...item, dictionary, children });
+  }
+  return copies;
 }
 
 /** Links `items` under `parent`, and returns the number of descendants that `parent` shows. */

@@ -2,6 +2,8 @@ import { strFromU8 } from "fflate";
 import {
   BACKSLASH,
   CARRIAGE_RETURN,
+  DIGIT_NINE,
+  DIGIT_ZERO,
   GREATER_THAN,
   LEFT_PARENTHESIS,
   LINE_FEED,
@@ -28,6 +30,10 @@ function createByteTable(characters: string): Uint8Array {
 const WHITESPACE = "\0\t\n\f\r ";
 const IS_WHITESPACE = createByteTable(WHITESPACE);
 const IS_TOKEN_END = createByteTable(`${WHITESPACE}()<>[]{}/%`);
+
+const NAME_HASH_MASK = 0xfff;
+// A file repeats a few hundred names many thousands of times, so they share strings.
+const recentNames = new Array<string>(NAME_HASH_MASK + 1).fill("");
 
 function decodeCharacter(digits: string, radix: number): string {
   return String.fromCharCode(parseInt(digits, radix) & 0xff);
@@ -56,16 +62,32 @@ export class Lexer {
   /** Reads a keyword or a number. At a delimiter it returns an empty string. */
   readToken(): string {
     this.peekByte();
-    return this.readRegularCharacters();
+    let text = "";
+    while (!this.isAtTokenEnd())
+      text += String.fromCharCode(this.bytes[this.position++]!);
+    return text;
+  }
+
+  /** Reads a run of digits. Without one it returns NaN. */
+  readInteger(): number {
+    let byte = this.peekByte() ?? 0;
+    const start = this.position;
+    let value = 0;
+    while (byte >= DIGIT_ZERO && byte <= DIGIT_NINE) {
+      value = 10 * value + (byte - DIGIT_ZERO);
+      byte = this.bytes[++this.position] ?? 0;
+    }
+    return this.position > start ? value : NaN;
+  }
+
+  isAtTokenEnd(): boolean {
+    return IS_TOKEN_END[this.bytes[this.position] ?? SPACE] === 1;
   }
 
   /** Consumes `keyword` if it comes next. */
   skipKeyword(keyword: string): boolean {
     this.peekByte();
-    for (let index = 0; index < keyword.length; index++) {
-      if (this.bytes[this.position + index] !== keyword.charCodeAt(index))
-        return false;
-    }
+    if (!this.hasTextAt(this.position, keyword)) return false;
     this.position += keyword.length;
     return true;
   }
@@ -78,13 +100,24 @@ export class Lexer {
   }
 
   readName(): string {
-    this.position++;
-    const name = this.readRegularCharacters();
-    return name.includes("#")
-      ? name.replace(/#([\da-f]{2})/gi, (_, digits: string) =>
-          decodeCharacter(digits, 16),
-        )
-      : name;
+    const start = ++this.position;
+    let hash = 0;
+    while (!this.isAtTokenEnd())
+      hash = (31 * hash + this.bytes[this.position++]!) & NAME_HASH_MASK;
+    const recentName = recentNames[hash]!;
+    if (
+      recentName.length === this.position - start &&
+      this.hasTextAt(start, recentName)
+    )
+      return recentName;
+
+    const name = this.getText(start, this.position);
+    if (name.includes("#"))
+      return name.replace(/#([\da-f]{2})/gi, (_, digits: string) =>
+        decodeCharacter(digits, 16),
+      );
+    recentNames[hash] = name;
+    return name;
   }
 
   readLiteralString(): string {
@@ -117,12 +150,9 @@ export class Lexer {
     return strFromU8(this.bytes.subarray(start, end), true);
   }
 
-  private readRegularCharacters(): string {
-    let text = "";
-    for (; ; this.position++) {
-      const byte = this.bytes[this.position];
-      if (byte === undefined || IS_TOKEN_END[byte]) return text;
-      text += String.fromCharCode(byte);
-    }
+  hasTextAt(position: number, text: string): boolean {
+    for (let index = 0; index < text.length; index++)
+      if (this.bytes[position + index] !== text.charCodeAt(index)) return false;
+    return true;
   }
 }

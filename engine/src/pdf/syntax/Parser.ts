@@ -1,7 +1,5 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import {
-  DIGIT_NINE,
-  DIGIT_ZERO,
   LEFT_BRACKET,
   LEFT_PARENTHESIS,
   LESS_THAN,
@@ -33,8 +31,8 @@ export class Parser extends Lexer {
 
   /** Reads `N G obj` and returns N, or null if something else is there. */
   readObjectHeader(): number | null {
-    const objectNumber = Number(this.readToken());
-    this.skipDigits();
+    const objectNumber = this.readInteger();
+    this.readInteger();
     return this.skipKeyword("obj") ? objectNumber : null;
   }
 
@@ -72,27 +70,24 @@ export class Parser extends Lexer {
   }
 
   private readTokenValue(): PdfValue {
+    const start = this.position;
+    const integer = this.readInteger();
+    if (Number.isSafeInteger(integer) && this.isAtTokenEnd())
+      return this.skipReferenceSuffix() ? this.findObject(integer) : integer;
+
+    this.position = start;
     const token = this.readToken();
     const number = parseFloat(token);
-    if (Number.isFinite(number))
-      return this.skipReferenceSuffix() ? this.findObject(number) : number;
+    if (Number.isFinite(number)) return number;
     if (token === "true" || token === "false") return token === "true";
     if (token === "") this.position++;
     return null;
   }
 
-  private skipDigits(): boolean {
-    let byte = this.peekByte() ?? 0;
-    const start = this.position;
-    while (byte >= DIGIT_ZERO && byte <= DIGIT_NINE)
-      byte = this.bytes[++this.position] ?? 0;
-    return this.position > start;
-  }
-
   /** Consumes the `G R` that makes the preceding number a reference. */
   private skipReferenceSuffix(): boolean {
     const start = this.position;
-    if (this.skipDigits() && this.skipKeyword("R")) return true;
+    if (this.readInteger() >= 0 && this.skipKeyword("R")) return true;
     this.position = start;
     return false;
   }
@@ -117,11 +112,9 @@ export class Parser extends Lexer {
 
   // `endobj` ends every open container, so that an unclosed one does not absorb the next objects.
   private skipContainerEnd(delimiter: string): boolean {
-    if (this.skipKeyword(delimiter)) return true;
-    const start = this.position;
-    const isObjectEnd = this.skipKeyword("endobj");
-    this.position = start;
-    return isObjectEnd;
+    return (
+      this.skipKeyword(delimiter) || this.hasTextAt(this.position, "endobj")
+    );
   }
 
   private readStream(dictionary: Dictionary): Stream {

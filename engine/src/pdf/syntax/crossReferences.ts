@@ -34,12 +34,12 @@ function createSectionError({ position }: Parser): ToolError {
 function readTable(parser: Parser): Section {
   const entries: Section["entries"] = new Map();
   while (!parser.skipKeyword("trailer")) {
-    const firstNumber = parseInt(parser.readToken());
-    const entryCount = parseInt(parser.readToken());
+    const firstNumber = parser.readInteger();
+    const entryCount = parser.readInteger();
     if (Number.isNaN(entryCount)) throw createSectionError(parser);
     for (let index = 0; index < entryCount; index++) {
-      const offset = Number(parser.readToken());
-      const generation = Number(parser.readToken());
+      const offset = parser.readInteger();
+      const generation = parser.readInteger();
       const marker = parser.readToken();
       if (marker !== "n" && marker !== "f") throw createSectionError(parser);
       // Quartz marks unused numbers as in use at offset 0.

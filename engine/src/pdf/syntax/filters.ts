@@ -1,6 +1,6 @@
 import { PdfDict, PdfName, PdfNumber, PdfStream } from "@libpdf/core";
 import { toToolError } from "@sheaf/common/errors/ToolError";
-import { inflateSync, zlibSync } from "fflate";
+import { deflateQuickly, inflateBytes } from "../../bytes/zlib";
 import {
   createDictionary,
   resolveValue,
@@ -10,18 +10,12 @@ import {
   type DictionaryEntries,
 } from "./values";
 
-const ZLIB_HEADER_BYTES = 2;
-// Object dictionaries are so repetitive that higher levels gain little.
-const COMPRESSION_LEVEL = 1;
-
 function applyFilter(
   bytes: Uint8Array,
   filter: string,
   parameters?: Dictionary,
 ): Uint8Array {
-  // Raw inflation accepts the missing and wrong checksums that viewers accept.
-  if (filter === "FlateDecode" && !parameters)
-    return inflateSync(bytes.subarray(ZLIB_HEADER_BYTES));
+  if (filter === "FlateDecode" && !parameters) return inflateBytes(bytes);
 
   const numericParameters = [...(parameters ?? [])].map(
     ([key, value]): [string, PdfNumber] => [
@@ -60,6 +54,6 @@ export function createCompressedStream(
 ): Stream {
   return new Stream(
     createDictionary({ ...entries, Filter: "FlateDecode" }),
-    zlibSync(bytes, { level: COMPRESSION_LEVEL }),
+    deflateQuickly(bytes),
   );
 }
