@@ -32,9 +32,9 @@ export function Thumbnail({
   badge,
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();
-  const [decodedSize, setDecodedSize] = useState(LIST_THUMBNAIL_SIZE);
+  const [decoded, setDecoded] = useState({ uri: "", ...LIST_THUMBNAIL_SIZE });
   const { width, height } = image
-    ? { ...decodedSize, ...image }
+    ? { ...decoded, ...image }
     : LIST_THUMBNAIL_SIZE;
   const scale = Math.min(size.width / width, size.height / height);
   return (
@@ -55,8 +55,13 @@ export function Thumbnail({
               uri={image.uri}
               recyclingKey={image.uri}
               contentFit="cover"
+              // Otherwise iOS decodes a photo at full size before it scales it down.
+              enforceEarlyResizing
+              // A resized frame loads the picture again, with a differently rounded size.
               onLoad={
-                image.width ? undefined : ({ source }) => setDecodedSize(source)
+                image.width || image.uri === decoded.uri
+                  ? undefined
+                  : ({ source }) => setDecoded({ ...source, uri: image.uri })
               }
               style={StyleSheet.absoluteFill}
             />

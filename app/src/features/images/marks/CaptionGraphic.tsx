@@ -1,3 +1,5 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
+import { inflateRect, scaleRect } from "@sheaf/common/geometry/rects";
 import {
   CAPTION_OUTLINE_RATIO,
   getOutlineColor,
@@ -5,8 +7,11 @@ import {
 } from "@sheaf/common/images/captions";
 import type { CaptionLayout } from "@sheaf/common/queries/imageToolQueries";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { G, Path, Svg } from "react-native-svg";
+import { useWindowDimensions, View } from "react-native";
+import { Path } from "react-native-svg";
+import { createLayer } from "../../../common/pageCanvas/pageLayers";
+import { getStretchStyle } from "../../../common/pageCanvas/placementStyles";
+import { LayerSvg } from "../../editor/objects/LayerSvg";
 
 interface CaptionGraphicProps {
   caption: Caption;
@@ -23,26 +28,28 @@ export function CaptionGraphic({
 }: CaptionGraphicProps): ReactElement {
   const scale = width / layout.width;
   // Italics, accents and the outline reach beyond the layout's box.
-  const margin = (layout.fontSize * scale) / 2;
+  const region = inflateRect(toOriginRect(layout), layout.fontSize / 2);
+  // A long caption in a large font can be many screens tall.
+  const layer = createLayer(0, region, scale, useWindowDimensions());
   return (
-    <View accessible role="img" aria-label={text} style={{ margin: -margin }}>
-      <Svg
-        width={width + 2 * margin}
-        height={layout.height * scale + 2 * margin}
-      >
-        <G transform={`translate(${margin} ${margin}) scale(${scale})`}>
-          {hasOutline && (
-            <Path
-              d={layout.path}
-              fill="none"
-              stroke={getOutlineColor(color)}
-              strokeWidth={CAPTION_OUTLINE_RATIO * layout.fontSize}
-              strokeLinejoin="round"
-            />
-          )}
-          <Path d={layout.path} fill={color} />
-        </G>
-      </Svg>
+    <View
+      accessible
+      role="img"
+      aria-label={text}
+      style={getStretchStyle(layer, scaleRect(region, scale))}
+    >
+      <LayerSvg layer={layer}>
+        {hasOutline && (
+          <Path
+            d={layout.path}
+            fill="none"
+            stroke={getOutlineColor(color)}
+            strokeWidth={CAPTION_OUTLINE_RATIO * layout.fontSize}
+            strokeLinejoin="round"
+          />
+        )}
+        <Path d={layout.path} fill={color} />
+      </LayerSvg>
     </View>
   );
 }
