@@ -51,7 +51,6 @@ function useCropGesture(
   } | null>(null);
   return Gesture.Pan()
     .minDistance(2)
-    .maxPointers(1)
     .simultaneousWithExternalGesture(...simultaneousGestures)
     .onBegin(({ x, y }) => {
       const startRect = toPixelRect(liveBox.get(), bounds);
@@ -64,9 +63,15 @@ function useCropGesture(
     .onStart(() => {
       if (drag.get()) scheduleOnRN(playHaptic, "impact");
     })
-    .onUpdate(({ x, y }) => {
+    .onUpdate(({ x, y, numberOfPointers }) => {
       const current = drag.get();
       if (!current) return;
+      // A second finger cancels the drag. With maxPointers(1), iOS would ignore it instead.
+      if (numberOfPointers > 1) {
+        liveBox.set(toFractionRect(current.startRect, bounds));
+        drag.set(null);
+        return;
+      }
       const offset = { x: x - current.start.x, y: y - current.start.y };
       const rect = dragCropHandle(current.startRect, current.handle, offset, {
         bounds,

@@ -1,8 +1,8 @@
 import type { CropOptions } from "@sheaf/common/tools/layout/geometryTools";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useAppNavigation } from "../../../app/navigation/routes";
+import { useDisabledSwipeBack } from "../../../common/hooks/useDisabledSwipeBack";
 import { createStylesHook } from "../../../app/theme/theme";
 import { CONTENT_COLUMN } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
@@ -22,17 +22,12 @@ export function CropScreen(props: ToolViewProps): ReactElement {
   const { tool, file, form, selection } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const [pageIndex, setPageIndex] = useState(0);
   const options = form.values as CropOptions;
   const pageCount = file.pageCount ?? 1;
   const cropsAllPages = options.pageRanges === "";
 
-  // Dragging the left edge of the box must not go back.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: false }),
-    [navigation],
-  );
+  useDisabledSwipeBack();
 
   function selectPages(index: number, selectsAll: boolean): void {
     setPageIndex(index);

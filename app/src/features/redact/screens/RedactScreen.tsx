@@ -2,10 +2,10 @@ import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Size } from "@sheaf/common/geometry/types";
 import type { SearchMatch } from "@sheaf/common/queries/textQueries";
 import type { RedactRegion } from "@sheaf/common/tools/privacy/redactTool";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { useAppNavigation } from "../../../app/navigation/routes";
+import { useDisabledSwipeBack } from "../../../common/hooks/useDisabledSwipeBack";
 import { createStylesHook } from "../../../app/theme/theme";
 import { CONTENT_COLUMN } from "../../../app/theme/tokens";
 import { Header } from "../../../common/components/Header";
@@ -36,7 +36,6 @@ function RedactWorkspace({
 }: ToolViewProps & { pageSizes: readonly Size[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const { name } = useToolStrings()(tool.id);
   const canvas = usePageCanvas(pageSizes);
   const pageList = usePageList(file);
@@ -50,11 +49,7 @@ function RedactWorkspace({
     wholePageIndexes: getSelectedIndexes(pageList),
   };
 
-  // A box drawn from the edge of the screen must not swipe back.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: false }),
-    [navigation],
-  );
+  useDisabledSwipeBack();
 
   function selectTab(newTab: typeof tab): void {
     Keyboard.dismiss();

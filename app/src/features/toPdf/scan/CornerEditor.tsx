@@ -6,10 +6,10 @@ import type { InputFile } from "@sheaf/common/model/files";
 import { renderImageQuery } from "@sheaf/common/queries/imageQueries";
 import { detectCornersQuery } from "@sheaf/common/queries/scanQueries";
 import { WHOLE_PHOTO, type Quadrilateral } from "@sheaf/common/toPdf/ScanPage";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useAppNavigation } from "../../../app/navigation/routes";
+import { useDisabledSwipeBack } from "../../../common/hooks/useDisabledSwipeBack";
 import { AppText } from "../../../common/components/AppText";
 import { Button } from "../../../common/components/Button";
 import { ErrorView } from "../../../common/components/ErrorView";
@@ -42,7 +42,6 @@ export function CornerEditor({
   onClose,
 }: CornerEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { image, error } = usePreviewImage(
     renderImageQuery,
     file,
@@ -51,11 +50,7 @@ export function CornerEditor({
   const detection = useEngineQuery(detectCornersQuery, file, null);
   const [corners, setCorners] = useState(initialCorners);
   useBackButton(true, onClose);
-  // Dragging a handle to the right must not swipe back.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: false }),
-    [navigation],
-  );
+  useDisabledSwipeBack();
 
   function confirmCorners(): void {
     onConfirm(corners);
