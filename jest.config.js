@@ -50,6 +50,7 @@ export default {
       displayName: "logic",
       roots: ["app/src", "common", "dev", "engine", "server"],
       testMatch: ["**/*.test.ts"],
+      setupFiles: ["<rootDir>/tests/support/seedProperties.cjs"],
       transformIgnorePatterns,
       moduleNameMapper,
     },

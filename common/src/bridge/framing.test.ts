@@ -21,7 +21,6 @@ test("any message survives the frame from page to app", () => {
     fc.property(messages, (message) => {
       expect(decodePageFrame(encodePageFrame(message))).toEqual(message);
     }),
-    { seed: 1 },
   );
 });
 
@@ -36,6 +35,5 @@ test("any text stays data in the script from app to page", () => {
 
       expect(receiveMessage).toHaveReturnedWith(message);
     }),
-    { seed: 1 },
   );
 });

@@ -8,8 +8,6 @@ import {
   toPdfBox,
 } from "./pageTransform";
 
-const SEED = 20270108;
-
 const coordinates = fc.double({ min: -2000, max: 2000, noNaN: true });
 const lengths = fc.double({ min: 1, max: 2000, noNaN: true });
 const rects = fc.record({
@@ -37,7 +35,7 @@ test("a rectangle survives a round trip through PDF space", () => {
     ),
   );
 
-  fc.assert(property, { seed: SEED });
+  fc.assert(property);
 });
 
 test("the displayed page maps onto the crop box", () => {
@@ -49,7 +47,7 @@ test("the displayed page maps onto the crop box", () => {
     );
   });
 
-  fc.assert(property, { seed: SEED });
+  fc.assert(property);
 });
 
 test("the transform flips the y axis once, so nothing is mirrored", () => {
@@ -58,7 +56,7 @@ test("the transform flips the y axis once, so nothing is mirrored", () => {
     expect((a * d - b * c) * geometry.userUnit ** 2).toBeCloseTo(-1);
   });
 
-  fc.assert(property, { seed: SEED });
+  fc.assert(property);
 });
 
 test.each([

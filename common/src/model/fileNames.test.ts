@@ -1,3 +1,5 @@
+import fc from "fast-check";
+import { createTextArbitrary } from "../../../tests/support/arbitraries";
 import {
   FileNameAllocator,
   sanitizeBaseName,
@@ -34,4 +36,19 @@ test("an allocated name skips existing names of any letter case", () => {
   const allocator = new FileNameAllocator(["REPORT.pdf", "report (2).pdf"]);
 
   expect(allocator.allocateName("Report.pdf")).toBe("Report (3).pdf");
+});
+
+test("any sanitized name is a visible file name of at most 220 bytes", () => {
+  const name = fc.oneof(
+    fc.fullUnicodeString({ maxLength: 120, size: "max" }),
+    createTextArbitrary([..."a./\\: \n\0"]),
+  );
+  fc.assert(
+    fc.property(name, (text) => {
+      const sanitized = sanitizeBaseName(text);
+
+      expect(sanitized).toMatch(/^(?![. ])[^/\\:\n\0]+$/);
+      expect(Buffer.byteLength(sanitized)).toBeLessThanOrEqual(220);
+    }),
+  );
 });

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { formatPageRanges } from "./formatPageRanges";
 import { parsePageRanges, parsePageSelection } from "./pageRanges";
 
 test.each([
@@ -53,6 +54,16 @@ test("any text gives indexes within the document or a ToolError", () => {
         return error.name === "ToolError";
       }
     }),
-    { seed: 1, numRuns: 2000 },
+    { numRuns: 2000 },
+  );
+});
+
+test("any formatted page list parses back to the same list", () => {
+  fc.assert(
+    fc.property(fc.uniqueArray(fc.nat(11), { minLength: 1 }), (pageIndexes) => {
+      expect(parsePageSelection(formatPageRanges(pageIndexes), 12)).toEqual(
+        pageIndexes,
+      );
+    }),
   );
 });

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+import { createTextArbitrary } from "../../../tests/support/arbitraries";
 import { createTextFinder } from "./findText";
 
 const findMatches = (text, searchTerm) =>
@@ -38,4 +40,16 @@ test("regular expression syntax in a term is literal", () => {
 
 test("a blank term matches nothing", () => {
   expect(findMatches("a b", " ")).toEqual([]);
+});
+
+test("any term is found at the start of a text that begins with it", () => {
+  const word = createTextArbitrary([..."aÉßﬃñ好😀.*(\\"]).filter(Boolean);
+  fc.assert(
+    fc.property(word, word, (term, rest) => {
+      expect(createTextFinder(term)(term + rest)[0]).toEqual({
+        start: 0,
+        end: term.length,
+      });
+    }),
+  );
 });

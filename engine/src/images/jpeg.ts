@@ -40,10 +40,10 @@ function findNextMarker(bytes: Uint8Array, startOffset: number): number {
     if (code !== 0 && code !== MARKER_PREFIX && !isRestart) return offset;
     offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
   }
-  throw new Error("JPEG data ends before its EOI marker");
+  throw new RangeError("JPEG data ends before its EOI marker");
 }
 
-/** Returns the segments between the SOI marker and the first EOI marker. */
+/** Returns the segments between the SOI marker and the first EOI marker. Throws a RangeError if the file is truncated. */
 export function readJpegSegments(bytes: Uint8Array): JpegSegment[] {
   const view = createDataView(bytes);
   const segments: JpegSegment[] = [];

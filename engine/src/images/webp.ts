@@ -14,7 +14,7 @@ function readWebpChunks(bytes: Uint8Array): ImageChunk[] {
   const view = createDataView(bytes);
   const fileEnd = CHUNK_HEADER_BYTES + view.getUint32(4, true);
   if (fileEnd > bytes.length)
-    throw new Error(`WEBP has ${bytes.length} bytes, expected ${fileEnd}`);
+    throw new RangeError(`WEBP has ${bytes.length} bytes, expected ${fileEnd}`);
   const chunks: ImageChunk[] = [];
   for (let offset = FILE_HEADER_BYTES; offset < fileEnd;) {
     const payloadOffset = offset + CHUNK_HEADER_BYTES;

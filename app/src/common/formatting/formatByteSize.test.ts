@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { formatByteSize } from "./formatByteSize";
 
 test.each([
@@ -9,4 +10,21 @@ test.each([
   [190_400_000, "en", "190 MB"],
 ])("%d bytes in %s is %j", (byteCount, locale, expected) => {
   expect(formatByteSize(byteCount, locale)).toBe(expected);
+});
+
+test("any displayed size is within 5% of its byte count", () => {
+  const bytesByUnit = { B: 1, KB: 1e3, MB: 1e6, GB: 1e9 };
+  const byteCounts = fc
+    .tuple(fc.integer({ min: 1, max: 9999 }), fc.nat(7))
+    .map(([digits, exponent]) => digits * 10 ** exponent);
+  fc.assert(
+    fc.property(byteCounts, (byteCount) => {
+      const [amount, unit] = formatByteSize(byteCount, "en").split(/\s/);
+
+      expect((Number(amount) * bytesByUnit[unit]) / byteCount).toBeCloseTo(
+        1,
+        1,
+      );
+    }),
+  );
 });

@@ -51,7 +51,6 @@ test("a page point survives the round trip through the canvas on any page and zo
         });
       },
     ),
-    { seed: 1 },
   );
 });
 

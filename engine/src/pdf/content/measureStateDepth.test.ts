@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { measureStateDepth } from "./measureStateDepth";
 
 const measureText = (text) => measureStateDepth(Buffer.from(text, "latin1"));
@@ -20,4 +21,26 @@ test.each([
   ["inline image data", "BI /W 9 ID \xff q EI \xfe q \xff\nEI\n"],
 ])("a q in %s is not an operator", (_, content) => {
   expect(measureText(`${content} q`).final).toBe(1);
+});
+
+test("the final depth of any content is its count of q minus its count of Q", () => {
+  const operation = fc.constantFrom(
+    "q",
+    "Q",
+    "(q Q\\)) Tj",
+    "/q gs",
+    "/A-Q Do",
+    "% q",
+    "BI ID q\xff\nEI",
+  );
+  fc.assert(
+    fc.property(fc.array(operation), (operations) => {
+      const countOperator = (operator) =>
+        operations.filter((text) => text === operator).length;
+
+      expect(measureText(operations.join("\n0 0 m 9 9 l S\n")).final).toBe(
+        countOperator("q") - countOperator("Q"),
+      );
+    }),
+  );
 });

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+import { createTextArbitrary } from "../../../../tests/support/arbitraries";
 import { scanContent } from "./scanContent";
 
 function scanText(content) {
@@ -38,4 +40,30 @@ test("strings, comments and inline images hide no operator and add none", () => 
 
 test("an escaped name is decoded", () => {
   expect(listNames("/Im#20#C3#A9 Do")).toEqual(["XObject/Im é"]);
+});
+
+test("any name is decoded from its escapes", () => {
+  fc.assert(
+    fc.property(fc.fullUnicodeString(), (name) => {
+      const escapedName = Buffer.from(name)
+        .toString("hex")
+        .replace(/../g, "#$&");
+
+      expect(listNames(`/Im${escapedName} Do`)).toEqual([`XObject/Im${name}`]);
+    }),
+  );
+});
+
+test("no string or comment changes the names around it", () => {
+  const text = createTextArbitrary(["/X Do ", " ID ", " Q ", ..."()\\%"]);
+  fc.assert(
+    fc.property(text, text, (string, comment) => {
+      const literal = `(${string.replace(/[()\\]/g, "\\$&")})`;
+
+      expect(listNames(`/A Do ${literal} Tj %${comment}\n/B Do`)).toEqual([
+        "XObject/A",
+        "XObject/B",
+      ]);
+    }),
+  );
 });

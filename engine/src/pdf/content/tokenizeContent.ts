@@ -6,7 +6,7 @@ export const NAME_PATTERN = `/[^${DELIMITERS}]*`;
 
 /** Matches `operators` as whole tokens, and not as the end of a name. */
 export function createOperatorPattern(operators: readonly string[]): string {
-  return String.raw`\b(?<!/)(?:${operators.join("|")})(?![^${DELIMITERS}])`;
+  return String.raw`\b(?:${operators.join("|")})(?![^${DELIMITERS}])(?<!${NAME_PATTERN})`;
 }
 
 /** Returns text with one character per byte, so that offsets agree. */

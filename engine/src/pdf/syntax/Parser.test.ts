@@ -1,4 +1,6 @@
 import fc from "fast-check";
+import { createTextArbitrary } from "../../../../tests/support/arbitraries";
+import { getOutcome } from "../../../../tests/support/getOutcome";
 import { formatValue } from "./formatValue";
 import { Parser } from "./Parser";
 import { ByteString } from "./values";
@@ -62,5 +64,27 @@ test("a stream with a wrong Length ends at endstream", () => {
 test("data that ends inside a value is a corrupt file", () => {
   expect(() => parseText("<</A [1")).toThrow(
     expect.objectContaining({ code: "CORRUPT_FILE" }),
+  );
+});
+
+test("any sequence of tokens is parsed or is a corrupt file", () => {
+  const text = createTextArbitrary([
+    "<<",
+    ">>",
+    "/Length ",
+    "-1 ",
+    "9 ",
+    "R ",
+    "stream\n",
+    "endstream ",
+    "endobj ",
+    ..."[]()<>\\%#",
+  ]);
+  fc.assert(
+    fc.property(text, (value) => {
+      expect(["parsed", "CORRUPT_FILE"]).toContain(
+        getOutcome(() => parseText(value)),
+      );
+    }),
   );
 });

@@ -68,7 +68,6 @@ test("no drag of any handle puts an object off the page", () => {
         }
       },
     ),
-    { seed: 5 },
   );
 });
 
@@ -89,7 +88,6 @@ test("a touch anywhere on a small object moves it and never resizes it", () => {
         ).toEqual(MOVE);
       },
     ),
-    { seed: 5 },
   );
 });
 

@@ -36,10 +36,7 @@ const anyActions = fc.array(
 );
 
 function checkEveryHistory(check) {
-  fc.assert(
-    fc.property(anyActions, (actions) => check(applyActions(actions))),
-    { seed: 3 },
-  );
+  fc.assert(fc.property(anyActions, (actions) => check(applyActions(actions))));
 }
 
 test("undoing everything empties the document, and redoing as often restores it", () => {

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+import { createTextArbitrary } from "../../../../../tests/support/arbitraries";
 import { parseUrl } from "./parseUrl";
 
 test.each([
@@ -48,3 +50,33 @@ test.each(["", "two words", "https://example.com:99999"])(
     expect(parseUrl(text)).toBeNull();
   },
 );
+
+test("the host and query pairs of any URL survive parsing", () => {
+  const pairs = fc.array(
+    fc.tuple(fc.fullUnicodeString({ minLength: 1 }), fc.fullUnicodeString()),
+  );
+  fc.assert(
+    fc.property(fc.domain(), pairs, (host, queryPairs) => {
+      const query = queryPairs
+        .map((pair) => pair.map(encodeURIComponent).join("="))
+        .join("&");
+
+      expect(parseUrl(`${host}/?${query}`)).toMatchObject({ host, queryPairs });
+    }),
+  );
+});
+
+test("no text makes the parser throw", () => {
+  const text = createTextArbitrary([
+    "https:",
+    "//",
+    "%E9",
+    "xn--",
+    ..."a1é.:/?#@%[] ",
+  ]);
+  fc.assert(
+    fc.property(text, (value) => {
+      expect(() => parseUrl(value)).not.toThrow();
+    }),
+  );
+});

@@ -34,6 +34,6 @@ test("a displayed result parses back to its value", () => {
         parseQuantity(formatQuantity(thousandths / 1000, locale), locale) ===
         thousandths / 1000,
     ),
-    { seed: 1, numRuns: 500 },
+    { numRuns: 500 },
   );
 });

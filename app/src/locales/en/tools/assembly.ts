@@ -60,7 +60,7 @@ export const assemblyTools: ToolStringsById = {
     shortName: "Remove pages",
     name: "Remove pages",
     hint: "Delete the pages you don’t need",
-    keywords: "delete, erase, drop, discard, get rid of a page",
+    keywords: "delete pages, erase, drop, discard, get rid of a page",
     progressLabel: "Removing pages",
     nameSuffix: "pages removed",
   },

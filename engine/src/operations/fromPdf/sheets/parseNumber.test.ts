@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { detectDecimalMark, parseNumber } from "./parseNumber";
 
 test.each([
@@ -32,3 +33,25 @@ test("unambiguous amounts decide the decimal mark of ambiguous ones", () => {
   expect(detectDecimalMark(["1.234", "12,50"])).toBe(",");
   expect(detectDecimalMark(["1.234", "12.50"])).toBe(".");
 });
+
+test.each([
+  ["en-US", "."],
+  ["en-IN", "."],
+  ["de-DE", ","],
+])(
+  "any amount printed in %s parses back to its value",
+  (locale, decimalMark) => {
+    const formatter = new Intl.NumberFormat(locale, {
+      minimumFractionDigits: 2,
+    });
+    fc.assert(
+      fc.property(fc.integer(), (cents) => {
+        const amount = cents / 100;
+
+        expect(parseNumber(formatter.format(amount), decimalMark).value).toBe(
+          amount,
+        );
+      }),
+    );
+  },
+);

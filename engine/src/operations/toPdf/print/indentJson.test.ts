@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { indentJson } from "./indentJson";
 
 function formatJson(source) {
@@ -25,5 +26,15 @@ test("escaped letters become readable", () => {
 test("a syntax error is reported with its line", () => {
   expect(() => indentJson('{\n"a": 1\n"b": 2}')).toThrow(
     expect.objectContaining({ code: "JSON_MALFORMED", details: { line: 3 } }),
+  );
+});
+
+test("any JSON value is indented like JSON.stringify", () => {
+  fc.assert(
+    fc.property(fc.jsonValue(), (value) => {
+      expect(formatJson(JSON.stringify(value))).toBe(
+        JSON.stringify(value, null, 2),
+      );
+    }),
   );
 });

@@ -1,3 +1,6 @@
+import fc from "fast-check";
+import { createTextArbitrary } from "../../../../../tests/support/arbitraries";
+import { getOutcome } from "../../../../../tests/support/getOutcome";
 import { parseCsv } from "./parseCsv";
 
 const EXPECTED_ROWS = [
@@ -40,5 +43,32 @@ test("a record longer than the header keeps its cells", () => {
 test("an unclosed quote is reported with its line", () => {
   expect(() => parseCsv('a,b\n1,2\n3,"x\n5,6')).toThrow(
     expect.objectContaining({ code: "CSV_MALFORMED", details: { line: 3 } }),
+  );
+});
+
+test("any quoted table parses back to its cells, with any delimiter", () => {
+  const cell = createTextArbitrary([...'é1 ,;|\t\n"']).map(
+    (text) => `a${text}`,
+  );
+  const table = fc.array(fc.tuple(cell, cell, cell), { minLength: 2 });
+  const quoteCell = (text) => `"${text.replaceAll('"', '""')}"`;
+  fc.assert(
+    fc.property(table, fc.constantFrom(...",;|\t"), (rows, delimiter) => {
+      const source = rows
+        .map((row) => row.map(quoteCell).join(delimiter))
+        .join("\n");
+
+      expect(parseCsv(source).rows).toEqual(rows);
+    }),
+  );
+});
+
+test("any text is a table or is refused with its cause", () => {
+  fc.assert(
+    fc.property(createTextArbitrary(["sep=", ...'a ,;\t\n"']), (source) => {
+      expect(["parsed", "CSV_MALFORMED", "NOTHING_TO_PRINT"]).toContain(
+        getOutcome(() => parseCsv(source)),
+      );
+    }),
   );
 });

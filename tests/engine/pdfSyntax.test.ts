@@ -1,0 +1,91 @@
+import { expect, test } from "@playwright/test";
+import { concatBytes } from "@sheaf/engine/bytes/concatBytes";
+import { scanObjects } from "@sheaf/engine/operations/repair/scanObjects";
+import { FileSerializer } from "@sheaf/engine/pdf/syntax/FileSerializer";
+import { parseFile } from "@sheaf/engine/pdf/syntax/parseFile";
+import {
+  createDictionary,
+  Dictionary,
+  Stream,
+  toIndirectObject,
+} from "@sheaf/engine/pdf/syntax/values";
+import fc from "fast-check";
+import { PDFDocument } from "pdf-lib";
+import {
+  createMutationArbitrary,
+  createTextArbitrary,
+} from "../support/arbitraries";
+import { getOutcome } from "../support/getOutcome";
+import "../support/seedProperties.cjs";
+
+async function createFile(useObjectStreams) {
+  const document = await PDFDocument.create({ updateMetadata: false });
+  for (const text of ["one", "two"]) document.addPage().drawText(text);
+  return document.save({ useObjectStreams });
+}
+
+function serializeFile(file) {
+  const serializer = new FileSerializer({
+    ...file,
+    substituteObject: (object) => object,
+  });
+  return concatBytes([...serializer.generateChunks()]);
+}
+
+test("the data of any streams survives serializing and parsing", () => {
+  const data = createTextArbitrary([
+    "endstream",
+    "endobj",
+    "startxref 1",
+    "\r",
+    "\n",
+    "\xff",
+  ]).map((text) => new Uint8Array(Buffer.from(text, "latin1")));
+  fc.assert(
+    fc.property(fc.array(data), (expected) => {
+      const Streams = expected.map((bytes) =>
+        toIndirectObject(new Stream(new Dictionary(), bytes)),
+      );
+      const trailer = createDictionary({ Streams });
+
+      const parsed = parseFile(serializeFile({ version: "1.7", trailer }));
+
+      expect(
+        parsed.trailer
+          .getArray("Streams")
+          .map(({ value }) => value.storedBytes),
+      ).toEqual(expected);
+    }),
+  );
+});
+
+for (const useObjectStreams of [false, true])
+  test(`any corrupted file is read or reported, with useObjectStreams ${useObjectStreams}`, async () => {
+    const mutation = createMutationArbitrary(
+      await createFile(useObjectStreams),
+    );
+    fc.assert(
+      fc.property(mutation, (bytes) => {
+        expect(["parsed", "CORRUPT_FILE"]).toContain(
+          getOutcome(() => serializeFile(parseFile(bytes))),
+        );
+      }),
+    );
+  });
+
+test("every object is recovered, whatever bytes lie between the objects", () => {
+  fc.assert(
+    fc.property(fc.array(fc.uint8Array()), (gaps) => {
+      const parts = gaps.flatMap((gap, index) => [
+        gap,
+        Buffer.from(`\n${index + 1} 0 obj <</Index ${index}>> endobj\n`),
+      ]);
+
+      const objects = scanObjects(Buffer.concat(parts));
+
+      expect(objects.map(({ value }) => value.getNumber("Index"))).toEqual([
+        ...gaps.keys(),
+      ]);
+    }),
+  );
+});
