@@ -59,7 +59,7 @@ export const previewTargetSizeQuery = defineQuery<
   ImagePreview & { sizeBytes: number }
 >("previewTargetSize", IMAGES_WORKER);
 
-/** Enlarges a detail at the centre of a picture. */
+/** Enlarges the most detailed part of a picture. */
 export const previewUpscaleQuery = defineQuery<
   { factor: number },
   PreviewImage

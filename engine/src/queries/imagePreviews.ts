@@ -1,4 +1,5 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import { clamp } from "@sheaf/common/math/clamp";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { PreviewImage } from "@sheaf/common/queries/documentQueries";
 import {
@@ -25,6 +26,7 @@ import {
   getOutputFormat,
   isAnimated,
 } from "../operations/images/imageFiles";
+import { findDetailedPoint } from "../operations/images/findDetailedPoint";
 import { RASTER_EDITS } from "../operations/images/rasterEdits";
 import { resampleRaster, upscaleRaster } from "../operations/images/scaleImage";
 import { bindQuery } from "../worker/bindings";
@@ -70,8 +72,17 @@ const getDetailRaster = cacheRaster(async (file, context) => {
   const image = await getImage(file, context);
   const w = Math.min(image.width, DETAIL_SIZE.width);
   const h = Math.min(image.height, DETAIL_SIZE.height);
-  const x = Math.floor((image.width - w) / 2);
-  const y = Math.floor((image.height - h) / 2);
+  const center = findDetailedPoint(await getThumbnailRaster(file, context));
+  const x = clamp(
+    Math.round(center.x * image.width - w / 2),
+    0,
+    image.width - w,
+  );
+  const y = clamp(
+    Math.round(center.y * image.height - h / 2),
+    0,
+    image.height - h,
+  );
   return decodeAtFullSize(image, context, { x, y, w, h });
 });
 

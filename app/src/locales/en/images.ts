@@ -16,7 +16,7 @@ export const images = {
   },
   compress: {
     quality: "Quality",
-    estimate: "≈ {{size}}",
+    estimate: "about {{size}}",
     unchangedTitle: "Already small enough",
     unchangedMessage:
       "Nothing was lost. Choose a lower quality or size to go further.",
@@ -26,6 +26,7 @@ export const images = {
     percent: "Percent",
     pixels: "Pixels",
     scale: "Scale",
+    commonScales: "Common scales",
     width: "Width",
     height: "Height",
     keepProportions: "Keep proportions",
@@ -100,11 +101,17 @@ export const images = {
   metadata: {
     found: "Will be removed",
     location: "Location",
+    directions: {
+      north: "{{degrees}}° N",
+      south: "{{degrees}}° S",
+      east: "{{degrees}}° E",
+      west: "{{degrees}}° W",
+    },
     device: "Device",
     date: "Date",
     author: "Author",
     other: "Other data",
-    otherValue: "Any settings, notes or previews",
+    otherValue: "Settings, notes",
     noneTitle: "Nothing to remove",
     noneMessage: "This photo has no location, device or date.",
     removedTitle: "Metadata removed",

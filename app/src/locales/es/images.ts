@@ -18,7 +18,7 @@ export const images: typeof english = {
   },
   compress: {
     quality: "Calidad",
-    estimate: "≈ {{size}}",
+    estimate: "unos {{size}}",
     unchangedTitle: "Ya ocupa poco",
     unchangedMessage:
       "No se ha perdido nada. Elige menos calidad o un tamaño menor para reducir más.",
@@ -28,6 +28,7 @@ export const images: typeof english = {
     percent: "Porcentaje",
     pixels: "Píxeles",
     scale: "Escala",
+    commonScales: "Escalas habituales",
     width: "Ancho",
     height: "Alto",
     keepProportions: "Mantener proporciones",
@@ -102,11 +103,17 @@ export const images: typeof english = {
   metadata: {
     found: "Se quitará",
     location: "Ubicación",
+    directions: {
+      north: "{{degrees}}° N",
+      south: "{{degrees}}° S",
+      east: "{{degrees}}° E",
+      west: "{{degrees}}° O",
+    },
     device: "Dispositivo",
     date: "Fecha",
     author: "Autor",
     other: "Otros datos",
-    otherValue: "Ajustes, notas o miniaturas",
+    otherValue: "Ajustes, notas",
     noneTitle: "No hay nada que quitar",
     noneMessage: "Esta foto no tiene ubicación, dispositivo ni fecha.",
     removedTitle: "Metadatos eliminados",

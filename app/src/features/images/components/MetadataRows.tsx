@@ -13,8 +13,10 @@ const ICONS = {
   other: "tag-outline",
 } as const;
 const NAMES = Object.keys(ICONS) as (keyof typeof ICONS)[];
-/** About one metre. */
-const COORDINATE_DIGIT_COUNT = 5;
+/** About ten metres. */
+const COORDINATE_DIGIT_COUNT = 4;
+
+type Direction = "north" | "south" | "east" | "west";
 
 export function MetadataRows({
   metadata: { location, device, date, author },
@@ -22,12 +24,26 @@ export function MetadataRows({
   metadata: ImageMetadata;
 }): ReactElement {
   const { t, i18n } = useTranslation();
+
+  function formatDegrees(
+    degrees: number,
+    positive: Direction,
+    negative: Direction,
+  ): string {
+    return t(
+      `images.metadata.directions.${degrees < 0 ? negative : positive}`,
+      {
+        degrees: Math.abs(degrees).toLocaleString(i18n.language, {
+          maximumFractionDigits: COORDINATE_DIGIT_COUNT,
+        }),
+      },
+    );
+  }
+
   const texts = {
     location:
       location &&
-      [location.latitude, location.longitude]
-        .map((degrees) => degrees.toFixed(COORDINATE_DIGIT_COUNT))
-        .join(", "),
+      `${formatDegrees(location.latitude, "north", "south")}  ${formatDegrees(location.longitude, "east", "west")}`,
     device,
     date:
       date &&

@@ -40,5 +40,10 @@ export function PhotoStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 1, justifyContent: "center", paddingHorizontal: 12 },
+  strip: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: 12,
+    paddingBottom: 4,
+  },
 });

@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { RADII } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
+import { Icon } from "../../../common/components/Icon";
 import { Touchable } from "../../../common/components/Touchable";
 import { LocalImage } from "../../../common/previews/LocalImage";
 
@@ -26,6 +27,7 @@ export function PictureChoice({
   onPress,
 }: PictureChoiceProps): ReactElement {
   const styles = useStyles();
+  const [hasFailed, setHasFailed] = useState(false);
   return (
     <Touchable
       role="radio"
@@ -36,10 +38,12 @@ export function PictureChoice({
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.square, { width: side, height: side }]}>
-          {uri && (
+          {hasFailed && <Icon name="image-off-outline" color="textSecondary" />}
+          {uri && !hasFailed && (
             <LocalImage
               uri={uri}
               contentFit="cover"
+              onError={() => setHasFailed(true)}
               style={StyleSheet.absoluteFill}
             />
           )}
@@ -67,8 +71,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   selectedRing: { borderColor: colors.primary },
   square: {
+    alignItems: "center",
+    justifyContent: "center",
     overflow: "hidden",
     borderRadius: 12,
-    backgroundColor: colors.border,
+    backgroundColor: colors.background,
   },
 }));

@@ -47,7 +47,10 @@ export function MarkContent({
     };
   });
   return (
-    <Animated.View style={[styles.outline, { width: w, height: h }, placement]}>
+    <Animated.View
+      testID="mark"
+      style={[styles.outline, { width: w, height: h }, placement]}
+    >
       {children}
     </Animated.View>
   );

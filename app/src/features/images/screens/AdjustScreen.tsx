@@ -12,7 +12,6 @@ import { PanelButtons } from "../components/PanelButtons";
 import { PanelSlider } from "../components/PanelSlider";
 import { useEditPreview } from "../hooks/useLivePreview";
 import { usePicture } from "../hooks/usePicture";
-import { ComparisonStage } from "../stage/ComparisonStage";
 import { ImageScreen } from "./ImageScreen";
 
 const ICONS: Record<keyof Adjustments, IconName> = {
@@ -49,12 +48,9 @@ export function AdjustScreen(props: ToolViewProps): ReactElement {
     <ImageScreen
       {...props}
       picture={picture}
-      hint={t("images.holdToCompare")}
       hasChanges={NAMES.some((name) => adjustments[name] !== 0)}
       onReset={resetAdjustments}
-      renderStage={(stage) => (
-        <ComparisonStage stage={stage} edited={preview.data} />
-      )}
+      preview={preview}
     >
       <PanelSlider
         key={selectedName}

@@ -20,7 +20,6 @@ import { SizeComparison } from "../components/SizeComparison";
 import { useIsSettled } from "../hooks/useIsSettled";
 import { useLivePreview } from "../hooks/useLivePreview";
 import { usePicture } from "../hooks/usePicture";
-import { ComparisonStage } from "../stage/ComparisonStage";
 import { ImageScreen } from "./ImageScreen";
 
 export function CompressImageScreen(props: ToolViewProps): ReactElement {
@@ -62,20 +61,15 @@ export function CompressImageScreen(props: ToolViewProps): ReactElement {
       picture={picture}
       canSave={!isAnimated}
       outputSize={targetPreview.data?.sourceSize}
-      hint={t("images.holdToCompare")}
-      renderStage={(stage) => (
-        <ComparisonStage
-          stage={stage}
-          edited={qualityPreview.data ?? targetPreview.data}
-        />
-      )}
+      preview={isByQuality ? qualityPreview : targetPreview}
     >
-      {isAnimated ? (
+      {isAnimated && (
         <Notice
           tone="error"
           {...t("errors.IMAGE_ANIMATED", { returnObjects: true })}
         />
-      ) : (
+      )}
+      {!isAnimated && !picture.error && (
         <SizeComparison
           inputBytes={file.sizeBytes}
           outputBytes={

@@ -7,7 +7,6 @@ import { FilterStrip } from "../components/FilterStrip";
 import { PanelSlider } from "../components/PanelSlider";
 import { useEditPreview } from "../hooks/useLivePreview";
 import { usePicture } from "../hooks/usePicture";
-import { ComparisonStage } from "../stage/ComparisonStage";
 import { ImageScreen } from "./ImageScreen";
 
 export function FiltersScreen(props: ToolViewProps): ReactElement {
@@ -20,14 +19,7 @@ export function FiltersScreen(props: ToolViewProps): ReactElement {
   const picture = usePicture(props);
   const preview = useEditPreview(props);
   return (
-    <ImageScreen
-      {...props}
-      picture={picture}
-      hint={t("images.holdToCompare")}
-      renderStage={(stage) => (
-        <ComparisonStage stage={stage} edited={preview.data} />
-      )}
-    >
+    <ImageScreen {...props} picture={picture} preview={preview}>
       <PanelSlider
         min={0}
         max={1}

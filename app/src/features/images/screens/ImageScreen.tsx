@@ -1,3 +1,4 @@
+import type { Size } from "@sheaf/common/geometry/types";
 import type { OptionValues } from "@sheaf/common/model/job";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,12 +14,16 @@ import { Button } from "../../../common/components/Button";
 import { DiscardGuard } from "../../../common/components/DiscardGuard";
 import { Header } from "../../../common/components/Header";
 import { Notice } from "../../../common/components/Notice";
+import { useDisabledBackSwipe } from "../../../common/hooks/useDisabledBackSwipe";
+import type { QueryState } from "../../../common/hooks/useEngineQuery";
 import { useSnackbarOffset } from "../../../common/snackbar/useSnackbarOffset";
 import { IntakeFailures } from "../../intake/components/IntakeFailures";
 import { useToolStrings } from "../../tools/hooks/useToolStrings";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { PhotoStrip } from "../components/PhotoStrip";
 import { PictureBar, type PictureBarProps } from "../components/PictureBar";
+import type { WithUri } from "../hooks/useLivePreview";
+import { ComparisonStage } from "../stage/ComparisonStage";
 import { ImageStage } from "../stage/ImageStage";
 import type { Stage } from "../stage/Stage";
 
@@ -26,6 +31,9 @@ import type { Stage } from "../stage/Stage";
 const MAX_PANEL_FRACTION = 0.48;
 
 interface ImageScreenProps extends ToolViewProps, PictureBarProps {
+  /** The edited picture, which the stage compares with the original. */
+  preview?: QueryState<WithUri<Size>>;
+  /** Replaces the default stage. */
   renderStage?(stage: Stage): ReactNode;
   /** Shown between the stage and the panel. */
   floatingControls?: ReactNode;
@@ -49,6 +57,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
     form,
     selection,
     picture,
+    preview,
     options,
     hasChanges = false,
     canSave = true,
@@ -64,6 +73,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
   const [panelHeight, setPanelHeight] = useState(0);
   const [savedJson, setSavedJson] = useState("");
   useSnackbarOffset(panelHeight);
+  useDisabledBackSwipe();
 
   const optionsJson = JSON.stringify({ ...form.values, ...options });
   const isBatch = inputs.length > 1;
@@ -72,6 +82,10 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
   const defaultSaveLabel = isBatch
     ? t("images.saveAll", { count: inputs.length })
     : t("common.save");
+
+  const renderComparison =
+    preview &&
+    ((stage: Stage) => <ComparisonStage stage={stage} edited={preview.data} />);
 
   function saveOutputs(): void {
     setSavedJson(optionsJson);
@@ -88,9 +102,14 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
           onPress={saveOutputs}
         />
       </Header>
-      <ImageStage picture={picture} renderStage={props.renderStage} />
+      <ImageStage
+        {...(preview?.error ? { ...picture, ...preview } : picture)}
+        renderStage={props.renderStage ?? renderComparison}
+      />
       {isBatch && !isTyping && <PhotoStrip inputs={inputs} picture={picture} />}
-      {!isTyping && <PictureBar {...props} />}
+      {!isTyping && (
+        <PictureBar hint={preview && t("images.holdToCompare")} {...props} />
+      )}
       {props.floatingControls}
       <View
         style={[styles.panel, { maxHeight: maxPanelHeight, paddingBottom }]}

@@ -7,6 +7,7 @@ import {
 } from "@sheaf/common/tools/images/scalingTools";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ChipGroup } from "../../../common/components/ChipGroup";
 import { FieldMessage } from "../../../common/components/FieldMessage";
 import { SegmentedControl } from "../../../common/components/SegmentedControl";
 import { translateError } from "../../../common/formatting/translateError";
@@ -16,10 +17,10 @@ import { PanelSlider } from "../components/PanelSlider";
 import { PixelFields } from "../components/PixelFields";
 import { useLivePreview } from "../hooks/useLivePreview";
 import { usePicture } from "../hooks/usePicture";
-import { ComparisonStage } from "../stage/ComparisonStage";
 import { ImageScreen } from "./ImageScreen";
 
 const UNITS = ["percent", "pixels"] as const;
+const COMMON_PERCENTS = [10, 25, 50, 75, 150];
 
 export function ResizeImageScreen(props: ToolViewProps): ReactElement {
   const { form } = props;
@@ -37,6 +38,8 @@ export function ResizeImageScreen(props: ToolViewProps): ReactElement {
       : form.issues[0];
   const unit =
     options.width === null && options.height === null ? "percent" : "pixels";
+
+  const setPercent = (percent: number): void => form.setValues({ percent });
 
   function changeUnit(newUnit: (typeof UNITS)[number]): void {
     if (newUnit === unit) return;
@@ -56,10 +59,7 @@ export function ResizeImageScreen(props: ToolViewProps): ReactElement {
       picture={picture}
       canSave={!issue}
       outputSize={outputSize}
-      hint={t("images.holdToCompare")}
-      renderStage={(stage) => (
-        <ComparisonStage stage={stage} edited={preview.data} />
-      )}
+      preview={preview}
     >
       <SegmentedControl
         label={t("images.resize.unit")}
@@ -73,15 +73,27 @@ export function ResizeImageScreen(props: ToolViewProps): ReactElement {
       {unit === "pixels" ? (
         <PixelFields form={form} outputSize={outputSize} />
       ) : (
-        <PanelSlider
-          min={5}
-          max={MAX_RESIZE_PERCENT}
-          step={5}
-          label={t("images.resize.scale")}
-          value={options.percent}
-          valueText={formatPercent(options.percent / 100)}
-          onChange={(percent) => form.setValues({ percent })}
-        />
+        <>
+          <PanelSlider
+            min={1}
+            max={MAX_RESIZE_PERCENT}
+            step={1}
+            label={t("images.resize.scale")}
+            value={options.percent}
+            valueText={formatPercent(options.percent / 100)}
+            onChange={setPercent}
+          />
+          <ChipGroup
+            isScrollable
+            label={t("images.resize.commonScales")}
+            choices={COMMON_PERCENTS.map((value) => ({
+              value,
+              label: formatPercent(value / 100),
+            }))}
+            value={options.percent}
+            onChange={setPercent}
+          />
+        </>
       )}
       {issue && <FieldMessage error={translateError(t, issue).message} />}
     </ImageScreen>

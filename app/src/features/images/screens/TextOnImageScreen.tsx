@@ -2,7 +2,8 @@ import { MAX_STAMP_TEXT_LENGTH } from "@sheaf/common/tools/layout/layoutOptions"
 import { layoutCaptionsQuery } from "@sheaf/common/queries/imageToolQueries";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Button } from "../../../common/components/Button";
 import { IconButton } from "../../../common/components/IconButton";
 import { TextField } from "../../../common/components/TextField";
@@ -18,6 +19,7 @@ import { ImageScreen } from "./ImageScreen";
 export function TextOnImageScreen(props: ToolViewProps): ReactElement {
   const { file, form } = props;
   const { t } = useTranslation();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const picture = usePicture(props);
   const editor = useCaptionEditor(form);
   const { captions, current, updateCaption } = editor;
@@ -61,9 +63,19 @@ export function TextOnImageScreen(props: ToolViewProps): ReactElement {
         hint={issue && translateError(t, issue).message}
         error={characters && t("editor.text.missingCharacters", { characters })}
         onChangeText={(text) => updateCaption({ text })}
+        trailing={
+          isTyping && (
+            <IconButton
+              icon="check"
+              color="primary"
+              label={t("common.done")}
+              onPress={Keyboard.dismiss}
+            />
+          )
+        }
         style={styles.input}
       />
-      <View style={styles.actions}>
+      <View style={[styles.actions, isTyping && styles.hidden]}>
         <Button
           isCompact
           variant="tonal"
@@ -98,5 +110,6 @@ const styles = StyleSheet.create({
   },
   input: { maxHeight: 72 },
   actions: { flexDirection: "row", alignItems: "center", gap: 4 },
+  hidden: { display: "none" },
   add: { marginRight: "auto" },
 });

@@ -4,6 +4,7 @@ import type { ImageWatermarkOptions } from "@sheaf/common/tools/images/markTools
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ColorSwatches } from "../../../common/components/ColorSwatches";
 import { FieldMessage } from "../../../common/components/FieldMessage";
 import { translateError } from "../../../common/formatting/translateError";
 import { PositionPicker } from "../../layout/components/PositionPicker";
@@ -24,6 +25,8 @@ const TAB_ICONS = {
   layout: "view-grid-outline",
   position: "arrow-all",
 } as const;
+
+const COLORS = ["#ffffff", "#000000", "#facc15", "#dc2626", "#2563eb"];
 
 type TabName = keyof typeof TAB_ICONS;
 
@@ -76,10 +79,18 @@ export function WatermarkImageScreen(props: ToolViewProps): ReactElement {
     ),
     style: (
       <>
+        {renderFields("opacity")}
         {options.kind === "text" && (
-          <PanelSegments {...props} name="fontFamily" />
+          <>
+            <PanelSegments {...props} name="fontFamily" />
+            <ColorSwatches
+              label={t("editor.color")}
+              presets={COLORS}
+              value={options.color}
+              onChange={(color) => form.setValues({ color })}
+            />
+          </>
         )}
-        {renderFields("opacity", "color")}
       </>
     ),
     layout: (

@@ -14,8 +14,10 @@ import type { Picture } from "../hooks/usePicture";
 import { PictureView } from "./PictureView";
 import type { Stage } from "./Stage";
 
-interface ImageStageProps {
-  picture: Picture;
+interface ImageStageProps extends Pick<
+  Picture,
+  "original" | "error" | "retry"
+> {
   /** Defaults to the original. */
   renderStage?(stage: Stage): ReactNode;
 }
@@ -34,7 +36,9 @@ function renderOriginal({ original, rect }: Stage): ReactElement {
 
 /** Takes the space that the controls leave, and shows the picture, its placeholder or its error. */
 export function ImageStage({
-  picture: { original, error, retry },
+  original,
+  error,
+  retry,
   renderStage = renderOriginal,
 }: ImageStageProps): ReactElement {
   const { t } = useTranslation();

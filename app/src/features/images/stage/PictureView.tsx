@@ -24,6 +24,7 @@ export function PictureView({
   const [hasLoaded, setHasLoaded] = useState(false);
   return (
     <View
+      testID="picture"
       style={[
         styles.picture,
         hasLoaded && styles.paper,
