@@ -5,6 +5,7 @@ import {
   createSolidPicture,
   createTruncatedJpeg,
 } from "../../../tests/support/imageFixtures";
+import { dragSlider } from "../../../tests/support/imageSteps";
 import { SAMPLES } from "../samples";
 import { scene } from "../scene";
 
@@ -19,15 +20,6 @@ async function openPhotos(app, toolId, ...files) {
   await app.openTool(toolId);
   await app.pickFiles("tool.choosePhoto_one", ...files);
   await app.getControl("images.preview", "img").waitFor();
-}
-
-async function moveSlider({ phone }, fraction) {
-  const slider = phone.page.getByRole("slider").last();
-  const { x, y, width, height } = await slider.boundingBox();
-  await phone.dragFingers(
-    [await phone.getCenter(slider)],
-    [{ x: x + fraction * width, y: y + height / 2 }],
-  );
 }
 
 async function leaveTool(app, buttonKey = "common.save") {
@@ -45,9 +37,9 @@ scene("Image colours", async ({ app, phone, captureState }) => {
   await phone.liftFingers();
   await app.tapControl("common.back");
   await openPhotos(app, "adjust-image", SAMPLES.photo);
-  await moveSlider(app, 0.65);
+  await dragSlider(phone, 0.65);
   await app.tapControl("images.adjustments.saturation", "tab");
-  await moveSlider(app, 0.3);
+  await dragSlider(phone, 0.3);
   await captureState("image-adjust");
 });
 

@@ -42,6 +42,7 @@ export function PictureChoice({
           {uri && !hasFailed && (
             <LocalImage
               uri={uri}
+              enforceEarlyResizing
               contentFit="cover"
               onError={() => setHasFailed(true)}
               style={StyleSheet.absoluteFill}

@@ -14,7 +14,7 @@ import { Button } from "../../../common/components/Button";
 import { DiscardGuard } from "../../../common/components/DiscardGuard";
 import { Header } from "../../../common/components/Header";
 import { Notice } from "../../../common/components/Notice";
-import { useDisabledBackSwipe } from "../../../common/hooks/useDisabledBackSwipe";
+import { useDisabledSwipeBack } from "../../../common/hooks/useDisabledSwipeBack";
 import type { QueryState } from "../../../common/hooks/useEngineQuery";
 import { useSnackbarOffset } from "../../../common/snackbar/useSnackbarOffset";
 import { IntakeFailures } from "../../intake/components/IntakeFailures";
@@ -73,7 +73,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
   const [panelHeight, setPanelHeight] = useState(0);
   const [savedJson, setSavedJson] = useState("");
   useSnackbarOffset(panelHeight);
-  useDisabledBackSwipe();
+  useDisabledSwipeBack();
 
   const optionsJson = JSON.stringify({ ...form.values, ...options });
   const isBatch = inputs.length > 1;
