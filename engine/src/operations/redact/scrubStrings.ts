@@ -7,6 +7,7 @@ import {
   type PdfContainer,
 } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
+import { resolveObject } from "../../pdf/objects/readObjects";
 import { inlineDestinations, listDestinationNames } from "./inlineDestinations";
 import { listInlineStrings, replaceInlineStrings } from "./inlineStrings";
 
@@ -22,7 +23,7 @@ const STANDARD_INFO_KEY =
 const WORD_SEPARATOR = /%20|[-_+.]/g;
 const REPLACEMENT = "█";
 
-function listTextStrings(container: PdfContainer): PdfString[] {
+function listTextStrings(pdf: PDF, container: PdfContainer): PdfString[] {
   const isColorSpace =
     container instanceof PdfArray && container.at(0)?.type === "name";
   if (isColorSpace) return [];
@@ -32,7 +33,9 @@ function listTextStrings(container: PdfContainer): PdfString[] {
           TECHNICAL_KEYS.has(key.value) ? [] : [value],
         )
       : container.toArray();
-  return values.filter((value) => value instanceof PdfString);
+  return values
+    .map((value) => resolveObject(pdf, value))
+    .filter((value) => value instanceof PdfString);
 }
 
 function createCopyFinder(term: string): TextFinder {
@@ -69,7 +72,7 @@ export function scrubStrings(
   const containers = listContainers(pdf);
   const texts = new Map(
     containers
-      .flatMap(listTextStrings)
+      .flatMap((container) => listTextStrings(pdf, container))
       .map((string) => [string, string.asString()]),
   );
   const inlineStrings = listInlineStrings(pdf, uses);
@@ -92,7 +95,8 @@ export function scrubStrings(
   const hasTerm = (text: string): boolean => scrubText(text, finders) !== text;
   inlineDestinations(pdf, containers, hasTerm);
   replaceValues(containers, (value) => {
-    const text = value instanceof PdfString && texts.get(value);
+    const string = resolveObject(pdf, value);
+    const text = string instanceof PdfString && texts.get(string);
     if (!text) return undefined;
     const scrubbed = scrubText(text, finders);
     return scrubbed === text ? undefined : PdfString.fromString(scrubbed);
