@@ -48,6 +48,12 @@ for (const [holderName, build] of Object.entries({
       Contents: PDFString.of("Lovelace"),
       RC: pdf.addStream("<p>Lovelace</p>"),
     }),
+  "an indirect string": (pdf) => {
+    addBodyPage(pdf);
+    pdf.document
+      .getInfoDict()
+      .set(PDFName.Title, pdf.addObject(PDFString.of("Lovelace")));
+  },
   "the name of a custom property": (pdf) => {
     addBodyPage(pdf);
     pdf.document
@@ -79,4 +85,53 @@ test("a tiling pattern keeps its other words", async ({ runTool }) => {
     ([red]) => red < 128,
   );
   expect(inkBounds.x).toBeLessThan(15);
+});
+
+test("a term is found in a scanner's Chinese OCR layer, whose font is not embedded", async ({
+  runTool,
+}) => {
+  const input = await createRawPdf(({ addPage }) => {
+    const descendant = {
+      Type: "Font",
+      Subtype: "CIDFontType2",
+      BaseFont: "SimSun",
+      CIDSystemInfo: {
+        Registry: PDFString.of("Adobe"),
+        Ordering: PDFString.of("GB1"),
+        Supplement: 2,
+      },
+      FontDescriptor: {
+        FontName: "SimSun",
+        Flags: 32,
+        Ascent: 859,
+        Descent: -141,
+        FontBBox: [0, -141, 1000, 859],
+      },
+    };
+    const F = {
+      Type: "Font",
+      Subtype: "Type0",
+      BaseFont: "SimSun",
+      Encoding: "GBK-EUC-H",
+      DescendantFonts: [descendant],
+    };
+    addPage(
+      "BT 3 Tr /F 20 Tf 50 500 Td <b9d8> Tj <d3da> Tj 44 0 Td <d5e3> Tj ET",
+      {
+        Font: { F },
+      },
+    );
+  });
+
+  const { bytes } = await runTool("redact", [input], {
+    searchTerms: ["关于"],
+    scanHandling: "skip",
+  });
+
+  const storedText = await readStoredText(bytes);
+  expect(
+    ["\xb9\xd8", "\xd3\xda", "\xd5\xe3"].map((code) =>
+      storedText.includes(code),
+    ),
+  ).toEqual([false, false, true]);
 });

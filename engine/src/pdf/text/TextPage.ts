@@ -8,6 +8,7 @@ import type { PageGeometry } from "@sheaf/common/geometry/pageTransform";
 import type { PdfDocument } from "../PdfDocument";
 import { readPageGeometry } from "../readPageGeometry";
 import { withAllocation } from "../runtime";
+import { widenGlyphlessRuns } from "./widenGlyphlessRuns";
 
 const UTF16_UNIT_BYTES = 2;
 /** An EPDF_CHAR_MAP_ANCHOR: a character index and its text offset. */
@@ -37,6 +38,8 @@ export function withTextPage<Result>(
   const { runtime } = document;
   return document.withPage(pageIndex, (page) => {
     const geometry = readPageGeometry(document, pageIndex, page);
+    if (document.usesSystemFonts)
+      widenGlyphlessRuns({ runtime, pointer: page });
     const pointer = runtime.fn.FPDFText_LoadPage(page);
     const characterCount = Math.max(0, runtime.fn.FPDFText_CountChars(pointer));
     try {
