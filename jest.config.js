@@ -33,7 +33,7 @@ function createPlatformProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
-      "<rootDir>/tests/support/jestSetup.cjs",
+      "<rootDir>/app/jestSetup.cjs",
     ],
     transform: {
       "\\.(bin|html)$": "jest-expo/src/preset/assetFileTransformer.js",
