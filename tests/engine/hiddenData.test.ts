@@ -1,6 +1,6 @@
 import { PDF } from "@libpdf/core";
 import { findHiddenDataQuery } from "@sheaf/common/tools/privacy/hiddenDataTool";
-import { PDFString } from "pdf-lib";
+import { PDFDocument, PDFName, PDFString } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { createPicture } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
@@ -93,3 +93,33 @@ test("a photo loses its EXIF data", async ({ runTool }) => {
   expect(bytes.toString("latin1")).toContain("/DCTDecode");
   expect(bytes.toString("latin1")).not.toContain("location");
 });
+
+for (const useObjectStreams of [false, true]) {
+  test(`data between objects that are copied unread leaves the file, with useObjectStreams ${useObjectStreams}`, async ({
+    runTool,
+  }) => {
+    const document = await PDFDocument.create();
+    const addObject = (value) =>
+      document.context.register(document.context.obj(value));
+    const addFiller = () =>
+      Array.from({ length: 120 }, () => addObject({ Kind: "Filler" }));
+    const objects = addFiller();
+    addObject({ Unreachable: PDFString.of("secret orphan") });
+    objects.push(...addFiller());
+    objects.push(
+      addObject({
+        S: addObject("JavaScript"),
+        JS: PDFString.of("secret script"),
+      }),
+    );
+    document.addPage().node.set(PDFName.of("Private"), addObject(objects));
+
+    const { bytes } = await runTool("remove-hidden-data", [
+      await document.save({ useObjectStreams }),
+    ]);
+
+    const storedText = await readStoredText(bytes);
+    expect(storedText).not.toContain("secret");
+    expect(storedText.match(/Filler/g)).toHaveLength(240);
+  });
+}

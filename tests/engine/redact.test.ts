@@ -52,6 +52,25 @@ test("a term is removed in any case and across a line break, and other text stay
   });
 });
 
+test("a term is removed from each page of a file long enough for a pool of workers", async ({
+  runTool,
+}) => {
+  const pageNumbers = Array.from({ length: 32 }, (_, index) => index + 1);
+  const input = await createRawPdf(({ addPage, fonts }) =>
+    pageNumbers.forEach((pageNumber) =>
+      addPage(`BT /F 14 Tf 50 300 Td (${pageNumber}: Ada Lovelace) Tj ET`, {
+        Font: fonts,
+      }),
+    ),
+  );
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  expect(await readPageTexts(bytes)).toEqual(
+    pageNumbers.map((pageNumber) => `${pageNumber}:`),
+  );
+});
+
 test("a term is found through a ligature", async ({ runTool }) => {
   const input = await createRawPdf(({ addPage }) => {
     const F = {

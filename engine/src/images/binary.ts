@@ -1,9 +1,11 @@
+import { strFromU8 } from "fflate";
+
 export function readAscii(
   bytes: Uint8Array,
   offset: number,
   length: number,
 ): string {
-  return String.fromCharCode(...bytes.subarray(offset, offset + length));
+  return strFromU8(bytes.subarray(offset, offset + length), true);
 }
 
 export function createDataView(bytes: Uint8Array): DataView {

@@ -38,7 +38,7 @@ export class PdfDocument {
     readonly runtime: PdfRuntimeModule,
     public pointer: Ptr,
     private readonly fileAccess: PdfFileAccessHandle,
-    private readonly source: { sizeBytes: number; password: string | null },
+    readonly source: { bytes: Uint8Array; password: string | null },
   ) {}
 
   /** PDFium reads `bytes` on demand, so they are not copied to the WASM heap. */
@@ -56,10 +56,7 @@ export class PdfDocument {
       fileAccess.close();
       throw createOpenError(runtime.fn.FPDF_GetLastError(), password);
     }
-    return new PdfDocument(runtime, pointer, fileAccess, {
-      sizeBytes: bytes.length,
-      password,
-    });
+    return new PdfDocument(runtime, pointer, fileAccess, { bytes, password });
   }
 
   get pageCount(): number {
@@ -120,9 +117,9 @@ export class PdfDocument {
    * reopens it after enough pages. Call it between pages, on an unmodified document.
    */
   trimMemory(): void {
-    const { sizeBytes, password } = this.source;
+    const { bytes, password } = this.source;
     const loadedBytes =
-      (sizeBytes * this.loadedPageIndexes.size) / this.pageCount;
+      (bytes.length * this.loadedPageIndexes.size) / this.pageCount;
     if (loadedBytes <= MAX_LOADED_BYTES) return;
     const { fn } = this.runtime;
     fn.FPDF_CloseDocument(this.pointer);

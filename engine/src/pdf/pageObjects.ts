@@ -13,7 +13,10 @@ import { readFloats } from "./runtime";
 export const TEXT_OBJECT = 1;
 export const PATH_OBJECT = 2;
 export const IMAGE_OBJECT = 3;
+const SHADING_OBJECT = 4;
 const FORM_OBJECT = 5;
+
+export const GRAPHIC_OBJECTS = [PATH_OBJECT, IMAGE_OBJECT, SHADING_OBJECT];
 
 export interface OpenPage {
   runtime: PdfRuntimeModule;

@@ -15,8 +15,8 @@ const MIN_LOSSY_MASK_GAIN = 3;
 const MIN_MASK_QUALITY = 75;
 
 interface EncodeRequest {
-  /** From `createImagePdf`. */
-  pdfBuffer: ArrayBuffer;
+  /** Pixels, or a result of `createImagePdf`. */
+  source: Raster | ArrayBuffer;
   kind: ImageKind;
   quality: number;
   /** The web view's encoder is many times faster than MozJPEG, and its files larger. */
@@ -79,20 +79,20 @@ async function encodeSamples(
   };
 }
 
+function rasterizeImagePdf(pdfBuffer: ArrayBuffer): Promise<Raster> {
+  return withDocument(new Uint8Array(pdfBuffer), null, (document) =>
+    rasterizePage(document, 0, { pixelsPerPoint: 1, maxPixelCount: Infinity }),
+  );
+}
+
 /** Runs in a pool worker. Returns null if PDFium cannot decode the image. */
 export async function encodeImage(
   request: EncodeRequest,
   context: TaskContext,
 ): Promise<RecompressedImage | null> {
-  const raster = await withDocument(
-    new Uint8Array(request.pdfBuffer),
-    null,
-    (document) =>
-      rasterizePage(document, 0, {
-        pixelsPerPoint: 1,
-        maxPixelCount: Infinity,
-      }),
-  );
+  const { source } = request;
+  const raster =
+    source instanceof ArrayBuffer ? await rasterizeImagePdf(source) : source;
   // PDFium draws nothing, and reports no error, for an image that it cannot decode.
   if (!request.allowsBlank && isBlank(raster)) return null;
   const { width, height } = raster;

@@ -12,6 +12,7 @@ import { clearDict } from "../../pdf/content/objectGraph";
 import { createPoolClient } from "../../worker/remoteClients";
 import type { TaskContext } from "../../worker/TaskContext";
 import { createImagePdf } from "./createImagePdf";
+import { decodePlainJpeg } from "./decodePlainJpeg";
 import type { encodeImage, RecompressedImage } from "./encodeImage";
 import type { ImageSettings } from "./imageSettings";
 import type { DrawnImage } from "./listImages";
@@ -96,7 +97,9 @@ export async function recompressImages(
     const pixelCount = size.width * size.height;
     if (pixelCount > MAX_DECODED_PIXELS) return;
     const request = {
-      pdfBuffer: createImagePdf(pdf, image, size),
+      source:
+        (await decodePlainJpeg(pdf, image, size, context)) ??
+        createImagePdf(pdf, image, size),
       kind: image.kind,
       quality: settings.quality,
       prefersSpeed: pixelCount > MAX_MOZJPEG_PIXELS,

@@ -94,7 +94,7 @@ export async function clearOutsidePixels(
     if (!clip || pixelCount > MAX_DECODED_PIXELS) return;
     context.reportProgress(image.pageIndex, usesByPage.length);
     const request = {
-      pdfBuffer: createImagePdf(pdf, image, pixelSize, clip),
+      source: createImagePdf(pdf, image, pixelSize, clip),
       kind,
       quality: JPEG_QUALITY,
       prefersSpeed: pixelCount <= MAX_CANVAS_PIXELS,

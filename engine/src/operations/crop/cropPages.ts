@@ -75,12 +75,14 @@ function removeOutsideContent(
       rect,
       scope: "outside" as const,
     }));
-  return removeContent(pdf, removals, (count) =>
-    context.reportProgress(
-      crops.length - removals.length + count,
-      crops.length,
-    ),
-  );
+  return removeContent(pdf, removals, {
+    context,
+    onProgress: (count) =>
+      context.reportProgress(
+        crops.length - removals.length + count,
+        crops.length,
+      ),
+  });
 }
 
 export async function cropPages(

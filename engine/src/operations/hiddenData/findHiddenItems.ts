@@ -7,6 +7,7 @@ import {
   listAnnotations,
 } from "../../pdf/annotations/readAnnotations";
 import { removeAnnotations } from "../../pdf/annotations/removeAnnotations";
+import { listContainersWithNames } from "../../pdf/content/listContainersWithNames";
 import {
   clearDict,
   getChild,
@@ -29,6 +30,8 @@ const SAMPLED_INFO_KEYS = [
 ];
 const METADATA_KEYS = ["Metadata", "PieceInfo", "Thumb", "SpiderInfo"];
 const SCRIPT_ACTIONS = ["JavaScript", "Launch", "SubmitForm", "ImportData"];
+/** The finders see every stream, but only the dictionaries that have one of these. */
+const SEARCHED_NAMES = new Set([...METADATA_KEYS, ...SCRIPT_ACTIONS, "EF"]);
 
 /** The data of one kind that a document holds. */
 export interface HiddenItems {
@@ -132,7 +135,8 @@ function findScripts(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
     remove() {
       if (actions.size === 0) return;
       getChild(pdf, pdf.getCatalog(), "Names")?.delete("JavaScript");
-      for (const dict of dicts) {
+      for (const dict of listContainers(pdf)) {
+        if (!(dict instanceof PdfDict)) continue;
         for (const [key, value] of dict)
           if (actions.has(resolveObject(pdf, value) as PdfDict))
             dict.delete(key);
@@ -169,7 +173,9 @@ export function findHiddenItems(
   Exclude<HiddenDataKind, "revisions"> | "metadataStreams",
   HiddenItems
 > {
-  const dicts = listContainers(pdf).filter((dict) => dict instanceof PdfDict);
+  const dicts = listContainersWithNames(pdf, SEARCHED_NAMES).filter(
+    (dict) => dict instanceof PdfDict,
+  );
   const metadataStreams = findMetadataStreams(pdf, dicts);
   return {
     metadataStreams,

@@ -10,6 +10,7 @@ import {
   type RedactOptions,
 } from "@sheaf/common/tools/privacy/redactTool";
 import type { PdfDocument } from "../../pdf/PdfDocument";
+import { indexInPool } from "../../pdf/text/indexInPool";
 import { readPageText } from "../../pdf/text/readPageText";
 import type { OperationContext } from "../../worker/OperationContext";
 import { createTargetFinder, type RedactionSource } from "./RedactionSource";
@@ -49,12 +50,12 @@ export async function findMatchMarks(
   const findRanges = createSearchFinder(options);
 
   const { pageCount } = source.document;
-  const pages = Array.from({ length: pageCount }, (_, pageIndex) =>
+  const pageIndexes = [...Array(pageCount).keys()];
+  await indexInPool(source, pageIndexes, context);
+  const pages = pageIndexes.map((pageIndex) =>
     source.searchPage(pageIndex, findRanges),
   );
-  const scanIndexes = [...pages.keys()].filter(
-    (index) => pages[index]?.isScanned,
-  );
+  const scanIndexes = pageIndexes.filter((index) => pages[index]?.isScanned);
   if (scanHandling === "recognize") {
     await source.recognizeScans(scanIndexes, context, (pageIndex) =>
       context.reportProgress(pageIndex, pageCount),

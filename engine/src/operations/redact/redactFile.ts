@@ -88,7 +88,10 @@ export async function redactFile(
   const rasterizedPageIndexes = await removeContent(
     pdf,
     spareGrazedLetters(source.document, marks.flatMap(toRemovals)),
-    (index, count) => context.reportProgress(index, count),
+    {
+      context,
+      onProgress: (index, count) => context.reportProgress(index, count),
+    },
   );
 
   const removedAttachmentCount = removeUnsearchedData(pdf);

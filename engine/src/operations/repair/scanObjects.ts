@@ -3,6 +3,7 @@ import { indexObjectStream } from "../../pdf/syntax/parseFile";
 import { Parser } from "../../pdf/syntax/Parser";
 import { IndirectObject, Stream, type PdfValue } from "../../pdf/syntax/values";
 
+const LOWERCASE_B = 0x62;
 const LOWERCASE_J = 0x6a;
 const MAX_HEADER_BYTES = 24;
 const OBJECT_HEADER = /(\d+)\s+\d+\s*obj$/;
@@ -14,7 +15,7 @@ function findNextHeader(
 ): { objectNumber: number; end: number } | null {
   let end = bytes.indexOf(LOWERCASE_J, start) + 1;
   for (; end > 0; end = bytes.indexOf(LOWERCASE_J, end) + 1) {
-    if (readAscii(bytes, end - 3, 3) !== "obj") continue;
+    if (bytes[end - 2] !== LOWERCASE_B) continue;
     const length = Math.min(end, MAX_HEADER_BYTES);
     const match = OBJECT_HEADER.exec(readAscii(bytes, end - length, length));
     if (match) return { objectNumber: Number(match[1]), end };

@@ -4,6 +4,7 @@ import {
   PdfStream,
   type PDF,
   type PdfObject,
+  type PdfRef,
 } from "@libpdf/core";
 import { getResolver, resolveObject } from "../objects/readObjects";
 
@@ -35,13 +36,22 @@ export function isImage(pdf: PDF, object: PdfObject): boolean {
   );
 }
 
-/** Returns every dictionary, stream and array that a rewrite would save. */
-export function listContainers(pdf: PDF): PdfContainer[] {
+/**
+ * Returns every dictionary, stream and array that a rewrite would save.
+ * `redirectRef` returns the objects to visit in place of a reference's target.
+ */
+export function listContainers(
+  pdf: PDF,
+  redirectRef: (ref: PdfRef) => PdfRef[] = (ref) => [ref],
+): PdfContainer[] {
   const containers = new Set<PdfContainer>();
-  const addValue = (value: PdfObject | undefined): void => {
-    const object = resolveObject(pdf, value);
+  const addObject = (object: PdfObject | null | undefined): void => {
     if (object instanceof PdfDict || object instanceof PdfArray)
       containers.add(object);
+  };
+  const addValue = (value: PdfObject | undefined): void => {
+    if (value?.type !== "ref") return addObject(value);
+    for (const ref of redirectRef(value)) addObject(pdf.getObject(ref));
   };
   addValue(pdf.getCatalog());
   addValue(pdf.context.info.trailer.get("Info"));

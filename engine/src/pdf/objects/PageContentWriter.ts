@@ -35,12 +35,12 @@ export function getContentStreams(pdf: PDF, page: PdfDict): PdfStream[] {
 
 /** Returns the decoded content of all of a page's streams. */
 export function readPageContent(pdf: PDF, page: PdfDict): Uint8Array {
-  return concatBytes(
-    getContentStreams(pdf, page).flatMap((stream) => [
-      decodeStream(pdf, stream),
-      STREAM_SEPARATOR,
-    ]),
+  const contents = getContentStreams(pdf, page).map((stream) =>
+    decodeStream(pdf, stream),
   );
+  return contents.length === 1
+    ? contents[0]!
+    : concatBytes(contents.flatMap((content) => [content, STREAM_SEPARATOR]));
 }
 
 /** Adds content to pages and leaves their existing streams untouched. */

@@ -5,15 +5,16 @@ import {
   formatXrefTable,
   type XrefEntry,
 } from "./formatXref";
+import type { SourceObject } from "./scanObject";
 import {
   serializeEntries,
   serializeObject,
   type SerializeHooks,
 } from "./serializeObject";
-import { getSourceText } from "./SourceText";
+import { getSourceObjects } from "./SourceObjects";
 
 /** Below this size, deflate costs more time than it saves space. */
-const MIN_DEFLATED_BYTES = 512;
+const MIN_DEFLATED_BYTES = 1024;
 
 export interface ObjectId {
   objectNumber: number;
@@ -95,6 +96,28 @@ export class RevisionWriter {
     this.writeText(`${body}\nendobj\n`);
   }
 
+  /** Writes objects that follow each other in the source file, as one view of it. */
+  copyObjects(objects: readonly [SourceObject, ...SourceObject[]]): void {
+    const [, start] = objects[0].entry;
+    for (const { objectNumber, entry } of objects) {
+      const [, sourceOffset, generation] = entry;
+      const offset = this.offset + sourceOffset - start;
+      this.addXrefEntry({ kind: "inUse", objectNumber, generation, offset });
+    }
+    this.writeBytes(
+      this.options.sourceBytes.subarray(start, objects.at(-1)?.end),
+    );
+    this.writeText("\n");
+  }
+
+  /** Returns one more than the highest object number written. */
+  getObjectCount(): number {
+    return this.xrefEntries.reduce(
+      (count, { objectNumber }) => Math.max(count, objectNumber + 1),
+      0,
+    );
+  }
+
   addXrefEntry(entry: XrefEntry): void {
     this.xrefEntries.push(entry);
   }
@@ -131,10 +154,14 @@ export class RevisionWriter {
   private writeStream(id: ObjectId, entries: string, data: Uint8Array): void {
     this.beginObject(id);
     this.writeText(`<<${entries}/Length ${data.length}>>\nstream\n`);
-    this.flushText();
-    this.chunks.push(data);
-    this.offset += data.length;
+    this.writeBytes(data);
     this.writeText("\nendstream\nendobj\n");
+  }
+
+  private writeBytes(bytes: Uint8Array): void {
+    this.flushText();
+    this.chunks.push(bytes);
+    this.offset += bytes.length;
   }
 
   private flushText(): void {
@@ -150,7 +177,7 @@ export class RevisionWriter {
     return {
       formatRef: this.options.formatRef,
       findNameToken: (name) =>
-        getSourceText(this.pdf, this.options.sourceBytes).findNameToken(
+        getSourceObjects(this.pdf, this.options.sourceBytes).findNameToken(
           name,
           sourceNumber,
         ),

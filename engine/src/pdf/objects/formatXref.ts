@@ -1,5 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { zlibSync } from "fflate";
+import { deflateQuickly } from "../../bytes/zlib";
 import { ENTRY_TYPES, type CrossReference } from "../syntax/crossReferences";
 import {
   CROSS_REFERENCE_WIDTHS,
@@ -61,6 +61,6 @@ export function formatXrefStream(xrefEntries: readonly XrefEntry[]): {
   const ranges = subsections.map(formatRange).join(" ");
   return {
     entries: `/Type/XRef/W[${widths}]/Index[${ranges}]/Filter/FlateDecode`,
-    data: zlibSync(rows, { level: 1 }),
+    data: deflateQuickly(rows),
   };
 }

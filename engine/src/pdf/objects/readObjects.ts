@@ -9,6 +9,7 @@ import {
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
+import { inflateBytes } from "../../bytes/zlib";
 
 /** Bounds a walk along /Parent, which is cyclic in some files. */
 const MAX_PARENT_DEPTH = 64;
@@ -66,6 +67,16 @@ export function findInherited(
 
 /** Unlike `getDecodedData`, follows an indirect /Filter or /DecodeParms. */
 export function decodeStream(pdf: PDF, stream: PdfStream): Uint8Array {
+  if (
+    stream.get("Filter") === PdfName.FlateDecode &&
+    !stream.has("DecodeParms")
+  ) {
+    try {
+      return inflateBytes(stream.data);
+    } catch {
+      // libpdf's inflater is slower, but returns the readable part of damaged data.
+    }
+  }
   const directStream = new PdfStream([], stream.data);
   for (const key of ["Filter", "DecodeParms"]) {
     const value = resolveObject(pdf, stream.get(key));

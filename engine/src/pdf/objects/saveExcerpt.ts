@@ -11,7 +11,7 @@ import { findAcroForm } from "../forms/fieldEntries";
 import { INHERITED_PAGE_KEYS } from "../pageDefaults";
 import { getPdfSource } from "./openPdfObjects";
 import { findInherited, pickEntries } from "./readObjects";
-import { Rewriter } from "./serializeRewrite";
+import { Rewriter } from "./Rewriter";
 
 const DISPLAY_PAGE_KEYS = ["Type", "Contents", "Annots", "Group", "UserUnit"];
 const DISPLAY_FORM_KEYS = ["DA", "DR", "NeedAppearances", "Q"];

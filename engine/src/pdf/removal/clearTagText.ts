@@ -59,23 +59,28 @@ function isAffected(
   );
 }
 
-/** Deletes the descriptions of the content that `removal` is about to change. */
-export function clearTagText(
+/** Returns the marked-content ids of what `removal` is about to change. */
+export function listAffectedContentIds(
   document: PdfDocument,
   removal: PageRemoval,
-  contents: readonly DescribedContent[],
-): void {
-  if (contents.length === 0) return;
+): number[] {
   const { runtime } = document;
   const listIds = ({ pointer, parent }: PageObject): number[] => [
     runtime.fn.FPDFPageObj_GetMarkedContentID(pointer),
     ...(parent ? listIds(parent) : []),
   ];
-  const affectedIds = document.withPage(removal.pageIndex, (pointer) =>
+  return document.withPage(removal.pageIndex, (pointer) =>
     listLeafObjects({ runtime, pointer })
       .filter((leaf) => isAffected(leaf, removal))
       .flatMap(listIds),
   );
+}
+
+/** Deletes the descriptions of the content that has `affectedIds`. */
+export function clearTagText(
+  contents: readonly DescribedContent[],
+  affectedIds: readonly number[],
+): void {
   const tags = contents
     .filter(({ markedContentId }) => affectedIds.includes(markedContentId))
     .flatMap((content) => content.tags);

@@ -1,14 +1,12 @@
 import type { PDF, PdfStream } from "@libpdf/core";
 import { loadPdfObjects } from "../objects/openPdfObjects";
-import { saveDocument } from "../saveDocument";
 import { withDocument } from "../withDocument";
 import { clearTagText, type DescribedContent } from "./clearTagText";
 import type { PageRemoval } from "./ContentRemoval";
 import { createExcerpt, type SourcePage } from "./createExcerpt";
-import { erasePage } from "./erasePage";
+import { eraseExcerpt } from "./eraseExcerpt";
 import { ExcerptImporter } from "./ExcerptImporter";
-import { hasUnreachableContent } from "./hasUnreachableContent";
-import { isPageClean } from "./isPageClean";
+import { findNestedContent } from "./hasUnreachableContent";
 import { replacePageWithRaster } from "./replacePageWithRaster";
 
 interface BatchPage extends SourcePage {
@@ -22,44 +20,31 @@ interface BatchResult {
 }
 
 /**
- * Edits an excerpt in PDFium, verifies what PDFium saved, and moves the result
- * into `pdf`. PDFium walks its whole document for each page that it rewrites.
+ * Has `erase` edit an excerpt of `pages`, and moves the result into `pdf`.
+ * PDFium walks its whole document for each page that it rewrites.
  */
 export async function eraseBatch(
   pdf: PDF,
   pages: readonly BatchPage[],
+  erase: typeof eraseExcerpt = eraseExcerpt,
 ): Promise<BatchResult> {
   const excerpt = createExcerpt(pdf, pages);
-  const removals = pages.map(({ removal }, pageIndex) => ({
-    ...removal,
-    pageIndex,
-  }));
+  const erased = await erase({
+    bytes: excerpt.bytes,
+    pages: pages.map(({ removal, uses, describedContents }, pageIndex) => ({
+      removal: { ...removal, pageIndex },
+      nestedContent: findNestedContent(pdf, uses),
+      hasDescribedContent: describedContents.length > 0,
+    })),
+  });
 
-  const { bytes, erased } = await withDocument(
-    excerpt.bytes,
-    null,
-    (document) => ({
-      erased: removals.filter((removal) => {
-        const { uses, describedContents } = pages[removal.pageIndex]!;
-        clearTagText(document, removal, describedContents);
-        return (
-          !hasUnreachableContent(document, removal, { pdf, uses }) &&
-          erasePage(document, removal)
-        );
-      }),
-      bytes: saveDocument(document),
-    }),
-  );
-  const verified = await withDocument(bytes, null, (document) =>
-    erased.filter((removal) => isPageClean(document, removal)),
-  );
-
-  const edited = await loadPdfObjects(bytes, null, pages.length);
+  const edited = await loadPdfObjects(erased.bytes, null, pages.length);
   const importer = new ExcerptImporter(pdf, edited, excerpt.sourceRefs);
   const rasterizedPageIndexes: number[] = [];
-  for (const removal of removals) {
+  for (const { removal, affectedContentIds, isClean } of erased.pages) {
     const page = pages[removal.pageIndex]!;
-    if (verified.includes(removal)) {
+    clearTagText(page.describedContents, affectedContentIds);
+    if (isClean) {
       importer.importPage(removal.pageIndex, page.dict);
       continue;
     }

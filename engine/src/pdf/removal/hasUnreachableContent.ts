@@ -17,6 +17,13 @@ const MIN_TEXTURE_REPEAT_COUNT = 4;
 /** PowerPoint stores a slide's gradient as a picture in a pattern; it holds no secret. */
 const MAX_GRADIENT_EDGE = 8;
 
+/** The pictures and text of a page that are inside a soft mask or a tiling pattern. */
+export interface NestedContent {
+  maskedRects: Rect[];
+  /** Of the largest pattern cell that has any. */
+  cellArea: number;
+}
+
 function touchesAny(bounds: Rect, rects: readonly Rect[]): boolean {
   return rects.some((rect) => intersectRects(bounds, rect));
 }
@@ -40,6 +47,23 @@ function showsPatternDetail(
   );
 }
 
+export function findNestedContent(
+  pdf: PDF,
+  uses: readonly ResourceUse[],
+): NestedContent {
+  const maskedRects: Rect[] = [];
+  let cellArea = 0;
+  for (const { resource, category, matrix, container } of uses) {
+    const isText = category === "Font";
+    if (!container || !(isText || isImage(pdf, resource))) continue;
+    const { kind, bounds } = container;
+    if (kind === "softMask")
+      maskedRects.push(isText ? bounds : transformRect(UNIT_SQUARE, matrix));
+    if (kind === "pattern") cellArea = Math.max(cellArea, getArea(bounds));
+  }
+  return { maskedRects, cellArea };
+}
+
 /**
  * Whether a picture or text under a rectangle is inside a tiling pattern or a
  * soft mask. PDFium hides such content, but leaves it whole in the file.
@@ -47,17 +71,11 @@ function showsPatternDetail(
 export function hasUnreachableContent(
   document: PdfDocument,
   removal: PageRemoval,
-  { pdf, uses }: { pdf: PDF; uses: readonly ResourceUse[] },
+  { maskedRects, cellArea }: NestedContent,
 ): boolean {
   if (removal.all.length === 0) return false;
-  let cellArea = 0;
-  for (const { resource, category, matrix, container } of uses) {
-    const isText = category === "Font";
-    if (!container || !(isText || isImage(pdf, resource))) continue;
-    const { kind, bounds } = container;
-    const extent = isText ? bounds : transformRect(UNIT_SQUARE, matrix);
-    if (kind === "softMask" && touchesAny(extent, removal.all)) return true;
-    if (kind === "pattern") cellArea = Math.max(cellArea, getArea(bounds));
-  }
-  return cellArea > 0 && showsPatternDetail(document, removal, cellArea);
+  return (
+    maskedRects.some((rect) => touchesAny(rect, removal.all)) ||
+    (cellArea > 0 && showsPatternDetail(document, removal, cellArea))
+  );
 }

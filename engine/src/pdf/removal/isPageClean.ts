@@ -1,7 +1,11 @@
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { listLeafObjects, TEXT_OBJECT, type PageObject } from "../pageObjects";
+import {
+  GRAPHIC_OBJECTS,
+  listLeafObjects,
+  type PageObject,
+} from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { readGlyphs } from "../text/readGlyphs";
 import { withTextPage, type TextPage } from "../text/TextPage";
@@ -13,7 +17,7 @@ const MIN_GLYPH_COVERAGE = 0.7;
 const MAX_BLANK_EDGE = 48;
 
 function isGraphic({ type }: PageObject): boolean {
-  return type !== TEXT_OBJECT;
+  return GRAPHIC_OBJECTS.includes(type);
 }
 
 function hasGlyphs(textPage: TextPage, rects: readonly Rect[]): boolean {
@@ -33,7 +37,7 @@ export function isPageClean(
   return withTextPage(document, pageIndex, (textPage) => {
     if (hasGlyphs(textPage, [...all, ...text])) return false;
     const { runtime, page: pointer, geometry } = textPage;
-    const graphics = listLeafObjects({ runtime, pointer }).filter(isGraphic);
+    const graphics = listLeafObjects({ runtime, pointer }, GRAPHIC_OBJECTS);
     const rects = all.filter((rect) =>
       graphics.some(({ bounds }) => intersectRects(bounds, rect)),
     );

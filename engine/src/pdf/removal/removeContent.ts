@@ -2,18 +2,34 @@ import { PdfStream, type PDF } from "@libpdf/core";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { toPdfRect } from "@sheaf/common/geometry/pageTransform";
 import { createPageIndexError } from "@sheaf/common/pages/createPageIndexError";
+import { mapConcurrently } from "../../concurrency/mapConcurrently";
+import { getPoolSize, MAX_POOLED_FILE_BYTES } from "../../messaging/poolSize";
+import { createPoolClient } from "../../worker/remoteClients";
+import type { TaskContext } from "../../worker/TaskContext";
 import { removeXmpThumbnails } from "../content/removeXmpThumbnails";
 import { ResourceWalker } from "../content/ResourceWalker";
+import { getPdfSource } from "../objects/openPdfObjects";
 import { readPageGeometry } from "../objects/readPageGeometry";
 import { blankReplacedStreams } from "./blankReplacedStreams";
 import { listDescribedContent } from "./clearTagText";
 import type { ContentRemoval, PageRemoval } from "./ContentRemoval";
 import { eraseBatch } from "./eraseBatch";
+import { eraseExcerpt } from "./eraseExcerpt";
 import { removeCoveredAnnotations } from "./removeCoveredAnnotations";
 
-const PAGES_PER_BATCH = 12;
+const PAGES_PER_BATCH = 6;
 /** Entries of a page that can hold a copy of its content. */
 const COPY_KEYS = ["Thumb", "PieceInfo", "Metadata"];
+
+interface RemovalControls {
+  /** With it, a pool of workers edits the pages. */
+  context?: TaskContext;
+  onProgress?(completedCount: number, totalCount: number): void;
+}
+
+const callEraser = createPoolClient<{ eraseExcerpt: typeof eraseExcerpt }>(
+  "eraser",
+);
 
 function groupByPage(
   pdf: PDF,
@@ -44,7 +60,7 @@ function groupByPage(
 export async function removeContent(
   pdf: PDF,
   removals: readonly ContentRemoval[],
-  onProgress?: (completedCount: number, totalCount: number) => void,
+  { context, onProgress }: RemovalControls = {},
 ): Promise<number[]> {
   const pageRemovals = groupByPage(pdf, removals);
   if (pageRemovals.length === 0) return [];
@@ -54,28 +70,43 @@ export async function removeContent(
   const walker = new ResourceWalker(pdf);
   const described = listDescribedContent(pdf);
   const affectedStreams = new Set<PdfStream>();
-  const rasterizedPageIndexes: number[] = [];
-  for (const [index, batch] of chunkItems(
-    pageRemovals,
-    PAGES_PER_BATCH,
-  ).entries()) {
-    onProgress?.(index * PAGES_PER_BATCH, pageRemovals.length);
-    const pages = batch.map((removal) => {
-      const { dict } = pdf.getPage(removal.pageIndex)!;
-      for (const key of COPY_KEYS) dict.delete(key);
-      const describedContents = described.filter(({ page }) => page === dict);
-      return { removal, dict, describedContents, uses: walker.listUses(dict) };
-    });
-    const result = await eraseBatch(pdf, pages);
-    rasterizedPageIndexes.push(...result.rasterizedPageIndexes);
-    const drawn = pages.flatMap(({ uses }) => uses.map((use) => use.resource));
-    for (const stream of [...drawn, ...result.newStreams])
-      if (stream instanceof PdfStream) affectedStreams.add(stream);
-  }
+  const batches = chunkItems(pageRemovals, PAGES_PER_BATCH);
+  const isPooled =
+    context &&
+    batches.length > 1 &&
+    getPdfSource(pdf).bytes.length <= MAX_POOLED_FILE_BYTES;
+  const erase: typeof eraseExcerpt = isPooled
+    ? (excerpt) => callEraser("eraseExcerpt", excerpt, context)
+    : eraseExcerpt;
+  const results = await mapConcurrently(
+    batches,
+    isPooled ? getPoolSize() : 1,
+    async (batch, index) => {
+      onProgress?.(index * PAGES_PER_BATCH, pageRemovals.length);
+      const pages = batch.map((removal) => {
+        const { dict } = pdf.getPage(removal.pageIndex)!;
+        for (const key of COPY_KEYS) dict.delete(key);
+        const describedContents = described.filter(({ page }) => page === dict);
+        return {
+          removal,
+          dict,
+          describedContents,
+          uses: walker.listUses(dict),
+        };
+      });
+      const result = await eraseBatch(pdf, pages, erase);
+      const drawn = pages.flatMap(({ uses }) =>
+        uses.map((use) => use.resource),
+      );
+      for (const stream of [...drawn, ...result.newStreams])
+        if (stream instanceof PdfStream) affectedStreams.add(stream);
+      return result;
+    },
+  );
   blankReplacedStreams(
     pdf,
     affectedStreams,
     pageRemovals.map(({ pageIndex }) => pageIndex),
   );
-  return rasterizedPageIndexes;
+  return results.flatMap(({ rasterizedPageIndexes }) => rasterizedPageIndexes);
 }

@@ -30,6 +30,7 @@ export interface OutputPdf extends PdfFile {
 /** Writes the objects that a trailer reaches, and no others. Stream data is not copied. */
 export class FileSerializer {
   private readonly objectNumbers = new Map<IndirectObject, number>();
+  private readonly references = new Map<IndirectObject, string>();
   private readonly entries: CrossReference[] = [FREE_ENTRY];
   private pendingObjects: ObjectStreamMember[] = [];
   private position = 0;
@@ -81,8 +82,13 @@ export class FileSerializer {
   }
 
   private readonly formatReference = (object: IndirectObject): string => {
-    const target = this.file.substituteObject(object);
-    return target ? `${this.getObjectNumber(target)} 0 R` : "null";
+    let text = this.references.get(object);
+    if (!text) {
+      const target = this.file.substituteObject(object);
+      text = target ? `${this.getObjectNumber(target)} 0 R` : "null";
+      this.references.set(object, text);
+    }
+    return text;
   };
 
   private formatValue(value: PdfValue, cipher?: ObjectCipher): string {

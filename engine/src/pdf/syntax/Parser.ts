@@ -20,6 +20,8 @@ export type ObjectLookup = (objectNumber: number) => IndirectObject | null;
 
 /** Parses values. Like a viewer, it reads a malformed token as null. */
 export class Parser extends Lexer {
+  hasUnclosedContainer = false;
+
   constructor(
     bytes: Uint8Array,
     position: number,
@@ -112,9 +114,10 @@ export class Parser extends Lexer {
 
   // `endobj` ends every open container, so that an unclosed one does not absorb the next objects.
   private skipContainerEnd(delimiter: string): boolean {
-    return (
-      this.skipKeyword(delimiter) || this.hasTextAt(this.position, "endobj")
-    );
+    if (this.skipKeyword(delimiter)) return true;
+    const isObjectEnd = this.hasTextAt(this.position, "endobj");
+    this.hasUnclosedContainer ||= isObjectEnd;
+    return isObjectEnd;
   }
 
   private readStream(dictionary: Dictionary): Stream {

@@ -16,7 +16,7 @@ export class SearchIndex {
 
   constructor(
     readonly document: PdfDocument,
-    private readonly options?: PageTextOptions,
+    readonly options?: PageTextOptions,
   ) {}
 
   getPage(pageIndex: number): IndexedPage {

@@ -1,4 +1,5 @@
 import { PdfDocument } from "../PdfDocument";
+import type { PageTextOptions } from "./readPageText";
 import { SearchIndex, type IndexedPage } from "./SearchIndex";
 
 // A pool worker indexes one file and ends with its task.
@@ -7,9 +8,11 @@ let searchIndex: SearchIndex | undefined;
 export async function openDocument(params: {
   buffer: ArrayBuffer;
   password: string | null;
+  options?: PageTextOptions;
 }): Promise<void> {
   searchIndex = new SearchIndex(
     await PdfDocument.open(new Uint8Array(params.buffer), params.password),
+    params.options,
   );
 }
 

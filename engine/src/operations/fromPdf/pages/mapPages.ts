@@ -1,8 +1,10 @@
-import { MEGABYTE } from "@sheaf/common/limits";
 import type { InputInfo } from "@sheaf/common/model/files";
 import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
 import { mapConcurrently } from "../../../concurrency/mapConcurrently";
-import { getPoolSize } from "../../../messaging/poolSize";
+import {
+  getPoolSize,
+  MAX_POOLED_FILE_BYTES,
+} from "../../../messaging/poolSize";
 import type { OperationContext } from "../../../worker/OperationContext";
 import { createPoolClient } from "../../../worker/remoteClients";
 import type {
@@ -18,8 +20,6 @@ const MIN_POOLED_PAGE_COUNTS: Record<PageTaskName, number> = {
   readSlide: 12,
   writePageImage: 6,
 };
-/** Each worker of the pool holds a copy of the file. */
-const MAX_POOLED_FILE_BYTES = 32 * MEGABYTE;
 /** A worker starts on a page while the one before is encoded and written. */
 const EXTRA_PENDING_PAGE_COUNT = 2;
 

@@ -16,7 +16,7 @@ import {
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { strToU8 } from "fflate";
 import { readAnnotations } from "../../../pdf/annotations/readAnnotations";
-import { clearDict } from "../../../pdf/content/objectGraph";
+import { clearDict, getChild } from "../../../pdf/content/objectGraph";
 import { createFormXObject } from "../../../pdf/objects/createFormXObject";
 import {
   getContentStreams,
@@ -117,6 +117,15 @@ function registerSheet(
   return targetRef;
 }
 
+/** A bookmark's /SE would keep the whole tag tree in the file. */
+function detachBookmarksFromTags(pdf: PDF): void {
+  const items = new Set([getChild(pdf, pdf.getCatalog(), "Outlines")]);
+  for (const item of items) {
+    item?.delete("SE");
+    items.add(getChild(pdf, item, "First")).add(getChild(pdf, item, "Next"));
+  }
+}
+
 /**
  * Replaces all pages with `sheets`, which show them as vector forms. Links and
  * bookmarks follow. Flatten first, since an appearance cannot turn with its page.
@@ -142,4 +151,5 @@ export function imposeSheets(
   for (const key of INHERITED_PAGE_KEYS)
     catalog.getDict("Pages", getResolver(pdf))?.delete(key);
   for (const key of OBSOLETE_CATALOG_KEYS) catalog.delete(key);
+  detachBookmarksFromTags(pdf);
 }

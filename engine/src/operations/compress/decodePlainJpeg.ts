@@ -1,0 +1,62 @@
+import type { PDF } from "@libpdf/core";
+import type { Size } from "@sheaf/common/geometry/types";
+import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
+import { imageMeta } from "image-meta";
+import { decodeImage } from "../../images/decodeImage";
+import { readJpegColorInfo, stripJpegMetadata } from "../../images/jpeg";
+import { UPRIGHT } from "../../images/orientation";
+import type { Raster } from "../../messaging/Raster";
+import { getResolver, readFilters } from "../../pdf/objects/readObjects";
+import type { TaskContext } from "../../worker/TaskContext";
+import type { DrawnImage } from "./listImages";
+
+const COMPONENT_COUNTS = new Map([
+  ["DeviceGray", 1],
+  ["DeviceRGB", 3],
+]);
+
+/** Whether the image's data, read as a JPEG file, looks as it does in the PDF. */
+function isPlainJpeg(
+  pdf: PDF,
+  { original, kind, pixelSize }: DrawnImage,
+): boolean {
+  if (kind !== "color" || readFilters(pdf, original).join() !== "DCTDecode")
+    return false;
+  if (original.has("Decode") || original.has("DecodeParms")) return false;
+  const colorSpace = original.getName("ColorSpace", getResolver(pdf));
+  const colorInfo = readJpegColorInfo(original.data);
+  const { width, height } = imageMeta(original.data);
+  return (
+    colorInfo?.iccProfile.length === 0 &&
+    colorInfo.componentCount ===
+      COMPONENT_COUNTS.get(colorSpace?.value ?? "") &&
+    width === pixelSize.width &&
+    height === pixelSize.height
+  );
+}
+
+/**
+ * Decodes with the web view's codec, which is several times faster than
+ * PDFium's. Returns null if the image needs PDFium.
+ */
+export async function decodePlainJpeg(
+  pdf: PDF,
+  image: DrawnImage,
+  size: Size,
+  context: TaskContext,
+): Promise<Raster | null> {
+  const { pixelSize, original } = image;
+  if (pixelSize.width * pixelSize.height > MAX_CANVAS_PIXELS) return null;
+  try {
+    if (!isPlainJpeg(pdf, image)) return null;
+    const bytes = stripJpegMetadata(original.data);
+    return await decodeImage(
+      { ...pixelSize, format: "jpg", orientation: UPRIGHT, bytes },
+      { size },
+      context,
+    );
+  } catch {
+    // PDFium also decodes damaged data.
+    return null;
+  }
+}

@@ -1,0 +1,42 @@
+import type { PDF, PdfRef } from "@libpdf/core";
+import { getPdfSource } from "../objects/openPdfObjects";
+import { getSourceObjects } from "../objects/SourceObjects";
+import { listContainers, type PdfContainer } from "./objectGraph";
+
+/**
+ * Like `listContainers`, but may omit the dictionaries and arrays in which none
+ * of `names` occurs. That leaves most of a tagged file unparsed.
+ */
+export function listContainersWithNames(
+  pdf: PDF,
+  names: ReadonlySet<string>,
+): PdfContainer[] {
+  const sourceObjects = getSourceObjects(pdf, getPdfSource(pdf).bytes);
+  const findUnparsed = sourceObjects.createUnparsedLookup();
+  const visitedNumbers = new Set<number>();
+  let hasIndirectName = false;
+
+  function skipIrrelevantObjects(startRef: PdfRef): PdfRef[] {
+    if (!sourceObjects.entries.has(startRef.objectNumber)) return [startRef];
+    const refs: PdfRef[] = [];
+    const pendingNumbers = [startRef.objectNumber];
+    for (const objectNumber of pendingNumbers) {
+      if (visitedNumbers.has(objectNumber)) continue;
+      visitedNumbers.add(objectNumber);
+      const unparsed = findUnparsed(objectNumber);
+      if (unparsed && !unparsed.names.some((name) => names.has(name))) {
+        for (const reference of unparsed.references)
+          pendingNumbers.push(reference);
+        continue;
+      }
+      const ref = sourceObjects.getRef(objectNumber);
+      const object = pdf.getObject(ref);
+      hasIndirectName ||= object?.type === "name" && names.has(object.value);
+      refs.push(ref);
+    }
+    return refs;
+  }
+
+  const containers = listContainers(pdf, skipIrrelevantObjects);
+  return hasIndirectName ? listContainers(pdf) : containers;
+}

@@ -1,0 +1,237 @@
+import {
+  PdfArray,
+  PdfName,
+  PdfNull,
+  PdfRef,
+  PdfStream,
+  PdfString,
+  type PDF,
+  type PdfDict,
+  type PdfObject,
+} from "@libpdf/core";
+import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { zlibSync } from "fflate";
+import { deflateQuickly } from "../../bytes/zlib";
+import { ENTRY_TYPES } from "../syntax/crossReferences";
+import { formatFileHeader } from "../syntax/formatTokens";
+import { generateFileId } from "../syntax/generateFileId";
+import { ObjectStreamWriter } from "./ObjectStreamWriter";
+import { readEncryptDict } from "./readEncryptDict";
+import { resolveObject } from "./readObjects";
+import { RevisionWriter, type ObjectId } from "./RevisionWriter";
+import { getValueText, type SourceObject } from "./scanObject";
+import { getSourceObjects, type SourceObjects } from "./SourceObjects";
+
+export const OBJECT_STREAM_VERSION = "1.5";
+
+interface RewriteScope {
+  sourceBytes: Uint8Array;
+  /** The objects that it reaches are written. */
+  trailer: PdfDict;
+  /** References to these are written as null. */
+  omittedObjects?: ReadonlySet<PdfObject>;
+  /** Receives the number that each object gets in the new file. */
+  onRenumber?(sourceRef: PdfRef, objectNumber: number): void;
+  /** Whether every object is packed anew, for size instead of speed. */
+  minimizesSize?: boolean;
+}
+
+interface QueuedObject extends ObjectId {
+  /** A reference into libpdf's model, or an object that it never parsed. */
+  source: PdfRef | SourceObject;
+}
+
+function createFileId(): PdfArray {
+  const id = PdfString.fromBytes(generateFileId());
+  return PdfArray.of(id, id);
+}
+
+/**
+ * Writes the objects that a trailer reaches, and no others. The source's objects
+ * keep their numbers, so those that were never parsed are copied byte for byte.
+ */
+export class Rewriter {
+  private readonly writer: RevisionWriter;
+  private readonly sourceObjects: SourceObjects;
+  private readonly findUnparsed: (objectNumber: number) => SourceObject | null;
+  /** By number in libpdf's model. A Map iterates over later additions. */
+  private readonly queue = new Map<number, QueuedObject>();
+  private objectStreams?: ObjectStreamWriter;
+  private lastNumber = 0;
+
+  constructor(
+    private readonly pdf: PDF,
+    private readonly scope: RewriteScope,
+  ) {
+    this.writer = new RevisionWriter(pdf, {
+      sourceBytes: scope.sourceBytes,
+      omitsEncryption: !scope.trailer.has("Encrypt"),
+      startOffset: 0,
+      formatRef: (ref) => {
+        const id = this.enqueueObject(ref.objectNumber, ref);
+        return id ? `${id.objectNumber} ${id.generation} R` : "null";
+      },
+    });
+    this.sourceObjects = getSourceObjects(pdf, scope.sourceBytes);
+    this.findUnparsed = this.sourceObjects.createUnparsedLookup();
+    for (const objectNumber of this.sourceObjects.entries.keys())
+      this.lastNumber = Math.max(this.lastNumber, objectNumber);
+  }
+
+  *serializeFile(version: string): Generator<Uint8Array> {
+    const { writer } = this;
+    if (version >= OBJECT_STREAM_VERSION)
+      this.objectStreams = new ObjectStreamWriter(
+        writer,
+        () => this.allocateId(),
+        this.scope.minimizesSize
+          ? (data) => zlibSync(data, { level: 9 })
+          : deflateQuickly,
+      );
+    writer.writeText(formatFileHeader(version));
+    writer.addXrefEntry({ kind: "free", objectNumber: 0 });
+    const trailerEntries = this.serializeTrailerEntries();
+
+    const unchangedObjects: SourceObject[] = [];
+    for (const queued of this.queue.values()) {
+      const { source } = queued;
+      if (!(source instanceof PdfRef) && this.enqueueReferences(source)) {
+        unchangedObjects.push(source);
+        continue;
+      }
+      const ref = this.toRef(source);
+      const object = this.pdf.getObject(ref) ?? PdfNull.instance;
+      if (
+        this.objectStreams &&
+        queued.generation === 0 &&
+        !(object instanceof PdfStream)
+      )
+        this.writeValue(
+          queued,
+          writer.serializeUnencrypted(object, ref.objectNumber),
+        );
+      else writer.writeObject(queued, object, ref.objectNumber);
+      if (object instanceof PdfStream) yield* writer.takeChunks();
+    }
+    this.copyObjects(unchangedObjects);
+
+    this.objectStreams?.flushMembers();
+    const objectCount = writer.getObjectCount();
+    if (this.objectStreams) writer.writeXrefStream(trailerEntries, objectCount);
+    else writer.writeXrefTable(trailerEntries, objectCount);
+    yield* writer.takeChunks();
+  }
+
+  private allocateId(): ObjectId {
+    return { objectNumber: ++this.lastNumber, generation: 0 };
+  }
+
+  private toRef(source: QueuedObject["source"]): PdfRef {
+    return source instanceof PdfRef
+      ? source
+      : this.sourceObjects.getRef(source.objectNumber);
+  }
+
+  /** Returns the object's id in the new file, or null if it is missing or omitted. */
+  private enqueueObject(sourceNumber: number, ref?: PdfRef): ObjectId | null {
+    const { sourceObjects, scope } = this;
+    const known = this.queue.get(sourceNumber);
+    if (known) return known;
+    const source =
+      this.findUnparsed(sourceNumber) ??
+      ref ??
+      sourceObjects.getRef(sourceNumber);
+    if (source instanceof PdfRef) {
+      const object = this.pdf.getObject(source);
+      if (!object || scope.omittedObjects?.has(object)) return null;
+    }
+    const objectNumber = sourceObjects.entries.has(sourceNumber)
+      ? sourceNumber
+      : this.allocateId().objectNumber;
+    const generation = sourceObjects.getGeneration(sourceNumber);
+    const queued = { objectNumber, generation, source };
+    this.queue.set(sourceNumber, queued);
+    scope.onRenumber?.(this.toRef(source), objectNumber);
+    return queued;
+  }
+
+  /** Returns whether every reference is valid in the new file as it stands. */
+  private enqueueReferences({ references }: SourceObject): boolean {
+    return references.every(
+      (number) =>
+        this.sourceObjects.entries.has(number) && this.enqueueObject(number),
+    );
+  }
+
+  /** An object stream takes only objects of generation 0. */
+  private writeValue(id: ObjectId, body: string): void {
+    if (this.objectStreams && id.generation === 0)
+      this.objectStreams.addMember({ objectNumber: id.objectNumber, body });
+    else this.writer.writeSerialized(id, body);
+  }
+
+  private copyValues(objects: readonly SourceObject[]): void {
+    for (const object of objects)
+      this.writeValue(
+        this.queue.get(object.objectNumber)!,
+        getValueText(object),
+      );
+  }
+
+  private copyObjects(objects: readonly SourceObject[]): void {
+    if (this.scope.minimizesSize) return this.copyValues(objects);
+    const looseObjects: SourceObject[] = [];
+    const membersByStream = new Map<number, SourceObject[]>();
+    for (const object of objects) {
+      const [type, location] = object.entry;
+      if (type === ENTRY_TYPES.compressed)
+        appendToGroup(membersByStream, location, object);
+      else looseObjects.push(object);
+    }
+    groupConsecutive(
+      looseObjects.sort((first, second) => first.end - second.end),
+      (previous, { entry: [, offset] }) => previous.end === offset,
+    ).forEach((run) => this.writer.copyObjects(run));
+    membersByStream.forEach((members, streamNumber) =>
+      this.copyMembers(streamNumber, members),
+    );
+  }
+
+  /** An object stream that also holds a changed or unreachable object must not stay in the file. */
+  private copyMembers(streamNumber: number, members: SourceObject[]): void {
+    const stream = this.pdf.getObject(PdfRef.of(streamNumber));
+    if (
+      this.objectStreams &&
+      stream instanceof PdfStream &&
+      stream.getNumber("N")?.value === members.length &&
+      !this.queue.has(streamNumber) &&
+      [...stream].every(
+        ([key, { type }]) =>
+          key === PdfName.Length || type === "name" || type === "number",
+      )
+    )
+      this.objectStreams.copyStream(streamNumber, stream, members);
+    else this.copyValues(members);
+  }
+
+  private serializeTrailerEntries(): string {
+    const { pdf, writer } = this;
+    const { trailer } = this.scope;
+    const values = {
+      Root: trailer.get("Root"),
+      Info: resolveObject(pdf, trailer.get("Info")) && trailer.get("Info"),
+      ID: resolveObject(pdf, trailer.get("ID")) ?? createFileId(),
+    };
+    const entries = Object.entries(values).map(([key, value]) =>
+      value ? `/${key} ${writer.serializeUnencrypted(value)}` : "",
+    );
+    const encryptDict = readEncryptDict(pdf, trailer);
+    if (encryptDict) {
+      const id = this.allocateId();
+      writer.writeSerialized(id, writer.serializeUnencrypted(encryptDict));
+      entries.push(`/Encrypt ${id.objectNumber} 0 R`);
+    }
+    return entries.join("");
+  }
+}

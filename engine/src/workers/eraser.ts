@@ -1,0 +1,4 @@
+import { eraseExcerpt } from "../pdf/removal/eraseExcerpt";
+import { serveWorker } from "../worker/serveWorker";
+
+serveWorker({ eraseExcerpt });
