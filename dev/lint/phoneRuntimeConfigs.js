@@ -89,4 +89,9 @@ export const phoneRuntimeConfigs = [
     files: ["engine/src/**"],
     rules: restrictApis("the web view of iOS 16.4", WEB_VIEW_EXCLUSIONS),
   },
+  {
+    // It uses `toBase64` only where the web view has it.
+    files: ["engine/src/webview/base64.ts"],
+    rules: { "no-restricted-properties": "off" },
+  },
 ];
