@@ -9,7 +9,7 @@ import { readPages, readPageTexts } from "../support/readPdf";
 const HIDDEN_FLAG = 2;
 const linkedPdf = await createLinkedPdf("A");
 
-async function readSubtypes(bytes) {
+async function readStoredSubtypes(bytes) {
   const annotations = await (
     await readPages(bytes)
   )[0].getAnnotations({ intent: "any" });
@@ -36,7 +36,7 @@ test("flattening turns field values into page text and leaves only links", async
   const { bytes, report } = await runTool("flatten", [linkedPdf]);
 
   expect((await readPageTexts(bytes))[0]).toContain("value-A1");
-  expect(await readSubtypes(bytes)).toEqual(new Set(["Link"]));
+  expect(await readStoredSubtypes(bytes)).toEqual(new Set(["Link"]));
   expect(await dumpPdfObjects(bytes)).not.toMatch(/AcroForm|Widget/);
   expect(report).toEqual({ annotationCount: 6 });
 });
@@ -48,13 +48,13 @@ test("flattening only annotations keeps the fields editable", async ({
     flattensFields: false,
   });
 
-  expect(await readSubtypes(bytes)).toEqual(new Set(["Link", "Widget"]));
+  expect(await readStoredSubtypes(bytes)).toEqual(new Set(["Link", "Widget"]));
 });
 
 test("a flattened stamp is where the annotation was", async ({ runTool }) => {
   const { bytes } = await runTool("flatten", [await createStampedPdf()]);
 
-  expect(await readSubtypes(bytes)).toEqual(new Set());
+  expect(await readStoredSubtypes(bytes)).toEqual(new Set());
   expectWithinOnePoint(await findRedRect(bytes), {
     x: 150,
     y: 100,
@@ -98,7 +98,7 @@ test("values, text boxes and highlights that have no appearance are drawn", asyn
   const { bytes } = await runTool("flatten", [input]);
 
   expect((await readPageTexts(bytes))[0]).toMatch(/Жук\s*Zażółć/);
-  expect(await readSubtypes(bytes)).toEqual(new Set());
+  expect(await readStoredSubtypes(bytes)).toEqual(new Set());
   expectWithinOnePoint(await findRedRect(bytes), {
     x: 50,
     y: 280,
@@ -112,7 +112,7 @@ test("removing annotations keeps links and fields, and no comment stays in the f
 }) => {
   const { bytes } = await runTool("remove-annotations", [linkedPdf]);
 
-  expect(await readSubtypes(bytes)).toEqual(new Set(["Link", "Widget"]));
+  expect(await readStoredSubtypes(bytes)).toEqual(new Set(["Link", "Widget"]));
   expect(await dumpPdfObjects(bytes)).not.toContain("note-A");
 });
 

@@ -1,8 +1,8 @@
 import { detectCornersQuery } from "@sheaf/common/queries/scanQueries";
 import { WHOLE_PHOTO } from "@sheaf/common/toPdf/ScanPage";
-import { createPaperPhoto, isRed } from "../support/createPictures";
+import { createPaperPhoto } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
-import { findPixelBounds, getPixel } from "../support/pixels";
+import { findPixelBounds, getPixel, isSolidRed } from "../support/pixels";
 import { renderPdfPage } from "../support/readPdf";
 
 /** The page's shorter side is 300 pixels, like the sheet's. */
@@ -19,7 +19,7 @@ test("the paper is found and straightened", async ({ runTool }) => {
   const page = await scanPaper(runTool);
 
   expect(page.height / page.width).toBeCloseTo(420 / 300, 1);
-  expect(findPixelBounds(page, isRed)).toEqual({
+  expect(findPixelBounds(page, isSolidRed)).toEqual({
     x: expect.closeTo(30, -1),
     y: expect.closeTo(30, -1),
     w: expect.closeTo(40, -1),
@@ -42,7 +42,7 @@ test("a quarter turn moves the top-left corner to the top right", async ({
 }) => {
   const page = await scanPaper(runTool, { pages: [{ quarterTurns: 1 }] });
 
-  expect(isRed(getPixel(page, page.width - 50, 50))).toBe(true);
+  expect(isSolidRed(getPixel(page, page.width - 50, 50))).toBe(true);
 });
 
 test("the user's corners replace the detected ones", async ({ runTool }) => {

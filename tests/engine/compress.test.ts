@@ -2,7 +2,11 @@ import { createNumberedPdf } from "../support/createPdf";
 import { encryptPdf } from "../support/encryptPdf";
 import { expect, test } from "../support/engineTest";
 import { getPixel } from "../support/pixels";
-import { createRawPdf, readStoredImages } from "../support/rawPdf";
+import {
+  createRawPdf,
+  readImageWidths,
+  readStoredImages,
+} from "../support/rawPdf";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
 
 const SIDE = 600;
@@ -25,10 +29,6 @@ function createPhotoPdf() {
       XObject: { Image: addImage(createNoise([100]), SIDE) },
     }),
   );
-}
-
-async function readImageWidths(bytes) {
-  return (await readStoredImages(bytes)).map(({ width }) => width);
 }
 
 for (const [level, dpi] of Object.entries({

@@ -6,9 +6,9 @@ import { expectWithinOnePoint, findRedRect } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
 import {
   addAnnotation,
-  AWKWARD_PAGE_NUMBERS,
-  createAwkwardPdf,
+  createMixedGeometryPdf,
   createSinglePagePdf,
+  VARIANT_PAGE_NUMBERS,
 } from "../support/layoutFixtures";
 import { getPixel } from "../support/pixels";
 import { createRawPdf } from "../support/rawPdf";
@@ -36,11 +36,11 @@ test("a box keeps the same area of rotated, offset and scaled pages", async ({
 
   const { bytes } = await runTool(
     "crop",
-    [await createAwkwardPdf({ hasRedBox: true })],
+    [await createMixedGeometryPdf({ hasRedBox: true })],
     { box },
   );
 
-  for (const pageNumber of AWKWARD_PAGE_NUMBERS)
+  for (const pageNumber of VARIANT_PAGE_NUMBERS)
     expectWithinOnePoint(await findRedRect(bytes, { pageNumber }), {
       x: 20,
       y: 10,
@@ -52,11 +52,11 @@ test("a box keeps the same area of rotated, offset and scaled pages", async ({
 test("trimming leaves the padding around the content", async ({ runTool }) => {
   const { bytes } = await runTool(
     "crop",
-    [await createAwkwardPdf({ hasRedBox: true })],
+    [await createMixedGeometryPdf({ hasRedBox: true })],
     { padding: 10 },
   );
 
-  for (const pageNumber of AWKWARD_PAGE_NUMBERS)
+  for (const pageNumber of VARIANT_PAGE_NUMBERS)
     expectWithinOnePoint(await findRedRect(bytes, { pageNumber }), {
       x: 10.5,
       y: 10.5,

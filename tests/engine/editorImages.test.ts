@@ -1,8 +1,8 @@
-import { PDFDocument, PDFName } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { createEditOp, createPicture } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
 import { getPixel } from "../support/pixels";
+import { readImageWidths } from "../support/rawPdf";
 import { renderPdfPage } from "../support/readPdf";
 
 const ONE_INCH = { x: 0, y: 0, w: 72, h: 36 };
@@ -15,21 +15,10 @@ async function savePicture(runTool, picture, rects, payload = {}) {
   return (await runTool("edit", [input, picture], { editOps })).bytes;
 }
 
-async function listImageWidths(bytes) {
-  const { context } = await PDFDocument.load(bytes);
-  return context
-    .enumerateIndirectObjects()
-    .flatMap(
-      ([, object]) =>
-        (object.contents && object.dict.get(PDFName.of("Width"))?.asNumber()) ??
-        [],
-    );
-}
-
 for (const name of ["photo.jpg", "chart.png"]) {
   test(`${name} is downsampled to 300 dpi`, async ({ runTool }) => {
     expect(
-      await listImageWidths(
+      await readImageWidths(
         await savePicture(runTool, createPicture(name, 1000, 500), [ONE_INCH]),
       ),
     ).toEqual([300]);
@@ -38,7 +27,7 @@ for (const name of ["photo.jpg", "chart.png"]) {
 
 test("a small picture is not enlarged", async ({ runTool }) => {
   expect(
-    await listImageWidths(
+    await readImageWidths(
       await savePicture(runTool, createPicture("logo.jpg", 80, 40), [ONE_INCH]),
     ),
   ).toEqual([80]);
@@ -50,7 +39,7 @@ test("a duplicated picture is stored once, for its largest copy", async ({
   const rects = [{ ...ONE_INCH, w: 36, h: 18 }, ONE_INCH];
 
   expect(
-    await listImageWidths(
+    await readImageWidths(
       await savePicture(runTool, createPicture("photo.jpg", 1000, 500), rects),
     ),
   ).toEqual([300]);

@@ -1,7 +1,6 @@
 import { CELL_STYLES, createXlsx } from "../../dev/fixtures/officeFiles";
-import { isRed } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
-import { findPixelBounds } from "../support/pixels";
+import { findPixelBounds, isSolidRed } from "../support/pixels";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
 
 const LONG_TEXT = "Quarterly results for the northern region before the audit";
@@ -36,7 +35,7 @@ test("a fill spans its merged cells", async ({ runTool }) => {
 
   const [single, merged] = await Promise.all(
     [1, 2].map(async (pageNumber) =>
-      findPixelBounds(await renderPdfPage(bytes, { pageNumber }), isRed),
+      findPixelBounds(await renderPdfPage(bytes, { pageNumber }), isSolidRed),
     ),
   );
   expect(merged.w / single.w).toBeCloseTo(3, 0);

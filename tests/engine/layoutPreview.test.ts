@@ -1,15 +1,15 @@
-import fs from "node:fs/promises";
 import { previewLayoutQuery } from "@sheaf/common/queries/layoutQueries";
-import { expectWithinOnePoint, isRed, RED } from "../support/editOps";
+import { expectWithinOnePoint, RED } from "../support/editOps";
 import { encryptPdf } from "../support/encryptPdf";
 import { test } from "../support/engineTest";
-import { createAwkwardPdf } from "../support/layoutFixtures";
-import { decodeImage, findPixelBounds } from "../support/pixels";
+import { createMixedGeometryPdf } from "../support/layoutFixtures";
+import { findPixelBounds, isRed } from "../support/pixels";
 import { renderPdfPage } from "../support/readPdf";
+import { renderPreview } from "../support/renderPreview";
 
 const password = "secret";
 const input = await encryptPdf(
-  await createAwkwardPdf({ hasRedBox: true }),
+  await createMixedGeometryPdf({ hasRedBox: true }),
   password,
 );
 
@@ -45,7 +45,7 @@ for (const [toolId, options] of [
     const file = await importFile(input, password);
     const { bytes } = await runTool(toolId, [input], options, { password });
 
-    const { fileId } = await app.engine.runQuery(previewLayoutQuery, file, {
+    const preview = await renderPreview(app, previewLayoutQuery, file, {
       toolId,
       options,
       locale: "en",
@@ -53,9 +53,6 @@ for (const [toolId, options] of [
       maxSidePixels: 600,
     });
 
-    const preview = await decodeImage(
-      await fs.readFile(new URL(app.engine.getPreviewUri(file, fileId))),
-    );
     const outputPage = await renderPdfPage(bytes, { pageNumber: 2, password });
     expectWithinOnePoint(
       findPixelBounds(preview, isRed),

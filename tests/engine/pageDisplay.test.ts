@@ -1,19 +1,17 @@
-import fs from "node:fs/promises";
 import { renderPageQuery } from "@sheaf/common/queries/documentQueries";
 import { PDFBool, PDFName, PDFString } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
-import { decodeImage, findPixelBounds } from "../support/pixels";
+import { findPixelBounds } from "../support/pixels";
+import { renderPreview } from "../support/renderPreview";
 
 async function findInkBounds({ app, importFile }, bytes) {
   const file = await importFile(bytes);
-  const { fileId } = await app.engine.runQuery(renderPageQuery, file, {
+  const image = await renderPreview(app, renderPageQuery, file, {
     pageIndex: 0,
     pixelWidth: 300,
   });
-  const image = await decodeImage(
-    await fs.readFile(new URL(app.engine.getPreviewUri(file, fileId))),
-  );
+
   return findPixelBounds(image, ([red]) => red < 128);
 }
 

@@ -4,11 +4,10 @@ import { createNumberedPdf, createPdf } from "../support/createPdf";
 import {
   createMarkedPicture,
   createOrientedJpeg,
-  isRed,
 } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
 import { createArticle } from "../support/fromPdfFixtures";
-import { decodeImage, getPixel } from "../support/pixels";
+import { decodeImage, getPixel, isSolidRed } from "../support/pixels";
 
 /** Embeds each picture anew, on a page of its own, at a size unlike its own. */
 function createAlbum(pictures) {
@@ -34,7 +33,7 @@ for (const type of ["jpg", "png", "webp"]) {
     });
 
     expect(imageMeta(bytes)).toMatchObject({ type, width: 612, height: 792 });
-    expect(isRed(getPixel(await decodeImage(bytes), 90, 385))).toBe(true);
+    expect(isSolidRed(getPixel(await decodeImage(bytes), 90, 385))).toBe(true);
   });
 }
 

@@ -1,7 +1,7 @@
 import { unzipSync } from "fflate";
 import { rgb } from "pdf-lib";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
-import { createMarkedPicture, isRed } from "../support/createPictures";
+import { createMarkedPicture } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
 import {
   createArticle,
@@ -12,7 +12,7 @@ import {
   readOfficeParts,
   stripTags,
 } from "../support/fromPdfFixtures";
-import { decodeImage, findPixelBounds } from "../support/pixels";
+import { decodeImage, findPixelBounds, isSolidRed } from "../support/pixels";
 
 const EMUS_PER_POINT = 12_700;
 
@@ -203,6 +203,6 @@ test("a slide's background has the page's graphics and none of its text", async 
   const background = await decodeImage(picture);
   // The red line of text lies above the picture's red corner.
   expect(
-    (findPixelBounds(background, isRed).y * 792) / background.height,
+    (findPixelBounds(background, isSolidRed).y * 792) / background.height,
   ).toBeCloseTo(372, -1);
 });

@@ -20,7 +20,7 @@ const MARKUP_LINES = [
   "---",
 ];
 
-async function convert(runTool, format, pdf, options) {
+async function convertToFormat(runTool, format, pdf, options) {
   return (
     await runTool(`pdf-to-${format}`, [await pdf], options)
   ).bytes.toString();
@@ -33,7 +33,7 @@ function listTagNames(markup) {
 test("text has one line per paragraph and tabs between cells", async ({
   runTool,
 }) => {
-  expect(await convert(runTool, "text", createArticle())).toBe(
+  expect(await convertToFormat(runTool, "text", createArticle())).toBe(
     `Harbour dues\n\n${PARAGRAPH}\n\nPay on arrival.\n\n1. Radio ahead\n2. Show your papers\n\nBerth\tFee\nNorth quay\t1,250.50\n`,
   );
 });
@@ -50,7 +50,9 @@ test("a paragraph runs on from one column to the next", async ({ runTool }) => {
     page.drawText(lines.slice(14).join("\n"), { ...options, x: 320 });
   });
 
-  expect(await convert(runTool, "text", pdf)).toBe(`${lines.join(" ")}\n`);
+  expect(await convertToFormat(runTool, "text", pdf)).toBe(
+    `${lines.join(" ")}\n`,
+  );
 });
 
 test("a space drawn under a ligature does not split its word", async ({
@@ -68,7 +70,9 @@ test("a space drawn under a ligature does not split its word", async ({
     });
   });
 
-  expect(await convert(runTool, "text", pdf)).toBe("Office wifi code\n");
+  expect(await convertToFormat(runTool, "text", pdf)).toBe(
+    "Office wifi code\n",
+  );
 });
 
 test("a subtitle does not run on into the next page's", async ({ runTool }) => {
@@ -91,9 +95,9 @@ test("a subtitle does not run on into the next page's", async ({ runTool }) => {
     }
   });
 
-  expect((await convert(runTool, "text", pdf)).trim().split("\n\n")).toEqual(
-    subtitles.flatMap((subtitle) => [subtitle, PARAGRAPH]),
-  );
+  expect(
+    (await convertToFormat(runTool, "text", pdf)).trim().split("\n\n"),
+  ).toEqual(subtitles.flatMap((subtitle) => [subtitle, PARAGRAPH]));
 });
 
 for (const [format, toHtml] of [
@@ -103,7 +107,9 @@ for (const [format, toHtml] of [
   test(`${format} has a heading, emphasis, a list, a table and an embedded picture`, async ({
     runTool,
   }) => {
-    const html = toHtml(await convert(runTool, format, createArticle()));
+    const html = toHtml(
+      await convertToFormat(runTool, format, createArticle()),
+    );
 
     expect(findElements(html, "h1").map(stripTags)).toEqual(["Harbour dues"]);
     expect(findElements(html, "em").map(stripTags)).toEqual([
@@ -120,7 +126,7 @@ for (const [format, toHtml] of [
     runTool,
   }) => {
     const html = toHtml(
-      await convert(runTool, format, createLinesPdf(MARKUP_LINES)),
+      await convertToFormat(runTool, format, createLinesPdf(MARKUP_LINES)),
     );
 
     expect(listTagNames(html.split("<body>").at(-1))).toEqual(["p"]);
@@ -145,13 +151,15 @@ test("a web link is kept, and a javascript: link is dropped", async ({
     });
   });
 
-  expect(findElements(await convert(runTool, "html", pdf), "a")).toEqual([
-    '<a href="https://example.com/">Timetable</a>',
-  ]);
+  expect(
+    findElements(await convertToFormat(runTool, "html", pdf), "a"),
+  ).toEqual(['<a href="https://example.com/">Timetable</a>']);
 });
 
 test("JSON lists each page's blocks in reading order", async ({ runTool }) => {
-  const { pages } = JSON.parse(await convert(runTool, "json", createArticle()));
+  const { pages } = JSON.parse(
+    await convertToFormat(runTool, "json", createArticle()),
+  );
 
   expect(pages[0].blocks).toMatchObject([
     { type: "heading", level: 1, text: "Harbour dues", x: 72 },
@@ -174,7 +182,11 @@ test("JSON lists each page's blocks in reading order", async ({ runTool }) => {
 });
 
 test("markup printed in the PDF stays text in XML", async ({ runTool }) => {
-  const xml = await convert(runTool, "xml", createLinesPdf(MARKUP_LINES));
+  const xml = await convertToFormat(
+    runTool,
+    "xml",
+    createLinesPdf(MARKUP_LINES),
+  );
 
   expect(listTagNames(xml)).toEqual(["document", "page", "paragraph", "span"]);
 });
@@ -191,7 +203,7 @@ test("the values of a filled form are part of its text", async ({
     },
   );
 
-  expect(await convert(runTool, "text", pdf)).toMatch(
+  expect(await convertToFormat(runTool, "text", pdf)).toMatch(
     /^Skipper:\s+Zofia Nowak\s+Signed at sea/,
   );
 });
@@ -235,7 +247,7 @@ test("a scan is read through OCR", async ({ runTool }) => {
 test("blank pages fail with NO_TEXT_FOUND", async ({ runTool }) => {
   const pdf = createPdf((document) => void document.addPage(LETTER));
 
-  await expect(convert(runTool, "text", pdf)).rejects.toMatchObject({
+  await expect(convertToFormat(runTool, "text", pdf)).rejects.toMatchObject({
     code: "NO_TEXT_FOUND",
   });
 });

@@ -1,13 +1,12 @@
-import fs from "node:fs/promises";
 import { renderImageQuery } from "@sheaf/common/queries/imageQueries";
 import {
   createMarkedPicture,
   createOrientedJpeg,
-  isRed,
 } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
-import { decodeImage, findPixelBounds, getPixel } from "../support/pixels";
+import { findPixelBounds, getPixel, isSolidRed } from "../support/pixels";
 import { readPages, renderPdfPage } from "../support/readPdf";
+import { renderPreview } from "../support/renderPreview";
 
 const FULL_PAGE = { pageSize: "fit", margin: "none" };
 const ORIENTED_PHOTOS = [1, 2, 3, 4, 5, 6, 7, 8].map((orientation) =>
@@ -25,7 +24,7 @@ const EXPECTED_MARKS = [
 ];
 
 function describeMark(image) {
-  const { x, y } = findPixelBounds(image, isRed);
+  const { x, y } = findPixelBounds(image, isSolidRed);
   return [
     image.width > image.height ? "wide" : "tall",
     y < image.height / 4 ? "top" : "bottom",
@@ -58,13 +57,10 @@ test("each EXIF orientation gives an upright preview", async ({
   const marks = [];
   for (const photo of ORIENTED_PHOTOS) {
     const file = await importFile(photo);
-    const { fileId } = await app.engine.runQuery(renderImageQuery, file, {
+    const preview = await renderPreview(app, renderImageQuery, file, {
       maxSidePixels: 30,
     });
-    const preview = await fs.readFile(
-      new URL(app.engine.getPreviewUri(file, fileId)),
-    );
-    marks.push(describeMark(await decodeImage(preview)));
+    marks.push(describeMark(preview));
   }
 
   expect(marks).toEqual(EXPECTED_MARKS);

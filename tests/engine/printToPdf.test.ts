@@ -1,8 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { isRed } from "../support/createPictures";
-import { expect, test as base } from "../support/engineTest";
-import { findPixelBounds } from "../support/pixels";
+import { test as base, expect } from "../support/engineTest";
+import { findPixelBounds, isSolidRed } from "../support/pixels";
 import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
 
 const TOOL_IDS = { txt: "text-to-pdf", md: "markdown-to-pdf" };
@@ -93,7 +92,7 @@ test("HTML keeps its own styles and backgrounds", async ({ convert }) => {
     "<style>div { width: 60pt; height: 30pt; background: red }</style><div>a</div>",
   );
 
-  expect(findPixelBounds(await renderPdfPage(bytes), isRed)).toEqual({
+  expect(findPixelBounds(await renderPdfPage(bytes), isSolidRed)).toEqual({
     x: 54,
     y: 54,
     w: 60,

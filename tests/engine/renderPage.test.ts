@@ -1,4 +1,3 @@
-import fs from "node:fs/promises";
 import { MAX_PAGE_IMAGE_PIXELS } from "@sheaf/common/limits";
 import {
   getPageSizesQuery,
@@ -7,9 +6,8 @@ import {
 import { degrees, PDFName, PDFNumber, rgb } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
-import { decodeImage, findPixelBounds } from "../support/pixels";
-
-const isRed = ([red, green]) => green < 128 && red > green + 60;
+import { findPixelBounds, isRed } from "../support/pixels";
+import { renderPreview } from "../support/renderPreview";
 
 /** A 400 × 200 page with a red 80 × 40 rectangle in its top-left corner. */
 function createMarkedPdf(modifyPage = () => {}) {
@@ -26,14 +24,8 @@ function createMarkedPdf(modifyPage = () => {}) {
   });
 }
 
-async function renderPage(app, file, params) {
-  const { fileId } = await app.engine.runQuery(renderPageQuery, file, {
-    pageIndex: 0,
-    ...params,
-  });
-  return decodeImage(
-    await fs.readFile(new URL(app.engine.getPreviewUri(file, fileId))),
-  );
+function renderPage(app, file, params) {
+  return renderPreview(app, renderPageQuery, file, { pageIndex: 0, ...params });
 }
 
 test("a page renders at the requested width", async ({ app, importFile }) => {

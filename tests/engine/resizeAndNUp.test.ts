@@ -5,11 +5,11 @@ import { expectWithinOnePoint, findRedRect } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
 import {
   addAnnotation,
-  AWKWARD_PAGE_NUMBERS,
-  createAwkwardPdf,
+  createMixedGeometryPdf,
   createSinglePagePdf,
   drawRedBox,
   setContent,
+  VARIANT_PAGE_NUMBERS,
 } from "../support/layoutFixtures";
 import {
   readAnnotationsOfType,
@@ -31,11 +31,11 @@ test("resizing scales and centres the content of rotated, offset and scaled page
 }) => {
   const { bytes } = await runTool(
     "resize",
-    [await createAwkwardPdf({ hasRedBox: true })],
+    [await createMixedGeometryPdf({ hasRedBox: true })],
     SMALL_PAPER,
   );
 
-  for (const pageNumber of AWKWARD_PAGE_NUMBERS)
+  for (const pageNumber of VARIANT_PAGE_NUMBERS)
     expectWithinOnePoint(await findRedRect(bytes, { pageNumber }), {
       x: 50,
       y: 100,
@@ -152,7 +152,7 @@ test("rotated and offset pages are upright on their sheet", async ({
 }) => {
   const { bytes } = await runTool(
     "n-up",
-    [await createAwkwardPdf({ hasRedBox: true })],
+    [await createMixedGeometryPdf({ hasRedBox: true })],
     { pagesPerSheet: 4, margin: 0 },
   );
 

@@ -10,10 +10,10 @@ import {
 import { expect, test } from "../support/engineTest";
 import {
   addSignatureField,
-  AWKWARD_PAGE_NUMBERS,
-  createAwkwardPdf,
+  createMixedGeometryPdf,
   createSinglePagePdf,
   setContent,
+  VARIANT_PAGE_NUMBERS,
 } from "../support/layoutFixtures";
 import { getPixel } from "../support/pixels";
 import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
@@ -58,7 +58,7 @@ test("Roman numerals count from the start number", async ({ runTool }) => {
 test("a stamp is in the same place on rotated, offset and scaled pages", async ({
   runTool,
 }) => {
-  const input = await createAwkwardPdf({ hasRedBox: false });
+  const input = await createMixedGeometryPdf({ hasRedBox: false });
 
   const { bytes } = await runTool("header-footer", [input], {
     ...NO_HEADER,
@@ -67,7 +67,7 @@ test("a stamp is in the same place on rotated, offset and scaled pages", async (
     fontSize: 20,
   });
 
-  for (const pageNumber of AWKWARD_PAGE_NUMBERS)
+  for (const pageNumber of VARIANT_PAGE_NUMBERS)
     expectWithinOnePoint(await findRedRect(bytes, { pageNumber }), {
       x: 320,
       y: 557,

@@ -1,7 +1,6 @@
 import { createDocx, formatParagraph } from "../../dev/fixtures/officeFiles";
-import { isRed } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
-import { findPixelBounds } from "../support/pixels";
+import { findPixelBounds, isSolidRed } from "../support/pixels";
 import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
 
 const EMU_PER_POINT = 12_700;
@@ -90,7 +89,7 @@ test("a shape stays vector, in its position", async ({ runTool }) => {
   );
 
   expect(bytes.includes("/Image")).toBe(false);
-  expect(findPixelBounds(await renderPdfPage(bytes), isRed)).toEqual({
+  expect(findPixelBounds(await renderPdfPage(bytes), isSolidRed)).toEqual({
     x: 50,
     y: 50,
     w: 200,

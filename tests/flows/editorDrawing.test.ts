@@ -1,9 +1,13 @@
 import { createFlatForm, FLAT_FORM, TINT } from "../support/createFlatForm";
 import { expectWithinOnePoint, findRedRect } from "../support/editOps";
-import { EditorDriver, readAnnotations, test } from "../support/EditorDriver";
+import { EditorDriver, test } from "../support/EditorDriver";
 import { expect } from "../support/flowTest";
 import { getPixel } from "../support/pixels";
-import { readPageTexts, renderPdfPage } from "../support/readPdf";
+import {
+  readAnnotations,
+  readPageTexts,
+  renderPdfPage,
+} from "../support/readPdf";
 
 const { baselines, blank, oldHighlight, oldStroke } = FLAT_FORM;
 

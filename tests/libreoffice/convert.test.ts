@@ -1,19 +1,18 @@
+import { createCanvas } from "@napi-rs/canvas";
 import { once } from "node:events";
 import fs from "node:fs/promises";
 import { createServer } from "node:http";
 import { pathToFileURL } from "node:url";
-import { createCanvas } from "@napi-rs/canvas";
 import { createPresentation } from "../support/createPresentation";
 import { test as base, expect } from "../support/flowTest";
 import { serverFixture } from "../support/localServer";
 import { Phone } from "../support/Phone";
-import { findPixelBounds } from "../support/pixels";
+import { findPixelBounds, isSolidRed } from "../support/pixels";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
 import { LINKING_DOCUMENTS } from "./linkingDocuments";
 
 const test = base.extend(serverFixture);
 const presentation = await createPresentation("Revenue", "Outlook");
-const isRed = ([red, green]) => red > 200 && green < 50;
 
 test("a presentation converts by touch through the real server", async ({
   page,
@@ -93,7 +92,7 @@ for (const [fileName, createDocument] of Object.entries(LINKING_DOCUMENTS)) {
     const bytes = Buffer.from(await response.arrayBuffer());
     expect((await readPageTexts(bytes)).join()).not.toContain("Confidential");
     expect(
-      findPixelBounds(await renderPdfPage(bytes), isRed)?.w ?? 0,
+      findPixelBounds(await renderPdfPage(bytes), isSolidRed)?.w ?? 0,
     ).toBeLessThan(25);
   });
 

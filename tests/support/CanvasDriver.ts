@@ -89,14 +89,14 @@ export class CanvasDriver {
   /** Spreads two fingers around `point` until they are `factor` times as far apart. */
   async pinchAt(point, factor) {
     const { x, y } = await this.toScreenPoint(point);
-    const getFingers = (reach) => [
-      { x: x - reach, y },
-      { x: x + reach, y },
+    const getFingers = (radius) => [
+      { x: x - radius, y },
+      { x: x + radius, y },
     ];
-    const startReach = Math.min(100, 100 / factor);
+    const startRadius = Math.min(100, 100 / factor);
     await this.phone.dragFingers(
-      getFingers(startReach),
-      getFingers(startReach * factor),
+      getFingers(startRadius),
+      getFingers(startRadius * factor),
     );
   }
 }

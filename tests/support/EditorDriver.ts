@@ -76,7 +76,3 @@ export async function readTextRuns(bytes, pageIndex = 0) {
       return { text: str, x, baseline, right: x + width, fontSize: height };
     });
 }
-
-export async function readAnnotations(bytes, pageIndex = 0) {
-  return (await readPages(bytes))[pageIndex].getAnnotations();
-}

@@ -1,15 +1,9 @@
-import fs from "node:fs/promises";
 import { expect } from "@playwright/test";
+import { interpolatePoints } from "@sheaf/common/geometry/points";
+import fs from "node:fs/promises";
 
 const DRAG_STEP_COUNT = 12;
 const FINGER_REST_MS = 100;
-
-function interpolatePoint(start, end, fraction) {
-  return {
-    x: start.x + (end.x - start.x) * fraction,
-    y: start.y + (end.y - start.y) * fraction,
-  };
-}
 
 /** Operates the app in a browser page as a user's fingers would. */
 export class Phone {
@@ -101,7 +95,7 @@ export class Phone {
       await this.sendTouch(
         "touchMove",
         startPoints.map((start, finger) =>
-          interpolatePoint(start, endPoints[finger], step / DRAG_STEP_COUNT),
+          interpolatePoints(start, endPoints[finger], step / DRAG_STEP_COUNT),
         ),
       );
     }
@@ -138,7 +132,7 @@ export class Phone {
     await this.sendTouch("touchEnd");
   }
 
-  /** Resolves once the app has discarded the dead web view. */
+  /** Resolves once the app has discarded the terminated web view. */
   async killWebView() {
     const iframe = await this.page.locator("iframe").elementHandle();
     await iframe.evaluate((element) => (element.srcdoc = ""));

@@ -8,7 +8,7 @@ export function setEntries(dictionary, entries) {
     dictionary.set(PDFName.of(key), dictionary.context.obj(value));
 }
 
-function register(context, entries) {
+function registerObject(context, entries) {
   return context.register(context.obj(entries));
 }
 
@@ -16,7 +16,10 @@ function register(context, entries) {
 function addContent({ context, catalog }, pages, font) {
   const resources = context.nextRef();
   const layers = pages.map(({ name }) =>
-    register(context, { Type: "OCG", Name: PDFString.of(`layer-${name}`) }),
+    registerObject(context, {
+      Type: "OCG",
+      Name: PDFString.of(`layer-${name}`),
+    }),
   );
   const forms = pages.map(({ page, name }, index) => {
     const content = `/P <</MCID 0>> BDC BT /F1 48 Tf 72 680 Td (${name}) Tj ET EMC /X${index} Do`;
@@ -49,7 +52,11 @@ function addLinks({ context, catalog }, pages) {
       D: PDFString.of(`target${(index + 1) % PAGE_COUNT}`),
     };
     page.node.addAnnot(
-      register(context, { Subtype: "Link", Rect: [0, 0, 50, 50], A: action }),
+      registerObject(context, {
+        Subtype: "Link",
+        Rect: [0, 0, 50, 50],
+        A: action,
+      }),
     );
   });
   const names = pages.flatMap(({ page }, index) => [
@@ -83,7 +90,7 @@ function addTags({ context, catalog }, pages) {
   const root = context.nextRef();
   const elements = pages.map(({ page, name }, index) => {
     setEntries(page.node, { StructParents: index });
-    return register(context, {
+    return registerObject(context, {
       S: "P",
       P: root,
       Pg: page.ref,
@@ -112,7 +119,7 @@ function addFieldAndNote(document, { page, name }, index) {
   field.setText(`value-${name}`);
   field.addToPage(page, { x: 72, y: 500 });
   page.node.addAnnot(
-    register(document.context, {
+    registerObject(document.context, {
       Subtype: "Text",
       Rect: [72, 400, 92, 420],
       P: page.ref,

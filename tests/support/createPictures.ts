@@ -1,8 +1,5 @@
 import { createCanvas } from "@napi-rs/canvas";
 
-export const isRed = ([red, green, blue]) =>
-  red > 180 && green < 90 && blue < 90;
-
 /** Returns a 60 × 40 picture whose top-left quarter is red. */
 export function createMarkedPicture(format, background = "#0000ff") {
   const canvas = createCanvas(60, 40);

@@ -1,12 +1,11 @@
 import { createCanvas } from "@napi-rs/canvas";
 import { expect } from "./engineTest";
-import { findPixelBounds } from "./pixels";
+import { findPixelBounds, isRed } from "./pixels";
 import { renderPdfPage } from "./readPdf";
 
 const RENDER_SCALE = 3;
 
 export const RED = "#ff0000";
-export const isRed = ([red, green]) => green < 160 && red > green + 80;
 
 export function createEditOp(type, rect, payload = {}, page = 1) {
   return { type, page, rect, payload };

@@ -1,6 +1,5 @@
 import { createCanvas } from "@napi-rs/canvas";
-import { isRed } from "./createPictures";
-import { decodeImage, getPixel } from "./pixels";
+import { decodeImage, getPixel, isSolidRed } from "./pixels";
 
 const TIFF_TYPES = { ascii: 2, long: 4, rational: 5 };
 const GPS_POINTER_TAG = 0x8825;
@@ -137,6 +136,6 @@ export async function findRedQuarter(bytes) {
     bottomRight: [3, 3],
   };
   return Object.entries(centers).find(([, [x, y]]) =>
-    isRed(getPixel(image, (x * image.width) / 4, (y * image.height) / 4)),
+    isSolidRed(getPixel(image, (x * image.width) / 4, (y * image.height) / 4)),
   )?.[0];
 }

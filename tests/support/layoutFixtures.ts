@@ -44,7 +44,7 @@ export function drawRedBox(page, x, y, width, height) {
  * Pages that are all displayed at 400 x 600 points. Each `redBox` is in PDF space,
  * and is displayed at x 100, y 100, 100 wide and 50 tall.
  */
-const AWKWARD_PAGES = [
+const GEOMETRY_VARIANTS = [
   { entries: { MediaBox: [0, 0, 400, 600] }, redBox: [100, 450, 100, 50] },
   {
     entries: { MediaBox: [0, 0, 600, 400], Rotate: 90 },
@@ -68,12 +68,14 @@ const AWKWARD_PAGES = [
   },
 ];
 
-export const AWKWARD_PAGE_NUMBERS = AWKWARD_PAGES.map((_, index) => index + 1);
+export const VARIANT_PAGE_NUMBERS = GEOMETRY_VARIANTS.map(
+  (_, index) => index + 1,
+);
 
 /** Returns rotated, offset and scaled pages that all look the same. */
-export function createAwkwardPdf({ hasRedBox }) {
+export function createMixedGeometryPdf({ hasRedBox }) {
   return createPdf((document) => {
-    for (const { entries, redBox } of AWKWARD_PAGES) {
+    for (const { entries, redBox } of GEOMETRY_VARIANTS) {
       const page = document.addPage();
       setEntries(page.node, entries);
       if (hasRedBox) drawRedBox(page, ...redBox);

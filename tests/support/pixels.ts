@@ -28,3 +28,11 @@ export function findPixelBounds({ data, width, height }, isMatch) {
     ? { x: left, y: top, w: right - left, h: bottom - top }
     : null;
 }
+
+export const isBlack = ([red]) => red < 100;
+
+/** Includes the anti-aliased edge of a red shape. */
+export const isRed = ([red, green]) => green < 160 && red > green + 80;
+
+export const isSolidRed = ([red, green, blue]) =>
+  red > 180 && green < 90 && blue < 90;

@@ -69,3 +69,7 @@ export async function readStoredImages(bytes) {
     };
   });
 }
+
+export async function readImageWidths(bytes) {
+  return (await readStoredImages(bytes)).map(({ width }) => width);
+}

@@ -1,8 +1,8 @@
 // pdf.js needs these two features, which Node 20 lacks.
+import { createCanvas } from "@napi-rs/canvas";
 import "core-js/actual/array-buffer/transfer-to-fixed-length.js";
 import "core-js/actual/promise/with-resolvers.js";
 import { fileURLToPath } from "node:url";
-import { createCanvas } from "@napi-rs/canvas";
 import { getDocument, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
 
 const PDFJS_DIRECTORY = fileURLToPath(
@@ -60,4 +60,14 @@ export async function renderPdfPage(
   return canvas
     .getContext("2d")
     .getImageData(0, 0, canvas.width, canvas.height);
+}
+
+/** Returns the annotations that a reader displays on a page. */
+export async function readAnnotations(bytes, pageIndex = 0) {
+  return (await readPages(bytes))[pageIndex].getAnnotations();
+}
+
+/** Returns the subtypes of the first page's annotations, sorted. */
+export async function readSubtypes(bytes) {
+  return (await readAnnotations(bytes)).map(({ subtype }) => subtype).sort();
 }

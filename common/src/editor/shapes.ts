@@ -27,7 +27,7 @@ export interface Shape {
 
 export type ShapeOp = EditOpOf<"ink" | "highlight" | "whiteout" | "check">;
 
-export function getInkPath({
+function getInkPath({
   points,
   shape,
   strokeWidth,

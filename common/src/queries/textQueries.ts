@@ -1,5 +1,5 @@
 import type { Rect } from "../geometry/types";
-import type { PageText, StyledPageText, TextRange } from "../text/PageText";
+import type { PageText, TextRange } from "../text/PageText";
 import { defineQuery } from "./QueryDefinition";
 
 export interface TextMatch {
@@ -34,11 +34,6 @@ export interface SearchBatch<Match = SearchMatch> {
 export const getPageTextQuery = defineQuery<{ pageIndex: number }, PageText>(
   "getPageText",
 );
-
-export const getStyledPageTextQuery = defineQuery<
-  { pageIndex: number },
-  StyledPageText
->("getStyledPageText");
 
 export const searchTextQuery = defineQuery<
   SearchParams,

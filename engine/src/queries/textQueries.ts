@@ -1,13 +1,12 @@
 import {
   getPageTextQuery,
   getRangeRectsQuery,
-  getStyledPageTextQuery,
   indexTextQuery,
   searchTextQuery,
 } from "@sheaf/common/queries/textQueries";
 import { getRangeRects } from "@sheaf/common/text/textBoxes";
 import { getOpenDocument } from "../pdf/PdfDocument";
-import { readPageText, readStyledPageText } from "../pdf/text/readPageText";
+import { readPageText } from "../pdf/text/readPageText";
 import { bindQuery, type WorkerFunctions } from "../worker/bindings";
 import { indexText } from "./indexText";
 import { searchText } from "./searchText";
@@ -15,10 +14,6 @@ import { searchText } from "./searchText";
 export const textQueries: WorkerFunctions = {
   ...bindQuery(getPageTextQuery, async (file, { pageIndex }, context) =>
     readPageText(await getOpenDocument(file, context), pageIndex),
-  ),
-
-  ...bindQuery(getStyledPageTextQuery, async (file, { pageIndex }, context) =>
-    readStyledPageText(await getOpenDocument(file, context), pageIndex),
   ),
 
   ...bindQuery(
@@ -31,7 +26,6 @@ export const textQueries: WorkerFunctions = {
       return ranges.map((range) => getRangeRects(pageText, range));
     },
   ),
-
   ...bindQuery(searchTextQuery, searchText),
   ...bindQuery(indexTextQuery, indexText),
 };

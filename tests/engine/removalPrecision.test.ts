@@ -1,0 +1,135 @@
+import { createEditOp } from "../support/editOps";
+import { expect, test } from "../support/engineTest";
+import { findPixelBounds, getPixel } from "../support/pixels";
+import { createRawPdf, readStoredText } from "../support/rawPdf";
+import { readWidgetValues } from "../support/readNavigation";
+import { readPageTexts, renderPdfPage } from "../support/readPdf";
+import { COVER_OPTIONS, TOP_HALF } from "../support/removalFixtures";
+
+test("a box that brushes the descenders of the line above keeps that line", async ({
+  runTool,
+}) => {
+  const input = await createRawPdf(({ addPage, fonts }) =>
+    addPage("BT /F 20 Tf 50 500 Td (gypsy jig) Tj 0 -20 Td (SECRET) Tj ET", {
+      Font: fonts,
+    }),
+  );
+
+  const { bytes } = await runTool(
+    "edit",
+    [input],
+    COVER_OPTIONS.edit({ x: 40, y: 102, w: 200, h: 24 }),
+  );
+
+  expect(await readPageTexts(bytes)).toEqual(["gypsy jig"]);
+});
+
+test("a white-out removes the field that it covers and keeps the others", async ({
+  runTool,
+}) => {
+  const input = await createRawPdf(({ document, addPage }) => {
+    const page = addPage("", {});
+    for (const [name, value, y] of [
+      ["upper", "SECRET", 500],
+      ["lower", "public", 100],
+    ]) {
+      const field = document.getForm().createTextField(name);
+      field.setText(value);
+      field.addToPage(page, { x: 50, y });
+    }
+  });
+
+  const { bytes } = await runTool(
+    "edit",
+    [input],
+    COVER_OPTIONS.edit(TOP_HALF),
+  );
+
+  expect(await readWidgetValues(bytes)).toEqual({ lower: "public" });
+  expect(await readStoredText(bytes)).not.toContain("SECRET");
+});
+
+function createNestedFormPdf() {
+  return createRawPdf(({ addPage, addForm, fonts }) => {
+    const content =
+      "1 0 0 rg 0 400 600 200 re f 0 g BT /F 20 Tf 50 500 Td [(SECRET) -14000 (public)] TJ ET";
+    const Inner = addForm(content, { Font: fonts });
+    addPage("/Outer Do", {
+      XObject: { Outer: addForm("/Inner Do", { XObject: { Inner } }) },
+    });
+  });
+}
+
+test("replacing part of a text run in nested forms keeps the rest and the background", async ({
+  runTool,
+}) => {
+  const replacedArea = { page: 1, rect: { x: 48, y: 80, w: 90, h: 26 } };
+  const editOps = [
+    createEditOp(
+      "text",
+      { x: 50, y: 400, w: 90, h: 26 },
+      { text: "new", replacedArea },
+    ),
+  ];
+
+  const { bytes } = await runTool("edit", [await createNestedFormPdf()], {
+    editOps,
+  });
+
+  expect(await readPageTexts(bytes)).toEqual(["public new"]);
+  expect(await readStoredText(bytes)).not.toContain("SECRET");
+  expect(getPixel(await renderPdfPage(bytes), 90, 93)).toEqual([
+    255, 0, 0, 255,
+  ]);
+});
+
+test("cropping removes the outside part of a text run in nested forms", async ({
+  runTool,
+}) => {
+  const { bytes } = await runTool("crop", [await createNestedFormPdf()], {
+    box: { x: 0.5, y: 0, w: 0.5, h: 1 },
+  });
+
+  expect(await readPageTexts(bytes)).toEqual(["public"]);
+  expect(await readStoredText(bytes)).not.toContain("SECRET");
+});
+
+test("a slanted picture loses no pixel outside the box", async ({
+  runTool,
+}) => {
+  const input = await createRawPdf(({ addPage, addImage }) =>
+    addPage("900 270 -270 900 0 -270 cm /Image Do", {
+      XObject: { Image: addImage(new Uint8Array(900 ** 2), 900) },
+    }),
+  );
+  const rect = { x: 200, y: 200, w: 120, h: 60 };
+
+  const { bytes } = await runTool("edit", [input], {
+    editOps: [createEditOp("whiteout", rect, { color: "#000000" })],
+  });
+
+  const halo = findPixelBounds(
+    await renderPdfPage(bytes),
+    ([red], x, y) => red > 128 && (x < 197 || x > 323 || y < 197 || y > 263),
+  );
+  expect(halo).toBeNull();
+});
+
+test("the uncovered part of a hairline stays as dark as it was", async ({
+  runTool,
+}) => {
+  const input = await createRawPdf(({ addPage }) =>
+    addPage("0.1 w 100.5 100 200 467.5 re S", {}),
+  );
+
+  const { bytes } = await runTool(
+    "edit",
+    [input],
+    COVER_OPTIONS.edit(TOP_HALF),
+  );
+
+  expect(await readStoredText(bytes)).not.toMatch(/[45]67\.5/);
+  expect(getPixel(await renderPdfPage(bytes), 100, 400)).toEqual(
+    getPixel(await renderPdfPage(input), 100, 400),
+  );
+});
