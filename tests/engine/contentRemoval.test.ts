@@ -9,14 +9,7 @@ import {
   readStoredText,
 } from "../support/rawPdf";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
-import {
-  COVER_OPTIONS,
-  DRAW_IMAGE,
-  PUBLIC_SAMPLE,
-  SAMPLES,
-  SECRET_SAMPLE,
-  TOP_HALF,
-} from "../support/removalFixtures";
+import { COVER_OPTIONS, TOP_HALF } from "../support/removalFixtures";
 
 const [SECRET_SAMPLE, PUBLIC_SAMPLE] = [17, 90];
 const SAMPLES = new Uint8Array(64)
