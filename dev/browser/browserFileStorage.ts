@@ -1,6 +1,7 @@
 import type { FileStorage } from "@sheaf/app/services/files/FileStorage";
-import { encodeLatin1 } from "@sheaf/common/text/encodeLatin1";
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import { getSum } from "@sheaf/common/math/getSum";
+import { encodeLatin1 } from "@sheaf/common/text/encodeLatin1";
 import { decodeBase64, encodeBase64 } from "@sheaf/engine/webview/base64";
 import * as indexedDb from "idb-keyval";
 
@@ -63,7 +64,7 @@ export function createBrowserFileStorage(): FileStorage {
       if (!uri.startsWith(SANDBOX_SCHEME)) return (await readBlob(uri)).size;
       const uris = await findUris(uri);
       return uris.length > 0
-        ? uris.reduce((total, key) => total + (blobs.get(key)?.size ?? 0), 0)
+        ? getSum(uris.map((key) => blobs.get(key)?.size ?? 0))
         : null;
     },
     async listDirectory(uri) {

@@ -15,3 +15,8 @@ export function getDirectionDegrees(start: Point, end: Point): number {
   "worklet";
   return toDegrees(Math.atan2(end.y - start.y, end.x - start.x));
 }
+
+/** Returns the equivalent angle from -180 to 180. */
+export function normalizeAngle(degrees: number): number {
+  return degrees - 360 * Math.round(degrees / 360);
+}

@@ -18,7 +18,8 @@ export interface PageGeometry {
 
 /** Reduces any /Rotate value, such as -90 or 450, to a quarter turn. */
 export function normalizeRotation(degrees: number): PageRotation {
-  return ((((Math.trunc(degrees / 90) % 4) + 4) % 4) * 90) as PageRotation;
+  const signedDegrees = (Math.trunc(degrees / 90) * 90) % 360;
+  return ((signedDegrees + 360) % 360) as PageRotation;
 }
 
 export function getDisplayedSize({

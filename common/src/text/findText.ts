@@ -1,9 +1,9 @@
+import { LETTER_OR_DIGIT } from "./characterClasses";
 import { foldText, getSourceOffsets } from "./foldText";
 import type { TextRange } from "./PageText";
 
 /** Thai, kana and Han wrap at any character, with no hyphen. */
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3000-\u30ff\u3400-\u9fff]/;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 export type TextFinder = (text: string) => TextRange[];
 

@@ -23,6 +23,9 @@ export const LINE_HEIGHT_RATIO = 1.2;
 /** The distance from the top of a line to its baseline, in font sizes. */
 export const BASELINE_RATIO = 0.94;
 
+/** The width of a monospaced character, in font sizes. */
+export const MONOSPACE_ADVANCE = 0.6;
+
 export interface FontStyle {
   fontFamily: FontFamily;
   bold?: boolean;
@@ -55,7 +58,7 @@ export function getFontAssetName({
   return `${fontFamily}${bold ? "Bold" : ""}${italic ? "Italic" : ""}.ttf`;
 }
 
-/** The share of a box's spare width that lies left of the text. */
+/** The share of a box's free width that lies left of the text. */
 export const FREE_SPACE_RATIOS: Record<TextAlignment, number> = {
   left: 0,
   center: 0.5,

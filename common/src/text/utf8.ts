@@ -1,20 +1,24 @@
+import { getSum } from "../math/getSum";
+
 function getUtf8Length(character: string): number {
   const codePoint = character.codePointAt(0) ?? 0;
-  return (
-    1 + [0x80, 0x800, 0x10000].filter((limit) => codePoint >= limit).length
-  );
+  if (codePoint < 0x80) return 1;
+  if (codePoint < 0x800) return 2;
+  return codePoint < 0x10000 ? 3 : 4;
 }
 
+/** Returns the longest prefix of whole code points that has at most `maxBytes` in UTF-8. */
 export function truncateToBytes(text: string, maxBytes: number): string {
+  let prefix = "";
   let byteCount = 0;
-  return [...text]
-    .filter((character) => (byteCount += getUtf8Length(character)) <= maxBytes)
-    .join("");
+  for (const character of text) {
+    byteCount += getUtf8Length(character);
+    if (byteCount > maxBytes) break;
+    prefix += character;
+  }
+  return prefix;
 }
 
 export function countUtf8Bytes(text: string): number {
-  return [...text].reduce(
-    (total, character) => total + getUtf8Length(character),
-    0,
-  );
+  return getSum([...text].map(getUtf8Length));
 }

@@ -1,5 +1,6 @@
 import type { Size } from "@sheaf/common/geometry/types";
 import { concatBytes } from "../bytes/concatBytes";
+import { toUint32Bytes } from "../bytes/toUint32Bytes";
 import { ArithmeticEncoder } from "./ArithmeticEncoder";
 
 const PAGE_INFORMATION_SEGMENT = 48;
@@ -7,10 +8,6 @@ const GENERIC_REGION_SEGMENT = 38;
 const CONTEXT_COUNT = 2 ** 16;
 /** The standard positions of template 0's four adaptive pixels, which decoders optimize for. */
 const ADAPTIVE_PIXEL_OFFSETS = [3, -1, -3, -1, 2, -2, -2, -2];
-
-function toUint32Bytes(value: number): number[] {
-  return [value >>> 24, value >>> 16, value >>> 8, value];
-}
 
 function createSegment(
   segmentNumber: number,
@@ -55,7 +52,9 @@ function encodePixels(bits: Uint8Array, { width, height }: Size): Uint8Array {
  */
 export function encodeJbig2(bits: Uint8Array, size: Size): Uint8Array {
   // The two zeros are the page's unknown resolution, or the region's origin.
-  const extent = [size.width, size.height, 0, 0].flatMap(toUint32Bytes);
+  const extent = [size.width, size.height, 0, 0].flatMap((value) => [
+    ...toUint32Bytes(value),
+  ]);
   const [pageFlags, striping] = [0, [0, 0]];
   const [combinationOperator, templateFlags] = [0, 0];
   const regionHeader = [

@@ -2,9 +2,11 @@ import type { Size } from "@sheaf/common/geometry/types";
 import { buf as computeCrc } from "crc-32";
 import { strToU8 } from "fflate";
 import { concatBytes } from "../bytes/concatBytes";
+import { toUint32Bytes } from "../bytes/toUint32Bytes";
 import type { Raster } from "../messaging/Raster";
 import { deflateBytes, filterChannels } from "./embedRaster";
 import { ALPHA_CHANNEL, hasTransparency } from "./hasTransparency";
+import { isGrayscale } from "./isGrayscale";
 import type { IndexedImage } from "./quantizeRaster";
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10);
@@ -14,26 +16,13 @@ const GRAY = { colorType: 0, channels: [0] };
 const RGB = { colorType: 2, channels: [0, 1, 2] };
 const RGBA = { colorType: 6, channels: [0, 1, 2, ALPHA_CHANNEL] };
 
-function encodeUint32(value: number): Uint8Array {
-  return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
-}
-
 function createChunk(type: string, ...payload: Uint8Array[]): Uint8Array[] {
   const content = concatBytes([strToU8(type), ...payload]);
   return [
-    encodeUint32(content.length - type.length),
+    toUint32Bytes(content.length - type.length),
     content,
-    encodeUint32(computeCrc(content)),
+    toUint32Bytes(computeCrc(content)),
   ];
-}
-
-function hasColor({ buffer }: Raster): boolean {
-  const samples = new Uint8Array(buffer);
-  for (let offset = 0; offset < samples.length; offset += 4) {
-    const green = samples[offset + 1];
-    if (samples[offset] !== green || samples[offset + 2] !== green) return true;
-  }
-  return false;
 }
 
 async function writePng(
@@ -46,8 +35,8 @@ async function writePng(
     SIGNATURE,
     ...createChunk(
       "IHDR",
-      encodeUint32(width),
-      encodeUint32(height),
+      toUint32Bytes(width),
+      toUint32Bytes(height),
       Uint8Array.of(BIT_DEPTH, colorType, 0, 0, 0),
     ),
     ...paletteChunks,
@@ -58,7 +47,7 @@ async function writePng(
 
 /** Unlike a canvas, this runs in a worker, takes any size and does not premultiply alpha. */
 export function encodePng(raster: Raster): Promise<Uint8Array> {
-  const opaqueFormat = hasColor(raster) ? RGB : GRAY;
+  const opaqueFormat = isGrayscale(raster, 0) ? GRAY : RGB;
   const { colorType, channels } = hasTransparency(raster) ? RGBA : opaqueFormat;
   return writePng(raster, colorType, filterChannels(raster, channels));
 }

@@ -2,6 +2,9 @@ import { concatBytes } from "../bytes/concatBytes";
 import { createDataView, readAscii } from "./binary";
 import { findChunkPayload, type ImageChunk } from "./png";
 
+export const MAX_WEBP_SIDE_PIXELS = 16_383;
+export const WEBP_QUALITY = 0.85;
+
 const FILE_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
 /** The chunks that define pixels, transparency, colour and animation. */

@@ -4,3 +4,8 @@ import type { Size } from "@sheaf/common/geometry/types";
 export interface Raster extends Size {
   buffer: ArrayBuffer;
 }
+
+export const BYTES_PER_PIXEL = 4;
+
+/** One pixel, read as a 32-bit integer. */
+export const OPAQUE_WHITE = 0xffffffff;

@@ -1,7 +1,11 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
 import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { Rect } from "@sheaf/common/geometry/types";
-import type { Raster } from "../messaging/Raster";
+import {
+  BYTES_PER_PIXEL,
+  OPAQUE_WHITE,
+  type Raster,
+} from "../messaging/Raster";
 import { filterObjects, type PageObject } from "./pageObjects";
 import type { PdfDocument } from "./PdfDocument";
 import { withAllocation, withFloats } from "./runtime";
@@ -11,8 +15,6 @@ import {
   readSubstitutedText,
 } from "./substituteFonts";
 
-const BYTES_PER_PIXEL = 4;
-const OPAQUE_WHITE = 0xffffffff;
 const FPDF_BITMAP_BGRX = 3;
 const FPDF_ANNOT = 0x1;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;

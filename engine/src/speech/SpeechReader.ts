@@ -4,11 +4,15 @@ import type { PageText } from "@sheaf/common/text/PageText";
 import { getRangeRects } from "@sheaf/common/text/textBoxes";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { readPageContents } from "../pdf/text/readPageText";
+import { groupParagraphs } from "../readingOrder/groupParagraphs";
+import { omitRunningText } from "../readingOrder/omitRunningText";
+import {
+  toPageLines,
+  type Line,
+  type PageLines,
+} from "../readingOrder/PageLines";
+import { sortInReadingOrder } from "../readingOrder/sortInReadingOrder";
 import { detectLanguage } from "./detectLanguage";
-import { groupParagraphs } from "./groupParagraphs";
-import { omitRunningText } from "./omitRunningText";
-import { toPageLines, type Line, type PageLines } from "./PageLines";
-import { sortInReadingOrder } from "./sortInReadingOrder";
 import { splitSentences, type SourcedSentence } from "./splitSentences";
 
 /** Facing pages have different headers, so a header repeats two pages away. */

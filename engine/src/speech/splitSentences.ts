@@ -1,6 +1,10 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import {
+  LETTER_OR_DIGIT,
+  UNSPACED_SCRIPTS,
+} from "@sheaf/common/text/characterClasses";
 import type { TextRange } from "@sheaf/common/text/PageText";
-import type { Line } from "./PageLines";
+import type { Line } from "../readingOrder/PageLines";
 
 /** Far below the limit of Android's synthesizer, and short enough to step through. */
 const UTTERANCE = /.{1,500}$|.{100,500}[,;:，；] ?|.{1,500} |.{1,500}/gsu;
@@ -9,10 +13,9 @@ const UTTERANCE = /.{1,500}$|.{100,500}[,;:，；] ?|.{1,500} |.{1,500}/gsu;
 const ABBREVIATION =
   /(^\s*[\d.]+|(^|[\s(.])(\p{Lu}|Mrs?|Ms|Dra?|Prof|St|Sra?|Srta|Mme|Nr|No|Abs|Art|Ch|Figs?|Eq|Sect?|Vol|pp?|al|[Cc]f|vs|bzw|vgl|e\.g|i\.e))\.\s*$/u;
 const WRAPPED_WORD = /\p{L}[-\u00ad\u2010]$/u;
-const UNSPACED_END = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]$/u;
+const UNSPACED_END = new RegExp(`[${UNSPACED_SCRIPTS}]$`, "u");
 /** Bullets, leaders and blanks, which a voice would read symbol by symbol. */
 const UNSPOKEN = /[•◦▪‣∙●■\p{Co}\p{Cc}]|([._·] ?){4,}/gu;
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 const segmenter = new Intl.Segmenter(undefined, { granularity: "sentence" });
 

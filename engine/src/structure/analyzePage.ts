@@ -1,6 +1,6 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { Size } from "@sheaf/common/geometry/types";
-import { isSameRow } from "../speech/PageLines";
+import { isSameRow } from "../readingOrder/PageLines";
 import type { Picture, Table } from "./DocumentModel";
 import { findPictures } from "./findPictures";
 import { getHorizontalGap } from "./intervals";

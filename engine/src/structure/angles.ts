@@ -1,3 +1,4 @@
+import { normalizeAngle } from "@sheaf/common/geometry/angles";
 import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
 import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
@@ -7,11 +8,6 @@ import type { WordLine } from "./PageContent";
 
 const MAX_SKEW_DEGREES = 5;
 const QUARTER_TURNS = [0, 90, 180, 270];
-
-/** Returns the equivalent angle from -180 to 180. */
-function normalizeAngle(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
-}
 
 export function isLevel(degrees: number): boolean {
   return Math.abs(normalizeAngle(degrees)) <= MAX_SKEW_DEGREES;

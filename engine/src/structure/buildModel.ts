@@ -2,13 +2,13 @@ import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
-import { findRunningText, isInMargin } from "../speech/omitRunningText";
+import { findRunningText, isInMargin } from "../readingOrder/omitRunningText";
 import {
   isSameRow,
   overlapHorizontally,
   type PageLines,
-} from "../speech/PageLines";
-import { sortInReadingOrder } from "../speech/sortInReadingOrder";
+} from "../readingOrder/PageLines";
+import { sortInReadingOrder } from "../readingOrder/sortInReadingOrder";
 import type { PageLayout } from "./analyzePage";
 import { splitBands } from "./bands";
 import type { Block, ListMarker, ModelPage, PageFrame } from "./DocumentModel";

@@ -1,5 +1,6 @@
 import { getBounds } from "@sheaf/common/geometry/rects";
-import { getRowDistance, isSameRow } from "../speech/PageLines";
+import { MONOSPACE_ADVANCE } from "@sheaf/common/text/textStyle";
+import { getRowDistance, isSameRow } from "../readingOrder/PageLines";
 import type { Span } from "./PageContent";
 import { isUnspacedScript, type Phrase } from "./phrases";
 import { appendSpan } from "./spans";
@@ -9,7 +10,6 @@ const LOWER_CASE_START = /^\p{Ll}+/u;
 const ATTACHED_END = /\S[-‐–—/]$/;
 const VOCABULARY_WORD = /\p{L}+(-\p{L}+)?/gu;
 /** In font sizes. */
-const MONOSPACE_ADVANCE = 0.6;
 const MIN_BLANK_LINE_PITCH = 1.9;
 
 /** The words that a document spells within a line, in lower case. */

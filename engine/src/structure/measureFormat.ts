@@ -1,7 +1,7 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getBounds } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
-import { isSameRow } from "../speech/PageLines";
+import { isSameRow } from "../readingOrder/PageLines";
 import type { PageLayout } from "./analyzePage";
 import type { Alignment, PageFrame, ParagraphFormat } from "./DocumentModel";
 import {

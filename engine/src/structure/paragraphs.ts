@@ -1,8 +1,8 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getBounds } from "@sheaf/common/geometry/rects";
-import { groupParagraphs } from "../speech/groupParagraphs";
-import { getRowDistance, isSameRow } from "../speech/PageLines";
-import { isNextInColumn } from "../speech/sortInReadingOrder";
+import { groupParagraphs } from "../readingOrder/groupParagraphs";
+import { getRowDistance, isSameRow } from "../readingOrder/PageLines";
+import { isNextInColumn } from "../readingOrder/sortInReadingOrder";
 import type { PageFrame } from "./DocumentModel";
 import { getHorizontalGap, getLength } from "./intervals";
 import { parseListMarker } from "./listMarkers";

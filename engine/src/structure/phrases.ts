@@ -1,7 +1,8 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { isProseWidth, type Line } from "../speech/PageLines";
+import { UNSPACED_SCRIPTS } from "@sheaf/common/text/characterClasses";
+import { isProseWidth, type Line } from "../readingOrder/PageLines";
 import { isLevel } from "./angles";
 import { getHorizontalGap } from "./intervals";
 import { BULLET, parseListMarker } from "./listMarkers";
@@ -15,8 +16,11 @@ const MAX_LEADER_GAP = 2.5;
 const MAX_MARKER_GAP = 3;
 const DRAWN_BULLET_SIZES = { min: 0.15, max: 0.55 };
 const MIN_PROSE_WORD_COUNT = 5;
-const UNSPACED_SCRIPT =
-  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\u3000-\u303f\uff00-\uff60]/u;
+const FULL_WIDTH_PUNCTUATION = String.raw`\u3000-\u303f\uff00-\uff60`;
+const UNSPACED_SCRIPT = new RegExp(
+  `[${UNSPACED_SCRIPTS}${FULL_WIDTH_PUNCTUATION}]`,
+  "u",
+);
 
 /** Words of one line that no wide gap or ruling separates. */
 export interface Phrase extends Line {

@@ -1,6 +1,6 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getBounds } from "@sheaf/common/geometry/rects";
-import { getRowDistance, isSameRow } from "../speech/PageLines";
+import { getRowDistance, isSameRow } from "../readingOrder/PageLines";
 import type {
   Block,
   Heading,

@@ -1,6 +1,5 @@
+import { LETTER_OR_DIGIT } from "@sheaf/common/text/characterClasses";
 import type { Cluster } from "./Font";
-
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /**
  * Centres each cluster in a cell of a comb, in font units. The text skips a

@@ -1,13 +1,13 @@
 import type { PageArea } from "@sheaf/common/compare/Comparison";
 import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { Rect } from "@sheaf/common/geometry/types";
+import { UNSPACED_SCRIPTS } from "@sheaf/common/text/characterClasses";
 import type { PageText, TextLine } from "@sheaf/common/text/PageText";
 import { getWords } from "@sheaf/common/text/textBoxes";
 import type { PdfDocument } from "../../pdf/PdfDocument";
 import { readPageText } from "../../pdf/text/readPageText";
 
 /** Scripts that are written without spaces are compared character by character. */
-const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}`;
 const WORD = new RegExp(
   `[${UNSPACED_SCRIPTS}]|[^\\s${UNSPACED_SCRIPTS}]+`,
   "gu",

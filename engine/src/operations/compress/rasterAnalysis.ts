@@ -1,6 +1,6 @@
-import type { Raster } from "../../messaging/Raster";
+import { isGrayscale } from "../../images/isGrayscale";
+import { OPAQUE_WHITE, type Raster } from "../../messaging/Raster";
 
-const OPAQUE_WHITE = 0xffffffff;
 const MAX_GRAY_CHANNEL_SPREAD = 3;
 const MID_GRAY = 128;
 /** Moves the threshold towards the paper, so that thin strokes survive downsampling. */
@@ -10,17 +10,8 @@ export function isBlank({ buffer }: Raster): boolean {
   return new Uint32Array(buffer).every((pixel) => pixel === OPAQUE_WHITE);
 }
 
-export function isGray({ buffer }: Raster): boolean {
-  const samples = new Uint8Array(buffer);
-  for (let offset = 0; offset < samples.length; offset += 4) {
-    const green = samples[offset + 1]!;
-    const spread = Math.max(
-      Math.abs(samples[offset]! - green),
-      Math.abs(samples[offset + 2]! - green),
-    );
-    if (spread > MAX_GRAY_CHANNEL_SPREAD) return false;
-  }
-  return true;
+export function isGray(raster: Raster): boolean {
+  return isGrayscale(raster, MAX_GRAY_CHANNEL_SPREAD);
 }
 
 /** Returns one byte per pixel: 1 for black. The ink is whichever colour is rarer. */

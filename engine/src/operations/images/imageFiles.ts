@@ -1,8 +1,8 @@
+import type { FileHandle } from "@sheaf/common/bridge/protocol";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import type { ImageEncoding } from "@sheaf/common/images/imageTypes";
 import type { FileExtension } from "@sheaf/common/mimeTypes";
-import type { FileHandle } from "@sheaf/common/bridge/protocol";
 import { decodeImage } from "../../images/decodeImage";
 import { encodePhotoJpeg } from "../../images/encodeMozjpeg";
 import { encodePng } from "../../images/encodePng";
@@ -12,7 +12,11 @@ import type { EncodedImage } from "../../images/loadImage";
 import { UPRIGHT } from "../../images/orientation";
 import { isAnimatedPng } from "../../images/png";
 import { flattenOnWhite } from "../../images/rasters";
-import { isAnimatedWebp } from "../../images/webp";
+import {
+  isAnimatedWebp,
+  MAX_WEBP_SIDE_PIXELS,
+  WEBP_QUALITY,
+} from "../../images/webp";
 import type { Raster } from "../../messaging/Raster";
 import type { TaskContext } from "../../worker/TaskContext";
 
@@ -23,8 +27,11 @@ export interface ImageFile {
   bytes: Uint8Array;
 }
 
-const MAX_SIDE_PIXELS = { jpg: 65_500, png: Infinity, webp: 16_383 };
-const WEBP_QUALITY = 0.85;
+const MAX_SIDE_PIXELS = {
+  jpg: 65_500,
+  png: Infinity,
+  webp: MAX_WEBP_SIDE_PIXELS,
+};
 
 export function isAnimated({ format, bytes }: EncodedImage): boolean {
   return (

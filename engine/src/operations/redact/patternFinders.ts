@@ -1,3 +1,4 @@
+import { getSum } from "@sheaf/common/math/getSum";
 import type { TextFinder } from "@sheaf/common/text/findText";
 import type { SensitivePattern } from "@sheaf/common/tools/privacy/redactTool";
 
@@ -9,6 +10,10 @@ const CARD =
 const PHONE =
   /(?<![\p{L}\d$€£#]|\d[.,/-])(?:\+ ?\d{1,3}[ .-]?)?(?:\(\+?\d{1,5}\)[ .-]?)?\d+(?:(?:[ .\u00a0\u2010-\u2013]|-\n?)\d{2,})*(?![\p{L}\d%]|[,/:]\d)/gu;
 
+const INTERNATIONAL_PREFIX = /^(\(?\+|00)/;
+const LOCAL_NUMBER = /^\d{3}-\d{4}$/;
+const INTERNATIONAL_DIGIT_COUNTS = { min: 8, max: 15 };
+const NATIONAL_DIGIT_COUNTS = { min: 9, max: 12 };
 const NOT_PHONE_FORMATS = [
   /^\d{4}[.-]\d\d[.-]\d\d\b|^\d\d?[.-]\d\d[.-]\d{4}\b/, // A date
   /^(?:(?:19|20)\d\d(?:\D|$))+$/, // Years
@@ -22,20 +27,27 @@ function getDigits(text: string): number[] {
 }
 
 function passesLuhnCheck(text: string): boolean {
-  const sum = getDigits(text)
+  const weightedDigits = getDigits(text)
     .reverse()
-    .map((digit, index) => digit * (1 + (index % 2)))
-    .reduce((total, value) => total + (value > 9 ? value - 9 : value), 0);
-  return sum > 0 && sum % 10 === 0;
+    .map((digit, index) => (index % 2 === 1 ? 2 * digit : digit));
+  const checksum = getSum(getDigits(weightedDigits.join("")));
+  return checksum > 0 && checksum % 10 === 0;
+}
+
+function hasDigitCount(
+  text: string,
+  { min, max }: { min: number; max: number },
+): boolean {
+  const { length } = getDigits(text);
+  return length >= min && length <= max;
 }
 
 function isPhoneNumber(text: string): boolean {
-  const digitCount = getDigits(text).length;
-  if (/^(\(?\+|00)/.test(text)) return digitCount >= 8 && digitCount <= 15;
-  if (/^\d{3}-\d{4}$/.test(text)) return true;
+  if (INTERNATIONAL_PREFIX.test(text))
+    return hasDigitCount(text, INTERNATIONAL_DIGIT_COUNTS);
+  if (LOCAL_NUMBER.test(text)) return true;
   return (
-    digitCount >= 9 &&
-    digitCount <= 12 &&
+    hasDigitCount(text, NATIONAL_DIGIT_COUNTS) &&
     !NOT_PHONE_FORMATS.some((format) => format.test(text))
   );
 }

@@ -14,6 +14,8 @@ import { deleteGlyphs, deleteObjects } from "./isolateObjects";
 export const MIN_EXTENT = 0.01;
 const GLYPH_CORE_SCALE = 0.6;
 const ALIGNMENT_TOLERANCE = 0.1;
+/** Of two adjacent glyphs together, in glyph sizes. */
+const MAX_PAIR_EXTENT = 3;
 
 export function isOutside(bounds: Rect, box: Rect): boolean {
   return !intersectRects(inflateRect(bounds, MIN_EXTENT), box);
@@ -34,7 +36,7 @@ function coverOutsideGlyphs(glyphRects: readonly Rect[], box: Rect): Rect[] {
       const isAligned =
         Math.min(union.h - rect.h, union.w - rect.w) < ALIGNMENT_TOLERANCE;
       const isAdjacent =
-        Math.max(union.w, union.h) < 3 * Math.max(rect.w, rect.h);
+        Math.max(union.w, union.h) < MAX_PAIR_EXTENT * Math.max(rect.w, rect.h);
       return isAligned && isAdjacent && isOutside(union, box);
     },
   ).map((rects) => getUnionRect(rects.map(getGlyphCore)));

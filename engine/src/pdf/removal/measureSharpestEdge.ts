@@ -11,6 +11,7 @@ import {
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { MAX_PAGE_IMAGE_PIXELS } from "@sheaf/common/limits";
+import { BYTES_PER_PIXEL } from "../../messaging/Raster";
 import type { PageObject } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { rasterizePage } from "../rasterizePage";
@@ -18,7 +19,6 @@ import { listPixelRows } from "./listPixelRows";
 
 /** In points: antialiasing and JPEG ringing reach this far into an area. */
 const EDGE_MARGIN = 2;
-const BYTES_PER_PIXEL = 4;
 
 interface PageAreas {
   pageIndex: number;

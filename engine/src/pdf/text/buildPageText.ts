@@ -1,5 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { toRadians } from "@sheaf/common/geometry/angles";
+import { normalizeAngle, toRadians } from "@sheaf/common/geometry/angles";
 import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import type { PageText } from "@sheaf/common/text/PageText";
@@ -22,8 +22,8 @@ export interface PositionedGlyph {
 }
 
 function isOnSameLine(previous: Glyph, glyph: Glyph): boolean {
-  const turn = Math.abs(previous.angle - glyph.angle);
-  if (Math.min(turn, 360 - turn) > MAX_TURN_DEGREES) return false;
+  const turn = normalizeAngle(previous.angle - glyph.angle);
+  if (Math.abs(turn) > MAX_TURN_DEGREES) return false;
   const from = getRectCenter(previous.rect);
   const to = getRectCenter(glyph.rect);
   const radians = toRadians(glyph.angle);

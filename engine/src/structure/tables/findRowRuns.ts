@@ -1,7 +1,7 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getSum } from "@sheaf/common/math/getSum";
-import { getRowDistance } from "../../speech/PageLines";
-import { isNextInColumn } from "../../speech/sortInReadingOrder";
+import { getRowDistance } from "../../readingOrder/PageLines";
+import { isNextInColumn } from "../../readingOrder/sortInReadingOrder";
 import { getHorizontalGap, getVerticalGap } from "../intervals";
 import { isMarkerOf, isProse, mergePhrases, type Phrase } from "../phrases";
 import { isWrapDistance } from "./splitRecords";

@@ -5,8 +5,8 @@ import {
   type Version,
 } from "@sheaf/common/compare/Comparison";
 import {
+  getBounds,
   getDistanceToRect,
-  getUnionRect,
   inflateRect,
 } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
@@ -33,7 +33,7 @@ import { VERSION_TONES, type ChangeSelection } from "./ChangeSelection";
 const MAX_REVEAL_ZOOM = 1.8;
 // In points.
 const REVEAL_CONTEXT = 40;
-const TAP_REACH = 12;
+const TAP_TOLERANCE = 12;
 
 interface VersionPaneProps extends ChangeSelection {
   version: Version;
@@ -46,7 +46,7 @@ function getSideRect({ anchor, areas }: ChangeSide): Rect {
   const pageAreas = areas.filter(
     ({ pageIndex }) => pageIndex === anchor.pageIndex,
   );
-  return getUnionRect([anchor, ...pageAreas].map(({ rect }) => rect));
+  return getBounds([anchor, ...pageAreas]);
 }
 
 /** Returns a line where the other file has text that this one lacks. */
@@ -122,7 +122,7 @@ export function VersionPane({
   function selectChangeAt(point: PagePoint): void {
     const area = areasByPage
       .get(point.pageIndex)
-      ?.find(({ rect }) => getDistanceToRect(point, rect) <= TAP_REACH);
+      ?.find(({ rect }) => getDistanceToRect(point, rect) <= TAP_TOLERANCE);
     if (area) onSelectChange(area.changeIndex);
   }
 

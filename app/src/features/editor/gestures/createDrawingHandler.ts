@@ -1,3 +1,4 @@
+import { EMPTY_RECT } from "@sheaf/common/geometry/createRect";
 import type { Point } from "@sheaf/common/geometry/types";
 import { createUuid } from "@sheaf/common/model/createUuid";
 import type { SharedValue } from "react-native-reanimated";
@@ -33,7 +34,7 @@ export interface Stroke {
 }
 
 /** The position of a template. */
-export const UNPLACED = { page: 1, rect: { x: 0, y: 0, w: 0, h: 0 } };
+export const UNPLACED = { page: 1, rect: EMPTY_RECT };
 
 /** How a tool turns a stroke into an object. */
 export interface Drawing {

@@ -1,6 +1,5 @@
+import { MONOSPACE_ADVANCE } from "@sheaf/common/text/textStyle";
 import { Platform } from "react-native";
-
-const MONOSPACE_ADVANCE = 0.6;
 
 /** Returns the letter spacing and indent, in points, that centre a TextInput's monospaced letters in cells. */
 export function getCombSpacing(

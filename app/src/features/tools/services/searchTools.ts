@@ -1,3 +1,4 @@
+import { getSum } from "@sheaf/common/math/getSum";
 import { foldText } from "@sheaf/common/text/foldText";
 import type { ToolStrings } from "../../../locales/ToolStrings";
 
@@ -20,26 +21,29 @@ function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
+function hasWordStartingWith(text: string, prefix: string): boolean {
+  return ` ${splitWords(text).join(" ")}`.includes(` ${prefix}`);
+}
+
 /** Returns the weight of the best field that has a word starting with `term`. */
 function scoreTerm(term: string, strings: ToolStrings): number {
-  return (
-    FIELD_WEIGHTS.find(([field]) =>
-      ` ${splitWords(strings[field]).join(" ")}`.includes(` ${term}`),
-    )?.[1] ?? 0
-  );
+  for (const [field, weight] of FIELD_WEIGHTS)
+    if (hasWordStartingWith(strings[field], term)) return weight;
+  return 0;
+}
+
+/** Drops the final "s" of a word of four or more letters. */
+function toSingular(word: string): string {
+  return word.replace(/(...)s$/, "$1");
 }
 
 function scoreTool(queryWords: string[], strings: ToolStrings): number {
   const significantWords = queryWords.filter((word) => !STOP_WORDS.has(word));
   const terms = significantWords.length > 0 ? significantWords : queryWords;
-  const termScores = terms.map((term) =>
-    scoreTerm(term.replace(/(...)s$/, "$1"), strings),
-  );
+  const termScores = terms.map((term) => scoreTerm(toSingular(term), strings));
   if (termScores.includes(0)) return 0;
-  return termScores.reduce(
-    (total, score) => total + score,
-    PHRASE_WEIGHT * scoreTerm(queryWords.join(" "), strings),
-  );
+  const phraseScore = scoreTerm(queryWords.join(" "), strings);
+  return getSum(termScores) + PHRASE_WEIGHT * phraseScore;
 }
 
 /** Returns the tools whose name, intents or hint match every word of `query`, best first. */

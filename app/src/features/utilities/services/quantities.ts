@@ -1,5 +1,8 @@
 import { parseDecimal } from "../../../common/formatting/parseDecimal";
 
+/** Captures the first separator, the further groups, and a fraction after the other separator. */
+const GROUPED_NUMBER =
+  /^-?[1-9]\d{0,2}([.,])\d{3}((?:\1\d{3})*)((?!\1)[.,]\d*)?$/;
 const SIGNIFICANT_DIGITS = 10;
 const PLAIN_NOTATION_RANGE = { min: 1e-6, max: 1e15 };
 
@@ -11,8 +14,7 @@ export function parseQuantity(text: string, locale: string): number {
   const compact = text.replace(/\s/g, "").replace("−", "-");
   const usesDecimalComma = (0.5).toLocaleString(locale).includes(",");
   const [, separator, moreGroups, fraction] =
-    /^-?[1-9]\d{0,2}([.,])\d{3}((?:\1\d{3})*)((?!\1)[.,]\d*)?$/.exec(compact) ??
-    [];
+    GROUPED_NUMBER.exec(compact) ?? [];
   const isGrouped =
     separator &&
     (moreGroups || fraction || separator === (usesDecimalComma ? "." : ","));

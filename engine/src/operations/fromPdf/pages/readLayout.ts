@@ -9,7 +9,7 @@ import type { Raster } from "../../../messaging/Raster";
 import { TEXT_OBJECT } from "../../../pdf/pageObjects";
 import type { PdfDocument } from "../../../pdf/PdfDocument";
 import { rasterizePage, renderPage } from "../../../pdf/rasterizePage";
-import { isInMargin } from "../../../speech/omitRunningText";
+import { isInMargin } from "../../../readingOrder/omitRunningText";
 import { analyzePage, type PageLayout } from "../../../structure/analyzePage";
 import type { Picture } from "../../../structure/DocumentModel";
 import {

@@ -2,15 +2,12 @@ import type { OperationOutput } from "@sheaf/common/bridge/protocol";
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import type { PageImageFormat } from "@sheaf/common/tools/fromPdf/fromPdfTools";
+import { MAX_WEBP_SIDE_PIXELS, WEBP_QUALITY } from "../../../images/webp";
 import type { PdfDocument } from "../../../pdf/PdfDocument";
 import { renderPage } from "../../../pdf/rasterizePage";
 import type { TaskContext } from "../../../worker/TaskContext";
 import { formatOrdinal } from "../formatOrdinal";
 import { encodePicture } from "./encodePicture";
-
-/** The limit of WEBP. */
-const MAX_SIDE_PIXELS = 16_383;
-const WEBP_QUALITY = 0.85;
 
 export async function writePageImage(
   document: PdfDocument,
@@ -23,7 +20,7 @@ export async function writePageImage(
   const raster = await renderPage(document, pageIndex, {
     pixelsPerPoint: Math.min(
       dpi / POINTS_PER_INCH,
-      MAX_SIDE_PIXELS / Math.max(width, height),
+      MAX_WEBP_SIDE_PIXELS / Math.max(width, height),
     ),
     maxPixelCount: MAX_CANVAS_PIXELS,
   });

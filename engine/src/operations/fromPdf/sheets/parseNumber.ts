@@ -46,18 +46,18 @@ export function parseNumber(
 
   const isPercent = suffix.endsWith("%");
   const isNegative = Boolean(sign || innerSign || lastSign || open);
-  const quote = (literal: string | undefined): string =>
+  const quoteLiteral = (literal: string | undefined): string =>
     literal ? `"${literal}"` : "";
   const format = [
-    quote(prefix || innerPrefix),
+    quoteLiteral(prefix || innerPrefix),
     wholeDigits === whole ? "0" : "#,##0",
     fraction && `.${"0".repeat(fraction.length)}`,
-    isPercent ? "%" : quote(suffix),
+    isPercent ? "%" : quoteLiteral(suffix),
   ].join("");
+  // An exponent scales a percentage exactly, which dividing by 100 would not.
+  const magnitude = Number(`${wholeDigits}.${fraction}0e${isPercent ? -2 : 0}`);
   return {
-    value: Number(
-      `${isNegative ? "-" : ""}${wholeDigits}.${fraction}0e${isPercent ? -2 : 0}`,
-    ),
+    value: isNegative ? -magnitude : magnitude,
     format: open ? `${format};(${format})` : format,
   };
 }

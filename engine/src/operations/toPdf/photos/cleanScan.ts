@@ -1,5 +1,6 @@
 import { clamp } from "@sheaf/common/math/clamp";
 import type { ScanFilter } from "@sheaf/common/toPdf/ScanPage";
+import { getLuma } from "../../../images/rasters";
 import type { Raster } from "../../../messaging/Raster";
 import { estimatePaper, GRID_SIZE } from "./estimatePaper";
 
@@ -12,7 +13,6 @@ const TONE_RANGES = {
 };
 /** The lighting changes too slowly to need computing at every pixel. */
 const GAIN_STEP_PIXELS = 4;
-const LUMA_WEIGHTS = { red: 0.299, green: 0.587, blue: 0.114 };
 
 /** Interpolates between cell centres. `fraction` is the position along the page, from 0 to 1. */
 function interpolateCells(
@@ -52,10 +52,7 @@ export function cleanScan(
       const red = (pixels[offset]! / redTint) * gain + intercept;
       const green = (pixels[offset + 1]! / greenTint) * gain + intercept;
       const blue = (pixels[offset + 2]! / blueTint) * gain + intercept;
-      const luma =
-        red * LUMA_WEIGHTS.red +
-        green * LUMA_WEIGHTS.green +
-        blue * LUMA_WEIGHTS.blue;
+      const luma = getLuma(red, green, blue);
       pixels[offset] = keepsColor ? red : luma;
       pixels[offset + 1] = keepsColor ? green : luma;
       pixels[offset + 2] = keepsColor ? blue : luma;

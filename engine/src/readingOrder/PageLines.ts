@@ -1,3 +1,4 @@
+import { normalizeAngle } from "@sheaf/common/geometry/angles";
 import { getRotationMatrix } from "@sheaf/common/geometry/createMatrix";
 import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
@@ -41,7 +42,7 @@ export function toPageLines(
   const angle = getTypicalValue(lines, "angle");
   const matrix = getRotationMatrix(-angle, { x: 0, y: 0 });
   const hasMainAngle = (line: TextLine): boolean =>
-    Math.abs(((line.angle - angle + 540) % 360) - 180) <= MAX_ANGLE_DIFFERENCE;
+    Math.abs(normalizeAngle(line.angle - angle)) <= MAX_ANGLE_DIFFERENCE;
   return {
     bounds: transformRect(toOriginRect(pageSize), matrix),
     lines: lines.filter(hasMainAngle).map((line) => ({
