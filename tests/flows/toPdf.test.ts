@@ -1,3 +1,4 @@
+import { createCompoundFile } from "../support/createCompoundFile";
 import {
   createMarkedPicture,
   createPaperPhoto,
@@ -91,4 +92,50 @@ test("the result of a web page says that its linked picture was left out", async
     "Hello",
   ]);
   await expect(phone.getText("1 linked picture was left out")).toBeVisible();
+});
+
+for (const [toolName, name, streamName] of [
+  ["Word to PDF", "Letter.doc", "WordDocument"],
+  ["Excel to PDF", "Budget.xls", "Workbook"],
+]) {
+  test(`${name} is explained, and handed to Any File to PDF`, async ({
+    phone,
+  }) => {
+    await phone.openTool(toolName, [
+      { name, bytes: createCompoundFile(streamName) },
+    ]);
+    await expect(phone.getText("An older Office format")).toBeVisible();
+
+    await phone.tapControl("Use Any File to PDF");
+
+    await expect(phone.page.getByRole("checkbox").first()).toBeVisible();
+    await expect(phone.page.getByText(name, { exact: true })).toBeVisible();
+  });
+}
+
+for (const [toolName, name] of [
+  ["Word to PDF", "Letter.docx"],
+  ["Excel to PDF", "Budget.xlsx"],
+]) {
+  test(`a protected ${name} is refused because of its password`, async ({
+    phone,
+  }) => {
+    await phone.openTool(toolName, [
+      { name, bytes: createCompoundFile("EncryptionInfo") },
+    ]);
+    await phone.tapControl("Run");
+
+    await expect(phone.getText("This file has a password")).toBeVisible();
+  });
+}
+
+test("a TIFF is named as the reason for its refusal", async ({ phone }) => {
+  // As in a scanner's file, the directory follows the pixels.
+  const bytes = Buffer.alloc(100_000);
+  bytes.write("II*");
+  bytes.writeUInt32LE(90_000, 4);
+
+  await phone.openTool("JPG to PDF", [{ name: "Fax.tiff", bytes }]);
+
+  await expect(phone.getText("A TIFF picture")).toBeVisible();
 });

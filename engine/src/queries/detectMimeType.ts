@@ -7,7 +7,8 @@ import type { TaskContext } from "../worker/TaskContext";
 
 const SAMPLE_BYTES = 64 * 1024;
 const COMPOUND_FILE_TYPE = "application/x-cfb";
-const ZIP_SIGNATURE = "PK\u0003\u0004";
+/** ZIP and TIFF: the directory that identifies the file can be anywhere in it. */
+const CONTAINER_SIGNATURES = ["PK\u0003\u0004", "II*\0", "MM\0*"];
 const UTF16_BYTE_ORDER_MARK = /^(\xff\xfe|\xfe\xff)/;
 // A damaged PDF can have junk before its header, or no header.
 const PDF_SYNTAX = /%PDF-\d|\d+ \d+ obj\s*<</;
@@ -23,8 +24,9 @@ export async function detectMimeType(
   const sampleText = new TextDecoder("latin1").decode(sample);
   const extensionType = mime.getType(file.name) ?? MIME_TYPES.bin;
 
-  // The entry that identifies an Office file can be anywhere in its archive.
-  const content = sampleText.startsWith(ZIP_SIGNATURE)
+  const content = CONTAINER_SIGNATURES.some((signature) =>
+    sampleText.startsWith(signature),
+  )
     ? await getFileBytes(file, context)
     : sample;
   const contentType = (await fileTypeFromBuffer(content))?.mime;

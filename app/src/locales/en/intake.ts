@@ -11,6 +11,11 @@ export const intake = {
     message:
       "Sheaf can’t open .doc or .xls on this device. Save it as .docx or .xlsx, or convert it online.",
   },
+  tiff: {
+    title: "A TIFF picture",
+    message:
+      "Sheaf can't read TIFF on this device. Save it as JPG or PNG, or convert it online.",
+  },
   removeFile: "Remove {{fileName}}",
   moveFile: "Move {{fileName}}",
 };

@@ -13,6 +13,11 @@ export const intake: typeof english = {
     message:
       "Sheaf no lee .doc ni .xls en este dispositivo. Guárdalo como .docx o .xlsx, o conviértelo en línea.",
   },
+  tiff: {
+    title: "Una imagen TIFF",
+    message:
+      "Sheaf no puede leer TIFF en este dispositivo. Guárdala como JPG o PNG, o conviértela en línea.",
+  },
   removeFile: "Quitar {{fileName}}",
   moveFile: "Mover {{fileName}}",
 };

@@ -10,7 +10,12 @@ import { translateError } from "../../../common/formatting/translateError";
 import { openTool } from "../../tools/services/openTool";
 import type { IntakeFailure } from "../services/InputList";
 
-const LEGACY_OFFICE_TYPES: readonly string[] = [MIME_TYPES.doc, MIME_TYPES.xls];
+/** The formats that only the server converts, with the key of their explanation. */
+const REMOTE_ONLY_FORMATS: Partial<Record<string, "legacyOffice" | "tiff">> = {
+  [MIME_TYPES.doc]: "legacyOffice",
+  [MIME_TYPES.xls]: "legacyOffice",
+  [MIME_TYPES.tiff]: "tiff",
+};
 
 function FailureNotice({
   failure: { error, file, fileName },
@@ -20,10 +25,9 @@ function FailureNotice({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openSystemSettings } = useServices();
-  const isLegacyOfficeFile =
-    file !== undefined && LEGACY_OFFICE_TYPES.includes(file.mimeType);
-  const { title, message } = isLegacyOfficeFile
-    ? t("intake.legacyOffice", { returnObjects: true })
+  const remoteOnlyFormat = file && REMOTE_ONLY_FORMATS[file.mimeType];
+  const { title, message } = remoteOnlyFormat
+    ? t(`intake.${remoteOnlyFormat}`, { returnObjects: true })
     : translateError(t, error);
 
   function createToolAction(
@@ -43,7 +47,7 @@ function FailureNotice({
       return { label: t("common.openSettings"), onPress: openSystemSettings };
     if (error.code === "CORRUPT_FILE")
       return createToolAction("repair", t("intake.repair"));
-    return isLegacyOfficeFile
+    return remoteOnlyFormat
       ? createToolAction("any-to-pdf", t("intake.convertRemotely"))
       : undefined;
   }
