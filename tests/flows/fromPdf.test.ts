@@ -1,5 +1,9 @@
 import { expect, test } from "../support/flowTest";
-import { createArticle, PARAGRAPH } from "../support/fromPdfFixtures";
+import {
+  createArticle,
+  createTablePdf,
+  PARAGRAPH,
+} from "../support/fromPdfFixtures";
 
 async function convertArticle(phone, toolName) {
   const bytes = await createArticle();
@@ -37,6 +41,21 @@ test("Markdown is previewed rendered, with a placeholder for each picture", asyn
 
   await expect(phone.getText("Harbour dues")).toBeVisible();
   await expect(phone.getText("Picture")).toBeVisible();
+});
+
+test("a Markdown cell with an escaped character stays on one line", async ({
+  phone,
+}) => {
+  const bytes = await createTablePdf([
+    [
+      ["Berth", "Fee"],
+      ["north_2", "30"],
+    ],
+  ]);
+  await phone.openTool("PDF to Markdown", [{ name: "Dues.pdf", bytes }]);
+  await phone.tapControl("Run");
+
+  expect(await phone.getText("north_2").innerText()).toBe("north_2");
 });
 
 test("a spreadsheet is previewed by its first rows", async ({ phone }) => {

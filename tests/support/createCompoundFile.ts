@@ -1,5 +1,6 @@
 const SECTOR_BYTES = 512;
 const ENTRY_BYTES = 128;
+const ALLOCATION_TABLE_SECTOR = 0xfffffffd;
 const END_OF_CHAIN = 0xfffffffe;
 
 /** Returns the container of .doc, .xls and password-protected Office files, with one empty stream. */
@@ -10,7 +11,9 @@ export function createCompoundFile(streamName) {
   // The allocation table is sector 0, and the directory sector 1.
   header.writeUInt32LE(1, 44);
   header.writeUInt32LE(1, 48);
+  header.writeUInt32LE(END_OF_CHAIN, 68);
   const allocationTable = Buffer.alloc(SECTOR_BYTES, 0xff);
+  allocationTable.writeUInt32LE(ALLOCATION_TABLE_SECTOR, 0);
   allocationTable.writeUInt32LE(END_OF_CHAIN, 4);
   const directory = Buffer.alloc(SECTOR_BYTES);
   ["Root Entry", streamName].forEach((name, index) => {

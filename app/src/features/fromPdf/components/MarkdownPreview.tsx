@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type TextStyle } from "react-native";
+import { View, type TextStyle, type ViewStyle } from "react-native";
 import { Renderer, useMarkdown } from "react-native-marked";
 import { createStylesHook } from "../../../app/theme/theme";
 import { FONT_FAMILIES, RADII, TEXT_VARIANTS } from "../../../app/theme/tokens";
@@ -41,6 +41,17 @@ class InertRenderer extends Renderer {
     styles?: TextStyle,
   ): ReactNode {
     return this.text(children, styles);
+  }
+
+  /** The library stacks a cell's runs in a View, which puts each on its own line. */
+  override table(
+    header: ReactNode[][],
+    rows: ReactNode[][][],
+    ...styles: (ViewStyle | undefined)[]
+  ): ReactNode {
+    const joinRuns = (row: ReactNode[][]): ReactNode[][] =>
+      row.map((runs) => [this.text(runs)]);
+    return super.table(joinRuns(header), rows.map(joinRuns), ...styles);
   }
 }
 
