@@ -12,12 +12,15 @@ import { getMedian } from "@sheaf/common/math/getMedian";
 import type { RecognizedLine, RecognizedParagraph } from "../ocr/Recognition";
 import { getLevelRect, getMainAngle } from "./angles";
 import { SANS_FAMILY } from "./fontFamilies";
+import { BULLET } from "./listMarkers";
 import type { PageContent, SpanStyle, WordLine } from "./PageContent";
 import { sanitizeText } from "./sanitizeText";
 import { ASCENT_RATIO } from "./toWordLines";
 
 /** Estimated sizes within this ratio of the usual size are taken to equal it. */
 const MAX_ESTIMATE_RATIO = 1.35;
+/** What Tesseract reads a bullet as. No line of prose starts with one of these alone. */
+const MISREAD_BULLET = /^[¢®°]$/;
 
 function isSimilarSize(first: number, second: number): boolean {
   return Math.max(first / second, second / first) <= MAX_ESTIMATE_RATIO;
@@ -42,7 +45,7 @@ function toWordLine({ words, height }: RecognizedLine): WordLine[] {
   if (!first || !last) return [];
   const angle = getDirectionDegrees(first, last);
   const style = createPlainStyle(height);
-  const placedWords = words.map(({ text, baseline: [start, end] }) => {
+  const placedWords = words.map(({ text, baseline: [start, end] }, index) => {
     const level = {
       x: start.x,
       y: start.y - ASCENT_RATIO * height,
@@ -50,7 +53,13 @@ function toWordLine({ words, height }: RecognizedLine): WordLine[] {
       h: height,
     };
     const rect = transformRect(level, getRotationMatrix(angle, start));
-    return { text: sanitizeText(text), style, rect, followsSpace: true };
+    const isBullet = index === 0 && MISREAD_BULLET.test(text);
+    return {
+      text: isBullet ? BULLET : sanitizeText(text),
+      style,
+      rect,
+      followsSpace: true,
+    };
   });
   return [{ words: placedWords, angle, isRecognized: true }];
 }
