@@ -51,7 +51,7 @@ test("hidden sheets and columns do not appear", async ({ runTool }) => {
   expect(await readSheetTexts(runTool, sheets)).toEqual(["a c"]);
 });
 
-test("text that its neighbour cuts off is not in the file", async ({
+test("text that its neighbor cuts off is not in the file", async ({
   runTool,
 }) => {
   const [text] = await readSheetTexts(runTool, [{ rows: [[LONG_TEXT, 7]] }]);

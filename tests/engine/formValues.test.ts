@@ -123,7 +123,7 @@ test("no copy of an overwritten value stays in the file", async ({
   ).not.toContain("OldSecret");
 });
 
-test("the XFA twin and the usage rights of a filled form are removed", async ({
+test("the XFA copy and the usage rights of a filled form are removed", async ({
   fillForm,
 }) => {
   const bytes = await fillForm(

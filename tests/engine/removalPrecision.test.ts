@@ -6,7 +6,7 @@ import { readWidgetValues } from "../support/readNavigation";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
 import { COVER_OPTIONS, TOP_HALF } from "../support/removalFixtures";
 
-test("a box that brushes the descenders of the line above keeps that line", async ({
+test("a box that overlaps only the descenders of the line above keeps that line", async ({
   runTool,
 }) => {
   const input = await createRawPdf(({ addPage, fonts }) =>

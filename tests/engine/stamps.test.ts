@@ -103,7 +103,7 @@ test("a header fills in the file name, date, page and total", async ({
   );
 });
 
-test("a long header wraps before it reaches its neighbour", async ({
+test("a long header wraps before it reaches its neighbor", async ({
   runTool,
 }) => {
   const { bytes } = await runTool("header-footer", [blankPdf], {

@@ -16,7 +16,7 @@ async function deleteResultBySwipe(phone) {
   await phone.tapControl("Files", "tab");
   const start = await phone.getCenter(phone.getText("Notes (reversed).pdf"));
   await phone.dragFingers([start], [{ x: start.x - 140, y: start.y }]);
-  // Chromium swallows a tap that directly follows a fling.
+  // Chromium drops a tap that directly follows a fling.
   await phone.getControl("Delete").click();
 }
 

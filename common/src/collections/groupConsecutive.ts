@@ -1,4 +1,4 @@
-/** Splits `items` into runs, wherever `isSameGroup` is false for two neighbours. */
+/** Splits `items` into runs, wherever `isSameGroup` is false for two neighbors. */
 export function groupConsecutive<Item>(
   items: readonly Item[],
   isSameGroup: (previous: Item, item: Item) => boolean,

@@ -58,7 +58,7 @@ export function getFontAssetName({
   return `${fontFamily}${bold ? "Bold" : ""}${italic ? "Italic" : ""}.ttf`;
 }
 
-/** The share of a box's free width that lies left of the text. */
+/** The fraction of a box's free width that lies left of the text. */
 export const FREE_SPACE_RATIOS: Record<TextAlignment, number> = {
   left: 0,
   center: 0.5,

@@ -8,7 +8,7 @@ export interface Enclosure {
   /** In page points. */
   rect: Rect;
   pixelRect: Rect;
-  /** The share of its bounding rectangle that it fills: 1 for a box, 0.79 for a circle. */
+  /** The fraction of its bounding rectangle that it fills: 1 for a box, 0.79 for a circle. */
   fillRatio: number;
 }
 

@@ -15,7 +15,7 @@ const MAX_GAP = 4;
 /** The paper that a line needs above it to be written on. */
 const CLEARANCE = 6;
 /** The tops of letters also form a line, but their stems make it thick in places. */
-const MIN_THIN_SHARE = 0.92;
+const MIN_THIN_FRACTION = 0.92;
 
 interface Trace {
   endX: number;
@@ -59,14 +59,14 @@ function traceLine(mask: InkMask, start: Point): RuledLine[] {
   });
   const isThin =
     left.thinCount + right.thinCount >=
-    MIN_THIN_SHARE * (left.inkedCount + right.inkedCount);
+    MIN_THIN_FRACTION * (left.inkedCount + right.inkedCount);
   return w >= MIN_LENGTH && isThin ? [{ x, y, width: w }] : [];
 }
 
 /** Returns the free stretch, between labels or cell borders, of the rule nearest to `point`. */
 export function findRuledLine(mask: InkMask, point: Point): RuledLine | null {
   const tap = mask.toPixel(point);
-  const [reach, maxGap] = [
+  const [maxDistance, maxGap] = [
     mask.toPixelCount(MAX_TAP_DISTANCE),
     mask.toPixelCount(MAX_GAP),
   ];
@@ -75,7 +75,7 @@ export function findRuledLine(mask: InkMask, point: Point): RuledLine | null {
     tap.x - distance,
   ]).flat();
   const lines: RuledLine[] = [];
-  for (let y = tap.y - reach; y <= tap.y + reach; y++) {
+  for (let y = tap.y - maxDistance; y <= tap.y + maxDistance; y++) {
     const x = columns.find(
       (column) => mask.isInk(column, y) && !mask.isInk(column, y - 1),
     );

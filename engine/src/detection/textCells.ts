@@ -53,7 +53,7 @@ function isSameCell(
   );
 }
 
-/** Returns visual order, since logical neighbours are far apart where the direction changes. */
+/** Returns visual order, since logical neighbors are far apart where the direction changes. */
 function listCharacters(
   { characterRects, runs }: StyledPageText,
   line: TextLine,

@@ -56,7 +56,7 @@ function inferAlignment(
   const column = cells.filter(
     ({ rect }) => Math.abs(rect.y - cell.rect.y) <= MAX_COLUMN_DISTANCE,
   );
-  const countAligned = (align: TextAlignment): number => {
+  const countAlignedCells = (align: TextAlignment): number => {
     const getEdge = ({ rect }: TextCell): number =>
       rect.x + rect.w * FREE_SPACE_RATIOS[align];
     return column.filter(
@@ -64,7 +64,8 @@ function inferAlignment(
     ).length;
   };
   return TEXT_ALIGNMENTS.reduce(
-    (best, align) => (countAligned(align) > countAligned(best) ? align : best),
+    (best, align) =>
+      countAlignedCells(align) > countAlignedCells(best) ? align : best,
     AMOUNT_OR_RIGHT_TO_LEFT.test(cell.text) ? "right" : "left",
   );
 }

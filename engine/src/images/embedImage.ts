@@ -19,7 +19,7 @@ import {
 const PHOTO_QUALITY = 0.9;
 
 /** Wraps an image in a form XObject that draws it upright in the same unit square. */
-function turnUpright(
+function applyOrientation(
   registry: ObjectRegistry,
   imageRef: PdfRef,
   orientation: ExifOrientation,
@@ -41,7 +41,7 @@ function registerWithoutDecoding(
   const { format, bytes, orientation } = image;
   const registerData = { jpg: registerJpeg, png: registerPng }[format];
   const ref = registerData?.(registry, bytes, orientSize(image, orientation));
-  return ref ? turnUpright(registry, ref, orientation) : null;
+  return ref ? applyOrientation(registry, ref, orientation) : null;
 }
 
 /** Encodes opaque pixels as a JPEG that `embedImage` stores unchanged. */

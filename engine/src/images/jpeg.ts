@@ -79,8 +79,8 @@ export function findJpegExif(bytes: Uint8Array): Uint8Array | undefined {
 }
 
 /**
- * Drops EXIF, XMP, IPTC and comments without re-encoding. Data after EOI goes
- * too: phones append previews and videos that carry their own location.
+ * Drops EXIF, XMP, IPTC and comments without re-encoding. Data after EOI is
+ * dropped too: phones append previews and videos that carry their own location.
  */
 export function stripJpegMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
   const keptSegments = readJpegSegments(bytes).filter(

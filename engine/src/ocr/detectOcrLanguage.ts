@@ -7,7 +7,7 @@ import type { RecognizedWord } from "./Recognition";
 
 // Names, headings and table cells say little about the language.
 const LOWER_CASE_WORD = /^\p{Ll}{2}/u;
-const MIN_LOWER_CASE_SHARE = 0.25;
+const MIN_LOWER_CASE_FRACTION = 0.25;
 /** A language that scores this close to the best one is kept. */
 const MIN_KEPT_SCORE = 0.92;
 
@@ -20,7 +20,7 @@ export function detectOcrLanguage(
   const lowerCaseCount = texts.filter((text) =>
     LOWER_CASE_WORD.test(text),
   ).length;
-  if (lowerCaseCount < MIN_LOWER_CASE_SHARE * texts.length) return current;
+  if (lowerCaseCount < MIN_LOWER_CASE_FRACTION * texts.length) return current;
   const scores = new Map(
     francAll(texts.join(" "), { only: [...OCR_LANGUAGES] }),
   );

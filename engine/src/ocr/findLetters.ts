@@ -11,7 +11,7 @@ const MAX_GAP = 0.5;
 const MAX_MISALIGNMENT = 0.15;
 
 export interface Letters {
-  /** Ink shapes that are aligned with a similar neighbour, as letters are and noise seldom is. */
+  /** Ink shapes that are aligned with a similar neighbor, as letters are and noise seldom is. */
   letters: Rect[];
   /** Every ink shape, including punctuation and single digits. */
   components: Rect[];
@@ -41,8 +41,8 @@ function areSideBySide(first: Rect, second: Rect): boolean {
   );
 }
 
-/** Returns the indexes of the rectangles that have a neighbour on their left or right. */
-function findHorizontalNeighbours(rects: readonly Rect[]): number[] {
+/** Returns the indexes of the rectangles that have a neighbor on their left or right. */
+function findHorizontalNeighbors(rects: readonly Rect[]): number[] {
   const sorted = rects
     .map((rect, index) => ({ rect, index }))
     .sort((first, second) => first.rect.y - second.rect.y);
@@ -63,8 +63,8 @@ export function findLetters(image: GrayImage): Letters {
     (rect) => getLongerSide(rect) >= MIN_LETTER_PIXELS,
   );
   const indexes = new Set([
-    ...findHorizontalNeighbours(candidates),
-    ...findHorizontalNeighbours(candidates.map(transposeRect)),
+    ...findHorizontalNeighbors(candidates),
+    ...findHorizontalNeighbors(candidates.map(transposeRect)),
   ]);
   const letters = candidates.filter((_, index) => indexes.has(index));
   return {

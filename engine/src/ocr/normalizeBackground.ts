@@ -10,7 +10,7 @@ import { warpImage } from "../grayscale/warpImage";
 const TILES_PER_SIDE = 48;
 const MIN_TILE_SIZE = 32;
 const MIN_TEXT_CONTRAST = 60;
-/** A tile darker than this share of the paper is a picture or a fill, not a shadow. */
+/** A tile darker than this fraction of the paper is a picture or a fill, not a shadow. */
 const MIN_SHADOW_BRIGHTNESS = 0.4;
 
 interface Tile {

@@ -20,12 +20,12 @@ import {
   type RecognizedParagraph,
   type RecognizedWord,
 } from "./Recognition";
-import { findUnread, recoverMissedText } from "./recoverMissedText";
+import { findUnreadRects, recoverMissedText } from "./recoverMissedText";
 import { runTesseract } from "./runTesseract";
 
 const MIN_PAGE_CONFIDENCE = 80;
-/** The share of a page's letters that may lie outside every recognized word. */
-const MAX_UNREAD_SHARE = 0.05;
+/** The fraction of a page's letters that may lie outside every recognized word. */
+const MAX_UNREAD_FRACTION = 0.05;
 
 interface RecognitionRequest {
   raster: Raster;
@@ -38,7 +38,8 @@ function isDoubtful(
 ): boolean {
   return (
     getMeanConfidence(getRecognizedWords(paragraphs)) < MIN_PAGE_CONFIDENCE ||
-    findUnread(letters, paragraphs).length > MAX_UNREAD_SHARE * letters.length
+    findUnreadRects(letters, paragraphs).length >
+      MAX_UNREAD_FRACTION * letters.length
   );
 }
 

@@ -33,7 +33,7 @@ const MIN_TEXT_HEIGHT = 0.7;
 const ANTIALIASING_PIXELS = 2;
 
 /** Returns the rectangles whose centre is in no recognized word. */
-export function findUnread(
+export function findUnreadRects(
   rects: readonly Rect[],
   paragraphs: readonly RecognizedParagraph[],
 ): Rect[] {
@@ -102,7 +102,7 @@ export async function recoverMissedText(
   paragraphs: readonly RecognizedParagraph[],
   language: OcrLanguage,
 ): Promise<RecognizedParagraph[]> {
-  const unread = findUnread(
+  const unread = findUnreadRects(
     components,
     filterLines(paragraphs, isConfident),
   ).filter(
@@ -120,7 +120,7 @@ export async function recoverMissedText(
     if (isConfident(line)) return true;
     const wordRects = line.words.map(({ rect }) => rect);
     const isReplaced =
-      findUnread(wordRects, recovered).length < wordRects.length;
+      findUnreadRects(wordRects, recovered).length < wordRects.length;
     return !isNoise(line) && !isReplaced;
   });
   return mergeInReadingOrder(kept, recovered);

@@ -26,11 +26,12 @@ export async function linearizeFile(
   context: OperationContext,
 ): Promise<void> {
   const password = await encodePassword(input, context);
-  const linearize = (bytes: Uint8Array): Promise<Uint8Array> =>
+  const linearizeBytes = (bytes: Uint8Array): Promise<Uint8Array> =>
     runQpdf(bytes, password, ["--linearize"]);
-  const output = await linearize(await getFileBytes(input, context)).catch(
+  const output = await linearizeBytes(await getFileBytes(input, context)).catch(
     // qpdf stops at the first flaw in a file, and PDFium's copy has none.
-    async () => linearize(saveDocument(await getOpenDocument(input, context))),
+    async () =>
+      linearizeBytes(saveDocument(await getOpenDocument(input, context))),
   );
   await context.writeOutput(output, {
     extension: "pdf",

@@ -17,7 +17,7 @@ interface OutputOptions extends SaveOptions {
 }
 
 /** PDFium expands object streams, which can more than double a file. */
-function hasGrown(outputBytes: number, inputBytes: number): boolean {
+function exceedsGrowthLimit(outputBytes: number, inputBytes: number): boolean {
   return outputBytes > MAX_GROWTH_RATIO * inputBytes + NEGLIGIBLE_BYTES;
 }
 
@@ -30,7 +30,7 @@ export async function writeDocumentOutput(
   const { pageCount } = document;
   const chunks = saveDocumentChunks(document, saveOptions);
   const outputBytes = getTotalLength(chunks);
-  const file = hasGrown(outputBytes, inputBytes)
+  const file = exceedsGrowthLimit(outputBytes, inputBytes)
     ? await writeRewrittenFile(
         await loadPdfObjects(concatBytes(chunks), password, pageCount),
         context,

@@ -10,7 +10,7 @@ const COMPOUND_FILE_TYPE = "application/x-cfb";
 /** ZIP and TIFF: the directory that identifies the file can be anywhere in it. */
 const CONTAINER_SIGNATURES = ["PK\u0003\u0004", "II*\0", "MM\0*"];
 const UTF16_BYTE_ORDER_MARK = /^(\xff\xfe|\xfe\xff)/;
-// A damaged PDF can have junk before its header, or no header.
+// A damaged PDF can have unrelated bytes before its header, or no header.
 const PDF_SYNTAX = /%PDF-\d|\d+ \d+ obj\s*<</;
 const TEXT_TYPE = /^text\/|[/+](json|xml)$/;
 

@@ -68,7 +68,7 @@ export function isSameRow(first: Line, second: Line): boolean {
   );
 }
 
-export function overlapHorizontally(first: Rect, second: Rect): boolean {
+export function hasHorizontalOverlap(first: Rect, second: Rect): boolean {
   return first.x < second.x + second.w && second.x < first.x + first.w;
 }
 

@@ -7,8 +7,8 @@ import {
   type PageLines,
 } from "./PageLines";
 
-/** The share of a page's height, at its top and bottom, that can hold running text. */
-const MARGIN_SHARE = 0.14;
+/** The fraction of a page's height, at its top and bottom, that can hold running text. */
+const MARGIN_FRACTION = 0.14;
 /** A repeated line that is this much larger than the body is a slide's title. */
 const MAX_SIZE_RATIO = 1.35;
 const MAX_BODY_FONT_SIZE = 12;
@@ -25,7 +25,7 @@ export function isInMargin(
   { bounds }: Pick<PageLines, "bounds">,
 ): boolean {
   const position = (getRectCenter(rect).y - bounds.y) / bounds.h;
-  return position < MARGIN_SHARE || position > 1 - MARGIN_SHARE;
+  return position < MARGIN_FRACTION || position > 1 - MARGIN_FRACTION;
 }
 
 function isRepeated(line: Line, nearbyLines: readonly Line[]): boolean {
@@ -38,7 +38,7 @@ function isRepeated(line: Line, nearbyLines: readonly Line[]): boolean {
 }
 
 /** Whether a clear gap separates `line` from `others`, which all lie on one side of it. */
-function isSetApart(line: Line, others: readonly Line[]): boolean {
+function isSeparatedByGap(line: Line, others: readonly Line[]): boolean {
   const distances = others
     .filter((other) => !isSameRow(line, other))
     .map((other) => getRowDistance(line, other));
@@ -66,7 +66,7 @@ export function findRunningText(
     (line) =>
       line.fontSize <= maxFontSize &&
       PAGE_NUMBER.test(line.text) &&
-      isSetApart(line, lines),
+      isSeparatedByGap(line, lines),
   );
   const candidates = lines.filter(
     (line) =>
@@ -78,11 +78,13 @@ export function findRunningText(
   );
   const body = lines.filter((line) => !candidates.includes(line));
   const isRunningText = (line: Line): boolean =>
-    candidates.includes(line) && isSetApart(line, body);
-  const isLonePageNumber = (line: Line): boolean =>
+    candidates.includes(line) && isSeparatedByGap(line, body);
+  const isIsolatedPageNumber = (line: Line): boolean =>
     pageNumbers.includes(line) &&
     lines.every((other) => other === line || !isSameRow(line, other));
-  return lines.filter((line) => isRunningText(line) || isLonePageNumber(line));
+  return lines.filter(
+    (line) => isRunningText(line) || isIsolatedPageNumber(line),
+  );
 }
 
 /** A page that has only running text keeps it. */

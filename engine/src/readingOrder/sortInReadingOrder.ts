@@ -3,15 +3,15 @@ import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import {
   getRowDistance,
+  hasHorizontalOverlap,
   isProseWidth,
   isSameRow,
-  overlapHorizontally,
   type Line,
 } from "./PageLines";
 
 /** In font sizes. */
 const MAX_LINE_PITCH = 2.6;
-const MIN_INTERLEAVED_ROW_SHARE = 0.4;
+const MIN_INTERLEAVED_ROW_FRACTION = 0.4;
 /** A page with more blocks is a table or a map, and would be slow to sort. */
 const MAX_SORTED_BLOCK_COUNT = 300;
 
@@ -26,7 +26,7 @@ export function isNextInColumn(previous: Line, line: Line): boolean {
     previous.pageIndex === line.pageIndex &&
     distance > 0 &&
     distance <= MAX_LINE_PITCH &&
-    overlapHorizontally(previous.rect, line.rect)
+    hasHorizontalOverlap(previous.rect, line.rect)
   );
 }
 
@@ -40,12 +40,12 @@ function deinterleaveColumns(lines: readonly Line[]): readonly Line[] {
   if (
     !firstRow ||
     !lastRow ||
-    columnRows.length < MIN_INTERLEAVED_ROW_SHARE * rows.length
+    columnRows.length < MIN_INTERLEAVED_ROW_FRACTION * rows.length
   )
     return lines;
 
   const findColumns = ({ rect }: Line): Line[] =>
-    firstRow.filter((cell) => overlapHorizontally(cell.rect, rect));
+    firstRow.filter((cell) => hasHorizontalOverlap(cell.rect, rect));
   const getColumnX = (line: Line): number =>
     findColumns(line)[0]?.rect.x ?? line.rect.x;
   const isInOneColumn = (line: Line): boolean => findColumns(line).length === 1;
@@ -58,7 +58,7 @@ function deinterleaveColumns(lines: readonly Line[]): readonly Line[] {
 }
 
 function isAbove({ rect: upper }: Block, { rect: lower }: Block): boolean {
-  return upper.y + upper.h < lower.y && overlapHorizontally(upper, lower);
+  return upper.y + upper.h < lower.y && hasHorizontalOverlap(upper, lower);
 }
 
 /**

@@ -21,10 +21,10 @@ function cutAtGaps(
   const intervals = stacks
     .map((stack, index) => ({ index, ...getInterval(getBounds(stack)) }))
     .sort((first, second) => first.start - second.start);
-  let reach = -Infinity;
+  let maxEnd = -Infinity;
   const parts = groupConsecutive(intervals, (previous, { start }) => {
-    reach = Math.max(reach, previous.end);
-    return start < reach;
+    maxEnd = Math.max(maxEnd, previous.end);
+    return start < maxEnd;
   });
   return parts.map((part) =>
     part

@@ -4,8 +4,8 @@ import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { findRunningText, isInMargin } from "../readingOrder/omitRunningText";
 import {
+  hasHorizontalOverlap,
   isSameRow,
-  overlapHorizontally,
   type PageLines,
 } from "../readingOrder/PageLines";
 import { sortInReadingOrder } from "../readingOrder/sortInReadingOrder";
@@ -101,7 +101,7 @@ function insertByPosition(blocks: Block[], inserted: Block): void {
   const isBelow = ({ rect }: Block): boolean =>
     getRectCenter(rect).y > inserted.rect.y;
   const isInColumn = ({ rect }: Block): boolean =>
-    overlapHorizontally(rect, inserted.rect);
+    hasHorizontalOverlap(rect, inserted.rect);
   const lastInColumnIndex = blocks.map(isInColumn).lastIndexOf(true);
   const [index = blocks.length] = [
     blocks.findIndex((block) => isBelow(block) && isInColumn(block)),

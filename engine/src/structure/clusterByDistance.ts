@@ -23,10 +23,10 @@ export function clusterByDistance<Item extends { rect: Rect }>(
       index >= 0;
       index = clusters.findIndex(isNear)
     ) {
-      const neighbour = clusters.splice(index, 1)[0]!;
-      neighbour.rect = getBounds([neighbour, cluster]);
-      for (const member of cluster.items) neighbour.items.push(member);
-      cluster = neighbour;
+      const neighbor = clusters.splice(index, 1)[0]!;
+      neighbor.rect = getBounds([neighbor, cluster]);
+      for (const member of cluster.items) neighbor.items.push(member);
+      cluster = neighbor;
     }
     clusters.push(cluster);
   }

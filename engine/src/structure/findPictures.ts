@@ -62,15 +62,15 @@ function isDrawing(
   { rect, items }: Cluster<Part>,
   labels: readonly Phrase[],
 ): boolean {
-  const bareShapes = items.filter(
+  const unlabeledShapes = items.filter(
     (part) => !labels.some((label) => containsCenter(part.rect, label.rect)),
   );
   const barAreas = new Set(
-    bareShapes
+    unlabeledShapes
       .filter(({ kind }) => kind === "fill")
       .map((bar) => Math.round(getArea(bar.rect))),
   );
-  const curves = bareShapes.filter(({ kind }) => kind === "curve");
+  const curves = unlabeledShapes.filter(({ kind }) => kind === "curve");
   const hasArtwork =
     curves.length > 0 && getArea(getBounds(curves)) >= getArea(rect) / 10;
   return (
@@ -81,7 +81,7 @@ function isDrawing(
 }
 
 /** Whether an image is the paper that a page of text is printed on, or the scan that its text was read from. */
-function isStationery(rect: Rect, { lines }: PageContent): boolean {
+function isTextBackground(rect: Rect, { lines }: PageContent): boolean {
   const words = lines
     .flatMap((line) => line.words)
     .filter((word) => containsCenter(rect, word.rect));
@@ -172,7 +172,7 @@ export function findPictures(
 
   // Clustered apart, or a background would merge with the photos on it.
   const backgrounds = images.filter(
-    (image) => !isInset(image) && !isStationery(image.rect, page),
+    (image) => !isInset(image) && !isTextBackground(image.rect, page),
   );
   for (const layer of [backgrounds, images.filter(isInset)])
     for (const { rect, items } of clusterByDistance(layer, MAX_TILE_GAP))

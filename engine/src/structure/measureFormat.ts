@@ -16,8 +16,8 @@ import { isProse, type Phrase } from "./phrases";
 /** In points. */
 const EDGE_TOLERANCE = 3;
 const MIN_CENTERED_INDENT = 12;
-/** A wider margin, as a share of the page's width, is only the result of short lines. */
-const MAX_MARGIN_SHARE = 0.18;
+/** A wider margin, as a fraction of the page's width, is only the result of short lines. */
+const MAX_MARGIN_FRACTION = 0.18;
 const MIN_COLUMN_LINE_COUNT = 5;
 
 export function measureFrame(
@@ -32,7 +32,7 @@ export function measureFrame(
   ];
   const start = Math.min(...extents.map((extent) => extent.start));
   const end = Math.max(...extents.map((extent) => extent.end));
-  const maxMargin = MAX_MARGIN_SHARE * size.width;
+  const maxMargin = MAX_MARGIN_FRACTION * size.width;
   const pageCenter = size.width / 2;
   const prose = bodyLines.filter(isProse).map(({ rect }) => getXInterval(rect));
   const leftMargin = Math.max(0, Math.min(start, maxMargin));

@@ -15,7 +15,7 @@ const RAGGED_EDGE_WIDTH = 4;
 const MAX_HEADING_PITCH = 1.5;
 const MAX_CODE_PITCH = 3;
 export const MIN_HEADING_SIZE_RATIO = 1.15;
-const MAX_VERSE_WIDTH_SHARE = 0.85;
+const MAX_UNWRAPPED_WIDTH_FRACTION = 0.85;
 const CAPITAL_START = /^[\p{Lu}\d]/u;
 const SENTENCE_END = /[.!?:;。]["'”’)\]\d]*$/;
 
@@ -60,14 +60,14 @@ function isIndented(previous: Phrase, line: Phrase): boolean {
   );
 }
 
-function isLeftShort(previous: Phrase, line: Phrase): boolean {
+function endsBeforeMargin(previous: Phrase, line: Phrase): boolean {
   const freeWidth =
     line.rect.w - previous.rect.w - (line.words[0]?.rect.w ?? 0);
-  const areLoneWords =
+  const areSingleWords =
     previous.words.length + line.words.length === 2 &&
     !isUnspacedScript(previous.text) &&
     !previous.text.endsWith("-");
-  return areLoneWords || freeWidth > RAGGED_EDGE_WIDTH * line.fontSize;
+  return areSingleWords || freeWidth > RAGGED_EDGE_WIDTH * line.fontSize;
 }
 
 /** Speech can run on across these breaks, but a document cannot. */
@@ -80,7 +80,7 @@ function isVisibleBreak(previous: Phrase, line: Phrase): boolean {
     (startsWithMarker(line) || isIndented(previous, line));
   return (
     isNextInColumn(previous, line) &&
-    (opensParagraph || isLeftShort(previous, line))
+    (opensParagraph || endsBeforeMargin(previous, line))
   );
 }
 
@@ -88,7 +88,7 @@ function isVisibleBreak(previous: Phrase, line: Phrase): boolean {
 function isSetLineByLine(lines: readonly Phrase[], frame: PageFrame): boolean {
   return (
     !frame.hasColumns &&
-    getBounds(lines).w < MAX_VERSE_WIDTH_SHARE * getLength(frame) &&
+    getBounds(lines).w < MAX_UNWRAPPED_WIDTH_FRACTION * getLength(frame) &&
     lines.slice(1).every(({ text }) => CAPITAL_START.test(text)) &&
     !lines.some(startsWithMarker)
   );

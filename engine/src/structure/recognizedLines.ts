@@ -81,14 +81,14 @@ export function toRecognizedLines(
 export function unifyRecognizedStyles(lines: readonly WordLine[]): WordLine[] {
   const listSizes = ({ words }: WordLine): number[] =>
     words.map(({ style }) => style.fontSize);
-  const usualSize = getMedian(
+  const medianSize = getMedian(
     lines.filter((line) => line.isRecognized).flatMap(listSizes),
   );
   return lines.map((line) => {
     if (!line.isRecognized) return line;
     const size = getMedian(listSizes(line));
-    const isUsual = isSimilarSize(size, usualSize);
-    const style = createPlainStyle(isUsual ? usualSize : size);
+    const isMedianSize = isSimilarSize(size, medianSize);
+    const style = createPlainStyle(isMedianSize ? medianSize : size);
     return { ...line, words: line.words.map((word) => ({ ...word, style })) };
   });
 }

@@ -34,7 +34,7 @@ export function getMainStyle(spans: readonly Span[]): SpanStyle {
 }
 
 /** Light text loses its dark background in a flowing document, and must stay visible. */
-export function ensureLegible(
+export function ensureLegibleColors(
   spans: readonly Span[],
   fillColor: string | null = null,
 ): Span[] {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "./AppText";
 
-/** A file's name in a toolbar row. It is shortened before its neighbours are. */
+/** A file's name in a toolbar row. It is shortened before its neighbors are. */
 export function FileNameCaption({ name }: { name: string }): ReactElement {
   return (
     <AppText

@@ -19,7 +19,7 @@ import { CropFrame } from "./CropFrame";
 import {
   dragCropHandle,
   findCropHandle,
-  HANDLE_REACH,
+  HANDLE_HIT_SLOP,
   toFractionRect,
   toPixelRect,
   type CropHandle,
@@ -55,8 +55,8 @@ function useCropGesture(
     .onBegin(({ x, y }) => {
       const startRect = toPixelRect(liveBox.get(), bounds);
       const handle = findCropHandle(startRect, {
-        x: x - HANDLE_REACH,
-        y: y - HANDLE_REACH,
+        x: x - HANDLE_HIT_SLOP,
+        y: y - HANDLE_HIT_SLOP,
       });
       drag.set(handle && { handle, start: { x, y }, startRect });
     })
@@ -117,7 +117,7 @@ function Shade({ side, liveBox, bounds }: ShadeProps): ReactElement {
   return <Animated.View style={[styles.shade, placement]} />;
 }
 
-/** A box that is moved and resized over its parent. It takes touches up to HANDLE_REACH outside the parent. */
+/** A box that is moved and resized over its parent. It takes touches up to HANDLE_HIT_SLOP outside the parent. */
 export function CropBox(props: CropBoxProps): ReactElement {
   const { box, bounds, aspectRatio, onChange, children } = props;
   const styles = useStyles();
@@ -161,9 +161,9 @@ export function CropBox(props: CropBoxProps): ReactElement {
 const useStyles = createStylesHook(({ colors }) => ({
   touchArea: {
     position: "absolute",
-    left: -HANDLE_REACH,
-    top: -HANDLE_REACH,
-    padding: HANDLE_REACH,
+    left: -HANDLE_HIT_SLOP,
+    top: -HANDLE_HIT_SLOP,
+    padding: HANDLE_HIT_SLOP,
   },
   shade: {
     position: "absolute",

@@ -2,7 +2,7 @@ import type { Point, Rect, Size } from "@sheaf/common/geometry/types";
 import { clamp } from "@sheaf/common/math/clamp";
 
 /** How far from an edge a touch still takes it, in pixels. */
-export const HANDLE_REACH = 24;
+export const HANDLE_HIT_SLOP = 24;
 const MIN_SIDE = 28;
 
 /** Per axis: -1 for the start edge, 1 for the end edge. Both 0 moves the whole box. */
@@ -21,11 +21,12 @@ function findEdge(
 ): number | null {
   "worklet";
   const offset = position - start;
-  if (offset < -HANDLE_REACH || offset > length + HANDLE_REACH) return null;
+  if (offset < -HANDLE_HIT_SLOP || offset > length + HANDLE_HIT_SLOP)
+    return null;
   // The middle of even the smallest box moves it.
-  const innerReach = Math.min(HANDLE_REACH, length / 4);
-  if (offset < innerReach) return -1;
-  return offset > length - innerReach ? 1 : 0;
+  const innerHitSlop = Math.min(HANDLE_HIT_SLOP, length / 4);
+  if (offset < innerHitSlop) return -1;
+  return offset > length - innerHitSlop ? 1 : 0;
 }
 
 export function findCropHandle(rect: Rect, point: Point): CropHandle | null {

@@ -3,7 +3,7 @@ import { shallow } from "zustand/shallow";
 import { createStore } from "zustand/vanilla";
 import {
   getPageScale,
-  layOutPages,
+  layoutPages,
   type CanvasInsets,
   type CanvasLayout,
   type PagePoint,
@@ -41,7 +41,7 @@ const OVERSCAN_HEIGHTS = 0.75;
 const MAX_ANIMATED_HEIGHTS = 3;
 
 const EMPTY_LAYOUT: CanvasLayout = {
-  ...layOutPages([], 0),
+  ...layoutPages([], 0),
   width: 0,
   height: 0,
   insets: { top: 0, bottom: 0 },
@@ -144,7 +144,7 @@ export class PageCanvasController {
     const keepsWidth = size.width === previous.width;
     const column = keepsWidth
       ? previous
-      : layOutPages(this.pageSizes, size.width);
+      : layoutPages(this.pageSizes, size.width);
     const layout = { ...column, ...size, insets };
     this.store.setState({ layout });
     this.motion.layout.set(layout);

@@ -26,7 +26,7 @@ export interface PagePoint extends Point {
   pageIndex: number;
 }
 
-export function layOutPages(
+export function layoutPages(
   pageSizes: readonly Size[],
   canvasWidth: number,
 ): PageColumn {

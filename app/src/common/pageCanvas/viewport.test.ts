@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { layOutPages, PAGE_MARGIN } from "./canvasLayout";
+import { layoutPages, PAGE_MARGIN } from "./canvasLayout";
 import {
   convertViewport,
   getCurrentPageIndex,
@@ -27,7 +27,7 @@ const MIXED_SIZES = Array.from(
 
 function createLayout(pageSizes, { width = 390, bottom = 0 } = {}) {
   const insets = { top: 0, bottom };
-  return { ...layOutPages(pageSizes, width), width, height: 700, insets };
+  return { ...layoutPages(pageSizes, width), width, height: 700, insets };
 }
 
 test("a page point survives the round trip through the canvas on any page and zoom", () => {

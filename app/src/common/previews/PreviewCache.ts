@@ -54,8 +54,8 @@ export class PreviewCache {
     queueMicrotask(() => this.startNextRender());
     return () => {
       entry.requests.delete(request);
-      const isWorthKeeping = entry.hasStarted && !entry.outcome?.error;
-      if (entry.requests.size === 0 && !isWorthKeeping)
+      const isCacheable = entry.hasStarted && !entry.outcome?.error;
+      if (entry.requests.size === 0 && !isCacheable)
         this.entries.delete(request.key);
     };
   }
@@ -103,7 +103,7 @@ export class PreviewCache {
         pixelCount <= MAX_CACHED_PIXELS && imageCount <= MAX_CACHED_COUNT;
       if (isWithinLimits || requests.size > 0) continue;
       this.entries.delete(key);
-      // The file also goes when its document closes.
+      // The file is also deleted when its document closes.
       this.deleteFile(outcome.image.uri).catch(() => undefined);
     }
   }

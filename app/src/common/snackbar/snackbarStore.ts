@@ -4,7 +4,7 @@ import type { ButtonAction } from "../components/Button";
 interface SnackbarMessage {
   text: string;
   action?: Omit<ButtonAction, "icon">;
-  /** Called when the message goes away without its action being pressed. */
+  /** Called when the message is dismissed without its action being pressed. */
   onExpire?(): void;
 }
 

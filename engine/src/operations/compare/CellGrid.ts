@@ -5,7 +5,7 @@ import { getSum } from "@sheaf/common/math/getSum";
 const CELL_SIZE = 12;
 /** Changed cells this close belong to one difference. */
 const CLUSTER_DISTANCE = 2;
-/** Fewer changed pixels than this are dust. */
+/** Fewer changed pixels than this are noise. */
 const MIN_PIXEL_COUNT = 5;
 
 /** Counts changed pixels in a coarse grid, and groups the cells that have any. */

@@ -19,15 +19,18 @@ export function alignPages(
   pageCounts: Versions<number>,
   getSimilarity: (match: Match) => number,
 ): Match[] {
-  const surplus = pageCounts.revised - pageCounts.original;
+  const countDifference = pageCounts.revised - pageCounts.original;
   let previousRow = new Map<number, Alignment>();
   let best = EMPTY_ALIGNMENT;
   for (let original = 0; original < pageCounts.original; original++) {
     const row = new Map<number, Alignment>();
-    const first = Math.max(0, original + Math.min(surplus, 0) - MAX_DRIFT);
+    const first = Math.max(
+      0,
+      original + Math.min(countDifference, 0) - MAX_DRIFT,
+    );
     const end = Math.min(
       pageCounts.revised,
-      original + Math.max(surplus, 0) + MAX_DRIFT,
+      original + Math.max(countDifference, 0) + MAX_DRIFT,
     );
     for (let revised = first; revised < end; revised++) {
       const lastMatch = { original, revised };

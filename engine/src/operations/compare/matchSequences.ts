@@ -46,7 +46,7 @@ export function sliceGap<Item>(
   );
 }
 
-function matchExactly({ original, revised }: Sequences): Match[] | null {
+function findExactMatches({ original, revised }: Sequences): Match[] | null {
   const parts = diffArrays([...original], [...revised], {
     maxEditLength: MAX_EDIT_LENGTH,
   });
@@ -140,7 +140,7 @@ function matchEnds({ original, revised }: Sequences): Match[] {
 export function matchSequences(sequences: Sequences): Match[] {
   if (sequences.original.length === 0 || sequences.revised.length === 0)
     return [];
-  const exactMatches = matchExactly(sequences);
+  const exactMatches = findExactMatches(sequences);
   if (exactMatches) return exactMatches;
   const anchors = findAnchors(sequences);
   if (anchors.length === 0) return matchEnds(sequences);

@@ -1,9 +1,9 @@
-import { clamp } from "@sheaf/common/math/clamp";
 import type { Rect } from "@sheaf/common/geometry/types";
+import { clamp } from "@sheaf/common/math/clamp";
 import {
-  getCropRegion,
   FULL_BOX,
   getCenteredBox,
+  getCropRegion,
   type CropRatio,
 } from "@sheaf/common/tools/images/framingTools";
 import { ALPHA_CHANNEL } from "../../images/hasTransparency";
@@ -11,7 +11,7 @@ import type { Raster } from "../../messaging/Raster";
 import type { ImageRequest } from "./bindImageTool";
 import { decodeAtFullSize } from "./imageFiles";
 
-/** Multiplies alpha by the share of each pixel that lies inside the circle, in place. */
+/** Multiplies alpha by the fraction of each pixel that lies inside the circle, in place. */
 function maskCircle(square: Raster): Raster {
   const samples = new Uint8ClampedArray(square.buffer);
   const pixels = new Uint32Array(square.buffer);
@@ -20,7 +20,7 @@ function maskCircle(square: Raster): Raster {
   for (let y = 0.5 - radius; y < radius; y++) {
     for (let x = 0.5 - radius; x < radius; x++, index++) {
       const coverage = clamp(radius + 0.5 - Math.sqrt(x * x + y * y), 0, 1);
-      // The colour goes too, or removing the alpha channel would reveal the corners.
+      // The colour is cleared too, or removing the alpha channel would reveal the corners.
       if (coverage === 0) pixels[index] = 0;
       else if (coverage < 1) samples[index * 4 + ALPHA_CHANNEL]! *= coverage;
     }

@@ -57,7 +57,7 @@ async function drawTextBox(
   annotation.set("AP", PdfDict.of({ N: pdf.register(appearance) }));
 }
 
-async function drawBareTextBoxes(pdf: PDF): Promise<void> {
+async function drawMissingTextAppearances(pdf: PDF): Promise<void> {
   const writer = new PdfTextWriter(pdf);
   for (const annotation of listAnnotations(pdf))
     if (!annotation.has("AP") && getSubtype(pdf, annotation) === "FreeText")
@@ -72,6 +72,6 @@ export async function flattenDocument(
 ): Promise<number> {
   if (options.flattensFields)
     await fillForm(pdf, [], { precedesFlattening: true });
-  if (options.flattensAnnotations) await drawBareTextBoxes(pdf);
+  if (options.flattensAnnotations) await drawMissingTextAppearances(pdf);
   return flattenAnnotations(pdf, options);
 }

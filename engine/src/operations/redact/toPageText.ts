@@ -3,7 +3,7 @@ import { getBounds, inflateRect } from "@sheaf/common/geometry/rects";
 import type { PageText } from "@sheaf/common/text/PageText";
 import type { RecognizedParagraph } from "../../ocr/Recognition";
 
-/** In points: OCR boxes hug the darkest ink and miss its faint edge. */
+/** In points: OCR boxes enclose only the darkest ink, without its faint edge. */
 const INK_MARGIN = 1.5;
 
 /** Every character gets its word's box, so a match covers whole words. */

@@ -1,3 +1,4 @@
+import { strToU8 } from "fflate";
 import { scanContent } from "../../pdf/content/scanContent";
 import { createCompressedStream } from "../../pdf/syntax/filters";
 import {
@@ -9,7 +10,6 @@ import {
   type IndirectObject,
   type PdfValue,
 } from "../../pdf/syntax/values";
-import { strToU8 } from "fflate";
 import { tryDecodeStream } from "./restorePage";
 
 const PICTURE_PAGE_WIDTH = 595;
@@ -66,7 +66,9 @@ function createPageFromStream(object: IndirectObject): Dictionary | null {
   return hasText ? createDictionary({ Contents: object }) : null;
 }
 
-function salvagePages(objects: readonly IndirectObject[]): IndirectObject[] {
+function createPagesFromStreams(
+  objects: readonly IndirectObject[],
+): IndirectObject[] {
   const masks = new Set(
     objects.flatMap((object) =>
       ["SMask", "Mask"].map((key) => toDictionary(object)?.get(key)),
@@ -88,13 +90,13 @@ export function findPages(
   const treePages = listTreePages(pageTree, visited);
   // In an intact tree, any other page object was deleted on purpose.
   const isIntact = treePages.length > 0 && !treePages.includes(null);
-  const strayNodes = isIntact
+  const orphanedNodes = isIntact
     ? []
     : ["Pages", "Page"].flatMap((type) =>
         objects.filter((object) => hasType(object, type)),
       );
   const pages = treePages
-    .concat(strayNodes.flatMap((node) => listTreePages(node, visited)))
+    .concat(orphanedNodes.flatMap((node) => listTreePages(node, visited)))
     .filter((page) => page !== null);
-  return pages.length > 0 ? pages : salvagePages(objects);
+  return pages.length > 0 ? pages : createPagesFromStreams(objects);
 }

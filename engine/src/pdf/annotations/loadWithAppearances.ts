@@ -47,7 +47,7 @@ function generateAppearances(document: PdfDocument): void {
   }
 }
 
-/** Readers draw a bare highlight at its /QuadPoints even if /Rect disagrees, but fit an appearance to /Rect. */
+/** Readers draw a highlight without /AP at its /QuadPoints even if /Rect disagrees, but fit an appearance to /Rect. */
 function fitRectToAppearance(pdf: PDF, annotation: PdfDict): void {
   const box = findAppearance(pdf, annotation)?.stream.get("BBox");
   if (box && annotation.has("QuadPoints")) annotation.set("Rect", box);

@@ -42,7 +42,7 @@ function pruneFields(pdf: PDF, removed: Set<PdfDict>): void {
   };
   filterChildren(pdf, form, "Fields", pruneField);
   filterChildren(pdf, form, "CO", (field) => removed.has(field));
-  // The XFA twin holds a second copy of every value.
+  // The /XFA entry holds a second copy of every value.
   form.delete("XFA");
   const hasWidgets = listAnnotations(pdf).some(
     (annotation) => getSubtype(pdf, annotation) === "Widget",

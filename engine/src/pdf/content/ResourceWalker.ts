@@ -96,7 +96,7 @@ export class ResourceWalker {
     if (resource) this.uses.push({ resource, category, matrix, container });
   }
 
-  private scan(
+  private listReferences(
     owner: PdfDict,
     decode: () => Uint8Array,
     { resourceDicts: [resources] }: Scope,
@@ -125,7 +125,7 @@ export class ResourceWalker {
     scope: Scope,
   ): void {
     const settledKeys = new Set<string>();
-    for (const { category, name, getMatrix } of this.scan(
+    for (const { category, name, getMatrix } of this.listReferences(
       owner,
       decode,
       scope,

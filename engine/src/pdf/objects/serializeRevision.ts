@@ -42,7 +42,7 @@ async function findChangedObjects(
   const original = await PDF.load(source.bytes, {
     credentials: source.password ?? "",
   });
-  const serialize = (object: PdfObject | null): string | null =>
+  const serializeWithData = (object: PdfObject | null): string | null =>
     object instanceof PdfStream
       ? writer.serializeUnencrypted(object.clone()) +
         strFromU8(object.data, true)
@@ -50,7 +50,7 @@ async function findChangedObjects(
   return findDirtyObjects(pdf).filter(
     ([ref, object]) =>
       pdf.context.registry.isNew(ref) ||
-      serialize(object) !== serialize(original.getObject(ref)),
+      serializeWithData(object) !== serializeWithData(original.getObject(ref)),
   );
 }
 

@@ -21,7 +21,7 @@ export function isOutside(bounds: Rect, box: Rect): boolean {
   return !intersectRects(inflateRect(bounds, MIN_EXTENT), box);
 }
 
-/** Returns the part of a glyph's box that meets its outline but not those of its neighbours. */
+/** Returns the part of a glyph's box that meets its outline but not those of its neighbors. */
 function getGlyphCore(rect: Rect): Rect {
   const [w, h] = [rect.w * GLYPH_CORE_SCALE, rect.h * GLYPH_CORE_SCALE];
   return inflateRect(createCenteredRect(getRectCenter(rect), w, h), MIN_EXTENT);

@@ -1,6 +1,5 @@
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { INVISIBLE_RENDER_MODE } from "../text/TextPage";
 import {
   getRootPointer,
   listLeafObjects,
@@ -8,18 +7,19 @@ import {
   type OpenPage,
   type PageObject,
 } from "../pageObjects";
-import { tileSlantedImages } from "./tileSlantedImages";
-import { redactRects } from "./redactRects";
+import { INVISIBLE_RENDER_MODE } from "../text/TextPage";
 import { getLineCoverage } from "./coverage";
 import { cutThinStroke } from "./cutThinStroke";
+import { redactRects } from "./redactRects";
+import { tileSlantedImages } from "./tileSlantedImages";
 
-/** A line covered less than this stays readable, so it is a neighbour and not a target. */
+/** A line covered less than this stays readable, so it is a neighbor and not a target. */
 const MIN_LINE_COVERAGE = 0.3;
 
 interface ErasePlan {
   rect: Rect;
   targets: PageObject[];
-  neighbours: PageObject[];
+  neighbors: PageObject[];
 }
 
 function planErase(
@@ -27,15 +27,15 @@ function planErase(
   leaves: PageObject[],
   rect: Rect,
 ): ErasePlan {
-  const plan: ErasePlan = { rect, targets: [], neighbours: [] };
+  const plan: ErasePlan = { rect, targets: [], neighbors: [] };
   for (const leaf of leaves) {
     if (!intersectRects(leaf.bounds, rect)) continue;
-    const isNeighbour =
+    const isNeighbor =
       leaf.type === TEXT_OBJECT &&
       page.runtime.fn.FPDFTextObj_GetTextRenderMode(leaf.pointer) !==
         INVISIBLE_RENDER_MODE &&
       getLineCoverage(page, leaf, rect) < MIN_LINE_COVERAGE;
-    (isNeighbour ? plan.neighbours : plan.targets).push(leaf);
+    (isNeighbor ? plan.neighbors : plan.targets).push(leaf);
   }
   return plan;
 }
@@ -78,16 +78,16 @@ function redactExcept(
 /**
  * Removes everything under `rects`. PDFium deletes a glyph that a rectangle
  * merely touches, so the descenders of the line above and a watermark's
- * letters are kept out of its reach. Returns false if PDFium fails.
+ * letters are excluded. Returns false if PDFium fails.
  */
 export function eraseRects(page: OpenPage, rects: readonly Rect[]): boolean {
   const leaves = listLeafObjects(page);
   const plans = rects.map((rect) => planErase(page, leaves, rect));
-  const neighbours = plans.flatMap((plan) => plan.neighbours);
+  const neighbors = plans.flatMap((plan) => plan.neighbors);
   const targets = [...new Set(plans.flatMap((plan) => plan.targets))];
   for (const target of targets) cutThinStroke(page, target, rects);
   const targetRoots = new Set(targets.map(getRootPointer));
-  const bystanders = neighbours.filter(
+  const independentNeighbors = neighbors.filter(
     (leaf) => !targetRoots.has(getRootPointer(leaf)),
   );
   const slanted = tileSlantedImages(page, plans);
@@ -95,12 +95,15 @@ export function eraseRects(page: OpenPage, rects: readonly Rect[]): boolean {
   const isIndependent = (leaf: PageObject): boolean =>
     !slantedRoots.includes(getRootPointer(leaf));
   const trimmedRects =
-    bystanders.length < neighbours.length
-      ? plans.map((plan) => plan.neighbours.reduce(trimRect, plan.rect))
+    independentNeighbors.length < neighbors.length
+      ? plans.map((plan) => plan.neighbors.reduce(trimRect, plan.rect))
       : [];
   return (
-    redactExcept(page, slanted.tiles, neighbours.filter(isIndependent)) &&
-    redactExcept(page, rects, [...neighbours, ...slanted.images]) &&
-    redactExcept(page, trimmedRects, [...bystanders, ...slanted.images])
+    redactExcept(page, slanted.tiles, neighbors.filter(isIndependent)) &&
+    redactExcept(page, rects, [...neighbors, ...slanted.images]) &&
+    redactExcept(page, trimmedRects, [
+      ...independentNeighbors,
+      ...slanted.images,
+    ])
   );
 }

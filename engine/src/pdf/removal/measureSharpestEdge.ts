@@ -42,7 +42,7 @@ function measureRows(rows: readonly Uint8Array[]): number {
   return sharpest;
 }
 
-/** Returns the largest step, from 0 to 255, between neighbouring pixels that the `isDrawn` objects paint in the areas. */
+/** Returns the largest step, from 0 to 255, between neighboring pixels that the `isDrawn` objects paint in the areas. */
 export function measureSharpestEdge(
   document: PdfDocument,
   { pageIndex, geometry, rects }: PageAreas,

@@ -13,7 +13,7 @@ import type { PageRemoval } from "./ContentRemoval";
 import { getAreaCoverage } from "./coverage";
 import { isOutside } from "./eraseOutside";
 
-/** A field or a link that a rectangle only brushes keeps working. */
+/** A field or a link with a smaller overlap is kept. */
 const MIN_CONTROL_OVERLAP = 0.5;
 
 function getOverlap(first: Rect, second: Rect): number {

@@ -53,7 +53,7 @@ function narrowRemoval(
 
 /**
  * A removal deletes every letter that it touches, but a finger overshoots and
- * a slash overhangs its neighbour. This narrows removals past letters that they only graze.
+ * a slash overhangs its neighbor. This narrows removals past letters that they only graze.
  */
 export function spareGrazedLetters(
   document: PdfDocument,

@@ -5,7 +5,7 @@ import { getMedian } from "@sheaf/common/math/getMedian";
 import type { PageText } from "@sheaf/common/text/PageText";
 import type { Glyph } from "./readGlyphs";
 
-/** Limits between the centres of two neighbours on a line, in font sizes. */
+/** Limits between the centres of two neighbors on a line, in font sizes. */
 const MAX_ADVANCE = 3;
 const MAX_BASELINE_SHIFT = 0.75;
 

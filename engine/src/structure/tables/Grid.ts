@@ -5,7 +5,7 @@ import type { Phrase } from "../phrases";
 import { isRuled, SNAP_DISTANCE, type Rule, type Rules } from "./rules";
 import { isNumeric } from "./textRows";
 
-/** A cell under construction. A span of 0 marks one that a neighbour has absorbed. */
+/** A cell under construction. A span of 0 marks one that a neighbor has absorbed. */
 export interface GridCell {
   x: Interval;
   y: Interval;
@@ -62,7 +62,7 @@ function mergeCells(
   }
 }
 
-function isCrossed(cells: readonly GridCell[], x: number): boolean {
+function isCrossedByPhrase(cells: readonly GridCell[], x: number): boolean {
   return cells.some(({ phrases }) =>
     phrases.some(
       ({ rect }) =>
@@ -76,12 +76,13 @@ export function mergeCrossedCells(cells: readonly GridCell[]): void {
   const runs = groupConsecutive(
     cells,
     (left, right) =>
-      isCrossed(cells, left.x.end) && !(isOccupied(left) && isOccupied(right)),
+      isCrossedByPhrase(cells, left.x.end) &&
+      !(isOccupied(left) && isOccupied(right)),
   );
   for (const run of runs) mergeCells(run, "columnSpan");
 }
 
-function mergeAcross(
+function mergeRowCells(
   row: readonly GridCell[],
   vertical: readonly Rule[],
 ): void {
@@ -94,7 +95,7 @@ function mergeAcross(
   }
 }
 
-function mergeDown(
+function mergeColumnCells(
   column: readonly GridCell[],
   horizontal: readonly Rule[],
 ): void {
@@ -113,14 +114,14 @@ function mergeDown(
   }
 }
 
-/** Merges neighbours that no rule separates, except where each plainly holds a value of its own. */
+/** Merges neighbors that no rule separates, except where each plainly holds a value of its own. */
 export function mergeUnruledCells(
   grid: Grid,
   { horizontal, vertical }: Rules,
 ): void {
-  for (const row of grid) mergeAcross(row, vertical);
+  for (const row of grid) mergeRowCells(row, vertical);
   grid[0]?.forEach((_, columnIndex) =>
-    mergeDown(
+    mergeColumnCells(
       grid.map((row) => row[columnIndex]!),
       horizontal,
     ),

@@ -25,15 +25,15 @@ import { toTable, type FoundTable } from "./toTable";
 
 /** In font sizes. */
 const ALIGNMENT_TOLERANCE = 0.3;
-const MIN_ALIGNED_SHARE = 0.7;
+const MIN_ALIGNED_FRACTION = 0.7;
 const MIN_CELL_COUNT = 6;
-/** A curve that covers this share of the rows makes them the labels of a diagram. */
+/** A curve that covers this fraction of the rows makes them the labels of a diagram. */
 const DIAGRAM_COVERAGE = { min: 0.05, max: 0.95 };
 const MIN_DIAGRAM_CURVE_COUNT = 2;
 const CELL_PADDING = 4;
 /** Displayed mathematics and program code line up too. */
 const FORMULA = /[=⇒⇔→↦∈⊆≤≥∀∃∑∫{}\uf8e5-\uf8fe]/;
-const MAX_FORMULA_SHARE = 0.15;
+const MAX_FORMULA_FRACTION = 0.15;
 
 const ANCHORS: ((extent: Interval) => number)[] = [
   ({ start }) => start,
@@ -77,9 +77,9 @@ function isTabular(
     recordCount * filledColumns.length >= MIN_CELL_COUNT &&
     hasValueColumn &&
     phrases.filter(({ text }) => FORMULA.test(text)).length <=
-      MAX_FORMULA_SHARE * phrases.length &&
+      MAX_FORMULA_FRACTION * phrases.length &&
     getSum(columns.map(countAlignedPhrases)) >=
-      MIN_ALIGNED_SHARE * phrases.length
+      MIN_ALIGNED_FRACTION * phrases.length
   );
 }
 

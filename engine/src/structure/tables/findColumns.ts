@@ -16,7 +16,7 @@ function extendColumn(
 }
 
 /** A left-aligned title does not overlap the right-aligned numbers under it. */
-function attachLoneTitles(
+function attachIsolatedTitles(
   columns: TextColumn[],
   rows: readonly TextRow[],
 ): TextColumn[] {
@@ -26,11 +26,11 @@ function attachLoneTitles(
     if (!title || others.length > 0 || isNumeric(title)) return;
     const titleRow = rows.find(({ phrases }) => phrases.includes(title));
     const [untitled] = [columns[index + 1], columns[index - 1]]
-      .filter((neighbour) => neighbour !== undefined)
+      .filter((neighbor) => neighbor !== undefined)
       .filter(
-        (neighbour) =>
-          !attachedColumns.has(neighbour) &&
-          !neighbour.phrases.some((phrase) =>
+        (neighbor) =>
+          !attachedColumns.has(neighbor) &&
+          !neighbor.phrases.some((phrase) =>
             titleRow?.phrases.includes(phrase),
           ),
       )
@@ -57,7 +57,7 @@ export function findColumns(rows: readonly TextRow[]): TextColumn[] {
     else if (!secondColumn) extendColumn(column, candidate);
   }
   columns.sort((first, second) => first.start - second.start);
-  return attachLoneTitles(
+  return attachIsolatedTitles(
     columns.filter((column) => getLength(column) > 0),
     rows,
   );

@@ -14,7 +14,7 @@ import {
 
 /** Content that jumps this many font sizes up the page starts another column. */
 const MIN_COLUMN_JUMP = 10;
-const MIN_PROSE_SHARE = 0.3;
+const MIN_PROSE_FRACTION = 0.3;
 /** Blank space between two rows of a table, in line heights. */
 const MAX_ROW_GAP = 3.5;
 const MAX_SINGLE_PHRASE_ROW_COUNT = 6;
@@ -27,7 +27,9 @@ function isMostlyProse(phrases: readonly Phrase[]): boolean {
     (phrase, index) =>
       isProse(phrase) && isNextInColumn(phrase, phrases[index + 1] ?? phrase),
   );
-  return countCharacters(stacked) >= MIN_PROSE_SHARE * countCharacters(phrases);
+  return (
+    countCharacters(stacked) >= MIN_PROSE_FRACTION * countCharacters(phrases)
+  );
 }
 
 /** Separates a page's columns of prose, so that a row never reaches across them. */

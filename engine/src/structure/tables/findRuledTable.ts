@@ -65,13 +65,13 @@ function hasUnruledColumns(
   rows: readonly TextRow[],
   xEdges: readonly number[],
 ): boolean {
-  const crowdedRows = rows.filter(({ phrases }) => {
+  const multiValueRows = rows.filter(({ phrases }) => {
     const indexes = phrases
       .filter(isNumeric)
       .map(({ rect }) => findIntervalIndex(xEdges, getRectCenter(rect).x));
     return new Set(indexes).size < indexes.length;
   });
-  return crowdedRows.length > rows.length / 2;
+  return multiValueRows.length > rows.length / 2;
 }
 
 function isTabular(grid: Grid, columnCount: number): boolean {

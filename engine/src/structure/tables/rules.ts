@@ -60,7 +60,7 @@ export function toRules(rulings: readonly Rect[]): Rules {
   };
 }
 
-function reaches({ start, end }: Rule, position: number): boolean {
+function spansPosition({ start, end }: Rule, position: number): boolean {
   return position >= start - SNAP_DISTANCE && position <= end + SNAP_DISTANCE;
 }
 
@@ -91,7 +91,10 @@ export function findLattices({ horizontal, vertical }: Rules): Rules[] {
     unvisited[axis].delete(rule);
     lattice[axis].push(rule);
     for (const other of unvisited[otherAxis])
-      if (reaches(rule, other.position) && reaches(other, rule.position))
+      if (
+        spansPosition(rule, other.position) &&
+        spansPosition(other, rule.position)
+      )
         collectRules(other, otherAxis, lattice);
     return lattice;
   }

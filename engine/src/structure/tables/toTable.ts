@@ -18,7 +18,7 @@ import { groupTextRows, isNumeric } from "./textRows";
 /** In points. */
 const ALIGNMENT_TOLERANCE = 2;
 /** Of the free width in a cell. */
-const MAX_CENTER_OFFSET_SHARE = 0.12;
+const MAX_CENTER_OFFSET_FRACTION = 0.12;
 
 export interface FoundTable {
   table: Table;
@@ -71,7 +71,7 @@ function getAlignment(cell: GridCell): Cell["alignment"] {
   const offset = getMidpoint(getTextExtent(cell)) - getMidpoint(cell.x);
   if (
     Math.abs(offset) <=
-    MAX_CENTER_OFFSET_SHARE *
+    MAX_CENTER_OFFSET_FRACTION *
       (getLength(cell.x) - getLength(getTextExtent(cell)))
   )
     return "center";

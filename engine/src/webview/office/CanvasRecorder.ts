@@ -14,7 +14,7 @@ import type { Rect, Size } from "@sheaf/common/geometry/types";
 import type { Clip, DrawingItem } from "../../operations/toPdf/office/Drawing";
 import { formatOperator } from "../../pdf/writing/operators";
 import {
-  getShadowReach,
+  getShadowExtent,
   readLineStyle,
   readMatrix,
   readSolidPaint,
@@ -151,7 +151,7 @@ export class CanvasRecorder {
     const bounds = transformRect(UNIT_SQUARE, matrix);
     if (!this.getVisiblePart(bounds)) return;
     // An <img> holds an SVG, whose nominal size says nothing about its detail.
-    if (source instanceof HTMLImageElement || getShadowReach(this.context) > 0)
+    if (source instanceof HTMLImageElement || getShadowExtent(this.context) > 0)
       return this.rasterizeCall(paintNatively, bounds);
 
     const [a, b, c, d] = matrix;
@@ -179,7 +179,7 @@ export class CanvasRecorder {
   ): void {
     const { context } = this;
     const visible = this.getVisiblePart(
-      inflateRect(shapeBounds, getShadowReach(context)),
+      inflateRect(shapeBounds, getShadowExtent(context)),
     );
     if (!visible) return;
     const [x, y] = [Math.floor(visible.x), Math.floor(visible.y)];

@@ -18,7 +18,7 @@ export function readMatrix(context: CanvasRenderingContext2D): Matrix {
 }
 
 /** Returns how far a shadow reaches beyond its shape, in canvas pixels. */
-export function getShadowReach(context: CanvasRenderingContext2D): number {
+export function getShadowExtent(context: CanvasRenderingContext2D): number {
   const { shadowBlur, shadowOffsetX, shadowOffsetY } = context;
   return 2 * shadowBlur + Math.hypot(shadowOffsetX, shadowOffsetY);
 }
@@ -28,7 +28,7 @@ export function readSolidPaint(
   context: CanvasRenderingContext2D,
   style: CanvasRenderingContext2D["fillStyle"],
 ): SolidPaint | null {
-  if (typeof style !== "string" || getShadowReach(context) > 0) return null;
+  if (typeof style !== "string" || getShadowExtent(context) > 0) return null;
   // A canvas normalizes every colour to #rrggbb or rgba().
   if (style.startsWith("#"))
     return { color: parseHexColor(style), opacity: context.globalAlpha };

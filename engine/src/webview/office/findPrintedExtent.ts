@@ -34,7 +34,7 @@ function chooseSampleRows({ rows }: Worksheet): number[] {
 }
 
 /** Returns how far a row's text, and its borders and fills, reach from column A. */
-async function measureRowReach(
+async function measureRowExtent(
   renderer: SheetRenderer,
   row: number,
   right: number,
@@ -47,17 +47,17 @@ async function measureRowReach(
   });
   const { items, matrix } = sliceColumns(1, right);
   const rowWidth = renderer.measureColumns(1, right);
-  const reach = { text: 0, path: 0 };
+  const extent = { text: 0, path: 0 };
   for (const item of items) {
     if (item.kind === "image" || (item.kind === "path" && item.isWhite))
       continue;
     const { x, w } = transformRect(item.bounds, matrix);
-    reach[item.kind] = Math.max(
-      reach[item.kind],
+    extent[item.kind] = Math.max(
+      extent[item.kind],
       renderer.sheet.rightToLeft ? rowWidth - x : x + w,
     );
   }
-  return reach;
+  return extent;
 }
 
 /** Returns the range that holds everything visible on a sheet, or null if it is empty. */
@@ -72,19 +72,19 @@ export async function findPrintedExtent(
     content.right + MAX_OVERFLOW_COLUMN_COUNT,
     LAST_COLUMN,
   );
-  const findColumn = (reach: number): number => {
+  const findColumn = (x: number): number => {
     let column = content.right;
-    while (column < lastColumn && renderer.measureColumns(1, column) < reach)
+    while (column < lastColumn && renderer.measureColumns(1, column) < x)
       column++;
     return column;
   };
   let { right } = content;
   for (const row of chooseSampleRows(sheet)) {
-    const reach = await measureRowReach(renderer, row, lastColumn);
-    const blankColumn = findColumn(reach.path - BORDER_BLEED * 2);
+    const extent = await measureRowExtent(renderer, row, lastColumn);
+    const blankColumn = findColumn(extent.path - BORDER_BLEED * 2);
     if (blankColumn <= content.right + MAX_BLANK_COLUMN_COUNT)
       right = Math.max(right, blankColumn);
-    right = Math.max(right, findColumn(reach.text));
+    right = Math.max(right, findColumn(extent.text));
   }
   const lastRow = Math.min(
     sheet.rows.at(-1)?.index ?? 0,

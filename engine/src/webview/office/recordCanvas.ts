@@ -31,7 +31,7 @@ function interceptCalls(
     new PathRecorder(() => readMatrix(context));
   let path = createPath();
 
-  function intercept<Parameters extends unknown[]>(
+  function interceptMethod<Parameters extends unknown[]>(
     name: keyof CanvasRenderingContext2D,
     handleCall: (parameters: Parameters, callNative: () => void) => void,
   ): void {
@@ -40,11 +40,11 @@ function interceptCalls(
       handleCall(parameters, () => nativeMethod.apply(context, parameters)),
     );
   }
-  function observe<Parameters extends unknown[]>(
+  function observeMethod<Parameters extends unknown[]>(
     name: keyof CanvasRenderingContext2D,
     handleCall: (parameters: Parameters) => void,
   ): void {
-    intercept<Parameters>(name, (parameters, callNative) => {
+    interceptMethod<Parameters>(name, (parameters, callNative) => {
       callNative();
       handleCall(parameters);
     });
@@ -55,45 +55,47 @@ function interceptCalls(
     return rectPath;
   }
 
-  observe("save", () => recorder.saveClip());
-  observe("restore", () => recorder.restoreClip());
-  observe("beginPath", () => (path = createPath()));
+  observeMethod("save", () => recorder.saveClip());
+  observeMethod("restore", () => recorder.restoreClip());
+  observeMethod("beginPath", () => (path = createPath()));
   for (const name of PATH_METHOD_NAMES)
-    observe(name, (parameters) => Reflect.apply(path[name], path, parameters));
-  observe<PathParameters>("clip", ([rule]) => {
+    observeMethod(name, (parameters) =>
+      Reflect.apply(path[name], path, parameters),
+    );
+  observeMethod<PathParameters>("clip", ([rule]) => {
     if (!(rule instanceof Path2D))
       recorder.clipToPath(path, rule === "evenodd");
   });
 
-  intercept<PathParameters>("fill", ([rule], callNative) =>
+  interceptMethod<PathParameters>("fill", ([rule], callNative) =>
     rule instanceof Path2D
       ? recorder.rasterizeCall(callNative)
       : recorder.fillPath(path, rule === "evenodd", callNative, (x, y) =>
           context.isPointInPath(x, y, rule),
         ),
   );
-  intercept<PathParameters>("stroke", ([pathObject], callNative) =>
+  interceptMethod<PathParameters>("stroke", ([pathObject], callNative) =>
     pathObject
       ? recorder.rasterizeCall(callNative)
       : recorder.strokePath(path, callNative),
   );
-  intercept<RectParameters>("fillRect", (parameters, callNative) =>
+  interceptMethod<RectParameters>("fillRect", (parameters, callNative) =>
     recorder.fillPath(createRectPath(parameters), false, callNative),
   );
-  intercept<RectParameters>("strokeRect", (parameters, callNative) =>
+  interceptMethod<RectParameters>("strokeRect", (parameters, callNative) =>
     recorder.strokePath(createRectPath(parameters), callNative),
   );
-  intercept<TextParameters>("fillText", (parameters, callNative) =>
+  interceptMethod<TextParameters>("fillText", (parameters, callNative) =>
     recorder.fillText(parameters, callNative),
   );
-  intercept<TextParameters>("strokeText", (parameters, callNative) => {
+  interceptMethod<TextParameters>("strokeText", (parameters, callNative) => {
     const bounds = getTextItemBounds(readTextPlacement(context, ...parameters));
     recorder.rasterizeCall(
       callNative,
       inflateRect(bounds, readLineStyle(context).width),
     );
   });
-  intercept<[CanvasImageSource & Size, ...number[]]>(
+  interceptMethod<[CanvasImageSource & Size, ...number[]]>(
     "drawImage",
     ([source, ...numbers], callNative) =>
       recorder.drawImage(source, numbers, callNative),

@@ -39,7 +39,7 @@ function countEdgeSamples(photo: ImageData, start: Point, end: Point): number {
   return edgeCount;
 }
 
-/** Returns the share of the outline, from 0 to 1, that has different colours on its two sides. */
+/** Returns the fraction of the outline, from 0 to 1, that has different colours on its two sides. */
 export function measureEdgeSupport(
   photo: ImageData,
   corners: Quadrilateral,

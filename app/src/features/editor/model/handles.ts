@@ -107,14 +107,14 @@ export function findDragAction(
   scale: number,
 ): DragAction | null {
   "worklet";
-  const reach = TOUCH_METRICS.targetRadius / scale;
+  const hitRadius = TOUCH_METRICS.targetRadius / scale;
   const frameDistance = getDistanceToFrame(editOp, point);
   let action: DragAction | null =
-    frameDistance <= reach ? { kind: "move" } : null;
+    frameDistance <= hitRadius ? { kind: "move" } : null;
   // On a small object a handle wins only if it is nearer than the object itself.
   let nearestDistance = isSmallObject(editOp, scale)
-    ? Math.min(reach, frameDistance)
-    : reach;
+    ? Math.min(hitRadius, frameDistance)
+    : hitRadius;
   for (const handle of getHandles(editOp, scale)) {
     const distance = Math.hypot(
       handle.position.x - point.x,

@@ -27,7 +27,7 @@ function snapAlongX(
   "worklet";
   let offset = 0;
   let guide: Rect | null = null;
-  const considerAlignment = (
+  const evaluateAlignment = (
     sourceX: number,
     x: number,
     target: Rect,
@@ -39,12 +39,12 @@ function snapAlongX(
   };
 
   const centerLine = { x: pageSize.width / 2, y: 0, w: 0, h: pageSize.height };
-  considerAlignment(rect.x + rect.w / 2, centerLine.x, centerLine);
+  evaluateAlignment(rect.x + rect.w / 2, centerLine.x, centerLine);
   for (const edgeX of [rect.x, rect.x + rect.w]) {
-    considerAlignment(edgeX, centerLine.x, centerLine);
+    evaluateAlignment(edgeX, centerLine.x, centerLine);
     for (const target of targets) {
-      considerAlignment(edgeX, target.x, target);
-      considerAlignment(edgeX, target.x + target.w, target);
+      evaluateAlignment(edgeX, target.x, target);
+      evaluateAlignment(edgeX, target.x + target.w, target);
     }
   }
   return { offset, guide };

@@ -24,7 +24,7 @@ const SOURCES = [
   { kind: "camera", icon: "camera-outline" },
 ] as const;
 
-/** The share of the visible part of the page that a new picture fills at most. */
+/** The fraction of the visible part of the page that a new picture fills at most. */
 const INITIAL_FRACTION = 0.5;
 
 function placeImage(

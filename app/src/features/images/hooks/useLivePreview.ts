@@ -33,7 +33,7 @@ export function useLivePreview<Params, Image extends PreviewImage>(
 
   useEffect(() => {
     if (!uri || uri === lastUri.current) return;
-    // The file also goes when its picture closes.
+    // The file is also deleted when its picture closes.
     if (lastUri.current)
       files.deleteEntry(lastUri.current).catch(() => undefined);
     lastUri.current = uri;

@@ -21,7 +21,7 @@ export function FailedJobView({
   const { tool, inputs, options } = request;
 
   /** Returns the next step for an error that Retry alone would repeat. */
-  function getRemedy(): ButtonAction | undefined {
+  function getRecoveryAction(): ButtonAction | undefined {
     if (error.code === "SIGNATURE_WOULD_BREAK") {
       const confirmedRequest = {
         ...request,
@@ -55,7 +55,7 @@ export function FailedJobView({
   return (
     <ErrorView
       error={error}
-      action={getRemedy()}
+      action={getRecoveryAction()}
       onRetry={() => void startJob(services, request)}
     />
   );

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { PixelRatio, useWindowDimensions } from "react-native";
 import { ErrorView } from "../../../common/components/ErrorView";
 import { CropBox } from "../../../common/cropBox/CropBox";
-import { HANDLE_REACH } from "../../../common/cropBox/cropGeometry";
+import { HANDLE_HIT_SLOP } from "../../../common/cropBox/cropGeometry";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
 import { usePageImage } from "../../../common/previews/usePreviewImage";
 import { PageStage } from "./PageStage";
@@ -44,7 +44,7 @@ export function CropStage({
     <PageStage
       image={image}
       label={t("layout.preview")}
-      margin={HANDLE_REACH}
+      margin={HANDLE_HIT_SLOP}
       renderOverlay={(bounds) =>
         box && <CropBox box={box} bounds={bounds} onChange={onChangeBox} />
       }

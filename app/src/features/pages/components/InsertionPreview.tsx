@@ -35,7 +35,7 @@ function listNewPages({
   );
 }
 
-/** The new pages between their neighbours, numbered as in the output. */
+/** The new pages between their neighbors, numbered as in the output. */
 export function InsertionPreview(props: InsertionPreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

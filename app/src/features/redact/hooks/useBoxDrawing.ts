@@ -14,7 +14,7 @@ import type { TouchHandler } from "../../../common/pageCanvas/TouchHandler";
 import { toPagePoint } from "../../../common/pageCanvas/viewport";
 import { clampPointToPage } from "../../editor/model/objectGeometry";
 
-/** In pixels. A smaller box is a tap or a slip of the finger. */
+/** In pixels. A smaller box is a tap or an unintended drag. */
 const MIN_BOX_SIDES = { short: 3, long: 10 };
 
 export interface LiveBox {

@@ -24,10 +24,10 @@ import type { PageContent, WordLine } from "../../../structure/PageContent";
 import { toRecognizedLines } from "../../../structure/recognizedLines";
 import type { TaskContext } from "../../../worker/TaskContext";
 
-/** A page with some text is a stamped scan only if new pictures cover this share of it. */
+/** A page with some text is a stamped scan only if new pictures cover this fraction of it. */
 const MIN_SCAN_COVERAGE = 0.5;
 /** Fewer reliable words are noise, or a script that OCR does not read. */
-const MIN_RELIABLE_SHARE = 0.2;
+const MIN_RELIABLE_FRACTION = 0.2;
 /** A line below this, with no reliable word, is part of an illustration. */
 const MIN_LINE_CONFIDENCE = 55;
 
@@ -71,7 +71,8 @@ async function recognizeLines(
     context,
   );
   const words = getRecognizedWords(paragraphs);
-  const isText = countReliableWords(words) > MIN_RELIABLE_SHARE * words.length;
+  const isText =
+    countReliableWords(words) > MIN_RELIABLE_FRACTION * words.length;
   const legible = filterLines(
     paragraphs,
     (line) =>

@@ -8,7 +8,7 @@ import writeXlsxFile, {
 import type { Cell, TableRow } from "../../../structure/DocumentModel";
 import { isUnspacedScript } from "../../../structure/phrases";
 import {
-  ensureLegible,
+  ensureLegibleColors,
   getCellText,
   getMainStyle,
 } from "../../../structure/spans";
@@ -31,7 +31,7 @@ function toSheetCell(cell: Cell, decimalMark: DecimalMark): SheetCell {
   const style =
     text === ""
       ? null
-      : getMainStyle(ensureLegible(cell.spans, cell.fillColor));
+      : getMainStyle(ensureLegibleColors(cell.spans, cell.fillColor));
   const lineCount = getSum(
     text
       .split("\n")

@@ -35,10 +35,10 @@ function collectTables(pages: readonly ModelPage[]): Table[] {
     const placedTables = pageTables.map((table) => {
       const hasSameHeader = (other: Table): boolean =>
         countRepeatedRows(other, table) > 0;
-      const [start, ...rivals] = openTables.filter(hasSameHeader);
+      const [start, ...otherMatches] = openTables.filter(hasSameHeader);
       const isContinuation =
         start &&
-        rivals.length === 0 &&
+        otherMatches.length === 0 &&
         !carriedTables.includes(start) &&
         pageTables.filter(hasSameHeader).length === 1;
       if (isContinuation)

@@ -12,7 +12,7 @@ import {
 } from "../../../structure/DocumentModel";
 import { continuesList } from "../../../structure/listMarkers";
 import type { Span } from "../../../structure/PageContent";
-import { ensureLegible, getText } from "../../../structure/spans";
+import { ensureLegibleColors, getText } from "../../../structure/spans";
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
 import { toDataUrl } from "../toDataUrl";
 import { toPixels } from "../units";
@@ -67,7 +67,7 @@ function formatSpans(
   spans: readonly Span[],
   fillColor: string | null = null,
 ): string {
-  return ensureLegible(spans, fillColor).map(formatSpan).join("");
+  return ensureLegibleColors(spans, fillColor).map(formatSpan).join("");
 }
 
 function formatTable(table: Table): string {

@@ -9,7 +9,7 @@ function isSingleLine(block: Block): boolean {
   return block.kind === "paragraph" && block.format.linePitch === null;
 }
 
-function belongsWith(above: Block, block: Block): boolean {
+function continuesGroup(above: Block, block: Block): boolean {
   if (above.kind === "listItem") return block.kind === "listItem";
   return (
     isSingleLine(above) &&
@@ -25,6 +25,6 @@ export function groupBlocks(
 ): [Block, ...Block[]][] {
   return groupConsecutive(
     pages.flatMap(({ blocks }) => blocks),
-    belongsWith,
+    continuesGroup,
   );
 }

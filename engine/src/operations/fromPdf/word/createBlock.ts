@@ -10,7 +10,7 @@ import type {
   TextBlock,
 } from "../../../structure/DocumentModel";
 import { getLength, type Interval } from "../../../structure/intervals";
-import { ensureLegible } from "../../../structure/spans";
+import { ensureLegibleColors } from "../../../structure/spans";
 import { toTwips } from "../units";
 import { createPicture } from "./createPicture";
 import { createRuns } from "./createRuns";
@@ -111,7 +111,7 @@ function describeText(
       gap,
     ),
     children: createRuns(
-      container.page.backdrop ? block.spans : ensureLegible(block.spans),
+      container.page.backdrop ? block.spans : ensureLegibleColors(block.spans),
     ),
   };
   if (block.kind === "heading")

@@ -9,14 +9,14 @@ import { createBlock, createSpacer, type Container } from "./createBlock";
 import { createBackdrop, createWrappedPicture } from "./createPicture";
 import { getFixedLayout } from "./createTable";
 import { findPictureAnchors } from "./findPictureAnchors";
-import { getColumnWidth } from "./textColumns";
 import type { ListNumbering } from "./ListNumbering";
 import type { PlannedPage } from "./planSections";
+import { getColumnWidth } from "./textColumns";
 
 /** In points. `afterBreak` applies at the top of a column, where the PDF shows no gap. */
 const GAPS = { afterBreak: 8, max: 96 };
-/** A taller band, as a share of the page, is running text in columns, which must be free to flow. */
-const MAX_BAND_HEIGHT_SHARE = 0.3;
+/** A taller band, as a fraction of the page, is running text in columns, which must be free to flow. */
+const MAX_BAND_HEIGHT_FRACTION = 0.3;
 
 function measureGap(
   above: Rect | undefined,
@@ -106,7 +106,7 @@ function createBand(
   const isSideBySide =
     columns.length > 1 &&
     container.page.columnCount === 1 &&
-    bounds.h <= MAX_BAND_HEIGHT_SHARE * container.page.size.height &&
+    bounds.h <= MAX_BAND_HEIGHT_FRACTION * container.page.size.height &&
     band.every(({ kind }) => kind !== "table");
   return isSideBySide
     ? [

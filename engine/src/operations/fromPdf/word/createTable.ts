@@ -15,7 +15,7 @@ import {
 import type { Cell, Table } from "../../../structure/DocumentModel";
 import { getLength } from "../../../structure/intervals";
 import {
-  ensureLegible,
+  ensureLegibleColors,
   getCellText,
   getMainStyle,
   isRightToLeft,
@@ -76,7 +76,7 @@ function createCell(
       ? { bidirectional: true }
       : { alignment, indent }),
     run: { size: toHalfPoints(fontSize) },
-    children: createRuns(ensureLegible(spans, fillColor)),
+    children: createRuns(ensureLegibleColors(spans, fillColor)),
   });
   return new TableCell({
     width: { size: widthTwips, type: WidthType.DXA },

@@ -12,16 +12,16 @@ import {
 } from "../../../structure/intervals";
 
 /** Of the width between the margins. */
-const MAX_PICTURE_WIDTH_SHARE = 0.55;
+const MAX_PICTURE_WIDTH_FRACTION = 0.55;
 /** Of the picture's height. Less text than this beside it is a label. */
-const MIN_TEXT_HEIGHT_SHARE = 0.5;
+const MIN_TEXT_HEIGHT_FRACTION = 0.5;
 /** In points. */
 const MAX_CAPTION_GAP = 12;
 
 function isBeside({ rect }: Block, picture: Picture): boolean {
   return (
     getVerticalGap(rect, picture.rect) < 0 &&
-    -getHorizontalGap(rect, picture.rect) < MAX_PICTURE_WIDTH_SHARE * rect.w
+    -getHorizontalGap(rect, picture.rect) < MAX_PICTURE_WIDTH_FRACTION * rect.w
   );
 }
 
@@ -47,9 +47,9 @@ export function findPictureAnchors(
       anchor &&
       !blocks.some((block) => isCaption(block, picture)) &&
       neighbors.every(isTextBlock) &&
-      picture.rect.w <= MAX_PICTURE_WIDTH_SHARE * getLength(frame) &&
+      picture.rect.w <= MAX_PICTURE_WIDTH_FRACTION * getLength(frame) &&
       -getVerticalGap(getBounds(neighbors), picture.rect) >=
-        MIN_TEXT_HEIGHT_SHARE * picture.rect.h
+        MIN_TEXT_HEIGHT_FRACTION * picture.rect.h
     )
       anchors.set(picture, anchor);
   }

@@ -17,8 +17,8 @@ import {
 } from "./runningText";
 import { splitByColumnCount, type PagePart } from "./textColumns";
 
-/** A page that ends above this share of its height was ended on purpose. */
-const MIN_FULL_PAGE_SHARE = 0.75;
+/** A page that ends above this fraction of its height was ended on purpose. */
+const MIN_FULL_PAGE_FRACTION = 0.75;
 /** In points. */
 const VERTICAL_MARGINS = { min: 14, max: 108 };
 const SIZE_TOLERANCE = 12;
@@ -74,7 +74,7 @@ function measureTextArea(pages: [ModelPage, ...ModelPage[]]): Rect {
 function endsWithBreak({ size, bodyExtent }: ModelPage): boolean {
   return (
     size.width > size.height ||
-    (bodyExtent?.end ?? 0) < MIN_FULL_PAGE_SHARE * size.height
+    (bodyExtent?.end ?? 0) < MIN_FULL_PAGE_FRACTION * size.height
   );
 }
 

@@ -5,7 +5,7 @@ import {
   type ModelPage,
   type TextBlock,
 } from "../../../structure/DocumentModel";
-import { ensureLegible, getText } from "../../../structure/spans";
+import { ensureLegibleColors, getText } from "../../../structure/spans";
 import { createRuns, getRunProperties } from "./createRuns";
 import { getParagraphProperties } from "./paragraphProperties";
 
@@ -36,7 +36,7 @@ function findPageNumber(
   index: number,
 ): number | undefined {
   const numbers = listNumbers(pages[index]);
-  const countOf = (values: readonly number[], value: number): number =>
+  const countOccurrences = (values: readonly number[], value: number): number =>
     values.filter((other) => other === value).length;
   return numbers.find(
     (number) =>
@@ -45,7 +45,7 @@ function findPageNumber(
         const nearby = listNumbers(pages[index + step]);
         return (
           nearby.includes(number + step) &&
-          countOf(nearby, number) < countOf(numbers, number)
+          countOccurrences(nearby, number) < countOccurrences(numbers, number)
         );
       }),
   );
@@ -89,18 +89,20 @@ export function createRunningParagraphs(
   const paragraphs = blocks
     .filter((block) => block.kind === kind)
     .map((block) => {
-      const children = ensureLegible(block.spans).flatMap(({ text, style }) => {
-        const [before = "", after] = text.split(PAGE_FIELD);
-        const field = new TextRun({
-          ...getRunProperties(style),
-          children: [PageNumber.CURRENT],
-        });
-        const fieldRuns =
-          after === undefined
-            ? []
-            : [field, ...createRuns([{ text: after, style }])];
-        return [...createRuns([{ text: before, style }]), ...fieldRuns];
-      });
+      const children = ensureLegibleColors(block.spans).flatMap(
+        ({ text, style }) => {
+          const [before = "", after] = text.split(PAGE_FIELD);
+          const field = new TextRun({
+            ...getRunProperties(style),
+            children: [PageNumber.CURRENT],
+          });
+          const fieldRuns =
+            after === undefined
+              ? []
+              : [field, ...createRuns([{ text: after, style }])];
+          return [...createRuns([{ text: before, style }]), ...fieldRuns];
+        },
+      );
       return new Paragraph({ ...getParagraphProperties(block, 0), children });
     });
   return paragraphs.length > 0 ? paragraphs : [new Paragraph({})];

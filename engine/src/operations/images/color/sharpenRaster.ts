@@ -2,7 +2,7 @@ import { ALPHA_CHANNEL } from "../../../images/hasTransparency";
 import { getLuma } from "../../../images/rasters";
 import type { Raster } from "../../../messaging/Raster";
 
-/** The width of the blur as a share of the longer side: 3 pixels in a preview. */
+/** The width of the blur as a fraction of the longer side: 3 pixels in a preview. */
 const KERNEL_FRACTION = 1 / 360;
 const MAX_SHARPENING_GAIN = 2;
 

@@ -64,7 +64,7 @@ export function placeWatermark(
   const fitScale = Math.min(bounds.w / rotatedRect.w, bounds.h / rotatedRect.h);
   const scale = fitScale * size * (arrangement === "tiled" ? TILE_SCALE : 1);
   const [width, height] = [markRect.w * scale, markRect.h * scale];
-  const placeAt = (center: Point): Matrix =>
+  const getCopyMatrix = (center: Point): Matrix =>
     multiplyMatrices(
       [scale, 0, 0, scale, center.x - width / 2, center.y - height / 2],
       getRotationMatrix(-angle, center),
@@ -75,10 +75,12 @@ export function placeWatermark(
       width: rotatedRect.w * scale,
       height: rotatedRect.h * scale,
     };
-    return [placeAt(getRectCenter(alignInRect(rotatedSize, bounds, position)))];
+    return [
+      getCopyMatrix(getRectCenter(alignInRect(rotatedSize, bounds, position))),
+    ];
   }
   return listTileCenters({ width, height }, pageRect)
-    .map((center) => placeAt(transformPoint(center, pageRotation)))
+    .map((center) => getCopyMatrix(transformPoint(center, pageRotation)))
     .filter((matrix) =>
       intersectRects(transformRect(markRect, matrix), pageRect),
     );

@@ -4,7 +4,7 @@ import { getLuma } from "../../../images/rasters";
 import type { Raster } from "../../../messaging/Raster";
 import { estimatePaper, GRID_SIZE } from "./estimatePaper";
 
-/** The shares of the paper's brightness that become black and white. */
+/** The fractions of the paper's brightness that become black and white. */
 const TONE_RANGES = {
   clean: { black: 0.2, white: 0.9 },
   gray: { black: 0.2, white: 0.9 },

@@ -9,7 +9,7 @@ const SAMPLES_PER_CELL_SIDE = 8;
 const PAPER_PERCENTILE = 0.85;
 /** Dark areas narrower than twice this many cells are print, such as a logo, and not shadow. */
 const PRINT_RADIUS = 7;
-/** Anything darker than this share of the lit paper is a picture, and is not brightened further. */
+/** Anything darker than this fraction of the lit paper is a picture, and is not brightened further. */
 const MIN_SHADOW_LEVEL = 0.5;
 
 type Color = [red: number, green: number, blue: number];
