@@ -94,6 +94,15 @@ export const CATEGORY_COLORS: Record<
   },
 };
 
+/** The label of a file that has no preview. It is printed on paper, so both themes share it. */
+export const FILE_TYPE_COLORS = {
+  pdf: "#e11d48",
+  document: "#2563eb",
+  spreadsheet: "#15803d",
+  presentation: "#c2410c",
+  other: "#475569",
+};
+
 /** Returns a `#rrggbb` colour with an `opacity` from 0 to 1. */
 export function applyOpacity(color: string, opacity: number): string {
   return (

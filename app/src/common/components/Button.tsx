@@ -91,7 +91,11 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.card,
   },
-  compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.pill },
+  compact: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 16,
+    borderRadius: RADII.pill,
+  },
   text: { paddingHorizontal: 12 },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
-import { RADII } from "../../app/theme/tokens";
+import { MIN_TOUCH_SIZE, RADII } from "../../app/theme/tokens";
 import { Button } from "./Button";
 import { Sheet, type SheetControls } from "./Sheet";
 
@@ -27,8 +27,8 @@ export function ColorPickerSheet({
       <ColorPicker
         value={value}
         boundedThumb
-        thumbSize={32}
-        sliderThickness={32}
+        thumbSize={36}
+        sliderThickness={MIN_TOUCH_SIZE}
         onCompleteJS={({ hex }) => onChange(hex.slice(0, "#rrggbb".length))}
         style={styles.picker}
       >
@@ -48,5 +48,5 @@ export function ColorPickerSheet({
 const styles = StyleSheet.create({
   picker: { gap: 16, paddingBottom: 4 },
   panel: { height: 200, borderRadius: RADII.card },
-  hueSlider: { borderRadius: RADII.card },
+  hueSlider: { borderRadius: MIN_TOUCH_SIZE / 2 },
 });

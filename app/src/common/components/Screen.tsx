@@ -31,6 +31,12 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const scrollsUnderFooter =
+    Boolean(footer) &&
+    isScrollable &&
+    contentHeight - SCREEN_MARGIN > viewportHeight;
   useSnackbarOffset(footerHeight);
   return (
     <View style={styles.screen}>
@@ -39,6 +45,10 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight - insets.bottom + FOCUSED_FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
+          onLayout={(event) =>
+            setViewportHeight(event.nativeEvent.layout.height)
+          }
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={styles.scrollContent}
         >
           {children}
@@ -49,7 +59,11 @@ export function Screen({
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[styles.footerArea, { paddingBottom: insets.bottom }]}
+        style={[
+          styles.footerArea,
+          scrollsUnderFooter && styles.divider,
+          { paddingBottom: insets.bottom },
+        ]}
       >
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardStickyView>
@@ -66,5 +80,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: SCREEN_MARGIN,
   },
   footerArea: { backgroundColor: colors.background },
-  footer: { ...CONTENT_COLUMN, gap: 10, paddingTop: 8, paddingBottom: 12 },
+  // A shadow, since a border would change the height that it depends on.
+  divider: { boxShadow: `0 -1px 0 ${colors.border}` },
+  footer: { ...CONTENT_COLUMN, gap: 10, paddingTop: 10, paddingBottom: 12 },
 }));

@@ -1,17 +1,22 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { createStylesHook } from "../../app/theme/theme";
 import { RADII } from "../../app/theme/tokens";
+import { useIsShortScreen } from "../hooks/useIsShortScreen";
 import { AppText } from "./AppText";
 import { Button, type ButtonAction } from "./Button";
+import { FannedPages } from "./FannedPages";
 import { Icon, type IconName } from "./Icon";
+
+const ICON_HALO_SIZE = 112;
+const PAGES_HALO_SIZE = 184;
+const SHORT_SCREEN_SCALE = 0.7;
 
 interface StateViewProps {
   title: string;
   message?: string;
+  /** Without it, the fanned pages are drawn in a larger halo. */
   icon?: IconName;
-  /** Drawn in a larger halo, instead of an icon. */
-  illustration?: ReactNode;
   action?: ButtonAction;
 }
 
@@ -20,14 +25,20 @@ export function StateView({
   title,
   message,
   icon,
-  illustration,
   action,
 }: StateViewProps): ReactElement {
   const styles = useStyles();
+  const haloSize =
+    (icon ? ICON_HALO_SIZE : PAGES_HALO_SIZE) *
+    (useIsShortScreen() ? SHORT_SCREEN_SCALE : 1);
   return (
     <View style={styles.container}>
-      <View style={[styles.halo, !icon && styles.largeHalo]}>
-        {icon ? <Icon name={icon} size={48} color="primary" /> : illustration}
+      <View style={[styles.halo, { width: haloSize, height: haloSize }]}>
+        {icon ? (
+          <Icon name={icon} size={haloSize * 0.43} color="primary" />
+        ) : (
+          <FannedPages width={haloSize * 0.76} />
+        )}
       </View>
       <AppText role="heading" variant="title" align="center">
         {title}
@@ -51,15 +62,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: 16,
   },
   halo: {
-    width: 112,
-    height: 112,
     marginBottom: 10,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
     backgroundColor: colors.tint,
   },
-  largeHalo: { width: 184, height: 184 },
   message: { maxWidth: 320 },
   action: { marginTop: 10 },
 }));

@@ -1,6 +1,6 @@
 import type { InputFile } from "@sheaf/common/model/files";
 import type { ReactElement } from "react";
-import { getFileIcon, isDisplayableImage } from "./fileTypes";
+import { isDisplayableImage } from "./fileTypes";
 import { PageThumbnail } from "./PageThumbnail";
 import {
   LIST_THUMBNAIL_SIZE,
@@ -28,7 +28,7 @@ export function InputThumbnail({
   return (
     <Thumbnail
       image={image}
-      icon={getFileIcon(file.mimeType)}
+      mimeType={file.mimeType}
       size={size}
       frameStyle={frameStyle}
     />

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { createStylesHook } from "../../app/theme/theme";
 import { RADII } from "../../app/theme/tokens";
 import { Icon, type IconName } from "../components/Icon";
+import { FileGraphic } from "./FileGraphic";
 import { LocalImage } from "./LocalImage";
 
 export const LIST_THUMBNAIL_SIZE: Size = { width: 42, height: 54 };
@@ -18,14 +19,18 @@ export interface ThumbnailLayout {
 }
 
 interface ThumbnailProps extends ThumbnailLayout {
-  /** With neither `image` nor `icon`, the thumbnail is a loading placeholder. */
+  /** With no `image`, `mimeType` or `icon`, the thumbnail is a loading placeholder. */
   image?: { uri: string } & Partial<Size>;
+  /** The format that is shown when there is no `image`. */
+  mimeType?: string;
+  /** Shows why there is no `image`, such as a lock. */
   icon?: IconName;
 }
 
-/** A page or photo in a frame of its own aspect ratio, or a file-type icon. */
+/** A page or photo in a frame of its own aspect ratio, or else its format or an icon. */
 export function Thumbnail({
   image,
+  mimeType,
   icon,
   size,
   frameStyle,
@@ -38,14 +43,18 @@ export function Thumbnail({
     : LIST_THUMBNAIL_SIZE;
   const scale = Math.min(size.width / width, size.height / height);
   return (
-    <View aria-hidden style={[styles.centered, size]}>
+    <View
+      aria-hidden
+      aria-busy={!image && !mimeType && !icon}
+      style={[styles.centered, size]}
+    >
       <View>
         <View
           style={[
             styles.centered,
             styles.frame,
             icon && styles.iconFrame,
-            image && styles.paper,
+            Boolean(image ?? mimeType) && styles.paper,
             { width: width * scale, height: height * scale },
             frameStyle,
           ]}
@@ -66,6 +75,7 @@ export function Thumbnail({
               style={StyleSheet.absoluteFill}
             />
           )}
+          {mimeType && !image ? <FileGraphic mimeType={mimeType} /> : null}
           {icon && !image && (
             <Icon
               name={icon}

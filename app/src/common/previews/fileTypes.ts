@@ -1,5 +1,5 @@
-import { MIME_TYPES } from "@sheaf/common/mimeTypes";
-import type { IconName } from "../components/Icon";
+import { findFileExtension, MIME_TYPES } from "@sheaf/common/mimeTypes";
+import { FILE_TYPE_COLORS } from "../../app/theme/palettes";
 
 const DISPLAYABLE_TYPES: readonly string[] = [
   MIME_TYPES.jpg,
@@ -11,18 +11,12 @@ const DISPLAYABLE_TYPES: readonly string[] = [
   MIME_TYPES.avif,
 ];
 
-const FILE_ICONS: Record<string, IconName> = {
-  [MIME_TYPES.zip]: "folder-zip-outline",
-  [MIME_TYPES.docx]: "file-word-outline",
-  [MIME_TYPES.xlsx]: "file-excel-outline",
-  [MIME_TYPES.pptx]: "file-powerpoint-outline",
-  [MIME_TYPES.csv]: "file-table-outline",
-  [MIME_TYPES.html]: "file-code-outline",
-  [MIME_TYPES.xml]: "file-code-outline",
-  [MIME_TYPES.json]: "code-json",
-  [MIME_TYPES.md]: "language-markdown-outline",
-  [MIME_TYPES.svg]: "svg",
-  [MIME_TYPES.tiff]: "file-image-outline",
+const COLORS_BY_MIME_TYPE: Record<string, string> = {
+  [MIME_TYPES.pdf]: FILE_TYPE_COLORS.pdf,
+  [MIME_TYPES.docx]: FILE_TYPE_COLORS.document,
+  [MIME_TYPES.xlsx]: FILE_TYPE_COLORS.spreadsheet,
+  [MIME_TYPES.csv]: FILE_TYPE_COLORS.spreadsheet,
+  [MIME_TYPES.pptx]: FILE_TYPE_COLORS.presentation,
 };
 
 /** Returns whether expo-image decodes `mimeType` on both platforms. */
@@ -30,6 +24,10 @@ export function isDisplayableImage(mimeType: string): boolean {
   return DISPLAYABLE_TYPES.includes(mimeType);
 }
 
-export function getFileIcon(mimeType: string): IconName {
-  return FILE_ICONS[mimeType] ?? "file-document-outline";
+export function getFileTypeColor(mimeType: string): string {
+  return COLORS_BY_MIME_TYPE[mimeType] ?? FILE_TYPE_COLORS.other;
+}
+
+export function getFileTypeLabel(mimeType: string): string {
+  return findFileExtension(mimeType)?.toUpperCase() ?? "···";
 }

@@ -2,7 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Portal, Snackbar } from "react-native-paper";
-import { MAX_CONTENT_WIDTH, RADII } from "../../app/theme/tokens";
+import {
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  RADII,
+} from "../../app/theme/tokens";
 import {
   expireSnackbar,
   runSnackbarAction,
@@ -32,6 +36,7 @@ export function SnackbarHost(): ReactElement | null {
           message.action && {
             label: message.action.label,
             onPress: runSnackbarAction,
+            contentStyle: styles.action,
           }
         }
         onDismiss={dismissMessage}
@@ -54,5 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingBottom: 0,
   },
+  action: { minHeight: MIN_TOUCH_SIZE },
   snackbar: { borderRadius: RADII.badge },
 });

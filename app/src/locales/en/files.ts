@@ -12,6 +12,7 @@ export const files = {
   noMatchTitle: "No file matches",
   noMatchMessage: "Try part of the file’s name, or the name of the tool.",
   save: "Save to device",
+  saveShort: "Save to device",
   saveZip: "Save all as ZIP",
   saveEach: "Save files",
   saved_one: "Saved as “{{fileName}}”",

@@ -3,7 +3,7 @@ export const intake = {
   password: "Password",
   passwordTitle: "Enter the password",
   passwordMessage: "“{{fileName}}” is protected.",
-  failure: "“{{fileName}}”: {{message}}",
+  failure: "“{{fileName}}”\n{{message}}",
   repair: "Repair this file",
   convertRemotely: "Use Any File to PDF",
   legacyOffice: {

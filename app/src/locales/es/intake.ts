@@ -5,7 +5,7 @@ export const intake: typeof english = {
   password: "Contraseña",
   passwordTitle: "Escribe la contraseña",
   passwordMessage: "«{{fileName}}» está protegido.",
-  failure: "«{{fileName}}»: {{message}}",
+  failure: "«{{fileName}}»\n{{message}}",
   repair: "Reparar este archivo",
   convertRemotely: "Usar Cualquier archivo a PDF",
   legacyOffice: {

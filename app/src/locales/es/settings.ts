@@ -11,7 +11,7 @@ export const settings: typeof english = {
       choices: { auto: "Auto", light: "Claro", dark: "Oscuro" },
     },
     defaultCompress: {
-      label: "Nivel de compresión",
+      label: "Compresión",
       hint: "Comprimir PDF empieza con este nivel.",
       choices: {
         light: "Ligera",
@@ -21,7 +21,7 @@ export const settings: typeof english = {
     },
     saveLocation: {
       label: "Guardar en",
-      choices: { ask: "Preguntar siempre", lastDirectory: "Última carpeta" },
+      choices: { ask: "Preguntar", lastDirectory: "Última carpeta" },
       descriptions: {
         ask: "Elige una carpeta cada vez que guardes",
         lastDirectory: "Preguntar solo si esa carpeta no está disponible",
@@ -34,7 +34,7 @@ export const settings: typeof english = {
     remoteConsent: {
       label: "Envío de archivos",
       hint: "Solo PowerPoint a PDF y Cualquier archivo a PDF envían el archivo, a un servicio de conversión externo.",
-      choices: { ask: "Preguntar siempre", remembered: "No preguntar" },
+      choices: { ask: "Preguntar", remembered: "No preguntar" },
     },
     adConsent: {
       label: "Anuncios",

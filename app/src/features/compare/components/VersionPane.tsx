@@ -59,13 +59,12 @@ function findCaret(
   return h === 0 ? anchor.rect : { x: x + w, y, w: 0, h };
 }
 
-/** Both panes take the zoom at which the wider side fits. */
-function getRevealZoom(
-  { original, revised }: Change,
-  pageWidth: number,
-): number {
-  const width = Math.max(getSideRect(original).w, getSideRect(revised).w);
-  return clamp(pageWidth / (width + 2 * REVEAL_CONTEXT), 1, MAX_REVEAL_ZOOM);
+/** Both panes reveal the same horizontal span, so that their text lines up. */
+function getRevealRect(change: Change, version: Version): Rect {
+  const { x, w } = getBounds(
+    [change.original, change.revised].map(getSideRect),
+  );
+  return { ...getSideRect(change[version]), x, w };
 }
 
 export function VersionPane({
@@ -92,10 +91,13 @@ export function VersionPane({
   useEffect(() => {
     if (!change) return;
     const { pageIndex } = change[version].anchor;
+    const rect = getRevealRect(change, version);
+    const fittingZoom =
+      canvas.getPageSize(pageIndex).width / (rect.w + 2 * REVEAL_CONTEXT);
     canvas.revealRect(
       pageIndex,
-      inflateRect(getSideRect(change[version]), REVEAL_CONTEXT / 2),
-      getRevealZoom(change, canvas.getPageSize(pageIndex).width),
+      inflateRect(rect, REVEAL_CONTEXT / 2),
+      clamp(fittingZoom, 1, MAX_REVEAL_ZOOM),
     );
   }, [canvas, change, version]);
 

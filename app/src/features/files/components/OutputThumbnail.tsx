@@ -4,10 +4,7 @@ import type { OutputFile } from "@sheaf/common/model/OutputFile";
 import { useEffect, useState, type ReactElement } from "react";
 import { useServices } from "../../../app/ServicesContext";
 import type { IconName } from "../../../common/components/Icon";
-import {
-  getFileIcon,
-  isDisplayableImage,
-} from "../../../common/previews/fileTypes";
+import { isDisplayableImage } from "../../../common/previews/fileTypes";
 import {
   LIST_THUMBNAIL_SIZE,
   Thumbnail,
@@ -23,6 +20,7 @@ function PdfOutputThumbnail({
   const services = useServices();
   const [content, setContent] = useState<{
     image?: { uri: string };
+    mimeType?: string;
     icon?: IconName;
   }>({});
 
@@ -32,12 +30,11 @@ function PdfOutputThumbnail({
       (uri) => setContent({ image: { uri } }),
       (error: unknown) => {
         if (abortController.signal.aborted) return;
-        setContent({
-          icon:
-            toToolError(error).code === "PASSWORD_REQUIRED"
-              ? "lock-outline"
-              : getFileIcon(output.mimeType),
-        });
+        setContent(
+          toToolError(error).code === "PASSWORD_REQUIRED"
+            ? { icon: "lock-outline" }
+            : { mimeType: output.mimeType },
+        );
       },
     );
     return () => abortController.abort();
@@ -67,7 +64,7 @@ export function OutputThumbnail({
   return (
     <Thumbnail
       image={image}
-      icon={getFileIcon(output.mimeType)}
+      mimeType={output.mimeType}
       size={size}
       {...layout}
     />

@@ -7,7 +7,6 @@ import { useAppNavigation } from "../../../app/navigation/routes";
 import { CONTENT_COLUMN } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
 import { Card, CardSegment } from "../../../common/components/Card";
-import { FannedPages } from "../../../common/components/FannedPages";
 import { IconButton } from "../../../common/components/IconButton";
 import { ListRow } from "../../../common/components/ListRow";
 import { SearchField } from "../../../common/components/SearchField";
@@ -56,7 +55,6 @@ export function FilesScreen(): ReactElement {
     />
   ) : (
     <StateView
-      illustration={<FannedPages width={140} />}
       title={t("files.emptyTitle")}
       message={t("files.emptyMessage")}
       action={{

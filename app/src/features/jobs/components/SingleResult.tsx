@@ -1,10 +1,10 @@
 import type { OutputFile } from "@sheaf/common/model/OutputFile";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Button } from "../../../common/components/Button";
 import { ListCard } from "../../../common/components/Card";
 import { ListRow } from "../../../common/components/ListRow";
 import { Screen } from "../../../common/components/Screen";
+import { useIsShortScreen } from "../../../common/hooks/useIsShortScreen";
+import { ExportButtons } from "../../files/components/ExportButtons";
 import { useOutputActions } from "../../files/hooks/useOutputActions";
 import { ResultHero } from "./ResultHero";
 
@@ -19,25 +19,15 @@ export function SingleResult({
   header,
   details,
 }: SingleResultProps): ReactElement {
-  const { t } = useTranslation();
   const { saveAction, shareAction, navigationActions, startRename, overlays } =
     useOutputActions(output);
+  const isShortScreen = useIsShortScreen();
   const footer = (
-    <>
-      <Button
-        icon="tray-arrow-down"
-        label={t("files.save")}
-        isBusy={saveAction.isRunning}
-        onPress={saveAction.run}
-      />
-      <Button
-        variant="tonal"
-        icon="share-variant-outline"
-        label={t("common.share")}
-        isBusy={shareAction.isRunning}
-        onPress={shareAction.run}
-      />
-    </>
+    <ExportButtons
+      isRow={isShortScreen}
+      saveAction={saveAction}
+      shareAction={shareAction}
+    />
   );
   return (
     <Screen header={header} footer={footer}>

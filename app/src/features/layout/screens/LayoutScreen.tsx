@@ -105,7 +105,7 @@ export function LayoutScreen({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
   preview: { paddingTop: 6, backgroundColor: colors.canvas },
   error: {
     ...CONTENT_COLUMN,
@@ -115,10 +115,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   sizeToggle: {
     position: "absolute",
-    top: 4,
-    right: 6,
-    borderRadius: RADII.badge,
-    backgroundColor: colors.canvas,
+    top: 8,
+    right: 8,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
   },
   fields: { gap: 16, paddingTop: 16 },
 }));

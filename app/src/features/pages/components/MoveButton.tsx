@@ -38,7 +38,7 @@ export function MoveButton({
   return (
     <>
       <Chip
-        icon="file-move-outline"
+        icon="arrow-all"
         label={t("pages.move.title")}
         onPress={() => setIsOpen(true)}
       />

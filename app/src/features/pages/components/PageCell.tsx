@@ -67,7 +67,7 @@ export const PageCell = memo(function PageCell({
       onPress={toggleSelection}
       style={[styles.cell, { width, height: getCellHeight(width) }]}
     >
-      <View style={styles.picture}>
+      <View style={[styles.picture, { height: bounds.height }]}>
         <PagePicture
           file={file}
           page={page}
@@ -106,7 +106,7 @@ export const PageCell = memo(function PageCell({
 
 const useStyles = createStylesHook(({ colors }) => ({
   cell: { alignItems: "center", justifyContent: "center", gap: 5 },
-  picture: { pointerEvents: "none" },
+  picture: { justifyContent: "center", pointerEvents: "none" },
   outline: {
     position: "absolute",
     inset: -3,

@@ -42,14 +42,11 @@ export function PagePicture({
     w: bounds.width,
     h: bounds.height,
   });
+  const isLoading = !image && !isBlank;
   return (
-    <View>
+    <View aria-busy={isLoading}>
       <View
-        style={[
-          styles.paper,
-          !image && !isBlank && styles.loading,
-          { width, height },
-        ]}
+        style={[styles.paper, isLoading && styles.loading, { width, height }]}
       >
         {image && (
           <LocalImage

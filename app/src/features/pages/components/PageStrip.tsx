@@ -41,7 +41,7 @@ function SlotThumbnail({
     size: useSlotSize(),
     frameStyle: [!file && styles.blank, isHighlighted && styles.highlighted],
   };
-  if (!file) return <Thumbnail {...layout} />;
+  if (!file) return <Thumbnail icon="plus" {...layout} />;
   return pageIndex === undefined ? (
     <InputThumbnail file={file} {...layout} />
   ) : (

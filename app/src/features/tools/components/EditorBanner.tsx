@@ -52,7 +52,7 @@ export function EditorBanner(): ReactElement {
             </AppText>
           </View>
         </View>
-        <FannedPages width={Math.min(width * 0.34, MAX_ILLUSTRATION_WIDTH)} />
+        <FannedPages width={Math.min(width * 0.32, MAX_ILLUSTRATION_WIDTH)} />
       </LinearGradient>
     </Touchable>
   );
@@ -62,6 +62,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   banner: {
     flexDirection: "row",
     alignItems: "center",
+    gap: 8,
     paddingLeft: 18,
     paddingRight: 10,
     borderRadius: RADII.card,

@@ -40,7 +40,7 @@ export function InputsSummaryCard({
       <ListRow
         leading={thumbnails}
         trailing={
-          <AppText variant="label" color="primary">
+          <AppText variant="bodyStrong" color="primary">
             {t("tool.arrange")}
           </AppText>
         }

@@ -9,12 +9,14 @@ import {
   joinCaption,
   useFormatters,
 } from "../../../common/formatting/useFormatters";
+import { useIsShortScreen } from "../../../common/hooks/useIsShortScreen";
 import { InputCard } from "../../intake/components/InputCard";
 import { IntakeFailures } from "../../intake/components/IntakeFailures";
 import { PendingFileCard } from "../../intake/components/PendingFileCard";
 import { getPickerKind } from "../services/getPickerKind";
 import type { ToolView, ToolViewProps } from "../ToolView";
 import { InputOrderSheet } from "./InputOrderSheet";
+import { InputPreview } from "./InputPreview";
 import { InputsSummaryCard } from "./InputsSummaryCard";
 import { OptionFields } from "./OptionFields";
 import { RunButton } from "./RunButton";
@@ -30,6 +32,7 @@ export function OptionsStep({
   const { t } = useTranslation();
   const { describeFile } = useFormatters();
   const isFocused = useIsFocused();
+  const isShortScreen = useIsShortScreen();
   const takesSeveralInputs = tool.maxInputs > 1;
   const hasOptions = Form !== undefined || tool.fields.length > 0;
   const [isOrdering, setIsOrdering] = useState(
@@ -51,8 +54,11 @@ export function OptionsStep({
   );
 
   return (
-    <Screen header={<ToolHeader tool={tool} />} footer={!isOrdering && footer}>
-      <ToolHeading tool={tool} />
+    <Screen
+      header={<ToolHeader tool={tool} hasTitle={isShortScreen} />}
+      footer={!isOrdering && footer}
+    >
+      {!isShortScreen && <ToolHeading tool={tool} />}
       {!isOrdering && <IntakeFailures failures={failures} />}
       {takesSeveralInputs ? (
         <InputsSummaryCard
@@ -76,6 +82,9 @@ export function OptionsStep({
         <Form {...viewProps} />
       ) : (
         <OptionFields tool={tool} form={form} inputs={inputs} />
+      )}
+      {!hasOptions && !takesSeveralInputs && (
+        <InputPreview tool={tool} file={file} />
       )}
       <InputOrderSheet
         tool={tool}

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: "center",
     gap: 6,
-    paddingHorizontal: 1,
+    paddingHorizontal: 3,
     paddingVertical: 7,
   },
 });

@@ -4,12 +4,11 @@ import type { OptionValues } from "@sheaf/common/model/job";
 import type { OutputFile } from "@sheaf/common/model/OutputFile";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useServices } from "../../../app/ServicesContext";
-import { Button } from "../../../common/components/Button";
 import { Screen } from "../../../common/components/Screen";
 import { translateError } from "../../../common/formatting/translateError";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
+import { ExportButtons } from "../../files/components/ExportButtons";
 import { useOutputExport } from "../../files/hooks/useOutputExport";
 import { runAndRecordJob } from "../../jobs/services/jobStore";
 import { OptionFields } from "../../tools/components/OptionFields";
@@ -58,24 +57,12 @@ export function QrCodeScreen({ tool }: ToolScreenProps): ReactElement {
     shareOutput(await getOutput()),
   );
   const footer = (
-    <View style={styles.buttons}>
-      <Button
-        variant="tonal"
-        icon="share-variant-outline"
-        label={t("common.share")}
-        isDisabled={!form.canRun}
-        isBusy={shareAction.isRunning}
-        onPress={shareAction.run}
-      />
-      <Button
-        icon="tray-arrow-down"
-        label={t("files.save")}
-        isDisabled={!form.canRun}
-        isBusy={saveAction.isRunning}
-        onPress={saveAction.run}
-        style={styles.saveButton}
-      />
-    </View>
+    <ExportButtons
+      isRow
+      isDisabled={!form.canRun}
+      saveAction={saveAction}
+      shareAction={shareAction}
+    />
   );
 
   return (
@@ -97,8 +84,3 @@ export function QrCodeScreen({ tool }: ToolScreenProps): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: 10 },
-  saveButton: { flex: 1, paddingHorizontal: 12 },
-});
