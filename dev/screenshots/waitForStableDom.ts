@@ -1,7 +1,7 @@
 const IDLE_INTERVAL_MS = 250;
 const DEFAULT_TIMEOUT_MS = 8000;
 
-/** Resolves once the DOM stops changing, or after `timeoutMs`. A pulsing skeleton counts as a change. */
+/** Resolves once nothing is loading and the DOM stops changing, or after `timeoutMs`. A pulsing skeleton counts as a change. */
 export function waitForStableDom(page, timeoutMs = DEFAULT_TIMEOUT_MS) {
   return page.evaluate(
     async ([idleIntervalMs, deadline]) => {
@@ -12,7 +12,11 @@ export function waitForStableDom(page, timeoutMs = DEFAULT_TIMEOUT_MS) {
         childList: true,
         attributes: true,
       });
-      while (hasChanged && Date.now() < deadline) {
+      const isLoading = () =>
+        [...document.querySelectorAll("[aria-busy=true]")].some((element) =>
+          element.checkVisibility(),
+        );
+      while ((hasChanged || isLoading()) && Date.now() < deadline) {
         hasChanged = false;
         await new Promise((resolve) => setTimeout(resolve, idleIntervalMs));
         await new Promise(requestAnimationFrame);

@@ -43,4 +43,8 @@ scene("Compare", async ({ app, captureState }) => {
   await app.openTool("compare", SAMPLES.invoice, await createRevisedInvoice());
   await app.waitForText("compare.position");
   await captureState("compare");
+  await app.phone.restartApp();
+  await app.openTool("compare", SAMPLES.invoice, SAMPLES.invoice);
+  await app.waitForText("compare.noChanges");
+  await captureState("compare-no-changes");
 });

@@ -13,6 +13,9 @@ scene("Page grid", async ({ app, page, captureState }) => {
   await app.dismissOverlay();
   await app.tapControl("pages.move.title");
   await captureState("organize-move-dialog");
+  await app.tapControl("common.cancel");
+  await app.tapControl("common.close");
+  await captureState("organize-discard-dialog");
 });
 
 for (const toolId of ["extract-pages", "remove-pages", "rotate"])
