@@ -7,6 +7,7 @@ import {
 import {
   getBounds,
   getDistanceToRect,
+  getUnionRect,
   inflateRect,
 } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
@@ -61,7 +62,7 @@ function findCaret(
 
 /** Both panes reveal the same horizontal span, so that their text lines up. */
 function getRevealRect(change: Change, version: Version): Rect {
-  const { x, w } = getBounds(
+  const { x, w } = getUnionRect(
     [change.original, change.revised].map(getSideRect),
   );
   return { ...getSideRect(change[version]), x, w };
