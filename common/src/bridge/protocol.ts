@@ -14,6 +14,11 @@ export interface FileHandle {
   sizeBytes: number;
 }
 
+/** Drops an input's other fields, such as its password. */
+export function toFileHandle({ id, sizeBytes }: FileHandle): FileHandle {
+  return { id, sizeBytes };
+}
+
 export interface FileRange {
   fileId: string;
   position: number;

@@ -77,14 +77,18 @@ export async function embedImage(
   if (!ref) {
     const raster = await decodeImage(image, {}, context);
     ref = isOpaquePhoto(image)
-      ? (
-          await embedImage(
-            registry,
-            await encodePhoto(raster, context),
-            context,
-          )
-        ).ref
+      ? await embedAsJpeg(registry, raster, context)
       : await embedRaster(registry, raster);
   }
   return new PDFImage(ref, image.width, image.height);
+}
+
+/** Stores opaque pixels as a JPEG image XObject. */
+export async function embedAsJpeg(
+  registry: ObjectRegistry,
+  raster: Raster,
+  context: TaskContext,
+): Promise<PdfRef> {
+  const photo = await encodePhoto(raster, context);
+  return (await embedImage(registry, photo, context)).ref;
 }

@@ -1,4 +1,4 @@
-import type { FileHandle } from "@sheaf/common/bridge/protocol";
+import { toFileHandle, type FileHandle } from "@sheaf/common/bridge/protocol";
 import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
 import type { Size } from "@sheaf/common/geometry/types";
 import { MAX_IMAGE_MEGAPIXELS } from "@sheaf/common/images/imageTypes";
@@ -74,7 +74,7 @@ function convertWithSystem(
     bytes.subarray(0, HEIF_HEADER_BYTES),
   );
   return context.callHost("convertImage", {
-    file: { id: file.id, sizeBytes: file.sizeBytes },
+    file: toFileHandle(file),
     format: HEIF_ALPHA_PLANE.test(header) ? "png" : "jpg",
     quality: SYSTEM_JPEG_QUALITY,
   });

@@ -1,21 +1,39 @@
 import type { PdfRuntimeModule, Ptr } from "@embedpdf/engine-runtime";
+import { transformPoint } from "@sheaf/common/geometry/matrix";
 import { getBoundingRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
-import type { PageObject } from "./pageObjects";
+import { getObjectMatrix, type OpenPage, type PageObject } from "./pageObjects";
 import { PdfDocument } from "./PdfDocument";
 import { readOutputs } from "./readOutputs";
 
 /** PDFium's FPDF_SEGMENT_* codes. */
-export const SEGMENT_TYPES = { curve: 1, move: 2 };
+const SEGMENT_TYPES = { curve: 1, move: 2 };
 
-export function readSegmentPoint(
-  runtime: PdfRuntimeModule,
-  segment: Ptr,
-): Point {
+function readSegmentPoint(runtime: PdfRuntimeModule, segment: Ptr): Point {
   const [x = 0, y = 0] = readOutputs(runtime, "f32", 2, (getPointer) =>
     runtime.fn.FPDFPathSegment_GetPoint(segment, getPointer(0), getPointer(1)),
   );
   return { x, y };
+}
+
+/** Returns the corners of each subpath in the page's PDF space, or null if the path has a curve. A closed one ends where it starts. */
+export function readPolylines(
+  page: OpenPage,
+  path: PageObject,
+): Point[][] | null {
+  const { fn } = page.runtime;
+  const matrix = getObjectMatrix(page, path);
+  const segmentCount = fn.FPDFPath_CountSegments(path.pointer);
+  const polylines: Point[][] = [];
+  for (let index = 0; index < segmentCount; index++) {
+    const segment = fn.FPDFPath_GetPathSegment(path.pointer, index);
+    const type = fn.FPDFPathSegment_GetType(segment);
+    if (type === SEGMENT_TYPES.curve) return null;
+    if (type === SEGMENT_TYPES.move) polylines.push([]);
+    const point = readSegmentPoint(page.runtime, segment);
+    polylines.at(-1)?.push(transformPoint(point, matrix));
+  }
+  return polylines;
 }
 
 /** Returns the bounds, in the parent's space, of each clipping path with at most `maxSegmentCount` segments. */

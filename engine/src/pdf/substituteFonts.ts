@@ -2,9 +2,10 @@ import type { Ptr } from "@embedpdf/engine-runtime";
 import { memoizeAsync } from "../memoization/memoizeAsync";
 import { loadAsset } from "../worker/assets";
 import { mapRawAnnotations } from "./annotations/pdfiumAnnotations";
+import { readFontName } from "./objectStyles";
 import { listTextPointers, type OpenPage } from "./pageObjects";
 import type { PdfDocument } from "./PdfDocument";
-import { readUtf16, readUtf8 } from "./readOutputs";
+import { readUtf16 } from "./readOutputs";
 import { getPdfRuntime, withAllocation } from "./runtime";
 import { INVISIBLE_RENDER_MODE, readCharacterTexts } from "./text/TextPage";
 
@@ -50,9 +51,7 @@ const registerSubstituteFont = memoizeAsync(async (assetName: string) => {
 
 function isSubstitutedFont({ runtime }: OpenPage, font: Ptr): boolean {
   const { fn } = runtime;
-  const fontName = readUtf8(runtime, (buffer, byteCount) =>
-    fn.FPDFFont_GetBaseFontName(font, buffer, byteCount),
-  );
+  const fontName = readFontName(runtime, font);
   return (
     fn.FPDFFont_GetIsEmbedded(font) === 0 && !STANDARD_FONT_NAME.test(fontName)
   );

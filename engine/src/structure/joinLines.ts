@@ -59,7 +59,7 @@ function getSeparator(previous: Phrase, line: Phrase): string {
 export function appendPhrase(
   spans: Span[],
   separator: string,
-  { words }: Phrase,
+  { words }: Pick<Phrase, "words">,
 ): void {
   words.forEach((word, index) => {
     const space = word.followsSpace ? " " : "";

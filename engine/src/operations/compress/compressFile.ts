@@ -1,4 +1,5 @@
 import type { PDF } from "@libpdf/core";
+import { toFileHandle } from "@sheaf/common/bridge/protocol";
 import { getTotalLength } from "@sheaf/common/collections/getTotalLength";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
 import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
@@ -129,7 +130,7 @@ export async function compressFile(
     targetBytes < input.sizeBytes;
   const isSmaller =
     reachesTarget || sizeBytes <= MAX_SIZE_RATIO * input.sizeBytes;
-  const original = { id: input.id, sizeBytes: input.sizeBytes };
+  const original = toFileHandle(input);
   const file = isSmaller
     ? await writeChunks(chunks, "pdf", context)
     : await context.callHost("copyFile", { file: original, extension: "pdf" });

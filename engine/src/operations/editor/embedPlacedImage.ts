@@ -2,7 +2,7 @@ import type { PDF, PdfRef } from "@libpdf/core";
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { decodeImage } from "../../images/decodeImage";
-import { embedImage, encodePhoto } from "../../images/embedImage";
+import { embedAsJpeg, embedImage } from "../../images/embedImage";
 import { embedRaster } from "../../images/embedRaster";
 import { isOpaquePhoto, type EncodedImage } from "../../images/loadImage";
 import type { TaskContext } from "../../worker/TaskContext";
@@ -25,6 +25,5 @@ export async function embedPlacedImage(
   const maxSidePixels = Math.floor(scale * Math.max(image.width, image.height));
   const raster = await decodeImage(image, { maxSidePixels }, context);
   if (!isOpaquePhoto(image)) return embedRaster(pdf, raster);
-  return (await embedImage(pdf, await encodePhoto(raster, context), context))
-    .ref;
+  return embedAsJpeg(pdf, raster, context);
 }

@@ -12,6 +12,7 @@ import {
 import type { Point, Rect } from "@sheaf/common/geometry/types";
 import { hashBytes } from "../../bytes/hashBytes";
 import type { PageGraphics } from "../../structure/PageContent";
+import { readColor } from "../objectStyles";
 import {
   IMAGE_OBJECT,
   listLeafObjects,
@@ -19,12 +20,11 @@ import {
   type OpenPage,
   type PageObject,
 } from "../pageObjects";
-import { hasPatternFill, readDrawMode } from "../pathObjects";
+import { hasPatternFill, readDrawMode, readPolylines } from "../pathObjects";
 import type { PdfDocument } from "../PdfDocument";
-import { readOutputs } from "../readOutputs";
 import type { TextPage } from "../text/TextPage";
 import { readPixelSize, readRawData } from "./imageObjects";
-import { readClippedBounds, readPolylines } from "./readPaths";
+import { readClippedBounds } from "./readClippedBounds";
 
 /** In points. */
 const MAX_RULING_THICKNESS = 3;
@@ -46,18 +46,10 @@ function listEdges(polyline: readonly Point[]): Rect[] {
 
 /** Returns the colour as it looks on white paper. */
 function readFillColor({ runtime }: OpenPage, { pointer }: PageObject): string {
-  const [red = 0, green = 0, blue = 0, alpha = 0] = readOutputs(
+  const [red = 0, green = 0, blue = 0, alpha = 0] = readColor(
     runtime,
-    "i32",
-    4,
-    (getPointer) =>
-      runtime.fn.FPDFPageObj_GetFillColor(
-        pointer,
-        getPointer(0),
-        getPointer(1),
-        getPointer(2),
-        getPointer(3),
-      ),
+    pointer,
+    "FPDFPageObj_GetFillColor",
   );
   return formatHexColor(
     [red, green, blue].map((value) =>

@@ -1,7 +1,8 @@
 import type { PDF } from "@libpdf/core";
-import type {
-  FileHandle,
-  OutputProperties,
+import {
+  toFileHandle,
+  type FileHandle,
+  type OutputProperties,
 } from "@sheaf/common/bridge/protocol";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { concatBytes } from "../../bytes/concatBytes";
@@ -68,7 +69,7 @@ export async function writeAppendedOutput(
 ): Promise<void> {
   const source = getPdfSource(pdf);
   if (source.lastXrefOffset === null) return writeRewrittenOutput(pdf, context);
-  const file = { id: input.id, sizeBytes: input.sizeBytes };
+  const file = toFileHandle(input);
   const [copy, chunks] = await Promise.all([
     context.callHost("copyFile", { file, extension: "pdf" }),
     serializeRevision(pdf, source),

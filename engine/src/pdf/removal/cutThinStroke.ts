@@ -1,19 +1,14 @@
 import type { PdfRuntimeModule, Ptr } from "@embedpdf/engine-runtime";
-import { transformPoint } from "@sheaf/common/geometry/matrix";
 import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
-import type { Point, Rect } from "@sheaf/common/geometry/types";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { readColor } from "../objectStyles";
 import {
   getObjectMatrix,
   listRootPointers,
   type OpenPage,
   type PageObject,
 } from "../pageObjects";
-import {
-  readClipRects,
-  readDrawMode,
-  readSegmentPoint,
-  SEGMENT_TYPES,
-} from "../pathObjects";
+import { readClipRects, readDrawMode, readPolylines } from "../pathObjects";
 import { readOutputs } from "../readOutputs";
 import { subtractRects, type Line } from "./subtractRects";
 
@@ -22,30 +17,11 @@ const MAX_THIN_WIDTH = 1;
 /** PDFium would still cut a remainder that touched a rectangle. */
 const CLEARANCE = 0.02;
 
-/** Returns a path's lines in page space, or null if it has a curve. */
-function readLines(page: OpenPage, path: PageObject): Line[] | null {
-  const { fn } = page.runtime;
-  const matrix = getObjectMatrix(page, path);
-  const lines: Line[] = [];
-  let subpath: Point[] = [];
-  for (
-    let index = 0;
-    index < fn.FPDFPath_CountSegments(path.pointer);
-    index++
-  ) {
-    const segment = fn.FPDFPath_GetPathSegment(path.pointer, index);
-    const type = fn.FPDFPathSegment_GetType(segment);
-    if (type === SEGMENT_TYPES.curve) return null;
-    const point = transformPoint(
-      readSegmentPoint(page.runtime, segment),
-      matrix,
-    );
-    if (type === SEGMENT_TYPES.move) subpath = [];
-    else lines.push([subpath.at(-1) ?? point, point]);
-    subpath.push(point);
-    if (fn.FPDFPathSegment_GetClose(segment)) lines.push([point, subpath[0]!]);
-  }
-  return lines;
+/** Returns a path's lines in page space, or undefined if it has a curve. */
+function readLines(page: OpenPage, path: PageObject): Line[] | undefined {
+  return readPolylines(page, path)?.flatMap((points) =>
+    points.slice(1).map((end, index): Line => [points[index]!, end]),
+  );
 }
 
 function isClipped(
@@ -71,18 +47,10 @@ function createStroke(
     fn.FPDFPath_LineTo(stroke, end.x, end.y);
     current = end;
   }
-  const [red = 0, green = 0, blue = 0, alpha = 255] = readOutputs(
+  const [red = 0, green = 0, blue = 0, alpha = 255] = readColor(
     runtime,
-    "i32",
-    4,
-    (getPointer) =>
-      fn.FPDFPageObj_GetStrokeColor(
-        original,
-        getPointer(0),
-        getPointer(1),
-        getPointer(2),
-        getPointer(3),
-      ),
+    original,
+    "FPDFPageObj_GetStrokeColor",
   );
   fn.FPDFPageObj_SetStrokeColor(stroke, red, green, blue, alpha);
   fn.FPDFPageObj_SetStrokeWidth(stroke, width);

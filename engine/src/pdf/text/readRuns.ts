@@ -6,7 +6,8 @@ import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
 import type { TextRun, TextStyle } from "@sheaf/common/text/PageText";
-import { readOutputs, readUtf8 } from "../readOutputs";
+import { readColor, readFontName } from "../objectStyles";
+import { readOutputs } from "../readOutputs";
 import type { PositionedGlyph } from "./buildPageText";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "./TextPage";
 
@@ -38,15 +39,7 @@ function readTextState({ runtime }: TextPage, textObject: Ptr): TextState {
   return {
     font: fn.FPDFTextObj_GetFont(textObject),
     renderMode: fn.FPDFTextObj_GetTextRenderMode(textObject),
-    channels: readOutputs(runtime, "i32", 4, (getPointer) =>
-      fn.FPDFPageObj_GetFillColor(
-        textObject,
-        getPointer(0),
-        getPointer(1),
-        getPointer(2),
-        getPointer(3),
-      ),
-    ),
+    channels: readColor(runtime, textObject, "FPDFPageObj_GetFillColor"),
   };
 }
 
@@ -55,9 +48,7 @@ function readStyle(
   { font, renderMode, channels: [red = 0, green = 0, blue = 0] }: TextState,
 ): TextStyle {
   const { fn } = runtime;
-  const fontName = readUtf8(runtime, (buffer, byteCount) =>
-    fn.FPDFFont_GetBaseFontName(font, buffer, byteCount),
-  ).replace(SUBSET_PREFIX, "");
+  const fontName = readFontName(runtime, font).replace(SUBSET_PREFIX, "");
   const flags = Math.max(0, fn.FPDFFont_GetFlags(font));
   return {
     fontName,

@@ -9,9 +9,10 @@ import {
   toIntervals,
   type Interval,
 } from "../intervals";
+import { appendPhrase } from "../joinLines";
 import type { Fill, Span } from "../PageContent";
 import type { Phrase } from "../phrases";
-import { appendSpan, isRightToLeft } from "../spans";
+import { isRightToLeft } from "../spans";
 import { isAbsorbed, isOccupied, type Grid, type GridCell } from "./Grid";
 import { groupTextRows, isNumeric } from "./textRows";
 
@@ -39,12 +40,7 @@ function getLines(phrases: readonly Phrase[]): Phrase[][] {
 function toSpans(phrases: readonly Phrase[]): Span[] {
   const spans: Span[] = [];
   for (const line of getLines(phrases)) {
-    line
-      .flatMap(({ words }) => words)
-      .forEach((word, index) => {
-        const space = word.followsSpace ? " " : "";
-        appendSpan(spans, index === 0 ? "\n" : space, word);
-      });
+    appendPhrase(spans, "\n", { words: line.flatMap(({ words }) => words) });
   }
   return spans;
 }

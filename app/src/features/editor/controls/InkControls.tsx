@@ -8,7 +8,7 @@ import { FloatingBar } from "./FloatingBar";
 import type { StyleControlsProps } from "./StyleControlsProps";
 
 const STROKE_WIDTH_RANGE = { min: 0.5, max: 10, step: 0.5 };
-/** On a narrower screen one preset gives way, since a slider is awkward in a bar that scrolls. */
+/** On a narrower screen one preset is omitted, since dragging a slider conflicts with scrolling its bar. */
 const MIN_WIDTH_FOR_ALL_PRESETS = 360;
 
 /** `children` are the controls that only the Pen tool has. */

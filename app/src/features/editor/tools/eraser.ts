@@ -1,3 +1,4 @@
+import { interpolatePoints } from "@sheaf/common/geometry/points";
 import type { Point } from "@sheaf/common/geometry/types";
 import { LIGHT_PALETTE } from "../../../app/theme/palettes";
 import {
@@ -26,10 +27,9 @@ function subdivideStroke(points: readonly Point[], spacing: number): Point[] {
       1,
       Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / spacing),
     );
-    return Array.from({ length: count }, (_, step) => ({
-      x: start.x + ((end.x - start.x) * step) / count,
-      y: start.y + ((end.y - start.y) * step) / count,
-    }));
+    return Array.from({ length: count }, (_, step) =>
+      interpolatePoints(start, end, step / count),
+    );
   });
 }
 

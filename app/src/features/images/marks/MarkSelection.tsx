@@ -56,7 +56,7 @@ export function MarkContent({
   );
 }
 
-function Knob({
+function MarkHandle({
   object,
   liveMark,
   index,
@@ -136,7 +136,7 @@ export function MarkSelection({
         const isRotation = action.kind === "rotate";
         return (
           (canRotate || !isRotation) && (
-            <Knob
+            <MarkHandle
               key={index}
               object={object}
               liveMark={liveMark}

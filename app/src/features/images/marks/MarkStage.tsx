@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { playHaptic } from "../../../common/haptics";
-import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import type { WithUri } from "../hooks/useLivePreview";
 import { EditedPicture } from "../stage/EditedPicture";
 import type { Stage } from "../stage/Stage";
@@ -58,10 +58,7 @@ export function MarkStage({
       onMove?.(toMark(object, pictureSize), Number(object.id)),
     onDrop: (object) => onDrop(toMark(object, pictureSize), Number(object.id)),
   });
-  const layerStyle = [
-    getOverlayRectStyle(rect, 1),
-    showsOriginal && styles.hidden,
-  ];
+  const layerStyle = [getRectStyle(rect), showsOriginal && styles.hidden];
 
   return (
     <GestureDetector gesture={gesture}>

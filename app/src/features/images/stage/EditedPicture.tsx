@@ -3,7 +3,7 @@ import type { Size } from "@sheaf/common/geometry/types";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import type { WithUri } from "../hooks/useLivePreview";
 import { PictureLabel } from "./PictureLabel";
 import { PictureView } from "./PictureView";
@@ -49,7 +49,7 @@ export function EditedPicture({
         )}
       </View>
       {showsOriginal && (
-        <View style={getOverlayRectStyle(rect, 1)}>
+        <View style={getRectStyle(rect)}>
           <PictureLabel text={t("images.original")} />
         </View>
       )}

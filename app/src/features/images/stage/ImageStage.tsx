@@ -9,7 +9,7 @@ import { CONTENT_COLUMN, SCREEN_MARGIN } from "../../../app/theme/tokens";
 import { Notice } from "../../../common/components/Notice";
 import { Skeleton } from "../../../common/components/Skeleton";
 import { translateError } from "../../../common/formatting/translateError";
-import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import type { Picture } from "../hooks/usePicture";
 import { PictureView } from "./PictureView";
 import type { Stage } from "./Stage";
@@ -58,7 +58,7 @@ export function ImageStage({
       );
     }
     if (rect.w <= 0) return null;
-    if (!original) return <Skeleton style={getOverlayRectStyle(rect, 1)} />;
+    if (!original) return <Skeleton style={getRectStyle(rect)} />;
     return renderStage({ original, bounds, rect });
   }
 

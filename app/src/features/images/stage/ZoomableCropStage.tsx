@@ -13,7 +13,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { CropBox } from "../../../common/cropBox/CropBox";
-import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { FULL_WINDOW, zoomWindow, type CropWindow } from "../model/cropWindow";
 import { PictureView } from "./PictureView";
 import type { Stage } from "./Stage";
@@ -92,7 +92,7 @@ export function ZoomableCropStage(props: ZoomableCropStageProps): ReactElement {
   return (
     <GestureDetector gesture={zoomGesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <View style={[getOverlayRectStyle(rect, 1), styles.window]}>
+        <View style={[getRectStyle(rect), styles.window]}>
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
             <PictureView
               uri={original.uri}
@@ -101,7 +101,7 @@ export function ZoomableCropStage(props: ZoomableCropStageProps): ReactElement {
             />
           </Animated.View>
         </View>
-        <View style={getOverlayRectStyle(rect, 1)}>
+        <View style={getRectStyle(rect)}>
           <CropBox
             box={frame}
             bounds={{ width: rect.w, height: rect.h }}

@@ -41,7 +41,7 @@ export interface ConvertedPage<Result> {
 
 const getBackgroundHashes = memoize<PdfDocument, Set<string>>(() => new Set());
 
-/** A slide with a photo, or on a background that earlier pages had, is not worth OCR. */
+/** A slide with a photo, or on a background that earlier pages had, needs no OCR. */
 function needsOcr(
   { mayBeScanned, lines, images, size, pageIndex }: SourcePage,
   document: PdfDocument,

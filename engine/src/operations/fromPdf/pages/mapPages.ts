@@ -25,7 +25,7 @@ const EXTRA_PENDING_PAGE_COUNT = 2;
 
 const callPool = createPoolClient<typeof pageTasks>("pageConverter");
 
-/** Runs a task on each selected page, in parallel if that pays, and reports progress. */
+/** Runs a task on each selected page, in parallel if there are enough, and reports progress. */
 export async function mapPages<Name extends PageTaskName>(
   taskName: Name,
   options: PageTaskOptions<Name>,

@@ -1,5 +1,5 @@
 import type { PDF, PdfRef } from "@libpdf/core";
-import { embedImage, encodePhoto } from "../../../images/embedImage";
+import { embedAsJpeg } from "../../../images/embedImage";
 import { embedRaster } from "../../../images/embedRaster";
 import { hasTransparency } from "../../../images/hasTransparency";
 import type { Raster } from "../../../messaging/Raster";
@@ -24,6 +24,5 @@ export async function embedPicture(
 ): Promise<PdfRef> {
   if (hasTransparency(raster) || !isPhotographic(raster))
     return embedRaster(pdf, raster);
-  return (await embedImage(pdf, await encodePhoto(raster, context), context))
-    .ref;
+  return embedAsJpeg(pdf, raster, context);
 }
