@@ -33,6 +33,7 @@ export interface PageMethods {
   loadAsset(params: { assetName: string }): ArrayBuffer;
   loadWasmModule(params: { assetName: string }): WebAssembly.Module;
   readFile(params: { file: FileHandle }): ArrayBuffer;
+  readBlob(params: { blob: Blob }): ArrayBuffer;
   appendPart(params: { fileId: string; part: FilePart }): void;
   callHost(params: { method: keyof HostMethods; params: unknown }): unknown;
   callPageModule(params: FunctionCall & { bundleName: string }): unknown;

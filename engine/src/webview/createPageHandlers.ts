@@ -12,6 +12,7 @@ export function createPageHandlers(
     loadAsset: ({ assetName }) => assets.loadBytes(assetName),
     loadWasmModule: ({ assetName }) => assets.loadWasmModule(assetName),
     readFile: ({ file }, taskId) => getTask(taskId).readFile(file),
+    readBlob: ({ blob }) => blob.arrayBuffer(),
     appendPart: ({ fileId, part }, taskId) =>
       Array.isArray(part)
         ? getTask(taskId).appendSegments(fileId, part)

@@ -2,6 +2,7 @@ import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import { encodePng } from "../../../images/encodePng";
 import type { Raster } from "../../../messaging/Raster";
 import type { EncodedPicture } from "../../../structure/DocumentModel";
+import { readBlob } from "../../../worker/readBlob";
 
 const JPEG_QUALITY = 0.9;
 
@@ -26,7 +27,7 @@ async function encodeJpeg({
   });
   // iOS counts a canvas against its memory limit until it is resized.
   canvas.width = canvas.height = 1;
-  return new Uint8Array(await blob.arrayBuffer());
+  return readBlob(blob);
 }
 
 export async function encodePicture(

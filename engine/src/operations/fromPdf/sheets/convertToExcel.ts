@@ -15,6 +15,7 @@ import {
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
 import type { OperationInputs } from "../../../worker/bindings";
 import type { OperationContext } from "../../../worker/OperationContext";
+import { readBlob } from "../../../worker/readBlob";
 import { parseNumber, type DecimalMark } from "./parseNumber";
 import { groupTables, readTables, stackRows } from "./readTables";
 
@@ -116,7 +117,7 @@ export async function convertToExcel(
     },
   );
   const workbook = await writeXlsxFile(sheets).toBlob();
-  await context.writeOutput(new Uint8Array(await workbook.arrayBuffer()), {
+  await context.writeOutput(await readBlob(workbook), {
     extension: "xlsx",
   });
   return report;
