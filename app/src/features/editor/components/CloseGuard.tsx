@@ -2,9 +2,10 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../../app/navigation/routes";
+import { useDisabledSwipeBack } from "../../../common/hooks/useDisabledSwipeBack";
 import { Dialog } from "../../../common/components/Dialog";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
 import { getObjects, setSelection } from "../state/actions";
@@ -20,11 +21,7 @@ export function CloseGuard(): ReactElement | null {
     null,
   );
 
-  // A stroke from the edge of the screen must not swipe back.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: false }),
-    [navigation],
-  );
+  useDisabledSwipeBack();
 
   usePreventRemove(useEditorState(hasUnsavedEdits), ({ data }) => {
     setSelection(editor, null);
