@@ -16,7 +16,7 @@ interface DecodeOptions {
   /** The exact size of the result, instead of the limits below. */
   size?: Size;
   maxSidePixels?: number;
-  /** Defaults to MAX_CANVAS_PIXELS, the largest Raster that encodeRaster takes. */
+  /** Defaults to MAX_CANVAS_PIXELS, the largest Raster that encodeCanvasJpeg takes. */
   maxPixelCount?: number;
 }
 

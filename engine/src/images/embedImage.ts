@@ -3,10 +3,10 @@ import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { toRectBox } from "@sheaf/common/geometry/pageTransform";
 import type { Raster } from "../messaging/Raster";
 import { createFormXObject } from "../pdf/objects/createFormXObject";
-import { callRasterModule } from "../worker/remoteClients";
 import type { TaskContext } from "../worker/TaskContext";
 import { decodeImage } from "./decodeImage";
 import { embedRaster } from "./embedRaster";
+import { encodeCanvasJpeg } from "./encodeCanvasJpeg";
 import { registerJpeg, registerPng, type ObjectRegistry } from "./imageStreams";
 import { isOpaquePhoto, type EncodedImage } from "./loadImage";
 import {
@@ -15,8 +15,6 @@ import {
   UPRIGHT,
   type ExifOrientation,
 } from "./orientation";
-
-const PHOTO_QUALITY = 0.9;
 
 /** Wraps an image in a form XObject that draws it upright in the same unit square. */
 function applyOrientation(
@@ -47,20 +45,14 @@ function registerWithoutDecoding(
 /** Encodes opaque pixels as a JPEG that `embedImage` stores unchanged. */
 export async function encodePhoto(
   raster: Raster,
-  context: TaskContext,
-  quality: number = PHOTO_QUALITY,
+  quality?: number,
 ): Promise<EncodedImage> {
-  const buffer = await callRasterModule(
-    "encodeRaster",
-    { raster, format: "jpg", quality },
-    context,
-  );
   return {
     width: raster.width,
     height: raster.height,
     format: "jpg",
     orientation: UPRIGHT,
-    bytes: new Uint8Array(buffer),
+    bytes: await encodeCanvasJpeg(raster, quality),
   };
 }
 
@@ -89,6 +81,6 @@ export async function embedAsJpeg(
   raster: Raster,
   context: TaskContext,
 ): Promise<PdfRef> {
-  const photo = await encodePhoto(raster, context);
+  const photo = await encodePhoto(raster);
   return (await embedImage(registry, photo, context)).ref;
 }

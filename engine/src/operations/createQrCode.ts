@@ -5,9 +5,9 @@ import {
   type QrMatrix,
 } from "@sheaf/common/qr/qrCode";
 import type { QrOptions } from "@sheaf/common/tools/utilities/utilityTools";
+import { encodePng } from "../images/encodePng";
 import type { Raster } from "../messaging/Raster";
 import type { OperationContext } from "../worker/OperationContext";
-import { callRasterModule } from "../worker/remoteClients";
 
 // Scanners cannot resolve smaller modules, so a dense code exceeds sizePixels instead.
 const MIN_MODULE_PIXELS = 3;
@@ -57,12 +57,6 @@ export async function createQrCode(
   const bytes =
     options.format === "svg"
       ? new TextEncoder().encode(createSvg(matrix, options))
-      : new Uint8Array(
-          await callRasterModule(
-            "encodeRaster",
-            { raster: createRaster(matrix, options), format: "png" },
-            context,
-          ),
-        );
+      : await encodePng(createRaster(matrix, options));
   await context.writeOutput(bytes, { extension: options.format });
 }

@@ -16,17 +16,18 @@ import {
 } from "@sheaf/common/tools/images/scalingTools";
 import { parseOptions } from "@sheaf/common/tools/validateOptions";
 import { decodeImage } from "../images/decodeImage";
+import { encodeCanvasJpeg } from "../images/encodeCanvasJpeg";
 import { hasTransparency } from "../images/hasTransparency";
 import { loadImage, parseImage } from "../images/loadImage";
 import type { Raster } from "../messaging/Raster";
 import { compressImage } from "../operations/images/compressImage";
 import { compressRaster } from "../operations/images/compressRaster";
+import { findDetailedPoint } from "../operations/images/findDetailedPoint";
 import {
   decodeAtFullSize,
   getOutputFormat,
   isAnimated,
 } from "../operations/images/imageFiles";
-import { findDetailedPoint } from "../operations/images/findDetailedPoint";
 import { RASTER_EDITS } from "../operations/images/rasterEdits";
 import { resampleRaster, upscaleRaster } from "../operations/images/scaleImage";
 import { bindQuery } from "../worker/bindings";
@@ -107,13 +108,7 @@ async function previewQuality(
   // MozJPEG is too slow to follow a slider.
   const bytes =
     format === "jpg"
-      ? new Uint8Array(
-          await callRasterModule(
-            "encodeRaster",
-            { raster, format, quality },
-            context,
-          ),
-        )
+      ? await encodeCanvasJpeg(raster, quality)
       : await compressRaster(raster, { format, quality }, context);
   const { id } = await context.writeFile(bytes, format);
   return { fileId: id, width: raster.width, height: raster.height };

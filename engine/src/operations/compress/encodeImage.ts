@@ -1,12 +1,11 @@
 import type { Size } from "@sheaf/common/geometry/types";
+import { deflateBytes, filterChannels } from "../../images/embedRaster";
+import { encodeCanvasJpeg } from "../../images/encodeCanvasJpeg";
 import { encodeJbig2 } from "../../images/encodeJbig2";
 import { encodeMozjpeg } from "../../images/encodeMozjpeg";
-import { deflateBytes, filterChannels } from "../../images/embedRaster";
 import type { Raster } from "../../messaging/Raster";
 import { rasterizePage } from "../../pdf/rasterizePage";
 import { withDocument } from "../../pdf/withDocument";
-import { callRasterModule } from "../../worker/remoteClients";
-import type { TaskContext } from "../../worker/TaskContext";
 import type { ImageKind } from "./listImages";
 import { binarizeRaster, isBlank, isGray } from "./rasterAnalysis";
 
@@ -50,7 +49,6 @@ async function encodeSoftMask(
 async function encodeSamples(
   raster: Raster,
   { kind, quality, prefersSpeed, isLossless }: EncodeRequest,
-  context: TaskContext,
 ): Promise<EncodedSamples> {
   if (kind === "bilevel") {
     const bytes = encodeJbig2(binarizeRaster(raster), raster);
@@ -63,13 +61,8 @@ async function encodeSamples(
   }
   if (kind === "softMask") return encodeSoftMask(raster, quality);
   if (prefersSpeed) {
-    const params = { raster, format: "jpg", quality: quality / 100 } as const;
-    const buffer = await callRasterModule("encodeRaster", params, context);
-    return {
-      filter: "DCTDecode",
-      componentCount: 3,
-      bytes: new Uint8Array(buffer),
-    };
+    const bytes = await encodeCanvasJpeg(raster, quality / 100);
+    return { filter: "DCTDecode", componentCount: 3, bytes };
   }
   const options = { quality, isGray: isGray(raster) };
   return {
@@ -88,7 +81,6 @@ function rasterizeImagePdf(pdfBuffer: ArrayBuffer): Promise<Raster> {
 /** Runs in a pool worker. Returns null if PDFium cannot decode the image. */
 export async function encodeImage(
   request: EncodeRequest,
-  context: TaskContext,
 ): Promise<RecompressedImage | null> {
   const { source } = request;
   const raster =
@@ -96,5 +88,5 @@ export async function encodeImage(
   // PDFium draws nothing, and reports no error, for an image that it cannot decode.
   if (!request.allowsBlank && isBlank(raster)) return null;
   const { width, height } = raster;
-  return { width, height, ...(await encodeSamples(raster, request, context)) };
+  return { width, height, ...(await encodeSamples(raster, request)) };
 }

@@ -15,7 +15,6 @@ import {
 import { hasHeaderRow } from "../../../structure/tables/joinTables";
 import type { OperationInputs } from "../../../worker/bindings";
 import type { OperationContext } from "../../../worker/OperationContext";
-import { readBlob } from "../../../worker/readBlob";
 import { parseNumber, type DecimalMark } from "./parseNumber";
 import { groupTables, readTables, stackRows } from "./readTables";
 
@@ -116,8 +115,8 @@ export async function convertToExcel(
       };
     },
   );
-  const workbook = await writeXlsxFile(sheets).toBlob();
-  await context.writeOutput(await readBlob(workbook), {
+  const workbook = await writeXlsxFile(sheets).toArrayBuffer();
+  await context.writeOutput(new Uint8Array(workbook), {
     extension: "xlsx",
   });
   return report;

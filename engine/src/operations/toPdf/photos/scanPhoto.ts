@@ -81,7 +81,7 @@ export function convertCameraPhotos(
     page.corners ??= (await analyzePhoto(image, context)).corners ?? undefined;
     const photo = await decodeImage(image, OUTPUT_LIMITS, context);
     const scan = await scanRaster(photo, page, filter, context);
-    return encodePhoto(scan, context, SCAN_QUALITY);
+    return encodePhoto(scan, SCAN_QUALITY);
   }
 
   return writePhotoPages(
