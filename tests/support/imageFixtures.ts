@@ -1,7 +1,10 @@
 import { createCanvas } from "@napi-rs/canvas";
+import { crc32 } from "node:zlib";
 import { decodeImage, getPixel, isSolidRed } from "./pixels";
 
-const TIFF_TYPES = { ascii: 2, long: 4, rational: 5 };
+const TIFF_TYPES = { ascii: 2, short: 3, long: 4, rational: 5 };
+const PNG_HEADER_BYTES = 33;
+const ORIENTATION_TAG = 0x0112;
 const GPS_POINTER_TAG = 0x8825;
 
 /** `paint` receives the 2D context. */
@@ -100,6 +103,33 @@ export function addExifToJpeg({ name, bytes }) {
   const exif = createExif();
   const header = Buffer.of(0xff, 0xd8, 0xff, 0xe1, 0, exif.length + 2);
   return { name, bytes: Buffer.concat([header, exif, bytes.subarray(2)]) };
+}
+
+export function addOrientationToPng({ name, bytes }, orientation) {
+  const entry = [
+    ORIENTATION_TAG,
+    TIFF_TYPES.short,
+    1,
+    encodeUint32s(orientation),
+  ];
+  const content = Buffer.concat([
+    Buffer.from("eXIfII*\0"),
+    encodeUint32s(8),
+    encodeDirectory([entry], 8),
+  ]);
+  const chunk = [
+    encodeUint32s(content.length - 4).reverse(),
+    content,
+    encodeUint32s(crc32(content)).reverse(),
+  ];
+  return {
+    name,
+    bytes: Buffer.concat([
+      bytes.subarray(0, PNG_HEADER_BYTES),
+      ...chunk,
+      bytes.subarray(PNG_HEADER_BYTES),
+    ]),
+  };
 }
 
 /** Returns a 1 × 1 GIF with two frames and the comment "secret". */

@@ -1,3 +1,5 @@
+import { readJpegColorInfo } from "../../images/jpeg";
+import type { EncodedImage } from "../../images/loadImage";
 import { UPRIGHT } from "../../images/orientation";
 import type { ImageRequest } from "./bindImageTool";
 import {
@@ -9,13 +11,18 @@ import {
   type OutputFormat,
 } from "./imageFiles";
 
+/** System decoders disagree on CMYK, and on the orientation tag of other formats. */
+function isColorJpeg({ format, bytes }: EncodedImage): boolean {
+  return format === "jpg" && readJpegColorInfo(bytes)?.componentCount === 3;
+}
+
 export async function convertImage(
   { input, image, context }: ImageRequest<unknown>,
   extension: OutputFormat,
 ): Promise<ImageFile> {
   if (image.format === extension && image.orientation === UPRIGHT)
     return { extension, bytes: image.bytes };
-  if (extension !== "webp")
+  if (extension !== "webp" || !isColorJpeg(image))
     return encodeImageFile(
       await decodeAtFullSize(image, context),
       extension,

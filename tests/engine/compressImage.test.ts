@@ -1,0 +1,125 @@
+import {
+  estimateCompressedSizeQuery,
+  previewTargetSizeQuery,
+} from "@sheaf/common/queries/imageToolQueries";
+import { expect, test } from "../support/engineTest";
+import {
+  createAnimatedGif,
+  createGrainyPhoto,
+  createPicture,
+  readCenterPixel,
+  readSize,
+} from "../support/imageFixtures";
+import { decodeImage, getPixel } from "../support/pixels";
+
+const photo = createGrainyPhoto("jpeg");
+
+for (const format of ["jpeg", "png", "webp"]) {
+  const input = createGrainyPhoto(format);
+
+  test(`a lower quality gives a smaller ${format} of the same dimensions`, async ({
+    runTool,
+  }) => {
+    const high = await runTool("compress-image", [input], { quality: 0.7 });
+    const low = await runTool("compress-image", [input], { quality: 0.2 });
+
+    expect(high.bytes.length).toBeLessThan(input.bytes.length);
+    expect(low.bytes.length).toBeLessThan(high.bytes.length);
+    expect(await readSize(low.bytes)).toEqual([800, 600]);
+  });
+
+  test(`a ${format} uses at least half of a target size, and never more than all`, async ({
+    runTool,
+  }) => {
+    const { bytes } = await runTool("compress-image", [input], {
+      mode: "targetSize",
+      targetBytes: 20_000,
+    });
+
+    expect(bytes.length).toBeGreaterThan(10_000);
+    expect(bytes.length).toBeLessThanOrEqual(20_000);
+  });
+}
+
+test("a photo under the target size is not encoded again", async ({
+  runTool,
+}) => {
+  const { bytes } = await runTool("compress-image", [photo], {
+    mode: "targetSize",
+    targetBytes: 5_000_000,
+  });
+
+  expect(bytes.equals(photo.bytes)).toBe(true);
+});
+
+test("a higher quality than the input has does not enlarge it", async ({
+  runTool,
+}) => {
+  const {
+    outputs: [small],
+  } = await runTool("compress-image", [photo], { quality: 0.2 });
+
+  const { bytes } = await runTool("compress-image", [small], { quality: 0.95 });
+
+  expect(bytes.length).toBeLessThanOrEqual(small.bytes.length);
+});
+
+test("a quantized PNG keeps flat colours and a single transparent pixel", async ({
+  runTool,
+}) => {
+  const logo = createPicture("png", 1500, 1500, (context) => {
+    context.fillStyle = "#123456";
+    context.fillRect(0, 0, 1500, 1500);
+    context.clearRect(1, 0, 1, 1);
+  });
+
+  const { bytes } = await runTool("compress-image", [logo]);
+
+  expect(bytes.includes("PLTE")).toBe(true);
+  expect(await readCenterPixel(bytes)).toEqual([0x12, 0x34, 0x56, 255]);
+  expect(getPixel(await decodeImage(bytes), 1, 0)).toEqual([0, 0, 0, 0]);
+});
+
+test("an animation is refused instead of being cut to one frame", async ({
+  runTool,
+}) => {
+  await expect(
+    runTool("compress-image", [createAnimatedGif()]),
+  ).rejects.toMatchObject({ code: "IMAGE_ANIMATED" });
+});
+
+test("the estimate for a large photo is within a tenth of its compressed size", async ({
+  app,
+  importFile,
+  runTool,
+}) => {
+  const {
+    outputs: [large],
+  } = await runTool("upscale-image", [photo]);
+
+  const estimate = await app.engine.runQuery(
+    estimateCompressedSizeQuery,
+    await importFile(large),
+    { quality: 0.75 },
+  );
+
+  const { bytes } = await runTool("compress-image", [large], { quality: 0.75 });
+  expect(Math.abs(estimate / bytes.length - 1)).toBeLessThan(0.1);
+});
+
+test("the preview of a target size gives the size of the output", async ({
+  app,
+  importFile,
+  runTool,
+}) => {
+  const options = { mode: "targetSize", quality: 0.75, targetBytes: 8000 };
+
+  const preview = await app.engine.runQuery(
+    previewTargetSizeQuery,
+    await importFile(photo),
+    options,
+  );
+
+  const { bytes } = await runTool("compress-image", [photo], options);
+  expect(preview.sizeBytes).toBe(bytes.length);
+});
