@@ -1,14 +1,19 @@
 import { previewEditQuery } from "@sheaf/common/queries/imageToolQueries";
 import { FILTER_NAMES } from "@sheaf/common/tools/images/colorTools";
-import fs from "node:fs/promises";
-import { createMarkedPicture, isRed } from "../support/createPictures";
+import { createMarkedPicture } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
 import {
   createGrainyPhoto,
   createSolidPicture,
   readCenterPixel,
 } from "../support/imageFixtures";
-import { decodeImage, findPixelBounds, getPixel } from "../support/pixels";
+import {
+  decodeImage,
+  findPixelBounds,
+  getPixel,
+  isSolidRed,
+} from "../support/pixels";
+import { renderPreview } from "../support/renderPreview";
 
 const brown = createSolidPicture("rgb(160 120 80)");
 const white = createSolidPicture("white");
@@ -16,7 +21,7 @@ const logo = { ...createSolidPicture("red"), name: "logo.png" };
 const redCaption = { text: "HHHH", color: "#ff0000", hasOutline: false };
 
 async function findRedBounds({ bytes }) {
-  return findPixelBounds(await decodeImage(bytes), isRed);
+  return findPixelBounds(await decodeImage(bytes), isSolidRed);
 }
 
 test("neutral adjustments change no pixel", async ({ runTool }) => {
@@ -89,14 +94,12 @@ test("a filter keeps transparency", async ({ runTool }) => {
   expect((await readCenterPixel(bytes))[3]).toBe(0x80);
 });
 
-async function renderPreview({ engine }, file, toolId, options) {
-  const { fileId } = await engine.runQuery(previewEditQuery, file, {
-    toolId,
+async function readPreviewColor(app, file, options) {
+  const image = await renderPreview(app, previewEditQuery, file, {
+    toolId: "image-filters",
     options,
   });
-  return {
-    bytes: await fs.readFile(new URL(engine.getPreviewUri(file, fileId))),
-  };
+  return getPixel(image, image.width / 2, image.height / 2);
 }
 
 test("no two filters give the same colour", async ({ app, importFile }) => {
@@ -104,10 +107,7 @@ test("no two filters give the same colour", async ({ app, importFile }) => {
 
   const colors = new Set();
   for (const filter of FILTER_NAMES) {
-    const { bytes } = await renderPreview(app, file, "image-filters", {
-      filter,
-    });
-    colors.add(String(await readCenterPixel(bytes)));
+    colors.add(String(await readPreviewColor(app, file, { filter })));
   }
 
   expect(colors.size).toBe(FILTER_NAMES.length);
@@ -120,18 +120,11 @@ test("the preview of a filter has the colour of its output", async ({
 }) => {
   const options = { filter: "vintage", intensity: 0.7 };
 
-  const preview = await renderPreview(
-    app,
-    await importFile(brown),
-    "image-filters",
-    options,
-  );
+  const color = await readPreviewColor(app, await importFile(brown), options);
 
   const output = await runTool("image-filters", [brown], options);
   const expected = await readCenterPixel(output.bytes);
-  expect(await readCenterPixel(preview.bytes)).toEqual(
-    expected.map((level) => expect.closeTo(level, -0.7)),
-  );
+  expect(color).toEqual(expected.map((level) => expect.closeTo(level, -0.7)));
 });
 
 test("a caption is centred on its position", async ({ runTool }) => {

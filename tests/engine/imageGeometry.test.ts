@@ -1,7 +1,6 @@
 import {
   createMarkedPicture,
   createOrientedJpeg,
-  isRed,
 } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
 import {
@@ -11,7 +10,12 @@ import {
   readCenterPixel,
   readSize,
 } from "../support/imageFixtures";
-import { decodeImage, findPixelBounds, getPixel } from "../support/pixels";
+import {
+  decodeImage,
+  findPixelBounds,
+  getPixel,
+  isSolidRed,
+} from "../support/pixels";
 
 const picture = createMarkedPicture("png");
 
@@ -80,7 +84,7 @@ test("a photo larger than the largest canvas keeps its resolution", async ({
   );
 
   expect([image.width, image.height]).toEqual([3600, 4800]);
-  expect(isRed(getPixel(image, 0, 0))).toBe(true);
+  expect(isSolidRed(getPixel(image, 0, 0))).toBe(true);
 });
 
 test("a crop box applies to the upright photo", async ({ runTool }) => {
@@ -89,7 +93,7 @@ test("a crop box applies to the upright photo", async ({ runTool }) => {
   });
 
   expect(await readSize(bytes)).toEqual([20, 30]);
-  expect(isRed(await readCenterPixel(bytes))).toBe(true);
+  expect(isSolidRed(await readCenterPixel(bytes))).toBe(true);
 });
 
 test("cropping copies pixels without resampling them", async ({ runTool }) => {

@@ -1,7 +1,6 @@
-import type { Rect } from "../geometry/types";
+import type { Rect, Size } from "../geometry/types";
 import type { Caption } from "../images/captions";
 import type { OptionValues } from "../model/job";
-import type { CompressImageOptions } from "../tools/images/compressImageTool";
 import { IMAGES_WORKER } from "../tools/images/imageToolDefaults";
 import type { ImageWatermarkOptions } from "../tools/images/markTools";
 import type { ResizeImageOptions } from "../tools/images/scalingTools";
@@ -53,10 +52,10 @@ export const previewQualityQuery = defineQuery<
   PreviewImage
 >("previewQuality", IMAGES_WORKER);
 
-/** Compresses the whole picture, so it takes as long as the Job. `sourceSize` is that of the output. */
+/** Finds the quality and resolution for a file size. It decodes the whole picture, so it cannot follow a slider. */
 export const previewTargetSizeQuery = defineQuery<
-  CompressImageOptions,
-  ImagePreview & { sizeBytes: number }
+  { targetBytes: number },
+  PreviewImage & { outputSize: Size; estimatedBytes: number }
 >("previewTargetSize", IMAGES_WORKER);
 
 /** Enlarges the most detailed part of a picture. */

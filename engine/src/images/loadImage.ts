@@ -81,7 +81,7 @@ function convertWithSystem(
 }
 
 /** `bytes` must have a format that the web view decodes. */
-export async function parseImage(
+async function parseImage(
   bytes: Uint8Array<ArrayBuffer>,
 ): Promise<EncodedImage> {
   const { format, ...storedSize } = probeImage(bytes);

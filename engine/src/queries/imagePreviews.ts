@@ -1,4 +1,6 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import type { Size } from "@sheaf/common/geometry/types";
+import type { ImageEncoding } from "@sheaf/common/images/imageTypes";
 import { clamp } from "@sheaf/common/math/clamp";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { PreviewImage } from "@sheaf/common/queries/documentQueries";
@@ -18,9 +20,12 @@ import { parseOptions } from "@sheaf/common/tools/validateOptions";
 import { decodeImage } from "../images/decodeImage";
 import { encodeCanvasJpeg } from "../images/encodeCanvasJpeg";
 import { hasTransparency } from "../images/hasTransparency";
-import { loadImage, parseImage } from "../images/loadImage";
+import { loadImage } from "../images/loadImage";
 import type { Raster } from "../messaging/Raster";
-import { compressImage } from "../operations/images/compressImage";
+import {
+  getMaxOutputBytes,
+  planCompression,
+} from "../operations/images/compressImage";
 import { compressRaster } from "../operations/images/compressRaster";
 import { findDetailedPoint } from "../operations/images/findDetailedPoint";
 import {
@@ -98,13 +103,27 @@ function writePreview(
   );
 }
 
-async function previewQuality(
+/** Returns the preview copy with the proportions of `size`, and no more pixels than it has. */
+async function getResizedRaster(
   file: InputInfo,
-  { quality }: { quality: number },
+  size: Size,
+  context: TaskContext,
+): Promise<Raster> {
+  const scale = Math.min(
+    1,
+    PREVIEW_SIDE_PIXELS / Math.max(size.width, size.height),
+  );
+  const { width, height } = scalePixelSize(size, scale);
+  const raster = await getPreviewRaster(file, context);
+  if (width === raster.width && height === raster.height) return raster;
+  return resampleRaster(raster, { width, height });
+}
+
+async function writeCompressedPreview(
+  raster: Raster,
+  { format, quality }: ImageEncoding,
   context: TaskContext,
 ): Promise<PreviewImage> {
-  const format = getOutputFormat(await getImage(file, context));
-  const raster = await getPreviewRaster(file, context);
   // MozJPEG is too slow to follow a slider.
   const bytes =
     format === "jpg"
@@ -147,34 +166,45 @@ export const imagePreviews = {
 
   ...bindQuery(previewResizeQuery, async (file, options, context) => {
     const size = getResizedSize(await getImage(file, context), options);
-    const scale = Math.min(
-      1,
-      PREVIEW_SIDE_PIXELS / Math.max(size.width, size.height),
-    );
+    return writePreview(await getResizedRaster(file, size, context), context);
+  }),
+
+  ...bindQuery(previewQualityQuery, async (file, { quality }, context) => {
+    const format = getOutputFormat(await getImage(file, context));
     const raster = await getPreviewRaster(file, context);
-    return writePreview(
-      await resampleRaster(raster, scalePixelSize(size, scale)),
-      context,
-    );
+    return writeCompressedPreview(raster, { format, quality }, context);
   }),
 
-  ...bindQuery(previewQualityQuery, previewQuality),
-
-  ...bindQuery(previewTargetSizeQuery, async (input, options, context) => {
-    const image = await getImage(input, context);
-    const { bytes } = await compressImage({ input, image, options, context });
-    const output = await parseImage(bytes.slice());
-    const raster = await decodeImage(
-      output,
-      { maxSidePixels: PREVIEW_SIDE_PIXELS },
-      context,
-    );
-    return {
-      ...(await writePreview(raster, context)),
-      sourceSize: { width: output.width, height: output.height },
-      sizeBytes: bytes.length,
-    };
-  }),
+  // Encoding the whole picture would grow this worker's WASM heap for good.
+  ...bindQuery(
+    previewTargetSizeQuery,
+    async (file, { targetBytes }, context) => {
+      const image = await getImage(file, context);
+      const maxBytes = Math.min(targetBytes, getMaxOutputBytes(file));
+      if (image.bytes.length <= maxBytes) {
+        return {
+          ...(await writePreview(
+            await getPreviewRaster(file, context),
+            context,
+          )),
+          outputSize: { width: image.width, height: image.height },
+          estimatedBytes: image.bytes.length,
+        };
+      }
+      const { raster, quality, estimatedBytes } = await planCompression(
+        image,
+        maxBytes,
+        context,
+      );
+      const outputSize = { width: raster.width, height: raster.height };
+      const preview = await writeCompressedPreview(
+        await getResizedRaster(file, outputSize, context),
+        { format: getOutputFormat(image), quality },
+        context,
+      );
+      return { ...preview, outputSize, estimatedBytes };
+    },
+  ),
 
   ...bindQuery(previewUpscaleQuery, async (file, { factor }, context) => {
     const detail = await getDetailRaster(file, context);

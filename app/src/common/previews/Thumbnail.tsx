@@ -5,6 +5,7 @@ import { createStylesHook } from "../../app/theme/theme";
 import { RADII } from "../../app/theme/tokens";
 import { Icon, type IconName } from "../components/Icon";
 import { FileGraphic } from "./FileGraphic";
+import { Checkerboard } from "./Checkerboard";
 import { LocalImage } from "./LocalImage";
 
 export const LIST_THUMBNAIL_SIZE: Size = { width: 42, height: 54 };
@@ -16,6 +17,8 @@ export interface ThumbnailLayout {
   frameStyle?: StyleProp<ViewStyle>;
   /** Overlaps the frame's bottom-right corner. */
   badge?: ReactNode;
+  /** Otherwise transparent pixels show as white. */
+  showsTransparency?: boolean;
 }
 
 interface ThumbnailProps extends ThumbnailLayout {
@@ -35,6 +38,7 @@ export function Thumbnail({
   size,
   frameStyle,
   badge,
+  showsTransparency,
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();
   const [decoded, setDecoded] = useState({ uri: "", ...LIST_THUMBNAIL_SIZE });
@@ -59,6 +63,9 @@ export function Thumbnail({
             frameStyle,
           ]}
         >
+          {showsTransparency && (
+            <Checkerboard w={width * scale} h={height * scale} />
+          )}
           {image && (
             <LocalImage
               uri={image.uri}

@@ -7,7 +7,7 @@ export const images = {
   wasReset: "Changes reset",
   removePhoto: "Remove this photo",
   photos: "Photos",
-  saveAll: "Save {{count}}",
+  saveAll: "Save all",
   firstFrame: "This picture is animated. The result is its first frame.",
   discard: {
     title: "Discard your changes?",
@@ -94,7 +94,7 @@ export const images = {
   },
   convert: {
     jpg: "Opens everywhere. Best for photos.",
-    png: "Lossless, with transparency. Photos get larger.",
+    png: "Full quality, with transparency. Photos get larger.",
     webp: "Small files with transparency. Best for websites.",
     whiteBackground: "JPG has no transparency, so clear areas become white.",
   },

@@ -3,13 +3,13 @@ import type { images as english } from "../en/images";
 export const images: typeof english = {
   preview: "Vista previa de la foto",
   original: "Original",
-  holdToCompare: "Mantén para ver el original",
+  holdToCompare: "Mantén pulsado para ver el original",
   add: "Añadir",
   reset: "Restablecer",
   wasReset: "Cambios restablecidos",
   removePhoto: "Quitar esta foto",
   photos: "Fotos",
-  saveAll: "Guardar {{count}}",
+  saveAll: "Guardar todo",
   firstFrame: "Esta imagen es animada. El resultado es su primer fotograma.",
   discard: {
     title: "¿Descartar los cambios?",
@@ -24,7 +24,7 @@ export const images: typeof english = {
       "No se ha perdido nada. Elige menos calidad o un tamaño menor para reducir más.",
   },
   resize: {
-    unit: "Cambiar por",
+    unit: "Medida",
     percent: "Porcentaje",
     pixels: "Píxeles",
     scale: "Escala",

@@ -9,7 +9,6 @@ import { loadImage, type EncodedImage } from "../../images/loadImage";
 import type { Raster } from "../../messaging/Raster";
 import { bindOperation, type WorkerFunctions } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
-import type { TaskContext } from "../../worker/TaskContext";
 import {
   encodeImageFile,
   getOutputFormat,
@@ -17,19 +16,17 @@ import {
   type OutputFormat,
 } from "./imageFiles";
 
-export interface ImageRequest<Options, Context = TaskContext> {
+export interface ImageRequest<Options> {
   input: InputInfo;
   image: EncodedImage;
   options: Options;
-  context: Context;
+  context: OperationContext;
 }
 
 /** Writes one output per picture. A bad picture is reported, and fails the Job only if all are bad. */
 export function bindImageTool<Options>(
   tool: ToolDefinition<Options>,
-  createFile: (
-    request: ImageRequest<Options, OperationContext>,
-  ) => Promise<ImageFile>,
+  createFile: (request: ImageRequest<Options>) => Promise<ImageFile>,
 ): WorkerFunctions {
   return bindOperation(tool, async (inputs, options, context) => {
     const report: BatchReport = { inputBytes: 0, failures: [] };
@@ -63,9 +60,7 @@ export function bindImageTool<Options>(
 /** For a tool that changes pixels. `format` defaults to that of each picture. */
 export function bindRasterTool<Options>(
   tool: ToolDefinition<Options>,
-  createRaster: (
-    request: ImageRequest<Options, OperationContext>,
-  ) => Promise<Raster>,
+  createRaster: (request: ImageRequest<Options>) => Promise<Raster>,
   format?: OutputFormat,
 ): WorkerFunctions {
   return bindImageTool(tool, async (request) =>

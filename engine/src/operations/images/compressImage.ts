@@ -1,4 +1,5 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
+import type { InputInfo } from "@sheaf/common/model/files";
 import {
   MIN_TARGET_BYTES,
   type CompressImageOptions,
@@ -6,6 +7,7 @@ import {
 import { scalePixelSize } from "@sheaf/common/tools/images/scalingTools";
 import { decodeImage } from "../../images/decodeImage";
 import type { EncodedImage } from "../../images/loadImage";
+import type { Raster } from "../../messaging/Raster";
 import type { TaskContext } from "../../worker/TaskContext";
 import type { ImageRequest } from "./bindImageTool";
 import {
@@ -43,36 +45,50 @@ async function findQuality(
   return min;
 }
 
-/** Lowers the quality, and then the resolution, until the file has at most `maxBytes`. */
+/** Lowers the quality, and then the resolution, until the estimated size is under `maxBytes`. */
+export async function planCompression(
+  image: EncodedImage,
+  maxBytes: number,
+  context: TaskContext,
+): Promise<{ raster: Raster; quality: number; estimatedBytes: number }> {
+  const budgetBytes = maxBytes * UNDERSHOOT;
+  let scale = 1;
+  for (;;) {
+    const raster = await decodeImage(
+      image,
+      { size: scalePixelSize(image, scale) },
+      context,
+    );
+    const estimateSize = createSizeEstimator(raster, getOutputFormat(image));
+    const minBytes = await estimateSize(FITTING_QUALITY_RANGE.min, context);
+    if (minBytes <= budgetBytes) {
+      const quality = await findQuality(estimateSize, budgetBytes, context);
+      return {
+        raster,
+        quality,
+        estimatedBytes: await estimateSize(quality, context),
+      };
+    }
+    scale *= UNDERSHOOT * (budgetBytes / minBytes) ** SCALE_EXPONENT;
+  }
+}
+
 async function fitToSize(
   image: EncodedImage,
   maxBytes: number,
   context: TaskContext,
 ): Promise<ImageFile> {
-  const extension = getOutputFormat(image);
-  let raster = await decodeAtFullSize(image, context);
-  let budgetBytes = maxBytes * UNDERSHOOT;
-  let scale = 1;
+  const format = getOutputFormat(image);
+  let plannedBytes = maxBytes;
   for (;;) {
-    const estimateSize = createSizeEstimator(raster, extension);
-    const minBytes = await estimateSize(FITTING_QUALITY_RANGE.min, context);
-    if (minBytes > budgetBytes) {
-      scale *= UNDERSHOOT * (budgetBytes / minBytes) ** SCALE_EXPONENT;
-      raster = await decodeImage(
-        image,
-        { size: scalePixelSize(image, scale) },
-        context,
-      );
-      continue;
-    }
-    const quality = await findQuality(estimateSize, budgetBytes, context);
-    const bytes = await compressRaster(
-      raster,
-      { format: extension, quality },
+    const { raster, quality } = await planCompression(
+      image,
+      plannedBytes,
       context,
     );
-    if (bytes.length <= maxBytes) return { extension, bytes };
-    budgetBytes *= (UNDERSHOOT * maxBytes) / bytes.length;
+    const bytes = await compressRaster(raster, { format, quality }, context);
+    if (bytes.length <= maxBytes) return { extension: format, bytes };
+    plannedBytes *= (UNDERSHOOT * maxBytes) / bytes.length;
   }
 }
 
@@ -85,6 +101,11 @@ function assertNotAnimated(image: EncodedImage): void {
     );
 }
 
+/** The JPEG of a HEIC photo can be larger than the HEIC itself, so every mode needs this limit. */
+export function getMaxOutputBytes(input: InputInfo): number {
+  return Math.max(input.sizeBytes, MIN_TARGET_BYTES);
+}
+
 export async function compressImage({
   input,
   image,
@@ -92,8 +113,7 @@ export async function compressImage({
   context,
 }: ImageRequest<CompressImageOptions>): Promise<ImageFile> {
   const stripped = await getStrippedFile(image, context);
-  // The JPEG of a HEIC photo can be larger than the HEIC itself.
-  const inputBytes = Math.max(input.sizeBytes, MIN_TARGET_BYTES);
+  const inputBytes = getMaxOutputBytes(input);
   if (mode === "targetSize") {
     const maxBytes = Math.min(targetBytes, inputBytes);
     if (stripped.bytes.length <= maxBytes) return stripped;

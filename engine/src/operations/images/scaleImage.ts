@@ -13,6 +13,8 @@ import type { Raster } from "../../messaging/Raster";
 import type { ImageRequest } from "./bindImageTool";
 import { decodeAtFullSize } from "./imageFiles";
 
+/** A canvas needs less time and memory than the resampler, but WebKit's aliases below this scale. */
+const MIN_CANVAS_SCALE = 0.5;
 const STRIP_HEIGHT = 256;
 /** Covers the reach of the Lanczos and sharpening kernels, so that strips leave no seam. */
 const OVERLAP_ROW_COUNT = 8;
@@ -80,12 +82,14 @@ export async function upscaleImage({
   return upscaleRaster(await decodeAtFullSize(image, context), factor);
 }
 
-export function resizeImage({
+export async function resizeImage({
   image,
   options,
   context,
 }: ImageRequest<ResizeImageOptions>): Promise<Raster> {
   const size = getResizedSize(image, options);
   assertCanEnlarge(image, size);
-  return decodeImage(image, { size }, context);
+  const scale = Math.min(size.width / image.width, size.height / image.height);
+  if (scale >= MIN_CANVAS_SCALE) return decodeImage(image, { size }, context);
+  return resampleRaster(await decodeAtFullSize(image, context), size);
 }

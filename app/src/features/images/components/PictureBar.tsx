@@ -10,7 +10,7 @@ import { FileNameCaption } from "../../../common/components/FileNameCaption";
 import { IconButton } from "../../../common/components/IconButton";
 import type { ToolViewProps } from "../../tools/ToolView";
 import type { Picture } from "../hooks/usePicture";
-import { formatDimensionChange } from "../model/formatDimensions";
+import { formatDimensionChange } from "../model/formatDimensionChange";
 
 export interface PictureBarProps extends Pick<
   ToolViewProps,

@@ -10,15 +10,13 @@ interface SizeComparisonProps {
   inputBytes: number;
   /** Undefined until it is first known. */
   outputBytes: number | undefined;
-  isEstimate: boolean;
   isStale: boolean;
 }
 
-/** The size that compression will give, beside the size of the input. */
+/** The estimated size of the output, beside the size of the input. */
 export function SizeComparison({
   inputBytes,
   outputBytes,
-  isEstimate,
   isStale,
 }: SizeComparisonProps): ReactElement {
   const { t } = useTranslation();
@@ -33,8 +31,7 @@ export function SizeComparison({
         <AppText color="textSecondary">
           {t("privacy.sizeChange.before", { size: formatSize(inputBytes) })}
         </AppText>
-        {outputBytes !== undefined &&
-          (isEstimate ? t("images.compress.estimate", { size }) : size)}
+        {outputBytes !== undefined && t("images.compress.estimate", { size })}
       </AppText>
       {isStale && <ActivityIndicator aria-hidden color={colors.primary} />}
       {!isStale && saving > 0 && (

@@ -1,7 +1,7 @@
 import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -86,11 +86,16 @@ export function useMarkGesture({
   };
 
   // The live mark stays until the props have caught up with it.
+  const [dropCount, setDropCount] = useState(0);
   const objectsJson = JSON.stringify(objects);
   useEffect(() => {
     if (!touch.get() && !pinchedObject.get()) liveMark.set(null);
-  }, [liveMark, touch, pinchedObject, objectsJson]);
+  }, [liveMark, touch, pinchedObject, objectsJson, dropCount]);
 
+  const handleDrop = (object: MarkObject): void => {
+    onDrop(object);
+    setDropCount((count) => count + 1);
+  };
   const showDrag = (drag: Drag, action: DragAction): void => {
     "worklet";
     const { object, guides } = applyDrag(drag, action);
@@ -102,7 +107,9 @@ export function useMarkGesture({
     const object = liveMark.get()?.object;
     if (!object) return;
     liveMark.set({ object, guides: NO_GUIDES });
-    scheduleOnRN(onDrop, object);
+    touch.set(null);
+    pinchedObject.set(null);
+    scheduleOnRN(handleDrop, object);
   };
 
   const pan = Gesture.Pan()
@@ -161,6 +168,8 @@ export function useMarkGesture({
     })
     .onEnd(() => {
       if (pinchedObject.get()) dropMark();
+    })
+    .onFinalize(() => {
       pinchedObject.set(null);
     });
 

@@ -50,7 +50,7 @@ export function CompressImageScreen(props: ToolViewProps): ReactElement {
   const targetPreview = useLivePreview(
     previewTargetSizeQuery,
     file,
-    options,
+    { targetBytes },
     canPreview && !isByQuality && isSettled,
   );
 
@@ -60,7 +60,7 @@ export function CompressImageScreen(props: ToolViewProps): ReactElement {
       handlesAnimation
       picture={picture}
       canSave={!isAnimated}
-      outputSize={targetPreview.data?.sourceSize}
+      outputSize={targetPreview.data?.outputSize}
       preview={isByQuality ? qualityPreview : targetPreview}
     >
       {isAnimated && (
@@ -73,9 +73,9 @@ export function CompressImageScreen(props: ToolViewProps): ReactElement {
         <SizeComparison
           inputBytes={file.sizeBytes}
           outputBytes={
-            isByQuality ? estimate.data : targetPreview.data?.sizeBytes
+            isByQuality ? estimate.data : targetPreview.data?.estimatedBytes
           }
-          isEstimate={isByQuality}
+
           isStale={
             canPreview &&
             (!isSettled || estimate.isLoading || targetPreview.isLoading)

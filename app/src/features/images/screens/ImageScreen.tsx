@@ -79,9 +79,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
   const isBatch = inputs.length > 1;
   // One bad picture does not hold up the others.
   const isReady = isBatch || (picture.original !== undefined && canSave);
-  const defaultSaveLabel = isBatch
-    ? t("images.saveAll", { count: inputs.length })
-    : t("common.save");
+  const defaultSaveLabel = t(isBatch ? "images.saveAll" : "common.save");
 
   const renderComparison =
     preview &&

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
-import { Checkerboard } from "./Checkerboard";
+import { Checkerboard } from "../../../common/previews/Checkerboard";
 
 interface PictureViewProps {
   uri: string;

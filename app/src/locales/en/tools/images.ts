@@ -15,7 +15,7 @@ export const imageTools: ToolStringsById = {
         label: "Compress by",
         choices: { quality: "Quality", targetSize: "File size" },
       },
-      targetBytes: { label: "Maximum size" },
+      targetBytes: { label: "No larger than" },
     },
   },
   "resize-image": {
@@ -54,7 +54,7 @@ export const imageTools: ToolStringsById = {
   "upscale-image": {
     shortName: "Upscale",
     name: "Upscale image",
-    hint: "Enlarge 2× or 4×, with resampling and sharpening",
+    hint: "Make a small photo 2× or 4× larger",
     keywords: "enlarge, bigger, increase resolution, lanczos, photo, picture",
     progressLabel: "Enlarging",
     nameSuffix: "upscaled",
@@ -124,7 +124,7 @@ export const imageTools: ToolStringsById = {
   "image-to-png": {
     shortName: "To PNG",
     name: "Image to PNG",
-    hint: "Convert to a lossless format with transparency",
+    hint: "Convert to a full-quality format with transparency",
     keywords:
       "convert, lossless, transparent, jpg to png, heic to png, webp to png, format",
     progressLabel: "Converting",
@@ -138,7 +138,7 @@ export const imageTools: ToolStringsById = {
     progressLabel: "Converting",
   },
   "remove-image-metadata": {
-    shortName: "Clear metadata",
+    shortName: "Photo data",
     name: "Remove photo data",
     hint: "Take the location, device and date out of photos",
     keywords:

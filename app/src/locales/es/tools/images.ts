@@ -20,7 +20,7 @@ export const imageTools: ToolStringsById = {
   },
   "resize-image": {
     shortName: "Tamaño",
-    name: "Cambiar tamaño de imagen",
+    name: "Tamaño de imagen",
     hint: "Cambia el ancho y el alto, en píxeles o en porcentaje",
     keywords:
       "redimensionar, dimensiones, píxeles, escalar, ancho, alto, resolución, foto",
@@ -54,7 +54,7 @@ export const imageTools: ToolStringsById = {
   "upscale-image": {
     shortName: "Ampliar",
     name: "Ampliar imagen",
-    hint: "Amplía 2× o 4×, con remuestreo y enfoque",
+    hint: "Haz una foto 2 o 4 veces más grande",
     keywords: "agrandar, aumentar resolución, escalar, lanczos, foto",
     progressLabel: "Ampliando",
     nameSuffix: "ampliada",
@@ -87,7 +87,7 @@ export const imageTools: ToolStringsById = {
   },
   "watermark-image": {
     shortName: "Marca de agua",
-    name: "Marcar imagen",
+    name: "Marca de agua en foto",
     hint: "Pon tu nombre o tu logo como marca de agua",
     keywords: "marca de agua, logo, derechos, sello, proteger, foto",
     progressLabel: "Añadiendo la marca de agua",
@@ -141,7 +141,7 @@ export const imageTools: ToolStringsById = {
     progressLabel: "Convirtiendo",
   },
   "remove-image-metadata": {
-    shortName: "Quitar metadatos",
+    shortName: "Datos de foto",
     name: "Quitar datos de foto",
     hint: "Quita de tus fotos la ubicación, el dispositivo y la fecha",
     keywords:

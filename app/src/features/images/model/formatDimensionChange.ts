@@ -1,6 +1,6 @@
 import type { Size } from "@sheaf/common/geometry/types";
 
-export function formatDimensions({ width, height }: Size): string {
+function formatDimensions({ width, height }: Size): string {
   return `${width} × ${height}`;
 }
 

@@ -2,7 +2,7 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import { useId, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Defs, Path, Pattern, Svg } from "react-native-svg";
-import { useAppTheme } from "../../../app/theme/theme";
+import { useAppTheme } from "../../app/theme/theme";
 
 /** Fills its parent with the pattern that stands for transparency. */
 export function Checkerboard({ w, h }: Pick<Rect, "w" | "h">): ReactElement {
