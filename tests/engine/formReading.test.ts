@@ -131,6 +131,56 @@ for (const [source, name, entries, printed, expected] of [
   });
 }
 
+test("every cell of a table is labelled by its column's heading", async ({
+  readLabels,
+}) => {
+  const headings = ["Name", "Age", "City"];
+
+  const labels = await readLabels((form) => {
+    for (const [index, heading] of headings.entries()) {
+      const x = 100 + index * 110;
+      form.printLabel(heading, x, 82);
+      for (const y of [100, 120])
+        form.addField(`f${x}_${y}`, {}, { x, y, w: 100, h: 20 });
+    }
+  });
+
+  expect(labels.map(({ label }) => label)).toEqual([
+    "Name",
+    "Name",
+    "Age",
+    "Age",
+    "City",
+    "City",
+  ]);
+});
+
+test("a label that wraps is read from the start of its sentence", async ({
+  readLabels,
+}) => {
+  const labels = await readLabels((form) => {
+    form.addField("f1");
+    form.printLabel("Deductions. Enter", 40, 88);
+    form.printLabel("the result here", 40, 100);
+  });
+
+  expect(labels).toMatchObject([
+    { label: "Deductions. Enter the result here" },
+  ]);
+});
+
+test("the second field of a row shares the row's only label", async ({
+  readLabels,
+}) => {
+  const labels = await readLabels((form) => {
+    form.addField("f1", {}, { x: 150, w: 50 });
+    form.addField("f2", {}, { x: 210, w: 50 });
+    form.printLabel("Phone", 100, 100);
+  });
+
+  expect(labels).toMatchObject([{ label: "Phone" }, { label: "Phone" }]);
+});
+
 test("radio buttons share their question and have their own captions", async ({
   readLabels,
 }) => {

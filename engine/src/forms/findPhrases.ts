@@ -8,7 +8,7 @@ import { isOnSameRow } from "./sortByReadingOrder";
 /** The text between underscores and dot leaders. */
 const PHRASE = /[^\s_.](?:(?!_|\s?\.\s?\.).)*/g;
 const WORD = /\p{L}{2}|\p{Lo}/u;
-const TRAILING_PUNCTUATION = /[\s:.$]+$/;
+const OUTER_PUNCTUATION = /^[\s,•]+|[\s:.$]+$/g;
 
 export interface Phrase {
   text: string;
@@ -37,7 +37,7 @@ function splitLine(
   });
 }
 
-/** Splits a page's lines at blanks and widgets, into the texts that could be labels. */
+/** Splits a page's lines at blanks and widgets, into labels and line numbers. */
 export function findPhrases(pageText: PageText, widgetRects: Rect[]): Phrase[] {
   return pageText.lines
     .flatMap((line) => splitLine(pageText, line, widgetRects))
@@ -45,8 +45,7 @@ export function findPhrases(pageText: PageText, widgetRects: Rect[]): Phrase[] {
       text: words
         .map(({ text }) => text)
         .join(" ")
-        .replace(TRAILING_PUNCTUATION, ""),
+        .replace(OUTER_PUNCTUATION, ""),
       rect: getBounds(words),
-    }))
-    .filter(({ text }) => hasWord(text));
+    }));
 }

@@ -3,6 +3,7 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import type { WidgetLabel } from "@sheaf/common/queries/formQueries";
 import type { PageText } from "@sheaf/common/text/PageText";
 import type { AcroField } from "../pdf/forms/AcroField";
+import { findColumnTop } from "./findColumnTop";
 import { findPhrases, hasWord } from "./findPhrases";
 import { findPrintedLabel } from "./findPrintedLabel";
 
@@ -39,7 +40,10 @@ export function labelWidgets(
       // A radio group's question precedes its first button.
       const printedLabel = isRadio
         ? findLabel(first.rect, false)
-        : findLabel(widget.rect, isToggleField(field));
+        : findLabel(
+            findColumnTop(widget.rect, phrases, widgetRects) ?? widget.rect,
+            isToggleField(field),
+          );
       const label = hasWord(field.description)
         ? field.description.replace(/\s+/g, " ")
         : (printedLabel ?? formatFieldName(field.name));
