@@ -47,7 +47,7 @@ test("a small object that is dragged shows a loupe, snaps to another and keeps i
     [await editor.toScreenPoint({ x: blank.x + 4, y: 520 })],
   );
   await expect(page.getByTestId("loupe")).toHaveCSS("opacity", "1");
-  await expect(page.getByTestId("guide-outline").first()).toHaveCSS(
+  await expect(page.getByTestId("snap-guide").first()).toHaveCSS(
     "opacity",
     "1",
   );

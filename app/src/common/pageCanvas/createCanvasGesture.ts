@@ -129,12 +129,13 @@ export function createCanvasGesture({
     })
     .onFinalize(releaseToCanvas);
 
+  if (!onLongPress) return Gesture.Simultaneous(pan);
+
   const longPress = Gesture.LongPress()
-    .enabled(onLongPress !== undefined)
     .minDuration(LONG_PRESS_MS)
     .onStart(() => {
       const { start, owner, isTap } = session.get();
-      if (!onLongPress || !isTap || owner !== "canvas") return;
+      if (!isTap || owner !== "canvas") return;
       session.set(IDLE_SESSION);
       scheduleOnRN(onLongPress, start);
     });

@@ -4,9 +4,7 @@ import { getRotation } from "../model/objectGeometry";
 import { DraggedObject } from "./DraggedObject";
 import { Outline } from "./Outline";
 
-const GUIDE_AXES = ["vertical", "horizontal"] as const;
-
-/** The outline of the selected object or of the white-out being drawn, with the snap guides. */
+/** The outline of the selected object or of the white-out being drawn. */
 export function ObjectFrame({
   object,
 }: {
@@ -32,18 +30,6 @@ export function ObjectFrame({
           };
         }}
       />
-      {object &&
-        GUIDE_AXES.map((axis) => (
-          <Outline
-            key={axis}
-            variant="guide"
-            getFrame={(edit) => {
-              "worklet";
-              const rect = edit?.guides[axis];
-              return rect ? { page: edit.object.page, rect } : null;
-            }}
-          />
-        ))}
     </>
   );
 }

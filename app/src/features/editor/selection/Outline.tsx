@@ -9,8 +9,8 @@ import type { LiveEdit } from "../gestures/LiveEdit";
 import { useEditor } from "../state/Editor";
 import { useSelectionStyles } from "./selectionStyles";
 
-/** In pixels. A guide has no thickness of its own. */
-const MARGINS = { selected: 2, offered: 2, guide: 0.5 };
+/** In pixels. */
+const MARGIN = 2;
 
 interface PageFrame {
   page: number;
@@ -19,7 +19,7 @@ interface PageFrame {
 }
 
 interface OutlineProps {
-  variant: keyof typeof MARGINS;
+  variant: "selected" | "offered";
   /** A worklet. Null hides the outline. */
   getFrame(edit: LiveEdit | null): PageFrame | null;
 }
@@ -29,14 +29,13 @@ export function Outline({ variant, getFrame }: OutlineProps): ReactElement {
   const styles = useSelectionStyles();
   const { liveEdit, canvas } = useEditor();
   const { motion } = canvas;
-  const margin = MARGINS[variant];
   const position = useAnimatedStyle(() => {
     const frame = getFrame(liveEdit.get());
     if (!frame) return { opacity: 0 };
     const placement = getLivePlacement(motion, frame.page - 1);
     const { x, y, w, h } = inflateRect(
       toCanvasRect(placement, frame.rect),
-      margin,
+      MARGIN,
     );
     return {
       opacity: 1,

@@ -10,6 +10,7 @@ import { ObjectMenu } from "./ObjectMenu";
 import { Outline } from "./Outline";
 import { AnnotationMenu, PageTextMenu } from "./PageContentMenus";
 import { SelectionHandles } from "./SelectionHandles";
+import { SnapGuide } from "./SnapGuide";
 
 function DashedOutline({
   page,
@@ -39,6 +40,8 @@ export function SelectionOverlay(): ReactElement {
       <ObjectFrame object={object} />
       {object && (
         <>
+          <SnapGuide axis="vertical" />
+          <SnapGuide axis="horizontal" />
           <SelectionHandles object={object} />
           <ObjectMenu object={object} />
         </>
