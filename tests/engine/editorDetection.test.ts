@@ -2,6 +2,7 @@ import {
   findCheckBoxQuery,
   findTextTargetQuery,
   getPaperColorQuery,
+  listBlanksQuery,
 } from "@sheaf/common/queries/editorQueries";
 import { BASELINE_RATIO } from "@sheaf/common/text/textStyle";
 import { rgb, StandardFonts } from "pdf-lib";
@@ -127,6 +128,27 @@ for (const [pageIndex, pageKind] of PAGE_KINDS.entries()) {
         printedCellIndexes: [2],
       });
       expectWithinOnePoint(comb.rect, { x: 20, w: 75 });
+    });
+
+    test("to the Text tool, a small square is a check box", async ({
+      findTarget,
+    }) => {
+      expect(await findTarget(25, 25, pageIndex)).toMatchObject({
+        kind: "checkBox",
+      });
+    });
+
+    test("the blanks are listed in reading order", async ({ queryForm }) => {
+      const blanks = await queryForm(listBlanksQuery, { pageIndex });
+
+      expect(blanks).toMatchObject(
+        [
+          ["ruledLine", 52],
+          ["ruledLine", 140],
+          ["comb", 20],
+          ["ruledLine", 140],
+        ].map(([kind, x]) => ({ kind, rect: { x: expect.closeTo(x, -1) } })),
+      );
     });
 
     test("a tap on blank paper finds nothing", async ({ findTarget }) => {

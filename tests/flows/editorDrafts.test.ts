@@ -80,3 +80,19 @@ test("a character with no font is reported while typing, and the failed save kee
   await expect(editor.getObjects("Text: 𓀀")).toBeVisible();
   expect(await readStoredDrafts(page)).toContain("𓀀");
 });
+
+test("typing continues through a rotation and an engine crash", async ({
+  editor,
+  phone,
+  page,
+}) => {
+  await editor.tapAt({ x: 250, y: rule.y - 5 });
+  await editor.typeText("Zo");
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.keyboard.type("fi");
+  await phone.killWebView();
+  await page.keyboard.type("a");
+
+  expect((await readPageTexts(await editor.savePdf()))[0]).toContain("Zofia");
+});

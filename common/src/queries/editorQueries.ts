@@ -22,7 +22,7 @@ export interface TapParams {
   point: Point;
 }
 
-/** A printed rule or a run of underscores. `y` is its top edge. */
+/** A printed rule, a run of underscores or the bottom of an empty box. `y` is its top edge. */
 export interface RuledLine extends Point {
   width: number;
 }
@@ -42,9 +42,14 @@ export interface Comb {
   printedCellIndexes: number[];
 }
 
-export type TextTarget =
+/** A place that a flat form leaves for an answer. */
+export type Blank =
   | ({ kind: "comb" } & Comb)
-  | { kind: "ruledLine"; line: RuledLine }
+  | { kind: "ruledLine"; line: RuledLine; rect: Rect };
+
+export type TextTarget =
+  | Blank
+  | { kind: "checkBox"; rect: Rect }
   | { kind: "existingText"; line: ReplaceableText };
 
 /** A highlight, underline, strike-through or pen stroke of the input file. */
@@ -71,6 +76,11 @@ export const layoutTextQuery = defineQuery<LayoutTextParams, TextPreview>(
 /** Returns what a tap of the Text tool hits, or null for blank paper. */
 export const findTextTargetQuery = defineQuery<TapParams, TextTarget | null>(
   "findTextTarget",
+);
+
+/** Returns the combs, empty boxes and ruled lines of a page, in reading order. */
+export const listBlanksQuery = defineQuery<{ pageIndex: number }, Blank[]>(
+  "listBlanks",
 );
 
 /** Returns the printed check box on or near a tap. */

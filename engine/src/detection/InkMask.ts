@@ -45,6 +45,14 @@ export class InkMask {
     return false;
   }
 
+  /** `rect` is in page points. */
+  hasInk(rect: Rect): boolean {
+    const { x, y } = this.toPixel(rect);
+    return Array.from({ length: this.toPixelCount(rect.w) }).some((_, offset) =>
+      this.hasInkInColumn(x + offset, y, y + this.toPixelCount(rect.h)),
+    );
+  }
+
   /** Counts the consecutive ink pixels from `x`, `y` in one direction. */
   measureInkRun(x: number, y: number, stepX: number, stepY: number): number {
     let length = 0;

@@ -1,6 +1,6 @@
 import { findNearest } from "@sheaf/common/geometry/findNearest";
 import { getDistanceToRect, inflateRect } from "@sheaf/common/geometry/rects";
-import type { Rect } from "@sheaf/common/geometry/types";
+import type { Point, Rect } from "@sheaf/common/geometry/types";
 import type { TapParams } from "@sheaf/common/queries/editorQueries";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { findEnclosures, type Enclosure } from "./findEnclosures";
@@ -10,6 +10,10 @@ import { rasterizeRegion } from "./rasterizeRegion";
 // Lengths are in points.
 const MAX_TAP_DISTANCE = 12;
 const MAX_SIDE = 32;
+/** A larger box can be meant for a letter. */
+const MAX_SMALL_SIDE = 12.5;
+const MIN_SMALL_SIDE = 5;
+const MAX_SMALL_SQUARE_DISTANCE = 5;
 const MAX_SQUARE_ASPECT_RATIO = 1.7;
 const MAX_ROUND_ASPECT_RATIO = 1.2;
 const MAX_BORDER_WIDTH = 2.5;
@@ -66,16 +70,39 @@ function isCheckBox(
   );
 }
 
+function getOuterRect(mask: InkMask, { rect, pixelRect }: Enclosure): Rect {
+  const borderWidth = measureBorder(mask, pixelRect);
+  const hasOutline = borderWidth <= mask.toPixelCount(MAX_BORDER_WIDTH);
+  return hasOutline
+    ? mask.toPageRect(inflateRect(pixelRect, borderWidth))
+    : rect;
+}
+
 function listCheckBoxes(mask: InkMask): Rect[] {
   return findEnclosures(mask)
     .filter((enclosure) => isCheckBox(mask, enclosure))
-    .map(({ rect, pixelRect }) => {
-      const borderWidth = measureBorder(mask, pixelRect);
-      const hasOutline = borderWidth <= mask.toPixelCount(MAX_BORDER_WIDTH);
-      return hasOutline
-        ? mask.toPageRect(inflateRect(pixelRect, borderWidth))
-        : rect;
-    });
+    .map((enclosure) => getOuterRect(mask, enclosure));
+}
+
+export function isSmallSquare({ w, h }: Rect): boolean {
+  return Math.min(w, h) >= MIN_SMALL_SIDE && Math.max(w, h) <= MAX_SMALL_SIDE;
+}
+
+/** Returns a box at `point` that can only be a check box, whichever tool taps it. */
+export function findSmallSquare(
+  mask: InkMask,
+  enclosures: readonly Enclosure[],
+  point: Point,
+): Rect | null {
+  const square = findNearest(
+    enclosures.filter(
+      ({ rect, fillRatio }) =>
+        fillRatio >= MIN_SQUARE_FILL_RATIO && isSmallSquare(rect),
+    ),
+    ({ rect }) => getDistanceToRect(point, rect),
+    MAX_SMALL_SQUARE_DISTANCE,
+  );
+  return square && getOuterRect(mask, square);
 }
 
 /** Returns the outer rectangle of the printed box or circle nearest to a tap. */

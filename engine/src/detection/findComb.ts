@@ -47,14 +47,8 @@ function isNextCell(
   );
 }
 
-function isPrinted(mask: InkMask, { pixelRect }: Enclosure): boolean {
-  const { x, y, w, h } = inflateRect(
-    pixelRect,
-    -Math.round(pixelRect.w * CELL_MARGIN_RATIO),
-  );
-  return Array.from({ length: w }).some((_, offset) =>
-    mask.hasInkInColumn(x + offset, y, y + h),
-  );
+function isPrinted(mask: InkMask, { rect }: Enclosure): boolean {
+  return mask.hasInk(inflateRect(rect, -rect.w * CELL_MARGIN_RATIO));
 }
 
 function createComb(mask: InkMask, cells: [Enclosure, ...Enclosure[]]): Comb {

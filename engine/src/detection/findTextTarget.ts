@@ -1,22 +1,21 @@
 import { createCenteredRect } from "@sheaf/common/geometry/createRect";
 import { findNearest } from "@sheaf/common/geometry/findNearest";
 import {
-  containsPoint,
+  containsCenter,
   getDistanceToRect,
   getRectCenter,
 } from "@sheaf/common/geometry/rects";
-import type { Point } from "@sheaf/common/geometry/types";
+import type { Point, Rect } from "@sheaf/common/geometry/types";
 import type {
-  RuledLine,
   TapParams,
   TextTarget,
 } from "@sheaf/common/queries/editorQueries";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { readStyledPageText } from "../pdf/text/readPageText";
-import { findComb } from "./findComb";
-import { findEnclosures, type Enclosure } from "./findEnclosures";
-import { findRuledLine } from "./findRuledLine";
-import { createInkMasks, type InkMask, type InkMasks } from "./InkMask";
+import { findBlank } from "./findBlank";
+import { findSmallSquare } from "./findCheckBox";
+import { findEnclosures } from "./findEnclosures";
+import { createInkMasks, type InkMask } from "./InkMask";
 import { rasterizeRegion } from "./rasterizeRegion";
 import { listTextCells, type TextCell } from "./textCells";
 import { toReplaceableText } from "./toReplaceableText";
@@ -25,35 +24,21 @@ import { toReplaceableText } from "./toReplaceableText";
 const STRIP_WIDTH = 1600;
 const STRIP_HEIGHT = 72;
 const MAX_TEXT_DISTANCE = 3;
-const MIN_BOX_SIDE = 8;
-const MIN_BOX_FILL_RATIO = 0.97;
+/** Many Chinese, Japanese and Korean letters contain a square. */
+const BOXY_LETTER = /\p{Lo}/u;
 
-/** Returns the bottom edge of the empty box around `point`, such as a white field on a tint. */
-function findBoxBottom(
-  enclosures: readonly Enclosure[],
-  point: Point,
-): RuledLine | null {
-  const box = enclosures.find(
-    ({ rect, fillRatio }) =>
-      containsPoint(rect, point) &&
-      Math.min(rect.w, rect.h) >= MIN_BOX_SIDE &&
-      fillRatio >= MIN_BOX_FILL_RATIO,
-  );
-  return box
-    ? { x: box.rect.x, y: box.rect.y + box.rect.h, width: box.rect.w }
-    : null;
-}
-
-function findBlankInMask(mask: InkMask, point: Point): TextTarget | null {
+function findPrintedTarget(mask: InkMask, point: Point): TextTarget | null {
   const enclosures = findEnclosures(mask);
-  const comb = findComb(mask, enclosures, point);
-  if (comb) return { kind: "comb", ...comb };
-  const line = findBoxBottom(enclosures, point) ?? findRuledLine(mask, point);
-  return line && { kind: "ruledLine", line };
+  const blank = findBlank(mask, enclosures, point);
+  if (blank?.kind === "comb") return blank;
+  const rect = findSmallSquare(mask, enclosures, point);
+  return rect ? { kind: "checkBox", rect } : blank;
 }
 
-function findBlank({ dark, faint }: InkMasks, point: Point): TextTarget | null {
-  return findBlankInMask(dark, point) ?? findBlankInMask(faint, point);
+function isInsideLetter(box: Rect, cells: readonly TextCell[]): boolean {
+  return cells.some(
+    ({ text, rect }) => containsCenter(rect, box) && BOXY_LETTER.test(text),
+  );
 }
 
 /** The boxes of tightly set lines overlap, so the nearest centre line wins. */
@@ -78,12 +63,17 @@ export async function findTextTarget(
   const raster = rasterizeRegion(document, pageIndex, strip);
   if (!raster) return null;
   const masks = createInkMasks(raster);
-  const blank = findBlank(masks, point);
-  if (blank?.kind === "comb") return blank;
+  const target =
+    findPrintedTarget(masks.dark, point) ??
+    findPrintedTarget(masks.faint, point);
+  if (target?.kind === "comb") return target;
   const cells = listTextCells(
     readStyledPageText(document, pageIndex),
     masks.dark,
   );
+  const isBox = target?.kind === "checkBox";
+  if (isBox && !isInsideLetter(target.rect, cells)) return target;
+  const blank = isBox ? null : target;
   const cell = findCell(cells, point, blank ? 0 : MAX_TEXT_DISTANCE);
   return cell
     ? { kind: "existingText", line: await toReplaceableText(cell, cells) }

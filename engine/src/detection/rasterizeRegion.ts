@@ -18,6 +18,7 @@ export function rasterizeRegion(
   document: PdfDocument,
   pageIndex: number,
   rect: Rect,
+  maxPixelCount = MAX_PIXEL_COUNT,
 ): RegionRaster | null {
   const region = intersectRects(
     rect,
@@ -27,7 +28,7 @@ export function rasterizeRegion(
   const raster = rasterizePage(document, pageIndex, {
     region,
     pixelsPerPoint: PIXELS_PER_POINT,
-    maxPixelCount: MAX_PIXEL_COUNT,
+    maxPixelCount,
     includesAnnotations: false,
   });
   return { ...raster, region };

@@ -22,7 +22,7 @@ function isForwardStep(previous: Rect, next: Rect): boolean {
   return next.y > previous.y || next.x >= previous.x + previous.w;
 }
 
-function sortByRows<Item extends { rect: Rect }>(items: Item[]): Item[] {
+export function sortByRows<Item extends { rect: Rect }>(items: Item[]): Item[] {
   const getLineY = ({ rect }: Item): number =>
     getRectCenter(getFirstLine(rect)).y;
   const rows: [Item, ...Item[]][] = [];

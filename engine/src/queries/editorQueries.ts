@@ -3,12 +3,14 @@ import {
   findTextTargetQuery,
   getPaperColorQuery,
   layoutTextQuery,
+  listBlanksQuery,
   listMarkupAnnotationsQuery,
   renderEditedPageQuery,
 } from "@sheaf/common/queries/editorQueries";
 import { findCheckBox } from "../detection/findCheckBox";
 import { findTextTarget } from "../detection/findTextTarget";
 import { getPaperColor } from "../detection/getPaperColor";
+import { listBlanks } from "../detection/listBlanks";
 import {
   hideAnnotations,
   listMarkupAnnotations,
@@ -33,6 +35,10 @@ export const editorQueries: WorkerFunctions = {
 
   ...bindQuery(findTextTargetQuery, async (file, tap, context) =>
     findTextTarget(await getOpenDocument(file, context), tap),
+  ),
+
+  ...bindQuery(listBlanksQuery, async (file, { pageIndex }, context) =>
+    listBlanks(await getOpenDocument(file, context), pageIndex),
   ),
 
   ...bindQuery(findCheckBoxQuery, async (file, tap, context) =>

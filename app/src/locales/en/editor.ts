@@ -36,6 +36,7 @@ export const editor = {
   },
   text: {
     input: "Text on the page",
+    nextBlank: "Next",
     font: "Font",
     fonts: { sans: "Sans", serif: "Serif", mono: "Mono" },
     smaller: "Smaller text",

@@ -38,6 +38,7 @@ export const editor: typeof english = {
   },
   text: {
     input: "Texto en la página",
+    nextBlank: "Siguiente",
     font: "Fuente",
     fonts: { sans: "Sans", serif: "Serif", mono: "Mono" },
     smaller: "Reducir el texto",

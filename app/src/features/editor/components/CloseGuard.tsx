@@ -31,7 +31,8 @@ export function CloseGuard(): ReactElement | null {
   // If the draft cannot be stored, the editor stays open and shows why.
   const leave = useAsyncAction(async (keepsDraft: boolean) => {
     setBlockedAction(null);
-    await editor.draft.storeObjects(keepsDraft ? getObjects(editor) : null);
+    const hasDraft = keepsDraft && hasUnsavedEdits(editor.store.getState());
+    await editor.draft.storeObjects(hasDraft ? getObjects(editor) : null);
     if (blockedAction) navigation.dispatch(blockedAction);
   });
 

@@ -1,21 +1,18 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Button } from "../../../common/components/Button";
 import { FieldNavigator } from "../../forms/components/FieldNavigator";
 import { FormBar } from "../../forms/components/FormBar";
 import { ObjectControls } from "../controls/ObjectControls";
-import { setSelection } from "../state/actions";
-import { useEditor, useEditorState } from "../state/Editor";
+import { useEditorState } from "../state/Editor";
 import { getSelectedObject } from "../state/editorStore";
 import { MissingCharactersWarning } from "../text/MissingCharactersWarning";
+import { TypingButtons } from "../text/TypingButtons";
 import { getActiveTool } from "../tools/editorTools";
 import { Hint } from "./Hint";
 
 /** The controls of the selected object or field, or else the hint and the controls of the active tool. */
 export function ContextPanel(): ReactElement | null {
   const { t } = useTranslation();
-  const editor = useEditor();
   const tool = useEditorState(getActiveTool);
   const isErasing = useEditorState((state) => state.isErasing);
   const selection = useEditorState((state) => state.selection);
@@ -30,15 +27,7 @@ export function ContextPanel(): ReactElement | null {
         {object.type === "text" && (
           <MissingCharactersWarning {...object.payload} />
         )}
-        {isTyping && (
-          <Button
-            isCompact
-            icon="check"
-            label={t("common.done")}
-            onPress={() => setSelection(editor, null)}
-            style={styles.done}
-          />
-        )}
+        {isTyping && <TypingButtons {...selection} />}
         <ObjectControls object={object} />
       </>
     );
@@ -59,5 +48,3 @@ export function ContextPanel(): ReactElement | null {
     </>
   );
 }
-
-const styles = StyleSheet.create({ done: { alignSelf: "flex-end" } });

@@ -10,7 +10,7 @@ import {
   type ToolStyles,
 } from "../state/toolStyles";
 import { restyleText } from "../text/textPlacement";
-import { updateTypedObject } from "../text/typing";
+import { changeTypedText } from "../text/typing";
 import { CheckControls } from "./CheckControls";
 import { HighlightControls } from "./HighlightControls";
 import { ImageControls } from "./ImageControls";
@@ -25,10 +25,8 @@ function changeTextStyle(
   changes: Partial<ToolStyles["text"]>,
 ): void {
   const isTyping = editor.store.getState().selection?.kind === "typing";
-  (isTyping ? updateTypedObject : updateObject)(
-    editor,
-    restyleText(object, changes),
-  );
+  if (isTyping) changeTypedText(editor, changes);
+  else updateObject(editor, restyleText(object, changes));
   // Matching the page's own text says nothing about the style that the user prefers.
   if (object.payload.replacedArea) return;
   const sizeFactor = getSizeFactor(editor.canvas.getPageSize(object.page - 1));

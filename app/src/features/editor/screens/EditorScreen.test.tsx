@@ -12,7 +12,7 @@ import {
   ServicesContext,
 } from "../../../app/ServicesContext";
 import { startTranslations } from "../../../app/translations";
-import { setListedDraft } from "../drafts/draftsStore";
+import { findDraft, setListedDraft } from "../drafts/draftsStore";
 import { createObject } from "../model/EditorObject";
 import { EditorScreen } from "./EditorScreen";
 
@@ -29,7 +29,7 @@ const QUERY_RESULTS = {
   layoutText: { path: "M0 0", width: 30, height: 14, missingCharacters: [] },
 };
 
-async function renderEditor(file) {
+async function renderEditor(file, queryResults = QUERY_RESULTS) {
   const rect = { x: 500, y: 770, w: 30, h: 14 };
   const objects = [
     createObject({ type: "text", page: 1, rect, payload: { text: "Zofia" } }),
@@ -45,7 +45,7 @@ async function renderEditor(file) {
     files: createMemoryFileStorage(),
     loadEngineAsset: async (assetName) => `file:///${assetName}`,
   });
-  services.engine.runQuery = async ({ queryName }) => QUERY_RESULTS[queryName];
+  services.engine.runQuery = async ({ queryName }) => queryResults[queryName];
   await startTranslations();
   render(
     <ServicesContext value={services}>
@@ -92,6 +92,25 @@ test("text at the foot of the last page moves above the keyboard while it is edi
   expect(screen.getByLabelText("Text on the page")).toHaveDisplayValue("Zofia");
   expect(translateY).toBeGreaterThan(0);
   expect(translateY).toBeLessThan(CANVAS_SIZE.height - KEYBOARD_HEIGHT - 100);
+});
+
+test("typed text reaches the draft before the engine has measured it", async () => {
+  await renderEditor(FILE, {
+    ...QUERY_RESULTS,
+    layoutText: new Promise(() => undefined),
+  });
+  await act(async () =>
+    screen.getByLabelText("Text: Zofia").props.onAccessibilityAction(),
+  );
+  fireEvent.press(screen.getByLabelText("Edit text"));
+
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText("Text on the page"), "Zofia W"),
+  );
+
+  expect(findDraft("draft").objects).toMatchObject([
+    { payload: { text: "Zofia W" } },
+  ]);
 });
 
 test("White-out asks before it is used on a digitally signed file", async () => {

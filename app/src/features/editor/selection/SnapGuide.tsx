@@ -1,15 +1,15 @@
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { ReactElement } from "react";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { createStylesHook } from "../../../app/theme/theme";
 import { getLivePlacement } from "../../../common/pageCanvas/CanvasMotion";
 import { toCanvasRect } from "../../../common/pageCanvas/viewport";
 import type { Guides } from "../model/snapping";
 import { useEditor } from "../state/Editor";
+import { useSelectionStyles } from "./selectionStyles";
 
 /** One pixel that a transform stretches, so that a drag needs no layout. */
 export function SnapGuide({ axis }: { axis: keyof Guides }): ReactElement {
-  const styles = useStyles();
+  const styles = useSelectionStyles();
   const { liveEdit, canvas } = useEditor();
   const { motion } = canvas;
   const position = useAnimatedStyle(() => {
@@ -31,17 +31,10 @@ export function SnapGuide({ axis }: { axis: keyof Guides }): ReactElement {
       ],
     };
   });
-  return <Animated.View testID="snap-guide" style={[styles.guide, position]} />;
+  return (
+    <Animated.View
+      testID="snap-guide"
+      style={[styles.outline, styles.guide, position]}
+    />
+  );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  guide: {
-    position: "absolute",
-    left: 0,
-    top: 0,
-    width: 1,
-    height: 1,
-    backgroundColor: colors.guide,
-    pointerEvents: "none",
-  },
-}));

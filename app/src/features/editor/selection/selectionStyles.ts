@@ -12,7 +12,7 @@ export const useSelectionStyles = createStylesHook(({ colors }) => ({
   },
   selected: { borderWidth: 1, borderRadius: 2 },
   offered: { borderWidth: 1, borderRadius: 2 },
-  guide: { backgroundColor: colors.guide },
+  guide: { width: 1, height: 1, backgroundColor: colors.guide },
   /** Keeps an outline visible on a photo of any colour. */
   haloed: { boxShadow: `0 0 0 1px ${colors.paper}` },
   handle: {

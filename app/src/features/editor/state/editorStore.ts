@@ -9,19 +9,23 @@ import type { FieldTarget } from "../../forms/model/fieldTargets";
 import type { SignatureTarget } from "../../signatures/model/signaturePlacement";
 import type { EditorObject } from "../model/EditorObject";
 import { areObjectsEqual, createHistory, type History } from "../model/history";
+import type { FitArea } from "../text/textPlacement";
 
 export type EditorToolId =
   "text" | "image" | "pen" | "highlight" | "whiteout" | "check" | "sign";
 
 export interface TypingSelection {
   kind: "typing";
-  /** As typed. The history follows once the engine has measured it. */
+  /** As typed. Its box follows once the engine has measured it. */
   object: EditorObject<"text">;
   /** Makes the whole typing session one undo step. */
   mergeKey: string;
   initialCaretIndex: number;
   /** A replacement as it began: if it ends the same, the page keeps its own text. */
   untouchedReplacement: EditorObject<"text"> | null;
+  isInBlank: boolean;
+  /** The line or box to which the text shrinks, until the user sets its size. */
+  fitArea: FitArea | null;
 }
 
 export interface FieldSelection extends FieldTarget {

@@ -40,6 +40,7 @@ export function bringObjectForward(editor: Editor, object: EditorObject): void {
 }
 
 export function deleteObject(editor: Editor, { id }: EditorObject): void {
-  changeObjects(editor, { removedIds: [id] });
+  // A change that is still being measured would bring the object back.
+  editor.enqueueTask(() => changeObjects(editor, { removedIds: [id] }));
   setSelection(editor, null);
 }

@@ -4,12 +4,11 @@ import { StyleSheet, TextInput } from "react-native";
 import { useAppTheme } from "../../../app/theme/theme";
 import { PageAnchor } from "../../../common/pageCanvas/PageAnchor";
 import { useSettledScale } from "../../../common/pageCanvas/usePageCanvas";
-import { withPayload } from "../model/EditorObject";
 import { useEditor } from "../state/Editor";
 import type { TypingSelection } from "../state/editorStore";
 import { getInputLayout } from "./getInputLayout";
 import { skipPrintedCells } from "./textPlacement";
-import { updateTypedObject } from "./typing";
+import { changeTypedText } from "./typing";
 import { useDocumentFont } from "./useDocumentFont";
 import { useTypingViewport } from "./useTypingViewport";
 
@@ -46,7 +45,7 @@ export function TextEntry({
   function changeText(typed: string): void {
     const changes = { text: skipPrintedCells(typed, printedCellIndexes) };
     if (!hasReportedCaret) setCaret({ mergeKey, index: typed.length });
-    updateTypedObject(editor, withPayload<"text">(object, changes));
+    changeTypedText(editor, changes);
   }
 
   return (

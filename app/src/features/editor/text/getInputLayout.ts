@@ -1,8 +1,11 @@
 import type { EditOpOf } from "@sheaf/common/editor/EditOp";
 import type { Point, Size } from "@sheaf/common/geometry/types";
-import { LINE_HEIGHT_RATIO } from "@sheaf/common/text/textStyle";
+import {
+  FREE_SPACE_RATIOS,
+  LINE_HEIGHT_RATIO,
+} from "@sheaf/common/text/textStyle";
 import type { TextStyle } from "react-native";
-import { ANCHOR_FRACTIONS, getWrapWidth } from "./fitTextBox";
+import { getWrapWidth } from "./fitTextBox";
 import { getCombSpacing } from "./getCombSpacing";
 
 // In font sizes.
@@ -33,7 +36,7 @@ export function getInputLayout(
     : Math.min(roomyWidth, getWrapWidth(object, pageSize));
   return {
     origin: {
-      x: rect.x + indent + (rect.w - width) * ANCHOR_FRACTIONS[align],
+      x: rect.x + indent + (rect.w - width) * FREE_SPACE_RATIOS[align],
       y:
         rect.y +
         (fontFamily === "mono" ? fontSize * MONOSPACE_BASELINE_SHIFT : 0),

@@ -1,6 +1,7 @@
 import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
 import {
   findTextTargetQuery,
+  type Blank,
   type TextTarget,
 } from "@sheaf/common/queries/editorQueries";
 import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
@@ -8,6 +9,7 @@ import { clampRectToPage } from "../model/objectGeometry";
 import { getPageRemovals } from "../model/pageRemovals";
 import { getObjectRects, getObjects, setSelection } from "../state/actions";
 import { selectAnnotationAt } from "../state/annotations";
+import { markBox } from "../state/checkMarks";
 import type { Editor } from "../state/Editor";
 import {
   getSizeFactor,
@@ -65,26 +67,31 @@ async function findTextTarget(
     : target;
 }
 
-/** A blank to fill in takes a tap with no tool too; existing text and bare paper need the Text tool. */
+export function startTypingInBlank(
+  editor: Editor,
+  tap: PagePoint,
+  blank: Blank,
+): void {
+  const { pageIndex } = tap;
+  const style = getTextStyle(editor, pageIndex);
+  const textRects = getObjectRects(editor, "text", pageIndex);
+  const object =
+    blank.kind === "comb"
+      ? createTextInComb(pageIndex, style, blank)
+      : createTextOnRule(tap, style, blank.line, textRects);
+  startTyping(editor, object, blank);
+}
+
+/** A blank or a check box takes a tap with no tool too; existing text and bare paper need the Text tool. */
 export async function handleTextTap(
   editor: Editor,
   tap: PagePoint,
 ): Promise<void> {
-  const { pageIndex } = tap;
-  const style = getTextStyle(editor, pageIndex);
   const target = await findTextTarget(editor, tap);
-  if (target?.kind === "comb")
-    return startTyping(editor, createTextInComb(pageIndex, style, target));
-  if (target?.kind === "ruledLine")
-    return startTyping(
-      editor,
-      createTextOnRule(
-        tap,
-        style,
-        target.line,
-        getObjectRects(editor, "text", pageIndex),
-      ),
-    );
+  if (target?.kind === "checkBox")
+    return markBox(editor, tap.pageIndex, target.rect);
+  if (target && target.kind !== "existingText")
+    return startTypingInBlank(editor, tap, target);
   if (await selectAnnotationAt(editor, tap)) return;
 
   const { activeToolId, selection } = editor.store.getState();

@@ -27,6 +27,12 @@ const RULE_INDENT = 0.25;
 /** A tap further along a rule than this many font sizes writes there, not at its start. */
 const MAX_JUMP_TO_RULE_START = 24;
 
+/** The part of a ruled line or box that is left for a text. */
+export interface FitArea {
+  rect: Rect;
+  maxFontSize: number;
+}
+
 function createTextAt(
   pageIndex: number,
   { x, y }: Point,
@@ -45,6 +51,11 @@ export function createFreeText(tap: PagePoint, style: Style): TextObject {
   return createTextAt(tap.pageIndex, { x: tap.x, y }, style);
 }
 
+/** Returns the top of a line of text that stands on a rule at `ruleY`. */
+export function getLineTop(ruleY: number, fontSize: number): number {
+  return ruleY - fontSize * (RULE_CLEARANCE + BASELINE_RATIO);
+}
+
 /** Starts at the left end of the rule, unless one of `occupiedRects` is in the way. */
 export function createTextOnRule(
   tap: PagePoint,
@@ -53,7 +64,7 @@ export function createTextOnRule(
   occupiedRects: readonly Rect[],
 ): TextObject {
   const { fontSize } = style;
-  const y = rule.y - fontSize * (RULE_CLEARANCE + BASELINE_RATIO);
+  const y = getLineTop(rule.y, fontSize);
   const startX = rule.x + fontSize * RULE_INDENT;
   const tapX = clamp(
     tap.x - fontSize / 2,
@@ -69,6 +80,18 @@ export function createTextOnRule(
     { x: startsAtTap ? tapX : startX, y },
     { ...style, align: "left" },
   );
+}
+
+/** Runs from the start of `object` to the end of `blankRect`. */
+export function getFitArea(
+  { rect: { x }, payload: { fontSize } }: TextObject,
+  blankRect: Rect,
+): FitArea {
+  const w = blankRect.x + blankRect.w - x - (fontSize * RULE_INDENT) / 2;
+  return {
+    rect: { ...blankRect, x, w: Math.max(w, fontSize) },
+    maxFontSize: fontSize,
+  };
 }
 
 /** The font is monospaced, which lets the input space its letters to the cells. */
@@ -118,7 +141,7 @@ export function createReplacement(
 /** A new font size keeps the first baseline, so that the text stays on its rule. */
 export function restyleText(
   object: TextObject,
-  changes: Partial<Style>,
+  changes: Partial<TextObject["payload"]>,
 ): TextObject {
   const { rect, payload } = object;
   const growth = (changes.fontSize ?? payload.fontSize) - payload.fontSize;

@@ -1,9 +1,12 @@
 import { createUuid } from "@sheaf/common/model/createUuid";
+import type { Blank } from "@sheaf/common/queries/editorQueries";
 import type { EditorObject } from "../model/EditorObject";
-import { changeObjects, setSelection } from "../state/actions";
+import { changeObjects, getObjects, setSelection } from "../state/actions";
 import type { Editor } from "../state/Editor";
 import type { TypingSelection } from "../state/editorStore";
-import { fitTextBox } from "./fitTextBox";
+import { fitTextBox, widenTextBox } from "./fitTextBox";
+import { shrinkToFit } from "./shrinkToFit";
+import { getFitArea, restyleText } from "./textPlacement";
 
 type TextObject = EditorObject<"text">;
 
@@ -14,11 +17,22 @@ function createTyping(object: TextObject): TypingSelection {
     mergeKey: createUuid(),
     initialCaretIndex: object.payload.text.length,
     untouchedReplacement: null,
+    isInBlank: false,
+    fitArea: null,
   };
 }
 
-export function startTyping(editor: Editor, object: TextObject): void {
-  setSelection(editor, createTyping(object));
+export function startTyping(
+  editor: Editor,
+  object: TextObject,
+  blank?: Blank,
+): void {
+  setSelection(editor, {
+    ...createTyping(object),
+    isInBlank: blank !== undefined,
+    fitArea:
+      blank?.kind === "ruledLine" ? getFitArea(object, blank.rect) : null,
+  });
 }
 
 /** Estimates which word of one line is at `x`, and returns the index after it. */
@@ -45,34 +59,44 @@ export function startReplacing(
     initialCaretIndex,
     untouchedReplacement: object,
   });
-  updateTypedObject(editor, object);
+  changeTypedText(editor, {});
 }
 
-/** Shows `object` in the input at once, and stores it as soon as it is measured. */
-export function updateTypedObject(editor: Editor, object: TextObject): void {
-  const { store } = editor;
+/** Stores `changes` at once, so that a busy engine cannot lose a keystroke, and fits the box afterwards. */
+export function changeTypedText(
+  editor: Editor,
+  changes: Partial<TextObject["payload"]>,
+): void {
+  const { store, canvas } = editor;
   const { selection: previous } = store.getState();
   if (previous?.kind !== "typing") return;
   const { mergeKey } = previous;
-  const typing = { ...previous, object };
-  store.setState({ selection: typing });
-
-  editor.enqueueTask(async () => {
-    const { selection } = store.getState();
-    const isSuperseded =
-      selection !== typing &&
-      selection?.kind === "typing" &&
-      selection.mergeKey === mergeKey;
-    if (isSuperseded) return;
-    const fitted = await fitTextBox(editor, object);
-    const { text, replacedArea } = object.payload;
-    const isEmpty = text.trim() === "" && !replacedArea;
+  const object = restyleText(previous.object, changes);
+  const { text, replacedArea } = object.payload;
+  const fitArea = changes.fontSize ? null : previous.fitArea;
+  const typing = { ...previous, object, fitArea };
+  const isEmpty = text.trim() === "" && !replacedArea;
+  const storeObject = (sized: TextObject): void =>
     changeObjects(
       editor,
       isEmpty
         ? { removedIds: [object.id], mergeKey }
-        : { upserts: [fitted], mergeKey },
+        : { upserts: [sized], mergeKey },
     );
+  const findStored = (): EditorObject | undefined =>
+    getObjects(editor).find(({ id }) => id === object.id);
+
+  store.setState({ selection: typing });
+  storeObject(widenTextBox(object, canvas.getPageSize(object.page - 1)));
+  const unmeasured = findStored();
+
+  editor.enqueueTask(async () => {
+    if (findStored() !== unmeasured) return;
+    const fitted = await (fitArea
+      ? shrinkToFit(editor, object, fitArea)
+      : fitTextBox(editor, object));
+    if (findStored() !== unmeasured) return;
+    storeObject(fitted);
     if (store.getState().selection === typing)
       store.setState({ selection: { ...typing, object: fitted } });
   });

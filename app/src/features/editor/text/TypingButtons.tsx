@@ -1,0 +1,53 @@
+import { listBlanksQuery } from "@sheaf/common/queries/editorQueries";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../common/components/Button";
+import { useCachedQuery } from "../hooks/useCachedQuery";
+import { setSelection } from "../state/actions";
+import { useEditor } from "../state/Editor";
+import type { TypingSelection } from "../state/editorStore";
+import { moveToNextBlank } from "./nextBlank";
+
+function NextBlankButton({
+  pageIndex,
+}: {
+  pageIndex: number;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const blanks = useCachedQuery(listBlanksQuery, { pageIndex });
+  if (!blanks?.length) return null;
+  return (
+    <Button
+      isCompact
+      variant="tonal"
+      icon="keyboard-tab"
+      label={t("editor.text.nextBlank")}
+      onPress={() => editor.enqueueTask(() => moveToNextBlank(editor))}
+    />
+  );
+}
+
+export function TypingButtons({
+  object,
+  isInBlank,
+}: TypingSelection): ReactElement {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  return (
+    <View style={styles.row}>
+      {isInBlank && <NextBlankButton pageIndex={object.page - 1} />}
+      <Button
+        isCompact
+        icon="check"
+        label={t("common.done")}
+        onPress={() => setSelection(editor, null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignSelf: "flex-end", gap: 8 },
+});
