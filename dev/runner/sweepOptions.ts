@@ -11,8 +11,10 @@ export const SWEEP_OPTIONS: Partial<Record<ToolId, OptionValues>> = {
   edit: { editOps: [{ ...REGION, type: "whiteout", payload: {} }, ADD_TEXT] },
   sign: { editOps: [ADD_TEXT] },
   "fill-forms": {
-    editOps: [{ ...REGION, type: "check", payload: {} }],
-    locksForm: true,
+    editOps: [
+      { ...REGION, type: "check", payload: {} },
+      { ...REGION, type: "lockForm", payload: {} },
+    ],
   },
   redact: { regions: [REGION] },
   protect: { newPassword: "sweep-password" },

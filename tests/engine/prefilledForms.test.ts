@@ -56,8 +56,7 @@ test("locking a form is refused if it would lose a value that no font covers", a
 }) => {
   await expect(
     runTool("fill-forms", [await createCherokeeForm()], {
-      editOps: [CITY_EDIT],
-      locksForm: true,
+      editOps: [CITY_EDIT, { ...CITY_EDIT, type: "lockForm", payload: {} }],
     }),
   ).rejects.toMatchObject({ code: "UNSUPPORTED_CHARACTERS" });
 });

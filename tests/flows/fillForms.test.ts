@@ -1,3 +1,4 @@
+import { PDFString } from "pdf-lib";
 import { createNumberedPdf } from "../support/createPdf";
 import { EditorDriver } from "../support/EditorDriver";
 import { expect, test } from "../support/flowTest";
@@ -92,6 +93,23 @@ test("a locked form is saved with its answers as page text", async ({
   await phone.tapControl("Done");
 
   await editor.tapSwitch("Lock form when saving");
+
+  expect(await readPageTexts(await editor.savePdf())).toEqual(["Zofia"]);
+});
+
+test("locking a filled form is an edit of its own, which the draft keeps", async ({
+  phone,
+}) => {
+  const editor = await openForm(phone, (form) =>
+    form.addField("Name", { V: PDFString.of("Zofia") }),
+  );
+  await editor.tapSwitch("Lock form when saving");
+  await phone.tapControl("Close");
+  await phone.tapControl("Keep draft");
+  await phone.getText("1 unsaved edit").waitFor();
+
+  await phone.restartApp();
+  await phone.getText("1 unsaved edit").tap();
 
   expect(await readPageTexts(await editor.savePdf())).toEqual(["Zofia"]);
 });

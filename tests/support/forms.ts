@@ -93,9 +93,13 @@ export function createStrings(texts) {
 }
 
 /** Returns the options of a Job that sets `values`, by field name. */
-export function createFillOptions(values, options = {}) {
+export function createFillOptions(
+  values,
+  { locksForm = false, ...options } = {},
+) {
   const editOps = Object.entries(values).map(([fieldName, value]) =>
     createEditOp("formValue", FIELD_RECT, { fieldName, value }),
   );
+  if (locksForm) editOps.push(createEditOp("lockForm", FIELD_RECT));
   return { editOps, ...options };
 }

@@ -109,6 +109,12 @@ const formValueOpSchema = editOpBaseSchema.extend({
   payload: formValuePayloadSchema,
 });
 
+/** Draws every field into its page and removes the form. `page` and `rect` are ignored. */
+const lockFormOpSchema = editOpBaseSchema.extend({
+  type: z.literal("lockForm"),
+  payload: z.object({}),
+});
+
 /** Deletes an annotation of the input file, by its index in the page's /Annots. */
 const deleteAnnotationOpSchema = editOpBaseSchema.extend({
   type: z.literal("deleteAnnotation"),
@@ -124,6 +130,7 @@ export const editOpSchema = z.discriminatedUnion("type", [
   checkOpSchema,
   signatureOpSchema,
   formValueOpSchema,
+  lockFormOpSchema,
   deleteAnnotationOpSchema,
 ]);
 
@@ -134,6 +141,19 @@ export type EditOpOf<Type extends EditOp["type"]> = Extract<
   EditOp,
   { type: Type }
 >;
+
+const UNDRAWN_TYPES = ["formValue", "lockForm", "deleteAnnotation"] as const;
+
+/** An EditOp that puts an object of its own on a page. */
+export type DrawnOp = Exclude<EditOp, EditOpOf<(typeof UNDRAWN_TYPES)[number]>>;
+
+export function isDrawnOp(editOp: EditOp): editOp is DrawnOp {
+  return UNDRAWN_TYPES.every((type) => type !== editOp.type);
+}
+
+export function hasFormLock(editOps: readonly EditOp[]): boolean {
+  return editOps.some(({ type }) => type === "lockForm");
+}
 
 /** Whether saving `editOp` must rewrite the file, so that no revision keeps what it covers. */
 export function removesPageContent(editOp: EditOp): boolean {

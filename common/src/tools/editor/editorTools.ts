@@ -1,6 +1,10 @@
 import * as z from "zod";
 import { DOCUMENT_WORKER } from "../../bridge/protocol";
-import { editOpSchema, removesPageContent } from "../../editor/EditOp";
+import {
+  editOpSchema,
+  hasFormLock,
+  removesPageContent,
+} from "../../editor/EditOp";
 import { IMAGE_MIME_TYPES } from "../../images/imageTypes";
 import type { InputInfo } from "../../model/files";
 import { parsePageSelection } from "../../pages/pageRanges";
@@ -14,7 +18,7 @@ import { captureIssue } from "../validateOptions";
 
 const optionsSchema = z.object({
   editOps: z.array(editOpSchema).min(1),
-  locksForm: z.boolean().default(false),
+
   allowSignatureInvalidation: z.boolean().default(false),
 });
 
@@ -42,8 +46,8 @@ function defineEditorTool(id: ToolId): ToolDefinition<EditorOptions> {
     attachmentTypes: IMAGE_MIME_TYPES,
     optionsSchema,
     findIssues,
-    invalidatesSignature: ({ editOps, locksForm }) =>
-      locksForm || editOps.some(removesPageContent),
+    invalidatesSignature: ({ editOps }) =>
+      hasFormLock(editOps) || editOps.some(removesPageContent),
   });
 }
 

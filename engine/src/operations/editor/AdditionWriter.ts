@@ -1,3 +1,4 @@
+import type { DrawnOp } from "@sheaf/common/editor/EditOp";
 import {
   AnnotationFlags,
   PdfDict,
@@ -31,7 +32,7 @@ import { drawSignature } from "./drawSignature";
 import { drawText } from "./drawText";
 import { embedPlacedImage } from "./embedPlacedImage";
 import { listOpaqueAnnotationRects } from "./listOpaqueAnnotationRects";
-import type { Addition, DrawnOp } from "./planStages";
+import type { Addition } from "./planStages";
 
 /** Keeps the bounding box of a form from clipping anti-aliased edges. */
 const CLIP_MARGIN = 0.5;

@@ -7,7 +7,7 @@ import {
   type PdfObject,
 } from "@libpdf/core";
 import { parseHexColor } from "@sheaf/common/color/parseHexColor";
-import type { EditOpOf } from "@sheaf/common/editor/EditOp";
+import type { EditOpOf, DrawnOp } from "@sheaf/common/editor/EditOp";
 import { getPathPolylines } from "@sheaf/common/editor/parsePath";
 import { getHighlightRects, getShape } from "@sheaf/common/editor/shapes";
 import { transformPoint } from "@sheaf/common/geometry/matrix";
@@ -18,7 +18,7 @@ import {
 import { getRectCorners } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
 import { createNumberArray } from "../../pdf/objects/readObjects";
-import { isMarkup, type DrawnOp } from "./planStages";
+import { isMarkup } from "./planStages";
 
 const MARKUP_SUBTYPES = {
   highlight: "Highlight",

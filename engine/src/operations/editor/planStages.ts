@@ -1,4 +1,4 @@
-import type { EditOp, EditOpOf } from "@sheaf/common/editor/EditOp";
+import type { DrawnOp, EditOp, EditOpOf } from "@sheaf/common/editor/EditOp";
 import { getPathPolylines } from "@sheaf/common/editor/parsePath";
 import { getHighlightRects, getShape } from "@sheaf/common/editor/shapes";
 import {
@@ -9,11 +9,6 @@ import {
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
 import { getImageBounds } from "./drawImage";
-
-export type DrawnOp = Exclude<
-  EditOp,
-  EditOpOf<"formValue" | "deleteAnnotation">
->;
 
 export interface Addition {
   editOp: DrawnOp;

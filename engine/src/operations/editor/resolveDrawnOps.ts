@@ -1,8 +1,12 @@
-import type { EditOp, EditOpOf } from "@sheaf/common/editor/EditOp";
+import {
+  isDrawnOp,
+  type DrawnOp,
+  type EditOp,
+  type EditOpOf,
+} from "@sheaf/common/editor/EditOp";
 import { repeatSignature } from "@sheaf/common/signatures/repeatSignature";
 import { getPaperColor } from "../../detection/getPaperColor";
 import type { PdfDocument } from "../../pdf/PdfDocument";
-import type { DrawnOp } from "./planStages";
 
 function repeatOnEveryPage(
   editOp: EditOpOf<"signature">,
@@ -18,11 +22,8 @@ export function resolveDrawnOps(
   editOps: readonly EditOp[],
   document: PdfDocument,
 ): DrawnOp[] {
-  return editOps.flatMap((editOp): DrawnOp | DrawnOp[] => {
+  return editOps.filter(isDrawnOp).flatMap((editOp): DrawnOp | DrawnOp[] => {
     switch (editOp.type) {
-      case "formValue":
-      case "deleteAnnotation":
-        return [];
       case "signature":
         return editOp.payload.repeatsOnEveryPage
           ? repeatOnEveryPage(editOp, document)

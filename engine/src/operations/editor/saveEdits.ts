@@ -1,4 +1,4 @@
-import { removesPageContent } from "@sheaf/common/editor/EditOp";
+import { hasFormLock, removesPageContent } from "@sheaf/common/editor/EditOp";
 import {
   editorTools,
   type EditorOptions,
@@ -26,8 +26,9 @@ import { resolveDrawnOps } from "./resolveDrawnOps";
 /** Runs first, because a white-out can remove the annotations and fields that these edits name. */
 async function applyObjectEdits(
   document: EditedDocument,
-  { editOps, locksForm }: EditorOptions,
+  { editOps }: EditorOptions,
 ): Promise<void> {
+  const locksForm = hasFormLock(editOps);
   const formValues = editOps.flatMap(({ type, payload }) =>
     type === "formValue" ? payload : [],
   );

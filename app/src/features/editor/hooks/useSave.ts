@@ -12,8 +12,7 @@ export function useSave(tool: ToolDefinition): () => void {
   return () => {
     setSelection(editor, null);
     editor.enqueueTask(() => {
-      const { history, locksForm, allowsSignatureInvalidation } =
-        store.getState();
+      const { history, allowsSignatureInvalidation } = store.getState();
       const editOps = history.objects;
       if (editOps.length === 0) return;
       startJob({
@@ -22,7 +21,6 @@ export function useSave(tool: ToolDefinition): () => void {
         attachments: draft.getAttachments(editOps),
         options: {
           editOps,
-          locksForm,
           allowSignatureInvalidation: allowsSignatureInvalidation,
         },
         onSuccess: () => store.setState({ savedObjects: editOps }),

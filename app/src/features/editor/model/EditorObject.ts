@@ -1,5 +1,7 @@
 import {
   editOpSchema,
+  isDrawnOp,
+  type DrawnOp,
   type EditOp,
   type EditOpOf,
 } from "@sheaf/common/editor/EditOp";
@@ -14,9 +16,7 @@ export type EditorObject<Type extends ObjectType = ObjectType> =
   EditOpOf<Type> & { id: string };
 
 /** An object that the user sees and can select. */
-export type DrawnObject = EditorObject<
-  Exclude<ObjectType, "formValue" | "deleteAnnotation">
->;
+export type DrawnObject = EditorObject<DrawnOp["type"]>;
 
 type PayloadOf<Type extends ObjectType> = EditOpOf<Type>["payload"];
 
@@ -47,7 +47,5 @@ export function isDrawnOnPage(
   object: EditorObject,
   pageIndex: number,
 ): object is DrawnObject {
-  const isDrawn =
-    object.type !== "formValue" && object.type !== "deleteAnnotation";
-  return isDrawn && object.page === pageIndex + 1;
+  return object.page === pageIndex + 1 && isDrawnOp(object);
 }

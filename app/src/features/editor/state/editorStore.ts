@@ -57,7 +57,6 @@ export interface EditorState {
   unconfirmedRemoval: (() => void) | null;
   /** The file's editable form fields, in reading order. */
   fields: readonly FormField[];
-  locksForm: boolean;
   showsXfaNotice: boolean;
   /** Where the signature from the pad goes. The pad is open while there is one. */
   signaturePadTarget: SignatureTarget | null;
@@ -79,7 +78,6 @@ export function createEditorStore(
     allowsSignatureInvalidation: false,
     unconfirmedRemoval: null,
     fields: [],
-    locksForm: false,
     showsXfaNotice: false,
     signaturePadTarget: null,
   }));

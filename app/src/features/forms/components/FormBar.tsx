@@ -1,3 +1,4 @@
+import { hasFormLock } from "@sheaf/common/editor/EditOp";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../common/components/Button";
@@ -7,7 +8,7 @@ import { Hint } from "../../editor/components/Hint";
 import { FloatingPanel } from "../../editor/controls/FloatingBar";
 import { useEditor, useEditorState } from "../../editor/state/Editor";
 import { useEditedValues, useEmptyFields } from "../hooks/useFieldState";
-import { moveFocus } from "../state/fieldActions";
+import { moveFocus, setFormLock } from "../state/fieldActions";
 import { BarSummary } from "./BarSummary";
 
 /** Shows the form's progress while no tool is active, and offers to lock it. */
@@ -15,7 +16,9 @@ export function FormBar(): ReactElement | null {
   const { t } = useTranslation();
   const editor = useEditor();
   const fields = useEditorState((state) => state.fields);
-  const locksForm = useEditorState((state) => state.locksForm);
+  const locksForm = useEditorState(({ history }) =>
+    hasFormLock(history.objects),
+  );
   const hasEdits = useEditorState(({ history }) => history.objects.length > 0);
   const lastEditedName = [...useEditedValues().keys()].at(-1);
   const emptyFields = useEmptyFields();
@@ -49,8 +52,7 @@ export function FormBar(): ReactElement | null {
           icon={locksForm ? "lock" : "lock-open-variant-outline"}
           label={t("forms.lock")}
           isChecked={locksForm}
-          isDisabled={!hasEdits}
-          onPress={() => editor.store.setState({ locksForm: !locksForm })}
+          onPress={() => setFormLock(editor, !locksForm)}
         />
         <Button
           isCompact

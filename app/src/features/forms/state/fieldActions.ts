@@ -41,6 +41,17 @@ export function setFieldValue(
   changeObjects(editor, { ...createValueChange(target, value), mergeKey });
 }
 
+export function setFormLock(editor: Editor, isLocked: boolean): void {
+  const id = "lockForm";
+  if (!isLocked) return changeObjects(editor, { removedIds: [id] });
+  // Undo and a continued draft scroll to an edit's position.
+  const { pageIndex, ...center } = editor.canvas.locateCenter();
+  const rect = { ...center, w: 0, h: 0 };
+  changeObjects(editor, {
+    upserts: [{ id, type: "lockForm", page: pageIndex + 1, rect, payload: {} }],
+  });
+}
+
 export function focusField(
   editor: Editor,
   { field, widget }: FieldTarget,
