@@ -17,7 +17,9 @@ const MIN_BOX_FILL_RATIO = 0.97;
 
 export function isEmptyBox({ rect, fillRatio }: Enclosure): boolean {
   return (
-    Math.min(rect.w, rect.h) >= MIN_BOX_SIDE && fillRatio >= MIN_BOX_FILL_RATIO
+    Math.min(rect.w, rect.h) >= MIN_BOX_SIDE &&
+    fillRatio >= MIN_BOX_FILL_RATIO &&
+    !isSmallSquare(rect)
   );
 }
 
