@@ -39,6 +39,18 @@ export class InkMask {
     );
   }
 
+  /** Returns one byte per pixel, which is 1 for ink. */
+  toFlags(): Uint8Array {
+    const {
+      image: { pixels },
+      threshold,
+    } = this;
+    const flags = new Uint8Array(pixels.length);
+    for (let index = 0; index < flags.length; index++)
+      if (pixels[index]! < threshold) flags[index] = 1;
+    return flags;
+  }
+
   /** Whether column `x` has ink from row `top` up to, but not including, row `bottom`. */
   hasInkInColumn(x: number, top: number, bottom: number): boolean {
     for (let y = top; y < bottom; y++) if (this.isInk(x, y)) return true;

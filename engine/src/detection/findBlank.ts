@@ -12,7 +12,7 @@ const MIN_BOX_SIDE = 8;
 /** The height above a rule that counts as its blank. */
 const WRITING_HEIGHT = 8;
 /** Ink further inside a box is a label. */
-const BOX_MARGIN = 2;
+const BOX_MARGIN = 1;
 const MIN_BOX_FILL_RATIO = 0.97;
 
 export function isEmptyBox({ rect, fillRatio }: Enclosure): boolean {
@@ -21,6 +21,10 @@ export function isEmptyBox({ rect, fillRatio }: Enclosure): boolean {
     fillRatio >= MIN_BOX_FILL_RATIO &&
     !isSmallSquare(rect)
   );
+}
+
+export function hasLabel(mask: InkMask, rect: Rect): boolean {
+  return mask.hasInk(inflateRect(rect, -BOX_MARGIN));
 }
 
 function getBottomEdge({ x, y, w, h }: Rect): RuledLine {
@@ -41,7 +45,7 @@ export function findBlank(
   );
   const line = box ? getBottomEdge(box.rect) : findRuledLine(mask, point);
   if (!line) return null;
-  const hasFullHeight = box && !mask.hasInk(inflateRect(box.rect, -BOX_MARGIN));
+  const hasFullHeight = box && !hasLabel(mask, box.rect);
   const h = hasFullHeight ? box.rect.h : WRITING_HEIGHT;
   const rect = { x: line.x, y: line.y - h, w: line.width, h };
   return { kind: "ruledLine", line, rect };

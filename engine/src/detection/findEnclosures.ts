@@ -12,7 +12,7 @@ export interface Enclosure {
   fillRatio: number;
 }
 
-/** Flood-fills the paper at `startIndex`, and returns its extent. */
+/** Flood-fills the paper at `startIndex` run by run, and returns its extent. Ink starts as `visited`. */
 function fillPaper(
   mask: InkMask,
   startIndex: number,
@@ -22,20 +22,28 @@ function fillPaper(
   let [left, top, right, bottom] = [width, height, 0, 0];
   let pixelCount = 0;
   const stack = [startIndex];
+  const pushRuns = (firstIndex: number, length: number): void => {
+    for (let index = firstIndex; index < firstIndex + length; index++) {
+      if (!visited[index] && (index === firstIndex || visited[index - 1]))
+        stack.push(index);
+    }
+  };
   for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
+    if (visited[index]) continue;
     const x = index % width;
     const y = (index - x) / width;
-    if (visited[index] || mask.isInk(x, y)) continue;
-    visited[index] = 1;
-    pixelCount++;
-    left = Math.min(left, x);
+    const rowIndex = index - x;
+    let [start, end] = [x, x];
+    while (start > 0 && !visited[rowIndex + start - 1]) start--;
+    while (end < width && !visited[rowIndex + end]) end++;
+    visited.fill(1, rowIndex + start, rowIndex + end);
+    pixelCount += end - start;
+    left = Math.min(left, start);
     top = Math.min(top, y);
-    right = Math.max(right, x + 1);
+    right = Math.max(right, end);
     bottom = Math.max(bottom, y + 1);
-    if (y > 0) stack.push(index - width);
-    if (y < height - 1) stack.push(index + width);
-    if (x > 0) stack.push(index - 1);
-    if (x < width - 1) stack.push(index + 1);
+    if (y > 0) pushRuns(rowIndex - width + start, end - start);
+    if (y < height - 1) pushRuns(rowIndex + width + start, end - start);
   }
   const pixelRect = { x: left, y: top, w: right - left, h: bottom - top };
   return {
@@ -47,15 +55,14 @@ function fillPaper(
 
 export function findEnclosures(mask: InkMask): Enclosure[] {
   const { width, height } = mask;
-  const visited = new Uint8Array(width * height);
+  const visited = mask.toFlags();
   const areas: Enclosure[] = [];
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const index = y * width + x;
-      if (!visited[index] && !mask.isInk(x, y))
-        areas.push(fillPaper(mask, index, visited));
-    }
-  }
+  for (
+    let index = visited.indexOf(0);
+    index >= 0;
+    index = visited.indexOf(0, index)
+  )
+    areas.push(fillPaper(mask, index, visited));
   return areas.filter(
     ({ rect, pixelRect: { x, y, w, h } }) =>
       x > 0 &&

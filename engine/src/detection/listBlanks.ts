@@ -1,10 +1,10 @@
 import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
-import type { Point, Rect } from "@sheaf/common/geometry/types";
+import type { Point } from "@sheaf/common/geometry/types";
 import type { Blank } from "@sheaf/common/queries/editorQueries";
 import { sortByRows } from "../forms/sortByReadingOrder";
 import type { PdfDocument } from "../pdf/PdfDocument";
-import { findBlank, isEmptyBox } from "./findBlank";
+import { findBlank, hasLabel, isEmptyBox } from "./findBlank";
 import { findEnclosures, type Enclosure } from "./findEnclosures";
 import { createInkMasks, type InkMask } from "./InkMask";
 import { rasterizeRegion } from "./rasterizeRegion";
@@ -35,7 +35,11 @@ function listRuleProbes(mask: InkMask): Point[] {
 }
 
 /** The top of a table, or the paper beside a heading in its cell, can be written on but asks for nothing. */
-function isDecoration(blank: Blank, enclosures: readonly Enclosure[]): boolean {
+function isDecoration(
+  blank: Blank,
+  mask: InkMask,
+  enclosures: readonly Enclosure[],
+): boolean {
   if (blank.kind === "comb") return false;
   const { x, y, w, h } = blank.rect;
   const isOnLine = (edgeY: number): boolean =>
@@ -44,9 +48,8 @@ function isDecoration(blank: Blank, enclosures: readonly Enclosure[]): boolean {
     .map(({ rect }) => rect)
     .filter((cell) => cell.x < x + w && cell.x + cell.w > x);
   const ownCell = column.find((cell) => isOnLine(cell.y + cell.h));
-  return ownCell
-    ? ownCell.w > w + 2 * BORDER_TOLERANCE
-    : column.some((cell) => isOnLine(cell.y));
+  if (!ownCell) return column.some((cell) => isOnLine(cell.y));
+  return ownCell.w > w + 2 * BORDER_TOLERANCE || hasLabel(mask, blank.rect);
 }
 
 export function listBlanks(document: PdfDocument, pageIndex: number): Blank[] {
@@ -72,7 +75,7 @@ export function listBlanks(document: PdfDocument, pageIndex: number): Blank[] {
       if (
         blank &&
         !isListed(getRectCenter(blank.rect)) &&
-        !isDecoration(blank, enclosures)
+        !isDecoration(blank, mask, enclosures)
       )
         blanks.push(blank);
     }

@@ -17,6 +17,10 @@ function NextBlankButton({
   const { t } = useTranslation();
   const editor = useEditor();
   const blanks = useCachedQuery(listBlanksQuery, { pageIndex });
+  // Loaded ahead, so that no keystroke arrives while Next turns the page.
+  useCachedQuery(listBlanksQuery, {
+    pageIndex: Math.min(pageIndex + 1, editor.canvas.pageSizes.length - 1),
+  });
   if (!blanks?.length) return null;
   return (
     <Button
