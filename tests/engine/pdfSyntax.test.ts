@@ -1,6 +1,8 @@
 import { expect, test } from "@playwright/test";
 import { concatBytes } from "@sheaf/engine/bytes/concatBytes";
 import { scanObjects } from "@sheaf/engine/operations/repair/scanObjects";
+import { scanObject } from "@sheaf/engine/pdf/objects/scanObject";
+import { ENTRY_TYPES } from "@sheaf/engine/pdf/syntax/crossReferences";
 import { FileSerializer } from "@sheaf/engine/pdf/syntax/FileSerializer";
 import { parseFile } from "@sheaf/engine/pdf/syntax/parseFile";
 import {
@@ -86,6 +88,25 @@ test("every object is recovered, whatever bytes lie between the objects", () => 
       expect(objects.map(({ value }) => value.getNumber("Index"))).toEqual([
         ...gaps.keys(),
       ]);
+    }),
+  );
+});
+
+function formatReferences(numbers) {
+  return numbers.map((objectNumber) => `${objectNumber} 0 R`).join(" ");
+}
+
+test("scanObject lists every reference, and none that is only the text of a string", () => {
+  const objectNumbers = fc.array(fc.integer({ min: 1, max: 99_999 }));
+  fc.assert(
+    fc.property(objectNumbers, objectNumbers, (expected, quoted) => {
+      const bytes = Buffer.from(
+        `<</Title(${formatReferences(quoted)})/Kids[${formatReferences(expected)}]>>`,
+      );
+
+      const object = scanObject(bytes, 1, [ENTRY_TYPES.compressed, 2, 0]);
+
+      expect(object.references).toEqual(expected);
     }),
   );
 });

@@ -71,7 +71,7 @@ function createTextEntry(tag, text) {
 }
 
 /** Returns the EXIF of an Acme Snap 3, on 6 May 2024 at 40°30′ N, 3°45′ W. */
-export function createExif() {
+function createExif() {
   const gpsDirectory = encodeDirectory(
     [
       createTextEntry(1, "N"),

@@ -1,5 +1,5 @@
+import { createDataView, readAscii } from "../bytes/binary";
 import { concatBytes } from "../bytes/concatBytes";
-import { createDataView, readAscii } from "./binary";
 
 const SCREEN_DESCRIPTOR_END = 13;
 const SCREEN_FLAGS_OFFSET = 10;

@@ -11,9 +11,9 @@ import {
 } from "@libpdf/core";
 import type { Size } from "@sheaf/common/geometry/types";
 import { unzlibSync } from "fflate";
+import { readAscii } from "../bytes/binary";
 import { concatBytes } from "../bytes/concatBytes";
 import { createNumberArray } from "../pdf/objects/readObjects";
-import { readAscii } from "./binary";
 import { readJpegColorInfo } from "./jpeg";
 import { findChunkPayload, readPngChunks } from "./png";
 

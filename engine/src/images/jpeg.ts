@@ -1,6 +1,6 @@
+import { createDataView, readAscii } from "../bytes/binary";
 import { concatBytes } from "../bytes/concatBytes";
 import { concatFileViews } from "../worker/fileParts";
-import { createDataView, readAscii } from "./binary";
 import type { ExifOrientation } from "./orientation";
 
 const MARKER_PREFIX = 0xff;

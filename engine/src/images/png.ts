@@ -1,5 +1,5 @@
+import { createDataView, readAscii } from "../bytes/binary";
 import { concatBytes } from "../bytes/concatBytes";
-import { createDataView, readAscii } from "./binary";
 
 const SIGNATURE_BYTES = 8;
 /** Length, type and CRC. */

@@ -1,5 +1,5 @@
+import { createDataView, readAscii } from "../bytes/binary";
 import { concatBytes } from "../bytes/concatBytes";
-import { createDataView, readAscii } from "./binary";
 import { findChunkPayload, type ImageChunk } from "./png";
 
 export const MAX_WEBP_SIDE_PIXELS = 16_383;

@@ -1,6 +1,6 @@
 import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
 import { strFromU8 } from "fflate";
-import { deflateBytes } from "../../images/embedRaster";
+import { deflateBytes } from "../../bytes/deflateBytes";
 import { getChild, listContainers } from "../../pdf/content/objectGraph";
 import { decodeStream, readFilters } from "../../pdf/objects/readObjects";
 import { trimFontTables } from "./trimFontTables";

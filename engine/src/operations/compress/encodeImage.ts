@@ -1,8 +1,9 @@
 import type { Size } from "@sheaf/common/geometry/types";
-import { deflateBytes, filterChannels } from "../../images/embedRaster";
+import { deflateBytes } from "../../bytes/deflateBytes";
 import { encodeCanvasJpeg } from "../../images/encodeCanvasJpeg";
 import { encodeJbig2 } from "../../images/encodeJbig2";
 import { encodeMozjpeg } from "../../images/encodeMozjpeg";
+import { filterChannels } from "../../images/filterChannels";
 import type { Raster } from "../../messaging/Raster";
 import { rasterizePage } from "../../pdf/rasterizePage";
 import { withDocument } from "../../pdf/withDocument";

@@ -1,5 +1,5 @@
+import { createDataView, readAscii } from "../../bytes/binary";
 import { concatBytes } from "../../bytes/concatBytes";
-import { createDataView, readAscii } from "../../images/binary";
 
 const SFNT_SIGNATURES = ["\0\x01\0\0", "true", "OTTO"];
 /** A PDF places every glyph itself, so no reader uses layout tables or device metrics. */

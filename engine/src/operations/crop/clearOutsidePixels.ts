@@ -1,6 +1,7 @@
 import type { PDF, PdfDict } from "@libpdf/core";
-import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
+import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { invertMatrix, transformRect } from "@sheaf/common/geometry/matrix";
+import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import {
   getUnionRect,
   inflateRect,
@@ -15,7 +16,7 @@ import {
   ResourceWalker,
   type ResourceUse,
 } from "../../pdf/content/ResourceWalker";
-import { readArray, resolveObject } from "../../pdf/objects/readObjects";
+import { readFilters } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import type { OperationContext } from "../../worker/OperationContext";
 import { createImagePdf } from "../compress/createImagePdf";
@@ -26,17 +27,13 @@ import {
   replaceImage,
 } from "../compress/recompressImages";
 
-const UNIT_SQUARE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 /** Readers interpolate, so cleared pixels right at the edge would lighten it. */
 const MARGIN_PIXELS = 3;
 const JPEG_QUALITY = 85;
 const LOSSY_FILTERS = ["DCTDecode", "JPXDecode"];
 
 function isLossy(pdf: PDF, image: PdfDict): boolean {
-  const filter = resolveObject(pdf, image.get("Filter"));
-  return [filter, ...readArray(pdf, filter)].some(
-    (name) => name?.type === "name" && LOSSY_FILTERS.includes(name.value),
-  );
+  return readFilters(pdf, image).some((name) => LOSSY_FILTERS.includes(name));
 }
 
 /** Returns the part of each image's unit square that some page shows. */

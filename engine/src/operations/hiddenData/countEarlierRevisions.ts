@@ -1,4 +1,4 @@
-import { readAscii } from "../../images/binary";
+import { readAscii } from "../../bytes/binary";
 import { PERCENT } from "../../pdf/syntax/ascii";
 
 const END_MARKER = "%%EOF";

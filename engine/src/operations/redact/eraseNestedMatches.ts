@@ -1,5 +1,5 @@
 import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
-import { toPdfBox, toBoxRect } from "@sheaf/common/geometry/pageTransform";
+import { toPdfRect } from "@sheaf/common/geometry/pageTransform";
 import type { TextFinder } from "@sheaf/common/text/findText";
 import { getChild } from "../../pdf/content/objectGraph";
 import {
@@ -71,7 +71,7 @@ export async function eraseNestedMatches(
     const geometry = readPageGeometry(pdf, page.dict);
     const text = matches
       .flatMap(({ rects }) => rects)
-      .map((rect) => toBoxRect(toPdfBox(rect, geometry)));
+      .map((rect) => toPdfRect(rect, geometry));
     const removal = { pageIndex: 0, all: [], text, outside: [] };
     await eraseBatch(pdf, [{ ...page, removal, describedContents: [] }]);
     stream.setData(readPageContent(pdf, page.dict));

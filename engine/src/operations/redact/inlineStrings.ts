@@ -4,7 +4,7 @@ import { concatBytes } from "../../bytes/concatBytes";
 import { isImage } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
 import { decodeStream } from "../../pdf/objects/readObjects";
-import { formatValue } from "../../pdf/syntax/formatValue";
+import { formatString } from "../../pdf/syntax/formatTokens";
 import { Parser } from "../../pdf/syntax/Parser";
 import { decodeText, encodeText } from "../../pdf/syntax/textStrings";
 import type { ByteString } from "../../pdf/syntax/values";
@@ -54,10 +54,7 @@ export function replaceInlineStrings(
   const bytes = decodeStream(pdf, stream);
   const parts = changed.flatMap(({ start, text }, index) => [
     bytes.subarray(changed[index - 1]?.end, start),
-    strToU8(
-      formatValue(encodeText(replaceText(text)), { formatReference: () => "" }),
-      true,
-    ),
+    strToU8(formatString(encodeText(replaceText(text)).binary), true),
   ]);
   stream.setData(concatBytes([...parts, bytes.subarray(changed.at(-1)?.end)]));
 }

@@ -1,4 +1,4 @@
-import { readAscii } from "../../images/binary";
+import { readAscii } from "../../bytes/binary";
 import { indexObjectStream } from "../../pdf/syntax/parseFile";
 import { Parser } from "../../pdf/syntax/Parser";
 import { IndirectObject, Stream, type PdfValue } from "../../pdf/syntax/values";

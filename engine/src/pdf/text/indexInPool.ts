@@ -14,7 +14,7 @@ const CHUNKS_PER_WORKER = 4;
 
 const callIndexer = createPoolClient<typeof textIndexer>("textIndexer");
 
-/** Adds those of `pageIndexes` that `searchIndex` lacks, in their order, unless a pool would not pay. */
+/** Adds those of `pageIndexes` that `searchIndex` lacks, in their order, unless they are too few or the file is too large for a pool. */
 export async function indexInPool(
   { pages, document, options }: SearchIndex,
   pageIndexes: readonly number[],

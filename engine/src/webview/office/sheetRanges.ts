@@ -3,6 +3,7 @@ import type { Cell, MergeCell, Worksheet } from "@silurus/ooxml/xlsx";
 /** Inclusive row and column numbers, counting from 1. */
 export type CellRange = MergeCell;
 
+const COLUMN_LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 const AREA_REFERENCE = /!\$?([A-Z]*)\$?(\d*)(?::\$?([A-Z]*)\$?(\d*))?(?=,|$)/g;
 const ROWS_REFERENCE = /!\$?(\d+):\$?(\d+)/;
 
@@ -52,7 +53,8 @@ function findDefinedName(sheet: Worksheet, name: string): string {
 
 function parseColumnLetters(letters: string): number {
   return [...letters].reduce(
-    (column, letter) => column * 26 + parseInt(letter, 36) - 9,
+    (column, letter) =>
+      column * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1,
     0,
   );
 }

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
-import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
-import { LocalImage } from "../../../common/previews/LocalImage";
+import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { Checkerboard } from "../../../common/previews/Checkerboard";
+import { LocalImage } from "../../../common/previews/LocalImage";
 
 interface PictureViewProps {
   uri: string;
@@ -25,11 +25,7 @@ export function PictureView({
   return (
     <View
       testID="picture"
-      style={[
-        styles.picture,
-        hasLoaded && styles.paper,
-        getOverlayRectStyle(rect, 1),
-      ]}
+      style={[styles.picture, hasLoaded && styles.paper, getRectStyle(rect)]}
     >
       {showsTransparency && <Checkerboard w={rect.w} h={rect.h} />}
       <LocalImage
