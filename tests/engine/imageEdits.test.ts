@@ -15,7 +15,7 @@ import {
 } from "../support/pixels";
 import { renderPreview } from "../support/renderPreview";
 
-const brown = createSolidPicture("rgb(160 120 80)");
+const brownPicture = createSolidPicture("rgb(160 120 80)");
 const white = createSolidPicture("white");
 const logo = { ...createSolidPicture("red"), name: "logo.png" };
 const redCaption = { text: "HHHH", color: "#ff0000", hasOutline: false };
@@ -56,7 +56,9 @@ for (const [name, effect, hasEffect] of [
   ],
 ]) {
   test(`more ${name} ${effect}`, async ({ runTool }) => {
-    const { bytes } = await runTool("adjust-image", [brown], { [name]: 50 });
+    const { bytes } = await runTool("adjust-image", [brownPicture], {
+      [name]: 50,
+    });
 
     const pixel = await readCenterPixel(bytes);
     expect(hasEffect(pixel), String(pixel)).toBe(true);
@@ -78,7 +80,9 @@ test("sharpness changes only the pixels beside an edge", async ({
 });
 
 test("the mono filter gives grey", async ({ runTool }) => {
-  const { bytes } = await runTool("image-filters", [brown], { filter: "mono" });
+  const { bytes } = await runTool("image-filters", [brownPicture], {
+    filter: "mono",
+  });
 
   const [red, green, blue] = await readCenterPixel(bytes);
   expect([green, blue]).toEqual([red, red]);
@@ -103,7 +107,7 @@ async function readPreviewColor(app, file, options) {
 }
 
 test("no two filters give the same colour", async ({ app, importFile }) => {
-  const file = await importFile(brown);
+  const file = await importFile(brownPicture);
 
   const colors = new Set();
   for (const filter of FILTER_NAMES) {
@@ -120,9 +124,13 @@ test("the preview of a filter has the colour of its output", async ({
 }) => {
   const options = { filter: "vintage", intensity: 0.7 };
 
-  const color = await readPreviewColor(app, await importFile(brown), options);
+  const color = await readPreviewColor(
+    app,
+    await importFile(brownPicture),
+    options,
+  );
 
-  const output = await runTool("image-filters", [brown], options);
+  const output = await runTool("image-filters", [brownPicture], options);
   const expected = await readCenterPixel(output.bytes);
   expect(color).toEqual(expected.map((level) => expect.closeTo(level, -0.7)));
 });

@@ -152,11 +152,11 @@ test("upscaling leaves no seam between strips", async ({ runTool }) => {
     (await runTool("upscale-image", [stripes])).bytes,
   );
 
-  const reds = Array.from(
+  const redSamples = Array.from(
     { length: 1100 },
     (_, y) => getPixel(image, 8, y + 32)[0],
   );
-  expect(reds.slice(16)).toEqual(reds.slice(0, -16));
+  expect(redSamples.slice(16)).toEqual(redSamples.slice(0, -16));
 });
 
 test("upscaling gives no dark fringe to a shape on transparency", async ({

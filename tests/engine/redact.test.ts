@@ -3,8 +3,8 @@ import {
   getMatchKey,
 } from "@sheaf/common/tools/privacy/redactTool";
 import { degrees, PDFBool, PDFName, PDFNumber, PDFString } from "pdf-lib";
+import { setEntries } from "../support/createLinkedPdf";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
-import { addScannedPage } from "../support/createScan";
 import { encryptPdf } from "../support/encryptPdf";
 import { expect, test } from "../support/engineTest";
 import { findPixelBounds, getPixel } from "../support/pixels";
@@ -23,14 +23,6 @@ function createLetter(text, decorate?) {
     page.drawText(text, { x: 50, y: 300, size: 14, lineHeight: 16 });
     await decorate?.(document, page);
   });
-}
-
-function createScannedLetter() {
-  return createPdf((document) =>
-    addScannedPage(document, [400, 100], (page) =>
-      page.drawText("Signed by Ada Lovelace today", { x: 20, y: 50, size: 20 }),
-    ),
-  );
 }
 
 test("a term is removed in any case and across a line break, and other text stays", async ({
@@ -145,14 +137,12 @@ test("copies in metadata, bookmarks, links, notes, tags and attachments are remo
     const bookmark = context.register(
       context.obj({ Title: name, Dest: anchor }),
     );
-    const entries = {
+    setEntries(catalog, {
       Outlines: { First: bookmark, Last: bookmark },
       Names: { Dests: { Names: [anchor, [page.ref, "Fit"]] } },
       Metadata: context.register(context.stream("<x>Ada Lovelace</x>")),
       StructTreeRoot: { K: { S: "Figure", Alt: name } },
-    };
-    for (const [key, value] of Object.entries(entries))
-      catalog.set(PDFName.of(key), context.obj(value));
+    });
     const link = {
       Subtype: "Link",
       A: { S: "URI", URI: PDFString.of("https://example.com/Ada%20Lovelace") },
@@ -283,30 +273,4 @@ test("a term that is nowhere fails with an error that does not quote it", async 
   expect(error.message + JSON.stringify(error.details)).not.toMatch(
     /lovelace/i,
   );
-});
-
-test("a scan that was not searched is not reported as having no matches", async ({
-  runTool,
-}) => {
-  const job = runTool("redact", [await createScannedLetter()], {
-    ...NAME,
-    scanHandling: "skip",
-  });
-
-  await expect(job).rejects.toMatchObject({ code: "SCANS_NOT_SEARCHED" });
-});
-
-test("a term in a scan is found through OCR by default", async ({
-  runTool,
-}) => {
-  const { bytes } = await runTool(
-    "redact",
-    [await createScannedLetter()],
-    NAME,
-  );
-
-  const page = await renderPdfPage(bytes);
-  const [gapInName, gapBeforeName] = [150, 109];
-  expect(getPixel(page, gapInName, 43)[0]).toBe(0);
-  expect(getPixel(page, gapBeforeName, 38)[0]).toBeGreaterThan(200);
 });

@@ -1,27 +1,25 @@
 import { createCanvas } from "@napi-rs/canvas";
+import { addExifToJpeg, createPicture } from "./imageFixtures";
 
 /** Returns a 60 × 40 picture whose top-left quarter is red. */
 export function createMarkedPicture(format, background = "#0000ff") {
-  const canvas = createCanvas(60, 40);
-  const context = canvas.getContext("2d");
-  context.fillStyle = background;
-  context.fillRect(0, 0, 60, 40);
-  context.fillStyle = "#ff0000";
-  context.fillRect(0, 0, 30, 20);
-  return { name: `picture.${format}`, bytes: canvas.encodeSync(format) };
+  return createPicture(format, 60, 40, (context) => {
+    context.fillStyle = background;
+    context.fillRect(0, 0, 60, 40);
+    context.fillStyle = "#ff0000";
+    context.fillRect(0, 0, 30, 20);
+  });
 }
 
 /** Returns that picture as a JPEG with an EXIF orientation, followed by `privateText`. */
 export function createOrientedJpeg(orientation, privateText = "") {
-  const { name, bytes } = createMarkedPicture("jpeg");
   const tiff = `4d4d002a00000008 0001 0112000300000001000${orientation}0000 00000000`;
   const exif = Buffer.concat([
     Buffer.from("Exif\0\0"),
     Buffer.from(tiff.replaceAll(" ", ""), "hex"),
     Buffer.from(privateText),
   ]);
-  const header = Buffer.from([0xff, 0xd8, 0xff, 0xe1, 0, exif.length + 2]);
-  return { name, bytes: Buffer.concat([header, exif, bytes.subarray(2)]) };
+  return addExifToJpeg(createMarkedPicture("jpeg"), exif);
 }
 
 /** Returns a photo of a tilted, unevenly lit 300 × 420 sheet, with a red square near its top-left corner. */

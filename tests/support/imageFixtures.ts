@@ -99,8 +99,7 @@ function createExif() {
   ]);
 }
 
-export function addExifToJpeg({ name, bytes }) {
-  const exif = createExif();
+export function addExifToJpeg({ name, bytes }, exif = createExif()) {
   const header = Buffer.of(0xff, 0xd8, 0xff, 0xe1, 0, exif.length + 2);
   return { name, bytes: Buffer.concat([header, exif, bytes.subarray(2)]) };
 }

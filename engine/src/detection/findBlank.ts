@@ -10,7 +10,7 @@ import type { InkMask } from "./InkMask";
 // Lengths are in points.
 const MIN_BOX_SIDE = 8;
 /** The height above a rule that counts as its blank. */
-const WRITING_HEIGHT = 8;
+const BLANK_HEIGHT = 8;
 /** Ink further inside a box is a label. */
 const BOX_MARGIN = 1;
 const MIN_BOX_FILL_RATIO = 0.97;
@@ -46,7 +46,7 @@ export function findBlank(
   const line = box ? getBottomEdge(box.rect) : findRuledLine(mask, point);
   if (!line) return null;
   const hasFullHeight = box && !hasLabel(mask, box.rect);
-  const h = hasFullHeight ? box.rect.h : WRITING_HEIGHT;
+  const h = hasFullHeight ? box.rect.h : BLANK_HEIGHT;
   const rect = { x: line.x, y: line.y - h, w: line.width, h };
   return { kind: "ruledLine", line, rect };
 }

@@ -25,7 +25,7 @@ const STRIP_WIDTH = 1600;
 const STRIP_HEIGHT = 72;
 const MAX_TEXT_DISTANCE = 3;
 /** Many Chinese, Japanese and Korean letters contain a square. */
-const BOXY_LETTER = /\p{Lo}/u;
+const CASELESS_LETTER = /\p{Lo}/u;
 
 function findPrintedTarget(mask: InkMask, point: Point): TextTarget | null {
   const enclosures = findEnclosures(mask);
@@ -37,7 +37,7 @@ function findPrintedTarget(mask: InkMask, point: Point): TextTarget | null {
 
 function isInsideLetter(box: Rect, cells: readonly TextCell[]): boolean {
   return cells.some(
-    ({ text, rect }) => containsCenter(rect, box) && BOXY_LETTER.test(text),
+    ({ text, rect }) => containsCenter(rect, box) && CASELESS_LETTER.test(text),
   );
 }
 

@@ -42,7 +42,12 @@ function toOpaqueImageData({ buffer, width }: Raster): ImageData {
   return new ImageData(pixels, width);
 }
 
-function getArea([first, second, third, fourth]: Quadrilateral): number {
+function getQuadrilateralArea([
+  first,
+  second,
+  third,
+  fourth,
+]: Quadrilateral): number {
   const diagonalCrossProduct =
     (third.x - first.x) * (fourth.y - second.y) -
     (third.y - first.y) * (fourth.x - second.x);
@@ -66,7 +71,8 @@ async function findOutline(
     },
   ) as Quadrilateral;
   const isPlausible =
-    isConvexQuadrilateral(corners) && getArea(corners) >= MIN_PAPER_COVERAGE;
+    isConvexQuadrilateral(corners) &&
+    getQuadrilateralArea(corners) >= MIN_PAPER_COVERAGE;
   return isPlausible ? corners : null;
 }
 

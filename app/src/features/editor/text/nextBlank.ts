@@ -21,7 +21,7 @@ async function listEmptyBlanks(
   const blanks = await editor.queries.fetchResult(listBlanksQuery, {
     pageIndex,
   });
-  const occupants = [
+  const existingItems = [
     ...getObjects(editor).filter(
       (object) =>
         isDrawnOnPage(object, pageIndex) && object.type !== "highlight",
@@ -31,8 +31,8 @@ async function listEmptyBlanks(
     ),
   ];
   return blanks.filter((blank) => {
-    const inside = inflateRect(blank.rect, -OVERLAP_TOLERANCE);
-    return !occupants.some(({ rect }) => intersectRects(rect, inside));
+    const innerRect = inflateRect(blank.rect, -OVERLAP_TOLERANCE);
+    return !existingItems.some(({ rect }) => intersectRects(rect, innerRect));
   });
 }
 
