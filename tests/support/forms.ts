@@ -1,7 +1,7 @@
 import { PDFHexString, PDFString } from "pdf-lib";
 import { setEntries } from "./createLinkedPdf";
 import { createPdf } from "./createPdf";
-import { createEditOp } from "./editOps";
+
 import { addAnnotation } from "./layoutFixtures";
 
 const PAGE_HEIGHT = 792;
@@ -97,9 +97,10 @@ export function createFillOptions(
   values,
   { locksForm = false, ...options } = {},
 ) {
-  const editOps = Object.entries(values).map(([fieldName, value]) =>
-    createEditOp("formValue", FIELD_RECT, { fieldName, value }),
-  );
-  if (locksForm) editOps.push(createEditOp("lockForm", FIELD_RECT));
+  const editOps = Object.entries(values).map(([fieldName, value]) => ({
+    type: "formValue",
+    payload: { fieldName, value },
+  }));
+  if (locksForm) editOps.push({ type: "lockForm", payload: {} });
   return { editOps, ...options };
 }

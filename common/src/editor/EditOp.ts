@@ -26,6 +26,13 @@ const MAX_STROKE_WIDTH = 1000;
 
 const strokeWidthSchema = z.number().positive().max(MAX_STROKE_WIDTH);
 
+/** For a position that only the editor's screen uses. */
+const optionalRectSchema = rectSchema.default({ x: 0, y: 0, w: 0, h: 0 });
+const unplacedOpSchema = z.object({
+  page: editOpBaseSchema.shape.page.default(1),
+  rect: optionalRectSchema,
+});
+
 /** Text starts at the top of `rect` and wraps at its width. Its height does not clip. */
 const textOpSchema = editOpBaseSchema.extend({
   type: z.literal("text"),
@@ -62,6 +69,7 @@ const imageOpSchema = editOpBaseSchema.extend({
 /** `points` alone give the position. Shapes span the first and the last point. */
 const inkOpSchema = editOpBaseSchema.extend({
   type: z.literal("ink"),
+  rect: optionalRectSchema,
   payload: z.object({
     points: z.array(pointSchema).min(1),
     shape: z.enum(INK_SHAPES).default("freehand"),
@@ -103,14 +111,13 @@ const signatureOpSchema = editOpBaseSchema.extend({
   payload: signaturePayloadSchema,
 });
 
-/** `page` and `rect` locate the edited widget for the editor only. */
-const formValueOpSchema = editOpBaseSchema.extend({
+const formValueOpSchema = unplacedOpSchema.extend({
   type: z.literal("formValue"),
   payload: formValuePayloadSchema,
 });
 
-/** Draws every field into its page and removes the form. `page` and `rect` are ignored. */
-const lockFormOpSchema = editOpBaseSchema.extend({
+/** Draws every field into its page and removes the form. */
+const lockFormOpSchema = unplacedOpSchema.extend({
   type: z.literal("lockForm"),
   payload: z.object({}),
 });
@@ -118,6 +125,7 @@ const lockFormOpSchema = editOpBaseSchema.extend({
 /** Deletes an annotation of the input file, by its index in the page's /Annots. */
 const deleteAnnotationOpSchema = editOpBaseSchema.extend({
   type: z.literal("deleteAnnotation"),
+  rect: optionalRectSchema,
   payload: z.object({ annotationIndex: z.int().min(0) }),
 });
 
