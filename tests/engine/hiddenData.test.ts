@@ -4,7 +4,7 @@ import { PDFDocument, PDFName, PDFString } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { createPicture } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
-import { readStoredText } from "../support/rawPdf";
+import { createRawPdf, readStoredText } from "../support/rawPdf";
 import {
   readAnnotationsOfType,
   readWidgetValues,
@@ -123,3 +123,47 @@ for (const useObjectStreams of [false, true]) {
     expect(storedText.match(/Filler/g)).toHaveLength(240);
   });
 }
+
+test("a figure that LaTeX placed loses its author and its path", async ({
+  runTool,
+}) => {
+  const input = await createRawPdf(({ addPage, addForm }) => {
+    const First = addForm(
+      "",
+      {},
+      { "PTEX.InfoDict": { Author: PDFString.of("secret") } },
+    );
+    const Second = addForm(
+      "",
+      {},
+      { "PTEX.FileName": PDFString.of("secret/plot.pdf") },
+    );
+    addPage("/First Do /Second Do", { XObject: { First, Second } });
+  });
+
+  const { bytes } = await runTool("remove-hidden-data", [input]);
+
+  expect(await readStoredText(bytes)).not.toContain("secret");
+});
+
+test("a form loses the scripts of its XFA twin and keeps its fields", async ({
+  runTool,
+}) => {
+  const document = await PDFDocument.load(await createRevisedPdf());
+  const { context, catalog } = document;
+  catalog
+    .AcroForm()
+    .set(
+      PDFName.of("XFA"),
+      context.register(context.stream("<script>secret()</script>")),
+    );
+
+  const { bytes } = await runTool("remove-hidden-data", [
+    await document.save(),
+  ]);
+
+  expect(await readStoredText(bytes)).not.toContain("secret");
+  expect(
+    (await PDFDocument.load(bytes)).getForm().getTextField("city").getText(),
+  ).toBe("Oslo");
+});

@@ -13,6 +13,8 @@ import {
   getChild,
   listContainers,
 } from "../../pdf/content/objectGraph";
+import { findAcroForm } from "../../pdf/forms/fieldEntries";
+import { removeXfa } from "../../pdf/forms/repairForm";
 import {
   getResolver,
   readFilters,
@@ -28,7 +30,15 @@ const SAMPLED_INFO_KEYS = [
   "Creator",
   "Producer",
 ];
-const METADATA_KEYS = ["Metadata", "PieceInfo", "Thumb", "SpiderInfo"];
+const METADATA_KEYS = [
+  "Metadata",
+  "PieceInfo",
+  "Thumb",
+  "SpiderInfo",
+  "CreatorInfo",
+  "PTEX.FileName",
+  "PTEX.InfoDict",
+];
 const SCRIPT_ACTIONS = ["JavaScript", "Launch", "SubmitForm", "ImportData"];
 /** The finders see every stream, but only the dictionaries that have one of these. */
 const SEARCHED_NAMES = new Set([...METADATA_KEYS, ...SCRIPT_ACTIONS, "EF"]);
@@ -68,7 +78,9 @@ function stripExif(photo: PdfStream): void {
 /** XMP, thumbnails and the private data of the authoring program, wherever they are attached. */
 function findMetadataStreams(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
   const owners = dicts.filter((dict) =>
-    METADATA_KEYS.some((key) => getChild(pdf, dict, key)),
+    METADATA_KEYS.some(
+      (key) => getChild(pdf, dict, key) ?? readStringEntry(pdf, dict, key),
+    ),
   );
   return {
     count: owners.length,
@@ -91,12 +103,15 @@ function findMetadata(
     .map(([, value]) => resolveObject(pdf, value))
     .filter((value) => value instanceof PdfString && value.asString() !== "");
   const photos = dicts.filter((dict) => hasExif(pdf, dict));
+  // A form's XFA twin has its own XMP and its own scripts.
+  const xfaCount = findAcroForm(pdf)?.has("XFA") ? 1 : 0;
   return {
-    count: properties.length + streams.count + photos.length,
+    count: properties.length + streams.count + photos.length + xfaCount,
     samples: SAMPLED_INFO_KEYS.map((key) => readStringEntry(pdf, info, key)),
     remove() {
       trailer.delete("Info");
       streams.remove();
+      removeXfa(pdf);
       photos.forEach(stripExif);
     },
   };
@@ -133,6 +148,7 @@ function findScripts(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
     count: actions.size,
     samples: [],
     remove() {
+      removeXfa(pdf);
       if (actions.size === 0) return;
       getChild(pdf, pdf.getCatalog(), "Names")?.delete("JavaScript");
       for (const dict of listContainers(pdf)) {

@@ -13,6 +13,7 @@ import type { OperationInputs } from "../../worker/bindings";
 import { getFileBytes } from "../../worker/fileCache";
 import type { OperationContext } from "../../worker/OperationContext";
 import type { TaskContext } from "../../worker/TaskContext";
+import { assertHasRealPages } from "../layout/assertHasRealPages";
 import { countEarlierRevisions } from "./countEarlierRevisions";
 import { findHiddenItems, type HiddenItems } from "./findHiddenItems";
 
@@ -64,6 +65,7 @@ export async function removeHiddenData(
   context: OperationContext,
 ): Promise<HiddenDataReport> {
   const { pdf, groups } = await inspectFile(input, context);
+  assertHasRealPages(pdf);
   const removedGroups = groups.filter(
     ({ kind }) => !keptKinds.some((kept) => kept === kind),
   );
