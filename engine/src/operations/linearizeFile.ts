@@ -6,6 +6,7 @@ import { saveDocument } from "../pdf/saveDocument";
 import type { OperationInputs } from "../worker/bindings";
 import { getFileBytes } from "../worker/fileCache";
 import type { OperationContext } from "../worker/OperationContext";
+import { writeChunks } from "../worker/writeChunks";
 
 const FIRST_AES_256_REVISION = 5;
 
@@ -26,14 +27,14 @@ export async function linearizeFile(
   context: OperationContext,
 ): Promise<void> {
   const password = await encodePassword(input, context);
-  const linearizeBytes = (bytes: Uint8Array): Promise<Uint8Array> =>
+  const linearizeBytes = (bytes: Uint8Array): Promise<Iterable<Uint8Array>> =>
     runQpdf(bytes, password, ["--linearize"]);
-  const output = await linearizeBytes(await getFileBytes(input, context)).catch(
+  const chunks = await linearizeBytes(await getFileBytes(input, context)).catch(
     // qpdf stops at the first flaw in a file, and PDFium's copy has none.
     async () =>
       linearizeBytes(saveDocument(await getOpenDocument(input, context))),
   );
-  await context.writeOutput(output, {
+  context.addOutput(await writeChunks(chunks, "pdf", context), {
     extension: "pdf",
     pageCount: input.pageCount ?? undefined,
   });
