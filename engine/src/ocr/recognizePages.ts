@@ -3,7 +3,7 @@ import { containsCenter } from "@sheaf/common/geometry/rects";
 import type { OcrLanguageChoice } from "@sheaf/common/text/ocrLanguages";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { mapConcurrently } from "../concurrency/mapConcurrently";
-import { getPoolSize } from "../messaging/poolSize";
+import { getConcurrentPageCount } from "../messaging/poolSize";
 import { TEXT_OBJECT } from "../pdf/pageObjects";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { rasterizePage } from "../pdf/rasterizePage";
@@ -89,7 +89,8 @@ export function recognizePages(
 ): Promise<PageRecognition[]> {
   let completedCount = 0;
   context.reportProgress(completedCount, pageIndexes.length);
-  return mapConcurrently(pageIndexes, getPoolSize(), async (pageIndex) => {
+  const maxPendingCount = getConcurrentPageCount(document.source.bytes.length);
+  return mapConcurrently(pageIndexes, maxPendingCount, async (pageIndex) => {
     const recognition = await recognizePage(
       document,
       pageIndex,

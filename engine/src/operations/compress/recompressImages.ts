@@ -7,8 +7,9 @@ import {
   createColorSpace,
   createFlateEntries,
 } from "../../images/imageStreams";
-import { getPoolSize } from "../../messaging/poolSize";
+import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { clearDict } from "../../pdf/content/objectGraph";
+import { getPdfSource } from "../../pdf/objects/openPdfObjects";
 import { createPoolClient } from "../../worker/remoteClients";
 import type { TaskContext } from "../../worker/TaskContext";
 import { createImagePdf } from "./createImagePdf";
@@ -89,8 +90,10 @@ export async function recompressImages(
     onPage,
   }: { context: TaskContext; onPage(pageIndex: number): void },
 ): Promise<void> {
-  // One more than the pool, so that no worker waits for its next image.
-  await mapConcurrently(images, getPoolSize() + 1, async (image) => {
+  const fileBytes = getPdfSource(pdf).bytes.length;
+  // One more image is decoded while the pool encodes the others.
+  const maxPendingCount = getConcurrentPageCount(fileBytes) + 1;
+  await mapConcurrently(images, maxPendingCount, async (image) => {
     onPage(image.pageIndex);
     restoreImage(image);
     const size = getTargetSize(image, settings);

@@ -10,12 +10,13 @@ import {
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
-import { getPoolSize } from "../../messaging/poolSize";
+import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { isImage } from "../../pdf/content/objectGraph";
 import {
   ResourceWalker,
   type ResourceUse,
 } from "../../pdf/content/ResourceWalker";
+import { getPdfSource } from "../../pdf/objects/openPdfObjects";
 import { readFilters } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import type { OperationContext } from "../../worker/OperationContext";
@@ -84,7 +85,10 @@ export async function clearOutsidePixels(
   const usesByPage = pdf.getPages().map(({ dict }) => walker.listUses(dict));
   const areas = findVisibleAreas(pdf, usesByPage, croppedPageIndexes);
   const images = listImages(pdf, usesByPage, () => 1);
-  await mapConcurrently(images, getPoolSize(), async (image) => {
+  const maxPendingCount = getConcurrentPageCount(
+    getPdfSource(pdf).bytes.length,
+  );
+  await mapConcurrently(images, maxPendingCount, async (image) => {
     const { stream, kind, pixelSize } = image;
     const clip = toPixelClip(areas.get(stream) ?? UNIT_SQUARE, pixelSize);
     const pixelCount = pixelSize.width * pixelSize.height;

@@ -4,7 +4,7 @@ import type { PageText } from "@sheaf/common/text/PageText";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
 import type { SearchTarget } from "@sheaf/common/tools/privacy/redactTool";
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
-import { getPoolSize } from "../../messaging/poolSize";
+import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { recognizePage } from "../../ocr/recognizePages";
 import { loadWithAppearances } from "../../pdf/annotations/loadWithAppearances";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
@@ -60,7 +60,10 @@ export class RedactionSource extends SearchIndex {
     const newIndexes = pageIndexes.filter(
       (index) => !recognizedTexts.has(index),
     );
-    await mapConcurrently(newIndexes, getPoolSize(), async (pageIndex) => {
+    const maxPendingCount = getConcurrentPageCount(
+      document.source.bytes.length,
+    );
+    await mapConcurrently(newIndexes, maxPendingCount, async (pageIndex) => {
       onPage?.(pageIndex);
       const { paragraphs } = await recognizePage(
         document,

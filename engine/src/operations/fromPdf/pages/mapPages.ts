@@ -2,6 +2,7 @@ import type { InputInfo } from "@sheaf/common/model/files";
 import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
 import { mapConcurrently } from "../../../concurrency/mapConcurrently";
 import {
+  getConcurrentPageCount,
   getPoolSize,
   MAX_POOLED_FILE_BYTES,
 } from "../../../messaging/poolSize";
@@ -55,7 +56,8 @@ export async function mapPages<Name extends PageTaskName>(
   let completedCount = 0;
   context.reportProgress(completedCount, pageIndexes.length);
   const maxPendingCount =
-    getPoolSize() + (isPooled ? EXTRA_PENDING_PAGE_COUNT : 0);
+    getConcurrentPageCount(sizeBytes) +
+    (isPooled ? EXTRA_PENDING_PAGE_COUNT : 0);
   return mapConcurrently(pageIndexes, maxPendingCount, async (pageIndex) => {
     const request = { taskName, pageIndex, options };
     const result = await (isPooled
