@@ -1,3 +1,4 @@
+import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import type { OutputFile } from "@sheaf/common/model/OutputFile";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,6 +41,10 @@ export function ResultHero({
     <View style={styles.hero}>
       <OutputThumbnail
         output={output}
+        showsTransparency={
+          output.mimeType === MIME_TYPES.png ||
+          output.mimeType === MIME_TYPES.webp
+        }
         size={{ width: height * 1.3, height }}
         frameStyle={styles.frame}
         badge={<SuccessBadge />}
