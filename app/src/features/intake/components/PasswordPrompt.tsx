@@ -9,9 +9,10 @@ export function PasswordPrompt(): ReactElement | null {
   if (!request) return null;
   return (
     <PromptDialog
+      key={request.source.uri}
       isPassword
       title={t("intake.passwordTitle")}
-      message={t("intake.passwordMessage", { fileName: request.fileName })}
+      message={t("intake.passwordMessage", { fileName: request.source.name })}
       confirmLabel={t("common.open")}
       field={{
         label: t("intake.password"),

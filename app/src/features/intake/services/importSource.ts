@@ -16,16 +16,12 @@ export async function importSource(
     intake.retainFile(source);
     return source;
   }
-  let hasPrompted = false;
   try {
     return await intake.importFile(source, {
       ...options,
-      requestPassword(error) {
-        hasPrompted = true;
-        return promptForPassword(source.name, error);
-      },
+      requestPassword: (error) => promptForPassword(source, error),
     });
   } finally {
-    if (hasPrompted) closePasswordPrompt();
+    closePasswordPrompt(source);
   }
 }

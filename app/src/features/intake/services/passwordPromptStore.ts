@@ -1,8 +1,9 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { create } from "zustand";
+import type { PickedFile } from "../../../services/pickers/FilePicker";
 
 interface PasswordRequest {
-  fileName: string;
+  source: PickedFile;
   wasRejected: boolean;
   isChecking: boolean;
   submitPassword(password: string): void;
@@ -13,19 +14,21 @@ export const usePasswordPromptStore = create<{
   request: PasswordRequest | null;
 }>(() => ({ request: null }));
 
-export function closePasswordPrompt(): void {
-  usePasswordPromptStore.setState({ request: null });
+/** Has no effect if the prompt of another file has replaced that of `source`. */
+export function closePasswordPrompt(source: PickedFile): void {
+  if (usePasswordPromptStore.getState().request?.source === source)
+    usePasswordPromptStore.setState({ request: null });
 }
 
 /** Fails with CANCELLED when the user cancels. The prompt stays open between attempts, until `closePasswordPrompt`. */
 export function promptForPassword(
-  fileName: string,
+  source: PickedFile,
   error: ToolError,
 ): Promise<string> {
   usePasswordPromptStore.getState().request?.cancel();
   return new Promise((resolve, reject) => {
     const request: PasswordRequest = {
-      fileName,
+      source,
       wasRejected: error.code === "WRONG_PASSWORD",
       isChecking: false,
       submitPassword(password) {
