@@ -8,7 +8,8 @@ import { useAppNavigation } from "../../../app/navigation/routes";
 import { useDisabledSwipeBack } from "../../../common/hooks/useDisabledSwipeBack";
 import { Dialog } from "../../../common/components/Dialog";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
-import { getObjects, setSelection } from "../state/actions";
+import { getDraftObjects } from "../drafts/getDraftObjects";
+import { setSelection } from "../state/actions";
 import { useEditor, useEditorState } from "../state/Editor";
 import { hasUnsavedEdits } from "../state/editorStore";
 
@@ -31,8 +32,9 @@ export function CloseGuard(): ReactElement | null {
   // If the draft cannot be stored, the editor stays open and shows why.
   const leave = useAsyncAction(async (keepsDraft: boolean) => {
     setBlockedAction(null);
-    const hasDraft = keepsDraft && hasUnsavedEdits(editor.store.getState());
-    await editor.draft.storeObjects(hasDraft ? getObjects(editor) : null);
+    await editor.draft.storeObjects(
+      keepsDraft ? getDraftObjects(editor.store.getState()) : null,
+    );
     if (blockedAction) navigation.dispatch(blockedAction);
   });
 

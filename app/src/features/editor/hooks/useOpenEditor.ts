@@ -8,14 +8,11 @@ import { showErrorSnackbar } from "../../../common/snackbar/showErrorSnackbar";
 import { loadForm } from "../../forms/state/loadForm";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { findDraft } from "../drafts/draftsStore";
+import { getDraftObjects } from "../drafts/getDraftObjects";
 import { OpenDraft } from "../drafts/OpenDraft";
 import type { LiveEdit } from "../gestures/LiveEdit";
 import type { Editor } from "../state/Editor";
-import {
-  createEditorStore,
-  hasUnsavedEdits,
-  type EditorToolId,
-} from "../state/editorStore";
+import { createEditorStore, type EditorToolId } from "../state/editorStore";
 import { QueryCache } from "../state/QueryCache";
 
 const INITIAL_TOOL_IDS: Partial<Record<ToolId, EditorToolId>> = {
@@ -80,7 +77,7 @@ export function useOpenEditor(
         )
           return;
         editor.draft
-          .storeObjects(hasUnsavedEdits(state) ? history.objects : null)
+          .storeObjects(getDraftObjects(state))
           .catch(showErrorSnackbar);
       }),
     [editor],
