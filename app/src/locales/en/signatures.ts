@@ -28,6 +28,7 @@ export const signatures = {
   emptyTitle: "No saved signatures",
   emptyMessage: "Create one with Sign PDF, and it stays here for next time.",
   delete: "Delete {{name}}",
+  storeFailed: "Your signatures couldn’t be saved. Free up some space.",
   deleted: "Signature deleted",
   replaceTitle: "Replace which one?",
   replaceHint: "You can keep {{maximum}} signatures on this device.",

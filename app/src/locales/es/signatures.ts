@@ -33,6 +33,7 @@ export const signatures: typeof english = {
   emptyMessage:
     "Crea una con Firmar PDF y se guardará aquí para la próxima vez.",
   delete: "Eliminar {{name}}",
+  storeFailed: "No se pudieron guardar tus firmas. Libera espacio.",
   deleted: "Firma eliminada",
   replaceTitle: "¿Cuál quieres sustituir?",
   replaceHint: "Puedes guardar {{maximum}} firmas en este dispositivo.",

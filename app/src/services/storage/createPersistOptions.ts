@@ -7,11 +7,16 @@ export function createPersistOptions<State>(
   key: string,
   formatVersion: number,
   schema: z.ZodType<State>,
+  onWriteError?: () => void,
 ): PersistOptions<State> {
   return {
     name: key,
     version: formatVersion,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => ({
+      ...AsyncStorage,
+      setItem: (name, value) =>
+        AsyncStorage.setItem(name, value).catch(() => onWriteError?.()),
+    })),
     merge: (stored, current) => schema.safeParse(stored).data ?? current,
     skipHydration: true,
   };

@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { INK_COLORS } from "@sheaf/common/signatures/signaturePayload";
+import { setImmediate } from "node:timers/promises";
+import { useSnackbarStore } from "../../../common/snackbar/snackbarStore";
 import {
   deleteSignature,
   saveSignature,
@@ -69,4 +71,13 @@ test("one unreadable record does not discard the others", async () => {
   await useSignatureStore.persist.rehydrate();
 
   expect(getSavedTexts()).toBe("ABDE");
+});
+
+test("a signature that cannot be stored is reported", async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk is full"));
+
+  saveSignature(createDraft("F"), getSignatures()[0].id);
+  await setImmediate();
+
+  expect(useSnackbarStore.getState().messageCount).toBe(1);
 });

@@ -1,9 +1,11 @@
 import { createUuid } from "@sheaf/common/model/createUuid";
 import { signaturePayloadSchema } from "@sheaf/common/signatures/signaturePayload";
 import { SIGNATURE_FONT_FAMILIES } from "@sheaf/common/text/textStyle";
+import { t } from "i18next";
 import * as z from "zod";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
+import { showSnackbar } from "../../../common/snackbar/snackbarStore";
 import { createPersistOptions } from "../../../services/storage/createPersistOptions";
 
 const FORMAT_VERSION = 1;
@@ -38,7 +40,9 @@ type SignatureState = z.infer<typeof storeSchema>;
 export const useSignatureStore = create(
   persist(
     (): SignatureState => ({ signatures: [], lastUsedId: null }),
-    createPersistOptions("signatures", FORMAT_VERSION, storeSchema),
+    createPersistOptions("signatures", FORMAT_VERSION, storeSchema, () =>
+      showSnackbar({ text: t("signatures.storeFailed") }),
+    ),
   ),
 );
 
