@@ -10,6 +10,8 @@ export const jobs: typeof english = {
   pagePosition: "Página {{current, number}} de {{total, number}}",
   filePosition: "Archivo {{current}} de {{total}}",
   continueAnyway: "Continuar igualmente",
+  alreadyActive:
+    "Hay otra tarea abierta. Vuelve atrás para terminarla primero.",
   goBack: "Volver",
   filesReady: "{{count, number}} archivos listos",
   totalSize: "{{size}} en total",

@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StackScreenProps } from "../../../app/navigation/routes";
@@ -26,7 +27,11 @@ export function ProgressScreen({
   useEffect(() => {
     if (!succeededJobId) return;
     playHaptic("success");
-    navigation.replace("Result", { entryId: succeededJobId });
+    // Without `target` this replaces the top screen, which can be a file that another app opened.
+    navigation.dispatch({
+      ...StackActions.replace("Result", { entryId: succeededJobId }),
+      target: navigation.getState().key,
+    });
   }, [navigation, succeededJobId]);
 
   if (!active) return null;
