@@ -86,8 +86,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
     ((stage: Stage) => <ComparisonStage stage={stage} edited={preview.data} />);
 
   function saveOutputs(): void {
-    setSavedJson(optionsJson);
-    form.runTool(options);
+    form.runTool(options, () => setSavedJson(optionsJson));
   }
 
   return (

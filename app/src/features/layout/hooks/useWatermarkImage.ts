@@ -1,26 +1,16 @@
 import { useEffect } from "react";
-import {
-  useInputList,
-  type InputSelection,
-} from "../../intake/hooks/useInputList";
+import type { InputSelection } from "../../intake/hooks/useInputList";
+import { useAttachmentList } from "../../tools/hooks/useAttachmentList";
 import type { ToolViewProps } from "../../tools/ToolView";
 
-/** Keeps the form's attachment and `imageName` in step with the picture that the user picks. */
+/** Owns the watermark's picture, and synchronizes the `imageName` option with it. */
 export function useWatermarkImage({
   tool,
   form,
 }: ToolViewProps): InputSelection {
-  const { values, setValues, setAttachments } = form;
-  const images = useInputList({
-    inputTypes: tool.attachmentTypes,
-    maxInputs: 1,
-    acceptsCorruptPdf: false,
-  });
+  const { values, setValues } = form;
+  const images = useAttachmentList({ tool, form }, 1);
   const imageName = images.inputs[0]?.name ?? "";
-  useEffect(
-    () => setAttachments(images.inputs),
-    [images.inputs, setAttachments],
-  );
   useEffect(() => {
     if (imageName !== values.imageName) setValues({ imageName });
   }, [imageName, values.imageName, setValues]);

@@ -8,18 +8,14 @@ import { ListCard } from "../../../common/components/Card";
 import { ListRow } from "../../../common/components/ListRow";
 import { Section } from "../../../common/components/Section";
 import { SortableInputs } from "../../intake/components/SortableInputs";
-import { useInputList } from "../../intake/hooks/useInputList";
 import { OptionFields } from "../../tools/components/OptionFields";
+import { useAttachmentList } from "../../tools/hooks/useAttachmentList";
 import type { ToolForm } from "../../tools/hooks/useToolForm";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { InsertionPreview } from "./InsertionPreview";
 import { PageRangesDialog } from "./PageRangesDialog";
 
-const ATTACHMENT_RULES = {
-  inputTypes: addPagesTool.attachmentTypes,
-  maxInputs: 20,
-  acceptsCorruptPdf: false,
-};
+const MAX_ATTACHMENT_COUNT = 20;
 
 function SourceRangesRow({
   form,
@@ -61,18 +57,18 @@ export function AddPagesForm({
   form,
 }: ToolViewProps): ReactElement {
   const { t } = useTranslation();
-  const selection = useInputList(ATTACHMENT_RULES);
-  const { attachments, setAttachments, setValues } = form;
+  const selection = useAttachmentList({ tool, form }, MAX_ATTACHMENT_COUNT);
+  const { attachments, setValues } = form;
   const solePageCount =
     (attachments.length === 1 && attachments[0]?.pageCount) || 1;
   const hasListContent =
     selection.inputs.length + selection.failures.length > 0 ||
     selection.pendingImport !== null;
 
-  useEffect(() => {
-    setAttachments(selection.inputs);
-    setValues({ sourceRanges: "", blankPageCount: 1 });
-  }, [selection.inputs, setAttachments, setValues]);
+  useEffect(
+    () => setValues({ sourceRanges: "", blankPageCount: 1 }),
+    [selection.inputs, setValues],
+  );
 
   return (
     <>

@@ -1,13 +1,7 @@
-import {
-  useIsFocused,
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../common/components/Button";
-import { Dialog } from "../../../common/components/Dialog";
+import { DiscardGuard } from "../../../common/components/DiscardGuard";
 import { IconButton } from "../../../common/components/IconButton";
 import { expireSnackbar } from "../../../common/snackbar/snackbarStore";
 import type { PageList } from "../hooks/usePageList";
@@ -19,25 +13,16 @@ export function PageEditActions({
   onSave,
 }: {
   list: PageList;
-  onSave(): void;
+  /** Starts the Job, which calls `onSuccess`. */
+  onSave(onSuccess: () => void): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const [savedPages, setSavedPages] = useState(list.pages);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
   const isEdited = list.previous !== null;
-  usePreventRemove(
-    isFocused && isEdited && list.pages !== savedPages,
-    ({ data }) => setBlockedAction(data.action),
-  );
 
   function savePages(): void {
     expireSnackbar();
-    setSavedPages(list.pages);
-    onSave();
+    onSave(() => setSavedPages(list.pages));
   }
 
   return (
@@ -55,18 +40,12 @@ export function PageEditActions({
         isDisabled={!isEdited}
         onPress={savePages}
       />
-      {blockedAction && (
-        <Dialog
-          title={t("pages.discard.title")}
-          message={t("pages.discard.message")}
-          confirmButton={{
-            variant: "destructive",
-            label: t("pages.discard.confirm"),
-            onPress: () => navigation.dispatch(blockedAction),
-          }}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard
+        isActive={isEdited && list.pages !== savedPages}
+        title={t("pages.discard.title")}
+        message={t("pages.discard.message")}
+        confirmLabel={t("pages.discard.confirm")}
+      />
     </>
   );
 }

@@ -57,7 +57,10 @@ export function OrganizeWorkspace({ file, form }: ToolViewProps): ReactElement {
       title={t("pages.title")}
       isSortable={isSortable}
       headerActions={
-        <PageEditActions list={list} onSave={() => form.runTool({ pages })} />
+        <PageEditActions
+          list={list}
+          onSave={(onSuccess) => form.runTool({ pages }, onSuccess)}
+        />
       }
     >
       <StatusRow

@@ -13,13 +13,17 @@ export function RotateWorkspace({ file, form }: ToolViewProps): ReactElement {
   const list = usePageList(file);
   const actions = useRotateActions(list);
   const count = list.selectedKeys.size;
-  const savePages = (): void =>
-    form.runTool({ pageDegrees: list.pages.map(({ degrees }) => degrees) });
+  const pageDegrees = list.pages.map(({ degrees }) => degrees);
   return (
     <PageGridScreen
       list={list}
       title={t("pages.title")}
-      headerActions={<PageEditActions list={list} onSave={savePages} />}
+      headerActions={
+        <PageEditActions
+          list={list}
+          onSave={(onSuccess) => form.runTool({ pageDegrees }, onSuccess)}
+        />
+      }
     >
       <StatusRow
         hint={

@@ -7,7 +7,6 @@ import { IconButton } from "../../../common/components/IconButton";
 import { Screen } from "../../../common/components/Screen";
 import { Sheet } from "../../../common/components/Sheet";
 import { IntakeFailures } from "../../intake/components/IntakeFailures";
-import { useStartJob } from "../../jobs/hooks/useStartJob";
 import { InputOrderSheet } from "../../tools/components/InputOrderSheet";
 import { OptionFields } from "../../tools/components/OptionFields";
 import { useToolStrings } from "../../tools/hooks/useToolStrings";
@@ -23,7 +22,6 @@ export function ScanReview(props: ScanProps): ReactElement {
   const { inputs, failures } = selection;
   const { t } = useTranslation();
   const { name } = useToolStrings()(tool.id);
-  const startJob = useStartJob();
   const [openPanel, setOpenPanel] = useState<ScanPanel | null>(null);
   const closePanel = (): void => setOpenPanel(null);
 
@@ -31,15 +29,9 @@ export function ScanReview(props: ScanProps): ReactElement {
   const snapshot = JSON.stringify([inputs.map(({ id }) => id), options]);
   const [savedSnapshot, setSavedSnapshot] = useState("");
   const savePdf = (): void =>
-    startJob({
-      tool,
-      inputs,
-      attachments: [],
-      options,
-      onSuccess() {
-        setSavedSnapshot(snapshot);
-        pages.dropDraft();
-      },
+    form.runTool(options, () => {
+      setSavedSnapshot(snapshot);
+      pages.dropDraft();
     });
 
   const header = (

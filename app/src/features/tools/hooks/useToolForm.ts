@@ -7,10 +7,13 @@ import type {
 import { findOptionIssues } from "@sheaf/common/tools/validateOptions";
 import { useCallback, useMemo, useState } from "react";
 import * as z from "zod";
+import type { InputListState } from "../../intake/services/InputList";
 import { useStartJob } from "../../jobs/hooks/useStartJob";
 
+type AttachmentList = Pick<InputListState, "inputs" | "pendingImport">;
+
 export interface ToolForm {
-  /** The defaults, overlaid with the user's edits. They may be invalid. */
+  /** The defaults, overlaid with the user's edits, except those of hidden fields. They may be invalid. */
   values: OptionValues;
   issues: OptionIssue[];
   attachments: InputFile[];
@@ -18,9 +21,10 @@ export interface ToolForm {
   isEdited(optionName: string): boolean;
   /** Its identity is stable. */
   setValues(changes: OptionValues): void;
-  setAttachments(attachments: InputFile[]): void;
+  /** Called by `useAttachmentList`. */
+  setAttachmentList(list: AttachmentList): void;
   /** Starts the Job with `values`, overlaid with `overrides`. */
-  runTool(overrides?: OptionValues): void;
+  runTool(overrides?: OptionValues, onSuccess?: () => void): void;
 }
 
 function getDefaultOptions(schema: z.ZodType<OptionValues>): OptionValues {
@@ -34,6 +38,19 @@ function getDefaultOptions(schema: z.ZodType<OptionValues>): OptionValues {
   );
 }
 
+/** An invalid value in a hidden field would otherwise disable Run. */
+function resetHiddenFields(
+  tool: ToolDefinition,
+  inputs: readonly InputFile[],
+  values: OptionValues,
+  defaults: OptionValues,
+): OptionValues {
+  const hiddenDefaults = tool.fields
+    .filter((field) => field.isVisible?.(values, inputs) === false)
+    .map(({ name }) => [name, defaults[name]] as const);
+  return { ...values, ...Object.fromEntries(hiddenDefaults) };
+}
+
 export function useToolForm(
   tool: ToolDefinition,
   inputs: InputFile[],
@@ -45,9 +62,13 @@ export function useToolForm(
     ...initialOptions,
   }));
   const [edits, setEdits] = useState<OptionValues>({});
-  const [attachments, setAttachments] = useState<InputFile[]>([]);
+  const [{ inputs: attachments, pendingImport }, setAttachmentList] =
+    useState<AttachmentList>({ inputs: [], pendingImport: null });
   const hasEnoughInputs = inputs.length >= tool.minInputs;
-  const values = useMemo(() => ({ ...defaults, ...edits }), [defaults, edits]);
+  const values = useMemo(
+    () => resetHiddenFields(tool, inputs, { ...defaults, ...edits }, defaults),
+    [tool, inputs, defaults, edits],
+  );
   const issues = useMemo(
     () => (hasEnoughInputs ? findOptionIssues(tool, values, inputs) : []),
     [hasEnoughInputs, tool, values, inputs],
@@ -62,16 +83,17 @@ export function useToolForm(
     values,
     issues,
     attachments,
-    canRun: hasEnoughInputs && issues.length === 0,
+    canRun: hasEnoughInputs && issues.length === 0 && pendingImport === null,
     isEdited: (optionName) => optionName in edits,
     setValues,
-    setAttachments,
-    runTool: (overrides) =>
+    setAttachmentList,
+    runTool: (overrides, onSuccess) =>
       startJob({
         tool,
         inputs,
         attachments,
         options: { ...values, ...overrides },
+        onSuccess,
       }),
   };
 }
