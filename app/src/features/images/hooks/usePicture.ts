@@ -5,8 +5,11 @@ import {
   type OriginalPreview,
 } from "@sheaf/common/queries/imageToolQueries";
 import { useState } from "react";
+import {
+  useLivePreview,
+  type WithUri,
+} from "../../../common/previews/useLivePreview";
 import type { ToolViewProps } from "../../tools/ToolView";
-import { useLivePreview, type WithUri } from "./useLivePreview";
 
 /** The input that the image screen shows. */
 export interface Picture {

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { playHaptic } from "../../../common/haptics";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
-import type { WithUri } from "../hooks/useLivePreview";
+import type { WithUri } from "../../../common/previews/useLivePreview";
 import { EditedPicture } from "../stage/EditedPicture";
 import type { Stage } from "../stage/Stage";
 import { toMark, toMarkObject, type Mark } from "./Mark";

@@ -7,8 +7,8 @@ import type { ImageWatermarkOptions } from "@sheaf/common/tools/images/markTools
 import { WATERMARK_SIZE_RANGE } from "@sheaf/common/tools/layout/stampTools";
 import { useState, type ReactElement } from "react";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
+import type { WithUri } from "../../../common/previews/useLivePreview";
 import type { ToolViewProps } from "../../tools/ToolView";
-import type { WithUri } from "../hooks/useLivePreview";
 import type { Stage } from "../stage/Stage";
 import type { Mark } from "./Mark";
 import { MarkStage } from "./MarkStage";

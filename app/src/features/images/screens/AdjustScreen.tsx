@@ -10,7 +10,7 @@ import { showSnackbar } from "../../../common/snackbar/snackbarStore";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { PanelButtons } from "../components/PanelButtons";
 import { PanelSlider } from "../components/PanelSlider";
-import { useEditPreview } from "../hooks/useLivePreview";
+import { useEditPreview } from "../hooks/useEditPreview";
 import { usePicture } from "../hooks/usePicture";
 import { ImageScreen } from "./ImageScreen";
 

@@ -12,13 +12,13 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../../common/components/Notice";
 import { useFormatters } from "../../../common/formatting/useFormatters";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
+import { useLivePreview } from "../../../common/previews/useLivePreview";
 import { OptionFields } from "../../tools/components/OptionFields";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { PanelSegments } from "../components/PanelSegments";
 import { PanelSlider } from "../components/PanelSlider";
 import { SizeComparison } from "../components/SizeComparison";
 import { useIsSettled } from "../hooks/useIsSettled";
-import { useLivePreview } from "../hooks/useLivePreview";
 import { usePicture } from "../hooks/usePicture";
 import { ImageScreen } from "./ImageScreen";
 

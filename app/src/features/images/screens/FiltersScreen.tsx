@@ -5,7 +5,7 @@ import { useFormatters } from "../../../common/formatting/useFormatters";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { FilterStrip } from "../components/FilterStrip";
 import { PanelSlider } from "../components/PanelSlider";
-import { useEditPreview } from "../hooks/useLivePreview";
+import { useEditPreview } from "../hooks/useEditPreview";
 import { usePicture } from "../hooks/usePicture";
 import { ImageScreen } from "./ImageScreen";
 

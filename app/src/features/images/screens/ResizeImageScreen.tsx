@@ -12,10 +12,10 @@ import { FieldMessage } from "../../../common/components/FieldMessage";
 import { SegmentedControl } from "../../../common/components/SegmentedControl";
 import { translateError } from "../../../common/formatting/translateError";
 import { useFormatters } from "../../../common/formatting/useFormatters";
+import { useLivePreview } from "../../../common/previews/useLivePreview";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { PanelSlider } from "../components/PanelSlider";
 import { PixelFields } from "../components/PixelFields";
-import { useLivePreview } from "../hooks/useLivePreview";
 import { usePicture } from "../hooks/usePicture";
 import { ImageScreen } from "./ImageScreen";
 

@@ -14,7 +14,7 @@ import { OptionFields } from "../../tools/components/OptionFields";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { PanelButtons } from "../components/PanelButtons";
 import { PanelSegments } from "../components/PanelSegments";
-import { useEditPreview } from "../hooks/useLivePreview";
+import { useEditPreview } from "../hooks/useEditPreview";
 import { usePicture } from "../hooks/usePicture";
 import { WatermarkStage } from "../marks/WatermarkStage";
 import { ImageScreen } from "./ImageScreen";

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
-import type { WithUri } from "../hooks/useLivePreview";
+import type { WithUri } from "../../../common/previews/useLivePreview";
 import { PictureLabel } from "./PictureLabel";
 import { PictureView } from "./PictureView";
 import type { Stage } from "./Stage";

@@ -1,6 +1,6 @@
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { OriginalPreview } from "@sheaf/common/queries/imageToolQueries";
-import type { WithUri } from "../hooks/useLivePreview";
+import type { WithUri } from "../../../common/previews/useLivePreview";
 
 /** What a tool draws its preview from. Rectangles are in the stage's pixels. */
 export interface Stage {

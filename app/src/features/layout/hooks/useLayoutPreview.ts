@@ -4,13 +4,15 @@ import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
 import { previewLayoutQuery } from "@sheaf/common/queries/layoutQueries";
 import { getPagesPerSheet } from "@sheaf/common/tools/layout/geometryTools";
 import { useState } from "react";
-import { useServices } from "../../../app/ServicesContext";
-import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
+import {
+  useLivePreview,
+  type WithUri,
+} from "../../../common/previews/useLivePreview";
 import { useJobLocale } from "../../jobs/hooks/useStartJob";
 import type { ToolViewProps } from "../../tools/ToolView";
 
 interface LayoutPreview {
-  image?: Size & { uri: string };
+  image?: WithUri<Size>;
   error?: ToolError;
   retry(): void;
   /** Of the output. */
@@ -24,7 +26,6 @@ export function useLayoutPreview(
   { tool, file, form }: ToolViewProps,
   maxSidePixels: number,
 ): LayoutPreview {
-  const { engine } = useServices();
   const locale = useJobLocale();
   const [shownPage, setShownPage] = useState({ pageIndex: 0, pageRanges: "" });
   const inputPageCount = file.pageCount ?? 1;
@@ -39,7 +40,7 @@ export function useLayoutPreview(
     inputPageCount / getPagesPerSheet(tool.id, form.values),
   );
   const pageIndex = Math.min(shownPage.pageIndex, pageCount - 1);
-  const { data, error, retry } = useEngineQuery(
+  const { data, error, retry } = useLivePreview(
     previewLayoutQuery,
     file,
     {
@@ -53,7 +54,7 @@ export function useLayoutPreview(
     form.attachments,
   );
   return {
-    image: data && { ...data, uri: engine.getPreviewUri(file, data.fileId) },
+    image: data,
     error,
     retry,
     pageIndex,

@@ -1,14 +1,9 @@
 import type { InputFile } from "@sheaf/common/model/files";
 import type { PreviewImage } from "@sheaf/common/queries/documentQueries";
-import { previewEditQuery } from "@sheaf/common/queries/imageToolQueries";
 import type { QueryDefinition } from "@sheaf/common/queries/QueryDefinition";
 import { useEffect, useRef } from "react";
-import { useServices } from "../../../app/ServicesContext";
-import {
-  useEngineQuery,
-  type QueryState,
-} from "../../../common/hooks/useEngineQuery";
-import type { ToolViewProps } from "../../tools/ToolView";
+import { useServices } from "../../app/ServicesContext";
+import { useEngineQuery, type QueryState } from "../hooks/useEngineQuery";
 
 export type WithUri<Image> = Image & { uri: string };
 
@@ -43,19 +38,4 @@ export function useLivePreview<Params, Image extends PreviewImage>(
     ...state,
     data: isEnabled && data && uri ? { ...data, uri } : undefined,
   };
-}
-
-/** Previews a one-picture tool with the options of its form. */
-export function useEditPreview({
-  tool,
-  file,
-  form,
-}: ToolViewProps): QueryState<WithUri<PreviewImage>> {
-  return useLivePreview(
-    previewEditQuery,
-    file,
-    { toolId: tool.id, options: form.values },
-    form.canRun,
-    form.attachments,
-  );
 }
