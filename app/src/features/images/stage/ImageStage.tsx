@@ -1,8 +1,8 @@
-import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { inflateRect } from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
 import { isImageError } from "@sheaf/common/tools/images/imageToolDefaults";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CONTENT_COLUMN, SCREEN_MARGIN } from "../../../app/theme/tokens";
@@ -10,6 +10,7 @@ import { Notice } from "../../../common/components/Notice";
 import { Skeleton } from "../../../common/components/Skeleton";
 import { translateError } from "../../../common/formatting/translateError";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
+import { PreviewArea } from "../../../common/previews/PreviewArea";
 import type { Picture } from "../hooks/usePicture";
 import { PictureView } from "./PictureView";
 import type { Stage } from "./Stage";
@@ -42,11 +43,8 @@ export function ImageStage({
   renderStage = renderOriginal,
 }: ImageStageProps): ReactElement {
   const { t } = useTranslation();
-  const [size, setSize] = useState({ width: 0, height: 0 });
-  const bounds = inflateRect(toOriginRect(size), -SCREEN_MARGIN);
-  const rect = fitInRect(original?.sourceSize ?? PLACEHOLDER_SIZE, bounds);
 
-  function renderContent(): ReactNode {
+  function renderContent(area: Rect): ReactNode {
     if (error) {
       const action = isImageError(error)
         ? undefined
@@ -57,22 +55,16 @@ export function ImageStage({
         </View>
       );
     }
+    const bounds = inflateRect(area, -SCREEN_MARGIN);
+    const rect = fitInRect(original?.sourceSize ?? PLACEHOLDER_SIZE, bounds);
     if (rect.w <= 0) return null;
     if (!original) return <Skeleton style={getRectStyle(rect)} />;
     return renderStage({ original, bounds, rect });
   }
 
-  return (
-    <View
-      style={styles.stage}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-    >
-      {renderContent()}
-    </View>
-  );
+  return <PreviewArea>{renderContent}</PreviewArea>;
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: "hidden" },
   error: { ...CONTENT_COLUMN, flex: 1, justifyContent: "center" },
 });

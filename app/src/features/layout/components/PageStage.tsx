@@ -1,13 +1,13 @@
-import { EMPTY_RECT, toOriginRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import { inflateRect } from "@sheaf/common/geometry/rects";
-import type { Size } from "@sheaf/common/geometry/types";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { Rect, Size } from "@sheaf/common/geometry/types";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { Skeleton } from "../../../common/components/Skeleton";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
+import { PreviewArea } from "../../../common/previews/PreviewArea";
 import { LIST_THUMBNAIL_SIZE } from "../../../common/previews/Thumbnail";
 
 interface PageStageProps {
@@ -26,42 +26,37 @@ export function PageStage({
   renderOverlay,
 }: PageStageProps): ReactElement {
   const styles = useStyles();
-  const [bounds, setBounds] = useState(EMPTY_RECT);
-  const rect = fitInRect(
-    image ?? LIST_THUMBNAIL_SIZE,
-    inflateRect(bounds, -margin),
-  );
-  return (
-    <View
-      style={styles.stage}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setBounds(toOriginRect(layout))
-      }
-    >
-      {rect.w > 0 && (
-        <View style={[styles.page, getRectStyle(rect)]}>
-          {image ? (
-            <>
-              <LocalImage
-                accessible
-                accessibilityLabel={label}
-                uri={image.uri}
-                contentFit="fill"
-                style={StyleSheet.absoluteFill}
-              />
-              {renderOverlay?.({ width: rect.w, height: rect.h })}
-            </>
-          ) : (
-            <Skeleton style={styles.placeholder} />
-          )}
-        </View>
-      )}
-    </View>
-  );
+
+  function renderPage(bounds: Rect): ReactElement | null {
+    const rect = fitInRect(
+      image ?? LIST_THUMBNAIL_SIZE,
+      inflateRect(bounds, -margin),
+    );
+    if (rect.w <= 0) return null;
+    return (
+      <View style={[styles.page, getRectStyle(rect)]}>
+        {image ? (
+          <>
+            <LocalImage
+              accessible
+              accessibilityLabel={label}
+              uri={image.uri}
+              contentFit="fill"
+              style={StyleSheet.absoluteFill}
+            />
+            {renderOverlay?.({ width: rect.w, height: rect.h })}
+          </>
+        ) : (
+          <Skeleton style={styles.placeholder} />
+        )}
+      </View>
+    );
+  }
+
+  return <PreviewArea>{renderPage}</PreviewArea>;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  stage: { flex: 1 },
   page: {
     backgroundColor: colors.surface,
     boxShadow: `0 2px 8px ${colors.shadow}`,

@@ -19,9 +19,9 @@ import { Skeleton } from "../../../common/components/Skeleton";
 import { useBackButton } from "../../../common/hooks/useBackButton";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
+import { PreviewArea } from "../../../common/previews/PreviewArea";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
 import { CornerCanvas } from "./CornerCanvas";
-import { Stage } from "./Stage";
 
 const PHOTO_PARAMS = { maxSidePixels: 1800 };
 /** Keeps a handle at the photo's edge clear of the system's edge gestures. */
@@ -121,7 +121,7 @@ export function CornerEditor({
       }
       footer={footer}
     >
-      <Stage>{renderPhoto}</Stage>
+      <PreviewArea>{renderPhoto}</PreviewArea>
     </Screen>
   );
 }

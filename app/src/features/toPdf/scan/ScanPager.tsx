@@ -19,9 +19,9 @@ import { ErrorView } from "../../../common/components/ErrorView";
 import { IconButton } from "../../../common/components/IconButton";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
+import { PreviewArea } from "../../../common/previews/PreviewArea";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
 import type { ScanProps } from "./ScanProps";
-import { Stage } from "./Stage";
 
 interface ScanPreviewProps {
   file: InputFile;
@@ -141,7 +141,7 @@ export function ScanPager(props: ScanProps): ReactElement {
     pageCount: props.selection.inputs.length,
   };
   return (
-    <Stage>
+    <PreviewArea>
       {(bounds) => (
         <>
           <PageScroller {...props} bounds={bounds} />
@@ -164,7 +164,7 @@ export function ScanPager(props: ScanProps): ReactElement {
           </View>
         </>
       )}
-    </Stage>
+    </PreviewArea>
   );
 }
 

@@ -2,10 +2,10 @@ import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { createStylesHook } from "../../../app/theme/theme";
+import { createStylesHook } from "../../app/theme/theme";
 
-/** Fills the space behind a page, and renders its content once that space is measured. */
-export function Stage({
+/** Fills the space behind a page or picture, and renders its content once that space is measured. */
+export function PreviewArea({
   children,
 }: {
   children(bounds: Rect): ReactNode;
