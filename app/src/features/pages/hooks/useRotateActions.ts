@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { ToolbarAction } from "../components/PageToolbar";
+import type { ToolbarAction } from "../../../common/components/Toolbar";
 import type { PageList } from "./usePageList";
 
 export function useRotateActions({ dispatch }: PageList): ToolbarAction[] {

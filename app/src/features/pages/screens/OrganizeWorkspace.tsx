@@ -1,11 +1,14 @@
 import { MAX_PAGE_COUNT } from "@sheaf/common/limits";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import {
+  Toolbar,
+  type ToolbarAction,
+} from "../../../common/components/Toolbar";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { MoveButton } from "../components/MoveButton";
 import { PageEditActions } from "../components/PageEditActions";
 import { PageGridScreen } from "../components/PageGridScreen";
-import { PageToolbar, type ToolbarAction } from "../components/PageToolbar";
 import { StatusRow } from "../components/StatusRow";
 import { useDeletionSnackbar } from "../hooks/useDeletionSnackbar";
 import { usePageList } from "../hooks/usePageList";
@@ -73,7 +76,7 @@ export function OrganizeWorkspace({ file, form }: ToolViewProps): ReactElement {
       >
         {hasSelection && <MoveButton list={list} />}
       </StatusRow>
-      <PageToolbar actions={actions} />
+      <Toolbar actions={actions} />
     </PageGridScreen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Toolbar } from "../../../common/components/Toolbar";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { PageEditActions } from "../components/PageEditActions";
 import { PageGridScreen } from "../components/PageGridScreen";
-import { PageToolbar } from "../components/PageToolbar";
 import { StatusRow } from "../components/StatusRow";
 import { usePageList } from "../hooks/usePageList";
 import { useRotateActions } from "../hooks/useRotateActions";
@@ -32,7 +32,7 @@ export function RotateWorkspace({ file, form }: ToolViewProps): ReactElement {
             : t("pages.hints.rotateAll")
         }
       />
-      <PageToolbar actions={actions} />
+      <Toolbar actions={actions} />
     </PageGridScreen>
   );
 }

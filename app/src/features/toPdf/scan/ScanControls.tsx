@@ -2,12 +2,12 @@ import { SCAN_FILTERS } from "@sheaf/common/toPdf/ScanPage";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { CONTROL_HEIGHT } from "../../../app/theme/tokens";
-import { AppText } from "../../../common/components/AppText";
-import { Button, type ButtonAction } from "../../../common/components/Button";
-import { Icon } from "../../../common/components/Icon";
+import { Button } from "../../../common/components/Button";
 import { SegmentedControl } from "../../../common/components/SegmentedControl";
-import { Touchable } from "../../../common/components/Touchable";
+import {
+  Toolbar,
+  type ToolbarAction,
+} from "../../../common/components/Toolbar";
 import { useToolStrings } from "../../tools/hooks/useToolStrings";
 import type { ScanPanel, ScanProps } from "./ScanProps";
 
@@ -29,7 +29,7 @@ export function ScanControls({
   const filterStrings = useToolStrings()(tool.id).fields?.filter;
   const isImporting = selection.pendingImport !== null;
   const quarterTurns = (pages.getPage(file).quarterTurns + 1) % 4;
-  const actions: Required<ButtonAction>[] = [
+  const actions: ToolbarAction[] = [
     {
       icon: "vector-square",
       label: t("toPdf.scan.corners"),
@@ -54,21 +54,7 @@ export function ScanControls({
 
   return (
     <>
-      <View role="toolbar" style={styles.row}>
-        {actions.map(({ icon, label, onPress }) => (
-          <Touchable
-            key={icon}
-            aria-label={label}
-            onPress={onPress}
-            style={styles.action}
-          >
-            <Icon name={icon} color="textSecondary" />
-            <AppText variant="tile" color="textSecondary">
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
+      <Toolbar actions={actions} />
       <SegmentedControl
         label={filterStrings?.label ?? ""}
         choices={SCAN_FILTERS.map((value) => ({
@@ -100,12 +86,5 @@ export function ScanControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 10 },
-  action: {
-    flex: 1,
-    minHeight: CONTROL_HEIGHT,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 4,
-  },
   button: { flex: 1, paddingHorizontal: 8 },
 });

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useServices } from "../../../app/ServicesContext";
-import { AppText } from "../../../common/components/AppText";
-import type { ButtonAction } from "../../../common/components/Button";
-import { Icon } from "../../../common/components/Icon";
-import { Touchable } from "../../../common/components/Touchable";
+import {
+  Toolbar,
+  type ToolbarAction,
+} from "../../../common/components/Toolbar";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
 import { ToolPickerSheet } from "../../tools/components/ToolPickerSheet";
 import { useOpenTool } from "../hooks/useOpenTool";
@@ -20,7 +20,7 @@ export function ActionBar({ viewer }: ViewerProps): ReactElement {
   const shareAction = useAsyncAction(() => exporter.shareFile(file));
   const [showsTools, setShowsTools] = useState(false);
 
-  const actions: Required<ButtonAction>[] = [
+  const actions: ToolbarAction[] = [
     {
       icon: "headphones",
       label: t("viewer.listen.title"),
@@ -50,20 +50,8 @@ export function ActionBar({ viewer }: ViewerProps): ReactElement {
   ];
 
   return (
-    <FloatingCard role="toolbar" style={styles.bar}>
-      {actions.map(({ icon, label, onPress }) => (
-        <Touchable
-          key={icon}
-          aria-label={label}
-          onPress={() => onPress()}
-          style={styles.button}
-        >
-          <Icon name={icon} />
-          <AppText variant="tile" color="textSecondary" numberOfLines={1}>
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
+    <FloatingCard>
+      <Toolbar actions={actions} style={styles.toolbar} />
       <ToolPickerSheet
         source={file}
         mimeType={file.mimeType}
@@ -75,13 +63,5 @@ export function ActionBar({ viewer }: ViewerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", paddingHorizontal: 8 },
-  button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 44,
-    alignItems: "center",
-    gap: 3,
-    paddingVertical: 10,
-  },
+  toolbar: { marginHorizontal: 8, marginVertical: 5 },
 });

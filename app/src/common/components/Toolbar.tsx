@@ -1,22 +1,25 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { CONTROL_HEIGHT } from "../../../app/theme/tokens";
-import { AppText } from "../../../common/components/AppText";
-import type { ButtonAction } from "../../../common/components/Button";
-import { Icon } from "../../../common/components/Icon";
-import { Touchable } from "../../../common/components/Touchable";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { CONTROL_HEIGHT } from "../../app/theme/tokens";
+import { AppText } from "./AppText";
+import type { ButtonAction } from "./Button";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
 
 export interface ToolbarAction extends Required<ButtonAction> {
   isDisabled?: boolean;
 }
 
-export function PageToolbar({
+/** A row of labelled icon buttons. By default it extends into the screen margins. */
+export function Toolbar({
   actions,
+  style,
 }: {
   actions: readonly ToolbarAction[];
+  style?: StyleProp<ViewStyle>;
 }): ReactElement {
   return (
-    <View role="toolbar" style={styles.toolbar}>
+    <View role="toolbar" style={[styles.toolbar, style]}>
       {actions.map(({ icon, label, isDisabled, onPress }) => (
         <Touchable
           key={icon}
