@@ -3,12 +3,10 @@ import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { isImageError } from "@sheaf/common/tools/images/imageToolDefaults";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CONTENT_COLUMN, SCREEN_MARGIN } from "../../../app/theme/tokens";
-import { Notice } from "../../../common/components/Notice";
+import { ErrorNotice } from "../../../common/components/ErrorNotice";
 import { Skeleton } from "../../../common/components/Skeleton";
-import { translateError } from "../../../common/formatting/translateError";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { PreviewArea } from "../../../common/previews/PreviewArea";
 import type { Picture } from "../hooks/usePicture";
@@ -42,16 +40,14 @@ export function ImageStage({
   retry,
   renderStage = renderOriginal,
 }: ImageStageProps): ReactElement {
-  const { t } = useTranslation();
-
   function renderContent(area: Rect): ReactNode {
     if (error) {
-      const action = isImageError(error)
-        ? undefined
-        : { label: t("common.retry"), onPress: retry };
       return (
         <View style={styles.error}>
-          <Notice tone="error" {...translateError(t, error)} action={action} />
+          <ErrorNotice
+            error={error}
+            onRetry={isImageError(error) ? undefined : retry}
+          />
         </View>
       );
     }

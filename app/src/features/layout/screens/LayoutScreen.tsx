@@ -5,10 +5,9 @@ import { PixelRatio, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { createStylesHook } from "../../../app/theme/theme";
 import { CONTENT_COLUMN, RADII } from "../../../app/theme/tokens";
+import { ErrorNotice } from "../../../common/components/ErrorNotice";
 import { IconButton } from "../../../common/components/IconButton";
-import { Notice } from "../../../common/components/Notice";
 import { Screen } from "../../../common/components/Screen";
-import { translateError } from "../../../common/formatting/translateError";
 import { IntakeFailures } from "../../intake/components/IntakeFailures";
 import { OptionFields } from "../../tools/components/OptionFields";
 import { RunButton } from "../../tools/components/RunButton";
@@ -55,13 +54,10 @@ export function LayoutScreen({
     <View style={[styles.preview, error ? { minHeight: height } : { height }]}>
       {error ? (
         <View style={styles.error}>
-          <Notice
-            tone="error"
-            {...translateError(t, error)}
-            action={
-              PERMANENT_ERROR_CODES.includes(error.code)
-                ? undefined
-                : { label: t("common.retry"), onPress: retry }
+          <ErrorNotice
+            error={error}
+            onRetry={
+              PERMANENT_ERROR_CODES.includes(error.code) ? undefined : retry
             }
           />
         </View>

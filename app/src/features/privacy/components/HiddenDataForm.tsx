@@ -7,11 +7,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ListCard } from "../../../common/components/Card";
+import { ErrorNotice } from "../../../common/components/ErrorNotice";
 import { Notice } from "../../../common/components/Notice";
 import { Section } from "../../../common/components/Section";
 import { Skeleton } from "../../../common/components/Skeleton";
 import { CheckboxRow } from "../../../common/components/ToggleRows";
-import { translateError } from "../../../common/formatting/translateError";
 import { joinCaption } from "../../../common/formatting/useFormatters";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
 import type { ToolViewProps } from "../../tools/ToolView";
@@ -47,14 +47,7 @@ export function HiddenDataForm({ file, form }: ToolViewProps): ReactElement {
     error,
     retry,
   } = useEngineQuery(findHiddenDataQuery, file, null);
-  if (error)
-    return (
-      <Notice
-        tone="error"
-        {...translateError(t, error)}
-        action={{ label: t("common.retry"), onPress: retry }}
-      />
-    );
+  if (error) return <ErrorNotice error={error} onRetry={retry} />;
   if (!findings) return <Skeleton style={styles.skeleton} />;
   if (findings.length === 0)
     return (

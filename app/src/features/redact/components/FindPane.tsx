@@ -7,10 +7,9 @@ import { CONTENT_COLUMN, SCREEN_MARGIN } from "../../../app/theme/tokens";
 import { Button } from "../../../common/components/Button";
 import { CardSegment } from "../../../common/components/Card";
 import { Chip } from "../../../common/components/Chip";
-import { Notice } from "../../../common/components/Notice";
+import { ErrorNotice } from "../../../common/components/ErrorNotice";
 import { SearchField } from "../../../common/components/SearchField";
 import { StateView } from "../../../common/components/StateView";
-import { translateError } from "../../../common/formatting/translateError";
 import {
   joinCaption,
   useFormatters,
@@ -49,13 +48,7 @@ function Guidance({ textMarks }: { textMarks: TextMarks }): ReactElement {
           ))}
         </View>
       )}
-      {error && (
-        <Notice
-          tone="error"
-          {...translateError(t, error)}
-          action={{ label: t("common.retry"), onPress: retry }}
-        />
-      )}
+      {error && <ErrorNotice error={error} onRetry={retry} />}
       <ScanNotice {...textMarks} />
     </View>
   );
