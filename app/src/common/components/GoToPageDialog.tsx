@@ -4,6 +4,8 @@ import { PromptDialog } from "./PromptDialog";
 
 interface GoToPageDialogProps {
   pageCount: number;
+  /** Replaces the texts of “Go to page”. */
+  texts?: { title: string; message: string; confirmLabel: string };
   onSubmit(pageIndex: number): void;
   onClose(): void;
 }
@@ -18,6 +20,7 @@ function isPageNumber(value: number, pageCount: number): boolean {
 
 export function GoToPageDialog({
   pageCount,
+  texts,
   onSubmit,
   onClose,
 }: GoToPageDialogProps): ReactElement {
@@ -32,6 +35,7 @@ export function GoToPageDialog({
     <PromptDialog
       title={t("viewer.goToPage.title")}
       confirmLabel={t("viewer.goToPage.confirm")}
+      {...texts}
       field={{
         label: t("viewer.goToPage.field"),
         placeholder: t("viewer.goToPage.range", { pageCount }),

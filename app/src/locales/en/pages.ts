@@ -40,9 +40,7 @@ export const pages = {
     title: "Move to page",
     message_one: "Which page number should it have?",
     message_other: "At which page should these {{count, number}} pages start?",
-    label: "Page number",
     confirm: "Move",
-    invalidNumber: "Enter a page from 1 to {{maximum}}.",
     done: "Moved to page {{pageNumber}}",
   },
   discard: {

@@ -43,9 +43,7 @@ export const pages: typeof english = {
     message_one: "¿Qué número de página debe tener?",
     message_other:
       "¿En qué página deben empezar estas {{count, number}} páginas?",
-    label: "Número de página",
     confirm: "Mover",
-    invalidNumber: "Escribe una página de la 1 a la {{maximum}}.",
     done: "Selección movida a la página {{pageNumber}}",
   },
   discard: {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../../common/components/Chip";
-import { PromptDialog } from "../../../common/components/PromptDialog";
+import { GoToPageDialog } from "../../../common/components/GoToPageDialog";
 import { showSnackbar } from "../../../common/snackbar/snackbarStore";
 import type { PageList } from "../hooks/usePageList";
 
@@ -15,21 +15,9 @@ export function MoveButton({
   const [isOpen, setIsOpen] = useState(false);
   const count = selectedKeys.size;
 
-  function findError(text: string): string | undefined {
-    const pageNumber = Number(text);
-    const isValid =
-      Number.isInteger(pageNumber) &&
-      pageNumber >= 1 &&
-      pageNumber <= pages.length;
-    return isValid
-      ? undefined
-      : t("pages.move.invalidNumber", { maximum: pages.length });
-  }
-
-  function moveSelection(text: string): void {
-    const targetIndex = Math.min(Number(text) - 1, pages.length - count);
+  function moveSelection(pageIndex: number): void {
+    const targetIndex = Math.min(pageIndex, pages.length - count);
     dispatch({ type: "move", targetIndex });
-    setIsOpen(false);
     showSnackbar({
       text: t("pages.move.done", { pageNumber: targetIndex + 1 }),
     });
@@ -43,16 +31,13 @@ export function MoveButton({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <PromptDialog
-          title={t("pages.move.title")}
-          message={t("pages.move.message", { count })}
-          confirmLabel={t("pages.move.confirm")}
-          field={{
-            label: t("pages.move.label"),
-            placeholder: `1–${pages.length}`,
-            keyboardType: "number-pad",
+        <GoToPageDialog
+          pageCount={pages.length}
+          texts={{
+            title: t("pages.move.title"),
+            message: t("pages.move.message", { count }),
+            confirmLabel: t("pages.move.confirm"),
           }}
-          findError={findError}
           onSubmit={moveSelection}
           onClose={() => setIsOpen(false)}
         />
