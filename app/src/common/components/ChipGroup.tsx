@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SCREEN_MARGIN } from "../../app/theme/tokens";
 import { Chip } from "./Chip";
-import type { ChoiceGroupProps } from "./Choice";
+import { listRadioButtons, type ChoiceGroupProps } from "./Choice";
 
 interface ChipGroupProps<Value> extends ChoiceGroupProps<Value> {
   /** One row that scrolls under the screen margins, instead of wrapping. */
@@ -10,26 +10,17 @@ interface ChipGroupProps<Value> extends ChoiceGroupProps<Value> {
 }
 
 export function ChipGroup<Value>({
-  label,
-  choices,
-  value,
-  onChange,
   isScrollable,
+  ...props
 }: ChipGroupProps<Value>): ReactElement {
   const group = (
     <View
       role="radiogroup"
-      aria-label={label}
+      aria-label={props.label}
       style={[styles.row, isScrollable ? styles.inset : styles.wrapping]}
     >
-      {choices.map((choice) => (
-        <Chip
-          key={String(choice.value)}
-          label={choice.label}
-          isSelected={choice.value === value}
-          isDisabled={choice.isDisabled}
-          onPress={() => onChange(choice.value)}
-        />
+      {listRadioButtons(props).map(({ key, ...button }) => (
+        <Chip key={key} {...button} />
       ))}
     </View>
   );

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { createChoice } from "./Choice";
 import { ChoiceSheet } from "./ChoiceSheet";
 import type { IconName } from "./Icon";
 import { ListRow } from "./ListRow";
@@ -21,11 +22,7 @@ export function ChoiceRow<Value extends string>({
   onChange,
 }: ChoiceRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const choices = values.map((choice) => ({
-    value: choice,
-    label: strings.choices?.[choice] ?? choice,
-    description: strings.descriptions?.[choice],
-  }));
+  const choices = values.map((choice) => createChoice(choice, strings));
 
   return (
     <>

@@ -3,48 +3,42 @@ import { View } from "react-native";
 import { createStylesHook } from "../../app/theme/theme";
 import { MIN_TOUCH_SIZE, RADII } from "../../app/theme/tokens";
 import { AppText } from "./AppText";
-import type { ChoiceGroupProps } from "./Choice";
+import { listRadioButtons, type ChoiceGroupProps } from "./Choice";
 import { Touchable } from "./Touchable";
 
-export function SegmentedControl<Value>({
-  label,
-  choices,
-  value,
-  onChange,
-}: ChoiceGroupProps<Value>): ReactElement {
+export function SegmentedControl<Value>(
+  props: ChoiceGroupProps<Value>,
+): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {choices.map((choice) => {
-        const isSelected = choice.value === value;
-        return (
-          <Touchable
-            key={String(choice.value)}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={choice.isDisabled}
-            onPress={() => onChange(choice.value)}
-            style={styles.target}
+    <View role="radiogroup" aria-label={props.label} style={styles.track}>
+      {listRadioButtons(props).map(({ isSelected, ...button }) => (
+        <Touchable
+          key={button.key}
+          role="radio"
+          aria-checked={isSelected}
+          disabled={button.isDisabled}
+          onPress={button.onPress}
+          style={styles.target}
+        >
+          <View
+            style={[
+              styles.segment,
+              isSelected && styles.selected,
+              button.isDisabled && styles.disabled,
+            ]}
           >
-            <View
-              style={[
-                styles.segment,
-                isSelected && styles.selected,
-                choice.isDisabled && styles.disabled,
-              ]}
+            <AppText
+              variant={isSelected ? "bodyStrong" : "bodyMedium"}
+              color={isSelected ? "text" : "textSecondary"}
+              align="center"
+              style={styles.label}
             >
-              <AppText
-                variant={isSelected ? "bodyStrong" : "bodyMedium"}
-                color={isSelected ? "text" : "textSecondary"}
-                align="center"
-                style={styles.label}
-              >
-                {choice.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+              {button.label}
+            </AppText>
+          </View>
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../common/components/Button";
+import { createChoice } from "../../../common/components/Choice";
 import { SegmentedControl } from "../../../common/components/SegmentedControl";
 import {
   Toolbar,
@@ -57,10 +58,9 @@ export function ScanControls({
       <Toolbar actions={actions} />
       <SegmentedControl
         label={filterStrings?.label ?? ""}
-        choices={SCAN_FILTERS.map((value) => ({
-          value,
-          label: filterStrings?.choices?.[value] ?? value,
-        }))}
+        choices={SCAN_FILTERS.map((value) =>
+          createChoice(value, filterStrings),
+        )}
         value={form.values.filter}
         onChange={(filter) => form.setValues({ filter })}
       />

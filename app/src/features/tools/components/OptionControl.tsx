@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { ByteSizeField } from "../../../common/components/ByteSizeField";
 import { ChipGroup } from "../../../common/components/ChipGroup";
+import { createChoice } from "../../../common/components/Choice";
 import { ColorRow } from "../../../common/components/ColorRow";
 import {
   FieldMessage,
@@ -53,9 +54,7 @@ function ChoiceOption({
 }: ControlProps<ChoiceControl>): ReactElement {
   const Group = CHOICE_GROUPS[field.kind];
   const choices = field.values.map((choice) => ({
-    value: choice,
-    label: strings.choices?.[choice] ?? String(choice),
-    description: strings.descriptions?.[choice],
+    ...createChoice(choice, strings),
     isDisabled: field.isValueDisabled?.(choice, inputs),
   }));
   return (
