@@ -1,6 +1,7 @@
 import { createUuid } from "@sheaf/common/model/createUuid";
 import type { InputFile } from "@sheaf/common/model/files";
 import type { AppServices } from "../../../app/ServicesContext";
+import { TaskQueue } from "../../../common/TaskQueue";
 import { createInputFile } from "../../intake/services/FileIntake";
 import type { EditorObject } from "../model/EditorObject";
 import {
@@ -20,7 +21,7 @@ export class OpenDraft {
   private readonly pictures = new Map<string, InputFile>();
   private hasDocumentCopy: boolean;
   private latestObjects: Objects | null = null;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeQueue = new TaskQueue();
 
   constructor(
     private readonly services: Pick<AppServices, "files" | "engine">,
@@ -61,17 +62,15 @@ export class OpenDraft {
   /** Null means that nothing is unsaved. Of calls made during a write, only the last is written. */
   storeObjects(objects: Objects | null): Promise<void> {
     this.latestObjects = objects;
-    const write = this.lastWrite.then(() =>
+    return this.writeQueue.enqueueTask(() =>
       this.latestObjects === objects ? this.writeRecord(objects) : undefined,
     );
-    this.lastWrite = write.catch(() => undefined);
-    return write;
   }
 
   /** Deletes the draft's files unless it has a record. Until now, undo could still need its pictures. */
   async close(): Promise<void> {
     const { files, engine } = this.services;
-    await this.lastWrite;
+    await this.writeQueue.waitForQueuedTasks();
     await Promise.all(
       [...this.pictures.values()].map((picture) => engine.closeFile(picture)),
     );

@@ -1,5 +1,6 @@
 import type { OutputFile } from "@sheaf/common/model/OutputFile";
 import { renderPageQuery } from "@sheaf/common/queries/documentQueries";
+import { TaskQueue } from "../../../common/TaskQueue";
 import { getDocumentUri } from "../../../services/files/directories";
 import type { FileStorage } from "../../../services/files/FileStorage";
 import { createInputFile } from "../../intake/services/FileIntake";
@@ -7,7 +8,8 @@ import type { JobServices } from "../../jobs/services/runJob";
 
 const THUMBNAIL_PIXEL_WIDTH = 480;
 
-let lastRender: Promise<unknown> = Promise.resolve();
+// Each render loads a whole document, so they run one at a time.
+const renderQueue = new TaskQueue();
 
 export function getThumbnailsUri(files: FileStorage): string {
   return `${files.cacheDirectoryUri}/thumbnails`;
@@ -50,9 +52,6 @@ export async function loadOutputThumbnail(
     }
   }
 
-  // Each render loads a whole document, so they run one at a time.
-  const render = lastRender.then(renderThumbnail, renderThumbnail);
-  lastRender = render;
-  await render;
+  await renderQueue.enqueueTask(renderThumbnail);
   return thumbnailUri;
 }

@@ -1,6 +1,7 @@
 import type { InputFile } from "@sheaf/common/model/files";
 import { scanPageSchema, type ScanPage } from "@sheaf/common/toPdf/ScanPage";
 import * as z from "zod";
+import { TaskQueue } from "../../../common/TaskQueue";
 import { getDocumentUri } from "../../../services/files/directories";
 import type { FileStorage } from "../../../services/files/FileStorage";
 import {
@@ -35,7 +36,7 @@ export interface ScannedPhoto {
 export class ScanDraft {
   private readonly directoryUri: string;
   private readonly recordUri: string;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeQueue = new TaskQueue();
 
   constructor(private readonly files: FileStorage) {
     this.directoryUri = getDocumentUri(files, DRAFT_PATH);
@@ -59,14 +60,12 @@ export class ScanDraft {
 
   /** An empty list means that nothing is unsaved. */
   storePhotos(photos: readonly ScannedPhoto[]): Promise<void> {
-    const write = this.lastWrite.then(() => this.writeRecord(photos));
-    this.lastWrite = write.catch(() => undefined);
-    return write;
+    return this.writeQueue.enqueueTask(() => this.writeRecord(photos));
   }
 
   /** Call it only while the scanner is closed: Undo can still need a deleted page's photo. */
   async deleteUnusedPhotos(): Promise<void> {
-    await this.lastWrite;
+    await this.writeQueue.waitForQueuedTasks();
     if ((await readJsonFile(this.files, this.recordUri)) === undefined)
       await this.files.deleteEntry(this.directoryUri);
   }
