@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { colorSchema } from "../color/colorSchema";
+import { BLACK, WHITE } from "../color/namedColors";
 import type { Size } from "../geometry/types";
 import { getContrastRatio } from "../color/getContrastRatio";
 import { FONT_FAMILIES, TEXT_ALIGNMENTS } from "../text/textStyle";
@@ -7,7 +8,6 @@ import { stampTextSchema } from "../tools/layout/layoutOptions";
 
 const SHORT_SIDE_POINTS = 400;
 const MAX_WIDTH_FRACTION = 0.94;
-const [BLACK, WHITE] = ["#000000", "#ffffff"];
 /** The contrast with black above which a colour gets a black outline. */
 const LIGHT_COLOR_CONTRAST = 7;
 

@@ -68,14 +68,22 @@ export function captureIssue(
   }
 }
 
+/** Returns the issue that `check` throws for the input's page count, once an input is chosen. */
+export function findPageCountIssues(
+  optionName: string,
+  [input]: readonly InputInfo[],
+  check: (pageCount: number) => unknown,
+): OptionIssue[] {
+  const pageCount = input?.pageCount;
+  return pageCount ? captureIssue(optionName, () => check(pageCount)) : [];
+}
+
 /** A `findIssues` for tools whose blank `pageRanges` option means every page. */
 export function findPageSelectionIssues(
   { pageRanges }: { pageRanges: string },
-  [input]: readonly InputInfo[],
+  inputs: readonly InputInfo[],
 ): OptionIssue[] {
-  const pageCount = input?.pageCount;
-  if (!pageCount) return [];
-  return captureIssue("pageRanges", () =>
+  return findPageCountIssues("pageRanges", inputs, (pageCount) =>
     parsePageSelection(pageRanges, pageCount),
   );
 }

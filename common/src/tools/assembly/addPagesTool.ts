@@ -2,8 +2,9 @@ import * as z from "zod";
 import { IMAGE_MIME_TYPES } from "../../images/imageTypes";
 import { MIME_TYPES } from "../../mimeTypes";
 import { defineTool } from "../ToolDefinition";
+import { findPageCountIssues } from "../validateOptions";
 import { ASSEMBLY_WORKER } from "./assemblyWorker";
-import { checkPageNumber, findPageCountIssues } from "./pageTools";
+import { checkPageNumber } from "./pageTools";
 
 const MAX_BLANK_PAGE_COUNT = 500;
 const POSITIONS = ["start", "afterPage", "end"] as const;

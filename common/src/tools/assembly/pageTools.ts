@@ -1,10 +1,12 @@
 import * as z from "zod";
 import { ToolError } from "../../errors/ToolError";
 import { MAX_PAGE_COUNT } from "../../limits";
-import type { InputInfo } from "../../model/files";
 import { getPageIndexes, parsePageRanges } from "../../pages/pageRanges";
-import { defineTool, type OptionIssue } from "../ToolDefinition";
-import { captureIssue, findPageSelectionIssues } from "../validateOptions";
+import { defineTool } from "../ToolDefinition";
+import {
+  findPageCountIssues,
+  findPageSelectionIssues,
+} from "../validateOptions";
 import { ASSEMBLY_WORKER } from "./assemblyWorker";
 
 /** Clockwise, added to a page's own rotation. */
@@ -19,16 +21,6 @@ const listedPageSchema = z.object({
 });
 
 export type ListedPage = z.infer<typeof listedPageSchema>;
-
-/** Returns the issue that `check` throws for the input's page count, once an input is chosen. */
-export function findPageCountIssues(
-  optionName: string,
-  [input]: readonly InputInfo[],
-  check: (pageCount: number) => unknown,
-): OptionIssue[] {
-  const pageCount = input?.pageCount;
-  return pageCount ? captureIssue(optionName, () => check(pageCount)) : [];
-}
 
 export function checkPageNumber(pageNumber: number, pageCount: number): void {
   if (pageNumber > pageCount)

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { UNIT_SQUARE } from "../../geometry/createRect";
 import { fitInRect } from "../../geometry/fitInRect";
 import type { Rect, Size } from "../../geometry/types";
 import { MIME_TYPES } from "../../mimeTypes";
@@ -18,8 +19,6 @@ export const CROP_RATIOS = [
   "9:16",
 ] as const;
 export type CropRatio = (typeof CROP_RATIOS)[number];
-
-export const FULL_BOX: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 const offsetSchema = z.number().min(0).lt(1);
 const extentSchema = z.number().positive().max(1);
@@ -76,7 +75,10 @@ export function getAspectRatio(ratio: CropRatio, source: Size): number {
 /** Returns the largest centred box of `ratio`, in fractions of `source`. */
 export function getCenteredBox(ratio: CropRatio, source: Size): Rect {
   const width = getAspectRatio(ratio, source);
-  return fitInRect({ width, height: source.width / source.height }, FULL_BOX);
+  return fitInRect(
+    { width, height: source.width / source.height },
+    UNIT_SQUARE,
+  );
 }
 
 /** Whole pixels, so that cropping resamples nothing. */

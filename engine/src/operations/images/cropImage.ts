@@ -1,7 +1,7 @@
+import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { clamp } from "@sheaf/common/math/clamp";
 import {
-  FULL_BOX,
   getCenteredBox,
   getCropRegion,
   type CropRatio,
@@ -45,7 +45,7 @@ export async function cropCircle({
   options: { box },
   context,
 }: ImageRequest<{ box: Rect | null }>): Promise<Raster> {
-  const { x, y, w, h } = getCropRegion(box ?? FULL_BOX, image);
+  const { x, y, w, h } = getCropRegion(box ?? UNIT_SQUARE, image);
   const side = Math.min(w, h);
   const square = {
     x: x + Math.floor((w - side) / 2),

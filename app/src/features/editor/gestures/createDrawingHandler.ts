@@ -9,14 +9,13 @@ import {
   locateLivePoint,
 } from "../../../common/pageCanvas/CanvasMotion";
 import type { TouchHandler } from "../../../common/pageCanvas/TouchHandler";
-import { toPagePoint } from "../../../common/pageCanvas/viewport";
 import type { EditorObject } from "../model/EditorObject";
-import { clampPointToPage } from "../model/objectGeometry";
 import { NO_GUIDES } from "../model/snapping";
 import { TOUCH_METRICS } from "../model/touchMetrics";
 import { setSelection } from "../state/actions";
 import type { Editor } from "../state/Editor";
 import { getSizeFactor } from "../state/toolStyles";
+import { getPointOnPage } from "./getPointOnPage";
 import { clearEndedEdit } from "./LiveEdit";
 
 /** The path of one finger, in points on the page where it landed. */
@@ -60,12 +59,6 @@ export function createDrawingHandler(
     editor.enqueueTask(() => clearEndedEdit(liveEdit));
   };
 
-  const getPointOnPage = (pageIndex: number, canvasPoint: Point): Point => {
-    "worklet";
-    const point = toPagePoint(getLivePlacement(motion, pageIndex), canvasPoint);
-    return clampPointToPage(point, getPageSize(motion.layout.get(), pageIndex));
-  };
-
   const showStroke = (stroke: Stroke): void => {
     "worklet";
     const object = buildObject(stroke);
@@ -87,7 +80,7 @@ export function createDrawingHandler(
       "worklet";
       const { pageIndex } = locateLivePoint(motion, canvasPoint);
       const { scale } = getLivePlacement(motion, pageIndex);
-      const start = getPointOnPage(pageIndex, canvasPoint);
+      const start = getPointOnPage(motion, pageIndex, canvasPoint);
       const sizeFactor = getSizeFactor(
         getPageSize(motion.layout.get(), pageIndex),
       );
@@ -106,7 +99,7 @@ export function createDrawingHandler(
       "worklet";
       const stroke = activeStroke.get();
       if (!stroke) return;
-      const end = getPointOnPage(stroke.pageIndex, canvasPoint);
+      const end = getPointOnPage(motion, stroke.pageIndex, canvasPoint);
       const getPixelsFrom = ({ x, y }: Point): number =>
         Math.hypot(end.x - x, end.y - y) * stroke.scale;
       if (getPixelsFrom(stroke.end) < TOUCH_METRICS.strokeSampleDistance)

@@ -1,9 +1,14 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { TFunction } from "i18next";
 import type { HistoryEntry } from "./historyRecords";
 
 export interface DaySection {
   title: string;
   data: HistoryEntry[];
+}
+
+function isSameDay(first: Date, second: Date): boolean {
+  return first.toDateString() === second.toDateString();
 }
 
 function formatDay(t: TFunction, locale: string, date: Date): string {
@@ -13,9 +18,8 @@ function formatDay(t: TFunction, locale: string, date: Date): string {
     today.getMonth(),
     today.getDate() - 1,
   );
-  if (date.toDateString() === today.toDateString()) return t("files.today");
-  if (date.toDateString() === yesterday.toDateString())
-    return t("files.yesterday");
+  if (isSameDay(date, today)) return t("files.today");
+  if (isSameDay(date, yesterday)) return t("files.yesterday");
   return date.toLocaleDateString(locale, {
     day: "numeric",
     month: "long",
@@ -28,12 +32,10 @@ export function groupEntriesByDay(
   locale: string,
   entries: readonly HistoryEntry[],
 ): DaySection[] {
-  const sections: DaySection[] = [];
-  for (const entry of entries) {
-    const title = formatDay(t, locale, new Date(entry.createdAt));
-    const lastSection = sections.at(-1);
-    if (lastSection?.title === title) lastSection.data.push(entry);
-    else sections.push({ title, data: [entry] });
-  }
-  return sections;
+  return groupConsecutive(entries, (previous, entry) =>
+    isSameDay(new Date(previous.createdAt), new Date(entry.createdAt)),
+  ).map((data) => ({
+    title: formatDay(t, locale, new Date(data[0].createdAt)),
+    data,
+  }));
 }

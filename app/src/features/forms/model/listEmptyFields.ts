@@ -1,6 +1,6 @@
 import { isEmptyValue } from "@sheaf/common/forms/fieldValues";
 import type { FormField } from "@sheaf/common/forms/FormField";
-import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
+import { containsCenter } from "@sheaf/common/geometry/rects";
 import type { EditorObject } from "../../editor/model/EditorObject";
 import { getEditedValues, getFieldValue } from "./editedValues";
 
@@ -16,7 +16,7 @@ export function listEmptyFields(
       signatures.some(
         (signature) =>
           signature.page === pageIndex + 1 &&
-          containsPoint(rect, getRectCenter(signature.rect)),
+          containsCenter(rect, signature.rect),
       ),
     );
   return fields.filter(

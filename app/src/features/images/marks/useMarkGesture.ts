@@ -1,4 +1,5 @@
 import { createCenteredRect } from "@sheaf/common/geometry/createRect";
+import { findNearest } from "@sheaf/common/geometry/findNearest";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
 import { useEffect, useState } from "react";
@@ -55,15 +56,12 @@ function findTouch(
   const action = selected && findDragAction(selected, start, 1);
   if (selected && action && action.kind !== "move")
     return { object: selected, action, start };
-  let touch: MarkTouch | null = null;
-  let nearestDistance: number = TOUCH_METRICS.targetRadius;
-  for (const object of objects) {
-    const distance = getDistanceToFrame(object, start);
-    if (distance > nearestDistance) continue;
-    nearestDistance = distance;
-    touch = { object, action: { kind: "move" }, start };
-  }
-  return touch;
+  const object = findNearest(
+    objects,
+    (candidate) => getDistanceToFrame(candidate, start),
+    TOUCH_METRICS.targetRadius,
+  );
+  return object && { object, action: { kind: "move" }, start };
 }
 
 /** One finger drags a mark or its handles, two fingers scale the selected one, and a hold elsewhere shows the original. */

@@ -8,6 +8,7 @@ import { CONTROL_HEIGHT, RADII } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
 import { Icon } from "../../../common/components/Icon";
 import { PrivacyNote } from "../../../common/components/PrivacyNote";
+import { getFileTypeLabel } from "../../../common/previews/fileTypes";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { usePicture } from "../hooks/usePicture";
 import { PictureView } from "../stage/PictureView";
@@ -24,7 +25,7 @@ function FormatBadge({
   return (
     <View style={[styles.badge, isOutput && styles.outputBadge]}>
       <AppText variant="section" color={isOutput ? "primary" : "textSecondary"}>
-        {findFileExtension(mimeType)?.toUpperCase()}
+        {getFileTypeLabel(mimeType)}
       </AppText>
     </View>
   );

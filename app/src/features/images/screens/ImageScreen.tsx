@@ -81,6 +81,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
   const isReady = isBatch || (picture.original !== undefined && canSave);
   const defaultSaveLabel = t(isBatch ? "images.saveAll" : "common.save");
 
+  const { error, retry } = preview?.error ? preview : picture;
   const renderComparison =
     preview &&
     ((stage: Stage) => <ComparisonStage stage={stage} edited={preview.data} />);
@@ -100,7 +101,9 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
         />
       </Header>
       <ImageStage
-        {...(preview?.error ? { ...picture, ...preview } : picture)}
+        original={picture.original}
+        error={error}
+        retry={retry}
         renderStage={props.renderStage ?? renderComparison}
       />
       {isBatch && !isTyping && <PhotoStrip inputs={inputs} picture={picture} />}

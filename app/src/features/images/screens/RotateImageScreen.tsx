@@ -1,3 +1,4 @@
+import { normalizeRotation } from "@sheaf/common/geometry/pageTransform";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ToolViewProps } from "../../tools/ToolView";
@@ -18,7 +19,7 @@ export function RotateImageScreen(props: ToolViewProps): ReactElement {
   const picture = usePicture(props);
   const [orientation, setOrientation] = useState(UPRIGHT);
   const { quarterTurnCount, flipsHorizontally, flipsVertically } = orientation;
-  const degrees = 90 * (((quarterTurnCount % 4) + 4) % 4);
+  const degrees = normalizeRotation(90 * quarterTurnCount);
 
   function turnPicture(direction: 1 | -1): void {
     // The turn applies before the flips, and one flip reverses its direction on the screen.

@@ -1,3 +1,4 @@
+import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import type { Size } from "@sheaf/common/geometry/types";
 import type { InputFile } from "@sheaf/common/model/files";
@@ -36,12 +37,10 @@ export function PagePicture({
   );
   const turnSize = ({ width, height }: Size): Size =>
     degrees % 180 === 0 ? { width, height } : { width: height, height: width };
-  const { w: width, h: height } = fitInRect(turnSize(pageSize), {
-    x: 0,
-    y: 0,
-    w: bounds.width,
-    h: bounds.height,
-  });
+  const { w: width, h: height } = fitInRect(
+    turnSize(pageSize),
+    toOriginRect(bounds),
+  );
   const isLoading = !image && !isBlank;
   return (
     <View aria-busy={isLoading}>

@@ -1,3 +1,4 @@
+import { findNearest } from "@sheaf/common/geometry/findNearest";
 import { getDistanceToRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { InputFile } from "@sheaf/common/model/files";
@@ -83,17 +84,18 @@ export function MarkCanvas({
           onTap: () => textMarks.toggleMatch(match),
         })),
       );
-    return [...boxes, ...words];
+    // Where a box covers a match, the box is on top and takes the tap.
+    return [...words, ...boxes];
   }
 
   function handleTap(tap: PagePoint): void {
     const { scale } = getLivePlacement(canvas.motion, tap.pageIndex);
-    const getDistance = ({ rect }: { rect: Rect }): number =>
-      getDistanceToRect(tap, rect) * scale;
-    const [nearest] = listMarks(tap.pageIndex)
-      .filter((mark) => getDistance(mark) <= TAP_SLOP)
-      .sort((first, second) => getDistance(first) - getDistance(second));
-    nearest?.onTap();
+    const nearestMark = findNearest(
+      listMarks(tap.pageIndex),
+      ({ rect }) => getDistanceToRect(tap, rect),
+      TAP_SLOP / scale,
+    );
+    nearestMark?.onTap();
   }
 
   function renderPageOverlay({ pageIndex, scale }: PageOverlay): ReactElement {

@@ -4,15 +4,13 @@ import type { RedactRegion } from "@sheaf/common/tools/privacy/redactTool";
 import { useMemo } from "react";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { getPageSize } from "../../../common/pageCanvas/canvasLayout";
 import {
   getLivePlacement,
   locateLivePoint,
   type CanvasMotion,
 } from "../../../common/pageCanvas/CanvasMotion";
 import type { TouchHandler } from "../../../common/pageCanvas/TouchHandler";
-import { toPagePoint } from "../../../common/pageCanvas/viewport";
-import { clampPointToPage } from "../../editor/model/objectGeometry";
+import { getPointOnPage } from "../../editor/gestures/getPointOnPage";
 
 /** In pixels. A smaller box is a tap or an unintended drag. */
 const MIN_BOX_SIDES = { short: 3, long: 10 };
@@ -21,18 +19,6 @@ export interface LiveBox {
   pageIndex: number;
   start: Point;
   rect: Rect;
-}
-
-function getPointOnPage(
-  motion: CanvasMotion,
-  pageIndex: number,
-  canvasPoint: Point,
-): Point {
-  "worklet";
-  return clampPointToPage(
-    toPagePoint(getLivePlacement(motion, pageIndex), canvasPoint),
-    getPageSize(motion.layout.get(), pageIndex),
-  );
 }
 
 /** `onDraw` must be stable. */

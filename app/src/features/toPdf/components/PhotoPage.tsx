@@ -9,6 +9,7 @@ import { createStylesHook } from "../../../app/theme/theme";
 import { AppText } from "../../../common/components/AppText";
 import { Icon } from "../../../common/components/Icon";
 import { Skeleton } from "../../../common/components/Skeleton";
+import { getOverlayRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
 import type { PreviewOutcome } from "../../../common/previews/PreviewCache";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
@@ -81,19 +82,8 @@ export function PhotoPage({
             { width: width * scale, height: height * scale },
           ]}
         >
-          {photoRects.map(({ x, y, w, h }, index) => (
-            <View
-              key={index}
-              style={[
-                styles.photo,
-                {
-                  left: x * scale,
-                  top: y * scale,
-                  width: w * scale,
-                  height: h * scale,
-                },
-              ]}
-            >
+          {photoRects.map((rect, index) => (
+            <View key={index} style={getOverlayRectStyle(rect, scale)}>
               {renderPhoto(photos[index])}
             </View>
           ))}
@@ -113,7 +103,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.paper,
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
-  photo: { position: "absolute" },
   failure: {
     flex: 1,
     alignItems: "center",
