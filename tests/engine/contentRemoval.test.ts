@@ -1,6 +1,6 @@
 import { PDFName, PDFString } from "pdf-lib";
 import { setEntries } from "../support/createLinkedPdf";
-import { createPicture } from "../support/editOps";
+import { createRedPicture } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
 import { decodeImage, getPixel, isRed } from "../support/pixels";
 import {
@@ -114,7 +114,7 @@ test("a stored JPEG loses the covered pixels and keeps the rest", async ({
 }) => {
   const input = await createRawPdf(async ({ document, addPage }) => {
     const { ref } = await document.embedJpg(
-      new Uint8Array(createPicture("red.jpg", 64, 64).bytes),
+      new Uint8Array(createRedPicture("red.jpg", 64, 64).bytes),
     );
     addPage(DRAW_IMAGE, { XObject: { Image: ref } });
   });

@@ -1,5 +1,5 @@
 import { createPdf } from "../support/createPdf";
-import { createEditOp, createPicture } from "../support/editOps";
+import { createEditOp, createRedPicture } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
 import { getPixel } from "../support/pixels";
 import { readImageWidths } from "../support/rawPdf";
@@ -19,7 +19,9 @@ for (const name of ["photo.jpg", "chart.png"]) {
   test(`${name} is downsampled to 300 dpi`, async ({ runTool }) => {
     expect(
       await readImageWidths(
-        await savePicture(runTool, createPicture(name, 1000, 500), [ONE_INCH]),
+        await savePicture(runTool, createRedPicture(name, 1000, 500), [
+          ONE_INCH,
+        ]),
       ),
     ).toEqual([300]);
   });
@@ -28,7 +30,9 @@ for (const name of ["photo.jpg", "chart.png"]) {
 test("a small picture is not enlarged", async ({ runTool }) => {
   expect(
     await readImageWidths(
-      await savePicture(runTool, createPicture("logo.jpg", 80, 40), [ONE_INCH]),
+      await savePicture(runTool, createRedPicture("logo.jpg", 80, 40), [
+        ONE_INCH,
+      ]),
     ),
   ).toEqual([80]);
 });
@@ -40,7 +44,11 @@ test("a duplicated picture is stored once, for its largest copy", async ({
 
   expect(
     await readImageWidths(
-      await savePicture(runTool, createPicture("photo.jpg", 1000, 500), rects),
+      await savePicture(
+        runTool,
+        createRedPicture("photo.jpg", 1000, 500),
+        rects,
+      ),
     ),
   ).toEqual([300]);
 });
@@ -48,7 +56,7 @@ test("a duplicated picture is stored once, for its largest copy", async ({
 test("opacity blends a picture with the page", async ({ runTool }) => {
   const bytes = await savePicture(
     runTool,
-    createPicture("logo.png", 8, 4),
+    createRedPicture("logo.png", 8, 4),
     [ONE_INCH],
     { opacity: 0.4 },
   );
@@ -61,7 +69,7 @@ test("opacity blends a picture with the page", async ({ runTool }) => {
 test("a picture that is not attached fails the save", async ({ runTool }) => {
   const saving = savePicture(
     runTool,
-    createPicture("logo.png", 8, 4),
+    createRedPicture("logo.png", 8, 4),
     [ONE_INCH],
     { attachmentName: "other.png" },
   );

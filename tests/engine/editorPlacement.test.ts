@@ -12,7 +12,7 @@ import {
 import { createPdf } from "../support/createPdf";
 import {
   createEditOp,
-  createPicture,
+  createRedPicture,
   expectWithinOnePoint,
   findRedRect,
   RED,
@@ -25,7 +25,7 @@ const DIAGONAL = [
   { x: 98, y: 68 },
 ];
 /** Only its top-left quarter is painted, which shows a flip or a turn. */
-const PICTURE = createPicture("corner.png", 160, 80, (context) =>
+const PICTURE = createRedPicture("corner.png", 160, 80, (context) =>
   context.fillRect(0, 0, 80, 40),
 );
 

@@ -2,7 +2,7 @@ import { PDF } from "@libpdf/core";
 import { findHiddenDataQuery } from "@sheaf/common/tools/privacy/hiddenDataTool";
 import { PDFDocument, PDFName, PDFString } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
-import { createPicture } from "../support/editOps";
+import { createRedPicture } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
 import { createRawPdf, readStoredText } from "../support/rawPdf";
 import {
@@ -79,7 +79,7 @@ test("a kind that the user keeps stays", async ({ runTool }) => {
 });
 
 test("a photo loses its EXIF data", async ({ runTool }) => {
-  const jpeg = createPicture("photo.jpg", 16, 16).bytes;
+  const jpeg = createRedPicture("photo.jpg", 16, 16).bytes;
   const exif = Buffer.from("\xff\xe1\0\x10Exif\0\0location", "latin1");
   const photo = new Uint8Array(
     Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2)]),

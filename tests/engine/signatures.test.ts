@@ -9,7 +9,7 @@ import {
 } from "../support/createSignaturePhoto";
 import {
   createEditOp,
-  createPicture,
+  createRedPicture,
   expectWithinOnePoint,
 } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
@@ -38,7 +38,7 @@ test("a transparent picture that is cropped to its strokes is traced whole", asy
   app,
   importFile,
 }) => {
-  const picture = createPicture("signature.png", 300, 100, (context) => {
+  const picture = createRedPicture("signature.png", 300, 100, (context) => {
     context.lineWidth = 6;
     context.ellipse(150, 50, 147, 47, 0, 0, 2 * Math.PI);
     context.stroke();

@@ -2,7 +2,7 @@ import { setEntries } from "../support/createLinkedPdf";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
 import {
-  createPicture,
+  createRedPicture,
   expectWithinOnePoint,
   findRedRect,
   RED,
@@ -29,7 +29,7 @@ const IMAGE_WATERMARK = { kind: "image", imageName: "logo.png", angle: 0 };
 
 const blankPdf = await createSinglePagePdf();
 const threePages = await createNumberedPdf("A", 3);
-const logo = createPicture("logo.png", 40, 20);
+const logo = createRedPicture("logo.png", 40, 20);
 
 test("numbering from page 2 skips the cover and counts only the rest", async ({
   runTool,

@@ -1,5 +1,5 @@
 import { FLAT_FORM } from "../support/createFlatForm";
-import { createPicture, findRedRect } from "../support/editOps";
+import { createRedPicture, findRedRect } from "../support/editOps";
 import { test } from "../support/EditorDriver";
 import { expect } from "../support/flowTest";
 import { readPageTexts } from "../support/readPdf";
@@ -13,7 +13,7 @@ test("a picture and half-typed text survive the app being killed", async ({
   page,
 }) => {
   await editor.tapSwitch("Image");
-  await phone.pickFiles([createPicture("logo.png", 200, 100)], "Files");
+  await phone.pickFiles([createRedPicture("logo.png", 200, 100)], "Files");
   await editor.getObjects("Picture").waitFor();
   await editor.tapAt({ x: 250, y: rule.y - 5 });
   await editor.typeText("Zof");

@@ -1,6 +1,6 @@
 import { FLAT_FORM } from "../support/createFlatForm";
 import {
-  createPicture,
+  createRedPicture,
   expectWithinOnePoint,
   findRedRect,
 } from "../support/editOps";
@@ -86,7 +86,7 @@ test("a picture is resized in proportion and turned to a snapped right angle", a
   phone,
 }) => {
   await editor.tapSwitch("Image");
-  await phone.pickFiles([createPicture("logo.png", 200, 100)], "Photos");
+  await phone.pickFiles([createRedPicture("logo.png", 200, 100)], "Photos");
 
   await editor.dragHandle(2, { x: -50, y: -10 });
   await editor.dragHandle(4, { x: -70, y: -68 });

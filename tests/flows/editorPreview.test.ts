@@ -1,6 +1,6 @@
 import { degrees, PDFName, PDFNumber } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
-import { createPicture, expectWithinOnePoint } from "../support/editOps";
+import { createRedPicture, expectWithinOnePoint } from "../support/editOps";
 import { EditorDriver } from "../support/EditorDriver";
 import { expect, test } from "../support/flowTest";
 import { decodeImage, findPixelBounds } from "../support/pixels";
@@ -45,7 +45,7 @@ async function addEveryObjectType(editor, phone) {
   await editor.tapSwitch("Highlight");
   await editor.dragBetween({ x: 40, y: 160 }, { x: 160, y: 185 });
   await editor.tapSwitch("Image");
-  await phone.pickFiles([createPicture("logo.png", 300, 100)], "Photos");
+  await phone.pickFiles([createRedPicture("logo.png", 300, 100)], "Photos");
   await editor.dragHandle(4, { x: -20, y: 0 });
   await editor.tapSwitch("White-out");
   await editor.dragBetween({ x: 120, y: 150 }, { x: 190, y: 205 });

@@ -1,5 +1,5 @@
 import { createNumberedPdf } from "../support/createPdf";
-import { createPicture } from "../support/editOps";
+import { createRedPicture } from "../support/editOps";
 import { expect, test } from "../support/flowTest";
 import { createSinglePagePdf } from "../support/layoutFixtures";
 import { decodeImage, getPixel } from "../support/pixels";
@@ -34,7 +34,7 @@ test("a picture watermark appears in the live preview", async ({ phone }) => {
 
   await phone.tapControl("Picture", "radio");
   await phone.pickFiles(
-    [createPicture("logo.png", 40, 40)],
+    [createRedPicture("logo.png", 40, 40)],
     "Choose from Files",
   );
 

@@ -1,4 +1,4 @@
-import { createPicture } from "./editOps";
+import { createPicture } from "./imageFixtures";
 
 /** The ink is two rings, 420 by 120 pixels together. */
 export const PHOTOGRAPHED_ASPECT_RATIO = 3.5;
@@ -10,7 +10,7 @@ function fillArea(context, color, ...rect) {
 
 /** Returns a photo of ruled, tinted paper on a desk, with a speck and half in shadow. */
 export function createSignaturePhoto({ hasInk = true } = {}) {
-  return createPicture("signature.jpg", 800, 500, (context) => {
+  return createPicture("jpeg", 800, 500, (context) => {
     fillArea(context, "#efe6d2", 0, 0, 800, 500);
     fillArea(context, "#c4d0e0", 0, 280, 800, 2);
     fillArea(context, "#4a3020", 0, 0, 800, 12);

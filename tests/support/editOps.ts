@@ -1,5 +1,5 @@
-import { createCanvas } from "@napi-rs/canvas";
 import { expect } from "./engineTest";
+import { createPicture } from "./imageFixtures";
 import { findPixelBounds, isRed } from "./pixels";
 import { renderPdfPage } from "./readPdf";
 
@@ -11,21 +11,19 @@ export function createEditOp(type, rect, payload = {}, page = 1) {
   return { type, page, rect, payload };
 }
 
-/** Returns an input file that `draw(context)` paints. It is red by default. */
-export function createPicture(
+/** Returns the PNG or JPEG `name`. `paint` starts with a red fill style, and by default fills the picture. */
+export function createRedPicture(
   name,
   width,
   height,
-  draw = (context) => context.fillRect(0, 0, width, height),
+  paint = (context) => context.fillRect(0, 0, width, height),
 ) {
-  const canvas = createCanvas(width, height);
-  const context = canvas.getContext("2d");
-  context.fillStyle = RED;
-  draw(context);
-  return {
-    name,
-    bytes: canvas.toBuffer(name.endsWith(".png") ? "image/png" : "image/jpeg"),
-  };
+  const format = name.endsWith(".png") ? "png" : "jpeg";
+  const { bytes } = createPicture(format, width, height, (context) => {
+    context.fillStyle = RED;
+    paint(context);
+  });
+  return { name, bytes };
 }
 
 /** Returns the bounds, in displayed points, of what pdf.js draws in red. */
