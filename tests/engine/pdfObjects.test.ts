@@ -55,19 +55,24 @@ for (const useObjectStreams of [true, false]) {
       [PDFHexString.of("410D42")],
     ];
     setEntries(document.getPage(0).node, {
-      // The tool reads the items of /Annots, so these are parsed and not copied.
-      Annots: values.map((value) =>
-        document.context.register(document.context.obj(value)),
+      // The tool deletes /PieceInfo, so these are written from the model and not copied.
+      Private: values.map((Value) =>
+        document.context.register(
+          document.context.obj({ Value, PieceInfo: {} }),
+        ),
       ),
     });
 
-    const { bytes } = await runTool("remove-annotations", [
+    const { bytes } = await runTool("remove-hidden-data", [
       await document.save({ useObjectStreams }),
     ]);
 
-    expect(await dumpPdfObjects(bytes)).toContain(
-      "[ /#CB#CE ]\n[ /#BA#DA ]\n[ 0.0004882813 ]\n[ (A\\rB) ]",
-    );
+    expect((await dumpPdfObjects(bytes)).match(/(?<=\/Value ).*/g)).toEqual([
+      "[ /#CB#CE ]",
+      "[ /#BA#DA ]",
+      "[ 0.0004882813 ]",
+      "[ (A\\rB) ]",
+    ]);
   });
 }
 

@@ -12,7 +12,7 @@ export function listContainersWithNames(
   names: ReadonlySet<string>,
 ): PdfContainer[] {
   const sourceObjects = getSourceObjects(pdf, getPdfSource(pdf).bytes);
-  const findUnparsed = sourceObjects.createUnparsedLookup();
+  const findUnchanged = sourceObjects.createUnchangedLookup();
   const visitedNumbers = new Set<number>();
   let hasIndirectName = false;
 
@@ -23,9 +23,13 @@ export function listContainersWithNames(
     for (const objectNumber of pendingNumbers) {
       if (visitedNumbers.has(objectNumber)) continue;
       visitedNumbers.add(objectNumber);
-      const unparsed = findUnparsed(objectNumber);
-      if (unparsed && !unparsed.names.some((name) => names.has(name))) {
-        for (const reference of unparsed.references)
+      const unchanged = findUnchanged(objectNumber);
+      if (
+        unchanged &&
+        !unchanged.isStream &&
+        !unchanged.names.some((name) => names.has(name))
+      ) {
+        for (const reference of unchanged.references)
           pendingNumbers.push(reference);
         continue;
       }

@@ -38,7 +38,7 @@ interface RewriteScope {
 }
 
 interface QueuedObject extends ObjectId {
-  /** A reference into libpdf's model, or an object that it never parsed. */
+  /** A reference into libpdf's model, or an unchanged object. */
   source: PdfRef | SourceObject;
 }
 
@@ -49,12 +49,12 @@ function createFileId(): PdfArray {
 
 /**
  * Writes the objects that a trailer reaches, and no others. The source's objects
- * keep their numbers, so those that were never parsed are copied byte for byte.
+ * keep their numbers, so the unchanged ones are copied byte for byte.
  */
 export class Rewriter {
   private readonly writer: RevisionWriter;
   private readonly sourceObjects: SourceObjects;
-  private readonly findUnparsed: (objectNumber: number) => SourceObject | null;
+  private readonly findUnchanged: (objectNumber: number) => SourceObject | null;
   /** By number in libpdf's model. A Map iterates over later additions. */
   private readonly queue = new Map<number, QueuedObject>();
   private objectStreams?: ObjectStreamWriter;
@@ -74,7 +74,9 @@ export class Rewriter {
       },
     });
     this.sourceObjects = getSourceObjects(pdf, scope.sourceBytes);
-    this.findUnparsed = this.sourceObjects.createUnparsedLookup();
+    this.findUnchanged = this.sourceObjects.createUnchangedLookup(
+      scope.omittedObjects,
+    );
     for (const objectNumber of this.sourceObjects.entries.keys())
       this.lastNumber = Math.max(this.lastNumber, objectNumber);
   }
@@ -139,7 +141,7 @@ export class Rewriter {
     const known = this.queue.get(sourceNumber);
     if (known) return known;
     const source =
-      this.findUnparsed(sourceNumber) ??
+      this.findUnchanged(sourceNumber) ??
       ref ??
       sourceObjects.getRef(sourceNumber);
     if (source instanceof PdfRef) {
@@ -171,21 +173,17 @@ export class Rewriter {
     else this.writer.writeSerialized(id, body);
   }
 
-  private copyValues(objects: readonly SourceObject[]): void {
-    for (const object of objects)
-      this.writeValue(
-        this.queue.get(object.objectNumber)!,
-        getValueText(object),
-      );
+  private copyValue(object: SourceObject): void {
+    this.writeValue(this.queue.get(object.objectNumber)!, getValueText(object));
   }
 
   private copyObjects(objects: readonly SourceObject[]): void {
-    if (this.scope.minimizesSize) return this.copyValues(objects);
     const looseObjects: SourceObject[] = [];
     const membersByStream = new Map<number, SourceObject[]>();
     for (const object of objects) {
       const [type, location] = object.entry;
-      if (type === ENTRY_TYPES.compressed)
+      if (this.scope.minimizesSize && !object.isStream) this.copyValue(object);
+      else if (type === ENTRY_TYPES.compressed)
         appendToGroup(membersByStream, location, object);
       else looseObjects.push(object);
     }
@@ -212,7 +210,7 @@ export class Rewriter {
       )
     )
       this.objectStreams.copyStream(streamNumber, stream, members);
-    else this.copyValues(members);
+    else members.forEach((member) => this.copyValue(member));
   }
 
   private serializeTrailerEntries(): string {

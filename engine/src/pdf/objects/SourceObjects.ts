@@ -1,4 +1,4 @@
-import { PdfRef, PdfStream, type PDF } from "@libpdf/core";
+import { PdfRef, PdfStream, type PDF, type PdfObject } from "@libpdf/core";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { strFromU8, strToU8 } from "fflate";
 import {
@@ -6,6 +6,7 @@ import {
   readCrossReferences,
   type CrossReference,
 } from "../syntax/crossReferences";
+import { isDirty } from "./isDirty";
 import { decodeStream } from "./readObjects";
 import { getValueText, scanObject, type SourceObject } from "./scanObject";
 
@@ -59,17 +60,24 @@ export class SourceObjects {
     return PdfRef.of(objectNumber, this.getGeneration(objectNumber));
   }
 
-  /** Returns a lookup of the copyable objects that libpdf has not parsed so far, and so has not changed. */
-  createUnparsedLookup(): (objectNumber: number) => SourceObject | null {
+  /** Returns a lookup of the copyable objects that are unchanged and not in `excluded`. It holds until the next change. */
+  createUnchangedLookup(
+    excluded?: ReadonlySet<PdfObject>,
+  ): (objectNumber: number) => SourceObject | null {
     const { info, registry } = this.pdf.context;
     if (info.securityHandler) return () => null;
-    const parsedNumbers = new Set(
-      Array.from(registry.entries(), ([ref]) => ref.objectNumber),
-    );
+    const parsedObjects = new Map<number, PdfObject>();
+    for (const [ref, object] of registry.entries())
+      parsedObjects.set(ref.objectNumber, object);
+    const newObjects = new Set(registry.getNewObjects().values());
     return (objectNumber) => {
-      const object = parsedNumbers.has(objectNumber)
-        ? null
-        : this.findObject(objectNumber);
+      const parsed = parsedObjects.get(objectNumber);
+      if (
+        parsed &&
+        (newObjects.has(parsed) || excluded?.has(parsed) || isDirty(parsed))
+      )
+        return null;
+      const object = this.findObject(objectNumber);
       return object?.isCopyable ? object : null;
     };
   }

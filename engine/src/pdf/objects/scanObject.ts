@@ -1,8 +1,7 @@
 import { strFromU8 } from "fflate";
-import { PERCENT } from "../syntax/ascii";
 import { ENTRY_TYPES, type CrossReference } from "../syntax/crossReferences";
 import { Parser } from "../syntax/Parser";
-import { Dictionary } from "../syntax/values";
+import { Dictionary, type PdfValue } from "../syntax/values";
 
 /** Where the source file has an object, and what the object mentions. */
 export interface SourceObject {
@@ -17,7 +16,8 @@ export interface SourceObject {
   end: number;
   references: number[];
   names: string[];
-  /** Whether it is a well-formed dictionary or array that cannot hide a comment. */
+  isStream: boolean;
+  /** Whether its bytes are well-formed, and hold nothing that libpdf's model lacks. */
   isCopyable: boolean;
 }
 
@@ -29,6 +29,21 @@ class NameRecordingParser extends Parser {
     this.names.push(name);
     return name;
   }
+}
+
+/** Skips only encoded data with a direct, correct /Length. Any other stream is written anew. */
+function skipStreamData(parser: Parser, value: PdfValue): boolean {
+  const { position } = parser;
+  const length =
+    value instanceof Dictionary &&
+    value.has("Filter") &&
+    value.getNumber("Length");
+  if (!length || length < 0 || !parser.skipKeyword("stream")) return false;
+  parser.skipLineEnd();
+  parser.position += length;
+  if (parser.skipKeyword("endstream")) return true;
+  parser.position = position;
+  return false;
 }
 
 /** Returns null if the object is not where `entry` says. */
@@ -49,14 +64,13 @@ export function scanObject(
   const valueStart = parser.position;
   const value = parser.readValue();
   const valueEnd = parser.position;
-  const hasEnded = isMember || parser.skipKeyword("endobj");
+  const isStream = !isMember && skipStreamData(parser, value);
+  const hasEnded = isMember
+    ? parser.peekByte() === undefined
+    : parser.skipKeyword("endobj");
   parser.peekByte();
   const { names, position: end } = parser;
-  const isCopyable =
-    (value instanceof Dictionary || Array.isArray(value)) &&
-    hasEnded &&
-    !parser.hasUnclosedContainer &&
-    !bytes.subarray(start, end).includes(PERCENT);
+  const isCopyable = value !== null && hasEnded && !parser.hasIgnoredSyntax;
   return {
     objectNumber,
     entry,
@@ -66,6 +80,7 @@ export function scanObject(
     end,
     references,
     names,
+    isStream,
     isCopyable,
   };
 }

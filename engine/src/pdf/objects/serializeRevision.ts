@@ -1,26 +1,12 @@
-import {
-  PDF,
-  PdfArray,
-  PdfDict,
-  PdfStream,
-  type PdfObject,
-  type PdfRef,
-} from "@libpdf/core";
+import { PDF, PdfStream, type PdfObject, type PdfRef } from "@libpdf/core";
 import { strFromU8 } from "fflate";
+import { isDirty } from "./isDirty";
 import type { PdfSource } from "./openPdfObjects";
 import { RevisionWriter } from "./RevisionWriter";
 
 const TRAILER_KEYS = ["Root", "Info", "ID", "Encrypt"];
 
 type IndirectObject = [PdfRef, PdfObject];
-
-function isDirty(object: PdfObject): boolean {
-  if (object instanceof PdfArray)
-    return object.dirty || object.toArray().some(isDirty);
-  if (object instanceof PdfDict)
-    return object.dirty || [...object].some(([, value]) => isDirty(value));
-  return false;
-}
 
 function findDirtyObjects({ context: { registry } }: PDF): IndirectObject[] {
   // Past 20,000 objects libpdf holds several PdfRef instances for one object.

@@ -41,6 +41,9 @@ function decodeCharacter(digits: string, radix: number): string {
 
 /** Reads PDF tokens. The strings that it returns have one character per byte. */
 export class Lexer {
+  /** Whether the bytes read so far hold more than their values: a comment, or malformed syntax. */
+  hasIgnoredSyntax = false;
+
   constructor(
     readonly bytes: Uint8Array,
     public position: number = 0,
@@ -52,7 +55,7 @@ export class Lexer {
     for (; ; this.position++) {
       const byte = this.bytes[this.position];
       if (byte === undefined) return undefined;
-      if (byte === PERCENT) isInComment = true;
+      if (byte === PERCENT) isInComment = this.hasIgnoredSyntax = true;
       else if (byte === LINE_FEED || byte === CARRIAGE_RETURN)
         isInComment = false;
       else if (!isInComment && !IS_WHITESPACE[byte]) return byte;

@@ -53,6 +53,21 @@ test("an unclosed dictionary ends with its object", () => {
   ]);
 });
 
+test.each([
+  ["<</URI (100% plain) /A null>>", false],
+  ["<</A 1 % comment\n>>", true],
+  ["<</Author (first) /Author (second)>>", true],
+  ["<<(stray) /A 1>>", true],
+  ["[1 stray]", true],
+  ["<</A [1 endobj", true],
+])("hasIgnoredSyntax after %j is %s", (text, expected) => {
+  const parser = new Parser(Buffer.from(text), 0, () => null);
+
+  parser.readValue();
+
+  expect(parser.hasIgnoredSyntax).toBe(expected);
+});
+
 test("a stream with a wrong Length ends at endstream", () => {
   const { storedBytes } = parseText(
     "<</Length 2>> stream\r\nsee me\nendstream",

@@ -20,8 +20,6 @@ export type ObjectLookup = (objectNumber: number) => IndirectObject | null;
 
 /** Parses values. Like a viewer, it reads a malformed token as null. */
 export class Parser extends Lexer {
-  hasUnclosedContainer = false;
-
   constructor(
     bytes: Uint8Array,
     position: number,
@@ -83,6 +81,7 @@ export class Parser extends Lexer {
     if (Number.isFinite(number)) return number;
     if (token === "true" || token === "false") return token === "true";
     if (token === "") this.position++;
+    this.hasIgnoredSyntax ||= token !== "null";
     return null;
   }
 
@@ -103,12 +102,15 @@ export class Parser extends Lexer {
 
   private readDictionary(): Dictionary {
     const dictionary = new Dictionary();
+    let keyCount = 0;
     while (!this.skipContainerEnd(">>")) {
+      keyCount++;
       const key = this.readValue();
       if (typeof key !== "string") continue;
       if (this.skipContainerEnd(">>")) break;
       dictionary.set(key, this.readValue());
     }
+    this.hasIgnoredSyntax ||= dictionary.size < keyCount;
     return dictionary;
   }
 
@@ -116,7 +118,7 @@ export class Parser extends Lexer {
   private skipContainerEnd(delimiter: string): boolean {
     if (this.skipKeyword(delimiter)) return true;
     const isObjectEnd = this.hasTextAt(this.position, "endobj");
-    this.hasUnclosedContainer ||= isObjectEnd;
+    this.hasIgnoredSyntax ||= isObjectEnd;
     return isObjectEnd;
   }
 
