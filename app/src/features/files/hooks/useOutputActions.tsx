@@ -9,10 +9,8 @@ import {
   useAsyncAction,
   type AsyncAction,
 } from "../../../common/hooks/useAsyncAction";
-import {
-  findToolsForType,
-  ToolPickerSheet,
-} from "../../tools/components/ToolPickerSheet";
+import { ToolPickerSheet } from "../../tools/components/ToolPickerSheet";
+import { findToolsForType } from "../../tools/services/findToolsForType";
 import { openTool } from "../../tools/services/openTool";
 import { RenameDialog } from "../components/RenameDialog";
 import { locateOutput } from "../services/exportFiles";

@@ -1,4 +1,3 @@
-import { getLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useAppNavigation } from "../../../app/navigation/routes";
@@ -7,17 +6,9 @@ import { playHaptic } from "../../../common/haptics";
 import { showSnackbar } from "../../../common/snackbar/snackbarStore";
 import { useToolStrings } from "../../tools/hooks/useToolStrings";
 import { startJob, useJobStore, type StartRequest } from "../services/jobStore";
+import { useJobLocale } from "./useJobLocale";
 
 type StartJob = (request: Omit<StartRequest, "locale" | "nameSuffix">) => void;
-
-/** Returns the app's language with the device's region for it, such as `en-GB`. */
-export function useJobLocale(): string {
-  const { language } = useTranslation().i18n;
-  return (
-    getLocales().find(({ languageCode }) => languageCode === language)
-      ?.languageTag ?? language
-  );
-}
 
 /** Returns a function that starts a Job and shows its Progress screen. */
 export function useStartJob(): StartJob {

@@ -8,7 +8,7 @@ import {
   useLivePreview,
   type WithUri,
 } from "../../../common/previews/useLivePreview";
-import { useJobLocale } from "../../jobs/hooks/useStartJob";
+import { useJobLocale } from "../../jobs/hooks/useJobLocale";
 import type { ToolViewProps } from "../../tools/ToolView";
 
 interface LayoutPreview {

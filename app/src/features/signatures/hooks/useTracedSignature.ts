@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../../app/ServicesContext";
 import { translateError } from "../../../common/formatting/translateError";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
-import { openPicker, type PickerKind } from "../../intake/hooks/useInputList";
 import { importSource } from "../../intake/services/importSource";
+import { openPicker, type PickerKind } from "../../intake/services/openPicker";
 
 const PICKER_RULES = { inputTypes: IMAGE_MIME_TYPES, maxInputs: 1 };
 

@@ -1,5 +1,3 @@
-import { isAcceptedType, MIME_TYPES } from "@sheaf/common/mimeTypes";
-import { TOOLS } from "@sheaf/common/tools/catalog";
 import type { ToolDefinition } from "@sheaf/common/tools/ToolDefinition";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,24 +5,13 @@ import { useAppNavigation } from "../../../app/navigation/routes";
 import { Section } from "../../../common/components/Section";
 import { Sheet, type SheetControls } from "../../../common/components/Sheet";
 import type { FileSource } from "../../intake/services/importSource";
+import { findToolsForType } from "../services/findToolsForType";
 import { openTool } from "../services/openTool";
 import { ToolList } from "./ToolList";
 
 interface ToolPickerSheetProps extends SheetControls {
   source: FileSource;
   mimeType: string;
-}
-
-export function findToolsForType(mimeType: string): ToolDefinition[] {
-  const needsNoConversion =
-    mimeType === MIME_TYPES.pdf || mimeType === MIME_TYPES.zip;
-  return TOOLS.filter(
-    (tool) =>
-      tool.maxInputs > 0 &&
-      tool.id !== "view" &&
-      isAcceptedType(mimeType, tool.inputTypes) &&
-      !(needsNoConversion && tool.category === "convertToPdf"),
-  );
 }
 
 /** Lists the tools that take a file, and opens the chosen one on it. */

@@ -1,6 +1,6 @@
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import type { ToolDefinition } from "@sheaf/common/tools/ToolDefinition";
-import type { PickerKind } from "../../intake/hooks/useInputList";
+import type { PickerKind } from "../../intake/services/openPicker";
 
 /** Returns the picker in which users expect to find the tool's inputs. */
 export function getPickerKind({ inputTypes }: ToolDefinition): PickerKind {
