@@ -14,6 +14,7 @@ import { IntakeFailures } from "./IntakeFailures";
 import { PendingFileCard } from "./PendingFileCard";
 
 const ROW_GAP = 10;
+/** They let a screen reader reorder without dragging. */
 const MOVE_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 function SortableInput({
@@ -25,13 +26,6 @@ function SortableInput({
 }): ReactElement {
   const { t } = useTranslation();
   const index = inputs.indexOf(file);
-
-  /** Lets a screen reader reorder without dragging. */
-  function moveInput(offset: number): void {
-    const others = inputs.filter((input) => input !== file);
-    others.splice(Math.max(index + offset, 0), 0, file);
-    list.reorderInputs(others);
-  }
 
   return (
     <InputCard file={file}>
@@ -52,7 +46,10 @@ function SortableInput({
           aria-valuenow={index + 1}
           accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
-            moveInput(nativeEvent.actionName === "increment" ? 1 : -1)
+            list.moveInput(
+              file,
+              nativeEvent.actionName === "increment" ? index + 1 : index - 1,
+            )
           }
           style={styles.handle}
         >

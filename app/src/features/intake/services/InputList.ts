@@ -83,6 +83,15 @@ export class InputList {
     this.store.setState({ inputs: [...ordered, ...added] });
   }
 
+  /** Has no effect on a file that is not in the list. */
+  moveInput(file: InputFile, targetIndex: number): void {
+    const { inputs } = this.store.getState();
+    if (!inputs.includes(file)) return;
+    const ordered = inputs.filter((input) => input !== file);
+    ordered.splice(Math.max(targetIndex, 0), 0, file);
+    this.store.setState({ inputs: ordered });
+  }
+
   addFailure(failure: IntakeFailure): void {
     this.store.setState(({ failures }) => ({
       failures: [...failures, failure],

@@ -66,9 +66,7 @@ export function useScanPages({ inputs, list }: InputSelection): ScanPages {
 
   async function restorePage(file: InputFile, index: number): Promise<void> {
     await list.addSources([file]);
-    const ordered = [...list.store.getState().inputs];
-    ordered.splice(index, 0, ...ordered.splice(-1));
-    list.reorderInputs(ordered);
+    list.moveInput(file, index);
     setCurrentIndex(index);
   }
 
