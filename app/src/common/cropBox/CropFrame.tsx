@@ -26,11 +26,12 @@ function getHandlePosition({ x, y }: CropHandle): ViewStyle {
   return { left: `${50 + 50 * x}%`, top: `${50 + 50 * y}%` };
 }
 
-function getEdgePercent({ x, y, w, h }: Rect, edge: CropHandle): number {
-  const fraction = edge.x
-    ? x + (w * (edge.x + 1)) / 2
-    : y + (h * (edge.y + 1)) / 2;
-  return Math.round(fraction * 100);
+function getEdgePercent(
+  { x, y, w, h }: Rect,
+  { name }: (typeof EDGES)[number],
+): number {
+  const edgeFractions = { top: y, left: x, right: x + w, bottom: y + h };
+  return Math.round(edgeFractions[name] * 100);
 }
 
 /** The outline and handles of a CropBox. A screen reader adjusts each edge as a slider. */

@@ -23,8 +23,9 @@ export function SizeComparison({
   const { colors } = useAppTheme();
   const { formatSize, formatPercent } = useFormatters();
   const size = formatSize(outputBytes ?? 0);
-  const saving =
-    Math.floor(100 * (1 - (outputBytes ?? inputBytes) / inputBytes)) / 100;
+  const savedBytes = inputBytes - (outputBytes ?? inputBytes);
+  // Rounded down, so that it never shows 100%.
+  const savedPercent = Math.floor((100 * savedBytes) / inputBytes);
   return (
     <View role="status" aria-busy={isStale} style={styles.row}>
       <AppText variant="section" style={styles.sizes}>
@@ -34,11 +35,11 @@ export function SizeComparison({
         {outputBytes !== undefined && t("images.compress.estimate", { size })}
       </AppText>
       {isStale && <ActivityIndicator aria-hidden color={colors.primary} />}
-      {!isStale && saving > 0 && (
+      {!isStale && savedPercent > 0 && (
         <StatusPill
           tone="success"
           label={t("privacy.sizeChange.saving", {
-            percent: formatPercent(saving),
+            percent: formatPercent(savedPercent / 100),
           })}
         />
       )}

@@ -1,3 +1,4 @@
+import { getTotalPageCount } from "@sheaf/common/model/files";
 import { formatPageRanges } from "@sheaf/common/pages/formatPageRanges";
 import { addPagesTool } from "@sheaf/common/tools/assembly/addPagesTool";
 import { useEffect, useState, type ReactElement } from "react";
@@ -59,8 +60,9 @@ export function AddPagesForm({
   const { t } = useTranslation();
   const selection = useAttachmentList({ tool, form }, MAX_ATTACHMENT_COUNT);
   const { attachments, setValues } = form;
-  const solePageCount =
-    (attachments.length === 1 && attachments[0]?.pageCount) || 1;
+  // A page range is offered only for a single PDF.
+  const sourcePageCount =
+    attachments.length === 1 ? getTotalPageCount(attachments) : 0;
   const hasListContent =
     selection.inputs.length + selection.failures.length > 0 ||
     selection.pendingImport !== null;
@@ -87,8 +89,8 @@ export function AddPagesForm({
         )}
       >
         {hasListContent && <SortableInputs selection={selection} />}
-        {solePageCount > 1 && (
-          <SourceRangesRow form={form} pageCount={solePageCount} />
+        {sourcePageCount > 1 && (
+          <SourceRangesRow form={form} pageCount={sourcePageCount} />
         )}
         <View style={styles.buttons}>
           <Button

@@ -8,6 +8,7 @@ import { RADII } from "../../../app/theme/tokens";
 import { Card } from "../../../common/components/Card";
 import { Icon } from "../../../common/components/Icon";
 
+const WINDOW_HEIGHT_FRACTION = 0.26;
 const MAX_PREVIEW_SIZE = 280;
 
 /** `text` is null while there is nothing to encode. */
@@ -20,7 +21,10 @@ export function QrPreview({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const size = Math.min(useWindowDimensions().height * 0.26, MAX_PREVIEW_SIZE);
+  const size = Math.min(
+    useWindowDimensions().height * WINDOW_HEIGHT_FRACTION,
+    MAX_PREVIEW_SIZE,
+  );
   const matrix = useMemo(
     () => (text === null ? null : createQrMatrix(text)),
     [text],

@@ -106,9 +106,9 @@ export class SpeechPlayer {
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     this.store.setState({ status });
-    this.runPlayback(direction, signal).catch(
-      () => signal.aborted || this.stopAs("failed"),
-    );
+    this.runPlayback(direction, signal).catch(() => {
+      if (!signal.aborted) this.stopAs("failed");
+    });
   }
 
   private async runPlayback(
