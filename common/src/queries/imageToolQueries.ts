@@ -25,6 +25,9 @@ export interface ImageMetadata {
   hasMetadata: boolean;
 }
 
+/** `draft` is fast enough to follow a slider. */
+type PreviewResolution = "thumbnail" | "draft" | "screen";
+
 export interface CaptionLayout extends TextPreview {
   fontSize: number;
 }
@@ -37,7 +40,7 @@ export const previewOriginalQuery = defineQuery<null, OriginalPreview>(
 
 /** Applies a tool's edit to that copy. */
 export const previewEditQuery = defineQuery<
-  { toolId: ToolId; options: OptionValues; isThumbnail?: boolean },
+  { toolId: ToolId; options: OptionValues; resolution?: PreviewResolution },
   PreviewImage
 >("previewEdit", IMAGES_WORKER);
 

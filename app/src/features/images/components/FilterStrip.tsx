@@ -30,7 +30,11 @@ function FilterChoice({
   const { image } = usePreviewImage(
     previewEditQuery,
     file,
-    { toolId: imageFiltersTool.id, options: { filter }, isThumbnail: true },
+    {
+      toolId: imageFiltersTool.id,
+      options: { filter },
+      resolution: "thumbnail",
+    },
     FILTER_NAMES.indexOf(filter),
   );
   return (

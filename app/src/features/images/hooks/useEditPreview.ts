@@ -6,17 +6,21 @@ import {
   type WithUri,
 } from "../../../common/previews/useLivePreview";
 import type { ToolViewProps } from "../../tools/ToolView";
+import { useIsSettled } from "./useIsSettled";
 
-/** Previews a one-picture tool with the options of its form. */
+/** Previews a one-picture tool with the options of its form, as a draft while they keep changing. */
 export function useEditPreview({
   tool,
   file,
   form,
 }: ToolViewProps): QueryState<WithUri<PreviewImage>> {
+  const resolution = useIsSettled(JSON.stringify(form.values))
+    ? "screen"
+    : "draft";
   return useLivePreview(
     previewEditQuery,
     file,
-    { toolId: tool.id, options: form.values },
+    { toolId: tool.id, options: form.values, resolution },
     form.canRun,
     form.attachments,
   );
