@@ -185,3 +185,14 @@ test("upscaling beyond 50 megapixels is refused", async ({ runTool }) => {
 
   await expect(job).rejects.toMatchObject({ code: "IMAGE_OUTPUT_TOO_LARGE" });
 });
+
+test("a picture that is wider than any canvas is refused", async ({
+  runTool,
+}) => {
+  const { name, bytes } = createMarkedPicture("png");
+  bytes.writeUInt32BE(40_000, 16);
+
+  await expect(
+    runTool("rotate-image", [{ name, bytes }]),
+  ).rejects.toMatchObject({ code: "IMAGE_TOO_WIDE" });
+});

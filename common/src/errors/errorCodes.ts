@@ -23,6 +23,7 @@ export const ERROR_CODES = [
   "IMAGE_SIDE_TOO_LONG",
   "IMAGE_TARGET_TOO_SMALL",
   "IMAGE_TEXT_EMPTY",
+  "IMAGE_TOO_WIDE",
 
   // Converting to PDF
   "NAMED_IMAGE_TOO_LARGE",

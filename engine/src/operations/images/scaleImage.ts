@@ -15,6 +15,8 @@ import { decodeAtFullSize } from "./imageFiles";
 
 /** A canvas needs less time and memory than the resampler, but WebKit's aliases below this scale. */
 const MIN_CANVAS_SCALE = 0.5;
+/** pica stores pixel offsets as signed 16-bit integers. */
+const MAX_RESAMPLER_SIDE = 32_767;
 const STRIP_HEIGHT = 256;
 /** Covers the reach of the Lanczos and sharpening kernels, so that strips leave no seam. */
 const OVERLAP_ROW_COUNT = 8;
@@ -90,6 +92,7 @@ export async function resizeImage({
   const size = getResizedSize(image, options);
   assertCanEnlarge(image, size);
   const scale = Math.min(size.width / image.width, size.height / image.height);
-  if (scale >= MIN_CANVAS_SCALE) return decodeImage(image, { size }, context);
+  if (scale >= MIN_CANVAS_SCALE || image.height > MAX_RESAMPLER_SIDE)
+    return decodeImage(image, { size }, context);
   return resampleRaster(await decodeAtFullSize(image, context), size);
 }

@@ -19,5 +19,9 @@ export const imageErrors = {
       "{{format}} allows up to {{maximum, number}} pixels per side. Resize the picture first.",
   },
   IMAGE_TARGET_TOO_SMALL: { message: "Enter a size of 2 KB or more." },
+  IMAGE_TOO_WIDE: {
+    title: "Picture too wide",
+    message: "Sheaf can edit pictures up to {{maximum, number}} pixels wide.",
+  },
   IMAGE_TEXT_EMPTY: { message: "Type the text to put on the photo." },
 };

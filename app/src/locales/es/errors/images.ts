@@ -19,5 +19,10 @@ export const imageErrors = {
       "{{format}} admite hasta {{maximum, number}} píxeles por lado. Reduce antes la imagen.",
   },
   IMAGE_TARGET_TOO_SMALL: { message: "Escribe un tamaño de 2 KB o más." },
+  IMAGE_TOO_WIDE: {
+    title: "Imagen demasiado ancha",
+    message:
+      "Sheaf puede editar imágenes de hasta {{maximum, number}} píxeles de ancho.",
+  },
   IMAGE_TEXT_EMPTY: { message: "Escribe el texto que irá en la foto." },
 };
