@@ -165,3 +165,41 @@ test("a CSV too wide for a page loses no cell", async ({ convert }) => {
     cells.sort(),
   );
 });
+
+for (const text of [
+  "5~10 km or 20~30 km",
+  "Send List<String> to <your name>",
+]) {
+  test(`Markdown prints "${text}" as typed`, async ({ convert }) => {
+    const { bytes } = await convert("md", text);
+
+    expect(await readPageTexts(bytes)).toEqual([text]);
+  });
+}
+
+test("a Markdown footnote is printed", async ({ convert }) => {
+  const { bytes } = await convert("md", "Dues[^1]\n\n[^1]: Estimated");
+
+  expect((await readPageTexts(bytes)).join()).toContain("Estimated");
+});
+
+test("a scroll area prints all of its content", async ({ convert }) => {
+  const { bytes } = await convert(
+    "html",
+    `<style>main { height: 100vh; overflow: hidden } div { height: 5em; overflow-y: auto }</style>
+    <main><div>${"<p>Row</p>".repeat(60)}<p>Total</p></div></main>`,
+  );
+
+  expect((await readPageTexts(bytes)).at(-1)).toContain("Total");
+});
+
+test("a wide table with nowrap cells keeps its last column", async ({
+  convert,
+}) => {
+  const { bytes } = await convert(
+    "html",
+    `<table><tr>${"<td nowrap>a b c d e f g h i j".repeat(15)}<td>Z</table>`,
+  );
+
+  expect((await readPageTexts(bytes)).join()).toContain("Z");
+});

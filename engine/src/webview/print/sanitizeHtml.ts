@@ -1,5 +1,6 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import DOMPurify from "dompurify";
+import { expandScrollAreas } from "./expandScrollAreas";
 
 /** Any other target would resolve against the print engine's own location. */
 const PORTABLE_LINK = /^(https?:|mailto:|tel:|#)/i;
@@ -27,6 +28,7 @@ export function sanitizeHtml(html: string): SanitizedHtml {
       link.removeAttribute("href");
   }
   for (const details of root.querySelectorAll("details")) details.open = true;
+  expandScrollAreas(root);
 
   const body = root.querySelector("body");
   if (!body?.textContent.trim() && !body?.querySelector("img, svg, [style]"))

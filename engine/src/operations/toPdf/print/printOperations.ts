@@ -10,7 +10,6 @@ import type {
   TextOptions,
 } from "@sheaf/common/tools/toPdf/printTools";
 import type { ConversionReport } from "@sheaf/common/toPdf/ConversionReport";
-import { marked } from "marked";
 import type * as printLayoutModule from "../../../webview/modules/printLayout";
 import type { OperationInputs } from "../../../worker/bindings";
 import type { OperationContext } from "../../../worker/OperationContext";
@@ -31,6 +30,7 @@ import {
   readText,
   validateLineCount,
 } from "./readText";
+import { renderMarkdown } from "./renderMarkdown";
 
 /** Leaves room on A4 for 80 columns of medium fixed-pitch text. */
 const PAGE_MARGIN = 54;
@@ -40,7 +40,6 @@ const MONO_SIZE_RATIO = 0.9;
 const LINES_PER_BLOCK = 200;
 /** Deeper levels would leave no room for their values. */
 const MAX_INDENTED_DEPTH = 20;
-const FRONT_MATTER = /^---\n(\w[\w -]*:[^]*?)\n---\n/;
 
 const callPrintLayout =
   createPageModuleClient<typeof printLayoutModule>("printLayout");
@@ -125,8 +124,7 @@ export async function convertMarkdown(
 ): Promise<ConversionReport> {
   const source = await readText(input, MAX_MARKUP_MEGABYTES, context);
   validateLineCount(source.split("\n").length);
-  // As Markdown, front matter would become a rule and a large heading.
-  const html = await marked(source.replace(FRONT_MATTER, "```\n$1\n```\n"));
+  const html = renderMarkdown(source);
   const styles =
     getFontStyles({ ...options, fontFamily: "sans" }) + MARKDOWN_STYLES;
   return printUntrustedHtml(html, styles, options, context);

@@ -24,6 +24,7 @@ export const HTML_STYLES = `
 img { max-width: 100%; object-fit: contain }
 pre { white-space: pre-wrap !important; overflow: visible !important; max-height: none !important }
 table:has(td:nth-child(8)) { overflow-wrap: anywhere }
+table:has(td:nth-child(8)) :is(td, th) { white-space: normal !important }
 h1, h2, h3, h4, h5, h6 { break-after: avoid }`;
 
 export const MARKDOWN_STYLES = `${HTML_STYLES}${DIRECTION_STYLES}
@@ -45,5 +46,7 @@ hr { margin: 1.5em 0; border: 0; border-top: 1px solid #d1d9e0 }
 table { border-collapse: collapse }
 tr { break-inside: avoid }
 th, td { padding: 0.35em 0.7em; border: 1px solid #d1d9e0 }
+.footnotes { border-top: 1px solid #d1d9e0; padding-top: 0.9em; font-size: 0.88em }
+.footnotes > h2, [data-footnote-backref] { display: none }
 th { background: #f6f8fa }
 th:not([align]) { text-align: start }`;

@@ -1,0 +1,46 @@
+import { escapeMarkup } from "@sheaf/common/text/escapeMarkup";
+import { Marked, type MarkedExtension } from "marked";
+import markedFootnote from "marked-footnote";
+
+const FRONT_MATTER = /^---\n(\w[\w -]*:[^]*?)\n---\n/;
+const OPENING_TAG = /<([a-z][\w-]*)(?:\s[^<>]*)?(?<!\/)>/gi;
+/** The elements that are written without a closing tag. */
+const UNCLOSED_TAG_NAME =
+  /^(br|hr|img|input|wbr|col|source|link|meta|p|li|dt|dd|tr|td|th)$/i;
+
+/** Two tildes strike text out. One means "about" or a range, as in "5~10". */
+const DOUBLE_TILDE_ONLY: MarkedExtension = {
+  tokenizer: {
+    // False selects the default tokenizer, and undefined means no match.
+    del: (source) => (source.startsWith("~~") ? false : undefined),
+  },
+};
+
+/** A tag that `source` never closes, such as `List<String>` or `<your name>`, is text. */
+function createPlaceholderExtension(source: string): MarkedExtension {
+  const closingTags = new Set(source.toLowerCase().match(/<\/[\w-]+/g));
+  const escapePlaceholder = (tag: string, name: string): string =>
+    UNCLOSED_TAG_NAME.test(name) ||
+    tag.includes("=") ||
+    closingTags.has(`</${name.toLowerCase()}`)
+      ? tag
+      : escapeMarkup(tag);
+  return {
+    renderer: {
+      html: ({ text }) => text.replace(OPENING_TAG, escapePlaceholder),
+    },
+  };
+}
+
+/** Returns HTML that is not yet sanitized. */
+export function renderMarkdown(source: string): string {
+  const marked = new Marked(
+    markedFootnote(),
+    DOUBLE_TILDE_ONLY,
+    createPlaceholderExtension(source),
+  );
+  // As Markdown, front matter would become a rule and a large heading.
+  return marked.parse(source.replace(FRONT_MATTER, "```\n$1\n```\n"), {
+    async: false,
+  });
+}
