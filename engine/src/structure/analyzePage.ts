@@ -2,6 +2,7 @@ import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import type { Size } from "@sheaf/common/geometry/types";
 import { isSameRow } from "../readingOrder/PageLines";
 import type { Picture, Table } from "./DocumentModel";
+import { findOverlays } from "./findOverlays";
 import { findPictures } from "./findPictures";
 import { getHorizontalGap } from "./intervals";
 import { markUnderlines } from "./markUnderlines";
@@ -24,6 +25,8 @@ export interface PageLayout {
   size: Size;
   /** The text outside tables and drawings, in content order. */
   phrases: Phrase[];
+  /** Level stamps and watermarks. */
+  overlays: Phrase[];
   tables: Table[];
   pictures: Picture[];
   /** The font size of every word on the page. */
@@ -46,7 +49,19 @@ export function analyzePage(content: PageContent): PageLayout {
     ...straightened,
     lines: unifyRecognizedStyles(straightened.lines),
   };
-  const { tables, phrases: untabulated } = findTables(splitPhrases(page), page);
+  const pagePhrases = splitPhrases(page);
+  const firstPass = findTables(pagePhrases, page);
+  // OCR only estimates sizes and boxes.
+  const overlays = page.lines.some(({ isRecognized }) => isRecognized)
+    ? []
+    : findOverlays(pagePhrases, firstPass.tables);
+  const { tables, phrases: untabulated } =
+    overlays.length === 0
+      ? firstPass
+      : findTables(
+          pagePhrases.filter((phrase) => !overlays.includes(phrase)),
+          page,
+        );
   const { pictures, phrases } = findPictures(content, untabulated, tables);
   const lines = groupConsecutive(phrases, continuesLine).map(mergePhrases);
   for (const line of lines) markUnderlines(line, page.rulings);
@@ -54,6 +69,7 @@ export function analyzePage(content: PageContent): PageLayout {
     pageIndex: page.pageIndex,
     size: page.size,
     phrases: lines,
+    overlays,
     tables,
     pictures,
     wordSizes: page.lines.flatMap(({ words }) =>

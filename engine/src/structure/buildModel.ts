@@ -114,7 +114,7 @@ function completePage(
   { layout, frame, bodyLines, blocks }: PageDraft,
   traits: DocumentTraits,
 ): ModelPage {
-  const { pageIndex, size, phrases, tables, pictures } = layout;
+  const { pageIndex, size, phrases, overlays, tables, pictures } = layout;
   const figures = [...tables, ...pictures].sort(
     (first, second) =>
       second.rect.y - first.rect.y || second.rect.x - first.rect.x,
@@ -133,9 +133,10 @@ function completePage(
       traits,
     ),
   );
-  const turnedBlocks = phrases
-    .filter(({ angle }) => angle !== 0)
-    .map((phrase) => toPlainBlock("aside", [phrase], frame, traits));
+  const asideBlocks = [
+    ...phrases.filter(({ angle }) => angle !== 0),
+    ...overlays,
+  ].map((phrase) => toPlainBlock("aside", [phrase], frame, traits));
   return {
     pageIndex,
     size,
@@ -148,7 +149,7 @@ function completePage(
     blocks: [
       ...runningBlocks.filter(({ kind }) => kind === "header"),
       ...(frame.hasColumns ? blocks : splitBands(blocks).flat()),
-      ...turnedBlocks,
+      ...asideBlocks,
       ...runningBlocks.filter(({ kind }) => kind === "footer"),
     ],
   };

@@ -19,6 +19,7 @@ import { isProse } from "../phrases";
 import { findColumns, type TextColumn } from "./findColumns";
 import { createGrid, mergeCrossedCells } from "./Grid";
 import type { Rule } from "./rules";
+import { splitAtColumnEdges } from "./splitAtColumnEdges";
 import { splitRecords } from "./splitRecords";
 import { hasSeveralPhrases, isNumeric, type TextRow } from "./textRows";
 import { toTable, type FoundTable } from "./toTable";
@@ -136,12 +137,13 @@ function findRowBoundaries(
     .slice(0, -1);
 }
 
-/** Returns the table that `rows` form by their alignment alone, if they do. */
+/** Returns the table that `textRows` form by their alignment alone, if they do. */
 export function findAlignedTable(
-  rows: readonly TextRow[],
+  textRows: readonly TextRow[],
   horizontalRules: readonly Rule[],
   { curves, fills }: PageGraphics,
 ): FoundTable | null {
+  const rows = splitAtColumnEdges(textRows);
   const columns = findColumns(rows);
   const bounds = getBounds(rows);
   if (!isTabular(rows, columns) || isInDiagram(bounds, curves)) return null;

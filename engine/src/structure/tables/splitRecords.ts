@@ -1,13 +1,18 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { findIntervalIndex, getVerticalGap } from "../intervals";
+import { isBold } from "../paragraphs";
 import type { Phrase } from "../phrases";
-import { isNumeric, type TextRow } from "./textRows";
+import { hasSeveralPhrases, isNumeric, type TextRow } from "./textRows";
 
 /** Blank space between two lines of one cell, in line heights. */
 const MAX_WRAP_GAP = 0.7;
 /** Cell padding makes the gap between two records this much larger than one inside a cell. */
 const MIN_PADDING = 0.2;
+/** Fewer dates may end in a one-line record by chance. */
+const MIN_TRAILING_GROUP_COUNT = 4;
+const CENTS = /\d[.,]\d\d(?![.,]?\d)/;
 const CONTINUATION_START = /^[\p{Ll}(]/u;
 
 function getColumnIndexes(
@@ -37,17 +42,55 @@ export function countStackedNumbers(
   return Math.max(...counts);
 }
 
-/** Returns the usual gap above the lines that fill most columns, which start records. */
-function getRecordGap(rows: readonly TextRow[]): number {
+/** Returns the gap below which two lines are in one record. */
+function findPaddingThreshold(rows: readonly TextRow[]): number {
   const maxCount = Math.max(...rows.map(({ phrases }) => phrases.length));
-  return getMedian(
-    rows
-      .slice(1)
-      .flatMap((row, index) =>
-        row.phrases.length > maxCount / 2
-          ? [getVerticalGap(rows[index]!.rect, row.rect)]
-          : [],
-      ),
+  const gaps = rows
+    .slice(1)
+    .map((row, index) => getVerticalGap(rows[index]!.rect, row.rect));
+  const fullIndexes = rows.flatMap(({ phrases }, index) =>
+    phrases.length > maxCount / 2 ? [index] : [],
+  );
+  // However cells are aligned vertically, the widest gap between two full lines separates their records.
+  const recordGaps = fullIndexes
+    .slice(1)
+    .map((endIndex, index) =>
+      Math.max(...gaps.slice(fullIndexes[index], endIndex)),
+    );
+  return (
+    Math.max(0, getMedian(recordGaps)) -
+    MIN_PADDING * getMedian(rows.map(({ rect }) => rect.h))
+  );
+}
+
+function hasAmount(phrases: readonly Phrase[]): boolean {
+  return phrases.some((phrase) => isNumeric(phrase) && CENTS.test(phrase.text));
+}
+
+/** Whether amounts stand on the last line of their records, as on some bank statements. */
+function hasTrailingAmounts(
+  rows: readonly TextRow[],
+  xEdges: readonly number[],
+): boolean {
+  const groups = groupConsecutive(
+    rows,
+    (_, row) => !getColumnIndexes(row.phrases, xEdges).includes(0),
+  );
+  const isAmountLine = (row: TextRow): boolean =>
+    hasSeveralPhrases(row) && hasAmount(row.phrases);
+  const wrappedGroups = groups
+    .slice(1)
+    .filter((group) => group.some(isAmountLine) && !group.every(isAmountLine));
+  const trailingGroups = wrappedGroups.filter((group) =>
+    isAmountLine(group.at(-1)!),
+  );
+  // The page's last record may continue on the next page.
+  return (
+    wrappedGroups
+      .slice(0, -1)
+      .every((group) => trailingGroups.includes(group)) &&
+    (trailingGroups.length >= MIN_TRAILING_GROUP_COUNT ||
+      trailingGroups.some(([row]) => !isAmountLine(row)))
   );
 }
 
@@ -56,12 +99,16 @@ export function splitRecords(
   rows: readonly TextRow[],
   xEdges: readonly number[],
 ): number[] {
-  const recordGap = getRecordGap(rows);
+  const paddingThreshold = findPaddingThreshold(rows);
+  const endsAtAmount = hasTrailingAmounts(rows, xEdges);
+  const isTight = (above: TextRow, row: TextRow): boolean =>
+    getVerticalGap(above.rect, row.rect) < paddingThreshold;
 
   function continuesRecord(
     record: Phrase[],
     above: TextRow,
     row: TextRow,
+    below: TextRow | undefined,
   ): boolean {
     if (!isWrapDistance(above, row)) return false;
     const numericIndexes = getColumnIndexes(record.filter(isNumeric), xEdges);
@@ -71,8 +118,18 @@ export function splitRecords(
     );
     if (newNumericIndexes.some((index) => numericIndexes.includes(index)))
       return false;
-    const gap = getVerticalGap(above.rect, row.rect);
-    if (gap < Math.max(0, recordGap) - MIN_PADDING * row.rect.h) return true;
+    if (isTight(above, row)) return true;
+    const endsHeader =
+      above === rows[0] && record.every(isBold) && !row.phrases.some(isBold);
+    if (endsHeader) return false;
+    if (below && isTight(row, below)) return false;
+    if (
+      hasAmount(record) &&
+      (endsAtAmount ||
+        (hasAmount(row.phrases) && !row.phrases.every(isNumeric)))
+    )
+      return false;
+    if (endsAtAmount) return !getColumnIndexes(row.phrases, xEdges).includes(0);
     if (newNumericIndexes.length > 1)
       return CONTINUATION_START.test(row.phrases[0]!.text);
     return (
@@ -86,7 +143,7 @@ export function splitRecords(
   let record: Phrase[] = [];
   rows.forEach((row, index) => {
     const above = rows[index - 1];
-    if (above && !continuesRecord(record, above, row)) {
+    if (above && !continuesRecord(record, above, row, rows[index + 1])) {
       boundaries.push(
         (getRectCenter(above.rect).y + getRectCenter(row.rect).y) / 2,
       );

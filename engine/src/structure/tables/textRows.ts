@@ -6,6 +6,9 @@ import type { Phrase } from "../phrases";
 const MAX_ROW_SHIFT = 0.45;
 /** An amount, a date or a code: digits, and no word. */
 const NUMERIC_TEXT = /^(?=.*\d)\P{L}+$/u;
+/** A currency code, or a debit or credit mark, beside an amount with cents. */
+const LABELLED_AMOUNT =
+  /^([A-Z]{1,3}\$? ?)?\P{L}*\d[.,]\d\d\)?( ?([A-Z]{2,3}|[CD]r))?$/u;
 
 /** The phrases at one height, from left to right. */
 export interface TextRow {
@@ -14,7 +17,7 @@ export interface TextRow {
 }
 
 export function isNumeric({ text }: { text: string }): boolean {
-  return NUMERIC_TEXT.test(text);
+  return NUMERIC_TEXT.test(text) || LABELLED_AMOUNT.test(text);
 }
 
 export function groupTextRows(phrases: readonly Phrase[]): TextRow[] {

@@ -5,6 +5,10 @@ test.each([
   ["1,250.50", ".", 1250.5, "#,##0.00"],
   ["$ (1,200)", ".", -1200, '"$"#,##0;("$"#,##0)'],
   ["5.9%", ".", 0.059, "0.0%"],
+  ["(4.2)%", ".", -0.042, "0.0%;(0.0%)"],
+  ["CHF 1’234.50", ".", 1234.5, '"CHF "#,##0.00'],
+  ["R$ 5,00", ",", 5, '"R$"0.00'],
+  ["12,00 EUR", ",", 12, '0.00" EUR"'],
   ["△747", ".", -747, "0"],
   ["12.50-", ".", -12.5, "0.00"],
   ["1,23,456", ".", 123456, "#,##0"],
@@ -23,6 +27,7 @@ test.each([
   "1.2.3",
   "03/01",
   "1e5",
+  "ISO 9001",
   "1)",
   "",
 ])('"%s" stays text', (text) => {
@@ -32,6 +37,17 @@ test.each([
 test("unambiguous amounts decide the decimal mark of ambiguous ones", () => {
   expect(detectDecimalMark(["1.234", "12,50"])).toBe(",");
   expect(detectDecimalMark(["1.234", "12.50"])).toBe(".");
+});
+
+test("the only separator of a price groups thousands", () => {
+  expect(detectDecimalMark(["$ 45.000", "$ 990"])).toBe(",");
+  expect(detectDecimalMark(["$45,000", "$990"])).toBe(".");
+});
+
+test("an ambiguous number stays text when no amount decides the decimal mark", () => {
+  expect(
+    parseNumber("45.000", detectDecimalMark(["45.000", "990"])),
+  ).toBeNull();
 });
 
 test.each([

@@ -1,4 +1,5 @@
-export type DecimalMark = "." | ",";
+/** "unknown" reads like ".", except that a number such as "1.234" stays text. */
+export type DecimalMark = "." | "," | "unknown";
 
 export interface ParsedNumber {
   value: number;
@@ -10,9 +11,12 @@ export interface ParsedNumber {
 const MAX_DIGIT_COUNT = 15;
 /** Japanese accounts mark a loss with a triangle, and some ledgers put the minus last. */
 const AMOUNT =
-  /^(?<sign>[-−–△▲]?) ?(?<prefix>\p{Sc}?) ?(?<open>\(?)(?<innerPrefix>\p{Sc}?)(?<innerSign>[-−]?)(?<digits>[\d.,' ]*\d)(?<lastSign>-?)(?<suffix> ?[%\p{Sc}])?(?<close>\)?)$/u;
-const DIGITS: Record<DecimalMark, RegExp> = {
-  ".": /^(0?|[1-9]\d*|[1-9]\d{0,2}(?:[,']\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3}|[1-9]\d{0,2}(?: \d{3}|(?: \d{3})+(?=\.)))(?:\.(\d+))?$/,
+  /^(?<sign>[-−–△▲]?) ?(?<prefix>[A-Z]{0,2}\p{Sc}|[A-Z]{3} )? ?(?<open>\(?)(?<innerPrefix>\p{Sc}?)(?<innerSign>[-−]?)(?<digits>[\d.,'’ ]*\d)(?<lastSign>-?)(?<innerClose>\)?)(?<suffix> ?[%\p{Sc}]| [A-Z]{3})?(?<close>\)?)$/u;
+const CURRENCY_CODE = /[A-Z]{3}/;
+const CURRENCY_SIGN = /\p{Sc}/u;
+const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}\.\d{3}$/;
+const DIGITS = {
+  ".": /^(0?|[1-9]\d*|[1-9]\d{0,2}(?:[,'’]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3}|[1-9]\d{0,2}(?: \d{3}|(?: \d{3})+(?=\.)))(?:\.(\d+))?$/,
   ",": /^(0|[1-9]\d*|[1-9]\d{0,2}(?:\.\d{3})+|[1-9]\d{0,2}(?: \d{3}|(?: \d{3})+(?=,)))(?:,(\d+))?$/,
 };
 
@@ -32,14 +36,18 @@ export function parseNumber(
     digits = "",
     lastSign,
     suffix = "",
+    innerClose,
     close,
   } = AMOUNT.exec(unsigned)?.groups ?? {};
   const [match, whole = "", fraction = ""] =
-    DIGITS[decimalMark].exec(digits) ?? [];
+    DIGITS[decimalMark === "," ? "," : "."].exec(digits) ?? [];
   const wholeDigits = whole.replace(/\D/g, "");
   if (
     !match ||
-    Boolean(open) !== Boolean(close) ||
+    Boolean(open) !== Boolean(innerClose || close) ||
+    (decimalMark === "unknown" && AMBIGUOUS_DIGITS.test(digits)) ||
+    // Without cents, "ISO 9001" is a name.
+    (CURRENCY_CODE.test(text) && fraction.length !== 2) ||
     wholeDigits.length + fraction.length > MAX_DIGIT_COUNT
   )
     return null;
@@ -67,5 +75,15 @@ export function detectDecimalMark(texts: readonly string[]): DecimalMark {
   const countNumbers = (decimalMark: DecimalMark): number =>
     texts.filter((text) => /[.,]/.test(text) && parseNumber(text, decimalMark))
       .length;
-  return countNumbers(",") > countNumbers(".") ? "," : ".";
+  const commaLead = countNumbers(",") - countNumbers(".");
+  if (commaLead !== 0) return commaLead > 0 ? "," : ".";
+  // A price has no three decimals, so the separator in "$ 45.000" groups thousands.
+  const price = texts.find(
+    (text) =>
+      CURRENCY_SIGN.test(text) &&
+      /[.,]\d{3}/.test(text) &&
+      parseNumber(text, "."),
+  );
+  if (!price) return "unknown";
+  return price.includes(",") ? "." : ",";
 }
