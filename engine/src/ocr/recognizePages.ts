@@ -45,11 +45,13 @@ function omitExistingWords(
   });
 }
 
+/** With `replacesText`, the page's own text is recognized too. */
 export async function recognizePage(
   document: PdfDocument,
   pageIndex: number,
   language: OcrLanguageChoice,
   context: TaskContext,
+  { replacesText = false } = {},
 ): Promise<Recognition> {
   document.trimMemory();
   const { width, height } = document.getPageSize(pageIndex);
@@ -60,7 +62,7 @@ export async function recognizePage(
     ),
     maxPixelCount: MAX_PIXEL_COUNT,
     includesAnnotations: false,
-    isDrawn: ({ type }) => type !== TEXT_OBJECT,
+    isDrawn: ({ type }) => replacesText || type !== TEXT_OBJECT,
   });
   const scale = width / raster.width;
   const { paragraphs, isDoubtful } = await recognizeRaster(
@@ -68,11 +70,18 @@ export async function recognizePage(
     language,
     context,
   );
+  const scaledParagraphs = transformParagraphs(paragraphs, [
+    scale,
+    0,
+    0,
+    scale,
+    0,
+    0,
+  ]);
   return {
-    paragraphs: omitExistingWords(
-      transformParagraphs(paragraphs, [scale, 0, 0, scale, 0, 0]),
-      readPageText(document, pageIndex),
-    ),
+    paragraphs: replacesText
+      ? scaledParagraphs
+      : omitExistingWords(scaledParagraphs, readPageText(document, pageIndex)),
     isDoubtful,
   };
 }

@@ -90,6 +90,23 @@ export function listTextPointers(page: OpenPage): Ptr[] {
   return textPointers;
 }
 
+/** Maps each object that is not a form to its index in `listLeafObjects`, without the cost of its bounds. */
+export function getPaintOrder(page: OpenPage): Map<Ptr, number> {
+  const { fn } = page.runtime;
+  const indexes = new Map<Ptr, number>();
+  function addObject(pointer: Ptr): void {
+    if (fn.FPDFPageObj_GetType(pointer) !== FORM_OBJECT) {
+      indexes.set(pointer, indexes.size);
+      return;
+    }
+    const childCount = fn.FPDFFormObj_CountObjects(pointer);
+    for (let index = 0; index < childCount; index++)
+      addObject(fn.FPDFFormObj_GetObject(pointer, index));
+  }
+  listRootPointers(page).forEach(addObject);
+  return indexes;
+}
+
 /** Returns every object that is not a form, or only those of `types`, those inside forms included. */
 export function listLeafObjects(
   page: OpenPage,
@@ -123,10 +140,13 @@ export function listLeafObjects(
 /** Hides the objects that are not `isDrawn`, until the page is closed. */
 export function filterObjects(
   page: OpenPage,
-  isDrawn: (object: PageObject) => boolean,
+  isDrawn: (object: PageObject, paintIndex: number) => boolean,
 ): void {
-  for (const leaf of listLeafObjects(page))
-    page.runtime.fn.FPDFPageObj_SetIsActive(leaf.pointer, isDrawn(leaf));
+  for (const [paintIndex, leaf] of listLeafObjects(page).entries())
+    page.runtime.fn.FPDFPageObj_SetIsActive(
+      leaf.pointer,
+      isDrawn(leaf, paintIndex),
+    );
 }
 
 /** Returns the object itself, or its outermost form. */

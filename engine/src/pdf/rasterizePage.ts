@@ -29,7 +29,7 @@ interface RasterizeOptions {
   /** Whether annotations and form fields are drawn. Defaults to true. */
   includesAnnotations?: boolean;
   /** Selects the objects of the page's content that are drawn. Defaults to all. */
-  isDrawn?: (object: PageObject) => boolean;
+  isDrawn?: (object: PageObject, paintIndex: number) => boolean;
 }
 
 function rasterizeLoadedPage(

@@ -38,7 +38,12 @@ function isFull(line: Line, previous: Line, next: Line): boolean {
   const wordWidth =
     (next.rect.w * Math.min(nextWord.length, MAX_WORD_LENGTH)) /
     next.text.length;
-  const columnWidth = Math.max(previous.rect.w, next.rect.w);
+  const isAlignedWithNext =
+    next !== line && Math.abs(next.rect.x - line.rect.x) < line.fontSize / 2;
+  const hangingIndent = isAlignedWithNext
+    ? Math.max(0, line.rect.x - previous.rect.x)
+    : 0;
+  const columnWidth = Math.max(previous.rect.w - hangingIndent, next.rect.w);
   return (
     isProseWidth(line) &&
     !ADDRESS_OR_LABEL.test(line.text) &&

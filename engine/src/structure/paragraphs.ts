@@ -17,6 +17,7 @@ const MAX_CODE_PITCH = 3;
 export const MIN_HEADING_SIZE_RATIO = 1.15;
 const MAX_UNWRAPPED_WIDTH_FRACTION = 0.85;
 const CAPITAL_START = /^[\p{Lu}\d]/u;
+const NUMBERED_CLAUSE = /^\d\d?(\.\d\d?)+\.? ["“]?\p{Lu}/u;
 const SENTENCE_END = /[.!?:;。]["'”’)\]\d]*$/;
 
 export type Paragraph = [Phrase, ...Phrase[]];
@@ -32,11 +33,11 @@ export function isCode({ words, text }: Phrase): boolean {
   );
 }
 
-function startsWithMarker({ words: [first, second] }: Phrase): boolean {
+function startsWithMarker({ words: [first, second], text }: Phrase): boolean {
   return (
     first !== undefined &&
     second !== undefined &&
-    parseListMarker(first.text) !== null
+    (parseListMarker(first.text) !== null || NUMBERED_CLAUSE.test(text))
   );
 }
 

@@ -19,12 +19,14 @@ import {
 } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { isScannedPage } from "../text/isScannedPage";
-import { readStyledText } from "../text/readPageText";
+import { readPageGlyphs, readStyledText } from "../text/readPageText";
 import {
   withReadableTextPage,
   withTextPage,
   type TextPage,
 } from "../text/TextPage";
+import { hasGarbledText } from "./hasGarbledText";
+import { omitHiddenGlyphs } from "./omitHiddenGlyphs";
 import { readPageGraphics } from "./readPageGraphics";
 
 const FULL_XFA_FORM = 2;
@@ -37,8 +39,10 @@ const CONTENT_SUBTYPE_CODES = [
 const FLATTEN_FOR_DISPLAY = 0;
 
 export interface SourcePage extends PageContent {
-  /** Whether it has a picture and little or no text. */
+  /** Whether it has a picture and little or no usable text. */
   mayBeScanned: boolean;
+  /** Whether its text has no character map, in which case `lines` is empty. */
+  isGarbled: boolean;
 }
 
 /** A dynamic XFA form's only page is a placeholder. */
@@ -75,7 +79,14 @@ function readLoadedPage(
   textPage: TextPage,
 ): SourcePage {
   const links = readLinks(document, textPage).filter((link) => "url" in link);
-  const lines = toWordLines(readStyledText(textPage), links);
+  const pageGlyphs = readPageGlyphs(textPage);
+  const isGarbled = hasGarbledText(textPage);
+  const glyphs = isGarbled
+    ? []
+    : omitHiddenGlyphs(document, pageIndex, textPage, pageGlyphs);
+  const lines = toWordLines(readStyledText(textPage, glyphs), links);
+  const hasOnlyUnusableText =
+    isGarbled || (glyphs.length === 0 && pageGlyphs.length > 0);
   const hasBrokenLayer =
     lines.some(({ isRecognized }) => isRecognized) && hasUnreadText(textPage);
   return {
@@ -85,7 +96,9 @@ function readLoadedPage(
     lines: lines.filter(
       ({ isRecognized }) => !(hasBrokenLayer && isRecognized),
     ),
-    mayBeScanned: hasBrokenLayer || isScannedPage(textPage),
+    isGarbled,
+    mayBeScanned:
+      hasOnlyUnusableText || hasBrokenLayer || isScannedPage(textPage),
   };
 }
 

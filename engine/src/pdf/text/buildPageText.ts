@@ -13,7 +13,7 @@ const MAX_BASELINE_SHIFT = 0.75;
 const MAX_TURN_DEGREES = 20;
 
 /** Right-to-left scripts, whose logical order jumps at numbers and Latin words. */
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufefc]/;
+export const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufefc]/;
 
 export interface PositionedGlyph {
   glyph: Glyph;

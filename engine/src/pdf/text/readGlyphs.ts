@@ -2,6 +2,7 @@ import { toDegrees } from "@sheaf/common/geometry/angles";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
 import { withAllocation } from "../runtime";
+import { repairGlyphs } from "./repairGlyphs";
 import { readCharacterTexts, type TextPage } from "./TextPage";
 
 /** The layout of EPDF_PAGE_CHAR_GEOMETRY, in floats. It starts with the loose box. */
@@ -12,11 +13,6 @@ const FONT_SIZE_OFFSET = 32;
 /** PDFium's replacement for a hyphen and the line break after it. */
 const WRAP_HYPHEN = "\ufffe";
 const WHITE_SPACE = /\s/;
-const ALEF = /[\u0622\u0623\u0625\u0627]/;
-const LAM = "\u0644";
-const LIGATURE_END = /[a-z]/;
-/** In font sizes. */
-const MAX_KERNING = 0.08;
 
 /** A character that is not white space, in displayed points. */
 export interface Glyph {
@@ -87,36 +83,13 @@ function decodeGeometry(
   };
 }
 
-/** PDFium reverses the lam-alef ligature's two letters along with the rest of an Arabic line. */
-function restoreLamAlefOrder(glyphs: readonly Glyph[]): void {
-  glyphs.forEach((glyph, index) => {
-    const previous = glyph.text === LAM ? glyphs[index - 1] : undefined;
-    if (previous?.rect.x === glyph.rect.x && ALEF.test(previous.text))
-      [previous.text, glyph.text] = [glyph.text, previous.text];
-  });
-}
-
-/** InDesign draws a space under a ligature, which would read "Offi ce". A ligature's letters share one box. */
-function dropSpacesUnderLigatures(glyphs: readonly Glyph[]): void {
-  glyphs.forEach((glyph, index) => {
-    const previous = glyph.followsSpace ? glyphs[index - 1] : undefined;
-    if (!previous || previous.rect.x !== glyphs[index - 2]?.rect.x) return;
-    const { x, y, w } = previous.rect;
-    const distance = Math.hypot(glyph.rect.x - x - w, glyph.rect.y - y);
-    if (
-      LIGATURE_END.test(previous.text) &&
-      distance <= MAX_KERNING * glyph.fontSize
-    )
-      glyph.followsSpace = false;
-  });
-}
-
 export function readGlyphs(textPage: TextPage, toDisplay: Matrix): Glyph[] {
   if (textPage.characterCount === 0) return [];
   const records = readRecords(textPage);
   const glyphs: Glyph[] = [];
   let followsSpace = false;
-  readCharacterTexts(textPage).forEach((text, characterIndex) => {
+  const texts = readCharacterTexts(textPage);
+  texts.forEach((text, characterIndex) => {
     if (text === "") return;
     const isSpace = WHITE_SPACE.test(text);
     if (!isSpace) {
@@ -136,7 +109,5 @@ export function readGlyphs(textPage: TextPage, toDisplay: Matrix): Glyph[] {
     }
     followsSpace = isSpace;
   });
-  restoreLamAlefOrder(glyphs);
-  dropSpacesUnderLigatures(glyphs);
-  return glyphs;
+  return repairGlyphs(textPage, glyphs, texts.join(""));
 }

@@ -16,7 +16,7 @@ export interface PageTextOptions {
   includesCroppedText?: boolean;
 }
 
-function readPageGlyphs(
+export function readPageGlyphs(
   textPage: TextPage,
   { includesCroppedText }: PageTextOptions = {},
 ): Glyph[] {
@@ -54,8 +54,11 @@ export function readPageContents(
   return { pageText: buildPageText(glyphs).pageText, isScanned };
 }
 
-export function readStyledText(textPage: TextPage): StyledPageText {
-  const { pageText, glyphsByLine } = buildPageText(readPageGlyphs(textPage));
+export function readStyledText(
+  textPage: TextPage,
+  glyphs = readPageGlyphs(textPage),
+): StyledPageText {
+  const { pageText, glyphsByLine } = buildPageText(glyphs);
   return { ...pageText, runs: readRuns(textPage, pageText.text, glyphsByLine) };
 }
 

@@ -61,7 +61,7 @@ function needsOcr(
 
 async function recognizeLines(
   document: PdfDocument,
-  pageIndex: number,
+  { pageIndex, isGarbled }: SourcePage,
   context: TaskContext,
 ): Promise<{ lines: WordLine[]; isDoubtful: boolean }> {
   const { paragraphs, isDoubtful } = await recognizePage(
@@ -69,6 +69,7 @@ async function recognizeLines(
     pageIndex,
     "auto",
     context,
+    { replacesText: isGarbled },
   );
   const words = getRecognizedWords(paragraphs);
   const isText =
@@ -94,7 +95,7 @@ export async function convertPage<Result>(
   if (!source)
     return { pageIndex, result: null, isRecognized: false, isDoubtful: false };
   const { lines, isDoubtful } = needsOcr(source, document)
-    ? await recognizeLines(document, pageIndex, context)
+    ? await recognizeLines(document, source, context)
     : { lines: [], isDoubtful: false };
   const isRecognized = lines.length > 0;
   if (!isRecognized)
@@ -104,7 +105,12 @@ export async function convertPage<Result>(
     ...source,
     lines: [...lines, ...source.lines],
   });
-  return { pageIndex, result, isRecognized, isDoubtful };
+  return {
+    pageIndex,
+    result,
+    isRecognized,
+    isDoubtful: isDoubtful || (source.isGarbled && !isRecognized),
+  };
 }
 
 export function collectResults<Result>(

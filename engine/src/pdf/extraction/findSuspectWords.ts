@@ -1,0 +1,140 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { transformRect } from "@sheaf/common/geometry/matrix";
+import {
+  getDisplayedSize,
+  getPdfToDisplayMatrix,
+} from "@sheaf/common/geometry/pageTransform";
+import {
+  containsCenter,
+  getBounds,
+  intersectRects,
+} from "@sheaf/common/geometry/rects";
+import type { Rect } from "@sheaf/common/geometry/types";
+import { coversMostOfPage } from "../../structure/intervals";
+import { readColor } from "../objectStyles";
+import {
+  getPaintOrder,
+  GRAPHIC_OBJECTS,
+  listLeafObjects,
+  PATH_OBJECT,
+} from "../pageObjects";
+import { readDrawMode } from "../pathObjects";
+import type { Glyph } from "../text/readGlyphs";
+import { INVISIBLE_RENDER_MODE, type TextPage } from "../text/TextPage";
+
+/** Of 255. Two colours that differ no more in every channel look the same. */
+export const MAX_CHANNEL_DIFFERENCE = 6;
+/** In points. A thinner shape is a rule. */
+const MIN_SURFACE_THICKNESS = 3;
+const PAPER_CHANNELS = [255, 255, 255];
+
+/** A filled path, an image or a shading, in displayed points. */
+interface Surface {
+  rect: Rect;
+  paintIndex: number;
+  /** Red, green and blue; null for an image or a shading. */
+  channels: number[] | null;
+}
+
+/** Text that the page may not show. */
+export interface SuspectWord {
+  glyphs: Glyph[];
+  rect: Rect;
+  /** Of the text objects that draw it. */
+  paintIndexes: number[];
+  /** Whether it may stand for lettering that other objects draw, as an OCR layer does. */
+  mayBeTranscript: boolean;
+}
+
+function listSurfacesFromTop(
+  { runtime, page, geometry }: TextPage,
+  paintOrder: ReturnType<typeof getPaintOrder>,
+): Surface[] {
+  const toDisplay = getPdfToDisplayMatrix(geometry);
+  return listLeafObjects({ runtime, pointer: page }, GRAPHIC_OBJECTS)
+    .filter(
+      ({ type, bounds, pointer }) =>
+        Math.min(bounds.w, bounds.h) >= MIN_SURFACE_THICKNESS &&
+        (type !== PATH_OBJECT || readDrawMode(runtime, pointer).fillMode),
+    )
+    .map(({ type, bounds, pointer }) => ({
+      rect: transformRect(bounds, toDisplay),
+      paintIndex: paintOrder.get(pointer)!,
+      channels:
+        type === PATH_OBJECT
+          ? readColor(runtime, pointer, "FPDFPageObj_GetFillColor").slice(0, 3)
+          : null,
+    }))
+    .reverse();
+}
+
+/** Returns the words that are transparent, lie under a later surface, or have their background's colour. */
+export function findSuspectWords(
+  textPage: TextPage,
+  pageGlyphs: readonly Glyph[],
+): SuspectWord[] {
+  const { runtime, pointer, page, geometry } = textPage;
+  const paintOrder = getPaintOrder({ runtime, pointer: page });
+  const pageSurfaces = listSurfacesFromTop(textPage, paintOrder);
+  const pageSize = getDisplayedSize(geometry);
+  const getPaintIndex = ({ characterIndex }: Glyph): number =>
+    paintOrder.get(
+      runtime.fn.FPDFText_GetTextObject(pointer, characterIndex),
+    ) ?? Infinity;
+
+  function toSuspectWords(
+    glyphs: [Glyph, ...Glyph[]],
+    surface: Surface | undefined,
+  ): SuspectWord[] {
+    const object = runtime.fn.FPDFText_GetTextObject(
+      pointer,
+      glyphs[0].characterIndex,
+    );
+    const channels = readColor(runtime, object, "FPDFPageObj_GetFillColor");
+    const isTransparent =
+      channels[3] === 0 ||
+      runtime.fn.FPDFTextObj_GetTextRenderMode(object) ===
+        INVISIBLE_RENDER_MODE;
+    const background = surface ? surface.channels : PAPER_CHANNELS;
+    const isCovered = surface && surface.paintIndex > getPaintIndex(glyphs[0]);
+    const matchesBackground = background?.every(
+      (value, index) =>
+        isTransparent ||
+        Math.abs(value - channels[index]!) <= MAX_CHANNEL_DIFFERENCE,
+    );
+    if (!isCovered && !matchesBackground) return [];
+    return [
+      {
+        glyphs,
+        rect: getBounds(glyphs),
+        paintIndexes: glyphs.map(getPaintIndex),
+        mayBeTranscript: isTransparent || !background,
+      },
+    ];
+  }
+
+  const words = groupConsecutive(
+    pageGlyphs,
+    (previous, glyph) =>
+      !glyph.followsSpace && previous.fontSize === glyph.fontSize,
+  );
+  return words.flatMap((word) => {
+    const bounds = getBounds(word);
+    const surface = pageSurfaces.find(
+      ({ rect }) =>
+        intersectRects(rect, bounds) &&
+        word.some((glyph) => containsCenter(rect, glyph.rect)),
+    );
+    if (!surface) return toSuspectWords(word, surface);
+    const isScan =
+      !surface.channels && coversMostOfPage(surface.rect, pageSize);
+    if (isScan) return [];
+    // PDFium interleaves covered text with the text that replaces it.
+    const isCovered = (glyph: Glyph): boolean =>
+      getPaintIndex(glyph) < surface.paintIndex;
+    return groupConsecutive(
+      word,
+      (previous, glyph) => isCovered(previous) === isCovered(glyph),
+    ).flatMap((glyphs) => toSuspectWords(glyphs, surface));
+  });
+}

@@ -1,0 +1,83 @@
+import { expect, test } from "../support/engineTest";
+import { createRawPdf } from "../support/rawPdf";
+
+function formatText(text, x = 72) {
+  return `BT /F 12 Tf ${x} 400 Td (${text}) Tj ET`;
+}
+
+async function convertToText(runTool, build) {
+  const { bytes } = await runTool("pdf-to-text", [await createRawPdf(build)]);
+  return bytes.toString().trim();
+}
+
+const LABEL = formatText("Price:");
+const PRICE = formatText("999.00", 108);
+const BOX = "106 396 45 15 re f";
+
+for (const [description, content, expectedText] of [
+  ["white text on paper is omitted", `1 g ${PRICE}`, "Price:"],
+  ["text under a black box is omitted", `${PRICE} ${BOX}`, "Price:"],
+  ["black text on a black highlight is omitted", `${BOX} ${PRICE}`, "Price:"],
+  ["invisible text on blank paper is omitted", `3 Tr ${PRICE}`, "Price:"],
+  [
+    "a correction replaces the text that it covers",
+    `${PRICE} 1 g ${BOX} 0 g ${formatText("450.00", 109)}`,
+    "Price: 450.00",
+  ],
+  ["white text on a black box is kept", `${BOX} 1 g ${PRICE}`, "Price: 999.00"],
+  [
+    "text under a highlight is kept",
+    `${PRICE} /Multiply gs 1 1 0 rg ${BOX}`,
+    "Price: 999.00",
+  ],
+  ["outlined white text is kept", `1 g 2 Tr ${PRICE}`, "Price: 999.00"],
+]) {
+  test(description, async ({ runTool }) => {
+    const text = await convertToText(runTool, ({ addPage, fonts }) =>
+      addPage(`${LABEL} ${content}`, {
+        Font: fonts,
+        ExtGState: { Multiply: { BM: "Multiply" } },
+      }),
+    );
+
+    expect(text).toBe(expectedText);
+  });
+}
+
+test("text that maps to private-use characters is read by OCR", async ({
+  runTool,
+}) => {
+  const sentence = "The harbour authority reviews its charges every spring.";
+
+  const text = await convertToText(
+    runTool,
+    ({ addPage, addObject, addStream }) => {
+      const font = addObject({
+        Type: "Font",
+        Subtype: "Type1",
+        BaseFont: "Helvetica",
+        ToUnicode: addStream("1 beginbfrange <20> <7e> <e020> endbfrange"),
+      });
+      addPage(formatText(sentence), { Font: { F: font } });
+    },
+  );
+
+  expect(text).toBe(sentence);
+});
+
+test("a numbered clause with a hanging indent is one paragraph", async ({
+  runTool,
+}) => {
+  const lines = [
+    "The Supplier shall provide the Services with reasonable skill and care",
+    "and shall send an invoice at the end of each calendar month. The",
+    "Buyer shall pay it within thirty days.",
+  ];
+  const clause = `BT /F 12 Tf 14 TL 60 400 Td (1.1) Tj 40 14 Td ${lines.map((line) => `(${line}) '`).join(" ")} ET`;
+
+  const text = await convertToText(runTool, ({ addPage, fonts }) =>
+    addPage(clause, { Font: fonts }),
+  );
+
+  expect(text.split(/[ \t]/)).toEqual(["1.1", ...lines.join(" ").split(" ")]);
+});
