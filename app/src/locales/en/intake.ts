@@ -14,7 +14,7 @@ export const intake = {
   tiff: {
     title: "A TIFF picture",
     message:
-      "Sheaf can't read TIFF on this device. Save it as JPG or PNG, or convert it online.",
+      "Sheaf can’t read TIFF on this device. Save it as JPG or PNG, or convert it online.",
   },
   removeFile: "Remove {{fileName}}",
   moveFile: "Move {{fileName}}",
