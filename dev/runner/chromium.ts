@@ -28,6 +28,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath,
     env: BROWSER_ENVIRONMENT,
+    // Playwright would close the browser and leave this process waiting for it.
+    handleSIGTERM: false,
     args: ["--disable-gpu", "--disable-quic"],
   };
 }
