@@ -58,7 +58,7 @@ scene("Image sizes", async ({ app, captureState }) => {
     "radio",
   );
   await app.fillField("tools.compress-image.fields.targetBytes.label", "10");
-  await app.phone.getText(/× \d+ →/).waitFor();
+  await app.phone.getText(/×\s\d+ →/).waitFor();
   await captureState("image-compress-target");
   await app.phone.tapControl("damaged.jpg", "radio");
   await app.waitForText("errors.IMAGE_UNREADABLE.title");

@@ -3,7 +3,7 @@ import type { images as english } from "../en/images";
 export const images: typeof english = {
   preview: "Vista previa de la foto",
   original: "Original",
-  holdToCompare: "Mantén pulsado para ver el original",
+  holdToCompare: "Mantén para comparar",
   add: "Añadir",
   reset: "Restablecer",
   wasReset: "Cambios restablecidos",

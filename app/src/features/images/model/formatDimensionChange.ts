@@ -1,7 +1,7 @@
 import type { Size } from "@sheaf/common/geometry/types";
 
 function formatDimensions({ width, height }: Size): string {
-  return `${width} × ${height}`;
+  return `${width}\u00a0×\u00a0${height}`;
 }
 
 /** Returns "4000 × 3000 → 2000 × 1500", or one size if the two are equal. */

@@ -65,7 +65,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
   const { inputs, failures, pendingImport } = selection;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { name } = useToolStrings()(tool.id);
+  const { shortName } = useToolStrings()(tool.id);
   const { bottom } = useSafeAreaInsets();
   const maxPanelHeight = useWindowDimensions().height * MAX_PANEL_FRACTION;
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
@@ -92,7 +92,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Header isRaised title={name}>
+      <Header isRaised title={shortName}>
         <Button
           isCompact
           label={props.saveLabel ?? defaultSaveLabel}
