@@ -125,6 +125,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   selectedRing: { borderColor: colors.primary },
   dot: { width: 26, height: 26, borderRadius: 13 },
-  outlined: { borderWidth: 0.5, borderColor: colors.textSecondary },
+  outlined: { borderWidth: 1, borderColor: colors.textSecondary },
   customColor: { flex: 1, margin: 4, borderRadius: RADII.pill },
 }));

@@ -5,8 +5,10 @@ import { Renderer, useMarkdown } from "react-native-marked";
 import { createStylesHook } from "../../../app/theme/theme";
 import { FONT_FAMILIES, RADII, TEXT_VARIANTS } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
+import { Card } from "../../../common/components/Card";
 import { Icon } from "../../../common/components/Icon";
 import { CODE_STYLE } from "./codeStyle";
+import { TableGrid } from "./TableGrid";
 
 /** The converter defines its pictures at the end of the file, which an excerpt may cut or lack. */
 const PICTURE_DEFINITIONS = /^\[picture-\d+\]:[^]*/m;
@@ -43,15 +45,16 @@ class InertRenderer extends Renderer {
     return this.text(children, styles);
   }
 
-  /** The library stacks a cell's runs in a View, which puts each on its own line. */
-  override table(
-    header: ReactNode[][],
-    rows: ReactNode[][][],
-    ...styles: (ViewStyle | undefined)[]
-  ): ReactNode {
-    const joinRuns = (row: ReactNode[][]): ReactNode[][] =>
-      row.map((runs) => [this.text(runs)]);
-    return super.table(joinRuns(header), rows.map(joinRuns), ...styles);
+  /** The library's table puts each run of a cell on its own line, and cannot take the focus. */
+  override table(header: ReactNode[][], rows: ReactNode[][][]): ReactNode {
+    const gridRows = [header, ...rows].map((row) =>
+      row.map((runs) => ({ text: runs.length > 0 ? runs : "" })),
+    );
+    return (
+      <Card key={this.getKey()}>
+        <TableGrid rows={gridRows} />
+      </Card>
+    );
   }
 }
 
@@ -102,8 +105,6 @@ const useStyles = createStylesHook(({ colors }) => {
     paragraph: { paddingVertical: 0 },
     code: { padding: 12, backgroundColor: colors.background },
     codeText: { ...CODE_STYLE, color: colors.text },
-    table: { borderColor: colors.border },
-    tableCell: { padding: 8 },
     picture: {
       flexDirection: "row",
       alignItems: "center",
