@@ -14,7 +14,8 @@ export const privacy = {
   },
   unlock: {
     noticeTitle: "Is this file yours?",
-    noticeMessage: "Unlock it only if you own it, or its owner allows you to.",
+    noticeMessage:
+      "Remove a password only if you own the file, or have its owner’s permission.",
   },
   success: {
     protect: {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type TextStyle, type ViewStyle } from "react-native";
+import { View, type TextStyle } from "react-native";
 import { Renderer, useMarkdown } from "react-native-marked";
 import { createStylesHook } from "../../../app/theme/theme";
 import { FONT_FAMILIES, RADII, TEXT_VARIANTS } from "../../../app/theme/tokens";

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../common/components/Notice";
+import { InputPreview } from "../../tools/components/InputPreview";
 import { OptionFields } from "../../tools/components/OptionFields";
 import type { ToolViewProps } from "../../tools/ToolView";
 
@@ -19,16 +20,19 @@ export function ProtectForm({ tool, form, file }: ToolViewProps): ReactElement {
   );
 }
 
-export function UnlockForm({ file }: ToolViewProps): ReactElement {
+export function UnlockForm({ tool, file }: ToolViewProps): ReactElement {
   const { t } = useTranslation();
   if (file.encrypted)
     return (
-      <Notice
-        tone="info"
-        icon="account-check-outline"
-        title={t("privacy.unlock.noticeTitle")}
-        message={t("privacy.unlock.noticeMessage")}
-      />
+      <>
+        <InputPreview tool={tool} file={file} />
+        <Notice
+          tone="info"
+          icon="account-check-outline"
+          title={t("privacy.unlock.noticeTitle")}
+          message={t("privacy.unlock.noticeMessage")}
+        />
+      </>
     );
   return (
     <Notice

@@ -40,12 +40,17 @@ export function ToolCatalog(): ReactElement {
       />
       {filter === "all" && (
         <ToolGrid
+          showsFullNames
           title={t("home.favorites")}
           tools={findTools(favoriteToolIds)}
         />
       )}
       {filter === "all" && (
-        <ToolGrid title={t("home.recent")} tools={findTools(recentToolIds)} />
+        <ToolGrid
+          showsFullNames
+          title={t("home.recent")}
+          tools={findTools(recentToolIds)}
+        />
       )}
       {(filter === "all" ? TOOL_CATEGORIES : [filter]).map((category) => (
         <ToolGrid

@@ -23,8 +23,10 @@ const MAX_COLUMN_COUNT = 6;
 const ToolTile = memo(function ToolTile({
   tool,
   columnCount,
+  showsFullName,
 }: {
   tool: ToolDefinition;
+  showsFullName?: boolean;
   columnCount: number;
 }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +44,7 @@ const ToolTile = memo(function ToolTile({
     >
       <ToolBadge tool={tool} />
       <AppText variant="tile" align="center">
-        {shortName}
+        {showsFullName ? name : shortName}
       </AppText>
     </Touchable>
   );
@@ -51,9 +53,12 @@ const ToolTile = memo(function ToolTile({
 export function ToolGrid({
   title,
   tools,
+  showsFullNames,
 }: {
   title: string;
   tools: readonly ToolDefinition[];
+  /** A short name, such as "To JPG", is ambiguous outside its category. */
+  showsFullNames?: boolean;
 }): ReactElement | null {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
@@ -67,7 +72,12 @@ export function ToolGrid({
     <Section title={title}>
       <Card style={styles.grid}>
         {tools.map((tool) => (
-          <ToolTile key={tool.id} tool={tool} columnCount={columnCount} />
+          <ToolTile
+            key={tool.id}
+            tool={tool}
+            columnCount={columnCount}
+            showsFullName={showsFullNames}
+          />
         ))}
       </Card>
     </Section>
