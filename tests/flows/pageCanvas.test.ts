@@ -59,15 +59,13 @@ test("a pinch stops at 8x, where a half-point line is still solid black", async 
   page,
 }) => {
   const bytes = await createPdf((document) =>
-    document
-      .addPage([612, 792])
-      .drawRectangle({
-        x: 306,
-        y: 0,
-        width: 0.5,
-        height: 792,
-        color: rgb(0, 0, 0),
-      }),
+    document.addPage([612, 792]).drawRectangle({
+      x: 306,
+      y: 0,
+      width: 0.5,
+      height: 792,
+      color: rgb(0, 0, 0),
+    }),
   );
   const editor = await EditorDriver.open(phone, bytes);
   const measureLine = async (maxRed) => {
