@@ -1,5 +1,4 @@
-import Papa from "papaparse";
-import { degrees, rgb } from "pdf-lib";
+import { degrees } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
 import {
@@ -11,17 +10,14 @@ import {
   readOfficeParts,
   stripTags,
 } from "../support/fromPdfFixtures";
-
-const HEADER = ["Date", "Details", "Paid out", "Paid in"];
-const FUEL = ["03/01", "Fuel", "40.00", ""];
-const REFUND = ["04/01", "Refund", "", "12.00"];
-const ROPE = ["05/01", "Rope", "8.50", ""];
-const PAINT = ["06/01", "Paint", "19.90", ""];
-
-async function convertToRows(runTool, pdf) {
-  const { bytes } = await runTool("pdf-to-csv", [await pdf]);
-  return Papa.parse(bytes.toString().trimEnd(), { delimiter: "," }).data;
-}
+import {
+  convertToRows,
+  FUEL,
+  HEADER,
+  PAINT,
+  REFUND,
+  ROPE,
+} from "../support/statementFixtures";
 
 async function convertToSheet(runTool, rows) {
   const parts = readOfficeParts(
@@ -148,103 +144,3 @@ test("a file with no table fails with NO_TABLES_FOUND", async ({ runTool }) => {
     runTool("pdf-to-excel", [await createLinesPdf(["Only a note."])]),
   ).rejects.toMatchObject({ code: "NO_TABLES_FOUND" });
 });
-
-const WRAPPED_PAYMENT = [
-  "02/01",
-  "Card payment\nHarbour Cafe\nLeith",
-  "6.20",
-  "",
-];
-
-for (const [alignment, drawnRow] of [
-  ["middle", ["\n02/01", WRAPPED_PAYMENT[1], "\n6.20", ""]],
-  ["last", ["02/01", WRAPPED_PAYMENT[1], "\n\n6.20", ""]],
-]) {
-  test(`an amount on the ${alignment} line of a wrapped record stays in it`, async ({
-    runTool,
-  }) => {
-    const pdf = createTablePdf(
-      [[HEADER, drawnRow, REFUND, drawnRow, drawnRow]],
-      { isRuled: false },
-    );
-
-    expect(await convertToRows(runTool, pdf)).toEqual([
-      HEADER,
-      WRAPPED_PAYMENT,
-      REFUND,
-      WRAPPED_PAYMENT,
-      WRAPPED_PAYMENT,
-    ]);
-  });
-}
-
-/** Returns a PDF with evenly spaced lines of cells. */
-function createUnpaddedPdf(lines, columnXs = [72, 150, 300, 400]) {
-  return createPdf((document, font) => {
-    const page = document.addPage(LETTER);
-    for (const [lineIndex, line] of lines.entries())
-      for (const [index, text] of line.entries())
-        page.drawText(text, {
-          x: columnXs[index],
-          y: 700 - 12 * lineIndex,
-          size: 10,
-          font,
-        });
-  });
-}
-
-test("without padding, a record ends at an amount on its last line", async ({
-  runTool,
-}) => {
-  const pdf = createUnpaddedPdf([
-    HEADER,
-    ["02/01", "Card payment"],
-    ["", "Harbour Cafe", "6.20"],
-    ["", "Transfer"],
-    ["", "J Smith", "", "12.00"],
-    FUEL,
-    REFUND,
-    ROPE,
-  ]);
-
-  expect(await convertToRows(runTool, pdf)).toEqual([
-    HEADER,
-    ["02/01", "Card payment\nHarbour Cafe", "6.20", ""],
-    ["", "Transfer\nJ Smith", "", "12.00"],
-    FUEL,
-    REFUND,
-    ROPE,
-  ]);
-});
-
-test("cells that are only a wide space apart stay in their columns", async ({
-  runTool,
-}) => {
-  const rows = [HEADER, FUEL, REFUND, ROPE];
-
-  expect(
-    await convertToRows(runTool, createUnpaddedPdf(rows, [72, 103, 300, 400])),
-  ).toEqual(rows);
-});
-
-for (const [position, x] of [
-  ["across text", 310],
-  ["in an empty cell", 460],
-]) {
-  test(`a stamp ${position} stays out of the table`, async ({ runTool }) => {
-    const rows = [HEADER, FUEL, REFUND, ROPE];
-    const pdf = createPdf((document, font) => {
-      const page = document.addPage(LETTER);
-      drawTable(page, font, rows, { isRuled: false });
-      page.drawText("PAID 12 MAR", {
-        x,
-        y: 665,
-        size: 16,
-        font,
-        color: rgb(1, 0, 0),
-      });
-    });
-
-    expect(await convertToRows(runTool, pdf)).toEqual(rows);
-  });
-}

@@ -81,3 +81,40 @@ test("a numbered clause with a hanging indent is one paragraph", async ({
 
   expect(text.split(/[ \t]/)).toEqual(["1.1", ...lines.join(" ").split(" ")]);
 });
+
+/** Returns Helvetica with `codePoint` as the text of "a", and the following code points as that of "b" to "z". */
+function addRemappedFont({ addObject, addStream }, codePoint) {
+  return addObject({
+    Type: "Font",
+    Subtype: "Type1",
+    BaseFont: "Helvetica",
+    ToUnicode: addStream(`1 beginbfrange <61> <7a> <${codePoint}> endbfrange`),
+  });
+}
+
+test("Latin words in a Hebrew line keep their order", async ({ runTool }) => {
+  const text = await convertToText(runTool, (builder) =>
+    builder.addPage(formatText("abcde fghi NEW YORK bcdef ghia"), {
+      Font: { F: addRemappedFont(builder, "05d0") },
+    }),
+  );
+
+  expect(text).toContain("NEW YORK");
+});
+
+test("Devanagari syllables with /ActualText form whole words", async ({
+  runTool,
+}) => {
+  const syllable =
+    "/Span <</ActualText <FEFF0915093F>>> BDC (i) Tj 2.66 0 Td (a) Tj EMC 6.67 0 Td";
+  const word = `${syllable} (b) Tj 6.67 0 Td`;
+
+  const text = await convertToText(runTool, (builder) =>
+    builder.addPage(
+      `BT /F 12 Tf 72 400 Td ${word} (b b) Tj 16.68 0 Td ${word} ET`,
+      { Font: { F: addRemappedFont(builder, "0915") } },
+    ),
+  );
+
+  expect(text).toBe("किखख खकिख");
+});

@@ -109,5 +109,5 @@ export function readGlyphs(textPage: TextPage, toDisplay: Matrix): Glyph[] {
     }
     followsSpace = isSpace;
   });
-  return repairGlyphs(textPage, glyphs, texts.join(""));
+  return repairGlyphs(textPage, glyphs, texts);
 }

@@ -1,8 +1,10 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { transposeRect } from "@sheaf/common/geometry/rects";
 import { RIGHT_TO_LEFT } from "./buildPageText";
 import type { Glyph } from "./readGlyphs";
 import type { TextPage } from "./TextPage";
 
+const LINE_BREAK = "\r\n";
 const LATIN_LETTER = /\p{Script=Latin}/u;
 const ALEF = /[\u0622\u0623\u0625\u0627]/;
 const LAM = "\u0644";
@@ -33,6 +35,36 @@ function dropSpacesUnderLigatures(glyphs: readonly Glyph[]): void {
     if (
       LIGATURE_END.test(previous.text) &&
       distance <= MAX_KERNING * glyph.fontSize
+    )
+      glyph.followsSpace = false;
+  });
+}
+
+/** PDFium takes some tables that are drawn letter by letter for vertical writing, and breaks the line after every letter. */
+function dropBreaksInsideWords(
+  glyphs: readonly Glyph[],
+  characterTexts: readonly string[],
+): void {
+  glyphs.forEach((glyph, index) => {
+    const previous =
+      characterTexts[glyph.characterIndex - 1] === "\n"
+        ? glyphs[index - 1]
+        : undefined;
+    if (
+      !previous ||
+      glyph.characterIndex - previous.characterIndex > LINE_BREAK.length + 1
+    )
+      return;
+    const isVertical = glyph.angle % 180 === 90;
+    const first = isVertical ? transposeRect(previous.rect) : previous.rect;
+    const second = isVertical ? transposeRect(glyph.rect) : glyph.rect;
+    const gap = Math.max(
+      second.x - first.x - first.w,
+      first.x - second.x - second.w,
+    );
+    if (
+      Math.max(gap, Math.abs(second.y - first.y)) <=
+      MAX_KERNING * glyph.fontSize
     )
       glyph.followsSpace = false;
   });
@@ -87,12 +119,14 @@ function restoreLatinWordOrder(glyphs: readonly Glyph[]): Glyph[] {
   );
 }
 
-/** Corrects the order and spacing that PDFium reports. It modifies `glyphs`; `text` is their text. */
+/** Corrects the order and spacing that PDFium reports. It modifies `glyphs`. */
 export function repairGlyphs(
   textPage: TextPage,
   glyphs: Glyph[],
-  text: string,
+  characterTexts: readonly string[],
 ): Glyph[] {
+  const text = characterTexts.join("");
+  dropBreaksInsideWords(glyphs, characterTexts);
   dropSpacesUnderLigatures(glyphs);
   if (INDIC_LETTER.test(text)) dropSpacesBetweenSyllables(textPage, glyphs);
   if (!RIGHT_TO_LEFT.test(text)) return glyphs;

@@ -1,4 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { MONOSPACE_ADVANCE } from "@sheaf/common/text/textStyle";
 import type { Word } from "../PageContent";
 import { createPhrase } from "../phrases";
 import { findColumns } from "./findColumns";
@@ -7,20 +8,38 @@ import type { TextRow } from "./textRows";
 /** In font sizes. A proportional space is about 0.3. */
 const MIN_CELL_GAP = 0.45;
 const EDGE_TOLERANCE = 0.1;
+const MIN_MONOSPACE_ROW_COUNT = 4;
+const DATE_OR_AMOUNT = /\d[-/.,]\d\d\P{L}*$/u;
+
+/** Returns the x of each single space after a fixed-pitch date or amount at which every row is blank. */
+function findMonospaceGutters(rows: readonly TextRow[]): number[] {
+  if (rows.length < MIN_MONOSPACE_ROW_COUNT) return [];
+  const words = rows.flatMap(({ phrases }) =>
+    phrases.flatMap((phrase) => phrase.words),
+  );
+  return words
+    .filter(({ text, style }) => style.isMonospace && DATE_OR_AMOUNT.test(text))
+    .map(
+      ({ rect, style }) =>
+        rect.x + rect.w + (MONOSPACE_ADVANCE * style.fontSize) / 2,
+    )
+    .filter((x) =>
+      words.every(({ rect }) => x < rect.x || x > rect.x + rect.w),
+    );
+}
 
 /** Narrow padding joins two cells into one phrase. This splits it where a wide space meets the edge of a column. */
 export function splitAtColumnEdges(rows: readonly TextRow[]): TextRow[] {
   const columns = findColumns(rows);
+  const gutterXs = findMonospaceGutters(rows);
 
   function isInOneCell(left: Word, right: Word): boolean {
     const { fontSize, isMonospace } = left.style;
     const leftEnd = left.rect.x + left.rect.w;
+    if (isMonospace)
+      return !gutterXs.some((x) => leftEnd < x && x < right.rect.x);
     const isLeader = left.text === "." || right.text === ".";
-    if (
-      isMonospace ||
-      isLeader ||
-      right.rect.x - leftEnd < MIN_CELL_GAP * fontSize
-    )
+    if (isLeader || right.rect.x - leftEnd < MIN_CELL_GAP * fontSize)
       return true;
     return columns.every(
       ({ start, end }) =>

@@ -94,6 +94,19 @@ function hasTrailingAmounts(
   );
 }
 
+/** Whether `row` has a label and a value that cannot be a wrapped part of `record`. */
+function hasOwnValue(
+  record: readonly Phrase[],
+  row: TextRow,
+  xEdges: readonly number[],
+): boolean {
+  const filledIndexes = getColumnIndexes(record, xEdges);
+  const values = row.phrases.slice(1);
+  return getColumnIndexes(values, xEdges).some((columnIndex, index) =>
+    hasAmount(filledIndexes.includes(columnIndex) ? [values[index]!] : record),
+  );
+}
+
 /** Returns the y of each boundary between table rows, where no rule marks them. A wrapped cell stays in one row. */
 export function splitRecords(
   rows: readonly TextRow[],
@@ -123,13 +136,11 @@ export function splitRecords(
       above === rows[0] && record.every(isBold) && !row.phrases.some(isBold);
     if (endsHeader) return false;
     if (below && isTight(row, below)) return false;
-    if (
-      hasAmount(record) &&
-      (endsAtAmount ||
-        (hasAmount(row.phrases) && !row.phrases.every(isNumeric)))
-    )
-      return false;
-    if (endsAtAmount) return !getColumnIndexes(row.phrases, xEdges).includes(0);
+    if (hasOwnValue(record, row, xEdges)) return false;
+    if (endsAtAmount)
+      return (
+        !hasAmount(record) && !getColumnIndexes(row.phrases, xEdges).includes(0)
+      );
     if (newNumericIndexes.length > 1)
       return CONTINUATION_START.test(row.phrases[0]!.text);
     return (
