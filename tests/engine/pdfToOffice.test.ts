@@ -206,3 +206,49 @@ test("a slide's background has the page's graphics and none of its text", async 
     (findPixelBounds(background, isSolidRed).y * 792) / background.height,
   ).toBeCloseTo(372, -1);
 });
+
+const SIDEBAR_LINES = ["Contact", "Madrid", "Skills", "Sailing"];
+
+/** Returns a page with a sidebar, and a date that is drawn before its row, as browsers draw a float. */
+function createResume() {
+  return createPdf((document, font) => {
+    const page = document.addPage(LETTER);
+    const style = { size: 11, lineHeight: 14, font };
+    page.drawText(SIDEBAR_LINES.join("\n"), {
+      ...style,
+      x: 60,
+      y: 720,
+      lineHeight: 120,
+    });
+    page.drawText("2020", { ...style, x: 480, y: 660 });
+    page.drawText("Ana Ruiz", { ...style, x: 220, y: 710, size: 24 });
+    page.drawText("Pilot", { ...style, x: 220, y: 660 });
+    page.drawText(PARAGRAPH, { ...style, x: 220, y: 638, maxWidth: 300 });
+  });
+}
+
+test("Word keeps a sidebar beside the main column", async ({ runTool }) => {
+  const { body } = await convertToWord(runTool, createResume());
+
+  expect(findElements(body, "w:tc").map(stripTags)).toEqual([
+    SIDEBAR_LINES.join(""),
+    expect.stringContaining(PARAGRAPH),
+  ]);
+});
+
+test("a floated date stays on the line of its title", async ({ runTool }) => {
+  const { findParagraph } = await convertToWord(runTool, createResume());
+
+  expect(findParagraph("Pilot2020")).toContain("<w:tab/>");
+});
+
+test("the minus sign of an amount does not become a bullet", async ({
+  runTool,
+}) => {
+  const { body } = await convertToWord(
+    runTool,
+    createLinesPdf(["- 5.00 is due"]),
+  );
+
+  expect(stripTags(body).trim()).toBe("- 5.00 is due");
+});

@@ -14,6 +14,8 @@ const MAX_LINE_PITCH = 2.6;
 const MIN_INTERLEAVED_ROW_FRACTION = 0.4;
 /** A page with more blocks is a table or a map, and would be slow to sort. */
 const MAX_SORTED_BLOCK_COUNT = 300;
+/** A float is in a column if one of this many following lines runs under it. */
+const FLOAT_LOOKAHEAD_LINE_COUNT = 4;
 
 interface Block {
   lines: Line[];
@@ -57,6 +59,37 @@ function deinterleaveColumns(lines: readonly Line[]): readonly Line[] {
   );
 }
 
+/** Browsers draw floats first. This moves a lone short line, such as a date, after the line that starts its row in the same column. */
+function attachFloats(blocks: Block[]): Block[] {
+  const attachedBlocks = new Set<Block>();
+  for (const block of blocks) {
+    const [float, secondLine] = block.lines;
+    if (!float || secondLine || isProseWidth(float)) continue;
+    const startsRow = (line: Line): boolean =>
+      isSameRow(line, float) && line.rect.x + line.rect.w < float.rect.x;
+    const getInsertionIndex = ({ lines }: Block): number =>
+      lines.map(startsRow).lastIndexOf(true) + 1;
+    const host = blocks.find((candidate) => {
+      const index = hasHorizontalOverlap(candidate.rect, float.rect)
+        ? getInsertionIndex(candidate)
+        : 0;
+      return (
+        index > 0 &&
+        candidate.lines
+          .slice(index, index + FLOAT_LOOKAHEAD_LINE_COUNT)
+          .some(
+            (line) =>
+              isProseWidth(line) && hasHorizontalOverlap(line.rect, float.rect),
+          )
+      );
+    });
+    if (!host) continue;
+    host.lines.splice(getInsertionIndex(host), 0, float);
+    attachedBlocks.add(block);
+  }
+  return blocks.filter((block) => !attachedBlocks.has(block));
+}
+
 function isAbove({ rect: upper }: Block, { rect: lower }: Block): boolean {
   return upper.y + upper.h < lower.y && hasHorizontalOverlap(upper, lower);
 }
@@ -66,7 +99,7 @@ function isAbove({ rect: upper }: Block, { rect: lower }: Block): boolean {
  * that a block is never read before one that lies directly above it.
  */
 export function sortInReadingOrder(lines: readonly Line[]): Line[] {
-  const blocks = groupConsecutive(
+  const drawnBlocks = groupConsecutive(
     deinterleaveColumns(lines),
     (previous, line) =>
       isSameRow(previous, line) || isNextInColumn(previous, line),
@@ -74,13 +107,16 @@ export function sortInReadingOrder(lines: readonly Line[]): Line[] {
     lines: blockLines,
     rect: getBounds(blockLines),
   }));
+  if (drawnBlocks.length > MAX_SORTED_BLOCK_COUNT)
+    return drawnBlocks.flatMap((block) => block.lines);
 
+  const blocks = attachFloats(drawnBlocks);
   const sorted: Block[] = [];
-  while (blocks.length > 0 && blocks.length <= MAX_SORTED_BLOCK_COUNT) {
+  while (blocks.length > 0) {
     const index = blocks.findIndex(
       (block) => !blocks.some((other) => isAbove(other, block)),
     );
     sorted.push(...blocks.splice(index, 1));
   }
-  return [...sorted, ...blocks].flatMap((block) => block.lines);
+  return sorted.flatMap((block) => block.lines);
 }

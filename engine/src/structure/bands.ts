@@ -12,6 +12,11 @@ import {
 
 /** In points. Blocks this close under one another are read together. */
 const MAX_STACK_GAP = 14;
+/** Relative to the main column. */
+const MAX_SIDEBAR_WIDTH_RATIO = 0.6;
+const MIN_SIDEBAR_BLOCK_COUNT = 4;
+/** A name, a photo and a summary may stand above a sidebar. */
+const MAX_BANNER_BLOCK_COUNT = 8;
 
 /** Cuts wherever an empty strip crosses one axis. Each part keeps its order. */
 function cutAtGaps(
@@ -33,8 +38,34 @@ function cutAtGaps(
   );
 }
 
+/** Whether `blocks` are a narrow and a wide column side by side, one read after the other. */
+export function hasSidebar(blocks: readonly Block[]): boolean {
+  const [narrow, wide, third] = splitColumns(blocks).sort(
+    (first, second) => getBounds(first).w - getBounds(second).w,
+  );
+  if (!narrow || !wide || third) return false;
+  const runs = groupConsecutive(
+    blocks,
+    (previous, block) => narrow.includes(previous) === narrow.includes(block),
+  );
+  return (
+    runs.length === 2 &&
+    narrow.length >= MIN_SIDEBAR_BLOCK_COUNT &&
+    getBounds(narrow).w <= MAX_SIDEBAR_WIDTH_RATIO * getBounds(wide).w &&
+    getVerticalGap(getBounds(narrow), getBounds(wide)) < 0
+  );
+}
+
 /** Returns, from top to bottom, the groups of blocks that stand at one height, such as a logo and a letterhead. */
 export function splitBands(blocks: readonly Block[]): Block[][] {
+  const sidebarIndex = blocks
+    .slice(0, MAX_BANNER_BLOCK_COUNT + 1)
+    .findIndex((_, index) => hasSidebar(blocks.slice(index)));
+  if (sidebarIndex >= 0)
+    return [
+      ...splitBands(blocks.slice(0, sidebarIndex)),
+      blocks.slice(sidebarIndex),
+    ];
   const stacks = groupConsecutive(
     blocks,
     (above, { rect }) =>

@@ -104,7 +104,12 @@ export function measureFormat(
 ): ParagraphFormat {
   const rows = groupConsecutive(lines, isSameRow);
   const rects = rows.map(getBounds);
-  const alignment = getAlignment(rects.map(getXInterval), frame);
+  const lineAlignment = getAlignment(rects.map(getXInterval), frame);
+  // A line that a tab stop carries to the right margin is not right-aligned.
+  const alignment =
+    lineAlignment === "right" && rows.length < lines.length
+      ? "left"
+      : lineAlignment;
   const [firstX = 0, secondX = firstX] = rects.map(({ x }) => x);
   const startsAtLeft = alignment === "left" || alignment === "justify";
   const columnStart = frame.hasColumns

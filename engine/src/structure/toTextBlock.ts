@@ -23,6 +23,8 @@ import {
 import { createPhrase } from "./phrases";
 import { getMainStyle, getText, isRightToLeft } from "./spans";
 
+/** As a bullet, its dash would lose the sign. */
+const NEGATIVE_AMOUNT_START = /^[-–] (\p{Sc} ?\d|\d+[.,]\d|\d+ ?[%\p{Sc}])/u;
 const MIN_BOLD_HEADING_SIZE_RATIO = 0.9;
 const MAX_HEADING_LENGTH = 160;
 const MAX_HEADING_LINE_COUNT = 3;
@@ -94,7 +96,9 @@ export function toTextBlock(
   const [firstLine, ...otherLines] = paragraph;
   const [firstWord, ...otherWords] = firstLine.words;
   const marker =
-    firstWord && otherWords.length > 0
+    firstWord &&
+    otherWords.length > 0 &&
+    !NEGATIVE_AMOUNT_START.test(firstLine.text)
       ? parseListMarker(firstWord.text, previousMarker)
       : null;
   if (

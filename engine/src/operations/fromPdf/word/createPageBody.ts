@@ -1,7 +1,7 @@
 import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { Table, TableBorders, TableCell, TableRow, type Paragraph } from "docx";
-import { splitBands, splitColumns } from "../../../structure/bands";
+import { hasSidebar, splitBands, splitColumns } from "../../../structure/bands";
 import { getBodyBlocks, type Block } from "../../../structure/DocumentModel";
 import { getLength, toIntervals } from "../../../structure/intervals";
 import { toTwips } from "../units";
@@ -106,7 +106,8 @@ function createBand(
   const isSideBySide =
     columns.length > 1 &&
     container.page.columnCount === 1 &&
-    bounds.h <= MAX_BAND_HEIGHT_FRACTION * container.page.size.height &&
+    (bounds.h <= MAX_BAND_HEIGHT_FRACTION * container.page.size.height ||
+      hasSidebar(band)) &&
     band.every(({ kind }) => kind !== "table");
   return isSideBySide
     ? [
