@@ -31,11 +31,9 @@ export async function convertToCsv(
   const { tables, report } = await readTables(input, options, context);
   const groups = groupTables(tables, options.separatesTables);
   for (const [index, group] of groups.entries()) {
-    const label =
-      groups.length > 1 ? formatOrdinal(index, groups.length) : undefined;
     await context.writeOutput(strToU8(formatCsv(stackRows(group))), {
       extension: "csv",
-      label,
+      label: formatOrdinal(index, groups.length),
     });
   }
   return report;
