@@ -1,3 +1,4 @@
+import type { Ptr } from "@embedpdf/engine-runtime";
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import {
@@ -46,6 +47,21 @@ export interface SuspectWord {
   mayBeTranscript: boolean;
 }
 
+interface TextFill {
+  /** Red, green, blue and alpha. */
+  channels: number[];
+  isTransparent: boolean;
+}
+
+function readTextFill({ runtime }: TextPage, object: Ptr): TextFill {
+  const channels = readColor(runtime, object, "FPDFPageObj_GetFillColor");
+  const renderMode = runtime.fn.FPDFTextObj_GetTextRenderMode(object);
+  return {
+    channels,
+    isTransparent: channels[3] === 0 || renderMode === INVISIBLE_RENDER_MODE,
+  };
+}
+
 function listSurfacesFromTop(
   { runtime, page, geometry }: TextPage,
   paintOrder: ReturnType<typeof getPaintOrder>,
@@ -77,6 +93,7 @@ export function findSuspectWords(
   const paintOrder = getPaintOrder({ runtime, pointer: page });
   const pageSurfaces = listSurfacesFromTop(textPage, paintOrder);
   const pageSize = getDisplayedSize(geometry);
+  const fillsByObject = new Map<Ptr, TextFill>();
   const getPaintIndex = ({ characterIndex }: Glyph): number =>
     paintOrder.get(
       runtime.fn.FPDFText_GetTextObject(pointer, characterIndex),
@@ -90,11 +107,9 @@ export function findSuspectWords(
       pointer,
       glyphs[0].characterIndex,
     );
-    const channels = readColor(runtime, object, "FPDFPageObj_GetFillColor");
-    const isTransparent =
-      channels[3] === 0 ||
-      runtime.fn.FPDFTextObj_GetTextRenderMode(object) ===
-        INVISIBLE_RENDER_MODE;
+    const fill = fillsByObject.get(object) ?? readTextFill(textPage, object);
+    fillsByObject.set(object, fill);
+    const { channels, isTransparent } = fill;
     const background = surface ? surface.channels : PAPER_CHANNELS;
     const isCovered = surface && surface.paintIndex > getPaintIndex(glyphs[0]);
     const matchesBackground = background?.every(
