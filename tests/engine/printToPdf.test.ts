@@ -168,6 +168,7 @@ test("a CSV too wide for a page loses no cell", async ({ convert }) => {
 
 for (const text of [
   "5~10 km or 20~30 km",
+  "A box of 20*30*40 cm",
   "Send List<String> to <your name>",
 ]) {
   test(`Markdown prints "${text}" as typed`, async ({ convert }) => {

@@ -3,16 +3,21 @@ import { Marked, type MarkedExtension } from "marked";
 import markedFootnote from "marked-footnote";
 
 const FRONT_MATTER = /^---\n(\w[\w -]*:[^]*?)\n---\n/;
+const MULTIPLICATION = /^\d\*\d/;
 const OPENING_TAG = /<([a-z][\w-]*)(?:\s[^<>]*)?(?<!\/)>/gi;
 /** The elements that are written without a closing tag. */
 const UNCLOSED_TAG_NAME =
   /^(br|hr|img|input|wbr|col|source|link|meta|p|li|dt|dd|tr|td|th)$/i;
 
-/** Two tildes strike text out. One means "about" or a range, as in "5~10". */
-const DOUBLE_TILDE_ONLY: MarkedExtension = {
+/** As markup, a single tilde or an asterisk between digits would turn "5~10" and "2*3" into other numbers. */
+const LITERAL_OPERATORS: MarkedExtension = {
   tokenizer: {
     // False selects the default tokenizer, and undefined means no match.
     del: (source) => (source.startsWith("~~") ? false : undefined),
+    emStrong: (source, _, previousCharacter = "") =>
+      MULTIPLICATION.test(previousCharacter + source.slice(0, 2))
+        ? undefined
+        : false,
   },
 };
 
@@ -36,7 +41,7 @@ function createPlaceholderExtension(source: string): MarkedExtension {
 export function renderMarkdown(source: string): string {
   const marked = new Marked(
     markedFootnote(),
-    DOUBLE_TILDE_ONLY,
+    LITERAL_OPERATORS,
     createPlaceholderExtension(source),
   );
   // As Markdown, front matter would become a rule and a large heading.
