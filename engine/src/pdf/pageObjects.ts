@@ -90,27 +90,10 @@ export function listTextPointers(page: OpenPage): Ptr[] {
   return textPointers;
 }
 
-/** Maps each object that is not a form to its index in `listLeafObjects`, without the cost of its bounds. */
-export function getPaintOrder(page: OpenPage): Map<Ptr, number> {
-  const { fn } = page.runtime;
-  const indexes = new Map<Ptr, number>();
-  function addObject(pointer: Ptr): void {
-    if (fn.FPDFPageObj_GetType(pointer) !== FORM_OBJECT) {
-      indexes.set(pointer, indexes.size);
-      return;
-    }
-    const childCount = fn.FPDFFormObj_CountObjects(pointer);
-    for (let index = 0; index < childCount; index++)
-      addObject(fn.FPDFFormObj_GetObject(pointer, index));
-  }
-  listRootPointers(page).forEach(addObject);
-  return indexes;
-}
-
-/** Returns every object that is not a form, or only those of `types`, those inside forms included. */
-export function listLeafObjects(
+/** Calls `isListed` for each object that is not a form, in paint order, and reads the bounds of those that pass. */
+export function filterLeafObjects(
   page: OpenPage,
-  types?: readonly number[],
+  isListed: (type: number, pointer: Ptr) => boolean,
 ): PageObject[] {
   const { runtime } = page;
   const { fn } = runtime;
@@ -121,7 +104,7 @@ export function listLeafObjects(
     parentMatrix: Matrix,
   ): PageObject[] {
     const type = fn.FPDFPageObj_GetType(pointer);
-    if (type !== FORM_OBJECT && types && !types.includes(type)) return [];
+    if (type !== FORM_OBJECT && !isListed(type, pointer)) return [];
     const bounds = transformRect(readBounds(runtime, pointer), parentMatrix);
     const object = { pointer, type, bounds, parent, parentMatrix };
     if (type !== FORM_OBJECT) return [object];
@@ -135,6 +118,14 @@ export function listLeafObjects(
   return listRootPointers(page).flatMap((pointer) =>
     listLeaves(pointer, null, IDENTITY_MATRIX),
   );
+}
+
+/** Returns every object that is not a form, or only those of `types`, those inside forms included. */
+export function listLeafObjects(
+  page: OpenPage,
+  types?: readonly number[],
+): PageObject[] {
+  return filterLeafObjects(page, (type) => types?.includes(type) ?? true);
 }
 
 /** Hides the objects that are not `isDrawn`, until the page is closed. */

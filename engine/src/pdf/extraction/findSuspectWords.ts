@@ -13,15 +13,11 @@ import {
 import type { Rect } from "@sheaf/common/geometry/types";
 import { coversMostOfPage } from "../../structure/intervals";
 import { readColor } from "../objectStyles";
-import {
-  getPaintOrder,
-  GRAPHIC_OBJECTS,
-  listLeafObjects,
-  PATH_OBJECT,
-} from "../pageObjects";
+import { PATH_OBJECT } from "../pageObjects";
 import { readDrawMode } from "../pathObjects";
 import type { Glyph } from "../text/readGlyphs";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "../text/TextPage";
+import { getPaintedObjects } from "./getPaintedObjects";
 
 /** Of 255. Two colours that differ no more in every channel look the same. */
 export const MAX_CHANNEL_DIFFERENCE = 6;
@@ -62,12 +58,11 @@ function readTextFill({ runtime }: TextPage, object: Ptr): TextFill {
   };
 }
 
-function listSurfacesFromTop(
-  { runtime, page, geometry }: TextPage,
-  paintOrder: ReturnType<typeof getPaintOrder>,
-): Surface[] {
+function listSurfacesFromTop(textPage: TextPage): Surface[] {
+  const { runtime, geometry } = textPage;
+  const { graphics, paintOrder } = getPaintedObjects(textPage);
   const toDisplay = getPdfToDisplayMatrix(geometry);
-  return listLeafObjects({ runtime, pointer: page }, GRAPHIC_OBJECTS)
+  return graphics
     .filter(
       ({ type, bounds, pointer }) =>
         Math.min(bounds.w, bounds.h) >= MIN_SURFACE_THICKNESS &&
@@ -89,9 +84,9 @@ export function findSuspectWords(
   textPage: TextPage,
   pageGlyphs: readonly Glyph[],
 ): SuspectWord[] {
-  const { runtime, pointer, page, geometry } = textPage;
-  const paintOrder = getPaintOrder({ runtime, pointer: page });
-  const pageSurfaces = listSurfacesFromTop(textPage, paintOrder);
+  const { runtime, pointer, geometry } = textPage;
+  const { paintOrder } = getPaintedObjects(textPage);
+  const pageSurfaces = listSurfacesFromTop(textPage);
   const pageSize = getDisplayedSize(geometry);
   const fillsByObject = new Map<Ptr, TextFill>();
   const getPaintIndex = ({ characterIndex }: Glyph): number =>

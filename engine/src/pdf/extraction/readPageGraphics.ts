@@ -15,7 +15,6 @@ import type { PageGraphics } from "../../structure/PageContent";
 import { readColor } from "../objectStyles";
 import {
   IMAGE_OBJECT,
-  listLeafObjects,
   PATH_OBJECT,
   type OpenPage,
   type PageObject,
@@ -23,6 +22,7 @@ import {
 import { hasPatternFill, readDrawMode, readPolylines } from "../pathObjects";
 import type { PdfDocument } from "../PdfDocument";
 import type { TextPage } from "../text/TextPage";
+import { getPaintedObjects } from "./getPaintedObjects";
 import { readPixelSize, readRawData } from "./imageObjects";
 import { readClippedBounds } from "./readClippedBounds";
 
@@ -61,8 +61,9 @@ function readFillColor({ runtime }: OpenPage, { pointer }: PageObject): string {
 /** Sorts what a page draws, other than text, into rulings, fills, curves and images. */
 export function readPageGraphics(
   document: PdfDocument,
-  { runtime, page: pointer, geometry }: TextPage,
+  textPage: TextPage,
 ): PageGraphics {
+  const { runtime, page: pointer, geometry } = textPage;
   const page = { runtime, pointer };
   const toDisplay = getPdfToDisplayMatrix(geometry);
   const pageRect = toDisplayedRect(geometry.cropBox, geometry);
@@ -120,9 +121,9 @@ export function readPageGraphics(
       });
   }
 
-  for (const object of listLeafObjects(page, [PATH_OBJECT, IMAGE_OBJECT])) {
+  for (const object of getPaintedObjects(textPage).graphics) {
     if (object.type === PATH_OBJECT) addPath(object);
-    else addImage(object);
+    if (object.type === IMAGE_OBJECT) addImage(object);
   }
   return graphics;
 }
