@@ -11,11 +11,11 @@ import {
 
 const { baselines, blank, oldHighlight, oldStroke } = FLAT_FORM;
 
-test("with each drawing tool, a second finger scrolls and leaves no mark", async ({
-  editor,
-  phone,
-}) => {
-  for (const toolName of ["Pen", "Highlight", "White-out"]) {
+for (const toolName of ["Pen", "Highlight", "White-out"]) {
+  test(`with ${toolName}, a second finger scrolls and leaves no mark`, async ({
+    editor,
+    phone,
+  }) => {
     await editor.tapSwitch(toolName);
     const { y: topBefore } = await editor.measurePage();
     const fingers = [
@@ -31,9 +31,9 @@ test("with each drawing tool, a second finger scrolls and leaves no mark", async
     );
 
     expect((await editor.measurePage()).y).toBeLessThan(topBefore - 50);
-  }
-  await expect(phone.getControl("Undo")).toBeDisabled();
-});
+    await expect(phone.getControl("Undo")).toBeDisabled();
+  });
+}
 
 test("a stroke drawn while zoomed in is saved under the finger, without scrolling", async ({
   editor,
