@@ -1,3 +1,4 @@
+import { setTextRenderingMode, TextRenderingMode } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { addScannedPage } from "../support/createScan";
 import { expect, test } from "../support/engineTest";
@@ -39,3 +40,27 @@ test("a term in a scan is found through OCR by default", async ({
   expect(getPixel(page, gapInName, 43)[0]).toBe(0);
   expect(getPixel(page, gapBeforeName, 38)[0]).toBeGreaterThan(200);
 });
+
+for (const offset of [-4, 4]) {
+  test(`a word is covered whole when its OCR layer is ${offset} points off`, async ({
+    runTool,
+  }) => {
+    const drawLine = (page, x) =>
+      page.drawText("Signed by Ada Lovelace today", { x, y: 50, size: 20 });
+    const input = await createPdf(async (document) => {
+      const page = await addScannedPage(document, [400, 100], (original) =>
+        drawLine(original, 20),
+      );
+      page.pushOperators(setTextRenderingMode(TextRenderingMode.Invisible));
+      drawLine(page, 20 + offset);
+    });
+
+    const { bytes } = await runTool("redact", [input], NAME);
+
+    const page = await renderPdfPage(bytes);
+    const isCovered = (x) => getPixel(page, x, 33)[0] === 0;
+    const [nameStart, nameEnd, previousWord, nextWord] = [115, 233, 102, 248];
+    expect([nameStart, nameEnd].map(isCovered)).toEqual([true, true]);
+    expect([previousWord, nextWord].map(isCovered)).toEqual([false, false]);
+  });
+}

@@ -9,13 +9,9 @@ import {
 import { readPageContent } from "../../pdf/objects/PageContentWriter";
 import { pickEntries } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
-import {
-  createExcerpt,
-  type SourcePage,
-} from "../../pdf/removal/createExcerpt";
+import type { SourcePage } from "../../pdf/removal/createExcerpt";
 import { eraseBatch } from "../../pdf/removal/eraseBatch";
-import { SearchIndex } from "../../pdf/text/SearchIndex";
-import { withDocument } from "../../pdf/withDocument";
+import { searchDetachedPage } from "./searchDetachedPage";
 
 function listNestedStreams(
   pdf: PDF,
@@ -60,13 +56,7 @@ export async function eraseNestedMatches(
   let matchCount = 0;
   for (const stream of listNestedStreams(pdf, uses)) {
     const page = createStreamPage(pdf, stream);
-    const { bytes } = createExcerpt(pdf, [page]);
-    const { matches } = await withDocument(bytes, null, (document) =>
-      new SearchIndex(document, { includesCroppedText: true }).searchPage(
-        0,
-        findRanges,
-      ),
-    );
+    const matches = await searchDetachedPage(pdf, page, findRanges);
     if (matches.length === 0) continue;
     const geometry = readPageGeometry(pdf, page.dict);
     const text = matches

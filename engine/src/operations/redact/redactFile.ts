@@ -23,6 +23,8 @@ import {
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
 import { eraseNestedMatches } from "./eraseNestedMatches";
+import { eraseZeroSizeMatches } from "./eraseZeroSizeMatches";
+import { extendOverInk } from "./extendOverInk";
 import {
   createSearchFinder,
   findAreaMarks,
@@ -83,7 +85,10 @@ export async function redactFile(
     options,
     context,
   );
-  const marks = [...matchMarks, ...findAreaMarks(source.document, options)];
+  const marks = [
+    ...extendOverInk(source, matchMarks),
+    ...findAreaMarks(source.document, options),
+  ];
   const { pdf } = source;
   const rasterizedPageIndexes = await removeContent(
     pdf,
@@ -95,14 +100,13 @@ export async function redactFile(
   );
 
   const removedAttachmentCount = removeUnsearchedData(pdf);
-  let uses = listUsesByPage(pdf).flat();
-  const nestedCount = await eraseNestedMatches(
-    pdf,
-    uses,
-    createSearchFinder(options),
-  );
-  if (nestedCount > 0) uses = listUsesByPage(pdf).flat();
-  const markCount = marks.length + nestedCount;
+  const usesByPage = listUsesByPage(pdf);
+  const findRanges = createSearchFinder(options);
+  const hiddenCount =
+    (await eraseZeroSizeMatches(pdf, usesByPage, findRanges)) +
+    (await eraseNestedMatches(pdf, usesByPage.flat(), findRanges));
+  const uses = (hiddenCount > 0 ? listUsesByPage(pdf) : usesByPage).flat();
+  const markCount = marks.length + hiddenCount;
   dropUnusedResources(pdf, uses);
   const coveredTexts = marks
     .flatMap(({ texts }) => texts)

@@ -39,13 +39,24 @@ const TOKEN_PATTERN = [
 const NUMBER = /[-+]?(?:\d+\.?\d*|\.\d+)/g;
 const MAX_MATRIX_TEXT_LENGTH = 200;
 
-function readMatrixBefore(content: string, end: number): Matrix {
+export function readNumbersBefore(
+  content: string,
+  end: number,
+  count: number,
+): number[] {
   const operands = content
     .slice(Math.max(0, end - MAX_MATRIX_TEXT_LENGTH), end)
     .replace(/%.*/g, "")
     .match(NUMBER);
-  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] =
-    operands?.slice(-6).map(Number) ?? [];
+  return operands?.slice(-count).map(Number) ?? [];
+}
+
+export function readMatrixBefore(content: string, end: number): Matrix {
+  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = readNumbersBefore(
+    content,
+    end,
+    6,
+  );
   return [a, b, c, d, e, f];
 }
 

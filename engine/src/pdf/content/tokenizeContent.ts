@@ -39,6 +39,7 @@ export function forEachToken(
   content: string,
   tokenPattern: string,
   visitToken: (token: string, position: number) => void,
+  visitString?: (start: number, end: number) => void,
 ): void {
   const expression = new RegExp(
     String.raw`\(|%[^\r\n]*|${createOperatorPattern(["ID"])}|${tokenPattern}`,
@@ -47,8 +48,10 @@ export function forEachToken(
   for (let match; (match = expression.exec(content));) {
     const [token] = match;
     const end = expression.lastIndex;
-    if (token === "(") expression.lastIndex = findStringEnd(content, end);
-    else if (token === "ID")
+    if (token === "(") {
+      expression.lastIndex = findStringEnd(content, end);
+      visitString?.(match.index, expression.lastIndex);
+    } else if (token === "ID")
       expression.lastIndex = findInlineImageEnd(content, end);
     else if (!token.startsWith("%")) visitToken(token, match.index);
   }
