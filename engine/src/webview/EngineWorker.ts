@@ -11,6 +11,8 @@ export type WorkerFactory = (workerName: string) => Promise<EngineWorker>;
 
 /** A classic blob worker and the page's end of its RPC channel. */
 export class EngineWorker extends RpcPeer<PageMethods, WorkerMethods> {
+  /** Called after an uncaught error has terminated the worker. */
+  onCrash?: () => void;
   private readonly worker: Worker;
 
   constructor(scriptUrl: string, handlers: RpcHandlers<PageMethods>) {
@@ -21,10 +23,12 @@ export class EngineWorker extends RpcPeer<PageMethods, WorkerMethods> {
     this.worker = worker;
     worker.onmessage = ({ data }: MessageEvent<RpcMessage>) =>
       this.receiveMessage(data);
-    worker.onerror = ({ message }) =>
+    worker.onerror = ({ message }) => {
       this.terminate(
         new ToolError("ENGINE_CRASHED", `uncaught error in worker: ${message}`),
       );
+      this.onCrash?.();
+    };
   }
 
   terminate(
@@ -41,4 +45,12 @@ export function terminateWorker(
   reason?: ToolError,
 ): void {
   worker?.then((started) => started.terminate(reason)).catch(() => undefined);
+}
+
+/** Calls `onFailure` if the worker fails to start or crashes, even while it is idle. */
+export function watchWorkerFailure(
+  worker: Promise<EngineWorker>,
+  onFailure: () => void,
+): void {
+  worker.then((started) => (started.onCrash = onFailure), onFailure);
 }

@@ -7,6 +7,7 @@ import { LARGE_JOB_BYTES } from "@sheaf/common/limits";
 import { getTotalBytes } from "@sheaf/common/model/files";
 import {
   terminateWorker,
+  watchWorkerFailure,
   type EngineWorker,
   type WorkerFactory,
 } from "./EngineWorker";
@@ -31,7 +32,11 @@ export class OperationRunner {
       return this.queryWorkers.getWorker(workerName);
     if (this.standby?.workerName !== workerName) {
       terminateWorker(this.standby?.worker);
-      this.standby = { workerName, worker: this.createWorker(workerName) };
+      const worker = this.createWorker(workerName);
+      this.standby = { workerName, worker };
+      watchWorkerFailure(worker, () => {
+        if (this.standby?.worker === worker) this.standby = null;
+      });
     }
     return this.standby.worker;
   }

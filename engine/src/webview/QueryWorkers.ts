@@ -3,6 +3,7 @@ import { toToolError, type ToolError } from "@sheaf/common/errors/ToolError";
 import type { FunctionCall } from "../messaging/workerProtocol";
 import {
   terminateWorker,
+  watchWorkerFailure,
   type EngineWorker,
   type WorkerFactory,
 } from "./EngineWorker";
@@ -20,7 +21,10 @@ export class QueryWorkers {
     if (!worker) {
       worker = this.createWorker(workerName);
       this.workers.set(workerName, worker);
-      worker.catch(() => this.workers.delete(workerName));
+      watchWorkerFailure(worker, () => {
+        if (this.workers.get(workerName) === worker)
+          this.workers.delete(workerName);
+      });
     }
     return worker;
   }
