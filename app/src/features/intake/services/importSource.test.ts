@@ -7,6 +7,8 @@ const intake = {
     requestPassword(new ToolError("PASSWORD_REQUIRED", "password is null")),
 };
 
+beforeEach(() => usePasswordPromptStore.setState({ request: null }));
+
 test("a prompt that replaces another file's prompt stays open", async () => {
   const firstImport = importSource(intake, { name: "A.pdf" }, {});
 
@@ -14,4 +16,16 @@ test("a prompt that replaces another file's prompt stays open", async () => {
 
   await expect(firstImport).rejects.toMatchObject({ code: "CANCELLED" });
   expect(usePasswordPromptStore.getState().request.source.name).toBe("B.pdf");
+});
+
+test("Cancel aborts the check of a submitted password", () => {
+  const importFile = jest.fn(intake.importFile);
+  void importSource({ importFile }, { name: "A.pdf" }, {});
+  usePasswordPromptStore.getState().request.submitPassword("secret");
+
+  usePasswordPromptStore.getState().request.cancel();
+
+  const [, { signal }] = importFile.mock.lastCall;
+  expect(signal.aborted).toBe(true);
+  expect(usePasswordPromptStore.getState().request).toBeNull();
 });

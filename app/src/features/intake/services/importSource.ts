@@ -16,12 +16,18 @@ export async function importSource(
     intake.retainFile(source);
     return source;
   }
+  const controller = new AbortController();
+  const abortImport = (): void => controller.abort();
+  if (options.signal?.aborted) abortImport();
+  options.signal?.addEventListener("abort", abortImport);
   try {
     return await intake.importFile(source, {
       ...options,
-      requestPassword: (error) => promptForPassword(source, error),
+      signal: controller.signal,
+      requestPassword: (error) => promptForPassword(source, error, abortImport),
     });
   } finally {
+    options.signal?.removeEventListener("abort", abortImport);
     closePasswordPrompt(source);
   }
 }

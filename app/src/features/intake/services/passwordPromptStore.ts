@@ -20,10 +20,14 @@ export function closePasswordPrompt(source: PickedFile): void {
     usePasswordPromptStore.setState({ request: null });
 }
 
-/** Fails with CANCELLED when the user cancels. The prompt stays open between attempts, until `closePasswordPrompt`. */
+/**
+ * Fails with CANCELLED when the user cancels. The prompt stays open between attempts,
+ * until `closePasswordPrompt`, so `onCancel` can also be called after a password was returned.
+ */
 export function promptForPassword(
   source: PickedFile,
   error: ToolError,
+  onCancel: () => void,
 ): Promise<string> {
   usePasswordPromptStore.getState().request?.cancel();
   return new Promise((resolve, reject) => {
@@ -37,8 +41,11 @@ export function promptForPassword(
         });
         resolve(password);
       },
-      cancel: () =>
-        reject(new ToolError("CANCELLED", "password prompt was dismissed")),
+      cancel() {
+        closePasswordPrompt(source);
+        onCancel();
+        reject(new ToolError("CANCELLED", "password prompt was dismissed"));
+      },
     };
     usePasswordPromptStore.setState({ request });
   });
