@@ -64,6 +64,8 @@ export async function readStoredImages(bytes) {
     return {
       width: Number(getEntry("Width")),
       bitsPerComponent: Number(getEntry("BitsPerComponent")),
+      colorSpace: getEntry("ColorSpace"),
+      filter: getEntry("Filter"),
       encodedBytes: stream.contents,
       readSamples: () => decodePDFRawStream(stream).decode(),
     };

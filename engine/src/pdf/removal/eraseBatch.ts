@@ -2,6 +2,7 @@ import type { PDF, PdfStream } from "@libpdf/core";
 import { loadPdfObjects } from "../objects/openPdfObjects";
 import { withDocument } from "../withDocument";
 import { clearTagText, type DescribedContent } from "./clearTagText";
+import { compactBilevelImage } from "./compactBilevelImage";
 import type { PageRemoval } from "./ContentRemoval";
 import { createExcerpt, type SourcePage } from "./createExcerpt";
 import { eraseExcerpt } from "./eraseExcerpt";
@@ -53,5 +54,6 @@ export async function eraseBatch(
       replacePageWithRaster(pdf, page.dict, document, removal),
     );
   }
+  for (const stream of importer.newStreams) compactBilevelImage(pdf, stream);
   return { newStreams: importer.newStreams, rasterizedPageIndexes };
 }

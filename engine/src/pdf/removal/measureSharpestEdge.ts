@@ -11,6 +11,7 @@ import {
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { MAX_PAGE_IMAGE_PIXELS } from "@sheaf/common/limits";
+import { clamp } from "@sheaf/common/math/clamp";
 import { BYTES_PER_PIXEL } from "../../messaging/Raster";
 import type { PageObject } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
@@ -18,13 +19,16 @@ import { rasterizePage } from "../rasterizePage";
 import { listPixelRows } from "./listPixelRows";
 
 /** In points: antialiasing and JPEG ringing reach this far into an area. */
-const EDGE_MARGIN = 2;
+const EDGE_MARGIN = { min: 2, max: 12 };
+const JPEG_BLOCK_PIXELS = 8;
 
 interface PageAreas {
   pageIndex: number;
   geometry: PageGeometry;
   /** In PDF space. */
   rects: readonly Rect[];
+  /** The side of the largest picture pixel under `rects`. */
+  pixelSide?: number;
 }
 
 function measureRows(rows: readonly Uint8Array[]): number {
@@ -45,13 +49,18 @@ function measureRows(rows: readonly Uint8Array[]): number {
 /** Returns the largest step, from 0 to 255, between neighboring pixels that the `isDrawn` objects paint in the areas. */
 export function measureSharpestEdge(
   document: PdfDocument,
-  { pageIndex, geometry, rects }: PageAreas,
+  { pageIndex, geometry, rects, pixelSide = 0 }: PageAreas,
   isDrawn: (object: PageObject) => boolean,
 ): number {
+  const margin = clamp(
+    JPEG_BLOCK_PIXELS * pixelSide,
+    EDGE_MARGIN.min,
+    EDGE_MARGIN.max,
+  );
   const areas = rects
     .flatMap((rect) => intersectRects(rect, toBoxRect(geometry.cropBox)) ?? [])
     .map((rect) => transformRect(rect, getPdfToDisplayMatrix(geometry)))
-    .map((rect) => inflateRect(rect, -EDGE_MARGIN))
+    .map((rect) => inflateRect(rect, -margin))
     .filter(({ w, h }) => w > 0 && h > 0);
   if (areas.length === 0) return 0;
   const region = getUnionRect(areas);
