@@ -123,9 +123,11 @@ test("an inverted CMYK image keeps its colour", async ({ runTool }) => {
   const { bytes } = await runTool("compress", [input]);
 
   const expected = getPixel(await renderPdfPage(input), 70, 70);
-  expect(await readImageWidths(bytes)).toEqual([220]);
+  expect(await readStoredImages(bytes)).toMatchObject([
+    { width: 220, colorSpace: "/DeviceCMYK" },
+  ]);
   getPixel(await renderPdfPage(bytes), 70, 70).forEach((value, channel) =>
-    expect(Math.abs(value - expected[channel])).toBeLessThan(24),
+    expect(Math.abs(value - expected[channel])).toBeLessThan(8),
   );
 });
 

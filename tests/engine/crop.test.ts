@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { PDFDocument, PDFString } from "pdf-lib";
 import { createNumberedPdf } from "../support/createPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
+import { addScannedPage } from "../support/createScan";
 import { expectWithinOnePoint, findRedRect } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
 import {
@@ -162,4 +163,17 @@ test("a picture drawn twice keeps what either copy shows", async ({
   const { bytes } = await runTool("crop", [input], { box: TOP_HALF });
 
   expect(isDarkAt(await renderPdfPage(bytes), 500, 290)).toBe(true);
+});
+
+test("a JPEG scan loses its outside pixels", async ({ runTool }) => {
+  const input = await createRawPdf(({ document }) =>
+    addScannedPage(document, [600, 600], (page) =>
+      page.drawRectangle({ width: 400, height: 600 }),
+    ),
+  );
+
+  const { bytes } = await runTool("crop", [input], { box: TOP_HALF });
+
+  const page = await renderPdfPage(await restorePageBox(bytes));
+  expect([299, 330].map((y) => isDarkAt(page, 200, y))).toEqual([true, false]);
 });

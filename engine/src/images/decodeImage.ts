@@ -58,3 +58,11 @@ export async function decodeImage(
   }
   return callImageDecoder("decodeRegion", { image, region, size }, context);
 }
+
+/** Unlike a Raster, the result is freed as soon as it is closed. `file` is transferred. */
+export function decodeBitmap(
+  file: ArrayBuffer,
+  context: TaskContext,
+): Promise<ImageBitmap> {
+  return callImageDecoder("decodeBitmap", file, context);
+}

@@ -1,25 +1,55 @@
+import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import type { Raster } from "../messaging/Raster";
 import { readBlob } from "../worker/readBlob";
 
 const DEFAULT_QUALITY = 0.9;
 
-/** Uses the web view's encoder, which is many times faster than MozJPEG. `quality` is from 0 to 1. */
-export async function encodeCanvasJpeg(
-  { buffer, width, height }: Raster,
-  quality = DEFAULT_QUALITY,
+async function encodeDrawing(
+  { width, height }: Size,
+  quality: number,
+  draw: (context: OffscreenCanvasRenderingContext2D) => void,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d", { willReadFrequently: true });
   if (!context)
     throw new Error(`no 2D context for canvas of ${width}x${height}`);
-  context.putImageData(
-    new ImageData(new Uint8ClampedArray(buffer), width),
-    0,
-    0,
-  );
+  draw(context);
   const blob = await canvas.convertToBlob({ type: MIME_TYPES.jpg, quality });
   // iOS counts a canvas against its memory limit until it is resized.
   canvas.width = canvas.height = 1;
   return readBlob(blob);
+}
+
+/** Uses the web view's encoder, which is many times faster than MozJPEG. `quality` is from 0 to 1. */
+export function encodeCanvasJpeg(
+  raster: Raster,
+  quality = DEFAULT_QUALITY,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const pixels = new ImageData(
+    new Uint8ClampedArray(raster.buffer),
+    raster.width,
+  );
+  return encodeDrawing(raster, quality, (context) =>
+    context.putImageData(pixels, 0, 0),
+  );
+}
+
+/** Encodes `bitmap` with white outside `clip`, and closes it. */
+export async function encodeClippedJpeg({
+  bitmap,
+  clip: { x, y, w, h },
+  quality,
+}: {
+  bitmap: ImageBitmap;
+  clip: Rect;
+  quality: number;
+}): Promise<ArrayBuffer> {
+  const { buffer } = await encodeDrawing(bitmap, quality, (context) => {
+    context.fillStyle = "white";
+    context.fillRect(0, 0, bitmap.width, bitmap.height);
+    context.drawImage(bitmap, x, y, w, h, x, y, w, h);
+    bitmap.close();
+  });
+  return buffer;
 }

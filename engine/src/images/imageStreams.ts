@@ -24,7 +24,7 @@ type StreamEntries = Record<string, PdfObject>;
 
 const COLOR_MODELS: Record<number, string> = { 1: "Gray", 3: "RGB", 4: "CMYK" };
 const ICC_COLOR_MODEL_OFFSET = 16;
-const INVERTED_CMYK_DECODE = [1, 0, 1, 0, 1, 0, 1, 0];
+export const INVERTED_CMYK_DECODE = [1, 0, 1, 0, 1, 0, 1, 0];
 /** Each row starts with its PNG filter type. */
 const PNG_PREDICTOR = 15;
 const PNG_COLOR_TYPES = { gray: 0, rgb: 2, indexed: 3 };

@@ -3,13 +3,14 @@ import { concatBytes } from "../bytes/concatBytes";
 import { concatFileViews } from "../worker/fileParts";
 import type { ExifOrientation } from "./orientation";
 
-const MARKER_PREFIX = 0xff;
-const START_OF_SCAN = 0xda;
-const END_OF_IMAGE = 0xd9;
+export const MARKER_PREFIX = 0xff;
+export const START_OF_SCAN = 0xda;
+export const END_OF_IMAGE = 0xd9;
+export const QUANTIZATION_TABLE = 0xdb;
 const FIRST_APPLICATION_MARKER = 0xe0;
 const EXIF_MARKER = 0xe1;
 /** Baseline, extended and progressive Huffman coding: what DCTDecode reads. */
-const HUFFMAN_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+export const HUFFMAN_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 
 const EXIF_SIGNATURE = "Exif\0";
 const ICC_SIGNATURE = "ICC_PROFILE\0";
@@ -82,11 +83,17 @@ export function findJpegExif(bytes: Uint8Array): Uint8Array | undefined {
  * Drops EXIF, XMP, IPTC and comments without re-encoding. Data after EOI is
  * dropped too: phones append previews and videos that carry their own location.
  */
-export function stripJpegMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
+export function stripJpegMetadata(
+  bytes: Uint8Array,
+  { keepsProfile = true } = {},
+): Uint8Array<ArrayBuffer> {
+  const signatures = COLOR_SIGNATURES.filter(
+    (signature) => keepsProfile || signature !== ICC_SIGNATURE,
+  );
   const keptSegments = readJpegSegments(bytes).filter(
     (segment) =>
       segment.marker < FIRST_APPLICATION_MARKER ||
-      COLOR_SIGNATURES.some((signature) => hasSignature(segment, signature)),
+      signatures.some((signature) => hasSignature(segment, signature)),
   );
   return concatFileViews([
     bytes.subarray(0, 2),

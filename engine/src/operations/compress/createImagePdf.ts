@@ -13,6 +13,7 @@ import { strToU8 } from "fflate";
 import { resolveObject } from "../../pdf/objects/readObjects";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
 import type { DrawnImage } from "./listImages";
+import { separateInks } from "./separateInks";
 
 const SAMPLE_KEYS = [
   "Subtype",
@@ -50,7 +51,7 @@ function copyObject(
 /**
  * Returns a PDF whose one page, of `size`, shows an image without its masks.
  * A worker decodes it with PDFium and needs no copy of the whole document.
- * The page is white outside `clip`.
+ * The page is white outside `clip`. A CMYK image has the two pages of `separateInks`.
  */
 export function createImagePdf(
   source: PDF,
@@ -59,7 +60,7 @@ export function createImagePdf(
   clip?: Rect,
 ): ArrayBuffer {
   // A mask or a bilevel image is shown as its raw samples, so it keeps its own colour entries.
-  const isColor = kind === "color";
+  const isColor = kind === "color" || kind === "cmyk";
   const image = new PdfStream([], original.data);
   if (!isColor) image.set("ColorSpace", PdfName.of("DeviceGray"));
   if (kind === "bilevel") image.set("BitsPerComponent", PdfNumber.of(1));
@@ -69,13 +70,16 @@ export function createImagePdf(
   }
 
   const pdf = PDF.create();
-  const page = pdf.addPage({ width, height }).dict;
-  const images = PdfDict.of({ Image: copyObject(source, pdf, image) });
   const clipping = clip
     ? `${clip.x} ${clip.y} ${clip.w} ${clip.h} re W n `
     : "";
   const content = strToU8(`${clipping}${width} 0 0 ${height} 0 0 cm /Image Do`);
-  page.set("Resources", PdfDict.of({ XObject: images }));
-  page.set("Contents", pdf.register(new PdfStream([], content)));
+  const variants = kind === "cmyk" ? separateInks(source, image) : [image];
+  for (const variant of variants) {
+    const page = pdf.addPage({ width, height }).dict;
+    const images = PdfDict.of({ Image: copyObject(source, pdf, variant) });
+    page.set("Resources", PdfDict.of({ XObject: images }));
+    page.set("Contents", pdf.register(new PdfStream([], content)));
+  }
   return savePdfObjects(pdf).buffer;
 }

@@ -15,8 +15,8 @@ const COMPONENT_COUNTS = new Map([
   ["DeviceRGB", 3],
 ]);
 
-/** Whether the image's data, read as a JPEG file, looks as it does in the PDF. */
-function isPlainJpeg(
+/** Whether the image's data, read as a JPEG file without its profile, fits a canvas and looks as it does in the PDF. */
+export function isPlainJpeg(
   pdf: PDF,
   { original, kind, pixelSize }: DrawnImage,
 ): boolean {
@@ -24,15 +24,21 @@ function isPlainJpeg(
     return false;
   if (original.has("Decode") || original.has("DecodeParms")) return false;
   const colorSpace = original.getName("ColorSpace", getResolver(pdf));
-  const colorInfo = readJpegColorInfo(original.data);
-  const { width, height } = imageMeta(original.data);
-  return (
-    colorInfo?.iccProfile.length === 0 &&
-    colorInfo.componentCount ===
-      COMPONENT_COUNTS.get(colorSpace?.value ?? "") &&
-    width === pixelSize.width &&
-    height === pixelSize.height
-  );
+  if (pixelSize.width * pixelSize.height > MAX_CANVAS_PIXELS) return false;
+  try {
+    const colorInfo = readJpegColorInfo(original.data);
+    const { width, height } = imageMeta(original.data);
+    return (
+      colorInfo !== null &&
+      colorInfo.componentCount ===
+        COMPONENT_COUNTS.get(colorSpace?.value ?? "") &&
+      width === pixelSize.width &&
+      height === pixelSize.height
+    );
+  } catch {
+    // The data is truncated.
+    return false;
+  }
 }
 
 /**
@@ -46,17 +52,13 @@ export async function decodePlainJpeg(
   context: TaskContext,
 ): Promise<Raster | null> {
   const { pixelSize, original } = image;
-  if (pixelSize.width * pixelSize.height > MAX_CANVAS_PIXELS) return null;
-  try {
-    if (!isPlainJpeg(pdf, image)) return null;
-    const bytes = stripJpegMetadata(original.data);
-    return await decodeImage(
-      { ...pixelSize, format: "jpg", orientation: UPRIGHT, bytes },
-      { size },
-      context,
-    );
-  } catch {
-    // PDFium also decodes damaged data.
-    return null;
-  }
+  if (!isPlainJpeg(pdf, image)) return null;
+  if (readJpegColorInfo(original.data)?.iccProfile.length) return null;
+  const bytes = stripJpegMetadata(original.data);
+  // PDFium also decodes damaged data.
+  return decodeImage(
+    { ...pixelSize, format: "jpg", orientation: UPRIGHT, bytes },
+    { size },
+    context,
+  ).catch(() => null);
 }

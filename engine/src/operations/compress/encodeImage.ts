@@ -1,10 +1,11 @@
 import type { Size } from "@sheaf/common/geometry/types";
 import { deflateBytes } from "../../bytes/deflateBytes";
 import { encodeCanvasJpeg } from "../../images/encodeCanvasJpeg";
+import { encodeCmykJpeg } from "../../images/encodeCmykJpeg";
 import { encodeJbig2 } from "../../images/encodeJbig2";
 import { encodeMozjpeg } from "../../images/encodeMozjpeg";
 import { filterChannels } from "../../images/filterChannels";
-import type { Raster } from "../../messaging/Raster";
+import { BYTES_PER_PIXEL, type Raster } from "../../messaging/Raster";
 import { rasterizePage } from "../../pdf/rasterizePage";
 import { withDocument } from "../../pdf/withDocument";
 import type { ImageKind } from "./listImages";
@@ -47,6 +48,11 @@ async function encodeSoftMask(
     : { filter: "FlateDecode", componentCount: 1, bytes: lossless };
 }
 
+function listChannels(raster: Raster, kind: ImageKind): number[] {
+  if (kind === "cmyk") return [0, 1, 2, 3];
+  return isGray(raster) ? [0] : [0, 1, 2];
+}
+
 async function encodeSamples(
   raster: Raster,
   { kind, quality, prefersSpeed, isLossless }: EncodeRequest,
@@ -56,11 +62,15 @@ async function encodeSamples(
     return { filter: "JBIG2Decode", componentCount: 1, bytes };
   }
   if (isLossless) {
-    const channels = isGray(raster) ? [0] : [0, 1, 2];
+    const channels = listChannels(raster, kind);
     const bytes = await deflateBytes(filterChannels(raster, channels));
     return { filter: "FlateDecode", componentCount: channels.length, bytes };
   }
   if (kind === "softMask") return encodeSoftMask(raster, quality);
+  if (kind === "cmyk") {
+    const bytes = await encodeCmykJpeg(raster, quality);
+    return { filter: "DCTDecode", componentCount: 4, bytes };
+  }
   if (prefersSpeed) {
     const bytes = await encodeCanvasJpeg(raster, quality / 100);
     return { filter: "DCTDecode", componentCount: 3, bytes };
@@ -73,10 +83,18 @@ async function encodeSamples(
   };
 }
 
+/** The second page of a CMYK image becomes the fourth channel. */
 function rasterizeImagePdf(pdfBuffer: ArrayBuffer): Promise<Raster> {
-  return withDocument(new Uint8Array(pdfBuffer), null, (document) =>
-    rasterizePage(document, 0, { pixelsPerPoint: 1, maxPixelCount: Infinity }),
-  );
+  const options = { pixelsPerPoint: 1, maxPixelCount: Infinity };
+  return withDocument(new Uint8Array(pdfBuffer), null, (document) => {
+    const raster = rasterizePage(document, 0, options);
+    if (document.pageCount === 1) return raster;
+    const samples = new Uint8Array(raster.buffer);
+    const black = new Uint8Array(rasterizePage(document, 1, options).buffer);
+    for (let offset = 0; offset < samples.length; offset += BYTES_PER_PIXEL)
+      samples[offset + 3] = black[offset]!;
+    return raster;
+  });
 }
 
 /** Runs in a pool worker. Returns null if PDFium cannot decode the image. */

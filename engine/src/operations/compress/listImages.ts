@@ -1,4 +1,10 @@
-import { PdfArray, PdfStream, type PDF, type PdfDict } from "@libpdf/core";
+import {
+  PdfArray,
+  PdfName,
+  PdfStream,
+  type PDF,
+  type PdfDict,
+} from "@libpdf/core";
 import {
   toBoxRect,
   type PageGeometry,
@@ -6,7 +12,11 @@ import {
 import type { Size } from "@sheaf/common/geometry/types";
 import { getChild, isImage } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
-import { getResolver, resolveObject } from "../../pdf/objects/readObjects";
+import {
+  getResolver,
+  readArray,
+  resolveObject,
+} from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 
 /** A smaller image cannot save more than a JPEG's headers cost. */
@@ -14,7 +24,7 @@ const MIN_IMAGE_BYTES = 1500;
 const MIN_SCAN_COVERAGE = 0.9;
 const A5_LONG_SIDE = 595;
 
-export type ImageKind = "color" | "softMask" | "bilevel";
+export type ImageKind = "color" | "cmyk" | "softMask" | "bilevel";
 
 export interface DrawnImage {
   /** The document's object, which compression modifies. */
@@ -41,11 +51,20 @@ function needsExactSamples(pdf: PDF, image: PdfDict): boolean {
   );
 }
 
+/** Each reader converts these samples to RGB differently, so they must stay CMYK. */
+function isDeviceCmyk(pdf: PDF, image: PdfDict): boolean {
+  const colorSpace = resolveObject(pdf, image.get("ColorSpace"));
+  const [family, base] = readArray(pdf, colorSpace);
+  const sampleSpace = family === PdfName.of("Indexed") ? base : colorSpace;
+  return sampleSpace?.type === "name" && sampleSpace.value === "DeviceCMYK";
+}
+
 function getKind(pdf: PDF, { resource, category }: ResourceUse): ImageKind {
   const isStencil = resource.getBool("ImageMask", getResolver(pdf))?.value;
   if (isStencil || readNumber(pdf, resource, "BitsPerComponent") === 1)
     return "bilevel";
-  return category ? "color" : "softMask";
+  if (!category) return "softMask";
+  return isDeviceCmyk(pdf, resource) ? "cmyk" : "color";
 }
 
 /** Scanners sometimes declare a page the size of a card, whose text 72 dpi would destroy. */

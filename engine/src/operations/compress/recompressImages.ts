@@ -3,13 +3,16 @@ import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import type { Size } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
+import type { encodeClippedJpeg } from "../../images/encodeCanvasJpeg";
 import {
   createColorSpace,
   createFlateEntries,
+  INVERTED_CMYK_DECODE,
 } from "../../images/imageStreams";
 import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { clearDict } from "../../pdf/content/objectGraph";
 import { getPdfSource } from "../../pdf/objects/openPdfObjects";
+import { createNumberArray } from "../../pdf/objects/readObjects";
 import { createPoolClient } from "../../worker/remoteClients";
 import type { TaskContext } from "../../worker/TaskContext";
 import { createImagePdf } from "./createImagePdf";
@@ -27,6 +30,7 @@ export const MAX_DECODED_PIXELS = 64_000_000;
 
 export const callEncoder = createPoolClient<{
   encodeImage: typeof encodeImage;
+  encodeClippedJpeg: typeof encodeClippedJpeg;
 }>("imageEncoder");
 
 function getTargetSize(
@@ -75,9 +79,11 @@ export function replaceImage(
       createFlateEntries(width, componentCount, 8)),
   };
   for (const [key, value] of Object.entries(entries)) stream.set(key, value);
-  if (kind !== "color") return;
+  if (kind !== "color" && kind !== "cmyk") return;
   stream.set("ColorSpace", createColorSpace(pdf, componentCount));
-  stream.delete("Decode");
+  if (kind === "cmyk")
+    stream.set("Decode", createNumberArray(INVERTED_CMYK_DECODE));
+  else stream.delete("Decode");
 }
 
 /** Encodes each image from its original, in parallel, and keeps whichever is smaller. */

@@ -8,34 +8,19 @@ import {
   intersectRects,
 } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
-import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
-import { mapConcurrently } from "../../concurrency/mapConcurrently";
-import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { isImage } from "../../pdf/content/objectGraph";
 import {
   ResourceWalker,
   type ResourceUse,
 } from "../../pdf/content/ResourceWalker";
-import { getPdfSource } from "../../pdf/objects/openPdfObjects";
-import { readFilters } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import type { OperationContext } from "../../worker/OperationContext";
-import { createImagePdf } from "../compress/createImagePdf";
 import { listImages } from "../compress/listImages";
-import {
-  callEncoder,
-  MAX_DECODED_PIXELS,
-  replaceImage,
-} from "../compress/recompressImages";
+import { MAX_DECODED_PIXELS } from "../compress/recompressImages";
+import { clipImages } from "./clipImages";
 
 /** Readers interpolate, so cleared pixels right at the edge would lighten it. */
 const MARGIN_PIXELS = 3;
-const JPEG_QUALITY = 85;
-const LOSSY_FILTERS = ["DCTDecode", "JPXDecode"];
-
-function isLossy(pdf: PDF, image: PdfDict): boolean {
-  return readFilters(pdf, image).some((name) => LOSSY_FILTERS.includes(name));
-}
 
 /** Returns the part of each image's unit square that some page shows. */
 function findVisibleAreas(
@@ -84,25 +69,11 @@ export async function clearOutsidePixels(
   const walker = new ResourceWalker(pdf, true);
   const usesByPage = pdf.getPages().map(({ dict }) => walker.listUses(dict));
   const areas = findVisibleAreas(pdf, usesByPage, croppedPageIndexes);
-  const images = listImages(pdf, usesByPage, () => 1);
-  const maxPendingCount = getConcurrentPageCount(
-    getPdfSource(pdf).bytes.length,
-  );
-  await mapConcurrently(images, maxPendingCount, async (image) => {
-    const { stream, kind, pixelSize } = image;
+  const images = listImages(pdf, usesByPage, () => 1).flatMap((image) => {
+    const { stream, pixelSize } = image;
     const clip = toPixelClip(areas.get(stream) ?? UNIT_SQUARE, pixelSize);
     const pixelCount = pixelSize.width * pixelSize.height;
-    if (!clip || pixelCount > MAX_DECODED_PIXELS) return;
-    context.reportProgress(image.pageIndex, usesByPage.length);
-    const request = {
-      source: createImagePdf(pdf, image, pixelSize, clip),
-      kind,
-      quality: JPEG_QUALITY,
-      prefersSpeed: pixelCount <= MAX_CANVAS_PIXELS,
-      isLossless: !isLossy(pdf, stream),
-      allowsBlank: true,
-    };
-    const result = await callEncoder("encodeImage", request, context);
-    if (result) replaceImage(pdf, image, result);
+    return clip && pixelCount <= MAX_DECODED_PIXELS ? { ...image, clip } : [];
   });
+  await clipImages(pdf, images, context);
 }

@@ -45,3 +45,7 @@ export function decodeRegion({
     }),
   );
 }
+
+export function decodeBitmap(file: ArrayBuffer): Promise<ImageBitmap> {
+  return createImageBitmap(new Blob([file]));
+}
