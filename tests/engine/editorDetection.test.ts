@@ -206,3 +206,38 @@ test("an amount just above a rule is offered, aligned like its column", async ({
 test("a cell border ends a line", async ({ findTarget }) => {
   expect((await findTarget(52, 167)).line.text).toBe("Bob");
 });
+
+test("a dotted line is a blank, unless it leads to a box", async ({
+  app,
+  importFile,
+}) => {
+  const bytes = await createPdf((document, font) => {
+    const page = document.addPage([PAGE_SIDE, PAGE_SIDE]);
+    const dots = ".".repeat(30);
+    page.drawText(`Name ${dots}`, { x: 20, y: PAGE_SIDE - 40, size: 10, font });
+    page.drawText(`Total ${dots}`, {
+      x: 20,
+      y: PAGE_SIDE - 80,
+      size: 10,
+      font,
+    });
+    page.drawRectangle({
+      x: 150,
+      y: PAGE_SIDE - 84,
+      width: 60,
+      height: 16,
+      ...OUTLINE,
+    });
+  });
+
+  const blanks = await app.engine.runQuery(
+    listBlanksQuery,
+    await importFile(bytes),
+    { pageIndex: 0 },
+  );
+
+  expect(blanks).toMatchObject([
+    { line: { x: expect.closeTo(50, -1), y: expect.closeTo(40, -1) } },
+    { line: { x: expect.closeTo(150, -1), y: expect.closeTo(84, -1) } },
+  ]);
+});

@@ -8,10 +8,10 @@ const MAX_TAP_DISTANCE = 18;
 /** People tap where the text will be, so a line above the tap counts as this much farther. */
 const LINE_ABOVE_WEIGHT = 3;
 const MIN_LENGTH = 14;
-const MAX_THICKNESS = 2.4;
+export const MAX_THICKNESS = 2.4;
 const MAX_SLOPE = 0.06;
 /** The widest gap between the dots of a dotted line. */
-const MAX_GAP = 4;
+export const MAX_GAP = 4;
 /** The paper that a line needs above it to be written on. */
 const CLEARANCE = 6;
 /** The tops of letters also form a line, but their stems make it thick in places. */

@@ -7,31 +7,23 @@ import type { PdfDocument } from "../pdf/PdfDocument";
 import { findBlank, hasLabel, isEmptyBox } from "./findBlank";
 import { findEnclosures, type Enclosure } from "./findEnclosures";
 import { createInkMasks, type InkMask } from "./InkMask";
+import { listDottedLineProbes, listSolidLineProbes } from "./lineProbes";
 import { rasterizeRegion } from "./rasterizeRegion";
 
 /** An A4 page at the resolution of a tap. */
 const MAX_PIXEL_COUNT = 4_600_000;
-// Lengths are in points.
-const PROBE_SPACING = 12;
-const MIN_RULE_LENGTH = 24;
+/** In points. */
 const BORDER_TOLERANCE = 3;
 
-/** Returns points just above every horizontal line. */
-function listRuleProbes(mask: InkMask): Point[] {
-  const probes: Point[] = [];
-  const spacing = Math.max(1, mask.toPixelCount(PROBE_SPACING));
-  const minLength = mask.toPixelCount(MIN_RULE_LENGTH);
-  for (let y = 0; y < mask.height; y++) {
-    for (let x = 0; x < mask.width; x += spacing) {
-      if (mask.isInk(x, y - 1)) continue;
-      const length =
-        mask.measureInkRun(x, y, -1, 0) + mask.measureInkRun(x, y, 1, 0);
-      if (length <= minLength) continue;
-      const edge = mask.toPageRect({ x, y, w: 0, h: 0 });
-      probes.push({ x: edge.x, y: edge.y - BORDER_TOLERANCE });
-    }
-  }
-  return probes;
+function listBoxCenters(enclosures: readonly Enclosure[]): Point[] {
+  return enclosures.filter(isEmptyBox).map(({ rect }) => getRectCenter(rect));
+}
+
+/** Dots that lead to a blank on their right are not a blank themselves. */
+function isLeader({ x, y }: Point, blanks: readonly Blank[]): boolean {
+  return blanks.some(
+    ({ rect }) => rect.x > x && containsPoint(rect, { x: rect.x, y }),
+  );
 }
 
 /** The top of a table, or the paper beside a heading in its cell, can be written on but asks for nothing. */
@@ -65,12 +57,12 @@ export function listBlanks(document: PdfDocument, pageIndex: number): Blank[] {
   const isListed = (point: Point): boolean =>
     blanks.some(({ rect }) => containsPoint(rect, point));
 
-  function addBlanks(mask: InkMask, ruleProbes: Point[]): void {
-    const enclosures = findEnclosures(mask);
-    const boxCenters = enclosures
-      .filter(isEmptyBox)
-      .map(({ rect }) => getRectCenter(rect));
-    for (const point of [...boxCenters, ...ruleProbes]) {
+  function addBlanks(
+    mask: InkMask,
+    enclosures: Enclosure[],
+    probes: Point[],
+  ): void {
+    for (const point of probes) {
       const blank = !isListed(point) && findBlank(mask, enclosures, point);
       if (
         blank &&
@@ -82,7 +74,15 @@ export function listBlanks(document: PdfDocument, pageIndex: number): Blank[] {
   }
 
   const { dark, faint } = createInkMasks(raster);
-  addBlanks(dark, listRuleProbes(dark));
-  addBlanks(faint, []);
+  const darkEnclosures = findEnclosures(dark);
+  const faintEnclosures = findEnclosures(faint);
+  addBlanks(dark, darkEnclosures, listBoxCenters(darkEnclosures));
+  addBlanks(dark, darkEnclosures, listSolidLineProbes(dark));
+  addBlanks(faint, faintEnclosures, listBoxCenters(faintEnclosures));
+  addBlanks(
+    dark,
+    darkEnclosures,
+    listDottedLineProbes(dark).filter((probe) => !isLeader(probe, blanks)),
+  );
   return sortByRows(blanks);
 }
