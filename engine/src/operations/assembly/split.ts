@@ -26,7 +26,7 @@ import type { OperationContext } from "../../worker/OperationContext";
 import { writeChunks } from "../../worker/writeChunks";
 
 // A small part spends most of its time in round trips to the app, which these overlap.
-const CONCURRENT_PART_COUNT = 4;
+const CONCURRENT_PART_COUNT = 12;
 
 /** The document's attachments go to the part that has its first page. */
 function assemblePart(source: Source, range: PageRange): OutputPdf {
