@@ -53,8 +53,8 @@ export async function decodePlainJpeg(
 ): Promise<Raster | null> {
   const { pixelSize, original } = image;
   if (!isPlainJpeg(pdf, image)) return null;
-  if (readJpegColorInfo(original.data)?.iccProfile.length) return null;
-  const bytes = stripJpegMetadata(original.data);
+  // PDF readers ignore a profile inside image data.
+  const bytes = stripJpegMetadata(original.data, { keepsProfile: false });
   // PDFium also decodes damaged data.
   return decodeImage(
     { ...pixelSize, format: "jpg", orientation: UPRIGHT, bytes },

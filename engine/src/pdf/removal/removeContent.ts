@@ -9,6 +9,7 @@ import type { TaskContext } from "../../worker/TaskContext";
 import { removeXmpThumbnails } from "../content/removeXmpThumbnails";
 import { ResourceWalker } from "../content/ResourceWalker";
 import { getPdfSource } from "../objects/openPdfObjects";
+import { getContentStreams } from "../objects/PageContentWriter";
 import { readPageGeometry } from "../objects/readPageGeometry";
 import { blankReplacedStreams } from "./blankReplacedStreams";
 import { listDescribedContent } from "./clearTagText";
@@ -70,6 +71,11 @@ export async function removeContent(
   const walker = new ResourceWalker(pdf);
   const described = listDescribedContent(pdf);
   const affectedStreams = new Set<PdfStream>();
+  const pageContents = pageRemovals
+    .flatMap(({ pageIndex }) =>
+      getContentStreams(pdf, pdf.getPage(pageIndex)!.dict),
+    )
+    .filter((stream) => !stream.has("BBox"));
   const batches = chunkItems(pageRemovals, PAGES_PER_BATCH);
   const isPooled =
     context &&
@@ -107,6 +113,7 @@ export async function removeContent(
     pdf,
     affectedStreams,
     pageRemovals.map(({ pageIndex }) => pageIndex),
+    new Set(pageContents),
   );
   return results.flatMap(({ rasterizedPageIndexes }) => rasterizedPageIndexes);
 }

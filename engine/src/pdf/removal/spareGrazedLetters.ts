@@ -6,24 +6,43 @@ import {
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { PdfDocument } from "../PdfDocument";
-import { readStyledPageText } from "../text/readPageText";
+import { readPageGlyphs } from "../text/readPageText";
+import {
+  INVISIBLE_RENDER_MODE,
+  withTextPage,
+  type TextPage,
+} from "../text/TextPage";
 import type { ContentRemoval } from "./ContentRemoval";
 
 // Lengths are in points.
 const MAX_GRAZE_WIDTH = 3;
 const LETTER_CLEARANCE = 0.1;
 
+function isVisible(
+  { runtime: { fn }, pointer }: TextPage,
+  characterIndex: number,
+): boolean {
+  const textObject = fn.FPDFText_GetTextObject(pointer, characterIndex);
+  return fn.FPDFTextObj_GetTextRenderMode(textObject) !== INVISIBLE_RENDER_MODE;
+}
+
 /** Omits an OCR layer, whose letters are also in the pixels. */
-function listVisibleLetterRects(
-  document: PdfDocument,
-  pageIndex: number,
+function listTouchedLetterRects(
+  textPage: TextPage,
+  removals: readonly ContentRemoval[],
 ): Rect[] {
-  const { runs, characterRects } = readStyledPageText(document, pageIndex);
-  return runs
-    .flatMap(({ start, end, isInvisible }) =>
-      isInvisible ? [] : characterRects.slice(start, end),
+  const isTouched = (letter: Rect): boolean =>
+    removals.some(
+      ({ rect }) =>
+        intersectRects(letter, rect) ||
+        containsPoint(rect, getRectCenter(letter)),
+    );
+  return readPageGlyphs(textPage)
+    .filter(
+      ({ rect, characterIndex }) =>
+        isTouched(rect) && isVisible(textPage, characterIndex),
     )
-    .filter((rect) => rect !== null);
+    .map(({ rect }) => rect);
 }
 
 function narrowRemoval(
@@ -63,7 +82,9 @@ export function spareGrazedLetters(
     removals,
     (previous, { pageIndex }) => previous.pageIndex === pageIndex,
   ).flatMap((group) => {
-    const letters = listVisibleLetterRects(document, group[0].pageIndex);
+    const letters = withTextPage(document, group[0].pageIndex, (textPage) =>
+      listTouchedLetterRects(textPage, group),
+    );
     return group.map((removal) => narrowRemoval(letters, removal));
   });
 }
