@@ -48,7 +48,10 @@ export async function encodeClippedJpeg({
   const { buffer } = await encodeDrawing(bitmap, quality, (context) => {
     context.fillStyle = "white";
     context.fillRect(0, 0, bitmap.width, bitmap.height);
-    context.drawImage(bitmap, x, y, w, h, x, y, w, h);
+    // WebKit draws nothing for a source rectangle that exceeds the bitmap.
+    context.rect(x, y, w, h);
+    context.clip();
+    context.drawImage(bitmap, 0, 0);
     bitmap.close();
   });
   return buffer;
