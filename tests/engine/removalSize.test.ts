@@ -13,20 +13,20 @@ import { COVER_OPTIONS } from "../support/removalFixtures";
 const RECT = { x: 60, y: 83, w: 100, h: 50 };
 
 for (const [toolId, createOptions] of Object.entries(COVER_OPTIONS)) {
-  test(`${toolId} does not rasterize a page for the ringing in a 72 dpi JPEG`, async ({
+  test(`${toolId} does not rasterize a page with a large 72 dpi JPEG`, async ({
     runTool,
   }) => {
     const input = await createPdf(async (document) => {
-      const photo = createSolidPicture("#000000", "jpeg", 600, 600);
+      const photo = createSolidPicture("#000000", "jpeg", 1600, 1600);
       const image = await document.embedJpg(new Uint8Array(photo.bytes));
       document
-        .addPage([600, 600])
-        .drawImage(image, { width: 600, height: 600 });
+        .addPage([1600, 1600])
+        .drawImage(image, { width: 1600, height: 1600 });
     });
 
     const { bytes } = await runTool(toolId, [input], createOptions(RECT));
 
-    expect(await readImageWidths(bytes)).toEqual([600]);
+    expect(await readImageWidths(bytes)).toEqual([1600]);
   });
 }
 
@@ -55,3 +55,35 @@ test("an edited black and white scan becomes JBIG2 with the same pixels", async 
     readRow(await renderPdfPage(input)),
   );
 });
+
+for (const [description, isDark, expectedPageIndexes] of [
+  ["a title bar", (_x, y) => y < 100, []],
+  ["a barcode", (x) => x % 7 < 3, [0]],
+  ["a corner", (x, y) => x < 100 && y < 100, [0]],
+]) {
+  test(`covering ${description} in a pattern's picture rasterizes ${expectedPageIndexes.length} pages`, async ({
+    runTool,
+  }) => {
+    const samples = Uint8Array.from({ length: 600 * 600 }, (_, index) =>
+      isDark(index % 600, Math.floor(index / 600)) ? 60 : 220,
+    );
+    const input = await createRawPdf(({ addPage, addImage, addStream }) => {
+      const Background = addStream("600 0 0 600 0 0 cm /Image Do", {
+        PatternType: 1,
+        PaintType: 1,
+        TilingType: 1,
+        BBox: [0, 0, 600, 600],
+        XStep: 600,
+        YStep: 600,
+        Resources: { XObject: { Image: addImage(samples, 600) } },
+      });
+      addPage("/Pattern cs /Background scn 0 0 600 600 re f", {
+        Pattern: { Background },
+      });
+    });
+
+    const { report } = await runTool("edit", [input], COVER_OPTIONS.edit(RECT));
+
+    expect(report.rasterizedPageIndexes).toEqual(expectedPageIndexes);
+  });
+}

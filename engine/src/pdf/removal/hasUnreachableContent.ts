@@ -16,6 +16,8 @@ import { measureSharpestEdge } from "./measureSharpestEdge";
 const MIN_TEXTURE_REPEAT_COUNT = 4;
 /** PowerPoint stores a slide's gradient as a picture in a pattern; it holds no secret. */
 const MAX_GRADIENT_EDGE = 8;
+/** Allows the antialiased borders of a few parallel bands, such as a title bar, but no barcode. */
+const MAX_BAND_BORDER_LINES = 6;
 
 /** The pictures and text of a page that are inside a soft mask or a tiling pattern. */
 export interface NestedContent {
@@ -41,7 +43,12 @@ function showsPatternDetail(
     touchesAny(object.bounds, all) &&
     getArea(object.bounds) < MIN_TEXTURE_REPEAT_COUNT * cellArea &&
     hasPatternFill(document, object);
-  const areas = { pageIndex, geometry, rects: all };
+  const areas = {
+    pageIndex,
+    geometry,
+    rects: all,
+    ignoredLineCount: MAX_BAND_BORDER_LINES,
+  };
   return (
     measureSharpestEdge(document, areas, isPictureFill) > MAX_GRADIENT_EDGE
   );

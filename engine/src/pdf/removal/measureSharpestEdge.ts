@@ -18,8 +18,9 @@ import type { PdfDocument } from "../PdfDocument";
 import { rasterizePage } from "../rasterizePage";
 import { listPixelRows } from "./listPixelRows";
 
-/** In points: antialiasing and JPEG ringing reach this far into an area. */
+/** In points: antialiasing and JPEG blocks reach this far into an area. */
 const EDGE_MARGIN = { min: 2, max: 12 };
+/** For a small raster, PDFium decodes each block of a JPEG to one pixel. */
 const JPEG_BLOCK_PIXELS = 8;
 
 interface PageAreas {
@@ -29,27 +30,43 @@ interface PageAreas {
   rects: readonly Rect[];
   /** The side of the largest picture pixel under `rects`. */
   pixelSide?: number;
+  /** The steps of this many rows, or else columns, do not count. */
+  ignoredLineCount?: number;
 }
 
-function measureRows(rows: readonly Uint8Array[]): number {
-  let sharpest = 0;
-  rows.forEach((row, rowIndex) => {
-    const rowAbove = rows[rowIndex - 1] ?? row;
+function measureRows(
+  rows: readonly Uint8Array[],
+  ignoredLineCount: number,
+): number {
+  const rowSteps = new Uint8Array(rows.length);
+  const columnSteps = new Uint8Array((rows[0]?.length ?? 0) / BYTES_PER_PIXEL);
+  rows.forEach((row, y) => {
+    const rowAbove = rows[y - 1] ?? row;
     for (let offset = BYTES_PER_PIXEL; offset < row.length; offset++) {
-      sharpest = Math.max(
-        sharpest,
-        Math.abs(row[offset]! - row[offset - BYTES_PER_PIXEL]!),
-        Math.abs(row[offset]! - rowAbove[offset]!),
-      );
+      const x = Math.floor(offset / BYTES_PER_PIXEL);
+      const fromLeft = Math.abs(row[offset]! - row[offset - BYTES_PER_PIXEL]!);
+      const fromAbove = Math.abs(row[offset]! - rowAbove[offset]!);
+      columnSteps[x] = Math.max(columnSteps[x]!, fromLeft);
+      rowSteps[y] = Math.max(rowSteps[y]!, fromAbove);
     }
   });
-  return sharpest;
+  for (const steps of [rowSteps, columnSteps]) steps.sort().reverse();
+  return Math.min(
+    Math.max(rowSteps[ignoredLineCount] ?? 0, columnSteps[0] ?? 0),
+    Math.max(columnSteps[ignoredLineCount] ?? 0, rowSteps[0] ?? 0),
+  );
 }
 
 /** Returns the largest step, from 0 to 255, between neighboring pixels that the `isDrawn` objects paint in the areas. */
 export function measureSharpestEdge(
   document: PdfDocument,
-  { pageIndex, geometry, rects, pixelSide = 0 }: PageAreas,
+  {
+    pageIndex,
+    geometry,
+    rects,
+    pixelSide = 0,
+    ignoredLineCount = 0,
+  }: PageAreas,
   isDrawn: (object: PageObject) => boolean,
 ): number {
   const margin = clamp(
@@ -72,6 +89,8 @@ export function measureSharpestEdge(
     isDrawn,
   });
   return Math.max(
-    ...areas.map((area) => measureRows(listPixelRows(raster, region, area))),
+    ...areas.map((area) =>
+      measureRows(listPixelRows(raster, region, area), ignoredLineCount),
+    ),
   );
 }
