@@ -3,6 +3,7 @@ import type { Sentence, SpeechPage } from "@sheaf/common/queries/viewerQueries";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { getRangeRects } from "@sheaf/common/text/textBoxes";
 import type { PdfDocument } from "../pdf/PdfDocument";
+import { buildPageText } from "../pdf/text/buildPageText";
 import { readPageContents } from "../pdf/text/readPageText";
 import { groupParagraphs } from "../readingOrder/groupParagraphs";
 import { omitRunningText } from "../readingOrder/omitRunningText";
@@ -62,7 +63,8 @@ export class SpeechReader {
   private getPage(pageIndex: number): Page {
     const cached = this.pages.get(pageIndex);
     if (cached) return cached;
-    const { pageText, isScanned } = readPageContents(this.document, pageIndex);
+    const { glyphs, isScanned } = readPageContents(this.document, pageIndex);
+    const { pageText } = buildPageText(glyphs);
     return {
       ...toPageLines(pageIndex, pageText, this.document.getPageSize(pageIndex)),
       pageText,

@@ -16,14 +16,11 @@ import { assemblePages } from "../../pdf/assembly/assemblePages";
 import { openSource } from "../../pdf/assembly/openSource";
 import { readBookmarks } from "../../pdf/assembly/outline";
 import type { Source } from "../../pdf/assembly/Source";
-import {
-  FileSerializer,
-  type OutputPdf,
-} from "../../pdf/syntax/FileSerializer";
+import type { OutputPdf } from "../../pdf/syntax/FileSerializer";
 import { measureFile } from "../../pdf/syntax/measureFile";
+import { writePdfFile } from "../../pdf/syntax/writePdfFile";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
-import { writeChunks } from "../../worker/writeChunks";
 
 // A small part spends most of its time in round trips to the app, which these overlap.
 const CONCURRENT_PART_COUNT = 12;
@@ -58,11 +55,8 @@ async function writePart(
   part: SplitPart,
   context: OperationContext,
 ): Promise<OperationOutput> {
-  const chunks = new FileSerializer(
-    assemblePart(source, part),
-  ).generateChunks();
   return {
-    file: await writeChunks(chunks, "pdf", context),
+    file: await writePdfFile(assemblePart(source, part), context),
     extension: "pdf",
     pageCount: part.endPage - part.startPage + 1,
     label: `${formatPageRange(part)} ${part.title ?? ""}`.trim(),

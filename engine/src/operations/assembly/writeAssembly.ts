@@ -3,9 +3,8 @@ import type { CombineReport } from "@sheaf/common/tools/assembly/mergeTool";
 import { assemblePages, type Assembly } from "../../pdf/assembly/assemblePages";
 import { isDynamicForm } from "../../pdf/assembly/catalog";
 import { openSource } from "../../pdf/assembly/openSource";
-import { FileSerializer } from "../../pdf/syntax/FileSerializer";
+import { writePdfFile } from "../../pdf/syntax/writePdfFile";
 import type { OperationContext } from "../../worker/OperationContext";
-import { writeChunks } from "../../worker/writeChunks";
 
 /** Writes the Job's only output. `expectedBytes` is an estimate for the progress bar. */
 export async function writeAssembly(
@@ -14,23 +13,17 @@ export async function writeAssembly(
   context: OperationContext,
 ): Promise<void> {
   const pageCount = assembly.pages.length;
-  function* generateChunks(): Generator<Uint8Array> {
-    let writtenBytes = 0;
-    for (const chunk of new FileSerializer(
-      assemblePages(assembly),
-    ).generateChunks()) {
-      context.reportProgress(
-        Math.min(
-          Math.floor((pageCount * writtenBytes) / expectedBytes),
-          pageCount - 1,
-        ),
-        pageCount,
+  const file = await writePdfFile(
+    assemblePages(assembly),
+    context,
+    (writtenBytes) => {
+      const writtenCount = Math.floor(
+        (pageCount * writtenBytes) / expectedBytes,
       );
-      writtenBytes += chunk.length;
-      yield chunk;
-    }
-  }
-  context.addOutput(await writeChunks(generateChunks(), "pdf", context), {
+      context.reportProgress(Math.min(writtenCount, pageCount - 1), pageCount);
+    },
+  );
+  context.addOutput(file, {
     extension: "pdf",
     pageCount,
   });

@@ -2,12 +2,11 @@ import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { RepairReport } from "@sheaf/common/tools/privacy/repairTool";
 import { getOpenDocument } from "../../pdf/PdfDocument";
-import { FileSerializer } from "../../pdf/syntax/FileSerializer";
+import { writePdfFile } from "../../pdf/syntax/writePdfFile";
 import { writeDocumentOutput } from "../../pdf/writeDocumentOutput";
 import type { OperationInputs } from "../../worker/bindings";
 import { getFileBytes } from "../../worker/fileCache";
 import type { OperationContext } from "../../worker/OperationContext";
-import { writeChunks } from "../../worker/writeChunks";
 import { isEncrypted, rebuildFile } from "./rebuildFile";
 import { scanObjects } from "./scanObjects";
 
@@ -51,8 +50,7 @@ export async function repairFile(
       "NOTHING_RECOVERED",
       `no page among ${objects.length} readable objects`,
     );
-  const chunks = new FileSerializer(file).generateChunks();
-  context.addOutput(await writeChunks(chunks, "pdf", context), {
+  context.addOutput(await writePdfFile(file, context), {
     extension: "pdf",
     pageCount,
   });

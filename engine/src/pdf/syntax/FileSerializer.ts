@@ -1,4 +1,5 @@
 import { strToU8 } from "fflate";
+import { deflateQuickly } from "../../bytes/zlib";
 import { ENTRY_TYPES, type CrossReference } from "./crossReferences";
 import type { Encryption, ObjectCipher } from "./encryption";
 import { createCompressedStream } from "./filters";
@@ -12,6 +13,7 @@ import {
 import { packObjectStream, type ObjectStreamMember } from "./packObjectStream";
 import type { PdfFile } from "./parseFile";
 import {
+  createDictionary,
   Dictionary,
   Stream,
   toIndirectObject,
@@ -33,11 +35,23 @@ export class FileSerializer {
   private readonly references = new Map<IndirectObject, string>();
   private readonly entries: CrossReference[] = [FREE_ENTRY];
   private pendingObjects: ObjectStreamMember[] = [];
+  private readonly objectStreams: [number, Dictionary][] = [];
   private position = 0;
 
   constructor(private readonly file: OutputPdf) {}
 
   *generateChunks(): Generator<Uint8Array> {
+    const deflatedStreams: Uint8Array[] = [];
+    yield* this.generateBody((data) =>
+      deflatedStreams.push(deflateQuickly(data)),
+    );
+    yield* this.generateEnding(deflatedStreams);
+  }
+
+  /** Yields the header and the streams. `onObjectStream` receives the data of each full object stream. */
+  *generateBody(
+    onObjectStream: (data: Uint8Array) => void,
+  ): Generator<Uint8Array> {
     const { version, trailer } = this.file;
     yield this.emitText(formatFileHeader(version));
     // Formatting a value adds the objects that it refers to, and a Map iterates over later additions.
@@ -55,9 +69,23 @@ export class FileSerializer {
           body: this.formatValue(value),
         });
       if (this.pendingObjects.length === OBJECTS_PER_STREAM)
-        yield* this.emitObjectStream();
+        onObjectStream(this.packPendingObjects());
     }
-    if (this.pendingObjects.length > 0) yield* this.emitObjectStream();
+  }
+
+  /** Yields the rest of the file. `deflatedStreams` has what `onObjectStream` received, in order. */
+  *generateEnding(
+    deflatedStreams: readonly Uint8Array[],
+  ): Generator<Uint8Array> {
+    const allStreams = [...deflatedStreams];
+    if (this.pendingObjects.length > 0)
+      allStreams.push(deflateQuickly(this.packPendingObjects()));
+    for (const [index, [number, dictionary]] of this.objectStreams.entries())
+      yield* this.emitStream(
+        number,
+        new Stream(dictionary, allStreams[index]!),
+        this.createCipher(number),
+      );
     yield* this.emitTrailer();
   }
 
@@ -130,7 +158,7 @@ export class FileSerializer {
     yield this.emitText("\nendstream\nendobj\n");
   }
 
-  private emitObjectStream(): Generator<Uint8Array> {
+  private packPendingObjects(): Uint8Array {
     const streamNumber = this.allocateNumber();
     this.pendingObjects.forEach(({ objectNumber }, index) => {
       this.entries[objectNumber] = [
@@ -140,16 +168,15 @@ export class FileSerializer {
       ];
     });
     const { data, firstOffset } = packObjectStream(this.pendingObjects);
-    const stream = createCompressedStream(
-      { Type: "ObjStm", N: this.pendingObjects.length, First: firstOffset },
-      data,
-    );
+    const entries = {
+      Type: "ObjStm",
+      N: this.pendingObjects.length,
+      First: firstOffset,
+      Filter: "FlateDecode",
+    };
+    this.objectStreams.push([streamNumber, createDictionary(entries)]);
     this.pendingObjects = [];
-    return this.emitStream(
-      streamNumber,
-      stream,
-      this.createCipher(streamNumber),
-    );
+    return data;
   }
 
   // A reader needs both of these objects before it can decrypt, so neither has a cipher.

@@ -1,8 +1,9 @@
 import type { SearchMatch } from "@sheaf/common/queries/textQueries";
 import type { TextFinder } from "@sheaf/common/text/findText";
-import type { PageText } from "@sheaf/common/text/PageText";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
 import type { PdfDocument } from "../PdfDocument";
+import { buildPageText, joinGlyphs } from "./buildPageText";
+import type { Glyph } from "./readGlyphs";
 import { readPageContents, type PageTextOptions } from "./readPageText";
 
 export interface IndexedPage {
@@ -31,8 +32,9 @@ export class SearchIndex {
     const cached = this.pages.get(pageIndex);
     if (cached && findRanges(cached.text).length === 0)
       return { ...cached, matches: [] };
-    const { page, pageText } = this.indexPage(pageIndex);
-    const matches = findRanges(page.text).map((range) =>
+    const { page, glyphs } = this.indexPage(pageIndex);
+    const { pageText } = buildPageText(glyphs);
+    const matches = findRanges(pageText.text).map((range) =>
       toSearchMatch(pageIndex, pageText, range),
     );
     return { ...page, matches };
@@ -40,15 +42,15 @@ export class SearchIndex {
 
   private indexPage(pageIndex: number): {
     page: IndexedPage;
-    pageText: PageText;
+    glyphs: Glyph[];
   } {
-    const { pageText, isScanned } = readPageContents(
+    const { glyphs, isScanned } = readPageContents(
       this.document,
       pageIndex,
       this.options,
     );
-    const page = { text: pageText.text, isScanned };
+    const page = { text: joinGlyphs(glyphs), isScanned };
     this.pages.set(pageIndex, page);
-    return { page, pageText };
+    return { page, glyphs };
   }
 }

@@ -39,6 +39,18 @@ function isOnSameLine(previous: Glyph, glyph: Glyph): boolean {
   );
 }
 
+/** Returns the text of `buildPageText` without the cost of its positions. */
+export function joinGlyphs(glyphs: readonly Glyph[]): string {
+  return glyphs
+    .map((glyph, index) => {
+      const previous = glyphs[index - 1];
+      if (!previous) return glyph.text;
+      if (!isOnSameLine(previous, glyph)) return `\n${glyph.text}`;
+      return glyph.followsSpace ? ` ${glyph.text}` : glyph.text;
+    })
+    .join("");
+}
+
 /** Groups glyphs into lines. `glyphsByLine` locates each glyph in the text. */
 export function buildPageText(glyphs: readonly Glyph[]): {
   pageText: PageText;

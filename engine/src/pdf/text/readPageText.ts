@@ -40,18 +40,18 @@ export function readPageText(
   );
 }
 
-/** `readPageText` for a pass over a whole document. A damaged page has no text. */
+/** `readPageGlyphs` for a pass over a whole document. A damaged page has no text. */
 export function readPageContents(
   document: PdfDocument,
   pageIndex: number,
   options?: PageTextOptions,
-): { pageText: PageText; isScanned: boolean } {
+): { glyphs: Glyph[]; isScanned: boolean } {
   const { glyphs = [], isScanned = false } =
     withReadableTextPage(document, pageIndex, (textPage) => ({
       glyphs: readPageGlyphs(textPage, options),
       isScanned: isScannedPage(textPage),
     })) ?? {};
-  return { pageText: buildPageText(glyphs).pageText, isScanned };
+  return { glyphs, isScanned };
 }
 
 export function readStyledText(

@@ -1,0 +1,1 @@
+export { deflateQuickly } from "../../bytes/zlib";
