@@ -2,22 +2,19 @@ import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import type { Raster } from "../messaging/Raster";
 import { readBlob } from "../worker/readBlob";
+import { withOffscreenCanvas } from "./withOffscreenCanvas";
 
 const DEFAULT_QUALITY = 0.9;
 
 async function encodeDrawing(
-  { width, height }: Size,
+  size: Size,
   quality: number,
   draw: (context: OffscreenCanvasRenderingContext2D) => void,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext("2d", { willReadFrequently: true });
-  if (!context)
-    throw new Error(`no 2D context for canvas of ${width}x${height}`);
-  draw(context);
-  const blob = await canvas.convertToBlob({ type: MIME_TYPES.jpg, quality });
-  // iOS counts a canvas against its memory limit until it is resized.
-  canvas.width = canvas.height = 1;
+  const blob = await withOffscreenCanvas(size, (context) => {
+    draw(context);
+    return context.canvas.convertToBlob({ type: MIME_TYPES.jpg, quality });
+  });
   return readBlob(blob);
 }
 

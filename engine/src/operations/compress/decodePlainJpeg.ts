@@ -1,11 +1,8 @@
 import type { PDF } from "@libpdf/core";
-import type { Size } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { imageMeta } from "image-meta";
-import { decodeImage } from "../../images/decodeImage";
+import { decodeBitmap } from "../../images/decodeImage";
 import { readJpegColorInfo, stripJpegMetadata } from "../../images/jpeg";
-import { UPRIGHT } from "../../images/orientation";
-import type { Raster } from "../../messaging/Raster";
 import { getResolver, readFilters } from "../../pdf/objects/readObjects";
 import type { TaskContext } from "../../worker/TaskContext";
 import type { DrawnImage } from "./listImages";
@@ -48,17 +45,13 @@ export function isPlainJpeg(
 export async function decodePlainJpeg(
   pdf: PDF,
   image: DrawnImage,
-  size: Size,
   context: TaskContext,
-): Promise<Raster | null> {
-  const { pixelSize, original } = image;
+): Promise<ImageBitmap | null> {
   if (!isPlainJpeg(pdf, image)) return null;
   // PDF readers ignore a profile inside image data.
-  const bytes = stripJpegMetadata(original.data, { keepsProfile: false });
+  const { buffer } = stripJpegMetadata(image.original.data, {
+    keepsProfile: false,
+  });
   // PDFium also decodes damaged data.
-  return decodeImage(
-    { ...pixelSize, format: "jpg", orientation: UPRIGHT, bytes },
-    { size },
-    context,
-  ).catch(() => null);
+  return decodeBitmap(buffer, context).catch(() => null);
 }

@@ -5,6 +5,7 @@ import { encodeCmykJpeg } from "../../images/encodeCmykJpeg";
 import { encodeJbig2 } from "../../images/encodeJbig2";
 import { encodeMozjpeg } from "../../images/encodeMozjpeg";
 import { filterChannels } from "../../images/filterChannels";
+import { withOffscreenCanvas } from "../../images/withOffscreenCanvas";
 import { BYTES_PER_PIXEL, type Raster } from "../../messaging/Raster";
 import { rasterizePage } from "../../pdf/rasterizePage";
 import { withDocument } from "../../pdf/withDocument";
@@ -15,9 +16,14 @@ import { binarizeRaster, isBlank, isGray } from "./rasterAnalysis";
 const MIN_LOSSY_MASK_GAIN = 3;
 const MIN_MASK_QUALITY = 75;
 
+interface ScaledBitmap {
+  bitmap: ImageBitmap;
+  size: Size;
+}
+
 interface EncodeRequest {
-  /** Pixels, or a result of `createImagePdf`. */
-  source: Raster | ArrayBuffer;
+  /** A bitmap, which is closed, or a result of `createImagePdf`. */
+  source: ScaledBitmap | ArrayBuffer;
   kind: ImageKind;
   quality: number;
   /** The web view's encoder is many times faster than MozJPEG, and its files larger. */
@@ -97,13 +103,25 @@ function rasterizeImagePdf(pdfBuffer: ArrayBuffer): Promise<Raster> {
   });
 }
 
+function scaleBitmap({ bitmap, size }: ScaledBitmap): Promise<Raster> {
+  return withOffscreenCanvas(size, (context) => {
+    context.imageSmoothingQuality = "high";
+    context.drawImage(bitmap, 0, 0, size.width, size.height);
+    bitmap.close();
+    const { data } = context.getImageData(0, 0, size.width, size.height);
+    return { ...size, buffer: data.buffer };
+  });
+}
+
 /** Runs in a pool worker. Returns null if PDFium cannot decode the image. */
 export async function encodeImage(
   request: EncodeRequest,
 ): Promise<RecompressedImage | null> {
   const { source } = request;
   const raster =
-    source instanceof ArrayBuffer ? await rasterizeImagePdf(source) : source;
+    source instanceof ArrayBuffer
+      ? await rasterizeImagePdf(source)
+      : await scaleBitmap(source);
   // PDFium draws nothing, and reports no error, for an image that it cannot decode.
   if (!request.allowsBlank && isBlank(raster)) return null;
   const { width, height } = raster;

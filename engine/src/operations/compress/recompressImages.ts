@@ -97,18 +97,17 @@ export async function recompressImages(
   }: { context: TaskContext; onPage(pageIndex: number): void },
 ): Promise<void> {
   const fileBytes = getPdfSource(pdf).bytes.length;
-  // One more image is decoded while the pool encodes the others.
-  const maxPendingCount = getConcurrentPageCount(fileBytes) + 1;
+  // Two more images are decoded while the pool encodes the others.
+  const maxPendingCount = getConcurrentPageCount(fileBytes) + 2;
   await mapConcurrently(images, maxPendingCount, async (image) => {
     onPage(image.pageIndex);
     restoreImage(image);
     const size = getTargetSize(image, settings);
     const pixelCount = size.width * size.height;
     if (pixelCount > MAX_DECODED_PIXELS) return;
+    const bitmap = await decodePlainJpeg(pdf, image, context);
     const request = {
-      source:
-        (await decodePlainJpeg(pdf, image, size, context)) ??
-        createImagePdf(pdf, image, size),
+      source: bitmap ? { bitmap, size } : createImagePdf(pdf, image, size),
       kind: image.kind,
       quality: settings.quality,
       prefersSpeed: pixelCount > MAX_MOZJPEG_PIXELS,

@@ -2,15 +2,13 @@ import type { PDF, PdfDict } from "@libpdf/core";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
-import { decodeBitmap } from "../../images/decodeImage";
 import { estimateJpegQuality } from "../../images/estimateJpegQuality";
-import { stripJpegMetadata } from "../../images/jpeg";
 import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { getPdfSource } from "../../pdf/objects/openPdfObjects";
 import { readFilters } from "../../pdf/objects/readObjects";
 import type { OperationContext } from "../../worker/OperationContext";
 import { createImagePdf } from "../compress/createImagePdf";
-import { isPlainJpeg } from "../compress/decodePlainJpeg";
+import { decodePlainJpeg, isPlainJpeg } from "../compress/decodePlainJpeg";
 import type { RecompressedImage } from "../compress/encodeImage";
 import type { DrawnImage } from "../compress/listImages";
 import { callEncoder, replaceImage } from "../compress/recompressImages";
@@ -34,10 +32,7 @@ async function clipWithCanvas(
   context: OperationContext,
 ): Promise<RecompressedImage | null> {
   const { clip, pixelSize, original } = image;
-  if (!isPlainJpeg(pdf, image)) return null;
-  // PDF readers ignore a profile inside image data.
-  const { buffer } = stripJpegMetadata(original.data, { keepsProfile: false });
-  const bitmap = await decodeBitmap(buffer, context).catch(() => null);
+  const bitmap = await decodePlainJpeg(pdf, image, context);
   if (!bitmap) return null;
   const request = {
     bitmap,
