@@ -6,7 +6,8 @@ import {
 import { degrees, PDFName, PDFNumber, rgb } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
-import { findPixelBounds, isRed } from "../support/pixels";
+import { createPicture } from "../support/imageFixtures";
+import { findPixelBounds, isBlack, isRed } from "../support/pixels";
 import { renderPreview } from "../support/renderPreview";
 
 /** A 400 × 200 page with a red 80 × 40 rectangle in its top-left corner. */
@@ -20,6 +21,21 @@ function createMarkedPdf(modifyPage = () => {}) {
       height: 40,
       color: rgb(1, 0, 0),
     });
+    modifyPage(page);
+  });
+}
+
+/** A 1600 × 1600 page that is one JPEG, with a black line of one pixel at x = 101. */
+function createLineScan(modifyPage = () => {}) {
+  const jpeg = createPicture("jpeg", 1600, 1600, (context) => {
+    context.fillStyle = "#ffffff";
+    context.fillRect(0, 0, 1600, 1600);
+    context.fillStyle = "#000000";
+    context.fillRect(101, 0, 1, 1600);
+  });
+  return createPdf(async (document) => {
+    const page = document.addPage([1600, 1600]);
+    page.drawImage(await document.embedJpg(new Uint8Array(jpeg.bytes)));
     modifyPage(page);
   });
 }
@@ -57,6 +73,40 @@ test("a region of a rotated page is in displayed coordinates", async ({
     y: 0,
     w: 80,
     h: 160,
+  });
+});
+
+test("a region of a scan is as sharp as the scan", async ({
+  app,
+  importFile,
+}) => {
+  const file = await importFile(await createLineScan());
+
+  const image = await renderPage(app, file, {
+    pixelWidth: 200,
+    region: { x: 0, y: 0, w: 200, h: 200 },
+  });
+
+  expect(findPixelBounds(image, isBlack)).toEqual({
+    x: 101,
+    y: 0,
+    w: 1,
+    h: 200,
+  });
+});
+
+test("a cropped scan is as sharp as the scan", async ({ app, importFile }) => {
+  const file = await importFile(
+    await createLineScan((page) => page.setMediaBox(0, 0, 400, 400)),
+  );
+
+  const image = await renderPage(app, file, { pixelWidth: 400 });
+
+  expect(findPixelBounds(image, isBlack)).toEqual({
+    x: 101,
+    y: 0,
+    w: 1,
+    h: 400,
   });
 });
 

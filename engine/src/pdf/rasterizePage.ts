@@ -6,7 +6,14 @@ import {
   OPAQUE_WHITE,
   type Raster,
 } from "../messaging/Raster";
-import { filterObjects, type PageObject } from "./pageObjects";
+import {
+  filterObjects,
+  getObjectMatrix,
+  IMAGE_OBJECT,
+  listLeafObjects,
+  type OpenPage,
+  type PageObject,
+} from "./pageObjects";
 import type { PdfDocument } from "./PdfDocument";
 import { withAllocation, withFloats } from "./runtime";
 import {
@@ -19,6 +26,10 @@ const FPDF_BITMAP_BGRX = 3;
 const FPDF_ANNOT = 0x1;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const EPDF_RENDER_WIDGETS = 0x8000;
+/** With this many rows, an image of up to twice the height is decoded in full. */
+const MAX_PADDED_HEIGHT = 4096;
+/** Finding the images would add a fifth to the time of a thumbnail. */
+const MAX_THUMBNAIL_WIDTH = 360;
 
 interface RasterizeOptions {
   pixelsPerPoint: number;
@@ -30,6 +41,20 @@ interface RasterizeOptions {
   includesAnnotations?: boolean;
   /** Selects the objects of the page's content that are drawn. Defaults to all. */
   isDrawn?: (object: PageObject, paintIndex: number) => boolean;
+}
+
+/**
+ * PDFium decodes a JPEG only at the resolution that would fill the bitmap, which blurs an
+ * image that is magnified or cropped. Returns the bitmap height that keeps every image sharp.
+ */
+function getMinBitmapHeight(page: OpenPage, pixelsPerUnit: number): number {
+  const tallestImageHeight = listLeafObjects(page, [IMAGE_OBJECT])
+    .map((image) => getObjectMatrix(page, image))
+    .reduce((height, [, , c, d]) => Math.max(height, Math.hypot(c, d)), 0);
+  return Math.min(
+    Math.round(tallestImageHeight * pixelsPerUnit),
+    MAX_PADDED_HEIGHT,
+  );
 }
 
 function rasterizeLoadedPage(
@@ -69,12 +94,17 @@ function rasterizeLoadedPage(
     FPDF_REVERSE_BYTE_ORDER |
     (includesAnnotations ? FPDF_ANNOT | EPDF_RENDER_WIDGETS : 0);
   const stride = width * BYTES_PER_PIXEL;
+  const openPage = { runtime, pointer: page };
+  const isThumbnail = !options.region && width <= MAX_THUMBNAIL_WIDTH;
+  const paddedHeight = isThumbnail
+    ? height
+    : Math.max(height, getMinBitmapHeight(openPage, scale * userUnit));
 
-  return withAllocation(runtime, stride * height, (pixels) => {
-    if (isDrawn) filterObjects({ runtime, pointer: page }, isDrawn);
+  return withAllocation(runtime, stride * paddedHeight, (pixels) => {
+    if (isDrawn) filterObjects(openPage, isDrawn);
     const bitmap = runtime.fn.FPDFBitmap_CreateEx(
       width,
-      height,
+      paddedHeight,
       FPDF_BITMAP_BGRX,
       pixels,
       stride,

@@ -20,7 +20,6 @@ import { listPixelRows } from "./listPixelRows";
 
 /** In points: antialiasing and JPEG blocks reach this far into an area. */
 const EDGE_MARGIN = { min: 2, max: 12 };
-/** For a small raster, PDFium decodes each block of a JPEG to one pixel. */
 const JPEG_BLOCK_PIXELS = 8;
 
 interface PageAreas {
