@@ -3,11 +3,14 @@ import {
   findTextTargetQuery,
   renderEditedPageQuery,
 } from "@sheaf/common/queries/editorQueries";
+import { rgb } from "pdf-lib";
+import { createPdf } from "../support/createPdf";
 import {
   createEditOp,
   expectWithinOnePoint,
   findRedRect,
 } from "../support/editOps";
+import { createSolidPicture } from "../support/imageFixtures";
 import {
   BLANK_RECT,
   createInvoice,
@@ -48,6 +51,61 @@ test.describe("a white-out", () => {
     expect(
       getPixel(await renderPdfPage(await saveEdits([WHITEOUT_OP])), 40, 26),
     ).toEqual(PAPER_PIXEL);
+  });
+
+  test("does not take the colour of a heavy rule between two backgrounds", async ({
+    saveEdits,
+  }) => {
+    const input = createPdf((document) => {
+      const page = document.addPage([100, 100]);
+      page.drawRectangle({
+        x: 0,
+        y: 0,
+        width: 60,
+        height: 100,
+        color: rgb(0.8, 1, 0.8),
+      });
+      page.drawRectangle({
+        x: 0,
+        y: 60,
+        width: 100,
+        height: 4,
+        color: rgb(0, 0, 0),
+      });
+    });
+
+    const bytes = await saveEdits(
+      [createEditOp("whiteout", { x: 20, y: 40, w: 60, h: 10 })],
+      input,
+    );
+
+    expect(getPixel(await renderPdfPage(bytes), 70, 45)).toEqual([
+      204, 255, 204, 255,
+    ]);
+  });
+
+  test("leaves no outline on a tinted scan", async ({ saveEdits }) => {
+    const input = createPdf(async (document) => {
+      const scan = createSolidPicture("#a0a0a0", "png", 150, 150);
+      document
+        .addPage([100, 100])
+        .drawImage(await document.embedPng(scan.bytes), {
+          width: 100,
+          height: 100,
+        });
+    });
+
+    const bytes = await saveEdits(
+      [createEditOp("whiteout", { x: 20.5, y: 40.5, w: 60, h: 10 })],
+      input,
+    );
+
+    expect(
+      findPixelBounds(
+        await renderPdfPage(bytes, { scale: 4 }),
+        ([red]) => red > 0xa4,
+      ),
+    ).toBeNull();
   });
 
   test("spares a letter that it only grazes", async ({ saveEdits }) => {

@@ -4,6 +4,7 @@ import { WHITE } from "@sheaf/common/color/namedColors";
 import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/math/getMedian";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { PdfDocument } from "../pdf/PdfDocument";
 import { rasterizeRegion, type RegionRaster } from "./rasterizeRegion";
 
@@ -39,6 +40,16 @@ function getColorBin(color: Uint8Array): number {
   );
 }
 
+/** Print is the darkest or the lightest third. Where two backgrounds meet, it can outnumber each. */
+function omitExtremeColors(colors: readonly Uint8Array[]): Uint8Array[] {
+  const omittedCount = Math.floor(colors.length / 3);
+  return colors
+    .map((color) => ({ color, brightness: getSum([...color]) }))
+    .sort((first, second) => first.brightness - second.brightness)
+    .slice(omittedCount, colors.length - omittedCount)
+    .map(({ color }) => color);
+}
+
 /** Returns the dominant `#rrggbb` colour in a thin ring around `rect`. Print that crosses the ring does not tint it. */
 export function getPaperColor(
   document: PdfDocument,
@@ -51,7 +62,10 @@ export function getPaperColor(
     inflateRect(rect, RING_WIDTH),
   );
   const colors = raster ? readRingColors(raster, rect) : [];
-  const dominantColor = findMostFrequent(colors, getColorBin)?.item;
+  const dominantColor = findMostFrequent(
+    omitExtremeColors(colors),
+    getColorBin,
+  )?.item;
   if (!dominantColor) return WHITE;
   const paperColors = colors.filter((color) =>
     color.every(

@@ -17,6 +17,7 @@ import { getFileBytes } from "../../worker/fileCache";
 import type { OperationContext } from "../../worker/OperationContext";
 import { AdditionWriter } from "./AdditionWriter";
 import { deleteAnnotations } from "./deleteAnnotations";
+import { coverSeams } from "./coverSeams";
 import { EditedDocument } from "./EditedDocument";
 import { clearSignedWidgets } from "./forms/clearSignedWidgets";
 import { fillForm } from "./forms/fillForm";
@@ -92,7 +93,8 @@ async function saveEdits(
   await applyObjectEdits(document, options);
   for (const stage of planStages(resolveDrawnOps(options.editOps, source))) {
     const removals = spareGrazedLetters(source, stage.removals);
-    await applyStage(document, { ...stage, removals }, context);
+    const additions = coverSeams(source, stage.additions);
+    await applyStage(document, { removals, additions }, context);
   }
   await document.writeOutput(context);
   return { rasterizedPageIndexes: [...document.rasterizedPageIndexes] };

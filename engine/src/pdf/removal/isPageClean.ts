@@ -1,12 +1,9 @@
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
-import { getArea, intersectRects } from "@sheaf/common/geometry/rects";
+import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { readPixelSize } from "../extraction/imageObjects";
 import {
   GRAPHIC_OBJECTS,
-  IMAGE_OBJECT,
   listLeafObjects,
-  type OpenPage,
   type PageObject,
 } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
@@ -14,6 +11,7 @@ import { readGlyphs } from "../text/readGlyphs";
 import { withTextPage, type TextPage } from "../text/TextPage";
 import type { PageRemoval } from "./ContentRemoval";
 import { getAreaCoverage } from "./coverage";
+import { getMaxPixelSide } from "./getMaxPixelSide";
 import { measureSharpestEdge } from "./measureSharpestEdge";
 
 const MIN_GLYPH_COVERAGE = 0.7;
@@ -21,11 +19,6 @@ const MAX_BLANK_EDGE = 48;
 
 function isGraphic({ type }: PageObject): boolean {
   return GRAPHIC_OBJECTS.includes(type);
-}
-
-function getPixelSide(page: OpenPage, image: PageObject): number {
-  const { width, height } = readPixelSize(page, image);
-  return Math.sqrt(getArea(image.bounds) / (width * height || 1));
 }
 
 function hasGlyphs(textPage: TextPage, rects: readonly Rect[]): boolean {
@@ -49,18 +42,11 @@ export function isPageClean(
     const rects = all.filter((rect) =>
       graphics.some(({ bounds }) => intersectRects(bounds, rect)),
     );
-    const pixelSides = graphics
-      .filter(
-        ({ type, bounds }) =>
-          type === IMAGE_OBJECT &&
-          rects.some((rect) => intersectRects(bounds, rect)),
-      )
-      .map((image) => getPixelSide({ runtime, pointer }, image));
     const areas = {
       pageIndex,
       geometry,
       rects,
-      pixelSide: Math.max(0, ...pixelSides),
+      pixelSide: getMaxPixelSide({ runtime, pointer }, graphics, rects),
     };
     return measureSharpestEdge(document, areas, isGraphic) <= MAX_BLANK_EDGE;
   });
