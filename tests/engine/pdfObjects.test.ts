@@ -92,3 +92,17 @@ test("a file with a wrong cross-reference offset is repaired before it is stampe
   expect(await readPageTexts(bytes)).toEqual(["A1 1", "A2 2"]);
   expect(bytes.toString("latin1").match(/startxref/g)).toHaveLength(1);
 });
+
+test("a rewritten file lists the numbers of dropped objects as free", async ({
+  runTool,
+}) => {
+  const document = await PDFDocument.create();
+  document.context.register(PDFHexString.fromText("unused"));
+  document.addPage().drawText("A1");
+  const input = await document.save({ useObjectStreams: false });
+
+  const text = (await runTool("n-up", [input])).bytes.toString("latin1");
+
+  const [, objectCount] = text.match(/\/Size (\d+)/);
+  expect(text).toContain(`/Index[0 ${objectCount}]`);
+});

@@ -122,6 +122,17 @@ export class RevisionWriter {
     this.xrefEntries.push(entry);
   }
 
+  /** A file's first revision must list every object number, or Poppler treats the file as damaged. */
+  addFreeEntries(): void {
+    const usedNumbers = new Set(
+      this.xrefEntries.map(({ objectNumber }) => objectNumber),
+    );
+    const objectCount = this.getObjectCount();
+    for (let objectNumber = 0; objectNumber < objectCount; objectNumber++)
+      if (!usedNumbers.has(objectNumber))
+        this.addXrefEntry({ kind: "free", objectNumber });
+  }
+
   /** `objectCount` is one more than the highest object number. */
   writeXrefTable(trailerEntries: string, objectCount: number): void {
     const xrefOffset = this.offset;

@@ -92,7 +92,6 @@ export class Rewriter {
           : deflateQuickly,
       );
     writer.writeText(formatFileHeader(version));
-    writer.addXrefEntry({ kind: "free", objectNumber: 0 });
     const trailerEntries = this.serializeTrailerEntries();
 
     const unchangedObjects: SourceObject[] = [];
@@ -119,6 +118,7 @@ export class Rewriter {
     this.copyObjects(unchangedObjects);
 
     this.objectStreams?.flushMembers();
+    writer.addFreeEntries();
     const objectCount = writer.getObjectCount();
     if (this.objectStreams) writer.writeXrefStream(trailerEntries, objectCount);
     else writer.writeXrefTable(trailerEntries, objectCount);
