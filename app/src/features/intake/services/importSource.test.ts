@@ -29,3 +29,14 @@ test("Cancel aborts the check of a submitted password", () => {
   expect(signal.aborted).toBe(true);
   expect(usePasswordPromptStore.getState().request).toBeNull();
 });
+
+test("a wrong password does not abort the import", () => {
+  const importFile = jest.fn(intake.importFile);
+  void importSource({ importFile }, { name: "A.pdf" }, {});
+  usePasswordPromptStore.getState().request.submitPassword("wrong");
+  const [, { signal, requestPassword }] = importFile.mock.lastCall;
+
+  void requestPassword(new ToolError("WRONG_PASSWORD", "password is wrong"));
+
+  expect(signal.aborted).toBe(false);
+});

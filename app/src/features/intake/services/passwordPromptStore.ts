@@ -29,7 +29,8 @@ export function promptForPassword(
   error: ToolError,
   onCancel: () => void,
 ): Promise<string> {
-  usePasswordPromptStore.getState().request?.cancel();
+  const openRequest = usePasswordPromptStore.getState().request;
+  if (openRequest?.source !== source) openRequest?.cancel();
   return new Promise((resolve, reject) => {
     const request: PasswordRequest = {
       source,
