@@ -4,9 +4,8 @@ import { getOpenDocument } from "../pdf/PdfDocument";
 import { runQpdf } from "../pdf/qpdf";
 import { saveDocument } from "../pdf/saveDocument";
 import type { OperationInputs } from "../worker/bindings";
-import { getFileBytes } from "../worker/fileCache";
+import { evictFile, getFileBytes } from "../worker/fileCache";
 import type { OperationContext } from "../worker/OperationContext";
-import { writeChunks } from "../worker/writeChunks";
 
 const FIRST_AES_256_REVISION = 5;
 
@@ -27,14 +26,15 @@ export async function linearizeFile(
   context: OperationContext,
 ): Promise<void> {
   const password = await encodePassword(input, context);
-  const linearizeBytes = (bytes: Uint8Array): Promise<Iterable<Uint8Array>> =>
+  const linearizeBytes = (bytes: Uint8Array): Promise<Uint8Array> =>
     runQpdf(bytes, password, ["--linearize"]);
-  const chunks = await linearizeBytes(await getFileBytes(input, context)).catch(
+  const output = await linearizeBytes(await getFileBytes(input, context)).catch(
     // qpdf stops at the first flaw in a file, and PDFium's copy has none.
     async () =>
       linearizeBytes(saveDocument(await getOpenDocument(input, context))),
   );
-  context.addOutput(await writeChunks(chunks, "pdf", context), {
+  evictFile(input.id);
+  context.addOutput(await context.writeFile(output, "pdf"), {
     extension: "pdf",
     pageCount: input.pageCount ?? undefined,
   });

@@ -2,7 +2,6 @@ import createQpdfModule, { type QpdfInstance } from "@neslinesli93/qpdf-wasm";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { strFromU8 } from "fflate";
 import { memoizeAsync } from "../memoization/memoizeAsync";
-import { CHUNK_BYTES } from "../messaging/workerProtocol";
 import { loadAsset } from "../worker/assets";
 
 const INPUT_PATH = "/input.pdf";
@@ -19,13 +18,6 @@ interface FileStream {
 type FileSystem = QpdfInstance["FS"] & {
   open(path: string, flags: string): FileStream;
   truncate(path: string, length: number): void;
-  read(
-    stream: FileStream,
-    target: Uint8Array,
-    offset: number,
-    length: number,
-    position: number,
-  ): number;
   write(
     stream: FileStream,
     source: Uint8Array,
@@ -42,19 +34,6 @@ const getWasmUrl = memoizeAsync(async () => {
   return `data:application/wasm;base64,${btoa(binary)}`;
 });
 
-function* readWrittenChunks(
-  fileSystem: FileSystem,
-  stream: FileStream,
-): Generator<Uint8Array> {
-  for (let position = 0; position < stream.position; position += CHUNK_BYTES) {
-    const chunk = new Uint8Array(
-      Math.min(CHUNK_BYTES, stream.position - position),
-    );
-    fileSystem.read(stream, chunk, 0, chunk.length, position);
-    yield chunk;
-  }
-}
-
 /**
  * Rewrites a PDF with the qpdf command line. The output keeps the encryption.
  * This build has no error recovery, so pass it what PDFium or libpdf saved.
@@ -63,7 +42,7 @@ export async function runQpdf(
   bytes: Uint8Array,
   password: Uint8Array,
   commandArguments: readonly string[],
-): Promise<Iterable<Uint8Array>> {
+): Promise<Uint8Array> {
   const wasmUrl = await getWasmUrl();
   const settings = { locateFile: () => wasmUrl, noFSInit: true };
   const qpdf = await createQpdfModule(settings);
@@ -72,12 +51,13 @@ export async function runQpdf(
   fileSystem.open(NULL_PATH, "r");
   const output = fileSystem.open(OUTPUT_PATH, "w+");
   fileSystem.open(NULL_PATH, "w");
-  fileSystem.truncate(
-    OUTPUT_PATH,
+  const input = fileSystem.open(INPUT_PATH, "w");
+  const reserved = new Uint8Array(
     Math.ceil(RESERVED_SIZE_RATIO * bytes.length),
   );
-  const input = fileSystem.open(INPUT_PATH, "w");
+  // With canOwn, a file uses the array itself and not a copy.
   fileSystem.write(input, bytes, 0, bytes.length, 0, true);
+  fileSystem.write(output, reserved, 0, reserved.length, 0, true);
   const exitCode = qpdf.callMain([
     INPUT_PATH,
     "--password-mode=hex-bytes",
@@ -92,5 +72,9 @@ export async function runQpdf(
       "CORRUPT_FILE",
       `qpdf failed with exitCode ${exitCode}`,
     );
-  return readWrittenChunks(fileSystem, output);
+  // Frees the input's memory while the output is written.
+  fileSystem.truncate(INPUT_PATH, 0);
+  return output.position <= reserved.length
+    ? reserved.subarray(0, output.position)
+    : fileSystem.readFile(OUTPUT_PATH);
 }
