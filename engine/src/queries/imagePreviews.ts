@@ -167,6 +167,8 @@ export const imagePreviews = {
           "UNKNOWN_TOOL",
           `toolId "${toolId}" has no preview`,
         );
+      // Caches the draft copy before a slider's first move needs it.
+      await RASTER_LOADERS.draft(file, context);
       const getRaster = RASTER_LOADERS[resolution];
       const edited = await edit.applyEdit(await getRaster(file, context), {
         options: parseOptions(edit.tool, options, [file]),
