@@ -1,34 +1,40 @@
-import { BYTES_PER_PIXEL, type Raster } from "../messaging/Raster";
+import type { Raster } from "../messaging/Raster";
 
 const PNG_FILTER_UP = 2;
+const BITS_PER_CHANNEL = 8;
+
+/** `differences` starts as zeros, so an unchanged pixel, which is most of a page, needs no write. */
+function subtractRow(
+  row: Int32Array,
+  rowAbove: Int32Array,
+  channels: readonly number[],
+  differences: Uint8Array,
+): void {
+  for (let x = 0; x < row.length; x++) {
+    const pixel = row[x]!;
+    const pixelAbove = rowAbove[x]!;
+    if (pixel === pixelAbove) continue;
+    for (let index = 0; index < channels.length; index++) {
+      const shift = channels[index]! * BITS_PER_CHANNEL;
+      differences[x * channels.length + index] =
+        (pixel >> shift) - (pixelAbove >> shift);
+    }
+  }
+}
 
 /** Extracts `channels` as rows of differences from the row above. */
 export function filterChannels(
   { buffer, width, height }: Raster,
   channels: readonly number[],
 ): Uint8Array<ArrayBuffer> {
-  const channelCount = channels.length;
-  const rowBytes = 1 + width * channelCount;
+  const pixels = new Int32Array(buffer);
+  const rowBytes = 1 + width * channels.length;
   const rows = new Uint8Array(rowBytes * height);
-  let rowAbove = new Uint8Array(width * BYTES_PER_PIXEL);
+  let rowAbove: Int32Array = new Int32Array(width);
   for (let y = 0; y < height; y++) {
-    const row = new Uint8Array(
-      buffer,
-      y * width * BYTES_PER_PIXEL,
-      width * BYTES_PER_PIXEL,
-    );
+    const row = pixels.subarray(y * width, (y + 1) * width);
     rows[y * rowBytes] = PNG_FILTER_UP;
-    for (const [channelIndex, channel] of channels.entries()) {
-      let target = y * rowBytes + 1 + channelIndex;
-      for (
-        let source = channel;
-        source < row.length;
-        source += BYTES_PER_PIXEL
-      ) {
-        rows[target] = row[source]! - rowAbove[source]!;
-        target += channelCount;
-      }
-    }
+    subtractRow(row, rowAbove, channels, rows.subarray(y * rowBytes + 1));
     rowAbove = row;
   }
   return rows;
