@@ -97,27 +97,31 @@ export function filterLeafObjects(
 ): PageObject[] {
   const { runtime } = page;
   const { fn } = runtime;
+  const leaves: PageObject[] = [];
 
-  function listLeaves(
+  function visitObject(
     pointer: Ptr,
     parent: PageObject | null,
     parentMatrix: Matrix,
-  ): PageObject[] {
+  ): void {
     const type = fn.FPDFPageObj_GetType(pointer);
-    if (type !== FORM_OBJECT && !isListed(type, pointer)) return [];
+    if (type !== FORM_OBJECT && !isListed(type, pointer)) return;
     const bounds = transformRect(readBounds(runtime, pointer), parentMatrix);
     const object = { pointer, type, bounds, parent, parentMatrix };
-    if (type !== FORM_OBJECT) return [object];
-    const matrix = getObjectMatrix(page, object);
-    return Array.from(
-      { length: fn.FPDFFormObj_CountObjects(pointer) },
-      (_, index) => fn.FPDFFormObj_GetObject(pointer, index),
-    ).flatMap((child) => listLeaves(child, object, matrix));
+    if (type === FORM_OBJECT) visitChildren(object);
+    else leaves.push(object);
   }
 
-  return listRootPointers(page).flatMap((pointer) =>
-    listLeaves(pointer, null, IDENTITY_MATRIX),
-  );
+  function visitChildren(form: PageObject): void {
+    const matrix = getObjectMatrix(page, form);
+    const childCount = fn.FPDFFormObj_CountObjects(form.pointer);
+    for (let index = 0; index < childCount; index++)
+      visitObject(fn.FPDFFormObj_GetObject(form.pointer, index), form, matrix);
+  }
+
+  for (const pointer of listRootPointers(page))
+    visitObject(pointer, null, IDENTITY_MATRIX);
+  return leaves;
 }
 
 /** Returns every object that is not a form, or only those of `types`, those inside forms included. */

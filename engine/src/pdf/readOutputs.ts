@@ -3,27 +3,31 @@ import {
   type PdfRuntimeModule,
   type Ptr,
 } from "@embedpdf/engine-runtime";
+import { memoize } from "../memoization/memoize";
 import { withAllocation } from "./runtime";
 
 const SLOT_BYTES = 8;
+const SLOT_COUNT = 6;
+
+/** Allocated once, since a page can need thousands of reads. */
+const getSlots = memoize(({ mem }: PdfRuntimeModule): Ptr[] =>
+  Array.from({ length: SLOT_COUNT }, () => mem.alloc(SLOT_BYTES)),
+);
 
 /** A PDFium getter that returns the byte count of its string, including the terminator. */
 type StringGetter = (buffer: Ptr, byteCount: number) => number;
 
-/** Returns the `count` out-parameters that `fill` writes, or none if it returns false. */
+/** Returns the `count` out-parameters that `fill` writes, or none if it returns false. `count` is at most SLOT_COUNT. */
 export function readOutputs(
   runtime: PdfRuntimeModule,
   type: "i32" | "f32" | "f64",
   count: number,
   fill: (getPointer: (index: number) => Ptr) => boolean,
 ): number[] {
-  return withAllocation(runtime, count * SLOT_BYTES, (buffer) => {
-    const getPointer = (index: number): Ptr =>
-      (buffer + BigInt(index * SLOT_BYTES)) as Ptr;
-    return Array.from({ length: fill(getPointer) ? count : 0 }, (_, index) =>
-      Number(runtime.mem.peek(getPointer(index), type)),
-    );
-  });
+  const slots = getSlots(runtime).slice(0, count);
+  return fill((index) => slots[index]!)
+    ? slots.map((slot) => Number(runtime.mem.peek(slot, type)))
+    : [];
 }
 
 function readString(

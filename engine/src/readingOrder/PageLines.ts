@@ -4,7 +4,7 @@ import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
-import { getMedian } from "@sheaf/common/math/getMedian";
+import { getSum } from "@sheaf/common/math/getSum";
 import type { PageText, TextLine } from "@sheaf/common/text/PageText";
 
 const MAX_ANGLE_DIFFERENCE = 10;
@@ -28,9 +28,16 @@ export function getTypicalValue(
   lines: readonly TextLine[],
   key: "angle" | "fontSize",
 ): number {
-  return getMedian(
-    lines.flatMap((line) => Array<number>(line.text.length).fill(line[key])),
+  const halfCount = getSum(lines.map(({ text }) => text.length)) / 2;
+  const sortedLines = [...lines].sort(
+    (first, second) => first[key] - second[key],
   );
+  let characterCount = 0;
+  for (const line of sortedLines) {
+    characterCount += line.text.length;
+    if (characterCount > halfCount) return line[key];
+  }
+  return 0;
 }
 
 /** Keeps the lines in the page's main direction, which excludes watermarks and margin stamps. */

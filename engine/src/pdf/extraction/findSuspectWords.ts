@@ -70,7 +70,7 @@ function listSurfacesFromTop(textPage: TextPage): Surface[] {
     )
     .map(({ type, bounds, pointer }) => ({
       rect: transformRect(bounds, toDisplay),
-      paintIndex: paintOrder.get(pointer)!,
+      paintIndex: paintOrder.get(Number(pointer))!,
       channels:
         type === PATH_OBJECT
           ? readColor(runtime, pointer, "FPDFPageObj_GetFillColor").slice(0, 3)
@@ -88,10 +88,10 @@ export function findSuspectWords(
   const { paintOrder } = getPaintedObjects(textPage);
   const pageSurfaces = listSurfacesFromTop(textPage);
   const pageSize = getDisplayedSize(geometry);
-  const fillsByObject = new Map<Ptr, TextFill>();
+  const fillsByObject = new Map<number, TextFill>();
   const getPaintIndex = ({ characterIndex }: Glyph): number =>
     paintOrder.get(
-      runtime.fn.FPDFText_GetTextObject(pointer, characterIndex),
+      Number(runtime.fn.FPDFText_GetTextObject(pointer, characterIndex)),
     ) ?? Infinity;
 
   function toSuspectWords(
@@ -102,8 +102,9 @@ export function findSuspectWords(
       pointer,
       glyphs[0].characterIndex,
     );
-    const fill = fillsByObject.get(object) ?? readTextFill(textPage, object);
-    fillsByObject.set(object, fill);
+    const fill =
+      fillsByObject.get(Number(object)) ?? readTextFill(textPage, object);
+    fillsByObject.set(Number(object), fill);
     const { channels, isTransparent } = fill;
     const background = surface ? surface.channels : PAPER_CHANNELS;
     const isCovered = surface && surface.paintIndex > getPaintIndex(glyphs[0]);
