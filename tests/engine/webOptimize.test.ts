@@ -1,6 +1,8 @@
+import { randomBytes } from "node:crypto";
 import { createNumberedPdf } from "../support/createPdf";
 import { encryptPdf } from "../support/encryptPdf";
 import { expect, test } from "../support/engineTest";
+import { createRawPdf } from "../support/rawPdf";
 import { openPdf, readPageTexts } from "../support/readPdf";
 
 async function isLinearized(bytes, password?) {
@@ -42,4 +44,16 @@ test("a linearized file keeps its password", async ({ runTool }) => {
 
   await expect(openPdf(bytes)).rejects.toThrow("No password given");
   expect(await isLinearized(bytes, "abc12345")).toBe(true);
+});
+
+test("a scan, which hardly grows, is linearized", async ({ runTool }) => {
+  const scan = await createRawPdf(({ addPage, addImage }) =>
+    addPage("600 0 0 600 0 0 cm /Scan Do", {
+      XObject: { Scan: addImage(randomBytes(400 ** 2), 400) },
+    }),
+  );
+
+  const { bytes } = await runTool("web-optimize", [scan]);
+
+  expect(await isLinearized(bytes)).toBe(true);
 });
