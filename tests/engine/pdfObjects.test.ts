@@ -106,3 +106,16 @@ test("a rewritten file lists the numbers of dropped objects as free", async ({
   const [, objectCount] = text.match(/\/Size (\d+)/);
   expect(text).toContain(`/Index[0 ${objectCount}]`);
 });
+
+test("a rewritten file does not grow with the gaps in its input's numbering", async ({
+  runTool,
+}) => {
+  const document = await PDFDocument.create();
+  document.context.largestObjectNumber = 2_000_000;
+  document.addPage().drawText("A1");
+  const input = await document.save({ useObjectStreams: false });
+
+  const { bytes } = await runTool("n-up", [input]);
+
+  expect(bytes.length).toBeLessThan(3 * input.length);
+});

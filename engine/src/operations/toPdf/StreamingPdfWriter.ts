@@ -30,6 +30,7 @@ export class StreamingPdfWriter {
 
   constructor(private readonly context: OperationContext) {
     this.writer.writeText(formatFileHeader(PDF_VERSION));
+    this.writer.addXrefEntry({ kind: "free", objectNumber: 0 });
   }
 
   /** Later changes to `object` have no effect. */
@@ -65,7 +66,6 @@ export class StreamingPdfWriter {
     const catalogRef = this.register(
       PdfDict.of({ Type: PdfName.of("Catalog"), Pages: PAGE_TREE_REF }),
     );
-    this.writer.addFreeEntries();
     this.writer.writeXrefTable(
       `/Root ${this.writer.serializeUnencrypted(catalogRef)}`,
       this.objectCount,

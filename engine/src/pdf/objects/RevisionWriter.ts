@@ -122,13 +122,13 @@ export class RevisionWriter {
     this.xrefEntries.push(entry);
   }
 
-  /** A file's first revision must list every object number, or Poppler treats the file as damaged. */
-  addFreeEntries(): void {
+  /** Fills the gaps in the numbering up to `maxObjectNumber`. Poppler reports a gap as damage. */
+  addFreeEntries(maxObjectNumber: number): void {
     const usedNumbers = new Set(
       this.xrefEntries.map(({ objectNumber }) => objectNumber),
     );
-    const objectCount = this.getObjectCount();
-    for (let objectNumber = 0; objectNumber < objectCount; objectNumber++)
+    const lastNumber = Math.min(maxObjectNumber, this.getObjectCount() - 1);
+    for (let objectNumber = 0; objectNumber <= lastNumber; objectNumber++)
       if (!usedNumbers.has(objectNumber))
         this.addXrefEntry({ kind: "free", objectNumber });
   }

@@ -24,6 +24,8 @@ import { getValueText, type SourceObject } from "./scanObject";
 import { getSourceObjects, type SourceObjects } from "./SourceObjects";
 
 export const OBJECT_STREAM_VERSION = "1.5";
+/** Keeps free entries from bloating a file with few objects and very high numbers. */
+const MAX_XREF_GROWTH_RATIO = 2;
 
 interface RewriteScope {
   sourceBytes: Uint8Array;
@@ -118,7 +120,9 @@ export class Rewriter {
     this.copyObjects(unchangedObjects);
 
     this.objectStreams?.flushMembers();
-    writer.addFreeEntries();
+    writer.addFreeEntries(
+      MAX_XREF_GROWTH_RATIO * this.sourceObjects.listedCount,
+    );
     const objectCount = writer.getObjectCount();
     if (this.objectStreams) writer.writeXrefStream(trailerEntries, objectCount);
     else writer.writeXrefTable(trailerEntries, objectCount);

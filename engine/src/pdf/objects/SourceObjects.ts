@@ -15,12 +15,7 @@ const HEX_ESCAPE = /#([0-9a-f]{2})/gi;
 
 function readEntries(bytes: Uint8Array): Map<number, CrossReference> {
   try {
-    const { entries } = readCrossReferences(bytes, () => null);
-    entries.forEach(([type], objectNumber) => {
-      if (type === ENTRY_TYPES.free || objectNumber === 0)
-        entries.delete(objectNumber);
-    });
-    return entries;
+    return readCrossReferences(bytes, () => null).entries;
   } catch {
     // A new document has no source, so all of it is written from libpdf's model.
     return new Map();
@@ -40,6 +35,8 @@ function parseNameToken(token: string): string {
 export class SourceObjects {
   /** The objects in use, by number. */
   readonly entries: ReadonlyMap<number, CrossReference>;
+  /** The number of cross-references, free ones included. */
+  readonly listedCount: number;
   private anyTokenByName?: Map<string, string>;
   private readonly objects = new Map<number, SourceObject | null>();
   private readonly membersByStream = new Map<number, Map<number, Uint8Array>>();
@@ -48,7 +45,13 @@ export class SourceObjects {
     private readonly pdf: PDF,
     private readonly bytes: Uint8Array,
   ) {
-    this.entries = readEntries(bytes);
+    const entries = readEntries(bytes);
+    this.listedCount = entries.size;
+    entries.forEach(([type], objectNumber) => {
+      if (type === ENTRY_TYPES.free || objectNumber === 0)
+        entries.delete(objectNumber);
+    });
+    this.entries = entries;
   }
 
   getGeneration(objectNumber: number): number {
