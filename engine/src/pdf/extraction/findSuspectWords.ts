@@ -70,7 +70,7 @@ function listSurfacesFromTop(textPage: TextPage): Surface[] {
     )
     .map(({ type, bounds, pointer }) => ({
       rect: transformRect(bounds, toDisplay),
-      paintIndex: paintOrder.get(Number(pointer))!,
+      paintIndex: paintOrder.get(pointer)!,
       channels:
         type === PATH_OBJECT
           ? readColor(runtime, pointer, "FPDFPageObj_GetFillColor").slice(0, 3)
@@ -88,10 +88,10 @@ export function findSuspectWords(
   const { paintOrder } = getPaintedObjects(textPage);
   const pageSurfaces = listSurfacesFromTop(textPage);
   const pageSize = getDisplayedSize(geometry);
-  const fillsByObject = new Map<number, TextFill>();
+  const fillsByObject = new Map<Ptr, TextFill>();
   const getPaintIndex = ({ characterIndex }: Glyph): number =>
     paintOrder.get(
-      Number(runtime.fn.FPDFText_GetTextObject(pointer, characterIndex)),
+      runtime.fn.FPDFText_GetTextObject(pointer, characterIndex),
     ) ?? Infinity;
 
   function toSuspectWords(
@@ -102,9 +102,8 @@ export function findSuspectWords(
       pointer,
       glyphs[0].characterIndex,
     );
-    const fill =
-      fillsByObject.get(Number(object)) ?? readTextFill(textPage, object);
-    fillsByObject.set(Number(object), fill);
+    const fill = fillsByObject.get(object) ?? readTextFill(textPage, object);
+    fillsByObject.set(object, fill);
     const { channels, isTransparent } = fill;
     const background = surface ? surface.channels : PAPER_CHANNELS;
     const isCovered = surface && surface.paintIndex > getPaintIndex(glyphs[0]);

@@ -1,3 +1,4 @@
+import type { Ptr } from "@embedpdf/engine-runtime";
 import { memoize } from "../../memoization/memoize";
 import {
   filterLeafObjects,
@@ -8,18 +9,18 @@ import type { TextPage } from "../text/TextPage";
 
 interface PaintedObjects {
   graphics: PageObject[];
-  /** Each object's index in `listLeafObjects`, text included, by address. A bigint key is several times slower. */
-  paintOrder: Map<number, number>;
+  /** Each object's index in `listLeafObjects`, text included. */
+  paintOrder: Map<Ptr, number>;
 }
 
 /** Traverses a page only once, since a browser writes every letter as an object of its own. */
 export const getPaintedObjects = memoize(
   ({ runtime, page }: TextPage): PaintedObjects => {
-    const paintOrder = new Map<number, number>();
+    const paintOrder = new Map<Ptr, number>();
     const graphics = filterLeafObjects(
       { runtime, pointer: page },
       (type, pointer) => {
-        paintOrder.set(Number(pointer), paintOrder.size);
+        paintOrder.set(pointer, paintOrder.size);
         return GRAPHIC_OBJECTS.includes(type);
       },
     );

@@ -69,7 +69,7 @@ function createStyleReader(
   textPage: TextPage,
 ): (characterIndex: number) => TextStyle {
   const { runtime, pointer } = textPage;
-  const stylesByObject = new Map<number, TextStyle>();
+  const stylesByObject = new Map<Ptr, TextStyle>();
   const stylesByJson = new Map<string, TextStyle>();
   // Browsers write every letter as an object of its own.
   const stylesByState = new Map<string, TextStyle>();
@@ -82,13 +82,13 @@ function createStyleReader(
 
   return (characterIndex) => {
     const object = runtime.fn.FPDFText_GetTextObject(pointer, characterIndex);
-    let style = stylesByObject.get(Number(object));
+    let style = stylesByObject.get(object);
     if (!style) {
       const state = readTextState(textPage, object);
       const key = `${state.font} ${state.renderMode} ${state.channels}`;
       style = stylesByState.get(key) ?? internStyle(readStyle(textPage, state));
       stylesByState.set(key, style);
-      stylesByObject.set(Number(object), style);
+      stylesByObject.set(object, style);
     }
     return style;
   };
