@@ -80,6 +80,11 @@ const RASTER_LOADERS = {
   screen: getPreviewRaster,
 };
 
+/** Starts the resampler and caches the draft copy, so that a slider's first move waits for neither. */
+const prepareSlider = cachePerFile(async (file, context) => {
+  await RASTER_LOADERS.draft(file, context);
+});
+
 const getDetailRaster = cacheRaster(async (file, context) => {
   const image = await getImage(file, context);
   const w = Math.min(image.width, DETAIL_SIZE.width);
@@ -167,8 +172,7 @@ export const imagePreviews = {
           "UNKNOWN_TOOL",
           `toolId "${toolId}" has no preview`,
         );
-      // Caches the draft copy before a slider's first move needs it.
-      await RASTER_LOADERS.draft(file, context);
+      await prepareSlider(file, context);
       const getRaster = RASTER_LOADERS[resolution];
       const edited = await edit.applyEdit(await getRaster(file, context), {
         options: parseOptions(edit.tool, options, [file]),
@@ -180,6 +184,7 @@ export const imagePreviews = {
   ),
 
   ...bindQuery(previewResizeQuery, async (file, options, context) => {
+    await prepareSlider(file, context);
     const size = getResizedSize(await getImage(file, context), options);
     return writePreview(await getResizedRaster(file, size, context), context);
   }),
