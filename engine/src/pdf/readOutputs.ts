@@ -4,24 +4,24 @@ import {
   type Ptr,
 } from "@embedpdf/engine-runtime";
 import { memoize } from "../memoization/memoize";
-import { withAllocation } from "./runtime";
+import { allocateBytes, withAllocation } from "./runtime";
 
 const SLOT_BYTES = 8;
 const SLOT_COUNT = 6;
 
 /** Allocated once, since a page can need thousands of reads. */
-const getSlots = memoize(({ mem }: PdfRuntimeModule): Ptr[] =>
-  Array.from({ length: SLOT_COUNT }, () => mem.alloc(SLOT_BYTES)),
+const getSlots = memoize((runtime: PdfRuntimeModule): Ptr[] =>
+  Array.from({ length: SLOT_COUNT }, () => allocateBytes(runtime, SLOT_BYTES)),
 );
 
 /** A PDFium getter that returns the byte count of its string, including the terminator. */
 type StringGetter = (buffer: Ptr, byteCount: number) => number;
 
-/** Returns the `count` out-parameters that `fill` writes, or none if it returns false. `count` is at most SLOT_COUNT. */
+/** Returns the `count` out-parameters that `fill` writes, or none if it returns false. */
 export function readOutputs(
   runtime: PdfRuntimeModule,
   type: "i32" | "f32" | "f64",
-  count: number,
+  count: 1 | 2 | 4 | typeof SLOT_COUNT,
   fill: (getPointer: (index: number) => Ptr) => boolean,
 ): number[] {
   const slots = getSlots(runtime).slice(0, count);

@@ -22,21 +22,29 @@ export const getPdfRuntime = memoizeAsync(
   },
 );
 
-/** Runs `action` with a temporary allocation on the WASM heap. */
-export function withAllocation<Result>(
+export function allocateBytes(
   { mem }: PdfRuntimeModule,
   byteCount: number,
-  action: (pointer: Ptr) => Result,
-): Result {
+): Ptr {
   const pointer = mem.alloc(byteCount);
   if (!pointer)
     throw new WebAssembly.RuntimeError(
       `allocation of ${byteCount} bytes failed`,
     );
+  return pointer;
+}
+
+/** Runs `action` with a temporary allocation on the WASM heap. */
+export function withAllocation<Result>(
+  runtime: PdfRuntimeModule,
+  byteCount: number,
+  action: (pointer: Ptr) => Result,
+): Result {
+  const pointer = allocateBytes(runtime, byteCount);
   try {
     return action(pointer);
   } finally {
-    mem.free(pointer);
+    runtime.mem.free(pointer);
   }
 }
 
