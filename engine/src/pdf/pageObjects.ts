@@ -74,6 +74,12 @@ export function listRootPointers({
   );
 }
 
+function listChildPointers({ runtime: { fn } }: OpenPage, form: Ptr): Ptr[] {
+  return Array.from({ length: fn.FPDFFormObj_CountObjects(form) }, (_, index) =>
+    fn.FPDFFormObj_GetObject(form, index),
+  );
+}
+
 /** Returns the text objects, those inside forms included, without the cost of their bounds. */
 export function listTextPointers(page: OpenPage): Ptr[] {
   const { fn } = page.runtime;
@@ -82,10 +88,8 @@ export function listTextPointers(page: OpenPage): Ptr[] {
   for (const pointer of pending) {
     const type = fn.FPDFPageObj_GetType(pointer);
     if (type === TEXT_OBJECT) textPointers.push(pointer);
-    const childCount =
-      type === FORM_OBJECT ? fn.FPDFFormObj_CountObjects(pointer) : 0;
-    for (let index = 0; index < childCount; index++)
-      pending.push(fn.FPDFFormObj_GetObject(pointer, index));
+    if (type === FORM_OBJECT)
+      for (const child of listChildPointers(page, pointer)) pending.push(child);
   }
   return textPointers;
 }
@@ -114,9 +118,8 @@ export function filterLeafObjects(
 
   function visitChildren(form: PageObject): void {
     const matrix = getObjectMatrix(page, form);
-    const childCount = fn.FPDFFormObj_CountObjects(form.pointer);
-    for (let index = 0; index < childCount; index++)
-      visitObject(fn.FPDFFormObj_GetObject(form.pointer, index), form, matrix);
+    for (const child of listChildPointers(page, form.pointer))
+      visitObject(child, form, matrix);
   }
 
   for (const pointer of listRootPointers(page))
