@@ -46,7 +46,9 @@ test("a linearized file keeps its password", async ({ runTool }) => {
   expect(await isLinearized(bytes, "abc12345")).toBe(true);
 });
 
-test("a scan, which hardly grows, is linearized", async ({ runTool }) => {
+test("an output that fits in the reserved buffer is linearized", async ({
+  runTool,
+}) => {
   const scan = await createRawPdf(({ addPage, addImage }) =>
     addPage("600 0 0 600 0 0 cm /Scan Do", {
       XObject: { Scan: addImage(randomBytes(400 ** 2), 400) },
