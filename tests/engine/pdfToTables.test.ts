@@ -144,3 +144,86 @@ test("a file with no table fails with NO_TABLES_FOUND", async ({ runTool }) => {
     runTool("pdf-to-excel", [await createLinesPdf(["Only a note."])]),
   ).rejects.toMatchObject({ code: "NO_TABLES_FOUND" });
 });
+
+for (const isRuled of [true, false])
+  for (const [position, nextRows] of [
+    ["under the header", [HEADER, ["", "Harbour Cafe", "", ""], ROPE, PAINT]],
+    ["without a header", [["", "Harbour Cafe", "", ""], ROPE, PAINT]],
+    ["alone on its page", [["", "Harbour Cafe", "", ""]]],
+  ])
+    test(`a divided ${isRuled ? "ruled" : "unruled"} row joins its rest ${position}`, async ({
+      runTool,
+    }) => {
+      const head = ["04/01", "Card payment to", "6.20", ""];
+      const pdf = createTablePdf([[HEADER, FUEL, REFUND, head], nextRows], {
+        isRuled,
+      });
+
+      expect((await convertToRows(runTool, pdf)).slice(3)).toEqual([
+        ["04/01", "Card payment to\nHarbour Cafe", "6.20", ""],
+        ...nextRows.filter((row) => row === ROPE || row === PAINT),
+      ]);
+    });
+
+test("a row that is divided inside its sentences is joined", async ({
+  runTool,
+}) => {
+  const pdf = createTablePdf([
+    [
+      ["Risk", "Response"],
+      ["The quay floods.", "Move the boats."],
+      ["A storm damages the", "Close the pier and"],
+    ],
+    [["outer wall.", "call the surveyor."]],
+  ]);
+
+  expect((await convertToRows(runTool, pdf)).slice(2)).toEqual([
+    [
+      "A storm damages the\nouter wall.",
+      "Close the pier and\ncall the surveyor.",
+    ],
+  ]);
+});
+
+for (const [description, firstRows, nextRows] of [
+  [
+    "a section title",
+    [HEADER, FUEL, REFUND],
+    [["February", "", "", ""], ROPE, PAINT],
+  ],
+  [
+    "a record under the same date",
+    [HEADER, REFUND, FUEL],
+    [["", "Oil", "9.00", ""], ROPE],
+  ],
+  [
+    "a name in lower case",
+    [
+      ["Firm", "City"],
+      ["Acme", "Leeds"],
+      ["Brill", "York"],
+    ],
+    [
+      ["eQuay", "Hull"],
+      ["Dock", "Bath"],
+    ],
+  ],
+])
+  test(`${description} after a page break stays a row`, async ({ runTool }) => {
+    const pdf = createTablePdf([firstRows, nextRows]);
+
+    expect(await convertToRows(runTool, pdf)).toEqual([
+      ...firstRows,
+      ...nextRows,
+    ]);
+  });
+
+test("an unruled table keeps a cell of twelve lines in one row", async ({
+  runTool,
+}) => {
+  const details = Array(12).fill("and a fee for the old berth").join("\n");
+  const rows = [HEADER, ["02/01", details, "6.20", ""], REFUND, ROPE];
+  const pdf = createTablePdf([rows], { isRuled: false });
+
+  expect(await convertToRows(runTool, pdf)).toEqual(rows);
+});

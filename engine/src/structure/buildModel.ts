@@ -16,7 +16,7 @@ import { getVerticalGap, getYInterval } from "./intervals";
 import { collectVocabulary } from "./joinLines";
 import { measureFrame } from "./measureFormat";
 import { findParagraphs } from "./paragraphs";
-import { isProse, type Phrase } from "./phrases";
+import { isProse, startsInLowerCase, type Phrase } from "./phrases";
 import { joinContinuedTables } from "./tables/joinTables";
 import { groupTextRows } from "./tables/textRows";
 import {
@@ -161,7 +161,7 @@ function measureBodyFontSize(
   lines: readonly Phrase[],
 ): number {
   const wrappedLines = lines.filter(
-    (line) => isProse(line) && /^\p{Ll}/u.test(line.text),
+    (line) => isProse(line) && startsInLowerCase(line),
   );
   return Math.max(
     getMedian(layouts.flatMap(({ wordSizes }) => wordSizes)),

@@ -59,6 +59,10 @@ export function isProse(phrase: Phrase): boolean {
   );
 }
 
+export function startsInLowerCase({ text }: Phrase): boolean {
+  return /^\p{Ll}/u.test(text);
+}
+
 function isDivided(left: Word, right: Word, rulings: readonly Rect[]): boolean {
   const tolerance = left.style.fontSize / 10;
   return rulings.some(

@@ -1,9 +1,14 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { getSum } from "@sheaf/common/math/getSum";
-import { getRowDistance } from "../../readingOrder/PageLines";
-import { isNextInColumn } from "../../readingOrder/sortInReadingOrder";
+import { getBounds } from "@sheaf/common/geometry/rects";
 import { getHorizontalGap, getVerticalGap } from "../intervals";
-import { isMarkerOf, isProse, mergePhrases, type Phrase } from "../phrases";
+import {
+  isMarkerOf,
+  isProse,
+  mergePhrases,
+  startsInLowerCase,
+  type Phrase,
+} from "../phrases";
+import { splitFlows } from "./splitFlows";
 import { isWrapDistance } from "./splitRecords";
 import {
   groupTextRows,
@@ -12,37 +17,12 @@ import {
   type TextRow,
 } from "./textRows";
 
-/** Content that jumps this many font sizes up the page starts another column. */
-const MIN_COLUMN_JUMP = 10;
-const MIN_PROSE_FRACTION = 0.3;
 /** Blank space between two rows of a table, in line heights. */
 const MAX_ROW_GAP = 3.5;
 const MAX_SINGLE_PHRASE_ROW_COUNT = 6;
+/** In points. */
+const MAX_WRAP_INDENT = 2;
 const CURRENCY_SIGN = /^\p{Sc}$/u;
-
-function isMostlyProse(phrases: readonly Phrase[]): boolean {
-  const countCharacters = (items: readonly Phrase[]): number =>
-    getSum(items.map(({ text }) => text.length));
-  const stacked = phrases.filter(
-    (phrase, index) =>
-      isProse(phrase) && isNextInColumn(phrase, phrases[index + 1] ?? phrase),
-  );
-  return (
-    countCharacters(stacked) >= MIN_PROSE_FRACTION * countCharacters(phrases)
-  );
-}
-
-/** Separates a page's columns of prose, so that a row never reaches across them. */
-function splitFlows(phrases: readonly Phrase[]): Phrase[][] {
-  const flows = groupConsecutive(
-    phrases,
-    (previous, phrase) => getRowDistance(phrase, previous) < MIN_COLUMN_JUMP,
-  );
-  return [
-    ...flows.filter(isMostlyProse),
-    flows.filter((flow) => !isMostlyProse(flow)).flat(),
-  ];
-}
 
 /** A list marker or a currency sign is no column of its own. */
 function attachPrefixes(row: TextRow): TextRow {
@@ -63,12 +43,40 @@ function countSpanningPhrases(row: TextRow, reference: TextRow): number {
   ).length;
 }
 
+function isLeftAligned(phrase: Phrase, row: TextRow): boolean {
+  return Math.abs(phrase.rect.x - row.rect.x) <= MAX_WRAP_INDENT;
+}
+
+/** Whether `row` starts with a word that did not fit on the last line of `run`, in a column of running text. */
+function isWrappedProse(run: readonly TextRow[], row: TextRow): boolean {
+  const [last, { words }] = [run.at(-1), row.phrases[0]!];
+  const isAligned = (phrase: Phrase): boolean => isLeftAligned(phrase, row);
+  const above = last?.phrases.find(isAligned);
+  if (!last || !above || !isWrapDistance(last, row)) return false;
+  const column = run.flatMap(({ phrases }) => phrases.filter(isAligned));
+  return (
+    column.some((line) => isProse(line) && startsInLowerCase(line)) &&
+    above.rect.w + above.fontSize + words[0]!.rect.w > getBounds(column).w
+  );
+}
+
+/** Returns the last row with several phrases, unless more lines follow it than its cells explain. */
+function findLastRecord(run: readonly TextRow[]): TextRow | undefined {
+  const rows = run.slice(run.map(hasSeveralPhrases).lastIndexOf(true));
+  const [record, ...lines] = rows;
+  const isTallCell = (): boolean =>
+    lines.every(
+      (line, index) =>
+        isWrapDistance(rows[index]!, line) &&
+        rows[index]!.phrases.some((above) => isLeftAligned(above, line)),
+    );
+  return lines.length <= MAX_SINGLE_PHRASE_ROW_COUNT || isTallCell()
+    ? record
+    : undefined;
+}
+
 function continuesRun(run: readonly TextRow[], row: TextRow): boolean {
-  const last = run.at(-1);
-  const reference = run
-    .slice(-MAX_SINGLE_PHRASE_ROW_COUNT - 1)
-    .filter(hasSeveralPhrases)
-    .at(-1);
+  const [last, reference] = [run.at(-1), findLastRecord(run)];
   if (!last || !reference) return false;
   if (
     getVerticalGap(last.rect, row.rect) >
@@ -93,7 +101,8 @@ function trimRun(run: readonly TextRow[]): TextRow[] {
   const isWrapped = (row: TextRow): boolean =>
     isWrapDistance(run[endIndex - 1]!, row) &&
     (getHorizontalGap(firstCell.rect, row.rect) > 0 ||
-      /^\p{Ll}/u.test(row.phrases[0]!.text) ||
+      startsInLowerCase(row.phrases[0]!) ||
+      isWrappedProse(run.slice(0, endIndex), row) ||
       row.rect.h < firstCell.rect.h);
   while (endIndex < run.length && isWrapped(run[endIndex]!)) endIndex++;
   return run.slice(0, endIndex);

@@ -9,6 +9,7 @@ import {
 } from "../DocumentModel";
 import { findIntervalIndex, getMidpoint, type Interval } from "../intervals";
 import { getCellText, getMainStyle, getText } from "../spans";
+import { joinDividedRow } from "./joinDividedRow";
 import { isNumeric } from "./textRows";
 
 const MAX_HEADER_ROW_COUNT = 4;
@@ -146,19 +147,43 @@ function findContinuation(
     : null;
 }
 
+/** The rest of one cell, with nothing beside it, looks like a paragraph. */
+function toDividedRow(table: Table, block: Block | undefined): TableRow {
+  if (block?.kind !== "paragraph") return [];
+  const { x, w } = block.rect;
+  return table.columns.map(({ start, end }) => ({
+    ...EMPTY_CELL,
+    spans: start <= x && x + w <= end ? block.spans : [],
+  }));
+}
+
+/** Moves what continues `table` from the start of `blocks` into it, and returns the moved blocks. */
+function extendTable(
+  table: Table,
+  blocks: readonly Block[],
+  frame: Interval,
+): Block[] {
+  const startIndex = joinDividedRow(table.rows, [
+    toDividedRow(table, blocks[0]),
+  ])
+    ? 1
+    : 0;
+  const rows = findContinuation(table, blocks[startIndex], frame);
+  if (!rows) return blocks.slice(0, startIndex);
+  table.rows.push(...rows.slice(joinDividedRow(table.rows, rows) ? 1 : 0));
+  return blocks.slice(0, startIndex + 1);
+}
+
 /** Moves the rows of a table that opens a page to the table that closed the page before. */
 export function joinContinuedTables(pages: readonly ModelPage[]): void {
   let openTable: Table | undefined;
   for (const page of pages) {
     const body = getBodyBlocks(page).filter(({ kind }) => kind !== "aside");
-    const [first, last] = [body[0], body.at(-1)];
-    const rows = openTable && findContinuation(openTable, first, page.frame);
-    if (rows) {
-      openTable?.rows.push(...rows);
-      page.continuesTable = true;
-      page.blocks = page.blocks.filter((block) => block !== first);
-    }
-    if (!rows || first !== last)
+    const moved = openTable ? extendTable(openTable, body, page.frame) : [];
+    page.continuesTable = moved.length > 0;
+    page.blocks = page.blocks.filter((block) => !moved.includes(block));
+    const last = body.at(-1);
+    if (!last || !moved.includes(last))
       openTable = last?.kind === "table" ? last : undefined;
   }
 }

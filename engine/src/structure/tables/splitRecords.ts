@@ -3,7 +3,7 @@ import { getRectCenter } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { findIntervalIndex, getVerticalGap } from "../intervals";
 import { isBold } from "../paragraphs";
-import type { Phrase } from "../phrases";
+import { isProse, type Phrase } from "../phrases";
 import { hasSeveralPhrases, isNumeric, type TextRow } from "./textRows";
 
 /** Blank space between two lines of one cell, in line heights. */
@@ -131,9 +131,10 @@ export function splitRecords(
     );
     if (newNumericIndexes.some((index) => numericIndexes.includes(index)))
       return false;
-    if (isTight(above, row)) return true;
     const endsHeader =
       above === rows[0] && record.every(isBold) && !row.phrases.some(isBold);
+    // A cell that continues from the page before has no padding over it.
+    if (isTight(above, row)) return !(endsHeader && row.phrases.some(isProse));
     if (endsHeader) return false;
     if (below && isTight(row, below)) return false;
     if (hasOwnValue(record, row, xEdges)) return false;
