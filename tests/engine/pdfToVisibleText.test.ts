@@ -1,3 +1,4 @@
+import { addScannedPage } from "../support/createScan";
 import { expect, test } from "../support/engineTest";
 import { createRawPdf } from "../support/rawPdf";
 
@@ -43,6 +44,77 @@ for (const [description, content, expectedText] of [
     expect(text).toBe(expectedText);
   });
 }
+
+const COVER = {
+  Rect: [106, 394, 151, 413],
+  QuadPoints: [106, 413, 151, 413, 106, 394, 151, 394],
+};
+const BLACK_SQUARE = { Subtype: "Square", C: [0, 0, 0], IC: [0, 0, 0] };
+
+for (const [description, annotation, expectedText] of [
+  ["a black rectangle annotation is omitted", BLACK_SQUARE, "Price:"],
+  [
+    "a white rectangle annotation is omitted",
+    { Subtype: "Square", C: [1, 1, 1], IC: [1, 1, 1] },
+    "Price:",
+  ],
+  [
+    "a black highlight annotation is omitted",
+    { Subtype: "Highlight", C: [0, 0, 0] },
+    "Price:",
+  ],
+  [
+    "a yellow highlight annotation is kept",
+    { Subtype: "Highlight", C: [1, 1, 0] },
+    "Price: 999.00",
+  ],
+  [
+    "an unfilled rectangle annotation is kept",
+    { Subtype: "Square", C: [0, 0, 0] },
+    "Price: 999.00",
+  ],
+  [
+    "a translucent rectangle annotation is kept",
+    { ...BLACK_SQUARE, CA: 0.4 },
+    "Price: 999.00",
+  ],
+  [
+    "a hidden rectangle annotation is kept",
+    { ...BLACK_SQUARE, F: 2 },
+    "Price: 999.00",
+  ],
+])
+  test(`text under ${description}`, async ({ runTool }) => {
+    const text = await convertToText(runTool, ({ addPage, addObject, fonts }) =>
+      addPage(`${LABEL} ${PRICE}`, { Font: fonts }).node.addAnnot(
+        addObject({ ...COVER, ...annotation }),
+      ),
+    );
+
+    expect(text).toBe(expectedText);
+  });
+
+test("scanned text under a rectangle annotation is omitted", async ({
+  runTool,
+}) => {
+  const text = await convertToText(runTool, async ({ document, addObject }) => {
+    const page = await addScannedPage(document, [480, 160], (source, font) =>
+      source.drawText(
+        "The harbour authority reviews its charges.\nSecret price",
+        {
+          x: 20,
+          y: 110,
+          size: 16,
+          lineHeight: 60,
+          font,
+        },
+      ),
+    );
+    page.node.addAnnot(addObject({ ...BLACK_SQUARE, Rect: [15, 40, 130, 70] }));
+  });
+
+  expect(text).toBe("The harbour authority reviews its charges.");
+});
 
 test("text that maps to private-use characters is read by OCR", async ({
   runTool,

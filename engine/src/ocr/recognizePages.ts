@@ -51,7 +51,7 @@ export async function recognizePage(
   pageIndex: number,
   language: OcrLanguageChoice,
   context: TaskContext,
-  { replacesText = false } = {},
+  { replacesText = false, includesAnnotations = false } = {},
 ): Promise<Recognition> {
   document.trimMemory();
   const { width, height } = document.getPageSize(pageIndex);
@@ -61,7 +61,7 @@ export async function recognizePage(
       MIN_LONG_SIDE_PIXELS / Math.max(width, height),
     ),
     maxPixelCount: MAX_PIXEL_COUNT,
-    includesAnnotations: false,
+    includesAnnotations,
     isDrawn: ({ type }) => replacesText || type !== TEXT_OBJECT,
   });
   const scale = width / raster.width;

@@ -21,7 +21,7 @@ type StringGetter = (buffer: Ptr, byteCount: number) => number;
 export function readOutputs(
   runtime: PdfRuntimeModule,
   type: "i32" | "f32" | "f64",
-  count: 1 | 2 | 4 | typeof SLOT_COUNT,
+  count: 1 | 2 | 3 | 4 | typeof SLOT_COUNT,
   fill: (getPointer: (index: number) => Ptr) => boolean,
 ): number[] {
   const slots = getSlots(runtime).slice(0, count);

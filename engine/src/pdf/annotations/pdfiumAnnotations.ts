@@ -6,6 +6,11 @@ import { PdfDocument } from "../PdfDocument";
 export const SUBTYPE_CODES = {
   link: 2,
   freeText: 3,
+  line: 4,
+  square: 5,
+  circle: 6,
+  polygon: 7,
+  polyLine: 8,
   highlight: 9,
   underline: 10,
   squiggly: 11,
@@ -14,6 +19,7 @@ export const SUBTYPE_CODES = {
   ink: 15,
   popup: 16,
   widget: 20,
+  redact: 28,
 };
 
 /** Maps a page's annotations without parsing its content. A pointer is valid only during its call. */

@@ -4,6 +4,8 @@ import { transformRect } from "@sheaf/common/geometry/matrix";
 import {
   getDisplayedSize,
   getPdfToDisplayMatrix,
+  toDisplayedRect,
+  type PdfBox,
 } from "@sheaf/common/geometry/pageTransform";
 import {
   containsCenter,
@@ -25,7 +27,7 @@ export const MAX_CHANNEL_DIFFERENCE = 6;
 const MIN_SURFACE_THICKNESS = 3;
 const PAPER_CHANNELS = [255, 255, 255];
 
-/** A filled path, an image or a shading, in displayed points. */
+/** A filled path, an image, a shading or an annotation, in displayed points. */
 interface Surface {
   rect: Rect;
   paintIndex: number;
@@ -83,10 +85,18 @@ function listSurfacesFromTop(textPage: TextPage): Surface[] {
 export function findSuspectWords(
   textPage: TextPage,
   pageGlyphs: readonly Glyph[],
+  annotationCovers: readonly PdfBox[],
 ): SuspectWord[] {
   const { runtime, pointer, geometry } = textPage;
   const { paintOrder } = getPaintedObjects(textPage);
-  const pageSurfaces = listSurfacesFromTop(textPage);
+  const pageSurfaces = [
+    ...annotationCovers.map((box) => ({
+      rect: toDisplayedRect(box, geometry),
+      paintIndex: paintOrder.size,
+      channels: PAPER_CHANNELS,
+    })),
+    ...listSurfacesFromTop(textPage),
+  ];
   const pageSize = getDisplayedSize(geometry);
   const fillsByObject = new Map<Ptr, TextFill>();
   const getPaintIndex = ({ characterIndex }: Glyph): number =>

@@ -14,11 +14,11 @@ import {
   MAX_CHANNEL_DIFFERENCE,
   type SuspectWord,
 } from "./findSuspectWords";
+import { listAnnotationCovers } from "./listAnnotationCovers";
 
 const RASTER_OPTIONS = {
   pixelsPerPoint: 2,
   maxPixelCount: 4_000_000,
-  includesAnnotations: false,
 };
 /** PDFium's built-in fonts draw these without a substitute font. */
 const BUILT_IN_CHARACTER = /^[!-ÿ€‘’“”–—•…]$/;
@@ -135,7 +135,8 @@ export function omitHiddenGlyphs(
   textPage: TextPage,
   glyphs: Glyph[],
 ): Glyph[] {
-  const words = findSuspectWords(textPage, glyphs).filter((word) =>
+  const covers = listAnnotationCovers(document, pageIndex);
+  const words = findSuspectWords(textPage, glyphs, covers).filter((word) =>
     word.glyphs.every(
       (glyph) =>
         BUILT_IN_CHARACTER.test(glyph.text) || hasEmbeddedFont(textPage, glyph),
@@ -146,6 +147,7 @@ export function omitHiddenGlyphs(
     rasterizePage(document, pageIndex, {
       ...RASTER_OPTIONS,
       region,
+      includesAnnotations: covers.length > 0,
       isDrawn: ({ type }, paintIndex) =>
         type !== TEXT_OBJECT || isTextDrawn(paintIndex),
     });

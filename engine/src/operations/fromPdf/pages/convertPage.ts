@@ -10,6 +10,7 @@ import {
   getRecognizedWords,
 } from "../../../ocr/Recognition";
 import { recognizePage } from "../../../ocr/recognizePages";
+import { listAnnotationCovers } from "../../../pdf/extraction/listAnnotationCovers";
 import {
   readPageContent,
   type SourcePage,
@@ -69,7 +70,10 @@ async function recognizeLines(
     pageIndex,
     "auto",
     context,
-    { replacesText: isGarbled },
+    {
+      replacesText: isGarbled,
+      includesAnnotations: listAnnotationCovers(document, pageIndex).length > 0,
+    },
   );
   const words = getRecognizedWords(paragraphs);
   const isText =
