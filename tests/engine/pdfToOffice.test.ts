@@ -4,15 +4,19 @@ import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { createMarkedPicture } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
 import {
+  BLANK_PAINTERS,
   createArticle,
+  createLabelledForm,
   createLinesPdf,
   findElements,
+  FORM_LABELS,
   LETTER,
   PARAGRAPH,
   readOfficeParts,
   stripTags,
 } from "../support/fromPdfFixtures";
 import { decodeImage, findPixelBounds, isSolidRed } from "../support/pixels";
+import { createRawPdf } from "../support/rawPdf";
 
 const EMUS_PER_POINT = 12_700;
 
@@ -55,18 +59,41 @@ test("Word keeps bold, italic, size and colour", async ({ runTool }) => {
     expect(findParagraph("Pay on arrival.")).toContain(property);
 });
 
-test("white text stays visible in Word without its dark banner", async ({
-  runTool,
-}) => {
-  const pdf = createPdf((document, font) => {
+function createBanner(width) {
+  return createPdf((document, font) => {
     const page = document.addPage(LETTER);
-    page.drawRectangle({ x: 0, y: 600, width: 612, height: 60 });
+    page.drawRectangle({ x: 60, y: 600, width, height: 60 });
     page.drawText("Welcome", { x: 72, y: 620, font, color: rgb(1, 1, 1) });
   });
+}
+
+test("a banner becomes the shading of its paragraph", async ({ runTool }) => {
+  const { findParagraph } = await convertToWord(runTool, createBanner(500));
+
+  expect(findParagraph("Welcome")).toMatch(/w:fill="000000".*w:val="ffffff"/);
+});
+
+test("white text stays visible in Word without its dark badge", async ({
+  runTool,
+}) => {
+  const { findParagraph } = await convertToWord(runTool, createBanner(130));
+
+  expect(findParagraph("Welcome")).toContain('<w:color w:val="000000"/>');
+});
+
+test("a border that is filled as two rectangles is no shading", async ({
+  runTool,
+}) => {
+  const pdf = createRawPdf(({ addPage, fonts }) =>
+    addPage(
+      "60 380 480 60 re 61 381 478 58 re f* BT /F 12 Tf 72 400 Td (Welcome) Tj ET",
+      { Font: fonts },
+    ),
+  );
 
   const { findParagraph } = await convertToWord(runTool, pdf);
 
-  expect(findParagraph("Welcome")).toContain('<w:color w:val="000000"/>');
+  expect(findParagraph("Welcome")).not.toContain("<w:shd");
 });
 
 test("a running footer becomes Word's footer, with a page number field", async ({
@@ -214,6 +241,7 @@ function createResume() {
   return createPdf((document, font) => {
     const page = document.addPage(LETTER);
     const style = { size: 11, lineHeight: 14, font };
+    page.drawRectangle({ width: 200, height: 792, color: rgb(0.8, 1, 1) });
     page.drawText(SIDEBAR_LINES.join("\n"), {
       ...style,
       x: 60,
@@ -236,6 +264,15 @@ test("Word keeps a sidebar beside the main column", async ({ runTool }) => {
   ]);
 });
 
+test("a sidebar keeps its background in Word", async ({ runTool }) => {
+  const { body } = await convertToWord(runTool, createResume());
+
+  expect(findElements(body, "w:tcPr")).toEqual([
+    expect.stringContaining('w:fill="ccffff"'),
+    expect.not.stringContaining("w:fill"),
+  ]);
+});
+
 test("a floated date stays on the line of its title", async ({ runTool }) => {
   const { findParagraph } = await convertToWord(runTool, createResume());
 
@@ -251,4 +288,43 @@ test("the minus sign of an amount does not become a bullet", async ({
   );
 
   expect(stripTags(body).trim()).toBe("- 5.00 is due");
+});
+
+for (const [kind, drawBlank] of Object.entries(BLANK_PAINTERS))
+  test(`a form with ${kind} keeps them behind its editable labels`, async ({
+    runTool,
+  }) => {
+    const { body } = await convertToWord(
+      runTool,
+      createLabelledForm(drawBlank),
+    );
+
+    expect(findElements(body, "w:t").map(stripTags)).toEqual(FORM_LABELS);
+    expect(body).toContain('behindDoc="1"');
+    expect(body).not.toMatch(/txbxContent|framePr/);
+  });
+
+test("a contract with a few fields keeps its flowing paragraphs", async ({
+  runTool,
+}) => {
+  const pdf = createPdf((document, font) => {
+    const page = document.addPage(LETTER);
+    for (let index = 0; index < 13; index++)
+      page.drawText(PARAGRAPH, {
+        x: 72,
+        y: 740 - 42 * index,
+        size: 11,
+        lineHeight: 14,
+        maxWidth: 460,
+        font,
+      });
+    for (let x = 72; x < 500; x += 90)
+      BLANK_PAINTERS.fields(page, { x, y: 100, width: 80, height: 18 });
+  });
+
+  const { body } = await convertToWord(runTool, pdf);
+
+  expect(findElements(body, "w:t").map(stripTags)).toEqual(
+    Array(13).fill(PARAGRAPH),
+  );
 });

@@ -105,6 +105,32 @@ export function createArticle() {
   });
 }
 
+export const FORM_LABELS = ["Name", "Boat", "Street", "Town", "Phone", "Email"];
+
+/** The ways in which a form shows where to write. */
+export const BLANK_PAINTERS = {
+  fields: (page, box) =>
+    page.doc
+      .getForm()
+      .createTextField(`field ${box.x} ${box.y}`)
+      .addToPage(page, box),
+  boxes: (page, box) =>
+    page.drawRectangle({ ...box, borderWidth: 1, borderColor: rgb(0, 0, 0) }),
+  lines: (page, box) => page.drawRectangle({ ...box, height: 0.5 }),
+};
+
+/** Returns a page with two of `FORM_LABELS` on each line, and a blank after each. */
+export function createLabelledForm(drawBlank) {
+  return createPdf((document, font) => {
+    const page = document.addPage(LETTER);
+    FORM_LABELS.forEach((label, index) => {
+      const [x, y] = [72 + 250 * (index % 2), 700 - 70 * Math.floor(index / 2)];
+      page.drawText(label, { x, y, size: 11, font });
+      drawBlank(page, { x: x + 38, y: y - 3, width: 150, height: 18 });
+    });
+  });
+}
+
 /** Returns the parts of an Office file as text, by path. */
 export function readOfficeParts(bytes) {
   return Object.fromEntries(

@@ -1,6 +1,6 @@
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import type { Interval } from "./intervals";
-import type { Span } from "./PageContent";
+import type { Fill, Span } from "./PageContent";
 
 export type Alignment = "left" | "center" | "right" | "justify";
 
@@ -31,6 +31,8 @@ interface BlockBase {
 interface TextBlockBase extends BlockBase {
   spans: Span[];
   format: ParagraphFormat;
+  /** The coloured panel that it is printed on. */
+  panel?: Fill;
 }
 
 export interface PlainBlock extends TextBlockBase {
@@ -92,6 +94,8 @@ export interface Picture extends BlockBase {
   encoded?: EncodedPicture;
 }
 
+export type PictureContent = Pick<Picture, "rect" | "text" | "encoded">;
+
 export type Block = TextBlock | Table | Picture;
 
 /** The horizontal extent between the margins of a page. */
@@ -99,6 +103,20 @@ export interface PageFrame extends Interval {
   pageCenter: number;
   /** Columns become one, so positions within the frame mean nothing. */
   hasColumns: boolean;
+}
+
+/** One line's words, in their printed position. */
+export interface FixedText {
+  rect: Rect;
+  spans: Span[];
+  /** The printed width, relative to that in the substitute font. */
+  widthScale: number;
+}
+
+export interface FixedLayout {
+  /** Everything but `texts`. */
+  background: PictureContent;
+  texts: FixedText[];
 }
 
 export interface ModelPage {
@@ -111,6 +129,8 @@ export interface ModelPage {
   continuesTable: boolean;
   /** In reading order. A paragraph or table that runs on belongs to its first page. */
   blocks: Block[];
+  /** Replaces `blocks` on a form or a poster, if the conversion asked for it. */
+  fixedLayout?: FixedLayout;
 }
 
 export function isTextBlock(block: Block): block is TextBlock {

@@ -58,5 +58,8 @@ export interface PageGraphics {
 export interface PageContent extends PageGraphics {
   pageIndex: number;
   size: Size;
+  /** In degrees clockwise. */
+  rotation: number;
+  fieldCount: number;
   lines: WordLine[];
 }

@@ -1,12 +1,13 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { containsCenter } from "@sheaf/common/geometry/rects";
 import type { Size } from "@sheaf/common/geometry/types";
 import { isSameRow } from "../readingOrder/PageLines";
-import type { Picture, Table } from "./DocumentModel";
+import type { FixedLayout, Picture, Table } from "./DocumentModel";
 import { findOverlays } from "./findOverlays";
 import { findPictures } from "./findPictures";
-import { getHorizontalGap } from "./intervals";
+import { coversMostOfPage, getHorizontalGap } from "./intervals";
 import { markUnderlines } from "./markUnderlines";
-import type { PageContent } from "./PageContent";
+import type { Fill, PageContent } from "./PageContent";
 import {
   isMarkerOf,
   isProse,
@@ -31,6 +32,9 @@ export interface PageLayout {
   pictures: Picture[];
   /** The font size of every word on the page. */
   wordSizes: number[];
+  /** The fills under `phrases`, from the top. */
+  panels: Fill[];
+  fixedLayout?: FixedLayout;
 }
 
 function continuesLine(left: Phrase, right: Phrase): boolean {
@@ -72,6 +76,13 @@ export function analyzePage(content: PageContent): PageLayout {
     overlays,
     tables,
     pictures,
+    panels: page.fills
+      .filter(
+        ({ rect }) =>
+          !coversMostOfPage(rect, page.size) &&
+          lines.some((line) => containsCenter(rect, line.rect)),
+      )
+      .reverse(),
     wordSizes: page.lines.flatMap(({ words }) =>
       words.map(({ style }) => style.fontSize),
     ),

@@ -19,10 +19,10 @@ const MIN_SIDEBAR_BLOCK_COUNT = 4;
 const MAX_BANNER_BLOCK_COUNT = 8;
 
 /** Cuts wherever an empty strip crosses one axis. Each part keeps its order. */
-function cutAtGaps(
-  stacks: readonly Block[][],
+export function cutAtGaps<Item extends { rect: Rect }>(
+  stacks: readonly Item[][],
   getInterval: (rect: Rect) => Interval,
-): Block[][] {
+): Item[][] {
   const intervals = stacks
     .map((stack, index) => ({ index, ...getInterval(getBounds(stack)) }))
     .sort((first, second) => first.start - second.start);

@@ -1,6 +1,12 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
+import { WHITE } from "@sheaf/common/color/namedColors";
 import { toOriginRect } from "@sheaf/common/geometry/createRect";
-import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
+import {
+  containsRect,
+  getBounds,
+  getRectCenter,
+  inflateRect,
+} from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { findRunningText, isInMargin } from "../readingOrder/omitRunningText";
 import {
@@ -11,10 +17,17 @@ import {
 import { sortInReadingOrder } from "../readingOrder/sortInReadingOrder";
 import type { PageLayout } from "./analyzePage";
 import { splitBands } from "./bands";
-import type { Block, ListMarker, ModelPage, PageFrame } from "./DocumentModel";
+import {
+  isTextBlock,
+  type Block,
+  type ListMarker,
+  type ModelPage,
+  type PageFrame,
+} from "./DocumentModel";
 import { getVerticalGap, getYInterval } from "./intervals";
 import { collectVocabulary } from "./joinLines";
 import { measureFrame } from "./measureFormat";
+import type { Fill } from "./PageContent";
 import { findParagraphs } from "./paragraphs";
 import { isProse, startsInLowerCase, type Phrase } from "./phrases";
 import { joinContinuedTables } from "./tables/joinTables";
@@ -28,6 +41,8 @@ import {
 
 /** Facing pages have different headers, so a header repeats up to two pages away. */
 const NEARBY_PAGE_OFFSETS = [-2, -1, 1, 2];
+/** In points. */
+const PANEL_TOLERANCE = 2;
 
 interface PageDraft {
   layout: PageLayout;
@@ -110,11 +125,20 @@ function insertByPosition(blocks: Block[], inserted: Block): void {
   blocks.splice(index, 0, inserted);
 }
 
+function findPanel({ rect }: Block, { panels }: PageLayout): Fill | undefined {
+  const panel = panels.find((fill) =>
+    containsRect(inflateRect(fill.rect, PANEL_TOLERANCE), rect),
+  );
+  return panel?.color === WHITE ? undefined : panel;
+}
+
 function completePage(
   { layout, frame, bodyLines, blocks }: PageDraft,
   traits: DocumentTraits,
 ): ModelPage {
   const { pageIndex, size, phrases, overlays, tables, pictures } = layout;
+  for (const block of blocks.filter(isTextBlock))
+    block.panel = findPanel(block, layout);
   const figures = [...tables, ...pictures].sort(
     (first, second) =>
       second.rect.y - first.rect.y || second.rect.x - first.rect.x,
@@ -146,6 +170,7 @@ function completePage(
         ? getYInterval(getBounds([...bodyLines, ...figures]))
         : null,
     continuesTable: false,
+    fixedLayout: layout.fixedLayout,
     blocks: [
       ...runningBlocks.filter(({ kind }) => kind === "header"),
       ...(frame.hasColumns ? blocks : splitBands(blocks).flat()),

@@ -1,8 +1,16 @@
 import type { TextStyle } from "@sheaf/common/text/PageText";
+import type { FontFamily } from "@sheaf/common/text/textStyle";
 
 export const SANS_FAMILY = "Arial";
 const SERIF_FAMILY = "Times New Roman";
 const MONOSPACE_FAMILY = "Courier New";
+
+/** The bundled font with the same widths as each substitute family. */
+export const BUNDLED_FAMILIES: Partial<Record<string, FontFamily>> = {
+  [SANS_FAMILY]: "sans",
+  [SERIF_FAMILY]: "serif",
+  [MONOSPACE_FAMILY]: "mono",
+};
 
 /** Families that office suites have, or substitute at the same widths. Longer names come first. */
 const OFFICE_FAMILIES = [

@@ -6,6 +6,7 @@ import { isNextInColumn } from "../readingOrder/sortInReadingOrder";
 import type { PageFrame } from "./DocumentModel";
 import { getHorizontalGap, getLength } from "./intervals";
 import { parseListMarker } from "./listMarkers";
+import { measureFormat } from "./measureFormat";
 import { isUnspacedScript, type Phrase } from "./phrases";
 import { isRightToLeft } from "./spans";
 
@@ -17,6 +18,7 @@ const MAX_CODE_PITCH = 3;
 export const MIN_HEADING_SIZE_RATIO = 1.15;
 const MAX_UNWRAPPED_WIDTH_FRACTION = 0.85;
 const CAPITAL_START = /^[\p{Lu}\d]/u;
+const LEADER = /(\. ?){3}/;
 const NUMBERED_CLAUSE = /^\d\d?(\.\d\d?)+\.? ["“]?\p{Lu}/u;
 const SENTENCE_END = /[.!?:;。]["'”’)\]\d]*$/;
 
@@ -72,8 +74,18 @@ function endsBeforeMargin(previous: Phrase, line: Phrase): boolean {
 }
 
 /** Speech can run on across these breaks, but a document cannot. */
-function isVisibleBreak(previous: Phrase, line: Phrase): boolean {
+function isVisibleBreak(
+  previous: Phrase,
+  line: Phrase,
+  bodyFontSize: number,
+): boolean {
   if (isSameRow(previous, line)) return false;
+  if (
+    previous.pageIndex !== line.pageIndex &&
+    line.fontSize >= MIN_HEADING_SIZE_RATIO * bodyFontSize &&
+    CAPITAL_START.test(line.text)
+  )
+    return true;
   if (isWeightChange(previous, line) || (isCode(previous) && isCode(line)))
     return true;
   const opensParagraph =
@@ -85,13 +97,22 @@ function isVisibleBreak(previous: Phrase, line: Phrase): boolean {
   );
 }
 
+/** The lines of a form or an index end flush too, but after leaders. */
+function isJustifiedProse(lines: readonly Phrase[], frame: PageFrame): boolean {
+  return (
+    !lines.some(({ text }) => LEADER.test(text)) &&
+    measureFormat(lines, frame).alignment === "justify"
+  );
+}
+
 /** The lines of an address or a poem start with capitals and stop well before the margin. */
 function isSetLineByLine(lines: readonly Phrase[], frame: PageFrame): boolean {
   return (
     !frame.hasColumns &&
     getBounds(lines).w < MAX_UNWRAPPED_WIDTH_FRACTION * getLength(frame) &&
     lines.slice(1).every(({ text }) => CAPITAL_START.test(text)) &&
-    !lines.some(startsWithMarker)
+    !lines.some(startsWithMarker) &&
+    !isJustifiedProse(lines, frame)
   );
 }
 
@@ -133,7 +154,7 @@ export function findParagraphs(
         ? groupConsecutive(paragraph, isSameRow)
         : groupConsecutive(
             paragraph,
-            (previous, line) => !isVisibleBreak(previous, line),
+            (previous, line) => !isVisibleBreak(previous, line, bodyFontSize),
           ),
   );
   // What looked like the rest of a paragraph, and was split off again, returns to its position.

@@ -14,7 +14,6 @@ import { readLinks } from "../navigation/readPageLinks";
 import {
   getObjectMatrix,
   listTextPointers,
-  TEXT_OBJECT,
   type PageObject,
 } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
@@ -57,15 +56,6 @@ export function assertHasContent({ runtime, pointer }: PdfDocument): void {
     );
 }
 
-function hasContentAnnotations(
-  document: PdfDocument,
-  pageIndex: number,
-): boolean {
-  return listSubtypeCodes(document, pageIndex).some((code) =>
-    CONTENT_SUBTYPE_CODES.includes(code),
-  );
-}
-
 /** PDFium skips a lone character that its font cannot draw, as in some Chinese OCR layers. */
 function hasUnreadText({ runtime, page, characterCount }: TextPage): boolean {
   return (
@@ -77,6 +67,7 @@ function readLoadedPage(
   document: PdfDocument,
   pageIndex: number,
   textPage: TextPage,
+  fieldCount: number,
 ): SourcePage {
   const links = readLinks(document, textPage).filter((link) => "url" in link);
   const pageGlyphs = readPageGlyphs(textPage);
@@ -93,6 +84,8 @@ function readLoadedPage(
     ...readPageGraphics(document, textPage),
     pageIndex,
     size: getDisplayedSize(textPage.geometry),
+    rotation: textPage.geometry.rotation,
+    fieldCount,
     lines: lines.filter(
       ({ isRecognized }) => !(hasBrokenLayer && isRecognized),
     ),
@@ -111,9 +104,13 @@ export function readPageContent(
   pageIndex: number,
 ): SourcePage | null {
   const { fn } = document.runtime;
+  const subtypeCodes = listSubtypeCodes(document, pageIndex);
+  const widgets = subtypeCodes.filter((code) => code === SUBTYPE_CODES.widget);
   const readPage = (textPage: TextPage): SourcePage =>
-    readLoadedPage(document, pageIndex, textPage);
-  const isFlattened = hasContentAnnotations(document, pageIndex);
+    readLoadedPage(document, pageIndex, textPage, widgets.length);
+  const isFlattened = subtypeCodes.some((code) =>
+    CONTENT_SUBTYPE_CODES.includes(code),
+  );
   const result = withReadableTextPage(document, pageIndex, (textPage) => {
     const content = readPage(textPage);
     const angle = getMainAngle(content.lines);
@@ -144,12 +141,11 @@ export function readPageContent(
   };
 }
 
-/** Whether an object is anything but text along an edge of the page. */
-export function isGraphicOrSlantedText(
+/** Returns the direction of a text object on the unrotated page, in degrees clockwise. */
+export function getTextAngle(
   document: PdfDocument,
   object: PageObject,
-): boolean {
-  if (object.type !== TEXT_OBJECT) return true;
+): number {
   const [a, b] = getObjectMatrix(document, object);
-  return isSlanted(toDegrees(Math.atan2(b, a)));
+  return -toDegrees(Math.atan2(b, a));
 }

@@ -5,6 +5,7 @@ import {
   toDisplayedRect,
 } from "@sheaf/common/geometry/pageTransform";
 import {
+  containsRect,
   getBoundingRect,
   inflateRect,
   intersectRects,
@@ -42,6 +43,17 @@ function listEdges(polyline: readonly Point[]): Rect[] {
   return polyline
     .slice(1)
     .map((point, index) => getBoundingRect([polyline[index]!, point]));
+}
+
+/** A CSS border is often filled as one rectangle inside another. */
+function isFrame([first, second, third]: readonly Rect[]): boolean {
+  if (!first || !second || third) return false;
+  const encloses = (outer: Rect, inner: Rect): boolean =>
+    containsRect(inflateRect(outer, HAIRLINE_WIDTH), inner);
+  return (
+    !isThin(first, MAX_RULING_THICKNESS) &&
+    (encloses(first, second) || encloses(second, first))
+  );
 }
 
 /** Returns the colour as it looks on white paper. */
@@ -104,9 +116,8 @@ export function readPageGraphics(
     }
     const { fillMode, isStroked } = readDrawMode(runtime, path.pointer);
     if (isStroked) edges.forEach(addRuling);
-    if (fillMode)
-      for (const polyline of polylines)
-        addFill(path, getBoundingRect(polyline));
+    const rects = fillMode ? polylines.map(getBoundingRect) : [];
+    if (!isFrame(rects)) for (const rect of rects) addFill(path, rect);
   }
 
   function addImage(image: PageObject): void {

@@ -1,5 +1,9 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { getBounds } from "@sheaf/common/geometry/rects";
+import {
+  containsRect,
+  getBounds,
+  inflateRect,
+} from "@sheaf/common/geometry/rects";
 import { getSum } from "@sheaf/common/math/getSum";
 import { getRowDistance, isSameRow } from "../../readingOrder/PageLines";
 import { isNextInColumn } from "../../readingOrder/sortInReadingOrder";
@@ -10,6 +14,9 @@ import { isNumeric } from "./textRows";
 /** Content that jumps this many font sizes up the page starts another column. */
 const MIN_COLUMN_JUMP = 10;
 const MIN_PROSE_FRACTION = 0.3;
+const MIN_RECORD_CELL_COUNT = 3;
+/** In points. */
+const COLUMN_TOLERANCE = 2;
 
 function isMostlyProse(phrases: readonly Phrase[]): boolean {
   const countCharacters = (items: readonly Phrase[]): number =>
@@ -29,9 +36,23 @@ function groupRecords(phrases: readonly Phrase[]): Phrase[][] {
   return groupConsecutive(stacks, ([left], [right]) =>
     isSameRow(left, right),
   ).flatMap((cells) =>
-    cells.some(([line, next]) => !next && isNumeric(line)) && cells.length > 2
+    cells.some(([line, next]) => !next && isNumeric(line)) &&
+    cells.length >= MIN_RECORD_CELL_COUNT
       ? [cells.flat()]
       : cells,
+  );
+}
+
+/** Browsers draw a heading after the column that it stands in. */
+function standsBetweenLines(
+  flow: readonly Phrase[],
+  column: readonly Phrase[],
+): boolean {
+  return (
+    containsRect(
+      inflateRect(getBounds(column), COLUMN_TOLERANCE),
+      getBounds(flow),
+    ) && !flow.some((phrase) => column.some((line) => isSameRow(line, phrase)))
   );
 }
 
@@ -48,5 +69,10 @@ export function splitFlows(phrases: readonly Phrase[]): Phrase[][] {
       rects.filter((rect) => getVerticalGap(rect, rects[index]!) < 0).length >
         1 && isMostlyProse(flow),
   );
-  return [...columns, flows.filter((flow) => !columns.includes(flow)).flat()];
+  const rest: Phrase[] = [];
+  for (const flow of flows.filter((other) => !columns.includes(other))) {
+    const host = columns.find((column) => standsBetweenLines(flow, column));
+    (host ?? rest).push(...flow);
+  }
+  return [...columns, rest];
 }

@@ -18,10 +18,12 @@ import {
   THUMBNAIL_OPTIONS,
 } from "../../../structure/findIllustrations";
 import { coversMostOfPage } from "../../../structure/intervals";
+import { needsFixedLayout } from "../../../structure/needsFixedLayout";
 import type { PageContent } from "../../../structure/PageContent";
 import type { TaskContext } from "../../../worker/TaskContext";
 import { convertPage, type ConvertedPage } from "./convertPage";
 import { encodePicture } from "./encodePicture";
+import { readFixedLayout } from "./readFixedLayout";
 
 const PIXELS_PER_POINT = {
   min: 96 / POINTS_PER_INCH,
@@ -34,6 +36,11 @@ const MIN_PHOTO_PIXELS = 100_000;
 const MAX_INSET_COVERAGE = 0.85;
 const MIN_SENTENCE_WORD_COUNT = 5;
 const MAX_SIGN_WORD_COUNT = 15;
+
+export interface LayoutOptions {
+  includesPictures: boolean;
+  allowsFixedLayout: boolean;
+}
 
 const getSeenFingerprints = memoize<PdfDocument, Set<string>>(() => new Set());
 
@@ -124,11 +131,23 @@ export function readLayout(
   document: PdfDocument,
   pageIndex: number,
   context: TaskContext,
-  { includesPictures }: { includesPictures: boolean },
+  { includesPictures, allowsFixedLayout }: LayoutOptions,
 ): Promise<ConvertedPage<PageLayout>> {
   return convertPage(document, pageIndex, context, async (page) => {
+    const analysis = analyzePage(
+      isolateIllustrations(page, document, includesPictures),
+    );
+    if (allowsFixedLayout && needsFixedLayout(page, analysis))
+      return {
+        ...analysis,
+        phrases: [],
+        overlays: [],
+        tables: [],
+        pictures: [],
+        fixedLayout: await readFixedLayout(page, document),
+      };
     const layout = omitRepeatedPictures(
-      analyzePage(isolateIllustrations(page, document, includesPictures)),
+      analysis,
       getSeenFingerprints(document),
     );
     if (!includesPictures) return layout;

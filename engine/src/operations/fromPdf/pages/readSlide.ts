@@ -1,7 +1,9 @@
 import type { Size } from "@sheaf/common/geometry/types";
-import { isGraphicOrSlantedText } from "../../../pdf/extraction/readPageContent";
+import { getTextAngle } from "../../../pdf/extraction/readPageContent";
+import { TEXT_OBJECT } from "../../../pdf/pageObjects";
 import type { PdfDocument } from "../../../pdf/PdfDocument";
 import { renderPage } from "../../../pdf/rasterizePage";
+import { isSlanted } from "../../../structure/angles";
 import type { EncodedPicture } from "../../../structure/DocumentModel";
 import type { PageContent } from "../../../structure/PageContent";
 import type { TaskContext } from "../../../worker/TaskContext";
@@ -28,7 +30,8 @@ async function toSlide(
   const raster = await renderPage(document, page.pageIndex, {
     pixelsPerPoint: Infinity,
     maxPixelCount: BACKGROUND_PIXEL_COUNT,
-    isDrawn: (object) => isGraphicOrSlantedText(document, object),
+    isDrawn: (object) =>
+      object.type !== TEXT_OBJECT || isSlanted(getTextAngle(document, object)),
   });
   eraseWords(
     raster,

@@ -16,14 +16,12 @@ import type { OperationContext } from "../../../worker/OperationContext";
 import { getTitle } from "../getTitle";
 import { assertHasOutput, readModel } from "../readModel";
 import { createPageBody } from "./createPageBody";
+import { fitFixedPage, getPageScale } from "./fitFixedPage";
 import { ListNumbering } from "./ListNumbering";
 import { planSections, type PlannedPage, type Section } from "./planSections";
 import { createRunningParagraphs } from "./runningText";
 import { COLUMN_GAP } from "./textColumns";
 import { toHalfPoints, toTwips } from "../units";
-
-/** Word's limit of 22 inches, in points. */
-const MAX_PAGE_SIDE = 1584;
 
 function getSectionProperties({
   size,
@@ -33,7 +31,7 @@ function getSectionProperties({
   columnCount,
 }: PlannedPage): ISectionOptions["properties"] {
   const { width, height } = size;
-  const scale = Math.min(1, MAX_PAGE_SIDE / Math.max(width, height));
+  const scale = getPageScale(size);
   const toLength = (points: number): number =>
     toTwips(Math.max(0, points) * scale);
   const [top, bottom] = [
@@ -115,12 +113,12 @@ export async function convertToWord(
 ): Promise<ExtractionReport> {
   const { pages, report } = await readModel(
     input,
-    { pageRanges, includesPictures: true },
+    { pageRanges, includesPictures: true, allowsFixedLayout: true },
     context,
   );
   assertHasOutput(pages);
   const numbering = new ListNumbering();
-  const sections = planSections(pages).map((section) =>
+  const sections = planSections(pages.map(fitFixedPage)).map((section) =>
     createSection(section, numbering),
   );
   const document = new Document({

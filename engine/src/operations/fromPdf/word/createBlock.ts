@@ -14,7 +14,8 @@ import { ensureLegibleColors } from "../../../structure/spans";
 import { toTwips } from "../units";
 import { createPicture } from "./createPicture";
 import { createRuns } from "./createRuns";
-import { createTable } from "./createTable";
+import { createSpacer } from "./createSpacer";
+import { createTable, getShading } from "./createTable";
 import type { ListNumbering } from "./ListNumbering";
 import { getParagraphProperties } from "./paragraphProperties";
 import type { PlannedPage } from "./planSections";
@@ -36,17 +37,6 @@ const HEADING_STYLES = [
 export interface Container extends Interval {
   page: PlannedPage;
   numbering: ListNumbering;
-}
-
-/** A table has no spacing of its own, and Word joins two tables that touch. */
-export function createSpacer(
-  height: number,
-  options?: IParagraphOptions,
-): Paragraph {
-  return new Paragraph({
-    ...options,
-    spacing: { line: toTwips(Math.max(1, height)), lineRule: "exact" },
-  });
 }
 
 function describePicture(
@@ -100,18 +90,34 @@ function fitFormat(
   };
 }
 
+/** Shading spans a paragraph's full width, so it cannot stand for a badge or a button. */
+export function getPanelColor(
+  { panel }: TextBlock,
+  container: Container,
+): string | undefined {
+  return panel &&
+    !container.page.backdrop &&
+    panel.rect.w >= getLength(container) / 2
+    ? panel.color
+    : undefined;
+}
+
 function describeText(
   block: TextBlock,
   gap: number,
   container: Container,
 ): IParagraphOptions {
+  const panelColor = getPanelColor(block, container);
   const options = {
     ...getParagraphProperties(
       { ...block, format: fitFormat(block, container) },
       gap,
     ),
+    shading: getShading(panelColor),
     children: createRuns(
-      container.page.backdrop ? block.spans : ensureLegibleColors(block.spans),
+      container.page.backdrop
+        ? block.spans
+        : ensureLegibleColors(block.spans, panelColor),
     ),
   };
   if (block.kind === "heading")

@@ -1,13 +1,18 @@
 import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
-import { Table, TableBorders, TableCell, TableRow, type Paragraph } from "docx";
+import type { Paragraph, Table } from "docx";
 import { hasSidebar, splitBands, splitColumns } from "../../../structure/bands";
-import { getBodyBlocks, type Block } from "../../../structure/DocumentModel";
-import { getLength, toIntervals } from "../../../structure/intervals";
-import { toTwips } from "../units";
-import { createBlock, createSpacer, type Container } from "./createBlock";
+import {
+  getBodyBlocks,
+  isTextBlock,
+  type Block,
+} from "../../../structure/DocumentModel";
+import { toIntervals } from "../../../structure/intervals";
+import { createBlock, getPanelColor, type Container } from "./createBlock";
+import { createFixedBody } from "./createFixedBody";
+import { createLayoutTable } from "./createLayoutTable";
 import { createBackdrop, createWrappedPicture } from "./createPicture";
-import { getFixedLayout } from "./createTable";
+import { createSpacer } from "./createSpacer";
 import { findPictureAnchors } from "./findPictureAnchors";
 import type { ListNumbering } from "./ListNumbering";
 import type { PlannedPage } from "./planSections";
@@ -77,24 +82,28 @@ function createSideBySide(
     .slice(1)
     .map(({ x }, index) => (rects[index]!.x + rects[index]!.w + x) / 2);
   const cells = toIntervals([container.start, ...gapCenters, container.end]);
-  const children = cells.map(
-    (cell, index) =>
-      new TableCell({
+  return createLayoutTable(
+    cells.map((cell, index) => {
+      const [blocks, cellContainer] = [
+        columns[index]!,
+        { ...container, ...cell },
+      ];
+      const [color, ...otherColors] = new Set(
+        blocks
+          .filter(isTextBlock)
+          .map((block) => getPanelColor(block, cellContainer)),
+      );
+      return {
+        ...cell,
         children: createStack(
-          columns[index]!,
+          blocks,
           { x: 0, y: top, w: 0, h: 0 },
-          { ...container, ...cell },
+          cellContainer,
         ),
-      }),
+        fillColor: otherColors.length === 0 ? color : undefined,
+      };
+    }),
   );
-  return new Table({
-    ...getFixedLayout(
-      cells.map((cell) => toTwips(Math.max(1, getLength(cell)))),
-    ),
-    rows: [new TableRow({ children })],
-    borders: TableBorders.NONE,
-    margins: { left: 0, right: 0 },
-  });
 }
 
 function createBand(
@@ -103,12 +112,13 @@ function createBand(
   container: Container,
 ): (Paragraph | Table)[] {
   const [columns, bounds] = [splitColumns(band), getBounds(band)];
+  const isLowBand =
+    bounds.h <= MAX_BAND_HEIGHT_FRACTION * container.page.size.height &&
+    band.every(({ kind }) => kind !== "table");
   const isSideBySide =
     columns.length > 1 &&
     container.page.columnCount === 1 &&
-    (bounds.h <= MAX_BAND_HEIGHT_FRACTION * container.page.size.height ||
-      hasSidebar(band)) &&
-    band.every(({ kind }) => kind !== "table");
+    (isLowBand || hasSidebar(band));
   return isSideBySide
     ? [
         createSpacer(measureGap(above, bounds, container.page)),
@@ -130,7 +140,8 @@ export function createPageBody(
   hasPageBreak: boolean,
   numbering: ListNumbering,
 ): (Paragraph | Table)[] {
-  const { frame, textArea, backdrop, columnCount } = page;
+  const { frame, textArea, backdrop, columnCount, fixedLayout } = page;
+  if (fixedLayout) return createFixedBody(fixedLayout, textArea);
   const container = {
     page,
     numbering,

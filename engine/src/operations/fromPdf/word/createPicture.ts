@@ -1,6 +1,6 @@
 import type { Point } from "@sheaf/common/geometry/types";
 import { ImageRun, TextWrappingType, type IFloating } from "docx";
-import type { Picture } from "../../../structure/DocumentModel";
+import type { Picture, PictureContent } from "../../../structure/DocumentModel";
 import { toPixels } from "../units";
 
 const EMUS_PER_POINT = 12_700;
@@ -12,7 +12,7 @@ function toEmus(points: number): number {
 }
 
 export function createPicture(
-  { encoded, rect, text }: Picture,
+  { encoded, rect, text }: PictureContent,
   scale: number,
   floating?: IFloating,
 ): ImageRun[] {
@@ -33,7 +33,7 @@ export function createPicture(
 }
 
 /** Places a picture behind the text, where the PDF has it. */
-export function createBackdrop(picture: Picture): ImageRun[] {
+export function createBackdrop(picture: PictureContent): ImageRun[] {
   return createPicture(picture, 1, {
     behindDocument: true,
     horizontalPosition: {

@@ -30,9 +30,12 @@ function getRunContent(text: string): IRunOptions {
     : { text, rightToLeft: isRightToLeft(text) || undefined };
 }
 
-export function createRuns(spans: readonly Span[]): ParagraphChild[] {
+export function createRuns(
+  spans: readonly Span[],
+  extraProperties?: IRunOptions,
+): ParagraphChild[] {
   return spans.flatMap(({ text, style }): ParagraphChild[] => {
-    const properties = getRunProperties(style);
+    const properties = { ...getRunProperties(style), ...extraProperties };
     const runs = text
       .split(/([\t\n])/)
       .filter(Boolean)

@@ -9,6 +9,7 @@ import {
   WidthType,
   Table as WordTable,
   type IIndentAttributesProperties,
+  type IShadingAttributesProperties,
   type ITableBordersOptions,
   type ITableOptions,
 } from "docx";
@@ -64,6 +65,12 @@ function getCellIndent(
   return { [alignment]: toTwips(Math.max(0, distance - INDENT_SLACK)) };
 }
 
+export function getShading(
+  fillColor?: string | null,
+): IShadingAttributesProperties | undefined {
+  return fillColor ? { type: ShadingType.CLEAR, fill: fillColor } : undefined;
+}
+
 function createCell(
   cell: Cell,
   widthTwips: number,
@@ -82,16 +89,14 @@ function createCell(
     width: { size: widthTwips, type: WidthType.DXA },
     columnSpan: columnSpan > 1 ? columnSpan : undefined,
     rowSpan,
-    shading: fillColor
-      ? { type: ShadingType.CLEAR, fill: fillColor }
-      : undefined,
+    shading: getShading(fillColor),
     verticalAlign: "center",
     children: [paragraph],
   });
 }
 
 /** `columnWidths` are in twips. */
-export function getFixedLayout(
+export function getColumnLayout(
   columnWidths: number[],
 ): Omit<ITableOptions, "rows"> {
   return {
@@ -137,7 +142,7 @@ export function createTable(
       }),
   );
   return new WordTable({
-    ...getFixedLayout(columnWidths),
+    ...getColumnLayout(columnWidths),
     rows,
     indent: {
       size: toTwips(Math.max(0, Math.min(indent, maxWidth - table.rect.w))),

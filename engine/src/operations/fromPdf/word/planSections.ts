@@ -1,15 +1,17 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { containsCenter } from "@sheaf/common/geometry/rects";
+import { containsCenter, getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { clamp } from "@sheaf/common/math/clamp";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import {
   getBodyBlocks,
+  type FixedLayout,
   type ModelPage,
   type Picture,
 } from "../../../structure/DocumentModel";
 import { coversMostOfPage } from "../../../structure/intervals";
 import { getMainStyle } from "../../../structure/spans";
+import { MIN_SPACER_HEIGHT } from "./createSpacer";
 import {
   isSameRunningText,
   readRunningText,
@@ -68,6 +70,13 @@ function measureTextArea(pages: [ModelPage, ...ModelPage[]]): Rect {
     ),
   );
   return { x: left, y: top, w: right - left, h: height - top - bottom };
+}
+
+/** Leaves room to the right of and under the text, so that nothing wraps or starts a page. */
+function measureFixedArea({ texts }: FixedLayout, size: Size): Rect {
+  const { x, y } = getBounds(texts);
+  const [left, top] = [Math.max(0, x), Math.max(0, y - MIN_SPACER_HEIGHT)];
+  return { x: left, y: top, w: size.width - left, h: size.height - top };
 }
 
 /** Running text flows on. A slide, or a page that is left short, ends in a page break. */
@@ -145,12 +154,19 @@ function planColumns(pages: PlannedPage[]): PlannedPage[] {
   return interruptions.length > 1 ? pages : parts;
 }
 
-/** Starts a section wherever the paper, the column count, the header or the footer changes. */
+/** Starts a section wherever the paper, the column count, the header or the footer changes. A fixed page has its own. */
 export function planSections(pages: readonly ModelPage[]): Section[] {
-  return groupConsecutive(pages, (previous, page) =>
-    isSameSize(previous.size, page.size),
+  return groupConsecutive(
+    pages,
+    (previous, page) =>
+      isSameSize(previous.size, page.size) &&
+      !previous.fixedLayout &&
+      !page.fixedLayout,
   ).flatMap((run) => {
-    const textArea = measureTextArea(run);
+    const [{ fixedLayout, size }] = run;
+    const textArea = fixedLayout
+      ? measureFixedArea(fixedLayout, size)
+      : measureTextArea(run);
     const plannedPages = run.map((page, index): PlannedPage => {
       const previous = run[index - 1];
       const startsNewPage = !previous || needsPageBreak(previous, page);

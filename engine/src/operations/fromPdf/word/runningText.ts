@@ -7,6 +7,7 @@ import {
 } from "../../../structure/DocumentModel";
 import { ensureLegibleColors, getText } from "../../../structure/spans";
 import { createRuns, getRunProperties } from "./createRuns";
+import { createSpacer } from "./createSpacer";
 import { getParagraphProperties } from "./paragraphProperties";
 
 /** Stands for the page number. A PDF's own text has no control character. */
@@ -105,5 +106,5 @@ export function createRunningParagraphs(
       );
       return new Paragraph({ ...getParagraphProperties(block, 0), children });
     });
-  return paragraphs.length > 0 ? paragraphs : [new Paragraph({})];
+  return paragraphs.length > 0 ? paragraphs : [createSpacer(0)];
 }
