@@ -127,3 +127,28 @@ test("a document that unpacks to over 60 MB is refused", async ({
     code: "OFFICE_FILE_TOO_LARGE",
   });
 });
+
+function formatPower(base, exponent) {
+  const formatRun = (text) => `<m:r><m:t>${text}</m:t></m:r>`;
+  return `<w:p><m:oMath xmlns:m="http://schemas.openxmlformats.org/officeDocument/2006/math">${formatRun("y=")}
+    <m:sSup><m:e>${formatRun(base)}</m:e><m:sup>${formatRun(exponent)}</m:sup></m:sSup></m:oMath></w:p>`;
+}
+
+test("an equation is selectable as linear text", async ({ runTool }) => {
+  const { bytes } = await convertDocx(
+    runTool,
+    createDocx(formatPower("x", "n+1")),
+  );
+
+  expect(await readPageTexts(bytes)).toEqual(["y=x^(n+1)"]);
+});
+
+test("two equations of one size each keep their own text", async ({
+  runTool,
+}) => {
+  const body = formatPower("x", "2") + formatPower("x", "3");
+
+  const { bytes } = await convertDocx(runTool, createDocx(body));
+
+  expect(await readPageTexts(bytes)).toEqual(["y=x^2 y=x^3"]);
+});

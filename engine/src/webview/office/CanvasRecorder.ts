@@ -20,7 +20,9 @@ import {
   readSolidPaint,
   readTextPlacement,
 } from "./canvasState";
+import { findEquation } from "./equationTexts";
 import type { ImageStore } from "./ImageStore";
+import { parseCanvasFont } from "./officeFonts";
 import type { PathRecorder } from "./PathRecorder";
 import { getTextItemBounds, removeHiddenCharacters } from "./textItems";
 
@@ -170,6 +172,7 @@ export class CanvasRecorder {
       clip: this.clip,
       opacity,
     });
+    this.addEquationText({ x, y, w, h });
   }
 
   /** The real canvas is otherwise blank, so it then holds just this call, clipped. */
@@ -203,6 +206,34 @@ export class CanvasRecorder {
       matrix: [w, 0, 0, h, x, y],
       bounds,
       clip: null,
+      opacity: 1,
+    });
+  }
+
+  /** Makes the equation that was drawn in `rect`, if any, searchable and selectable. */
+  private addEquationText({ x, y, w, h }: Rect): void {
+    const equation = findEquation({ width: w, height: h });
+    if (!equation) return;
+    const fontSize = w / equation.widthEm;
+    const cssFont = `${fontSize}px serif`;
+    const placement = {
+      width: w,
+      style: parseCanvasFont(cssFont),
+      matrix: multiplyMatrices(
+        [1, 0, 0, 1, x, y + equation.ascentEm * fontSize],
+        readMatrix(this.context),
+      ),
+    };
+    this.addItem({
+      ...placement,
+      kind: "text",
+      text: equation.text,
+      cssFont,
+      color: null,
+      direction: "ltr",
+      letterSpacing: 0,
+      bounds: getTextItemBounds(placement),
+      clip: this.clip,
       opacity: 1,
     });
   }

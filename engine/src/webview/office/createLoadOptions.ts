@@ -1,6 +1,5 @@
 import { chartEx } from "@silurus/ooxml/chart-ex";
 import type { fontResolver, LoadSignalOptions } from "@silurus/ooxml/docx";
-import { math } from "@silurus/ooxml/math";
 import { threeD } from "@silurus/ooxml/three-d";
 import { tiff } from "@silurus/ooxml/tiff";
 import type { LoadOptions } from "@silurus/ooxml/xlsx";
@@ -9,6 +8,7 @@ import { UNPACKED_SIZE_LIMITS } from "../../operations/toPdf/office/unpackedSize
 import type { AssetLoader } from "../AssetLoader";
 import { encodeBase64 } from "../base64";
 import type { PageTask } from "../PageTask";
+import { typesetEquation } from "./equationTexts";
 import { loadFontFaces, overrideAliasedFonts } from "./officeFonts";
 
 type SharedLoadOptions = Omit<LoadOptions, "legacyXls" | "ods"> &
@@ -47,7 +47,7 @@ export function createLoadOptionsFactory(
       tiff,
       math: {
         loadMathJax: () => evaluateMathJax(assets),
-        mathMLToSvg: (mathMl) => math.mathMLToSvg(mathMl),
+        mathMLToSvg: (mathMl) => typesetEquation(mathMl, signal),
       },
     };
   };

@@ -83,7 +83,7 @@ export function rasterizeText({
       direction: item.direction,
       textAlign: "left",
       letterSpacing: `${item.letterSpacing}px`,
-      fillStyle: `rgb(${item.color.map((channel) => channel * 255).join()})`,
+      fillStyle: `rgb(${item.color?.map((channel) => channel * 255).join()})`,
     });
     context.fillText(item.text, -box.x, -box.y);
     return {

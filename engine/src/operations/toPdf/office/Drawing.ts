@@ -28,8 +28,8 @@ export interface TextItem extends ItemBase {
   text: string;
   style: TextStyle;
   cssFont: string;
-  /** Red, green and blue, from 0 to 1. */
-  color: number[];
+  /** Red, green and blue, from 0 to 1. Null for invisible text over a picture of it. */
+  color: number[] | null;
   direction: "ltr" | "rtl";
   letterSpacing: number;
   /** The advance that the layout reserved, before `matrix`. */

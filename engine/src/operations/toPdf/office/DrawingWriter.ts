@@ -2,6 +2,7 @@ import { PdfDict, PdfNumber, type PDF, type PdfRef } from "@libpdf/core";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
 import { BASELINE_RATIO, getFontAssetName } from "@sheaf/common/text/textStyle";
 import type { Raster } from "../../../messaging/Raster";
+import { INVISIBLE_RENDER_MODE } from "../../../pdf/text/TextPage";
 import {
   formatOperator,
   transformOperators,
@@ -111,6 +112,7 @@ export class DrawingWriter {
   private writeText(item: TextItem, fonts: FontSet): string | Promise<string> {
     const {
       text,
+      color,
       direction,
       letterSpacing,
       style: { fontSize },
@@ -118,10 +120,11 @@ export class DrawingWriter {
     // A canvas draws a tab or a line break as a space.
     const line = text.replace(/[\t-\r\u2028\u2029]/g, " ");
     const layout = layoutText(line, fonts, { fontSize, direction });
-    for (const character of layout.missingCharacters)
-      this.rasterizedCharacters.add(character);
-    if (layout.missingCharacters.length > 0)
+    if (color && layout.missingCharacters.length > 0) {
+      for (const character of layout.missingCharacters)
+        this.rasterizedCharacters.add(character);
       return this.writeRasterizedText(item);
+    }
 
     // The layout may have measured a system font, whose widths the text must keep.
     const clusterCount = layout.lines[0]?.clusters.length ?? 0;
@@ -137,7 +140,9 @@ export class DrawingWriter {
     ];
     return transformOperators(
       roundMatrix(multiplyMatrices(toBaseline, item.matrix)),
-      formatOperator(item.color, "rg") +
+      (color
+        ? formatOperator(color, "rg")
+        : formatOperator([INVISIBLE_RENDER_MODE], "Tr")) +
         (letterSpacing ? formatOperator([letterSpacing], "Tc") : "") +
         this.textWriter.writeText(layout),
     );
