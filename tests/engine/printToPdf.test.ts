@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { test as base, expect } from "../support/engineTest";
-import { findPixelBounds, isSolidRed } from "../support/pixels";
+import { findPixelBounds, isBlack, isSolidRed } from "../support/pixels";
 import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
 
 const TOOL_IDS = { txt: "text-to-pdf", md: "markdown-to-pdf" };
@@ -42,6 +42,34 @@ test("a form feed starts a page", async ({ convert }) => {
 
   expect(await readPageTexts(bytes)).toEqual(["one", "two"]);
 });
+
+test("long text wraps within the margins and keeps every word", async ({
+  convert,
+}) => {
+  const text = Array.from({ length: 900 }, (_, index) => `café${index}`).join(
+    " ",
+  );
+
+  const { bytes } = await convert("txt", text);
+
+  const { x, w } = findPixelBounds(await renderPdfPage(bytes), isBlack);
+  expect((await readPageTexts(bytes)).join(" ")).toBe(text);
+  expect(x + w).toBeLessThanOrEqual(595 - 54);
+});
+
+for (const [extension, content] of [
+  ["txt", "<b>שלום</b>"],
+  ["json", '"<b>\\u05e9\\u05dc\\u05d5\\u05dd</b>"'],
+])
+  test(`right-to-left text in a .${extension} file keeps its order`, async ({
+    convert,
+  }) => {
+    const [text] = await readPageTexts(
+      (await convert(extension, content)).bytes,
+    );
+
+    expect(text).toMatch(/<b> ?שלום ?<\/b>/);
+  });
 
 test("text with more than 200,000 lines is refused", async ({ convert }) => {
   await expect(convert("txt", "a\n".repeat(200_001))).rejects.toMatchObject({

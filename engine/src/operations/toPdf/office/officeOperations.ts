@@ -1,9 +1,8 @@
-import { PDF, PdfName, type PDFPage } from "@libpdf/core";
+import { PDF, type PDFPage } from "@libpdf/core";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { ExcelOptions } from "@sheaf/common/tools/toPdf/officeTools";
 import type { ConversionReport } from "@sheaf/common/toPdf/ConversionReport";
-import { deflateBytes } from "../../../bytes/deflateBytes";
 import { writeRewrittenOutput } from "../../../pdf/objects/savePdfObjects";
 import { transformOperators } from "../../../pdf/writing/operators";
 import type * as excelLayoutModule from "../../../webview/modules/excelLayout";
@@ -11,6 +10,7 @@ import type * as wordLayoutModule from "../../../webview/modules/wordLayout";
 import type { OperationInputs } from "../../../worker/bindings";
 import type { OperationContext } from "../../../worker/OperationContext";
 import { createPageModuleClient } from "../../../worker/remoteClients";
+import { addContentPage } from "../addContentPage";
 import { addLinks } from "./addLinks";
 import type { DrawnPage, PageLink } from "./Drawing";
 import { DrawingWriter, type SessionClient } from "./DrawingWriter";
@@ -38,14 +38,7 @@ async function addPage(
   let operators = "";
   for (const layer of layers) operators += await writer.writeLayer(layer);
   const content = transformOperators([1, 0, 0, -1, 0, height], operators);
-  const data = await deflateBytes(new TextEncoder().encode(content));
-  const page = pdf.addPage({ width, height });
-  page.dict.set(
-    "Contents",
-    pdf.createStream({ Filter: PdfName.of("FlateDecode") }, data),
-  );
-  page.dict.set("Resources", writer.resourcesRef);
-  return page;
+  return addContentPage(pdf, { width, height }, content, writer.resourcesRef);
 }
 
 async function writePages(

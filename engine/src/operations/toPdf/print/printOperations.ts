@@ -1,29 +1,18 @@
-import type { PrintLayout } from "@sheaf/common/bridge/protocol";
-import { chunkItems } from "@sheaf/common/collections/chunkItems";
-import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
-import { escapeMarkup } from "@sheaf/common/text/escapeMarkup";
 import type {
   PageOptions,
   ProseOptions,
   SvgOptions,
   TableOptions,
-  TextOptions,
 } from "@sheaf/common/tools/toPdf/printTools";
 import type { ConversionReport } from "@sheaf/common/toPdf/ConversionReport";
 import type * as printLayoutModule from "../../../webview/modules/printLayout";
 import type { OperationInputs } from "../../../worker/bindings";
 import type { OperationContext } from "../../../worker/OperationContext";
 import { createPageModuleClient } from "../../../worker/remoteClients";
-import { indentJson, type JsonLine } from "./indentJson";
+import { getFontStyles, getLayout } from "./pageSetup";
 import { parseCsv } from "./parseCsv";
 import { printDocument } from "./printDocument";
-import {
-  FONT_STACKS,
-  HTML_STYLES,
-  JSON_STYLES,
-  MARKDOWN_STYLES,
-  TEXT_STYLES,
-} from "./printStyles";
+import { HTML_STYLES, MARKDOWN_STYLES } from "./printStyles";
 import {
   MAX_MARKUP_MEGABYTES,
   MAX_TEXT_MEGABYTES,
@@ -32,66 +21,8 @@ import {
 } from "./readText";
 import { renderMarkdown } from "./renderMarkdown";
 
-/** Leaves room on A4 for 80 columns of medium fixed-pitch text. */
-const PAGE_MARGIN = 54;
-const FONT_SIZES = { small: 9.5, medium: 11, large: 14 };
-const MONO_SIZE_RATIO = 0.9;
-/** Layout time grows faster than the length of a block. */
-const LINES_PER_BLOCK = 200;
-/** Deeper levels would leave no room for their values. */
-const MAX_INDENTED_DEPTH = 20;
-
 const callPrintLayout =
   createPageModuleClient<typeof printLayoutModule>("printLayout");
-
-function getLayout({ pageSize, orientation }: PageOptions): PrintLayout {
-  return { ...getPaperSize(pageSize, orientation), margin: PAGE_MARGIN };
-}
-
-function getFontStyles({ fontFamily, textSize }: TextOptions): string {
-  const fontSize =
-    FONT_SIZES[textSize] * (fontFamily === "mono" ? MONO_SIZE_RATIO : 1);
-  return `body { font: ${fontSize}pt/1.45 ${FONT_STACKS[fontFamily]} }`;
-}
-
-function formatTextSection(text: string): string {
-  // The HTML parser drops one newline after <pre>.
-  const blocks = chunkItems(text.split("\n"), LINES_PER_BLOCK).map(
-    (lines) => `<pre>\n${escapeMarkup(lines.join("\n"))}\n</pre>`,
-  );
-  return `<section>${blocks.join("")}</section>`;
-}
-
-export async function convertText(
-  [input]: OperationInputs,
-  options: TextOptions,
-  context: OperationContext,
-): Promise<void> {
-  const text = await readText(input, MAX_TEXT_MEGABYTES, context);
-  validateLineCount(text.split("\n").length);
-  const markup = text.trimEnd().split("\f").map(formatTextSection).join("");
-  const styles = getFontStyles(options) + TEXT_STYLES;
-  await printDocument({ layout: getLayout(options), styles, markup }, context);
-}
-
-function formatJsonLine({ depth, key, text }: JsonLine): string {
-  const indent = 2 * Math.min(depth, MAX_INDENTED_DEPTH);
-  const keyMarkup = key && `<b>${escapeMarkup(key)}</b>`;
-  return `<div style="margin-left:${indent}ch">${keyMarkup}${escapeMarkup(text)}</div>`;
-}
-
-export async function convertJson(
-  [input]: OperationInputs,
-  options: ProseOptions,
-  context: OperationContext,
-): Promise<void> {
-  const lines = indentJson(await readText(input, MAX_TEXT_MEGABYTES, context));
-  validateLineCount(lines.length);
-  const markup = lines.map(formatJsonLine).join("");
-  const styles =
-    getFontStyles({ ...options, fontFamily: "mono" }) + JSON_STYLES;
-  await printDocument({ layout: getLayout(options), styles, markup }, context);
-}
 
 async function printUntrustedHtml(
   html: string,

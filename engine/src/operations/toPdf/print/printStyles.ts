@@ -1,4 +1,9 @@
 export const POINTS_PER_PIXEL = 0.75;
+/** In font sizes. */
+export const LINE_HEIGHT = 1.45;
+export const KEY_COLOR = "#0550ae";
+/** In columns, for each level and for the wrapped part of a line. */
+export const JSON_INDENT = 2;
 
 /** Fonts of iOS, then of Android and desktops. The system adds fallbacks for other scripts. */
 export const FONT_STACKS = {
@@ -15,9 +20,9 @@ pre { margin: 0; font: inherit; white-space: pre-wrap }
 section + section { break-before: page }`;
 
 export const JSON_STYLES = `
-body { color: #1f2328; white-space: pre-wrap }
-div { padding-left: 2ch; text-indent: -2ch }
-b { color: #0550ae; font-weight: normal; unicode-bidi: isolate }`;
+body { white-space: pre-wrap }
+div { padding-left: ${JSON_INDENT}ch; text-indent: -${JSON_INDENT}ch }
+b { color: ${KEY_COLOR}; font-weight: normal; unicode-bidi: isolate }`;
 
 /** Paper does not scroll, so whatever is wide must wrap or shrink. */
 export const HTML_STYLES = `
