@@ -83,6 +83,7 @@ function extendPageMarks(
   const resources = findResources(pdf, pdf.getPage(pageIndex)!.dict);
   if (getChildren(pdf, getChild(pdf, resources, "XObject")).length === 0)
     return marks;
+  document.trimMemory();
   const ocrRuns = readStyledPageText(document, pageIndex).runs.filter(
     ({ isInvisible }) => isInvisible,
   );

@@ -78,6 +78,7 @@ function createAreaMark(
   pageIndex: number,
   rect: Rect,
 ): Mark {
+  document.trimMemory();
   const pageText = readPageText(document, pageIndex);
   const texts = pageText.lines.map((line) =>
     getWords(pageText, line)

@@ -1,6 +1,8 @@
 import { PdfStream, type PDF } from "@libpdf/core";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { toPdfRect } from "@sheaf/common/geometry/pageTransform";
+import { MEGABYTE } from "@sheaf/common/limits";
+import { clamp } from "@sheaf/common/math/clamp";
 import { createPageIndexError } from "@sheaf/common/pages/createPageIndexError";
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { getPoolSize, MAX_POOLED_FILE_BYTES } from "../../messaging/poolSize";
@@ -18,7 +20,9 @@ import { eraseBatch } from "./eraseBatch";
 import { eraseExcerpt } from "./eraseExcerpt";
 import { removeCoveredAnnotations } from "./removeCoveredAnnotations";
 
-const PAGES_PER_BATCH = 6;
+const MAX_BATCH_PAGE_COUNT = 6;
+/** An excerpt is copied several times, and PDFium keeps its images decoded. */
+const MAX_BATCH_BYTES = 2 * MEGABYTE;
 /** Entries of a page that can hold a copy of its content. */
 const COPY_KEYS = ["Thumb", "PieceInfo", "Metadata"];
 
@@ -76,11 +80,15 @@ export async function removeContent(
       getContentStreams(pdf, pdf.getPage(pageIndex)!.dict),
     )
     .filter((stream) => !stream.has("BBox"));
-  const batches = chunkItems(pageRemovals, PAGES_PER_BATCH);
+  const fileBytes = getPdfSource(pdf).bytes.length;
+  const pagesPerBatch = clamp(
+    Math.floor((MAX_BATCH_BYTES * pdf.getPageCount()) / fileBytes),
+    1,
+    MAX_BATCH_PAGE_COUNT,
+  );
+  const batches = chunkItems(pageRemovals, pagesPerBatch);
   const isPooled =
-    context &&
-    batches.length > 1 &&
-    getPdfSource(pdf).bytes.length <= MAX_POOLED_FILE_BYTES;
+    context && batches.length > 1 && fileBytes <= MAX_POOLED_FILE_BYTES;
   const erase: typeof eraseExcerpt = isPooled
     ? (excerpt) => callEraser("eraseExcerpt", excerpt, context)
     : eraseExcerpt;
@@ -88,7 +96,7 @@ export async function removeContent(
     batches,
     isPooled ? getPoolSize() : 1,
     async (batch, index) => {
-      onProgress?.(index * PAGES_PER_BATCH, pageRemovals.length);
+      onProgress?.(index * pagesPerBatch, pageRemovals.length);
       const pages = batch.map((removal) => {
         const { dict } = pdf.getPage(removal.pageIndex)!;
         for (const key of COPY_KEYS) dict.delete(key);

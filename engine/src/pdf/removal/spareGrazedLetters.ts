@@ -82,6 +82,7 @@ export function spareGrazedLetters(
     removals,
     (previous, { pageIndex }) => previous.pageIndex === pageIndex,
   ).flatMap((group) => {
+    document.trimMemory();
     const letters = withTextPage(document, group[0].pageIndex, (textPage) =>
       listTouchedLetterRects(textPage, group),
     );

@@ -15,8 +15,7 @@ import { getTitle } from "../getTitle";
 import { collectResults } from "../pages/convertPage";
 import { mapPages } from "../pages/mapPages";
 import type { SlideContent } from "../pages/readSlide";
-import { toDataUrl } from "../toDataUrl";
-import { repackPresentation } from "./repackPresentation";
+import { createPlaceholderUrl, repackPresentation } from "./repackPresentation";
 import type { TextBox } from "./textBoxes";
 
 /** PowerPoint's limits, in points. */
@@ -70,6 +69,7 @@ function addTextBox(
 function addSlide(
   presentation: PptxGenJS,
   { size, background, textBoxes }: SlideContent,
+  slideIndex: number,
   slideRect: Rect,
 ): void {
   const slide = presentation.addSlide();
@@ -77,11 +77,14 @@ function addSlide(
   const fillsSlide = pageRect.x + pageRect.y < 1;
   if (background && fillsSlide)
     slide.background = {
-      data: toDataUrl(background),
+      data: createPlaceholderUrl(background, slideIndex),
       path: `background.${background.extension}`,
     };
   else if (background)
-    slide.addImage({ ...toInches(pageRect), data: toDataUrl(background) });
+    slide.addImage({
+      ...toInches(pageRect),
+      data: createPlaceholderUrl(background, slideIndex),
+    });
   const toSlide = getRectToRectMatrix(toOriginRect(size), pageRect);
   for (const box of textBoxes) addTextBox(slide, box, toSlide);
 }
@@ -105,9 +108,11 @@ export async function convertToPowerPoint(
   const { w: width, h: height } = toInches(slideRect);
   presentation.defineLayout({ name: "page", width, height });
   presentation.layout = "page";
-  for (const slide of slides) addSlide(presentation, slide, slideRect);
+  slides.forEach((slide, index) =>
+    addSlide(presentation, slide, index, slideRect),
+  );
   const bytes = await presentation.write({ outputType: "uint8array" });
-  await context.writeOutput(repackPresentation(bytes as Uint8Array), {
+  await context.writeOutput(repackPresentation(bytes as Uint8Array, slides), {
     extension: "pptx",
   });
   return report;
