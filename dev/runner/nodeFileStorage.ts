@@ -6,13 +6,7 @@ import type {
   FileStorage,
   StorageRange,
 } from "@sheaf/app/services/files/FileStorage";
-import { ToolError } from "@sheaf/common/errors/ToolError";
-
-function rethrowWriteError(error: NodeJS.ErrnoException): never {
-  throw error.code === "ENOSPC"
-    ? new ToolError("STORAGE_FULL", error.message)
-    : error;
-}
+import { rethrowWriteError } from "@sheaf/app/services/files/writeErrors";
 
 async function getEntrySize(entryPath: string): Promise<number | null> {
   const stats = await fs.stat(entryPath).catch(() => null);

@@ -118,6 +118,58 @@ test("a web view killed while outputs are being moved into place loses none", as
   expect((await splitEveryPage(runTool)).outputs).toHaveLength(6);
 });
 
+test("Cancel while a page is being printed leaves no file", async ({
+  app,
+  runTool,
+}) => {
+  const abortController = new AbortController();
+  const { readText } = app.files;
+  app.files.readText = (uri) => {
+    app.files.readText = readText;
+    abortController.abort();
+    return readText(uri);
+  };
+  const input = { name: "page.html", bytes: Buffer.from("<p>Hello</p>") };
+
+  await expect(
+    runTool("html-to-pdf", [input], {}, { signal: abortController.signal }),
+  ).rejects.toMatchObject({ code: "CANCELLED" });
+
+  expect(await getStoredByteCount(app)).toBe(0);
+});
+
+for (const [fault, injectFault] of [
+  ["a full disk", fillDisk],
+  ["a killed web view", ({ engine }) => engine.connection.reportFailure()],
+  ["Cancel", (_app, abortController) => abortController.abort()],
+])
+  test(`${fault} leaves earlier results and drafts unchanged`, async ({
+    app,
+    runTool,
+  }) => {
+    const { files } = app;
+    const directoryUris = ["outputs/earlier", "drafts/earlier", "scan"].map(
+      (path) => `${files.documentDirectoryUri}/${path}`,
+    );
+    for (const uri of directoryUris) {
+      await files.createDirectory(uri);
+      await files.writeText(`${uri}/file`, "stored");
+    }
+    const abortController = new AbortController();
+    interceptSecondCall(app, "appendBase64", () =>
+      injectFault(app, abortController),
+    );
+
+    await expect(
+      splitEveryPage(runTool, { signal: abortController.signal }),
+    ).rejects.toThrow();
+
+    for (const uri of directoryUris) {
+      expect(await files.readText(`${uri}/file`)).toBe("stored");
+      await files.deleteEntry(uri);
+    }
+  });
+
 test("a page request that a crash interrupts is answered by the new web view", async ({
   app,
   importFile,

@@ -78,6 +78,8 @@ test("a redacted word is not found in the Viewer", async ({ phone }) => {
   await phone.tapControl("Open in Viewer");
 
   await phone.tapControl("Search");
+  await phone.fillField("Search this PDF", "dear");
+  await expect(phone.getText("1 of 1")).toBeVisible();
   await phone.fillField("Search this PDF", "lovelace");
 
   await expect(phone.getText("No results")).toBeVisible();

@@ -44,7 +44,7 @@ async function typeSignature(phone, text) {
   await phone.fillField("Your name or initials", text);
 }
 
-test("acceptance check 10: a typed signature is saved on the chosen page and offered next time", async ({
+test("a typed signature is saved on the chosen page and offered next time", async ({
   phone,
 }) => {
   const editor = await openSignTool(phone, 2);

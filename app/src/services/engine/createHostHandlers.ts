@@ -111,11 +111,11 @@ export function createHostHandlers(
       );
     },
 
-    async printHtml({ file, layout }, taskId) {
+    printHtml({ file, layout }, taskId) {
       const task = getTask(taskId);
-      const html = await files.readText(task.getReadableUri(file.id));
-      return produceFile(task, "pdf", "PRINT_FAILED", (uri) =>
-        services.printer.printToPdf(html, layout, uri),
+      const htmlUri = task.getReadableUri(file.id);
+      return produceFile(task, "pdf", "PRINT_FAILED", async (uri) =>
+        services.printer.printToPdf(await files.readText(htmlUri), layout, uri),
       );
     },
   };

@@ -5,6 +5,7 @@ import { createMemoryFileStorage } from "../../../../tests/support/memoryFileSto
 import { createDeviceFileExporter } from "./deviceFileExporter";
 
 const mockFiles = createMemoryFileStorage();
+const mockDisk = { isFull: false };
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => {
@@ -21,6 +22,17 @@ jest.mock("expo-file-system", () => {
       if (mockFiles.contents.has(targetUri))
         throw { code: "ERR_DESTINATION_ALREADY_EXISTS" };
       await mockFiles.copyFile(this.uri, targetUri);
+      if (mockDisk.isFull) throw new Error("write failed: ENOSPC");
+    }
+
+    list() {
+      return [...mockFiles.contents.keys()]
+        .filter((uri) => uri.startsWith(this.uri))
+        .map((uri) => new Entry(uri));
+    }
+
+    delete() {
+      mockFiles.contents.delete(this.uri);
     }
   }
   return { Directory: Entry, File: Entry };
@@ -34,6 +46,7 @@ const FILE = { uri: "output", name: "50% #1.pdf", mimeType: "application/pdf" };
 const exporter = createDeviceFileExporter(mockFiles);
 
 beforeEach(() => {
+  mockDisk.isFull = false;
   mockFiles.contents.clear();
   mockFiles.contents.set("output", "%PDF");
 });
@@ -46,6 +59,20 @@ test("saving twice keeps both files and no staging copy", async () => {
     "output",
     `${DIRECTORY_URI}/50% #1.pdf`,
     `${DIRECTORY_URI}/50% #1 (2).pdf`,
+  ]);
+});
+
+test("a save that fills the disk keeps the earlier file and leaves no partial one", async () => {
+  await exporter.saveFile(FILE, DIRECTORY_URI);
+  mockDisk.isFull = true;
+
+  await expect(exporter.saveFile(FILE, DIRECTORY_URI)).rejects.toMatchObject({
+    code: "STORAGE_FULL",
+  });
+
+  expect([...mockFiles.contents.keys()].map(decodeURIComponent)).toEqual([
+    "output",
+    `${DIRECTORY_URI}/50% #1.pdf`,
   ]);
 });
 

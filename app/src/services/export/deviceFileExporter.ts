@@ -5,6 +5,7 @@ import { Directory, File } from "expo-file-system";
 import * as Sharing from "expo-sharing";
 import { getTemporaryUri } from "../files/directories";
 import type { FileStorage } from "../files/FileStorage";
+import { isDiskFullError, rethrowWriteError } from "../files/writeErrors";
 import type { FileExporter } from "./FileExporter";
 
 const PICKER_CANCELLED_CODES = [
@@ -15,6 +16,14 @@ const NAME_IN_USE_CODE = "ERR_DESTINATION_ALREADY_EXISTS";
 
 function getNativeErrorCode(error: unknown): string {
   return String((error as { code?: string } | null)?.code);
+}
+
+/** Android creates the file before it copies, and only after it has found `name` unused. */
+function deletePartialFile(directory: Directory, name: string): void {
+  directory
+    .list()
+    .find(({ uri }) => decodeURIComponent(uri).endsWith(`/${name}`))
+    ?.delete();
 }
 
 export function createDeviceFileExporter(files: FileStorage): FileExporter {
@@ -40,9 +49,11 @@ export function createDeviceFileExporter(files: FileStorage): FileExporter {
       return false;
     const stagingUri = getTemporaryUri(files, "exports", createUuid());
     try {
-      await new File(await createNamedCopy(sourceUri, stagingUri, name)).copy(
-        directory,
-      );
+      const copyUri = await createNamedCopy(sourceUri, stagingUri, name);
+      await new File(copyUri).copy(directory).catch((error: unknown) => {
+        if (isDiskFullError(error)) deletePartialFile(directory, name);
+        rethrowWriteError(error);
+      });
       return true;
     } catch (error) {
       // An Android content URI has no child paths, so only the copy can detect a clash.

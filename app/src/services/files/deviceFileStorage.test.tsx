@@ -3,7 +3,7 @@ import * as LegacyFileSystem from "expo-file-system/legacy";
 import { createDeviceFileStorage } from "./deviceFileStorage";
 
 jest.mock("expo-file-system/legacy", () => ({
-  copyAsync: jest.fn(),
+  copyAsync: jest.fn(async () => {}),
   deleteAsync: jest.fn(),
   writeAsStringAsync: jest.fn(),
 }));
@@ -58,4 +58,14 @@ test("an append to a full disk fails with STORAGE_FULL before the native write",
     files.appendBase64("file:///sandbox/output", "AAAA"),
   ).rejects.toMatchObject({ code: "STORAGE_FULL" });
   expect(LegacyFileSystem.writeAsStringAsync).not.toHaveBeenCalled();
+});
+
+test("a native write that runs out of space fails with STORAGE_FULL", async () => {
+  LegacyFileSystem.writeAsStringAsync.mockRejectedValueOnce(
+    new Error("write failed: ENOSPC (No space left on device)"),
+  );
+
+  await expect(
+    files.appendBase64("file:///sandbox/output", "AAAA"),
+  ).rejects.toMatchObject({ code: "STORAGE_FULL" });
 });

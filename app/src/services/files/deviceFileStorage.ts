@@ -12,10 +12,12 @@ import {
 // Only the legacy API reads a byte range as base64 and appends asynchronously.
 import * as LegacyFileSystem from "expo-file-system/legacy";
 import type { FileStorage, StorageRange } from "./FileStorage";
+import { rethrowWriteError } from "./writeErrors";
 
 const MIN_FREE_BYTES = 5 * MEGABYTE;
 
 // On iOS an append to a full disk raises an exception that terminates the app.
+// Android counts its reserved blocks as free, so there the write itself fails.
 function validateFreeSpace(byteCount: number): void {
   const freeBytes = Paths.availableDiskSpace;
   if (freeBytes < byteCount + MIN_FREE_BYTES) {
@@ -61,12 +63,17 @@ export function createDeviceFileStorage(): FileStorage {
     createDirectory: async (uri) =>
       new Directory(uri).create({ intermediates: true, idempotent: true }),
     async copyFile(sourceUri, targetUri) {
-      const source = new File(sourceUri);
-      validateFreeSpace(source.size ?? 0);
       // File.copy writes 0 bytes from an Android provider that streams through a pipe.
       if (sourceUri.startsWith("content:"))
-        await LegacyFileSystem.copyAsync({ from: sourceUri, to: targetUri });
-      else await source.copy(new File(targetUri), { overwrite: true });
+        return LegacyFileSystem.copyAsync({
+          from: sourceUri,
+          to: targetUri,
+        }).catch(rethrowWriteError);
+      const source = new File(sourceUri);
+      validateFreeSpace(source.size ?? 0);
+      await source
+        .copy(new File(targetUri), { overwrite: true })
+        .catch(rethrowWriteError);
     },
     moveFile: (sourceUri, targetUri) =>
       new File(sourceUri).move(new File(targetUri), { overwrite: true }),
@@ -88,7 +95,7 @@ export function createDeviceFileStorage(): FileStorage {
       await LegacyFileSystem.writeAsStringAsync(uri, base64, {
         encoding: "base64",
         append: true,
-      });
+      }).catch(rethrowWriteError);
     },
     async appendSegments(uri, segments) {
       validateFreeSpace(getTotalLength(segments));
@@ -97,6 +104,8 @@ export function createDeviceFileStorage(): FileStorage {
         const target = openHandle(handles, uri, FileMode.Append);
         for (const segment of segments)
           target.writeBytes(readSegment(handles, segment));
+      } catch (error) {
+        rethrowWriteError(error);
       } finally {
         handles.forEach((handle) => handle.close());
       }
@@ -104,7 +113,9 @@ export function createDeviceFileStorage(): FileStorage {
     readText: (uri) => new File(uri).text(),
     async writeText(uri, text) {
       validateFreeSpace(text.length);
-      await LegacyFileSystem.writeAsStringAsync(uri, text);
+      await LegacyFileSystem.writeAsStringAsync(uri, text).catch(
+        rethrowWriteError,
+      );
     },
     getImageUri: (uri) => uri,
   };

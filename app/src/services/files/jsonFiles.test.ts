@@ -29,3 +29,13 @@ test("a deleted value does not return from the staged file of a killed write", a
 
   expect(await readJsonFile(files, "record")).toBeUndefined();
 });
+
+test("a failed write keeps a value that a kill left only in the staged file", async () => {
+  const files = createMemoryFileStorage();
+  files.contents.set("record.new", '"staged"');
+  files.writeText = () => Promise.reject(new Error("disk is full"));
+
+  await expect(writeJsonFile(files, "record", "new")).rejects.toThrow();
+
+  expect(await readJsonFile(files, "record")).toBe("staged");
+});

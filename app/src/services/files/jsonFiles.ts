@@ -11,6 +11,10 @@ export async function writeJsonFile(
   value: unknown,
 ): Promise<void> {
   const stagingUri = getStagingUri(uri);
+  const isOnlyStaged =
+    (await files.getSize(uri)) === null &&
+    (await readJsonFile(files, uri)) !== undefined;
+  if (isOnlyStaged) await files.moveFile(stagingUri, uri);
   try {
     await files.writeText(stagingUri, JSON.stringify(value));
   } catch (error) {

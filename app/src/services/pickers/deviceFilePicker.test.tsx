@@ -44,6 +44,19 @@ test("a refused camera permission fails with PERMISSION_DENIED", async () => {
   });
 });
 
+test("a storage permission refused at the camera's launch fails with PERMISSION_DENIED", async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({
+    granted: true,
+  });
+  ImagePicker.launchCameraAsync.mockRejectedValueOnce({
+    code: "ERR_USER_REJECTED_PERMISSIONS",
+  });
+
+  await expect(deviceFilePicker.takePhoto()).rejects.toMatchObject({
+    code: "PERMISSION_DENIED",
+  });
+});
+
 test("Android's photo picker is asked for at most 100 photos", async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: null });
 

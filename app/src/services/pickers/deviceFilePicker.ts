@@ -1,4 +1,4 @@
-import { ToolError } from "@sheaf/common/errors/ToolError";
+import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import * as DocumentPicker from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
@@ -31,6 +31,13 @@ function toPickedPhotos({
     sizeBytes: fileSize ?? null,
     isTemporaryCopy: uri.startsWith("file:"),
   }));
+}
+
+// Before Android 10, the camera also needs the storage permission, which only its launch checks.
+function rethrowCameraError(error: { code?: string }): never {
+  throw error.code === "ERR_USER_REJECTED_PERMISSIONS"
+    ? toToolError(error, "PERMISSION_DENIED")
+    : error;
 }
 
 export const deviceFilePicker: FilePicker = {
@@ -73,7 +80,10 @@ export const deviceFilePicker: FilePicker = {
         "camera permission is not granted",
       );
     const photos = toPickedPhotos(
-      await ImagePicker.launchCameraAsync({ mediaTypes: "images", quality: 1 }),
+      await ImagePicker.launchCameraAsync({
+        mediaTypes: "images",
+        quality: 1,
+      }).catch(rethrowCameraError),
     );
     // Android names the camera's file with a UUID.
     return photos.map((photo) => ({ ...photo, name: createPhotoName() }));

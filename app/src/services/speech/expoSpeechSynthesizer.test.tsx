@@ -11,7 +11,11 @@ jest.mock("expo-speech", () => ({
   getAvailableVoicesAsync: async () => [],
 }));
 
-beforeEach(() => jest.clearAllMocks());
+jest.useFakeTimers();
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.clearAllTimers();
+});
 
 function startUtterance(overrides = {}) {
   const controller = new AbortController();
@@ -61,4 +65,13 @@ test("an utterance that is stopped before the engine starts is never queued", as
 
   expect(await result).toBe(false);
   expect(Speech.speak).not.toHaveBeenCalled();
+});
+
+test("an utterance that never starts fails", async () => {
+  const { nativeOptions, result } = startUtterance();
+  await nativeOptions;
+
+  jest.runOnlyPendingTimers();
+
+  await expect(result).rejects.toThrow("did not start");
 });

@@ -5,6 +5,8 @@ import type { SpeechSynthesizer } from "./SpeechSynthesizer";
 
 /** On iOS, a rate of 2 selects the system's maximum, which is about four times the normal speed. */
 const IOS_SPEED_PER_RATE = 3;
+/** After Android has recreated the Activity, its engine is shut down and calls nothing back. */
+const START_TIMEOUT_MS = 20_000;
 
 function toNativeRate(rate: number): number {
   return Platform.OS === "ios" && rate > 1
@@ -31,20 +33,34 @@ export function createExpoSpeechSynthesizer(): SpeechSynthesizer {
 
       const stopSpeech = (): void => void Speech.stop();
       signal.addEventListener("abort", stopSpeech);
-      return new Promise<boolean>((resolve, reject) =>
+      let startTimer: ReturnType<typeof setTimeout>;
+      return new Promise<boolean>((resolve, reject) => {
+        startTimer = setTimeout(
+          () =>
+            signal.aborted
+              ? resolve(false)
+              : reject(
+                  new Error(`speech did not start in ${START_TIMEOUT_MS} ms`),
+                ),
+          START_TIMEOUT_MS,
+        );
         Speech.speak(text, {
           language: toNativeLanguage(language),
           rate: toNativeRate(rate),
           // With its own audio session, speech is audible while the ring switch is set to silent.
           useApplicationAudioSession: false,
+          onStart: () => clearTimeout(startTimer),
           onBoundary: ({ charIndex }: { charIndex: number }) =>
             onWordStart(charIndex),
           // iOS can report a stopped utterance as done.
           onDone: () => resolve(!signal.aborted),
           onStopped: () => resolve(false),
           onError: reject,
-        }),
-      ).finally(() => signal.removeEventListener("abort", stopSpeech));
+        });
+      }).finally(() => {
+        clearTimeout(startTimer);
+        signal.removeEventListener("abort", stopSpeech);
+      });
     },
   };
 }

@@ -5,6 +5,7 @@ import { makeMutable } from "react-native-reanimated";
 import { useServices, type AppServices } from "../../../app/ServicesContext";
 import { PageCanvasController } from "../../../common/pageCanvas/PageCanvasController";
 import { showErrorSnackbar } from "../../../common/snackbar/showErrorSnackbar";
+import { TaskQueue } from "../../../common/TaskQueue";
 import { loadForm } from "../../forms/state/loadForm";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { findDraft } from "../drafts/draftsStore";
@@ -36,7 +37,7 @@ function createEditor(
   const lastObject = resumed?.objects.at(-1);
   if (lastObject) canvas.revealRect(lastObject.page - 1, lastObject.rect);
 
-  let lastTask = Promise.resolve();
+  const taskQueue = new TaskQueue();
   return {
     file,
     canvas,
@@ -48,7 +49,7 @@ function createEditor(
     draft: new OpenDraft(services, file, tool.id, resumed),
     liveEdit: makeMutable<LiveEdit | null>(null),
     enqueueTask(task) {
-      lastTask = lastTask.then(task).catch(showErrorSnackbar);
+      taskQueue.enqueueTask(task).catch(showErrorSnackbar);
     },
   };
 }

@@ -103,6 +103,15 @@ export class FileIntake {
     await this.files.deleteEntry(file.uri);
   }
 
+  /** The system also purges its own copy, so a failure here loses nothing. */
+  async deleteTemporaryCopy({
+    uri,
+    isTemporaryCopy,
+  }: PickedFile): Promise<void> {
+    if (isTemporaryCopy)
+      await this.files.deleteEntry(uri).catch(() => undefined);
+  }
+
   private async copyIntoSandbox(source: PickedFile): Promise<InputFile> {
     const uri = getTemporaryUri(this.files, "inputs", createUuid());
     try {
@@ -122,9 +131,7 @@ export class FileIntake {
       await this.files.deleteEntry(uri);
       throw toToolError(error, "FILE_UNREADABLE");
     } finally {
-      // The system also purges its own copy, so a failure here loses nothing.
-      if (source.isTemporaryCopy)
-        await this.files.deleteEntry(source.uri).catch(() => undefined);
+      await this.deleteTemporaryCopy(source);
     }
   }
 

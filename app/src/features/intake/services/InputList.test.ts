@@ -17,3 +17,16 @@ test.each([
 test("moving a file that a full list refused changes nothing", () => {
   expect(getOrderAfterMove("D", 0)).toBe("ABC");
 });
+
+test("the picker's copies of files that a full list refuses are deleted", async () => {
+  const intake = { deleteTemporaryCopy: jest.fn() };
+  const list = new InputList(intake, { maxInputs: 2 });
+  list.store.setState({ inputs: ["A", "B"] });
+
+  await list.addSources([{ name: "C" }, { name: "D" }]);
+
+  expect(intake.deleteTemporaryCopy.mock.calls).toEqual([
+    [{ name: "C" }],
+    [{ name: "D" }],
+  ]);
+});

@@ -49,8 +49,9 @@ export class InputList {
     if (sources.length === 0) return;
     const { signal } = this.abortController;
     this.clearFailures();
+    let handledCount = 0;
     for (const source of sources) {
-      if (signal.aborted) return;
+      if (signal.aborted) break;
       if (this.isFull()) {
         const { maxInputs } = this.rules;
         this.addFailure({
@@ -64,8 +65,11 @@ export class InputList {
         break;
       }
       await this.addSource(source, signal);
+      handledCount++;
     }
-    this.store.setState({ pendingImport: null });
+    if (!signal.aborted) this.store.setState({ pendingImport: null });
+    for (const source of sources.slice(handledCount))
+      if (!("id" in source)) await this.intake.deleteTemporaryCopy(source);
   }
 
   removeInput(file: InputFile): void {
@@ -101,6 +105,7 @@ export class InputList {
   dispose(): void {
     this.abortController.abort();
     this.abortController = new AbortController();
+    this.store.setState({ pendingImport: null });
     this.clearFailures();
     this.removeAllInputs();
   }

@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { formatSigningDate } from "./formatSigningDate";
 
 const DATE = new Date(2027, 0, 8);
@@ -13,4 +14,28 @@ test.each([
   ["en-US", "d-mmm-yy", "Jan 8, 2027"],
 ])("in %s, the date for the label %s is %s", (locale, hint, expected) => {
   expect(formatSigningDate(DATE, locale, hint)).toBe(expected);
+});
+
+test("a hint's parts are filled in any order and with any separator", () => {
+  const parts = fc.shuffledSubarray(
+    [
+      ["DD", "08"],
+      ["MM", "01"],
+      ["YYYY", "2027"],
+    ],
+    { minLength: 3 },
+  );
+  fc.assert(
+    fc.property(
+      parts,
+      fc.constantFrom("/", "-", ".", ""),
+      (pairs, separator) => {
+        const hint = `Date (${pairs.map(([pattern]) => pattern).join(separator)})`;
+
+        expect(formatSigningDate(new Date(2027, 0, 8), "en", hint)).toBe(
+          pairs.map(([, digits]) => digits).join(separator),
+        );
+      },
+    ),
+  );
 });

@@ -50,3 +50,12 @@ test("an unreadable photo in format version 1 does not discard the others", asyn
     { file: { uri: "documents/scan/first" } },
   ]);
 });
+
+test("an unreadable record loses no photo", async () => {
+  const { files, draft } = await storeOnePhoto();
+  files.contents.set("documents/scan/draft.json", '{"formatVer');
+
+  expect(await draft.readPhotos()).toMatchObject([
+    { file: { uri: "documents/scan/first", sizeBytes: 6 } },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import type { InputFile } from "@sheaf/common/model/files";
 import { scanPageSchema, type ScanPage } from "@sheaf/common/toPdf/ScanPage";
 import * as z from "zod";
@@ -47,7 +48,9 @@ export class ScanDraft {
     const stored = await readJsonFile(this.files, this.recordUri).catch(
       () => null,
     );
-    return (recordSchema.safeParse(stored).data?.photos ?? [])
+    if (stored === undefined) return [];
+    const record = recordSchema.safeParse(stored).data;
+    return (record?.photos ?? (await this.listPhotoFiles()))
       .flatMap((photo) => photoSchema.safeParse(photo).data ?? [])
       .map(({ id, page, ...file }) => ({
         file: {
@@ -68,6 +71,19 @@ export class ScanDraft {
     await this.writeQueue.waitForQueuedTasks();
     if ((await readJsonFile(this.files, this.recordUri)) === undefined)
       await this.files.deleteEntry(this.directoryUri);
+  }
+
+  /** Stands in for an unreadable record. The order and the edits are lost, but no photo is. */
+  private async listPhotoFiles(): Promise<unknown[]> {
+    const ids = await this.files.listDirectory(this.directoryUri);
+    return Promise.all(
+      ids.map(async (id) => ({
+        id,
+        name: "IMG.jpg",
+        mimeType: MIME_TYPES.jpg,
+        sizeBytes: await this.files.getSize(this.getPhotoUri(id)),
+      })),
+    );
   }
 
   private getPhotoUri(fileId: string): string {
