@@ -1,6 +1,7 @@
 import { expect, test } from "@playwright/test";
 import { concatBytes } from "@sheaf/engine/bytes/concatBytes";
 import { scanObjects } from "@sheaf/engine/operations/repair/scanObjects";
+import { findTextEntries } from "@sheaf/engine/pdf/content/findTextEntries";
 import { scanObject } from "@sheaf/engine/pdf/objects/scanObject";
 import { ENTRY_TYPES } from "@sheaf/engine/pdf/syntax/crossReferences";
 import { FileSerializer } from "@sheaf/engine/pdf/syntax/FileSerializer";
@@ -108,5 +109,22 @@ test("scanObject lists every reference, and none that is only the text of a stri
 
       expect(object.references).toEqual(expected);
     }),
+  );
+});
+
+test("no shown text is taken for an entry, or hides the one after it", () => {
+  fc.assert(
+    fc.property(
+      createTextArbitrary(["P/E (ratio)", "R/T <5", "\\(", " "]),
+      (text) => {
+        const content = `(${text}) Tj /Span <</Alt (Ada)>> BDC EMC`;
+
+        const entries = findTextEntries(Buffer.from(content));
+
+        expect(
+          entries.map(({ start, end }) => content.slice(start, end)),
+        ).toEqual(["(Ada)"]);
+      },
+    ),
   );
 });

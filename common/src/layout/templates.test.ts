@@ -1,3 +1,5 @@
+import fc from "fast-check";
+import { createTextArbitrary } from "../../../tests/support/arbitraries";
 import { fillTemplate, formatNumeral } from "./templates";
 
 test("a file name that looks like a token or a replacement pattern stays text", () => {
@@ -17,4 +19,17 @@ test.each([
   [4000, "upperRoman", "4000"],
 ])("%i in %s is %s", (value, style, expected) => {
   expect(formatNumeral(value, style)).toBe(expected);
+});
+
+test("any file name replaces its token unchanged", () => {
+  fc.assert(
+    fc.property(
+      createTextArbitrary(["{page}", "$&", "$1", ..."{}a"]),
+      (file) => {
+        expect(fillTemplate("{file}: {page}", { file, page: "7" })).toBe(
+          `${file}: 7`,
+        );
+      },
+    ),
+  );
 });

@@ -1,36 +1,30 @@
 import { PdfStream, type PDF } from "@libpdf/core";
 import { strToU8 } from "fflate";
 import { concatBytes } from "../../bytes/concatBytes";
+import {
+  findTextEntries,
+  type TextEntry,
+} from "../../pdf/content/findTextEntries";
 import { isImage } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
 import { decodeStream } from "../../pdf/objects/readObjects";
 import { formatString } from "../../pdf/syntax/formatTokens";
-import { Parser } from "../../pdf/syntax/Parser";
-import { decodeText, encodeText } from "../../pdf/syntax/textStrings";
-import type { ByteString } from "../../pdf/syntax/values";
-
-const TEXT_KEY = /\/(?:ActualText|Alt|Contents|E|T|Title)\s*(?=\(|<[^<])/g;
+import { encodeText } from "../../pdf/syntax/textStrings";
 
 /** The strings of the marked-content dictionaries that are written inside one content stream. */
 interface InlineStrings {
   stream: PdfStream;
-  strings: { start: number; end: number; text: string }[];
+  strings: TextEntry[];
 }
 
-function readStrings(pdf: PDF, stream: PdfStream): InlineStrings["strings"] {
+function readStrings(pdf: PDF, stream: PdfStream): TextEntry[] {
   let bytes: Uint8Array;
   try {
     bytes = decodeStream(pdf, stream);
   } catch {
     return [];
   }
-  const keys = new TextDecoder("latin1").decode(bytes).matchAll(TEXT_KEY);
-  return Array.from(keys, ({ index, 0: key }) => {
-    const start = index + key.length;
-    const parser = new Parser(bytes, start, () => null);
-    const text = decodeText(parser.readValue() as ByteString);
-    return { start, end: parser.position, text };
-  });
+  return findTextEntries(bytes);
 }
 
 export function listInlineStrings(

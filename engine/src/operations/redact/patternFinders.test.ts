@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { PATTERN_FINDERS } from "./patternFinders";
 
 function findTexts(pattern, text) {
@@ -36,4 +37,25 @@ test.each([
   ["card", "4111 1111 1111 1112"],
 ])("the %s pattern ignores %j", (pattern, text) => {
   expect(findTexts(pattern, text)).toEqual([]);
+});
+
+test.each([
+  ["email", /^[a-z]{1,9}([._+-][a-z0-9]{1,9})?@([a-z]{1,9}\.){1,3}[a-z]{2,6}$/],
+  ["phone", /^\+[1-9][0-9]?( [0-9]{3,4}){3}$/],
+])("any %s is found whole between two words", (pattern, format) => {
+  fc.assert(
+    fc.property(fc.stringMatching(format), (text) => {
+      expect(findTexts(pattern, `Use ${text} today`)).toEqual([text]);
+    }),
+  );
+});
+
+test("any 15 digits make a card number with exactly one check digit", () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[1-9][0-9]{14}$/), (prefix) => {
+      const numbers = [..."0123456789"].map((digit) => prefix + digit);
+
+      expect(findTexts("card", numbers.join(" or "))).toHaveLength(1);
+    }),
+  );
 });

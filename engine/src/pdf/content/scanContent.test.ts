@@ -67,3 +67,52 @@ test("no string or comment changes the names around it", () => {
     }),
   );
 });
+
+const imageText = createTextArbitrary([
+  "EI\n",
+  " EI Q ",
+  "/X Do ",
+  "abcdefgh",
+  ..."(%",
+]);
+
+test.each([
+  ["ASCII85", (data) => `/W 9 /H 9 /F [/A85 /Fl] ID ${data}~>`],
+  [
+    "uncompressed gray",
+    (data) => `/W ${data.length} /H 1 /BPC 8 /CS /G ID ${data}`,
+  ],
+  [
+    "uncompressed RGB",
+    (data) =>
+      `/Width ${data.length}/Height 1/BPC 8/CS/DeviceRGB ID ${data.repeat(3)}`,
+  ],
+])("no %s inline image changes the names around it", (_, formatImage) => {
+  fc.assert(
+    fc.property(imageText, (data) => {
+      expect(listNames(`/A Do q BI ${formatImage(data)}\nEI Q /B Do`)).toEqual([
+        "XObject/A",
+        "XObject/B",
+      ]);
+    }),
+  );
+});
+
+test("a matrix is read through any white space and comments", () => {
+  const separator = fc.constantFrom(" ", "\r\n", "\t ", " % 7 8\n", "%9\n");
+  const operand = fc.tuple(fc.integer({ min: 1, max: 9999 }), separator);
+  fc.assert(
+    fc.property(
+      fc.array(operand, { minLength: 6, maxLength: 6 }),
+      (operands) => {
+        const text = operands
+          .map(([value, gap]) => `${value / 8}${gap}`)
+          .join("");
+
+        expect(scanText(`5 w(3)Tj ${text}cm /A Do`)[0].getMatrix()).toEqual(
+          operands.map(([value]) => value / 8),
+        );
+      },
+    ),
+  );
+});

@@ -38,6 +38,7 @@ const TOKEN_PATTERN = [
 ].join("|");
 const NUMBER = /[-+]?(?:\d+\.?\d*|\.\d+)/g;
 const MAX_MATRIX_TEXT_LENGTH = 200;
+const SPACE = 0x20;
 
 export function readNumbersBefore(
   content: string,
@@ -46,9 +47,13 @@ export function readNumbersBefore(
 ): number[] {
   const operands = content
     .slice(Math.max(0, end - MAX_MATRIX_TEXT_LENGTH), end)
-    .replace(/%.*/g, "")
-    .match(NUMBER);
-  return operands?.slice(-count).map(Number) ?? [];
+    .replace(/%.*/g, "");
+  let start = operands.length;
+  for (let index = 0; index < count; index++) {
+    while (start > 0 && operands.charCodeAt(start - 1) <= SPACE) start--;
+    while (start > 0 && operands.charCodeAt(start - 1) > SPACE) start--;
+  }
+  return operands.slice(start).match(NUMBER)?.slice(-count).map(Number) ?? [];
 }
 
 export function readMatrixBefore(content: string, end: number): Matrix {

@@ -1,6 +1,6 @@
+import { findInlineImageEnd } from "./findInlineImageEnd";
+
 const DELIMITERS = String.raw`\0\t\n\f\r ()<>[\]{}/%`;
-/** Image data can contain ` EI `, but is unlikely to continue with text. */
-const INLINE_IMAGE_END = /EI(?=\s+Q\s|\s[\s -~]{8}|\s[\s -~]*$|$)/g;
 
 export const NAME_PATTERN = `/[^${DELIMITERS}]*`;
 
@@ -24,11 +24,6 @@ function findStringEnd(content: string, start: number): number {
     else if (character === ")") depth--;
   }
   return position;
-}
-
-function findInlineImageEnd(content: string, start: number): number {
-  INLINE_IMAGE_END.lastIndex = start;
-  return INLINE_IMAGE_END.exec(content)?.index ?? content.length;
 }
 
 /**

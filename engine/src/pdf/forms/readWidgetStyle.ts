@@ -18,9 +18,7 @@ import {
   readInheritedNumber,
   readInheritedText,
 } from "./fieldEntries";
-
-const FONT_OPERATOR = /\/(\S+)\s+([\d.]+)\s+Tf/g;
-const COLOR_OPERATOR = /((?:\s[\d.]+){1,4}) (?:g|rg|k)\b/g;
+import { parseDefaultAppearance } from "./parseDefaultAppearance";
 
 /** By ZapfDingbats character. */
 const MARK_BY_CAPTION: Record<string, ToggleMark> = {
@@ -61,7 +59,6 @@ function matchFont(fontName: string): FontStyle {
   };
 }
 
-/** Parses the default appearance string, in which the last operator of a kind applies. */
 function readTextStyle(
   pdf: PDF,
   widget: PdfDict,
@@ -71,18 +68,15 @@ function readTextStyle(
   const source =
     readInheritedText(pdf, widget, "DA") ||
     readObjectText(pdf, acroForm?.get("DA"));
-  const operators = ` ${source}`.replace(/\s+/g, " ");
-  const [, alias = "", fontSize] =
-    [...operators.matchAll(FONT_OPERATOR)].at(-1) ?? [];
-  const [, color = ""] = [...operators.matchAll(COLOR_OPERATOR)].at(-1) ?? [];
+  const { alias, fontSize, components } = parseDefaultAppearance(source);
   const font = acroForm
     ?.getDict("DR", resolver)
     ?.getDict("Font", resolver)
     ?.getDict(alias, resolver);
   return {
     ...matchFont(readObjectText(pdf, font?.get("BaseFont")) || alias),
-    fontSize: Number(fontSize) || 0,
-    color: formatColor(color.trim().split(" ").map(Number)) ?? BLACK,
+    fontSize,
+    color: formatColor(components) ?? BLACK,
   };
 }
 
