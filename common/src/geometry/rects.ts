@@ -21,29 +21,26 @@ export function getRectCorners({
   ];
 }
 
-/** `points` must not be empty. */
-export function getBoundingRect(points: readonly Point[]): Rect {
+/** `rects` must not be empty. A point counts as a rectangle without area. */
+export function getUnionRect(rects: readonly (Point & Partial<Rect>)[]): Rect {
   "worklet";
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;
   let bottom = -Infinity;
-  for (const { x, y } of points) {
+  for (const { x, y, w = 0, h = 0 } of rects) {
     left = Math.min(left, x);
     top = Math.min(top, y);
-    right = Math.max(right, x);
-    bottom = Math.max(bottom, y);
+    right = Math.max(right, x + w);
+    bottom = Math.max(bottom, y + h);
   }
   return { x: left, y: top, w: right - left, h: bottom - top };
 }
 
-/** `rects` must not be empty. */
-export function getUnionRect(rects: readonly Rect[]): Rect {
+/** `points` must not be empty. */
+export function getBoundingRect(points: readonly Point[]): Rect {
   "worklet";
-  const corners: Point[] = [];
-  for (const { x, y, w, h } of rects)
-    corners.push({ x, y }, { x: x + w, y: y + h });
-  return getBoundingRect(corners);
+  return getUnionRect(points);
 }
 
 /** Moves every edge outwards by `margin`, or inwards if it is negative. */

@@ -1,4 +1,4 @@
 /** Returns the upper median, or 0 for no values. */
 export function getMedian(values: readonly number[]): number {
-  return Float64Array.from(values).sort()[Math.floor(values.length / 2)] ?? 0;
+  return new Float64Array(values).sort()[Math.floor(values.length / 2)] ?? 0;
 }

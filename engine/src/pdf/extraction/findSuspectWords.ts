@@ -1,4 +1,3 @@
-import type { Ptr } from "@embedpdf/engine-runtime";
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import {
@@ -17,6 +16,7 @@ import { coversMostOfPage } from "../../structure/intervals";
 import { readColor } from "../objectStyles";
 import { PATH_OBJECT } from "../pageObjects";
 import { readDrawMode } from "../pathObjects";
+import { getTextStateReader } from "../text/getTextStateReader";
 import type { Glyph } from "../text/readGlyphs";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "../text/TextPage";
 import { getPaintedObjects } from "./getPaintedObjects";
@@ -43,21 +43,6 @@ export interface SuspectWord {
   paintIndexes: number[];
   /** Whether it may stand for lettering that other objects draw, as an OCR layer does. */
   mayBeTranscript: boolean;
-}
-
-interface TextFill {
-  /** Red, green, blue and alpha. */
-  channels: number[];
-  isTransparent: boolean;
-}
-
-function readTextFill({ runtime }: TextPage, object: Ptr): TextFill {
-  const channels = readColor(runtime, object, "FPDFPageObj_GetFillColor");
-  const renderMode = runtime.fn.FPDFTextObj_GetTextRenderMode(object);
-  return {
-    channels,
-    isTransparent: channels[3] === 0 || renderMode === INVISIBLE_RENDER_MODE,
-  };
 }
 
 function listSurfacesFromTop(textPage: TextPage): Surface[] {
@@ -87,7 +72,7 @@ export function findSuspectWords(
   pageGlyphs: readonly Glyph[],
   annotationCovers: readonly PdfBox[],
 ): SuspectWord[] {
-  const { runtime, pointer, geometry } = textPage;
+  const { geometry } = textPage;
   const { paintOrder } = getPaintedObjects(textPage);
   const pageSurfaces = [
     ...annotationCovers.map((box) => ({
@@ -98,23 +83,17 @@ export function findSuspectWords(
     ...listSurfacesFromTop(textPage),
   ];
   const pageSize = getDisplayedSize(geometry);
-  const fillsByObject = new Map<Ptr, TextFill>();
+  const getState = getTextStateReader(textPage);
   const getPaintIndex = ({ characterIndex }: Glyph): number =>
-    paintOrder.get(
-      runtime.fn.FPDFText_GetTextObject(pointer, characterIndex),
-    ) ?? Infinity;
+    paintOrder.get(getState(characterIndex).object) ?? Infinity;
 
   function toSuspectWords(
     glyphs: [Glyph, ...Glyph[]],
     surface: Surface | undefined,
   ): SuspectWord[] {
-    const object = runtime.fn.FPDFText_GetTextObject(
-      pointer,
-      glyphs[0].characterIndex,
-    );
-    const fill = fillsByObject.get(object) ?? readTextFill(textPage, object);
-    fillsByObject.set(object, fill);
-    const { channels, isTransparent } = fill;
+    const { channels, renderMode } = getState(glyphs[0].characterIndex);
+    const isTransparent =
+      channels[3] === 0 || renderMode === INVISIBLE_RENDER_MODE;
     const background = surface ? surface.channels : PAPER_CHANNELS;
     const isCovered = surface && surface.paintIndex > getPaintIndex(glyphs[0]);
     const matchesBackground = background?.every(

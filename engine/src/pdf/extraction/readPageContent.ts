@@ -69,7 +69,9 @@ function readLoadedPage(
   textPage: TextPage,
   fieldCount: number,
 ): SourcePage {
-  const links = readLinks(document, textPage).filter((link) => "url" in link);
+  const links = readLinks(document, textPage, {
+    includesDestinations: false,
+  }).filter((link) => "url" in link);
   const pageGlyphs = readPageGlyphs(textPage);
   const isGarbled = hasGarbledText(textPage);
   const glyphs = isGarbled

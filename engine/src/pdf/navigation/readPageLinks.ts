@@ -32,6 +32,7 @@ function readLinkAnnotation(
   document: PdfDocument,
   textPage: TextPage,
   link: Ptr,
+  includesDestinations: boolean,
 ): PageLink[] {
   const { runtime, pointer } = document;
   const { fn } = runtime;
@@ -40,11 +41,9 @@ function readLinkAnnotation(
     textPage,
     readFloats(runtime, 4, (output) => fn.FPDFLink_GetAnnotRect(link, output)),
   );
-  const destination = readDestination(
-    document,
-    fn.FPDFLink_GetDest(pointer, link),
-    action,
-  );
+  const destination =
+    includesDestinations &&
+    readDestination(document, fn.FPDFLink_GetDest(pointer, link), action);
   if (destination) return [{ rect, destination }];
   const url = normalizeUrl(
     readUtf8(runtime, (buffer, byteCount) =>
@@ -57,11 +56,14 @@ function readLinkAnnotation(
 function readLinkAnnotations(
   document: PdfDocument,
   textPage: TextPage,
+  includesDestinations: boolean,
 ): PageLink[] {
   const { runtime } = document;
   return mapAnnotations({ runtime, pointer: textPage.page }, (annotation) => {
     const link = runtime.fn.FPDFAnnot_GetLink(annotation);
-    return link ? readLinkAnnotation(document, textPage, link) : [];
+    return link
+      ? readLinkAnnotation(document, textPage, link, includesDestinations)
+      : [];
   }).flat();
 }
 
@@ -105,13 +107,15 @@ function readTextLinks(textPage: TextPage): PageLink[] {
   return links.flat();
 }
 
+/** Resolving a destination in the document loads every page before it. */
 export function readLinks(
   document: PdfDocument,
   textPage: TextPage,
+  { includesDestinations = true } = {},
 ): PageLink[] {
   return [
     ...readTextLinks(textPage),
-    ...readLinkAnnotations(document, textPage),
+    ...readLinkAnnotations(document, textPage, includesDestinations),
   ];
 }
 
