@@ -4,7 +4,7 @@ import { getOpenDocument } from "../pdf/PdfDocument";
 import { runQpdf } from "../pdf/qpdf";
 import { saveDocument } from "../pdf/saveDocument";
 import type { OperationInputs } from "../worker/bindings";
-import { evictFile, getFileBytes } from "../worker/fileCache";
+import { getFileBytes } from "../worker/fileCache";
 import type { OperationContext } from "../worker/OperationContext";
 
 const FIRST_AES_256_REVISION = 5;
@@ -33,7 +33,6 @@ export async function linearizeFile(
     async () =>
       linearizeBytes(saveDocument(await getOpenDocument(input, context))),
   );
-  evictFile(input.id);
   context.addOutput(await context.writeFile(output, "pdf"), {
     extension: "pdf",
     pageCount: input.pageCount ?? undefined,

@@ -12,7 +12,7 @@ import { getPdfRuntime, readFloats } from "./runtime";
 import { getSystemFontRequestCount } from "./systemFontRequests";
 
 const FPDF_ERR_PASSWORD = 4;
-const MAX_LOADED_BYTES = 24 * MEGABYTE;
+const MAX_LOADED_BYTES = 12 * MEGABYTE;
 const LETTER_SIZE = getPaperSize("letter");
 
 function createOpenError(

@@ -1,6 +1,7 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { concatBytes } from "../bytes/concatBytes";
+import { releaseBuffer } from "../bytes/releaseBuffer";
 import type { PdfDocument } from "./PdfDocument";
 import { withAllocation } from "./runtime";
 
@@ -63,5 +64,8 @@ export function saveDocument(
   document: Pick<PdfDocument, "runtime" | "pointer">,
   options?: SaveOptions,
 ): Uint8Array<ArrayBuffer> {
-  return concatBytes(saveDocumentChunks(document, options));
+  const chunks = saveDocumentChunks(document, options);
+  const bytes = concatBytes(chunks);
+  for (const { buffer } of chunks) releaseBuffer(buffer);
+  return bytes;
 }

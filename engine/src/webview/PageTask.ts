@@ -104,7 +104,8 @@ export class PageTask {
       this.lastEncoding,
     ]).then(([base64]) => base64);
     this.lastEncoding = encoding;
-    await this.callHost("appendChunk", { fileId, base64: await encoding });
+    // An await would keep the text alive until the app has written it.
+    return this.callHost("appendChunk", { fileId, base64: await encoding });
   }
 
   /** Keeps its position among concurrent calls of `appendChunk`. */

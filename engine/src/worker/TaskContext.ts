@@ -6,7 +6,7 @@ import { generateFileParts, registerFileBuffer } from "./fileParts";
 import { getPage } from "./pageChannel";
 
 // The worker produces one part while the page encodes and the app writes the others.
-const MAX_PENDING_APPEND_COUNT = 12;
+const MAX_PENDING_APPEND_COUNT = 4;
 
 /** File access for the query or Job that a worker is running. */
 export class TaskContext {

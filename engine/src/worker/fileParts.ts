@@ -1,6 +1,7 @@
 import type { FileRange } from "@sheaf/common/bridge/protocol";
 import { strFromU8 } from "fflate";
 import { concatBytes } from "../bytes/concatBytes";
+import { releaseBuffer } from "../bytes/releaseBuffer";
 import { CHUNK_BYTES, type FilePart } from "../messaging/workerProtocol";
 
 /** Small enough that writing overlaps with producing a file of a few megabytes. */
@@ -19,10 +20,16 @@ type Segment = FileRange | Uint8Array<ArrayBuffer>;
 
 const fileIdsByBuffer = new WeakMap<ArrayBufferLike, string>();
 const viewsByConcatenation = new WeakMap<Uint8Array, readonly Uint8Array[]>();
+const consumableViews = new WeakSet<Uint8Array>();
 
 /** Records that `buffer` has the first bytes of a file. It must not be modified afterwards. */
 export function registerFileBuffer(buffer: ArrayBuffer, fileId: string): void {
   fileIdsByBuffer.set(buffer, fileId);
+}
+
+/** Has the next write of `bytes` free them, unless they are part of a larger buffer. */
+export function releaseAfterWriting(bytes: Uint8Array): void {
+  if (bytes.length === bytes.buffer.byteLength) consumableViews.add(bytes);
 }
 
 /** Like `concatBytes`, but the read-only result is still written as ranges of the files that `views` are in. */
@@ -57,7 +64,8 @@ function* generateSegments(chunks: Iterable<Uint8Array>): Generator<Segment> {
     pendingByteCount = 0;
   }
 
-  for (let view of expandConcatenations(chunks)) {
+  for (const chunk of expandConcatenations(chunks)) {
+    let view = chunk;
     const minRangeBytes =
       pendingByteCount > MAX_INLINE_BYTES
         ? MIN_SEPARATE_RANGE_BYTES
@@ -76,8 +84,10 @@ function* generateSegments(chunks: Iterable<Uint8Array>): Generator<Segment> {
       yield* flushViews();
       view = view.subarray(freeByteCount);
     }
-    pendingViews.push(view);
+    const isConsumed = consumableViews.has(chunk);
+    pendingViews.push(isConsumed ? view.slice() : view);
     pendingByteCount += view.length;
+    if (isConsumed) releaseBuffer(chunk.buffer);
   }
   yield* flushViews();
 }

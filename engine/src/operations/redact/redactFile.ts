@@ -1,4 +1,4 @@
-import type { PDF } from "@libpdf/core";
+import { PdfStream, type PDF } from "@libpdf/core";
 import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { getDisplayToPdfMatrix } from "@sheaf/common/geometry/pageTransform";
@@ -9,6 +9,7 @@ import type {
   RedactReport,
 } from "@sheaf/common/tools/privacy/redactTool";
 import { dropUnusedResources } from "../../pdf/content/dropUnusedResources";
+import { isImage } from "../../pdf/content/objectGraph";
 import { listUsesByPage } from "../../pdf/content/ResourceWalker";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
@@ -21,6 +22,7 @@ import {
   transformOperators,
 } from "../../pdf/writing/operators";
 import type { OperationInputs } from "../../worker/bindings";
+import { releaseAfterWriting } from "../../worker/fileParts";
 import type { OperationContext } from "../../worker/OperationContext";
 import { eraseNestedMatches } from "./eraseNestedMatches";
 import { eraseZeroSizeMatches } from "./eraseZeroSizeMatches";
@@ -123,6 +125,10 @@ export async function redactFile(
   }
 
   paintMarks(pdf, marks);
+  // The edited images of a scan can be as large as the file.
+  for (const { resource } of uses)
+    if (resource instanceof PdfStream && isImage(pdf, resource))
+      releaseAfterWriting(resource.data);
   await writeRewrittenOutput(pdf, context);
   return {
     markCount,

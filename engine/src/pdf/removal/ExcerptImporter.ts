@@ -115,7 +115,7 @@ export class ExcerptImporter {
     if (sourceRef && this.isUnchanged(copy, sourceRef)) return sourceRef;
 
     if (copy instanceof PdfStream) {
-      // A view would keep the whole excerpt in memory.
+      // The caller frees the excerpt.
       copy = new PdfStream(copy, copy.data.slice());
       const isDrawable = copy.has("BBox") || copy.has("Width");
       if (isDrawable) this.newStreams.push(copy as PdfStream);

@@ -1,4 +1,5 @@
 import type { PDF, PdfStream } from "@libpdf/core";
+import { releaseBuffer } from "../../bytes/releaseBuffer";
 import { loadPdfObjects } from "../objects/openPdfObjects";
 import { withDocument } from "../withDocument";
 import { clearTagText, type DescribedContent } from "./clearTagText";
@@ -54,6 +55,7 @@ export async function eraseBatch(
       replacePageWithRaster(pdf, page.dict, document, removal),
     );
   }
+  for (const { bytes } of [excerpt, erased]) releaseBuffer(bytes.buffer);
   for (const stream of importer.newStreams) compactBilevelImage(pdf, stream);
   return { newStreams: importer.newStreams, rasterizedPageIndexes };
 }
