@@ -22,7 +22,7 @@ interface ComparisonState {
 export function useComparison({
   original,
   revised,
-}: Versions<InputFile>): ComparisonState & { retry(): void } {
+}: Versions<InputFile>): ComparisonState & { retryComparison(): void } {
   const { engine } = useServices();
   const [state, setState] = useState<ComparisonState>({ percent: 0 });
   const [retryCount, setRetryCount] = useState(0);
@@ -66,10 +66,10 @@ export function useComparison({
     return () => controller.abort();
   }, [engine, original, revised, retryCount]);
 
-  function retry(): void {
+  function retryComparison(): void {
     setState({ percent: 0 });
     setRetryCount(retryCount + 1);
   }
 
-  return { ...state, retry };
+  return { ...state, retryComparison };
 }

@@ -33,10 +33,10 @@ function ComparedFiles({
   selection,
 }: ToolViewProps & { files: Versions<InputFile> }): ReactElement {
   const { t } = useTranslation();
-  const { percent, comparison, error, retry } = useComparison(files);
+  const { percent, comparison, error, retryComparison } = useComparison(files);
 
   function renderBody(): ReactElement {
-    if (error) return <ErrorView error={error} onRetry={retry} />;
+    if (error) return <ErrorView error={error} onRetry={retryComparison} />;
     if (!comparison) {
       return (
         <View style={styles.progress}>

@@ -30,7 +30,7 @@ export function CloseGuard(): ReactElement | null {
   });
 
   // If the draft cannot be stored, the editor stays open and shows why.
-  const leave = useAsyncAction(async (keepsDraft: boolean) => {
+  const closeAction = useAsyncAction(async (keepsDraft: boolean) => {
     setBlockedAction(null);
     await editor.draft.storeObjects(
       keepsDraft ? getDraftObjects(editor.store.getState()) : null,
@@ -45,11 +45,11 @@ export function CloseGuard(): ReactElement | null {
       message={t("editor.close.message")}
       confirmButton={{
         label: t("editor.close.keepDraft"),
-        onPress: () => leave.run(true),
+        onPress: () => closeAction.run(true),
       }}
       secondaryButton={{
         label: t("editor.close.discard"),
-        onPress: () => leave.run(false),
+        onPress: () => closeAction.run(false),
       }}
       onClose={() => setBlockedAction(null)}
     />

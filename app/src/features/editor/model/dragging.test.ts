@@ -11,11 +11,11 @@ const RECT = { x: 100, y: 100, w: 120, h: 60 };
 const MOVE = { kind: "move" };
 const RESIZE_BOTTOM_RIGHT = { kind: "resize", side: { x: 1, y: 1 } };
 
-const create = (type, payload = {}, rect = RECT) =>
+const createTestObject = (type, payload = {}, rect = RECT) =>
   createObject({ type, page: 1, rect, payload });
 const createImage = (rotation) =>
-  create("image", { attachmentName: "a", rotation });
-const ARROW = create("ink", {
+  createTestObject("image", { attachmentName: "a", rotation });
+const ARROW = createTestObject("ink", {
   shape: "arrow",
   points: [
     { x: 100, y: 100 },
@@ -43,8 +43,8 @@ function dragBy(
 
 test("no drag of any handle puts an object off the page", () => {
   const objects = [
-    create("check"),
-    create("text", { text: "a" }),
+    createTestObject("check"),
+    createTestObject("text", { text: "a" }),
     createImage(30),
     ARROW,
   ];
@@ -81,7 +81,7 @@ test("a touch anywhere on a small object moves it and never resizes it", () => {
       fraction,
       fraction,
       (w, h, alongX, alongY) => {
-        const whiteout = create("whiteout", {}, { x: 0, y: 0, w, h });
+        const whiteout = createTestObject("whiteout", {}, { x: 0, y: 0, w, h });
 
         expect(
           findDragAction(whiteout, { x: w * alongX, y: h * alongY }, 1),
@@ -95,7 +95,7 @@ test("an edge within the tolerance snaps to another object, with a guide through
   const targets = [{ x: 55, y: 500, w: 10, h: 10 }];
 
   const { object, guides } = dragBy(
-    create("check"),
+    createTestObject("check"),
     MOVE,
     { x: -40, y: 0 },
     { targets },
@@ -112,12 +112,16 @@ test("an edge beyond the tolerance does not snap", () => {
   const targets = [{ x: 53, y: 500, w: 0, h: 10 }];
 
   expect(
-    dragBy(create("check"), MOVE, { x: -40, y: 0 }, { targets }).object.rect.x,
+    dragBy(createTestObject("check"), MOVE, { x: -40, y: 0 }, { targets })
+      .object.rect.x,
   ).toBe(60);
 });
 
 test("the centre of an object snaps to the centre of the page", () => {
-  const { object } = dragBy(create("check"), MOVE, { x: 143, y: 266 });
+  const { object } = dragBy(createTestObject("check"), MOVE, {
+    x: 143,
+    y: 266,
+  });
 
   expect(getRectCenter(object.rect)).toEqual({ x: 300, y: 400 });
 });
@@ -149,7 +153,7 @@ test("a rotation close to a right angle snaps to it", () => {
 });
 
 test("resizing text sets the width at which it wraps", () => {
-  const text = create("text", { text: "a", hasAutoWidth: true });
+  const text = createTestObject("text", { text: "a", hasAutoWidth: true });
 
   const { object } = dragBy(
     text,

@@ -30,7 +30,10 @@ export function ScanNotice({
           page: completedCount + 1,
           pageCount: count,
         })}
-        action={{ label: t("common.cancel"), onPress: recognition.cancel }}
+        action={{
+          label: t("common.cancel"),
+          onPress: recognition.cancelRecognition,
+        }}
       />
     );
   }
@@ -44,7 +47,7 @@ export function ScanNotice({
       message={t("privacy.redact.scans.message")}
       action={{
         label: t("privacy.redact.scans.recognize"),
-        onPress: () => recognition.start(scannedPageIndexes),
+        onPress: () => recognition.startRecognition(scannedPageIndexes),
       }}
     />
   );

@@ -11,8 +11,8 @@ export interface ScanRecognition {
   recognizedPageIndexes: number[];
   /** The number of pages read so far; null unless OCR is running. */
   completedCount: number | null;
-  start(pageIndexes: number[]): void;
-  cancel(): void;
+  startRecognition(pageIndexes: number[]): void;
+  cancelRecognition(): void;
 }
 
 export function useScanRecognition(file: InputFile): ScanRecognition {
@@ -40,12 +40,12 @@ export function useScanRecognition(file: InputFile): ScanRecognition {
     setCompletedCount(null);
   }
 
-  function cancel(): void {
+  function cancelRecognition(): void {
     controller.current?.abort();
     setCompletedCount(null);
   }
 
-  function start(pageIndexes: number[]): void {
+  function startRecognition(pageIndexes: number[]): void {
     controller.current = new AbortController();
     const { signal } = controller.current;
     recognizePages(pageIndexes, signal).catch((error: unknown) => {
@@ -55,5 +55,10 @@ export function useScanRecognition(file: InputFile): ScanRecognition {
     });
   }
 
-  return { recognizedPageIndexes, completedCount, start, cancel };
+  return {
+    recognizedPageIndexes,
+    completedCount,
+    startRecognition,
+    cancelRecognition,
+  };
 }
