@@ -56,7 +56,7 @@ function ScanPreview({
   );
   const frame = getRectStyle(fitInRect(shownImage ?? getPaperSize("a4"), area));
   return (
-    <View style={[styles.page, frame]}>
+    <View aria-busy={!image} style={[styles.page, frame]}>
       {shownImage && (
         <LocalImage uri={shownImage.uri} style={StyleSheet.absoluteFill} />
       )}
