@@ -2,6 +2,7 @@ import type {
   FilePicker,
   PickedFile,
 } from "@sheaf/app/services/pickers/FilePicker";
+import { ToolError } from "@sheaf/common/errors/ToolError";
 
 function toPickedFiles(files: FileList | null | undefined): PickedFile[] {
   return [...(files ?? [])].map((file) => ({
@@ -33,11 +34,17 @@ function showFileChooser(
 }
 
 /** The file chooser stands in for all three pickers. */
-export const browserFilePicker: FilePicker = {
-  pickDocuments: showFileChooser,
-  pickPhotos: (maxCount) => showFileChooser(["image/*", ".heic"], maxCount),
-  takePhoto: () => showFileChooser(["image/*"], 1),
-};
+export function createBrowserFilePicker(isCameraDenied: boolean): FilePicker {
+  return {
+    pickDocuments: showFileChooser,
+    pickPhotos: (maxCount) => showFileChooser(["image/*", ".heic"], maxCount),
+    async takePhoto() {
+      if (isCameraDenied)
+        throw new ToolError("PERMISSION_DENIED", "isCameraDenied is true");
+      return showFileChooser(["image/*"], 1);
+    },
+  };
+}
 
 /** A file dropped on the window stands in for one opened from another app. */
 export function subscribeToDroppedFiles(

@@ -4,7 +4,7 @@ import type { Services } from "@sheaf/app/services/Services";
 import { selectRemoteServices } from "../fakes/selectRemoteServices";
 import { createBrowserFileExporter } from "./browserFileExporter";
 import {
-  browserFilePicker,
+  createBrowserFilePicker,
   subscribeToDroppedFiles,
 } from "./browserFilePicker";
 import { createBrowserFileStorage } from "./browserFileStorage";
@@ -15,9 +15,8 @@ import { IframeEngineView } from "./IframeEngineView";
 export function createBrowserServices(): Omit<Services, "AdSlot"> {
   const files = createBrowserFileStorage();
   const checkConnection = async (): Promise<boolean> => navigator.onLine;
-  const server =
-    new URLSearchParams(location.search).get("server") ??
-    process.env.EXPO_PUBLIC_SERVER_URL;
+  const query = new URLSearchParams(location.search);
+  const server = query.get("server") ?? process.env.EXPO_PUBLIC_SERVER_URL;
   return {
     ...selectRemoteServices(
       server,
@@ -34,7 +33,7 @@ export function createBrowserServices(): Omit<Services, "AdSlot"> {
       },
     ),
     files,
-    picker: browserFilePicker,
+    picker: createBrowserFilePicker(query.get("camera") === "denied"),
     exporter: createBrowserFileExporter(files),
     ...createBrowserSystemServices(files),
     speech: createBrowserSpeechSynthesizer(),
