@@ -5,6 +5,7 @@ import { SAMPLE_PAGE_WIDTH } from "./samples";
 import { waitForStableDom } from "./waitForStableDom";
 
 const JOB_TIMEOUT_MS = 120_000;
+const MIN_SNACKBAR_DURATION_MS = 4000;
 
 /** Operates the app in either language. Every `key` is the path of a locale string, such as "tool.run". */
 export class AppDriver {
@@ -88,6 +89,17 @@ export class AppDriver {
       speechSynthesis.getVoices = () => [{}];
       speechSynthesis.speak = () => {};
     });
+  }
+
+  /** Drops long timers until the app restarts, so that a snackbar stays for every variant. */
+  holdSnackbars() {
+    return this.phone.page.evaluate((minDelayMs) => {
+      const startTimer = window.setTimeout;
+      Object.assign(window, {
+        setTimeout: (callback, delayMs, ...params) =>
+          delayMs >= minDelayMs ? 0 : startTimer(callback, delayMs, ...params),
+      });
+    }, MIN_SNACKBAR_DURATION_MS);
   }
 
   /** Taps the backdrop of a sheet or dialog. */

@@ -39,13 +39,18 @@ export async function highlightDeposit(app) {
   await app.canvas.dragBetween({ x: 108, y: 147 }, { x: 335, y: 147 });
 }
 
+export async function openEditTextMenu(app) {
+  await app.canvas.tapAt({ x: 200, y: 147 });
+  await app.getControl("editor.menu.editText").waitFor();
+}
+
 export async function openSignaturePad(app) {
   await selectEditorTool(app, "sign");
   await app.canvas.tapAt({ x: 230, y: 617 });
   await app.getControl("signatures.addToPage").waitFor();
 }
 
-export async function typeSignature(app) {
+export async function typeSignature(app, name = ANSWERS[0].text) {
   await app.tapControl("signatures.kinds.typed.action", "radio");
-  await app.fillField("signatures.nameLabel", ANSWERS[0].text);
+  await app.fillField("signatures.nameLabel", name);
 }

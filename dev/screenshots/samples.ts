@@ -1,4 +1,5 @@
 import fs from "node:fs";
+import { PDFDocument } from "pdf-lib";
 
 function readSample(name) {
   return {
@@ -17,3 +18,10 @@ export const SAMPLES = {
   photo: readSample("Lighthouse.jpg"),
   scan: readSample("Scanned invoice.pdf"),
 };
+
+/** Returns a copy of a PDF sample after `edit(firstPage, document)`. */
+export async function editSample({ name, bytes }, edit) {
+  const document = await PDFDocument.load(bytes);
+  await edit(document.getPage(0), document);
+  return { name, bytes: await document.save() };
+}

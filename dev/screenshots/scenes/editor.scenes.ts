@@ -1,10 +1,9 @@
 import {
   highlightDeposit,
-  openSignaturePad,
+  openEditTextMenu,
   selectEditorTool,
   tickCheckboxes,
   typeAnswers,
-  typeSignature,
 } from "../editorSteps";
 import { SAMPLES } from "../samples";
 import { scene } from "../scene";
@@ -43,6 +42,8 @@ scene("Drawing tools and Image", async ({ app, captureState }) => {
   await app.phone.page.getByLabel(app.matchLabel("common.customColor")).tap();
   await captureState("editor-color-picker");
   await app.dismissOverlay();
+  await app.phone.page.getByLabel(app.matchLabel("editor.pen.shape")).tap();
+  await captureState("editor-shapes");
   await selectEditorTool(app, "image");
   await captureState("editor-image-sources");
   await app.pickFiles("editor.image.photos", SAMPLES.photo);
@@ -50,25 +51,15 @@ scene("Drawing tools and Image", async ({ app, captureState }) => {
   await captureState("editor-image");
 });
 
-scene("Sign", async ({ app, captureState }) => {
+scene("Text menus", async ({ app, captureState }) => {
   await app.openDocument("edit", SAMPLES.application);
-  await openSignaturePad(app);
-  await captureState("sign-draw");
-  await app.tapControl("signatures.kinds.uploaded.action", "radio");
-  await captureState("sign-upload");
-  await typeSignature(app);
-  await captureState("sign-type");
-  await app.tapControl("signatures.addToPage");
-  await app.getControl("editor.objects.signature", "img").waitFor();
-  await captureState("sign-placed");
-});
-
-scene("Fill forms", async ({ app, captureState }) => {
-  await app.openDocument("fill-forms", SAMPLES.form);
-  await captureState("fill-forms");
-  await app.canvas.tapAt({ x: 300, y: 301 });
-  await captureState("fill-forms-options");
-  await app.dismissOverlay();
-  await app.tapControl("forms.previous");
-  await captureState("fill-forms-field");
+  await openEditTextMenu(app);
+  await captureState("editor-edit-text-menu");
+  await app.tapControl("editor.menu.editText");
+  await app.tapControl("editor.text.font");
+  await captureState("editor-font-menu");
+  await app.tapControl("editor.color");
+  await app.fillField("editor.text.input", "A deposit of 𓀀");
+  await app.waitForText("editor.text.missingCharacters");
+  await captureState("editor-missing-characters");
 });

@@ -7,6 +7,7 @@ const TOOL_IDS = [
   "pdf-to-excel",
   "pdf-to-jpg",
   "pdf-to-markdown",
+  "pdf-to-base64",
   "extract-text",
 ];
 
@@ -19,4 +20,10 @@ scene("Convert from PDF", async ({ app, captureState }) => {
     await captureState(`${toolId}-result`);
     await app.tapControl("common.done");
   }
+});
+
+scene("Convert a scan", async ({ app, captureState }) => {
+  await app.openTool("pdf-to-text", SAMPLES.scan);
+  await app.runJob();
+  await captureState("pdf-to-text-scan-result");
 });

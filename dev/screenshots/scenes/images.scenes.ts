@@ -16,6 +16,21 @@ const LOGO = createPicture("png", 600, 800, (context) => {
   context.stroke();
 });
 
+const SIGNBOARD = createPicture("jpeg", 1200, 700, (context) => {
+  context.fillStyle = "#f6f1e4";
+  context.fillRect(0, 0, 1200, 700);
+  Object.assign(context, {
+    fillStyle: "#0f172a",
+    font: "64px Liberation Sans",
+  });
+  [
+    "Harbour office",
+    "Open from eight to six",
+    "Moorings are free in winter",
+    "Water is on the north quay",
+  ].forEach((line, index) => context.fillText(line, 120, 190 + 120 * index));
+});
+
 async function openPhotos(app, toolId, ...files) {
   await app.openTool(toolId);
   await app.pickFiles("tool.choosePhoto_one", ...files);
@@ -100,6 +115,9 @@ scene("Image marks", async ({ app, captureState }) => {
   await openPhotos(app, "text-on-image", SAMPLES.photo);
   await app.fillField("images.text.label", "Cabo de Gata");
   await captureState("image-text");
+  await app.tapControl("common.back");
+  await captureState("image-discard-dialog");
+  await app.tapControl("common.cancel");
   await leaveTool(app);
   await openPhotos(app, "watermark-image", SAMPLES.photo);
   await captureState("image-watermark");
@@ -135,6 +153,14 @@ scene("Image formats", async ({ app, captureState }) => {
   await app.runJob("common.save");
   await captureState("image-metadata-result");
   await app.tapControl("common.done");
-  await openPhotos(app, "image-to-text", SAMPLES.photo);
+  await openPhotos(app, "remove-image-metadata", LOGO);
+  await app.waitForText("images.metadata.noneTitle");
+  await captureState("image-metadata-none");
+});
+
+scene("Image to text", async ({ app, captureState }) => {
+  await openPhotos(app, "image-to-text", SIGNBOARD);
   await captureState("image-to-text");
+  await app.runJob("images.recognition.run");
+  await captureState("image-to-text-result");
 });

@@ -1,5 +1,4 @@
-import { PDFDocument } from "pdf-lib";
-import { SAMPLES } from "../samples";
+import { editSample, SAMPLES } from "../samples";
 import { scene } from "../scene";
 
 const FORM_TOOL_IDS = [
@@ -13,11 +12,10 @@ const FORM_TOOL_IDS = [
 ];
 
 async function createRevisedInvoice() {
-  const document = await PDFDocument.load(SAMPLES.invoice.bytes);
-  document
-    .getPage(0)
-    .drawText("Paid in full on 4 March", { x: 50, y: 280, size: 14 });
-  return { name: "Invoice (paid).pdf", bytes: await document.save() };
+  const { bytes } = await editSample(SAMPLES.invoice, (page) =>
+    page.drawText("Paid in full on 4 March", { x: 50, y: 280, size: 14 }),
+  );
+  return { name: "Invoice (paid).pdf", bytes };
 }
 
 scene("Layout forms", async ({ app, captureState }) => {
@@ -29,20 +27,41 @@ scene("Layout forms", async ({ app, captureState }) => {
   }
 });
 
+scene("Layout preview", async ({ app, captureState }) => {
+  await app.openTool("watermark", SAMPLES.application);
+  await app.tapControl("tools.watermark.fields.kind.choices.image", "radio");
+  await captureState("watermark-picture");
+  await app.tapControl("tools.watermark.fields.kind.choices.text", "radio");
+  await app
+    .getControl("tools.watermark.fields.fontFamily.choices.mono", "radio")
+    .scrollIntoViewIfNeeded();
+  await captureState("watermark-scrolled");
+  await app.tapControl("layout.enlargePreview");
+  await captureState("watermark-enlarged");
+});
+
 scene("Crop and Flatten", async ({ app, captureState }) => {
   await app.openTool("crop", SAMPLES.invoice);
+  await app.getControl("tool.run").waitFor();
+  await captureState("crop-margins");
   await app.tapControl("layout.crop.chooseArea", "radio");
   await captureState("crop");
   await app.tapControl("common.back");
   await app.openTool("flatten", SAMPLES.form);
   await app.runJob();
   await captureState("flatten-result");
+  await app.tapControl("common.done");
+  await app.openTool("remove-annotations", SAMPLES.invoice);
+  await app.runJob();
+  await captureState("remove-annotations-none");
 });
 
 scene("Compare", async ({ app, captureState }) => {
   await app.openTool("compare", SAMPLES.invoice, await createRevisedInvoice());
   await app.waitForText("compare.position");
   await captureState("compare");
+  await app.runJob("compare.saveReport");
+  await captureState("compare-result");
   await app.phone.restartApp();
   await app.openTool("compare", SAMPLES.invoice, SAMPLES.invoice);
   await app.waitForText("compare.noChanges");

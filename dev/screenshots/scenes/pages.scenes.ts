@@ -10,7 +10,9 @@ scene("Page grid", async ({ app, page, captureState }) => {
   await captureState("organize-selection");
   await app.tapControl("pages.selectPages");
   await captureState("organize-select-sheet");
-  await app.dismissOverlay();
+  await app.tapControl("pages.typeRange");
+  await captureState("organize-range-dialog");
+  await app.tapControl("common.cancel");
   await app.tapControl("pages.move.title");
   await captureState("organize-move-dialog");
   await app.tapControl("common.cancel");

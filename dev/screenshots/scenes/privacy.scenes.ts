@@ -12,6 +12,14 @@ scene("Compress", async ({ app, captureState }) => {
   await captureState("compress-result");
 });
 
+scene("Unreachable size", async ({ app, captureState }) => {
+  await app.openTool("compress", SAMPLES.book);
+  await app.tapRow("tools.compress.fields.level.choices.targetSize", "radio");
+  await app.fillField("tools.compress.fields.targetBytes.label", "10");
+  await app.runJob();
+  await captureState("compress-target-missed");
+});
+
 scene("Passwords", async ({ app, captureState }) => {
   await app.openTool("protect", SAMPLES.invoice);
   await app.fillField("tools.protect.fields.newPassword.label", PASSWORD);
@@ -49,12 +57,24 @@ scene("Redact", async ({ app, captureState }) => {
   await captureState("redact-result");
 });
 
+scene("Redact a scan", async ({ app, captureState }) => {
+  await app.openTool("redact", SAMPLES.scan);
+  await app.fillField("privacy.redact.searchField", "invoice");
+  await app.waitForText("privacy.redact.scans.title_one");
+  await captureState("redact-scan");
+  await app.tapControl("privacy.redact.scans.recognize");
+  await app.waitForText("privacy.redact.scans.doneTitle");
+  await captureState("redact-scan-recognized");
+});
+
 scene("Hidden data and a damaged file", async ({ app, captureState }) => {
   const { name, bytes } = SAMPLES.application;
   await app.openTool("remove-hidden-data", SAMPLES.application);
   await app.waitForText("privacy.hiddenData.found");
   await captureState("remove-hidden-data");
-  await app.tapControl("common.back");
+  await app.runJob();
+  await captureState("remove-hidden-data-result");
+  await app.tapControl("common.done");
   await app.openTool("compress", {
     name,
     bytes: bytes.subarray(0, bytes.lastIndexOf("/Root")),

@@ -1,4 +1,7 @@
-import { SAMPLES } from "../samples";
+import { degrees, PDFString } from "pdf-lib";
+import { addScannedPage } from "../../../tests/support/createScan";
+import { addAnnotation } from "../../../tests/support/layoutFixtures";
+import { editSample, SAMPLES } from "../samples";
 import { scene } from "../scene";
 
 scene("Viewer", async ({ app, captureState }) => {
@@ -11,8 +14,14 @@ scene("Viewer", async ({ app, captureState }) => {
   await app.dismissOverlay();
   await app.tapControl("viewer.moreActions");
   await captureState("viewer-menu");
-  await app.dismissOverlay();
+  await app.tapControl("viewer.goToPage.title");
+  await app.fillField("viewer.goToPage.field", "99");
+  await captureState("viewer-go-to-page");
+  await app.tapControl("common.cancel");
   await app.tapControl("viewer.search.title");
+  await app.fillField("viewer.search.field", "xylophone");
+  await app.waitForText("viewer.search.noResults");
+  await captureState("viewer-search-no-match");
   await app.fillField("viewer.search.field", "tide");
   await app.tapControl("viewer.search.next");
   await captureState("viewer-search");
@@ -20,11 +29,44 @@ scene("Viewer", async ({ app, captureState }) => {
   await captureState("viewer-search-results");
 });
 
+scene("Links and selection", async ({ app, page, phone, captureState }) => {
+  const file = await editSample(SAMPLES.application, (firstPage) =>
+    addAnnotation(firstPage, {
+      Subtype: "Link",
+      Rect: [50, 730, 350, 800],
+      A: {
+        S: "URI",
+        URI: PDFString.of(
+          "https://example.com/lettings/harbour-street/terms?flat=3",
+        ),
+      },
+    }),
+  );
+  await app.openDocument("view", file);
+  await app.canvas.tapAt({ x: 200, y: 80 });
+  await app.waitForText("viewer.link.title");
+  await captureState("viewer-link-dialog");
+  await app.tapControl("common.cancel");
+  await page
+    .getByText(app.matchLabel("viewer.link.title"))
+    .waitFor({ state: "detached" });
+  await phone.sendTouch("touchStart", [
+    await app.canvas.toScreenPoint({ x: 140, y: 147 }),
+  ]);
+  await page.getByTestId("selection-last").waitFor();
+  await phone.liftFingers();
+  await captureState("viewer-selection");
+});
+
 scene("Listen", async ({ app, captureState }) => {
   await app.installSilentVoice();
   await app.openDocument("listen", SAMPLES.application);
   await app.tapControl("viewer.listen.next");
   await captureState("viewer-listen");
+  await app.tapControl("common.back");
+  await app.openDocument("listen", SAMPLES.scan);
+  await app.waitForText("viewer.ocr.listenMessage");
+  await captureState("viewer-listen-scan");
 });
 
 scene("OCR", async ({ app, captureState }) => {
@@ -36,4 +78,31 @@ scene("OCR", async ({ app, captureState }) => {
   await captureState("ocr");
   await app.runJob();
   await captureState("ocr-result");
+});
+
+scene("OCR outcomes", async ({ app, captureState }) => {
+  await app.openTool("ocr", SAMPLES.invoice);
+  await app.runJob();
+  await app.waitForText("viewer.ocrResult.unneeded.title");
+  await captureState("ocr-already-searchable");
+  await app.tapControl("common.done");
+  // A line at another angle is not recognized, which marks its page as doubtful.
+  const file = await editSample(SAMPLES.invoice, (_, document) =>
+    addScannedPage(document, [480, 200], (page) => {
+      page.setFontSize(12);
+      page.drawText("Moorings are free in winter\nWater is on the north quay", {
+        x: 20,
+        y: 160,
+      });
+      page.drawText("Harbour dues are payable", {
+        x: 280,
+        y: 30,
+        rotate: degrees(25),
+      });
+    }),
+  );
+  await app.openTool("ocr", file);
+  await app.runJob();
+  await app.waitForText("viewer.ocrResult.checkTitle");
+  await captureState("ocr-check-page");
 });

@@ -26,6 +26,8 @@ scene("Settings", async ({ app, captureState }) => {
   await app.dismissOverlay();
   await app.tapRow("about.title");
   await captureState("settings-about");
+  await app.phone.page.getByRole("button", { name: /MIT/ }).first().tap();
+  await captureState("settings-license");
 });
 
 scene("Result and Files", async ({ app, captureState }) => {
@@ -56,6 +58,7 @@ scene("Result and Files", async ({ app, captureState }) => {
   await captureState("files");
   await app.tapControl("files.moreActions");
   await captureState("files-menu");
+  await app.holdSnackbars();
   await app.tapControl("common.delete");
   await captureState("files-deleted");
   await app.tapControl("settings.title", "tab");
@@ -71,6 +74,13 @@ scene("Engine loading", async ({ app, page, phone, captureState }) => {
   await captureState("tool-choose-file");
   await app.pickFiles("tool.chooseFile_one", SAMPLES.scan);
   await captureState("tool-loading", { timeoutMs: 500 });
+});
+
+scene("Engine failure", async ({ app, page, phone, captureState }) => {
+  await page.route(/engine.*\.html/, (route) => route.abort());
+  await phone.restartApp();
+  await app.waitForText("errors.ENGINE_UNAVAILABLE.title");
+  await captureState("home-engine-failed");
 });
 
 scene("Engine offline", async ({ app, page, phone, captureState }) => {

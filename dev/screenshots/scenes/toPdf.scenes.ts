@@ -19,12 +19,26 @@ scene("Photos and Word to PDF", async ({ app, captureState }) => {
   await captureState("word-to-pdf");
 });
 
+scene("Conversion notes", async ({ app, captureState }) => {
+  await app.openTool("html-to-pdf", {
+    name: "Tide tables.html",
+    bytes: Buffer.from('<h1>Tide tables</h1><img src="chart.png">'),
+  });
+  await app.getControl("tool.run").waitFor();
+  await captureState("html-to-pdf");
+  await app.runJob();
+  await captureState("html-to-pdf-result");
+});
+
 scene("Scan", async ({ app, captureState }) => {
   await app.openTool("camera-to-pdf");
   await captureState("scan-empty");
   await app.pickFiles("toPdf.scan.takePhoto", createPaperPhoto());
   await app.getControl("toPdf.scan.corners").waitFor();
   await captureState("scan-page");
+  await app.tapControl("toPdf.scan.options");
+  await captureState("scan-options");
+  await app.dismissOverlay();
   await app.tapControl("toPdf.scan.corners");
   await captureState("scan-corners");
 });

@@ -20,6 +20,9 @@ scene("Local utilities", async ({ app, captureState }) => {
     "https://example.com/tides/today?port=Oslo&units=metric#chart",
   );
   await captureState("url-parser");
+  await app.fillField("utilities.url.address", "https://example.com:port");
+  await app.waitForText("utilities.url.invalid");
+  await captureState("url-parser-invalid");
   await app.tapControl("common.back");
   await app.openTool("user-agent");
   await captureState("user-agent");
@@ -31,6 +34,10 @@ scene("Lookups", async ({ app, context, captureState }) => {
   await app.fillField("utilities.dns.domain", "example.com");
   await app.tapControl("utilities.dns.lookUp");
   await captureState("dns-lookup");
+  await app.fillField("utilities.dns.domain", "example.invalid");
+  await app.tapControl("utilities.dns.lookUp");
+  await app.waitForText("utilities.dns.emptyTitle");
+  await captureState("dns-lookup-no-records");
   await app.tapControl("common.back");
   await app.openTool("ip-location");
   await captureState("ip-location");

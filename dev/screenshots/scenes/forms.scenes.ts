@@ -1,0 +1,51 @@
+import { setEntries } from "../../../tests/support/createLinkedPdf";
+import {
+  createFormPdf,
+  createStrings,
+  FLAGS,
+} from "../../../tests/support/forms";
+import { SAMPLES } from "../samples";
+import { scene } from "../scene";
+
+scene("Fill forms", async ({ app, captureState }) => {
+  await app.openDocument("fill-forms", SAMPLES.form);
+  await captureState("fill-forms");
+  await app.canvas.tapAt({ x: 300, y: 301 });
+  await captureState("fill-forms-options");
+  await app.dismissOverlay();
+  await app.tapControl("forms.previous");
+  await captureState("fill-forms-field");
+});
+
+scene("Searchable options", async ({ app, captureState }) => {
+  const berths = Array.from({ length: 40 }, (_, index) => `Berth ${index + 1}`);
+  const bytes = await createFormPdf((builder) =>
+    builder.addField("Mooring", {
+      FT: "Ch",
+      Ff: FLAGS.combo,
+      Opt: createStrings(berths),
+    }),
+  );
+  await app.openDocument("fill-forms", { name: "Mooring.pdf", bytes });
+  await app.canvas.tapAt({ x: 240, y: 107 });
+  await app.getControl("forms.search", "searchbox").waitFor();
+  await captureState("fill-forms-search");
+  await app.fillField("forms.search", "xylophone");
+  await app.waitForText("forms.noOptions");
+  await captureState("fill-forms-search-no-match");
+});
+
+scene("Forms without fields", async ({ app, captureState }) => {
+  await app.holdSnackbars();
+  await app.openDocument("fill-forms", SAMPLES.application);
+  await app.waitForText("forms.noFields");
+  await captureState("fill-forms-no-fields");
+  await app.phone.restartApp();
+  const bytes = await createFormPdf((builder) => {
+    builder.printLabel("Please wait...", 72, 72);
+    setEntries(builder.acroForm.dict, { XFA: [] });
+  });
+  await app.openTool("fill-forms", { name: "Tax return.pdf", bytes });
+  await app.waitForText("forms.openAnyway");
+  await captureState("fill-forms-xfa");
+});
