@@ -49,9 +49,11 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 export const MAX_FONT_SCALE = 1.5;
 
 export const SCREEN_MARGIN = 16;
+export const SECTION_GAP = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const MAX_CONTENT_WIDTH = 720;
+export const MAX_SHEET_WIDTH = 640;
 export const RADII = {
   small: 6,
   badge: 14,

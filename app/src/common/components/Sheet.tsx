@@ -17,7 +17,7 @@ import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../../app/theme/theme";
 import {
-  CONTENT_COLUMN,
+  MAX_SHEET_WIDTH,
   MOTION_DURATION_MS,
   RADII,
   SCREEN_MARGIN,
@@ -102,7 +102,9 @@ function MountedSheet({
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE;
+  const { width, height } = useWindowDimensions();
+  const marginHorizontal = Math.max(0, (width - MAX_SHEET_WIDTH) / 2);
+  const maxHeight = height - insets.top - TOP_CLEARANCE;
   const paddingBottom = Math.max(keyboardHeight, insets.bottom) + SCREEN_MARGIN;
 
   useBackButton(isVisible, onClose);
@@ -124,7 +126,7 @@ function MountedSheet({
       backgroundComponent={null}
       handleComponent={Handle}
       onClose={() => isVisible && onClose()}
-      style={styles.sheet}
+      style={[styles.sheet, { marginHorizontal }]}
     >
       <BottomSheetView>
         <View
@@ -171,6 +173,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
+    // Separates the sheet from the backdrop in the dark theme.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   handleArea: { height: 26, alignItems: "center", justifyContent: "center" },
   handle: {
@@ -180,7 +184,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     opacity: 0.4,
     backgroundColor: colors.textSecondary,
   },
-  content: { ...CONTENT_COLUMN, gap: 12 },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: 12 },
   header: { flexDirection: "row", alignItems: "center", gap: 8 },
   titles: { flex: 1 },
   stack: { gap: 10 },

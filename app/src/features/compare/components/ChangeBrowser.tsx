@@ -1,11 +1,14 @@
 import { VERSIONS, type Versions } from "@sheaf/common/compare/Comparison";
 import type { InputFile } from "@sheaf/common/model/files";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { MAX_CONTENT_WIDTH } from "../../../app/theme/tokens";
+import { StyleSheet, View } from "react-native";
+import { useIsWideScreen } from "../../../common/hooks/useIsWideScreen";
 import type { LoadedComparison } from "../hooks/useComparison";
 import { ChangeCard } from "./ChangeCard";
 import { VersionPane } from "./VersionPane";
+
+/** Makes body text legible on a phone. */
+const MAX_STACKED_ZOOM = 1.8;
 
 interface ChangeBrowserProps {
   files: Versions<InputFile>;
@@ -18,7 +21,7 @@ export function ChangeBrowser({
   comparison,
 }: ChangeBrowserProps): ReactElement {
   const [changeIndex, setChangeIndex] = useState(0);
-  const isWide = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  const isWide = useIsWideScreen();
   const selectionProps = {
     changes: comparison.changes,
     changeIndex,
@@ -26,13 +29,18 @@ export function ChangeBrowser({
   };
   return (
     <>
-      <View style={[styles.panes, isWide && styles.sideBySide]}>
+      {/* A new arrangement remounts the panes, so that they reveal the change again. */}
+      <View
+        key={String(isWide)}
+        style={[styles.panes, isWide && styles.sideBySide]}
+      >
         {VERSIONS.map((version) => (
           <VersionPane
             key={version}
             version={version}
             file={files[version]}
             pageSizes={comparison.pageSizes[version]}
+            maxRevealZoom={isWide ? 1 : MAX_STACKED_ZOOM}
             {...selectionProps}
           />
         ))}

@@ -30,8 +30,6 @@ import {
 import { ChangeHighlight } from "./ChangeHighlight";
 import { VERSION_TONES, type ChangeSelection } from "./ChangeSelection";
 
-/** Makes body text legible on a phone. */
-const MAX_REVEAL_ZOOM = 1.8;
 // In points.
 const REVEAL_CONTEXT = 40;
 const TAP_TOLERANCE = 12;
@@ -40,6 +38,7 @@ interface VersionPaneProps extends ChangeSelection {
   version: Version;
   file: InputFile;
   pageSizes: readonly Size[];
+  maxRevealZoom: number;
 }
 
 /** Returns the part of a change that is on its first page. */
@@ -72,6 +71,7 @@ export function VersionPane({
   version,
   file,
   pageSizes,
+  maxRevealZoom,
   changes,
   changeIndex,
   onSelectChange,
@@ -98,9 +98,9 @@ export function VersionPane({
     canvas.revealRect(
       pageIndex,
       inflateRect(rect, REVEAL_CONTEXT / 2),
-      clamp(fittingZoom, 1, MAX_REVEAL_ZOOM),
+      clamp(fittingZoom, 1, maxRevealZoom),
     );
-  }, [canvas, change, version]);
+  }, [canvas, change, maxRevealZoom, version]);
 
   const renderHighlights = useCallback(
     ({ pageIndex, scale }: PageOverlay) => {

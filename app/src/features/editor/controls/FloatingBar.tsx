@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { RADII } from "../../../app/theme/tokens";
 
-const MAX_WIDTH = 440;
+export const MAX_BAR_WIDTH = 440;
 
 interface FloatingBarProps {
   /** Fills the width of the screen, instead of fitting its controls. */
@@ -61,7 +61,7 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     boxShadow: floatingShadow,
   },
   panel: { flexDirection: "row", alignItems: "center", padding: 3 },
-  wide: { width: MAX_WIDTH },
+  wide: { width: MAX_BAR_WIDTH },
   scroller: { flexGrow: 0, borderRadius: RADII.card },
   controls: {
     flexGrow: 1,

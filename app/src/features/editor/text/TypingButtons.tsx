@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../common/components/Button";
+import { MAX_BAR_WIDTH } from "../controls/FloatingBar";
 import { useCachedQuery } from "../hooks/useCachedQuery";
 import { setSelection } from "../state/actions";
 import { useEditor } from "../state/Editor";
@@ -53,5 +54,12 @@ export function TypingButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignSelf: "flex-end", gap: 8 },
+  row: {
+    width: MAX_BAR_WIDTH,
+    maxWidth: "100%",
+    flexDirection: "row",
+    justifyContent: "flex-end",
+    gap: 8,
+    pointerEvents: "box-none",
+  },
 });

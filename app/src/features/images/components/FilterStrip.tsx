@@ -9,10 +9,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { SCREEN_MARGIN } from "../../../app/theme/tokens";
+import { useIsWideScreen } from "../../../common/hooks/useIsWideScreen";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
 import { PictureChoice } from "./PictureChoice";
 
 const THUMBNAIL_SIDE = 76;
+/** Fits every filter in the content column. */
+const WIDE_SCREEN_THUMBNAIL_SIDE = 61;
 
 interface FilterStripProps {
   file: InputFile;
@@ -27,6 +30,7 @@ function FilterChoice({
   onChange,
 }: FilterStripProps & { filter: FilterName }): ReactElement {
   const { t } = useTranslation();
+  const isWideScreen = useIsWideScreen();
   const { image } = usePreviewImage(
     previewEditQuery,
     file,
@@ -42,7 +46,7 @@ function FilterChoice({
       showsLabel
       label={t(`images.filters.${filter}`)}
       uri={image?.uri}
-      side={THUMBNAIL_SIDE}
+      side={isWideScreen ? WIDE_SCREEN_THUMBNAIL_SIDE : THUMBNAIL_SIDE}
       isSelected={filter === value}
       onPress={() => onChange(filter)}
     />

@@ -4,6 +4,7 @@ import { ListCard } from "../../../common/components/Card";
 import { ListRow } from "../../../common/components/ListRow";
 import { Screen } from "../../../common/components/Screen";
 import { useIsShortScreen } from "../../../common/hooks/useIsShortScreen";
+import { useIsWideScreen } from "../../../common/hooks/useIsWideScreen";
 import { ExportButtons } from "../../files/components/ExportButtons";
 import { useOutputActions } from "../../files/hooks/useOutputActions";
 import { ResultHero } from "./ResultHero";
@@ -22,9 +23,10 @@ export function SingleResult({
   const { saveAction, shareAction, navigationActions, startRename, overlays } =
     useOutputActions(output);
   const isShortScreen = useIsShortScreen();
+  const isWideScreen = useIsWideScreen();
   const footer = (
     <ExportButtons
-      isRow={isShortScreen}
+      isRow={isShortScreen || isWideScreen}
       saveAction={saveAction}
       shareAction={shareAction}
     />

@@ -6,11 +6,13 @@ import { createStylesHook } from "../../../app/theme/theme";
 import { SCREEN_MARGIN } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
 import { Icon } from "../../../common/components/Icon";
+import { useIsWideScreen } from "../../../common/hooks/useIsWideScreen";
 import { InputThumbnail } from "../../../common/previews/InputThumbnail";
 import { PageThumbnail } from "../../../common/previews/PageThumbnail";
 import { Thumbnail } from "../../../common/previews/Thumbnail";
 
 const SLOTS_PER_ROW = 5;
+const SLOTS_PER_WIDE_ROW = 7;
 /** The gaps between a row's slots, and the padding and border around them. */
 const ROW_SPACING = 4 * 6 + 2 * 9;
 const MAX_SLOT_WIDTH = 84;
@@ -52,16 +54,18 @@ function SlotThumbnail({
 /** Numbered thumbnails in a row. An ellipsis stands for the middle pages that do not fit. */
 export function PageStrip({
   pages,
-  maxSlotCount = SLOTS_PER_ROW,
+  maxSlotCount,
 }: {
   pages: readonly PreviewPage[];
   maxSlotCount?: number;
 }): ReactElement {
   const styles = useStyles();
   const size = useSlotSize();
+  const slotsPerRow = useIsWideScreen() ? SLOTS_PER_WIDE_ROW : SLOTS_PER_ROW;
+  const slotCount = maxSlotCount ?? slotsPerRow;
   const slots =
-    pages.length > maxSlotCount
-      ? [...pages.slice(0, maxSlotCount - 2), null, ...pages.slice(-1)]
+    pages.length > slotCount
+      ? [...pages.slice(0, slotCount - 2), null, ...pages.slice(-1)]
       : pages;
   return (
     <View aria-hidden style={styles.row}>

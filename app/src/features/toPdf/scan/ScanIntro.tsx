@@ -12,7 +12,7 @@ import { IntakeFailures } from "../../intake/components/IntakeFailures";
 import { ToolHeader, ToolHeading } from "../../tools/components/ToolHeader";
 import type { ToolViewProps } from "../../tools/ToolView";
 
-const MAX_ILLUSTRATION_SIZE = 190;
+const MAX_ILLUSTRATION_SIZE = 240;
 const VIEWFINDER_PATH =
   "M14 24V14a8 8 0 0 1 8-8h10M68 6h10a8 8 0 0 1 8 8v10M86 76v10a8 8 0 0 1-8 8H68M32 94H22a8 8 0 0 1-8-8V76";
 

@@ -17,7 +17,7 @@ import { getPickerKind } from "../services/getPickerKind";
 import type { ToolViewProps } from "../ToolView";
 import { ToolHeader, ToolHeading } from "./ToolHeader";
 
-const MAX_ILLUSTRATION_WIDTH = 170;
+const MAX_ILLUSTRATION_WIDTH = 240;
 
 /** The Tool screen before it has a file. */
 export function ChooseFilesStep({

@@ -9,7 +9,7 @@ import { Card } from "../../../common/components/Card";
 import { Icon } from "../../../common/components/Icon";
 
 const WINDOW_HEIGHT_FRACTION = 0.26;
-const MAX_PREVIEW_SIZE = 280;
+const MAX_PREVIEW_SIZE = 320;
 
 /** `text` is null while there is nothing to encode. */
 export function QrPreview({

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from "../../../app/theme/tokens";
+import { MAX_SHEET_WIDTH, SCREEN_MARGIN } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
 import { Touchable } from "../../../common/components/Touchable";
 import { useCurrentPageIndex } from "../../../common/pageCanvas/usePageCanvas";
@@ -22,8 +22,7 @@ export function ThumbnailGrid({
   const styles = useStyles();
   const currentIndex = useCurrentPageIndex(canvas);
   const gridWidth =
-    Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) -
-    2 * SCREEN_MARGIN;
+    Math.min(useWindowDimensions().width, MAX_SHEET_WIDTH) - 2 * SCREEN_MARGIN;
   const columnCount = Math.round(gridWidth / IDEAL_CELL_WIDTH);
   const width = gridWidth / columnCount - CELL_GAP;
 
