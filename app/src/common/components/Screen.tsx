@@ -6,7 +6,11 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../../app/theme/theme";
-import { CONTENT_COLUMN, SCREEN_MARGIN } from "../../app/theme/tokens";
+import {
+  CONTENT_COLUMN,
+  SCREEN_MARGIN,
+  SECTION_GAP,
+} from "../../app/theme/tokens";
 import { useSnackbarOffset } from "../snackbar/useSnackbarOffset";
 
 // Keeps a focused field's error line visible too.
@@ -76,7 +80,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   scrollContent: {
     ...CONTENT_COLUMN,
     flexGrow: 1,
-    gap: 16,
+    gap: SECTION_GAP,
     paddingBottom: SCREEN_MARGIN,
   },
   footerArea: { backgroundColor: colors.background },

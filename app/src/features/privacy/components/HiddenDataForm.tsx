@@ -14,6 +14,7 @@ import { Skeleton } from "../../../common/components/Skeleton";
 import { CheckboxRow } from "../../../common/components/ToggleRows";
 import { joinCaption } from "../../../common/formatting/useFormatters";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
+import { InputPreview } from "../../tools/components/InputPreview";
 import type { ToolViewProps } from "../../tools/ToolView";
 
 function FindingRow({
@@ -40,7 +41,7 @@ function FindingRow({
   );
 }
 
-export function HiddenDataForm({ file, form }: ToolViewProps): ReactElement {
+function Findings({ file, form }: ToolViewProps): ReactElement {
   const { t } = useTranslation();
   const {
     data: findings,
@@ -65,6 +66,15 @@ export function HiddenDataForm({ file, form }: ToolViewProps): ReactElement {
         ))}
       </ListCard>
     </Section>
+  );
+}
+
+export function HiddenDataForm(props: ToolViewProps): ReactElement {
+  return (
+    <>
+      <Findings {...props} />
+      <InputPreview tool={props.tool} file={props.file} />
+    </>
   );
 }
 

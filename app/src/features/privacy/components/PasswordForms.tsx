@@ -16,30 +16,31 @@ export function ProtectForm({ tool, form, file }: ToolViewProps): ReactElement {
         title={t("privacy.protect.noticeTitle")}
         message={t("privacy.protect.noticeMessage")}
       />
+      <InputPreview tool={tool} file={file} />
     </>
   );
 }
 
 export function UnlockForm({ tool, file }: ToolViewProps): ReactElement {
   const { t } = useTranslation();
-  if (file.encrypted)
-    return (
-      <>
-        <InputPreview tool={tool} file={file} />
+  return (
+    <>
+      <InputPreview tool={tool} file={file} />
+      {file.encrypted ? (
         <Notice
           tone="info"
           icon="account-check-outline"
           title={t("privacy.unlock.noticeTitle")}
           message={t("privacy.unlock.noticeMessage")}
         />
-      </>
-    );
-  return (
-    <Notice
-      tone="info"
-      icon="lock-open-variant-outline"
-      title={t("errors.NOT_ENCRYPTED.title")}
-      message={t("errors.NOT_ENCRYPTED.message")}
-    />
+      ) : (
+        <Notice
+          tone="info"
+          icon="lock-open-variant-outline"
+          title={t("errors.NOT_ENCRYPTED.title")}
+          message={t("errors.NOT_ENCRYPTED.message")}
+        />
+      )}
+    </>
   );
 }

@@ -83,14 +83,15 @@ export function OptionsStep({
       ) : (
         <OptionFields tool={tool} form={form} inputs={inputs} />
       )}
-      {!hasOptions && !takesSeveralInputs && (
-        <InputPreview tool={tool} file={file} />
-      )}
+      {!Form && !takesSeveralInputs && <InputPreview tool={tool} file={file} />}
       <InputOrderSheet
         tool={tool}
         form={form}
         selection={selection}
-        summary={joinCaption(fileCountText, totalsText)}
+        summary={joinCaption(
+          fileCountText,
+          pageCount > 0 && t("common.pageCount", { count: pageCount }),
+        )}
         hasOptions={hasOptions}
         isVisible={isOrdering && isFocused}
         onClose={() => setIsOrdering(false)}

@@ -4,13 +4,18 @@ import { ListCard } from "../../../common/components/Card";
 import { Notice } from "../../../common/components/Notice";
 import { CheckboxRow } from "../../../common/components/ToggleRows";
 import { useSettingsStore } from "../../settings/services/settingsStore";
+import { InputPreview } from "../../tools/components/InputPreview";
 import type { ToolViewProps } from "../../tools/ToolView";
 
 function setRemembered(remoteConsentRemembered: boolean): void {
   useSettingsStore.setState({ remoteConsentRemembered });
 }
 
-export function RemoteConsentForm({ form }: ToolViewProps): ReactElement {
+export function RemoteConsentForm({
+  tool,
+  file,
+  form,
+}: ToolViewProps): ReactElement {
   const { t } = useTranslation();
   const isRemembered = useSettingsStore(
     (settings) => settings.remoteConsentRemembered,
@@ -43,6 +48,7 @@ export function RemoteConsentForm({ form }: ToolViewProps): ReactElement {
           onChange={setRemembered}
         />
       </ListCard>
+      <InputPreview tool={tool} file={file} />
     </>
   );
 }
