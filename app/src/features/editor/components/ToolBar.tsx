@@ -8,6 +8,7 @@ import { AppText } from "../../../common/components/AppText";
 import { Icon } from "../../../common/components/Icon";
 import { Touchable } from "../../../common/components/Touchable";
 import { playHaptic } from "../../../common/haptics";
+import { useIsNarrowScreen } from "../../../common/hooks/useIsNarrowScreen";
 import { confirmRemoval, setActiveTool } from "../state/actions";
 import { useEditor, useEditorState } from "../state/Editor";
 import type { EditorTool } from "../tools/EditorTool";
@@ -21,6 +22,7 @@ function ToolButton({
   const { t } = useTranslation();
   const styles = useStyles();
   const editor = useEditor();
+  const isNarrow = useIsNarrowScreen();
   const isActive = useEditorState(({ activeToolId }) => activeToolId === id);
   const color = isActive ? "primary" : "textSecondary";
   const name = t(`editor.tools.${id}.name`);
@@ -45,7 +47,11 @@ function ToolButton({
       <View style={[styles.badge, isActive && styles.activeBadge]}>
         <Icon name={icon} color={color} />
       </View>
-      <AppText variant="tile" color={color} style={styles.name}>
+      <AppText
+        variant="tile"
+        color={color}
+        style={[styles.name, isNarrow && styles.narrowName]}
+      >
         {name}
       </AppText>
     </Touchable>
@@ -103,5 +109,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: 12,
   },
   activeBadge: { backgroundColor: colors.primaryContainer },
-  name: { fontSize: 11, letterSpacing: -0.2 },
+  name: { paddingHorizontal: 2, fontSize: 11, letterSpacing: -0.2 },
+  narrowName: { fontSize: 10 },
 }));

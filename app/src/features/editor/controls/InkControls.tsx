@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { ColorSwatches } from "../../../common/components/ColorSwatches";
+import { useIsNarrowScreen } from "../../../common/hooks/useIsNarrowScreen";
 import { PEN_COLORS } from "../state/toolStyles";
 import { BarSlider } from "./BarSlider";
 import { FloatingBar } from "./FloatingBar";
 import type { StyleControlsProps } from "./StyleControlsProps";
 
 const STROKE_WIDTH_RANGE = { min: 0.5, max: 10, step: 0.5 };
-/** On a narrower screen one preset is omitted, since dragging a slider conflicts with scrolling its bar. */
-const MIN_WIDTH_FOR_ALL_PRESETS = 360;
 
 /** `children` are the controls that only the Pen tool has. */
 export function InkControls({
@@ -18,7 +16,8 @@ export function InkControls({
   children,
 }: StyleControlsProps<"ink"> & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ALL_PRESETS;
+  // A narrow bar omits one preset, since dragging a slider conflicts with scrolling.
+  const isNarrow = useIsNarrowScreen();
   return (
     <FloatingBar isWide>
       {children}

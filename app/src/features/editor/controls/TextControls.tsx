@@ -13,6 +13,7 @@ import { ColorSwatches } from "../../../common/components/ColorSwatches";
 import { Icon } from "../../../common/components/Icon";
 import { IconButton } from "../../../common/components/IconButton";
 import { Touchable } from "../../../common/components/Touchable";
+import { useIsNarrowScreen } from "../../../common/hooks/useIsNarrowScreen";
 import { TEXT_COLORS } from "../state/toolStyles";
 import { ChipRow, FloatingBar } from "./FloatingBar";
 import { FontSizeStepper } from "./FontSizeStepper";
@@ -42,6 +43,16 @@ export function TextControls({
   const toggleMenu = (menu: typeof openMenu): void =>
     setOpenMenu(menu === openMenu ? null : menu);
   const fontCategory = getFontCategory(value.fontFamily);
+  // A narrow bar shows the font as an icon, and moves alignment into the font menu.
+  const isNarrow = useIsNarrowScreen();
+  const alignmentButton = (
+    <IconButton
+      icon={`format-align-${value.align}`}
+      size={22}
+      label={t(`editor.text.alignments.${value.align}`)}
+      onPress={() => onChange({ align: NEXT_ALIGNMENT[value.align] })}
+    />
+  );
 
   return (
     <>
@@ -60,6 +71,7 @@ export function TextControls({
               />
             ))}
           </ChipRow>
+          {isNarrow && alignmentButton}
         </FloatingBar>
       )}
       {openMenu === "color" && (
@@ -77,12 +89,18 @@ export function TextControls({
           aria-label={t("editor.text.font")}
           aria-expanded={openMenu === "font"}
           onPress={() => toggleMenu("font")}
-          style={[styles.button, styles.font]}
+          style={styles.button}
         >
-          <AppText variant="bodyStrong">
-            {t(`editor.text.fonts.${fontCategory}`)}
-          </AppText>
-          <Icon name="menu-down" size={20} />
+          {isNarrow ? (
+            <Icon name="format-font" />
+          ) : (
+            <>
+              <AppText variant="bodyStrong" style={styles.font}>
+                {t(`editor.text.fonts.${fontCategory}`)}
+              </AppText>
+              <Icon name="menu-down" size={20} />
+            </>
+          )}
         </Touchable>
         <FontSizeStepper
           value={value.fontSize}
@@ -108,12 +126,7 @@ export function TextControls({
         >
           <View style={[styles.swatch, { backgroundColor: value.color }]} />
         </Touchable>
-        <IconButton
-          icon={`format-align-${value.align}`}
-          size={22}
-          label={t(`editor.text.alignments.${value.align}`)}
-          onPress={() => onChange({ align: NEXT_ALIGNMENT[value.align] })}
-        />
+        {!isNarrow && alignmentButton}
       </FloatingBar>
     </>
   );

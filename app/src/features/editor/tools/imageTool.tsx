@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useServices, type AppServices } from "../../../app/ServicesContext";
 import { Chip } from "../../../common/components/Chip";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
+import { useIsNarrowScreen } from "../../../common/hooks/useIsNarrowScreen";
 import { importSource } from "../../intake/services/importSource";
 import { openPicker, type PickerKind } from "../../intake/services/openPicker";
 import { ChipRow, FloatingBar } from "../controls/FloatingBar";
@@ -79,6 +80,7 @@ function ImageBar(): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
   const services = useServices();
+  const isNarrow = useIsNarrowScreen();
   const { run, isRunning } = useAsyncAction((kind: PickerKind) =>
     addImage(editor, services, kind),
   );
@@ -88,7 +90,7 @@ function ImageBar(): ReactElement {
         {SOURCES.map(({ kind, icon }) => (
           <Chip
             key={kind}
-            icon={icon}
+            icon={isNarrow ? undefined : icon}
             label={t(`editor.image.${kind}`)}
             isDisabled={isRunning}
             onPress={() => run(kind)}

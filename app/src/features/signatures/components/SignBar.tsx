@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "../../../common/components/Chip";
 import { IconButton } from "../../../common/components/IconButton";
+import { useIsNarrowScreen } from "../../../common/hooks/useIsNarrowScreen";
 import { ChipRow, FloatingPanel } from "../../editor/controls/FloatingBar";
 import { useEditor } from "../../editor/state/Editor";
 import {
@@ -26,6 +27,8 @@ export function SignBar(): ReactElement {
   const signatures = useSignatureStore((state) => state.signatures);
   const current = useSignatureStore(selectCurrentSignature);
   const [isManaging, setIsManaging] = useState(false);
+  const isNarrow = useIsNarrowScreen();
+  const scrollView = useRef<ScrollView>(null);
   const openPad = (): void =>
     openSignaturePad(editor, getDefaultTarget(editor));
 
@@ -38,6 +41,7 @@ export function SignBar(): ReactElement {
     <FloatingPanel>
       {current && (
         <ScrollView
+          ref={scrollView}
           horizontal
           alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
@@ -45,12 +49,22 @@ export function SignBar(): ReactElement {
         >
           <ChipRow>
             {signatures.map((signature) => (
-              <SignatureChip
+              <View
                 key={signature.id}
-                signature={signature}
-                isCurrent={signature === current}
-                onPress={() => addSavedSignature(signature)}
-              />
+                onLayout={({ nativeEvent: { layout } }) => {
+                  if (signature === current)
+                    scrollView.current?.scrollTo({
+                      x: layout.x,
+                      animated: false,
+                    });
+                }}
+              >
+                <SignatureChip
+                  signature={signature}
+                  isCurrent={signature === current}
+                  onPress={() => addSavedSignature(signature)}
+                />
+              </View>
             ))}
           </ChipRow>
           <IconButton
@@ -66,7 +80,7 @@ export function SignBar(): ReactElement {
           <Chip icon="plus" label={t("signatures.new")} onPress={openPad} />
         )}
         <Chip
-          icon="calendar-today"
+          icon={isNarrow ? undefined : "calendar-today"}
           label={t("signatures.date")}
           onPress={() => editor.enqueueTask(() => addDate(editor))}
         />
