@@ -28,16 +28,19 @@ export function ThumbnailStrip({
   const styles = useStyles();
   const listRef = useRef<FlatList<Size>>(null);
   const currentPageIndex = useCurrentPageIndex(canvas);
+  const [stripWidth, setStripWidth] = useState(0);
   const [initialIndex] = useState(
     currentPageIndex < INITIAL_ITEM_COUNT ? 0 : currentPageIndex - 2,
   );
 
   useEffect(() => {
+    // Before the first layout, the list would centre the page on its left edge.
+    if (stripWidth === 0) return;
     listRef.current?.scrollToIndex({
       index: currentPageIndex,
       viewPosition: 0.5,
     });
-  }, [currentPageIndex]);
+  }, [currentPageIndex, stripWidth]);
 
   return (
     <FlatList
@@ -55,6 +58,7 @@ export function ThumbnailStrip({
         length: ITEM_WIDTH,
         offset: index * ITEM_WIDTH,
       })}
+      onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
       style={styles.strip}
       renderItem={({ index }) => {
         const isCurrent = index === currentPageIndex;
