@@ -106,7 +106,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.border,
   },
-  badge: { position: "absolute", right: -14, bottom: -10 },
+  badge: { position: "absolute", right: -22, bottom: -14 },
   iconFrame: { backgroundColor: colors.tint },
   paper: { backgroundColor: colors.paper },
 }));

@@ -9,6 +9,7 @@ import {
 } from "../../../common/components/ActionSheet";
 import { FileRow } from "../../../common/components/FileRow";
 import { IconButton } from "../../../common/components/IconButton";
+import { abbreviateFileName } from "../../../common/formatting/abbreviateFileName";
 import {
   joinCaption,
   useFormatters,
@@ -49,7 +50,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
     const restoreEntry = (): void => showHistoryEntry(entry);
     hideHistoryEntry(entry.id);
     showSnackbar({
-      text: t("files.deleted", { fileName: name }),
+      text: t("files.deleted", { fileName: abbreviateFileName(name) }),
       action: { label: t("common.undo"), onPress: restoreEntry },
       onExpire: () => void eraseEntry(files, entry.id).catch(restoreEntry),
     });

@@ -1,6 +1,7 @@
 import type { OutputFile } from "@sheaf/common/model/OutputFile";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../../app/ServicesContext";
+import { abbreviateFileName } from "../../../common/formatting/abbreviateFileName";
 import { playHaptic } from "../../../common/haptics";
 import { showSnackbar } from "../../../common/snackbar/snackbarStore";
 import {
@@ -31,7 +32,9 @@ export function useOutputExport(): OutputExport {
     count: number,
   ): Promise<void> {
     playHaptic("success");
-    showSnackbar({ text: t("files.saved", { fileName, count }) });
+    showSnackbar({
+      text: t("files.saved", { fileName: abbreviateFileName(fileName), count }),
+    });
     return recordSavedOutputs(files, outputs);
   }
 

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../common/components/Notice";
 import { SizeChangeCard } from "../../../common/components/SizeChangeCard";
+import { abbreviateFileName } from "../../../common/formatting/abbreviateFileName";
 import { translateError } from "../../../common/formatting/translateError";
 import { TextResult } from "../../fromPdf/components/TextResult";
 import type { ResultDetailsProps } from "../../tools/ToolView";
@@ -19,7 +20,9 @@ export function SkippedPictures({ entry }: ResultDetailsProps): ReactElement {
         <Notice
           key={index}
           tone="warning"
-          title={t("images.skipped", { fileName: failure.fileName })}
+          title={t("images.skipped", {
+            fileName: abbreviateFileName(failure.fileName),
+          })}
           message={translateError(t, failure).message}
         />
       ))}

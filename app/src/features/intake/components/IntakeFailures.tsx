@@ -6,6 +6,7 @@ import { useAppNavigation } from "../../../app/navigation/routes";
 import { useServices } from "../../../app/ServicesContext";
 import type { ButtonAction } from "../../../common/components/Button";
 import { Notice } from "../../../common/components/Notice";
+import { abbreviateFileName } from "../../../common/formatting/abbreviateFileName";
 import { translateError } from "../../../common/formatting/translateError";
 import { openTool } from "../../tools/services/openTool";
 import type { IntakeFailure } from "../services/InputList";
@@ -56,7 +57,14 @@ function FailureNotice({
     <Notice
       tone="error"
       title={title}
-      message={fileName ? t("intake.failure", { fileName, message }) : message}
+      message={
+        fileName
+          ? t("intake.failure", {
+              fileName: abbreviateFileName(fileName),
+              message,
+            })
+          : message
+      }
       action={getAction()}
     />
   );

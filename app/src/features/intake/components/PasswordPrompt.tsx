@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PromptDialog } from "../../../common/components/PromptDialog";
+import { abbreviateFileName } from "../../../common/formatting/abbreviateFileName";
 import { usePasswordPromptStore } from "../services/passwordPromptStore";
 
 export function PasswordPrompt(): ReactElement | null {
@@ -12,7 +13,9 @@ export function PasswordPrompt(): ReactElement | null {
       key={request.source.uri}
       isPassword
       title={t("intake.passwordTitle")}
-      message={t("intake.passwordMessage", { fileName: request.source.name })}
+      message={t("intake.passwordMessage", {
+        fileName: abbreviateFileName(request.source.name),
+      })}
       confirmLabel={t("common.open")}
       field={{
         label: t("intake.password"),

@@ -8,10 +8,13 @@ import { MIN_TOUCH_SIZE, RADII } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
 import { Icon } from "../../../common/components/Icon";
 import { Touchable } from "../../../common/components/Touchable";
+import { abbreviateFileName } from "../../../common/formatting/abbreviateFileName";
 import { useFormatters } from "../../../common/formatting/useFormatters";
+import { useIsWideScreen } from "../../../common/hooks/useIsWideScreen";
 import { OutputThumbnail } from "../../files/components/OutputThumbnail";
 
-const MAX_THUMBNAIL_HEIGHT = 240;
+const MAX_THUMBNAIL_HEIGHT = 340;
+const MAX_NAME_LENGTH = 56;
 
 export function SuccessBadge(): ReactElement {
   const styles = useStyles();
@@ -33,8 +36,11 @@ export function ResultHero({
   const { t } = useTranslation();
   const styles = useStyles();
   const { describeFile } = useFormatters();
+  // The no-break space keeps the pencil on the last line of the name.
+  const nameText = `${abbreviateFileName(output.name, MAX_NAME_LENGTH)}\u00a0`;
+  const heightFraction = useIsWideScreen() ? 0.3 : 0.24;
   const height = Math.min(
-    useWindowDimensions().height * 0.24,
+    useWindowDimensions().height * heightFraction,
     MAX_THUMBNAIL_HEIGHT,
   );
   return (
@@ -52,17 +58,12 @@ export function ResultHero({
       <Touchable
         aria-label={t("files.renameFile", { fileName: output.name })}
         onPress={onRename}
-        style={styles.nameRow}
+        style={styles.name}
       >
-        <AppText
-          variant="section"
-          align="center"
-          numberOfLines={3}
-          style={styles.name}
-        >
-          {output.name}
+        <AppText variant="section" align="center">
+          {nameText}
+          <Icon name="pencil-outline" size={18} color="textSecondary" />
         </AppText>
-        <Icon name="pencil-outline" size={19} color="textSecondary" />
       </Touchable>
       <AppText variant="caption" color="textSecondary" style={styles.caption}>
         {describeFile(output)}
@@ -84,15 +85,12 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     borderColor: colors.background,
     backgroundColor: colors.success,
   },
-  nameRow: {
+  name: {
     maxWidth: "100%",
     minHeight: MIN_TOUCH_SIZE,
     marginTop: 12,
     paddingVertical: 8,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
+    justifyContent: "center",
   },
-  name: { flexShrink: 1 },
   caption: { marginTop: -6 },
 }));

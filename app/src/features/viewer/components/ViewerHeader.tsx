@@ -4,6 +4,7 @@ import { useServices } from "../../../app/ServicesContext";
 import { ActionSheet } from "../../../common/components/ActionSheet";
 import { Header } from "../../../common/components/Header";
 import { IconButton } from "../../../common/components/IconButton";
+import { abbreviateFileName } from "../../../common/formatting/abbreviateFileName";
 import { useFormatters } from "../../../common/formatting/useFormatters";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
 import { showSnackbar } from "../../../common/snackbar/snackbarStore";
@@ -26,7 +27,12 @@ export function ViewerHeader({ viewer }: ViewerProps): ReactElement {
 
   const saveAction = useAsyncAction(async () => {
     const fileName = await saveToDevice(exporter, file);
-    showSnackbar({ text: t("files.saved", { fileName, count: 1 }) });
+    showSnackbar({
+      text: t("files.saved", {
+        fileName: abbreviateFileName(fileName),
+        count: 1,
+      }),
+    });
   });
 
   function openSearch(): void {
