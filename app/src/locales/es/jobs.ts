@@ -10,6 +10,7 @@ export const jobs: typeof english = {
   pagePosition: "Página {{current, number}} de {{total, number}}",
   filePosition: "Archivo {{current}} de {{total}}",
   continueAnyway: "Continuar igualmente",
+  useTool: "Usar {{toolName}}",
   alreadyActive:
     "Hay otra tarea abierta. Vuelve atrás para terminarla primero.",
   goBack: "Volver",
