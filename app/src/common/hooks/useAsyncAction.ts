@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../app/ServicesContext";
 import { showErrorSnackbar } from "../snackbar/showErrorSnackbar";
+import { showSnackbar } from "../snackbar/snackbarStore";
 
 export interface AsyncAction<Params extends unknown[]> {
   run(...params: Params): void;
@@ -20,12 +21,15 @@ export function useAsyncAction<Params extends unknown[]>(
   const isLocked = useRef(false);
 
   function showFailure(thrown: unknown): void {
-    const isDenied = toToolError(thrown).code === "PERMISSION_DENIED";
-    const settingsAction = {
-      label: t("common.openSettings"),
-      onPress: openSystemSettings,
-    };
-    showErrorSnackbar(thrown, isDenied ? settingsAction : undefined);
+    if (toToolError(thrown).code === "PERMISSION_DENIED")
+      showSnackbar({
+        text: t("errors.PERMISSION_DENIED.title"),
+        action: {
+          label: t("common.openSettings"),
+          onPress: openSystemSettings,
+        },
+      });
+    else showErrorSnackbar(thrown);
   }
 
   function setLock(value: boolean): void {

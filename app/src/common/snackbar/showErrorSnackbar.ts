@@ -1,15 +1,11 @@
 import { toToolError } from "@sheaf/common/errors/ToolError";
 import { t } from "i18next";
-import type { ButtonAction } from "../components/Button";
 import { translateError } from "../formatting/translateError";
 import { showSnackbar } from "./snackbarStore";
 
 /** A cancellation shows nothing. */
-export function showErrorSnackbar(
-  thrown: unknown,
-  action?: ButtonAction,
-): void {
+export function showErrorSnackbar(thrown: unknown): void {
   const error = toToolError(thrown);
   if (error.code !== "CANCELLED")
-    showSnackbar({ text: translateError(t, error).message, action });
+    showSnackbar({ text: translateError(t, error).message });
 }
