@@ -8,7 +8,10 @@ export const images = {
   removePhoto: "Remove this photo",
   photos: "Photos",
   saveAll: "Save all",
-  firstFrame: "This picture is animated. The result is its first frame.",
+  firstFrame: {
+    title: "This picture is animated",
+    message: "The result is its first frame.",
+  },
   discard: {
     title: "Discard your changes?",
     message: "They haven’t been saved. Your original photo stays as it is.",

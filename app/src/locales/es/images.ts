@@ -10,7 +10,10 @@ export const images: typeof english = {
   removePhoto: "Quitar esta foto",
   photos: "Fotos",
   saveAll: "Guardar todo",
-  firstFrame: "Esta imagen es animada. El resultado es su primer fotograma.",
+  firstFrame: {
+    title: "Esta imagen es animada",
+    message: "El resultado es su primer fotograma.",
+  },
   discard: {
     title: "¿Descartar los cambios?",
     message: "No se han guardado. La foto original queda como está.",

@@ -76,6 +76,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: "center",
     overflow: "hidden",
     borderRadius: 12,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
   },
 }));

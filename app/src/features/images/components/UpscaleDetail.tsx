@@ -42,7 +42,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     flex: 1,
     aspectRatio: 5 / 3,
     overflow: "hidden",
+    borderWidth: 1,
     borderRadius: RADII.card,
+    borderColor: colors.border,
     backgroundColor: colors.canvas,
   },
 }));

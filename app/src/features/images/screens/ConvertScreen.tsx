@@ -43,6 +43,7 @@ export function ConvertScreen(props: ToolViewProps): ReactElement {
   return (
     <ImageScreen
       {...props}
+      showsFullName
       picture={picture}
       handlesAnimation={picture.file.mimeType === outputType}
       renderStage={({ original, rect }) => (

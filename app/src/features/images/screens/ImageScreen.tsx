@@ -44,6 +44,8 @@ interface ImageScreenProps extends ToolViewProps, PictureBarProps {
   /** False if something other than the form prevents saving. */
   canSave?: boolean;
   saveLabel?: string;
+  /** For a tool whose short name is clear only under its category. */
+  showsFullName?: boolean;
   /** True if the tool keeps, or refuses, an animation instead of taking its first frame. */
   handlesAnimation?: boolean;
   /** The controls. */
@@ -65,7 +67,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
   const { inputs, failures, pendingImport } = selection;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { shortName } = useToolStrings()(tool.id);
+  const { name, shortName } = useToolStrings()(tool.id);
   const { bottom } = useSafeAreaInsets();
   const maxPanelHeight = useWindowDimensions().height * MAX_PANEL_FRACTION;
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
@@ -92,7 +94,7 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Header isRaised title={shortName}>
+      <Header isRaised title={props.showsFullName ? name : shortName}>
         <Button
           isCompact
           label={props.saveLabel ?? defaultSaveLabel}
@@ -124,7 +126,10 @@ export function ImageScreen(props: ImageScreenProps): ReactElement {
         >
           <IntakeFailures failures={failures} />
           {picture.original?.isAnimated && !props.handlesAnimation && (
-            <Notice tone="warning" title={t("images.firstFrame")} />
+            <Notice
+              tone="warning"
+              {...t("images.firstFrame", { returnObjects: true })}
+            />
           )}
           {props.children}
         </ScrollView>
@@ -147,7 +152,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     overflow: "hidden",
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   tabBar: { ...CONTENT_COLUMN, paddingTop: 2, paddingBottom: 10 },
   controls: { ...CONTENT_COLUMN, gap: 12, paddingTop: 18, paddingBottom: 14 },

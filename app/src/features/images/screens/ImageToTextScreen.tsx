@@ -12,6 +12,7 @@ export function ImageToTextScreen(props: ToolViewProps): ReactElement {
   return (
     <ImageScreen
       {...props}
+      showsFullName
       picture={picture}
       saveLabel={t("images.recognition.run")}
     >
