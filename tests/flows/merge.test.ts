@@ -53,5 +53,5 @@ test("an empty file is named and the other files are kept", async ({
   ]);
 
   await expect(phone.getText(/“Empty.pdf”/)).toBeVisible();
-  await expect(phone.getText(/2 files · 7 pages/)).toBeVisible();
+  await expect(phone.getText("2 files · 7 pages")).toBeVisible();
 });

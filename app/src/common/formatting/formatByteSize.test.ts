@@ -2,12 +2,12 @@ import fc from "fast-check";
 import { formatByteSize } from "./formatByteSize";
 
 test.each([
-  [0, "en", "0 B"],
-  [84_200, "en", "84 KB"],
-  [999_700, "en", "1 MB"],
-  [2_400_000, "en", "2.4 MB"],
-  [2_400_000, "es", "2,4 MB"],
-  [190_400_000, "en", "190 MB"],
+  [0, "en", "0\u00a0B"],
+  [84_200, "en", "84\u00a0KB"],
+  [999_700, "en", "1\u00a0MB"],
+  [2_400_000, "en", "2.4\u00a0MB"],
+  [2_400_000, "es", "2,4\u00a0MB"],
+  [190_400_000, "en", "190\u00a0MB"],
 ])("%d bytes in %s is %j", (byteCount, locale, expected) => {
   expect(formatByteSize(byteCount, locale)).toBe(expected);
 });

@@ -12,5 +12,5 @@ export function formatByteSize(byteCount: number, locale: string): string {
   }
   const hasFraction =
     unitIndex >= FIRST_FRACTIONAL_UNIT_INDEX ? amount < 100 : amount < 10;
-  return `${amount.toLocaleString(locale, { maximumFractionDigits: hasFraction ? 1 : 0 })} ${UNITS[unitIndex]}`;
+  return `${amount.toLocaleString(locale, { maximumFractionDigits: hasFraction ? 1 : 0 })}\u00a0${UNITS[unitIndex]}`;
 }

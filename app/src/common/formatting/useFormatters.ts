@@ -10,9 +10,9 @@ interface Formatters {
   describeFile(file: { pageCount: number | null; sizeBytes: number }): string;
 }
 
-/** Joins the non-empty parts of a caption with middle dots. */
+/** Joins the non-empty parts of a caption with middle dots, none of which can start a line. */
 export function joinCaption(...parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(" · ");
+  return parts.filter(Boolean).join("\u00a0· ");
 }
 
 export function useFormatters(): Formatters {

@@ -1,7 +1,6 @@
 import { findFileExtension } from "@sheaf/common/mimeTypes";
 import type { ToolDefinition } from "@sheaf/common/tools/ToolDefinition";
 import type { TFunction } from "i18next";
-import { joinCaption } from "../../../common/formatting/useFormatters";
 import { getPickerKind } from "./getPickerKind";
 
 const MAX_LISTED_TYPE_COUNT = 5;
@@ -26,16 +25,18 @@ function getTitle(t: TFunction, tool: ToolDefinition): string {
   return t("tool.startWithRange", { minInputs, maxInputs });
 }
 
-/** Tells users what a tool takes: "Start with a file", "PDF · up to 200 MB". */
+/** Tells users what a tool takes: "Start with a file", then its formats and its size limit on a line each. */
 export function describeInputs(
   t: TFunction,
   tool: ToolDefinition,
 ): { title: string; caption: string } {
   return {
     title: getTitle(t, tool),
-    caption: joinCaption(
+    caption: [
       listTypeNames(tool.inputTypes),
       t("tool.sizeLimit", { count: tool.maxInputs }),
-    ),
+    ]
+      .filter(Boolean)
+      .join("\n"),
   };
 }

@@ -22,7 +22,7 @@ export const privacyTools: ToolStringsById = {
           light: "Best quality, good for printing",
           recommended: "Sharp on screen, much smaller",
           strong: "Smallest file, softer pictures",
-          targetSize: "Stay under an upload limit, like 200 KB",
+          targetSize: "Stay under an upload limit, like 200\u00a0KB",
         },
       },
       targetBytes: { label: "No larger than" },

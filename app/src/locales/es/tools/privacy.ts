@@ -22,7 +22,7 @@ export const privacyTools: ToolStringsById = {
           light: "La mejor calidad, ideal para imprimir",
           recommended: "Nítido en pantalla y mucho más pequeño",
           strong: "El menor tamaño, con menos nitidez",
-          targetSize: "No supera un límite, como 200 KB",
+          targetSize: "No supera un límite, como 200\u00a0KB",
         },
       },
       targetBytes: { label: "Tamaño máximo" },
