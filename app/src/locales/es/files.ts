@@ -8,7 +8,7 @@ export const files: typeof english = {
   older: "Anteriores",
   olderCount_one: "{{count}} resultado sin guardar",
   olderCount_other: "{{count}} resultados sin guardar",
-  emptyTitle: "Tus resultados aparecerán aquí.",
+  emptyTitle: "Aquí verás tus resultados.",
   emptyMessage:
     "Se quedan en este dispositivo, listos para compartir o volver a usar.",
   browseTools: "Ver herramientas",
@@ -23,7 +23,7 @@ export const files: typeof english = {
   saved_other: "{{count, number}} archivos guardados",
   deleted: "Se eliminó «{{fileName}}»",
   openInViewer: "Abrir en el visor",
-  runAnotherTool: "Usar con otra herramienta",
+  runAnotherTool: "Usar otra herramienta",
   rename: "Renombrar",
   renameFile: "Renombrar {{fileName}}",
   fileName: "Nombre del archivo",

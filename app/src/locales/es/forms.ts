@@ -5,7 +5,7 @@ export const forms: typeof english = {
   noFields:
     "Este PDF no tiene campos rellenables. Complétalo con las herramientas Texto y Marcar.",
   openAnyway: "Abrir igualmente",
-  progress: "{{filledCount, number}} de {{fieldCount, number}} rellenados",
+  progress: "{{filledCount, number}} de {{fieldCount, number}}",
   missing_one: "falta {{count, number}} obligatorio",
   missing_other: "faltan {{count, number}} obligatorios",
   start: "Empezar",

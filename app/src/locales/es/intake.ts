@@ -7,7 +7,7 @@ export const intake: typeof english = {
   passwordMessage: "«{{fileName}}» está protegido.",
   failure: "«{{fileName}}»\n{{message}}",
   repair: "Reparar este archivo",
-  convertRemotely: "Usar Cualquier archivo a PDF",
+  convertRemotely: "Convertir en línea",
   legacyOffice: {
     title: "Formato antiguo de Office",
     message:

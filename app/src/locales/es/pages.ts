@@ -28,7 +28,7 @@ export const pages: typeof english = {
   removeCount_one: "Quitar {{count, number}} página",
   removeCount_other: "Quitar {{count, number}} páginas",
   hints: {
-    drag: "Toca para elegir. Mantén pulsado para mover.",
+    drag: "Toca para elegir. Mantén para mover.",
     move: "Elige páginas para moverlas, girarlas o eliminarlas.",
     extract: "Toca las páginas que quieras conservar.",
     remove: "Toca las páginas que quieras quitar.",

@@ -24,7 +24,7 @@ export const settings: typeof english = {
       choices: { ask: "Preguntar", lastDirectory: "Última carpeta" },
       descriptions: {
         ask: "Elige una carpeta cada vez que guardes",
-        lastDirectory: "Preguntar solo si esa carpeta no está disponible",
+        lastDirectory: "Elige otra solo si esa no está disponible",
       },
     },
     language: {

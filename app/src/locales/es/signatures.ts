@@ -21,7 +21,7 @@ export const signatures: typeof english = {
   sources: { camera: "Cámara", photos: "Fotos", documents: "Archivos" },
   tracing: "Quitando el papel…",
   addToPage: "Añadir a la página",
-  keptOnDevice: "Queda en este dispositivo para la próxima vez",
+  keptOnDevice: "Queda guardada en este dispositivo",
   add: "Añadir {{name}}",
   date: "Fecha",
   everyPage: "Repetir en todas las páginas",

@@ -3,8 +3,8 @@ import type { units as english } from "../en/units";
 export const units: typeof english = {
   result: "Resultado",
   value: "Valor",
-  from: "De",
-  to: "A",
+  from: "Origen",
+  to: "Destino",
   swap: "Intercambiar unidades",
   otherUnits: "En otras unidades",
   changeSign: "Cambiar de signo",

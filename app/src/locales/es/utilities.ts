@@ -15,7 +15,7 @@ export const utilities: typeof english = {
     address: "Dirección web",
     invalid:
       "No es una dirección web. Revisa si tiene espacios o un puerto incorrecto.",
-    emptyTitle: "Descompón un enlace",
+    emptyTitle: "Analiza un enlace",
     emptyMessage:
       "Pega una dirección para ver su dominio, ruta y parámetros. Sheaf no la abre.",
     protocol: "Protocolo",

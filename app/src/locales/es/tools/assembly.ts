@@ -76,7 +76,7 @@ export const assemblyTools: ToolStringsById = {
       blankPageCount: { label: "Páginas en blanco" },
       position: {
         label: "¿Dónde?",
-        choices: { start: "Inicio", afterPage: "Tras página", end: "Final" },
+        choices: { start: "Inicio", afterPage: "En medio", end: "Final" },
       },
       afterPage: { label: "Después de la página" },
     },
