@@ -12,15 +12,24 @@ export interface FieldMessageProps {
 export function FieldMessage({
   hint,
   error,
-}: FieldMessageProps): ReactElement | null {
+  isCentered,
+}: FieldMessageProps & { isCentered?: boolean }): ReactElement | null {
   if (!error)
     return hint ? (
-      <AppText variant="caption" color="textSecondary">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align={isCentered ? "center" : undefined}
+      >
         {hint}
       </AppText>
     ) : null;
   return (
-    <View role="alert" aria-live="polite" style={styles.row}>
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.row, isCentered && styles.centered]}
+    >
       <Icon name="alert-circle-outline" size={17} color="error" />
       <AppText variant="caption" color="error" style={styles.text}>
         {error}
@@ -31,5 +40,6 @@ export function FieldMessage({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 6 },
-  text: { flex: 1 },
+  centered: { justifyContent: "center" },
+  text: { flexShrink: 1 },
 });

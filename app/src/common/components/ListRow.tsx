@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1 },
-  value: { maxWidth: "42%" },
+  value: { maxWidth: "50%" },
   disabled: { opacity: 0.5 },
 });

@@ -48,6 +48,7 @@ export function SearchField({
               />
             ) : null
           }
+          style={styles.input}
           {...fieldProps}
         />
       </View>
@@ -67,5 +68,6 @@ export function SearchField({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   field: { flex: 1 },
+  input: { paddingRight: 0 },
   cancel: { paddingRight: 0 },
 });

@@ -28,9 +28,10 @@ export function StateView({
   action,
 }: StateViewProps): ReactElement {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const haloSize =
     (icon ? ICON_HALO_SIZE : PAGES_HALO_SIZE) *
-    (useIsShortScreen() ? SHORT_SCREEN_SCALE : 1);
+    (isShortScreen ? SHORT_SCREEN_SCALE : 1);
   return (
     <View style={styles.container}>
       <View style={[styles.halo, { width: haloSize, height: haloSize }]}>
@@ -40,7 +41,11 @@ export function StateView({
           <FannedPages width={haloSize * 0.76} />
         )}
       </View>
-      <AppText role="heading" variant="title" align="center">
+      <AppText
+        role="heading"
+        variant={isShortScreen ? "section" : "title"}
+        align="center"
+      >
         {title}
       </AppText>
       {message ? (

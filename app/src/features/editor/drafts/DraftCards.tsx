@@ -6,8 +6,10 @@ import { useServices } from "../../../app/ServicesContext";
 import { createStylesHook } from "../../../app/theme/theme";
 import { AppText } from "../../../common/components/AppText";
 import { Card } from "../../../common/components/Card";
+import { Icon } from "../../../common/components/Icon";
 import { IconBadge } from "../../../common/components/IconBadge";
 import { Touchable } from "../../../common/components/Touchable";
+import { useIsNarrowScreen } from "../../../common/hooks/useIsNarrowScreen";
 import { showSnackbar } from "../../../common/snackbar/snackbarStore";
 import { SwipeToDelete } from "../../files/components/SwipeToDelete";
 import { openTool } from "../../tools/services/openTool";
@@ -19,6 +21,7 @@ function DraftCard({ draft }: { draft: DraftRecord }): ReactElement {
   const styles = useStyles();
   const { files } = useServices();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { id, toolId, fileName, sizeBytes, objects } = draft;
 
   function continueDraft(): void {
@@ -50,16 +53,20 @@ function DraftCard({ draft }: { draft: DraftRecord }): ReactElement {
         <Touchable onPress={continueDraft} style={styles.row}>
           <IconBadge icon="file-edit-outline" />
           <View style={styles.labels}>
-            <AppText variant="bodyStrong" numberOfLines={1}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
               {fileName}
             </AppText>
             <AppText variant="caption" color="textSecondary">
               {t("editor.draft.editCount", { count: objects.length })}
             </AppText>
           </View>
-          <AppText variant="label" color="primary">
-            {t("editor.draft.continue")}
-          </AppText>
+          {isNarrow ? (
+            <Icon name="chevron-right" color="primary" />
+          ) : (
+            <AppText variant="label" color="primary">
+              {t("editor.draft.continue")}
+            </AppText>
+          )}
         </Touchable>
       </SwipeToDelete>
     </Card>

@@ -13,7 +13,9 @@ import { SearchField } from "../../../common/components/SearchField";
 import { StateView } from "../../../common/components/StateView";
 import { TabScreen, TabTitle } from "../../../common/components/TabScreen";
 import { useBackButton } from "../../../common/hooks/useBackButton";
+import { useIsShortScreen } from "../../../common/hooks/useIsShortScreen";
 import { DraftCards } from "../../editor/drafts/DraftCards";
+import { useDraftsStore } from "../../editor/drafts/draftsStore";
 import { useToolStrings } from "../../tools/hooks/useToolStrings";
 import { HistoryRow } from "../components/HistoryRow";
 import { groupEntriesByDay } from "../services/groupEntriesByDay";
@@ -28,6 +30,8 @@ export function FilesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const getStrings = useToolStrings();
   const entries = useHistoryStore((state) => state.entries);
+  const hasDrafts = useDraftsStore((state) => state.drafts.length > 0);
+  const isShortScreen = useIsShortScreen();
   const [query, setQuery] = useState<string | null>(null);
   const [showsOlderEntries, setShowsOlderEntries] = useState(false);
   useBackButton(useIsFocused() && query !== null, () => setQuery(null));
@@ -46,6 +50,7 @@ export function FilesScreen(): ReactElement {
     ? matches
     : matches.slice(0, MAX_RECENT_ENTRY_COUNT);
   const olderCount = matches.length - shownEntries.length;
+  const showsDrafts = hasDrafts && query === null;
 
   const emptyState = query ? (
     <StateView
@@ -104,8 +109,9 @@ export function FilesScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
-        ListHeaderComponent={query === null ? <DraftCards /> : null}
-        ListEmptyComponent={emptyState}
+        ListHeaderComponent={showsDrafts ? <DraftCards /> : null}
+        ListHeaderComponentStyle={styles.drafts}
+        ListEmptyComponent={showsDrafts && isShortScreen ? null : emptyState}
         ListFooterComponent={olderCount > 0 ? olderRow : null}
         renderSectionHeader={({ section }) => (
           <AppText
@@ -133,6 +139,7 @@ export function FilesScreen(): ReactElement {
 const styles = StyleSheet.create({
   header: { ...CONTENT_COLUMN, paddingTop: 8 },
   list: { ...CONTENT_COLUMN, flexGrow: 1, paddingBottom: 20 },
+  drafts: { paddingTop: 8 },
   day: { paddingTop: 14, paddingBottom: 8 },
   olderRow: { marginTop: 16 },
 });

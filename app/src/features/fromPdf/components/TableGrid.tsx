@@ -8,7 +8,7 @@ import { AppText } from "../../../common/components/AppText";
 const NO_BREAK_SPACE = "\u00a0";
 
 interface TableGridProps {
-  /** The first row is the header. */
+  /** The first row is the header, which is aligned like the row below it. */
   rows: { text: ReactNode; isNumber?: boolean }[][];
 }
 
@@ -29,7 +29,11 @@ export function TableGrid({ rows }: TableGridProps): ReactElement {
             >
               <AppText
                 variant={rowIndex === 0 ? "label" : "caption"}
-                align={cell?.isNumber ? "right" : "left"}
+                align={
+                  (rowIndex === 0 ? rows[1]?.[columnIndex] : cell)?.isNumber
+                    ? "right"
+                    : "left"
+                }
                 numberOfLines={1}
                 style={styles.text}
               >

@@ -51,7 +51,8 @@ export function PositionPicker<Position extends StampPosition>({
           <AppText
             variant="label"
             color={isSelected ? "primary" : "text"}
-            numberOfLines={1}
+            align="center"
+            numberOfLines={2}
           >
             {text}
           </AppText>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { MIN_TOUCH_SIZE } from "../../../app/theme/tokens";
-import { AppText } from "../../../common/components/AppText";
+import { CONTROL_HEIGHT } from "../../../app/theme/tokens";
 import {
   FieldMessage,
   type FieldMessageProps,
@@ -13,19 +12,21 @@ export function StatusRow({
   hint,
   children,
 }: FieldMessageProps & { children?: ReactNode }): ReactElement {
-  const content = children || (
-    <AppText variant="caption" color="textSecondary" align="center">
-      {hint}
-    </AppText>
-  );
   return (
-    <View style={[styles.row, !error && styles.centered]}>
-      {error ? <FieldMessage error={error} /> : content}
+    <View style={styles.row}>
+      {children && !error ? (
+        children
+      ) : (
+        <FieldMessage isCentered hint={hint} error={error} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, marginTop: 2, justifyContent: "center" },
-  centered: { alignItems: "center" },
+  row: {
+    minHeight: CONTROL_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -28,7 +28,7 @@ export function SavedSignaturesSheet(controls: SheetControls): ReactElement {
     <Sheet
       {...controls}
       title={t("signatures.saved")}
-      subtitle={t("signatures.savedHint")}
+      subtitle={signatures.length > 0 ? t("signatures.savedHint") : undefined}
     >
       {signatures.map((signature) => (
         <SignatureRow key={signature.id} signature={signature}>

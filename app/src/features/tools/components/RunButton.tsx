@@ -24,11 +24,13 @@ export function RunButton({
     <>
       {selection.inputs.length < tool.minInputs && (
         <FieldMessage
+          isCentered
           hint={t("errors.TOO_FEW_INPUTS.message", { minimum: tool.minInputs })}
         />
       )}
       {issue && (
         <FieldMessage
+          isCentered
           hint={issueText}
           error={form.isEdited(issue.optionName) ? issueText : undefined}
         />

@@ -52,7 +52,7 @@ export function UrlParserScreen({ tool }: ToolScreenProps): ReactElement {
       <PasteField
         inputMode="url"
         label={t("utilities.url.address")}
-        placeholder="https://example.com/search?q=tea"
+        placeholder="https://example.com"
         value={text}
         error={text.trim() && !parts ? t("utilities.url.invalid") : undefined}
         onChangeText={setText}
