@@ -11,6 +11,7 @@ import { waitForStableDom } from "./waitForStableDom";
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL("output", import.meta.url));
 const VARIANT_FILTER = new RegExp(process.env.VARIANTS ?? "");
+const STATE_FILTER = new RegExp(process.env.STATES ?? "");
 
 /** Structure does not depend on the variant, so only one of them needs every rule. */
 const ACCESSIBILITY_CHECKS = {
@@ -28,6 +29,8 @@ export const scene = test.extend({
 
   captureState: ({ app, phone, page }, use) =>
     use(async (stateName, { timeoutMs } = {}) => {
+      if (!STATE_FILTER.test(stateName))
+        return waitForStableDom(page, timeoutMs);
       for (const variant of VARIANTS) {
         const variantId = `${app.language}-${variant.name}`;
         if (!VARIANT_FILTER.test(variantId)) continue;

@@ -31,12 +31,12 @@ export const VARIANTS = [
 /** The variant in which scenes are operated. */
 export const [DEFAULT_VARIANT] = VARIANTS;
 
-/** Runs in the page. As on a phone, icons and text on a PDF page keep their size. */
+/** Runs in the page. As on a phone, icons, the progress ring and text on a PDF page keep their size. */
 function setTextSize(textSize) {
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(`
     body { text-size-adjust: ${textSize}; }
-    [aria-hidden="true"], [data-testid^="page-"] { text-size-adjust: 100%; }`);
+    [aria-hidden="true"], [role="progressbar"], [data-testid^="page-"] { text-size-adjust: 100%; }`);
   document.adoptedStyleSheets = [styleSheet];
 }
 

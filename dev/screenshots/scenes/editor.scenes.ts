@@ -24,6 +24,8 @@ scene("Text, Check and drafts", async ({ app, captureState }) => {
   await app.tapControl("common.close");
   await captureState("editor-close-dialog");
   await app.tapControl("editor.close.keepDraft");
+  await app.getControl("home.search", "searchbox").scrollIntoViewIfNeeded();
+  await captureState("home-draft");
   await app.tapControl("files.title", "tab");
   await captureState("files-draft");
 });
@@ -62,4 +64,10 @@ scene("Text menus", async ({ app, captureState }) => {
   await app.fillField("editor.text.input", "A deposit of 𓀀");
   await app.waitForText("editor.text.missingCharacters");
   await captureState("editor-missing-characters");
+});
+
+scene("Thumbnails", async ({ app, captureState }) => {
+  await app.openDocument("edit", SAMPLES.book);
+  await app.tapControl("pageCanvas.currentPage");
+  await captureState("editor-thumbnails");
 });

@@ -40,6 +40,13 @@ scene("Layout preview", async ({ app, captureState }) => {
   await captureState("watermark-enlarged");
 });
 
+scene("Custom size", async ({ app, captureState }) => {
+  await app.openTool("resize", SAMPLES.application);
+  await app.tapControl("tools.resize.fields.paperSize.choices.custom", "radio");
+  await app.fillField("tools.resize.fields.height.label", "0");
+  await captureState("resize-custom");
+});
+
 scene("Crop and Flatten", async ({ app, captureState }) => {
   await app.openTool("crop", SAMPLES.invoice);
   await app.getControl("tool.run").waitFor();

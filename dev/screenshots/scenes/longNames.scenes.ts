@@ -34,6 +34,7 @@ scene("Long file names", async ({ app, captureState }) => {
   await app.holdSnackbars();
   await app.tapControl("common.delete");
   await captureState("long-name-deleted");
+  await app.tapControl("common.undo");
   await app.tapControl("files.search");
   await app.fillField("files.search", "xylophone");
   await captureState("files-search-no-match");

@@ -38,4 +38,17 @@ scene("Split and Add pages", async ({ app, captureState }) => {
   await app.openTool("add-pages", SAMPLES.book);
   await app.getControl("tool.run").waitFor();
   await captureState("add-pages");
+  await app.pickFiles("pages.add.pdf", SAMPLES.application);
+  await app.tapControl(
+    "tools.add-pages.fields.position.choices.afterPage",
+    "radio",
+  );
+  await captureState("add-pages-from-file");
+});
+
+scene("No pages left", async ({ app, page, captureState }) => {
+  await app.openTool("remove-pages", SAMPLES.invoice);
+  await page.getByRole("checkbox").tap();
+  await app.waitForText("errors.NO_PAGES_LEFT.message");
+  await captureState("remove-pages-none-left");
 });

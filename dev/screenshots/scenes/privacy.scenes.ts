@@ -25,7 +25,10 @@ scene("Passwords", async ({ app, captureState }) => {
   await app.fillField("tools.protect.fields.newPassword.label", PASSWORD);
   await app.fillField("tools.protect.fields.repeatedPassword.label", "low");
   await captureState("protect");
-  await app.tapControl("common.back");
+  await app.fillField("tools.protect.fields.repeatedPassword.label", PASSWORD);
+  await app.runJob();
+  await captureState("protect-result");
+  await app.tapControl("common.done");
   await app.openTool("unlock", {
     ...SAMPLES.invoice,
     bytes: await encryptPdf(SAMPLES.invoice.bytes, PASSWORD),

@@ -69,6 +69,18 @@ scene("Listen", async ({ app, captureState }) => {
   await captureState("viewer-listen-scan");
 });
 
+scene("Speech failure", async ({ app, page, captureState }) => {
+  await app.installSilentVoice();
+  await page.evaluate(() => {
+    speechSynthesis.speak = () => {
+      throw new Error("no speech engine is installed");
+    };
+  });
+  await app.openDocument("listen", SAMPLES.application);
+  await app.waitForText("viewer.listen.failed");
+  await captureState("viewer-listen-failed");
+});
+
 scene("OCR", async ({ app, captureState }) => {
   await app.openDocument("view", SAMPLES.scan);
   await app.tapControl("viewer.search.title");

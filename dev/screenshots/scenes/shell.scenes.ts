@@ -61,6 +61,13 @@ scene("Result and Files", async ({ app, captureState }) => {
   await app.holdSnackbars();
   await app.tapControl("common.delete");
   await captureState("files-deleted");
+  await app.tapControl("common.undo");
+  const rowCenter = await app.phone.getCenter(app.phone.getText(/\.pdf$/));
+  await app.phone.dragFingers(
+    [rowCenter],
+    [{ ...rowCenter, x: rowCenter.x - 140 }],
+  );
+  await captureState("files-swiped");
   await app.tapControl("settings.title", "tab");
   await app.tapRow("settings.clearHistory");
   await captureState("settings-clear-history");

@@ -41,4 +41,13 @@ scene("Scan", async ({ app, captureState }) => {
   await app.dismissOverlay();
   await app.tapControl("toPdf.scan.corners");
   await captureState("scan-corners");
+  await app.tapControl("common.done");
+  await app.pickFiles("toPdf.scan.addPage", createPaperPhoto());
+  await app.tapControl("tool.arrange");
+  await captureState("scan-arrange");
+  await app.tapControl("common.done");
+  await app.phone.page.getByRole("dialog").waitFor({ state: "detached" });
+  await app.tapControl("common.close");
+  await app.waitForText("toPdf.scan.discardTitle");
+  await captureState("scan-discard-dialog");
 });

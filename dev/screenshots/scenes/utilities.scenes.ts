@@ -6,6 +6,9 @@ scene("Local utilities", async ({ app, captureState }) => {
   await captureState("qr-code-empty");
   await app.fillField("utilities.qr.text", "https://example.com/menu");
   await captureState("qr-code");
+  await app.fillField("utilities.qr.text", "High water at six. ".repeat(200));
+  await app.waitForText("errors.QR_TEXT_TOO_LONG.message");
+  await captureState("qr-code-too-long");
   await app.tapControl("common.back");
   await app.openTool("unit-converter");
   await captureState("unit-converter");
