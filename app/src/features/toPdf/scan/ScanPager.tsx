@@ -101,6 +101,9 @@ function PageScroller({
       scrollEventThrottle={32}
       onContentSizeChange={scrollToCurrentPage}
       onScroll={({ nativeEvent }) => {
+        // The offset of a view that is being resized or removed does not identify a page.
+        if (Math.abs(nativeEvent.layoutMeasurement.width - bounds.w) > 1)
+          return;
         const index = Math.max(
           0,
           Math.round(nativeEvent.contentOffset.x / bounds.w),
