@@ -22,11 +22,7 @@ export interface AppTheme extends MD3Theme {
   floatingShadow: string;
 }
 
-function createTheme(
-  base: MD3Theme,
-  palette: Palette,
-  inversePalette: Palette,
-): AppTheme {
+function createTheme(base: MD3Theme, palette: Palette): AppTheme {
   return {
     ...base,
     fonts: configureFonts({
@@ -46,25 +42,18 @@ function createTheme(
       surfaceVariant: palette.primaryContainer,
       outline: palette.textSecondary,
       outlineVariant: palette.border,
-      inverseSurface: inversePalette.surface,
-      inverseOnSurface: inversePalette.text,
-      inversePrimary: inversePalette.primary,
+      // A snackbar is dark in both themes, since it can cover white paper.
+      inverseSurface: DARK_PALETTE.surface,
+      inverseOnSurface: DARK_PALETTE.text,
+      inversePrimary: DARK_PALETTE.primary,
     },
     categoryColors: CATEGORY_COLORS[base.dark ? "dark" : "light"],
     floatingShadow: `0 6px 20px ${palette.shadow}`,
   };
 }
 
-export const LIGHT_THEME = createTheme(
-  MD3LightTheme,
-  LIGHT_PALETTE,
-  DARK_PALETTE,
-);
-export const DARK_THEME = createTheme(
-  MD3DarkTheme,
-  DARK_PALETTE,
-  LIGHT_PALETTE,
-);
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
 
 export function useAppTheme(): AppTheme {
   return useTheme().dark ? DARK_THEME : LIGHT_THEME;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Portal, Snackbar } from "react-native-paper";
+import { createStylesHook } from "../../app/theme/theme";
 import {
   MAX_CONTENT_WIDTH,
   MIN_TOUCH_SIZE,
@@ -18,6 +18,7 @@ const DURATION_WITH_ACTION_MS = 7000;
 
 export function SnackbarHost(): ReactElement | null {
   const { message, messageCount, bottomOffset } = useSnackbarStore();
+  const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   if (!message) return null;
 
@@ -52,7 +53,7 @@ export function SnackbarHost(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   wrapper: {
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: "center",
@@ -60,5 +61,9 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
   },
   action: { minHeight: MIN_TOUCH_SIZE },
-  snackbar: { borderRadius: RADII.badge },
-});
+  snackbar: {
+    borderWidth: 1,
+    borderRadius: RADII.badge,
+    borderColor: colors.textSecondary,
+  },
+}));
