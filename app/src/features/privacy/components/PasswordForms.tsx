@@ -38,7 +38,6 @@ export function UnlockForm({ tool, file }: ToolViewProps): ReactElement {
           tone="info"
           icon="lock-open-variant-outline"
           title={t("errors.NOT_ENCRYPTED.title")}
-          message={t("errors.NOT_ENCRYPTED.message")}
         />
       )}
     </>

@@ -15,8 +15,7 @@ export const utilityErrors = {
   },
   NO_CONNECTION: {
     title: "Sin conexión",
-    message:
-      "Esta herramienta necesita internet. Revisa la conexión e inténtalo de nuevo.",
+    message: "Esta herramienta necesita internet. Revisa tu conexión.",
   },
   REMOTE_TIMEOUT: {
     title: "Tardó demasiado",
