@@ -1,6 +1,7 @@
 import { expect, test } from "../support/flowTest";
 import {
   createArticle,
+  createLinesPdf,
   createTablePdf,
   PARAGRAPH,
 } from "../support/fromPdfFixtures";
@@ -56,6 +57,19 @@ test("a Markdown cell with an escaped character stays on one line", async ({
   await phone.tapControl("Run");
 
   expect(await phone.getText("north_2").innerText()).toBe("north_2");
+});
+
+test("a file without pictures is handed to PDF to JPG", async ({ phone }) => {
+  await phone.openTool("Extract images", [
+    { name: "Notes.pdf", bytes: await createLinesPdf(["High water"]) },
+  ]);
+  await phone.tapControl("Run");
+
+  await phone.tapControl("Use PDF to JPG");
+  await phone.getText("Resolution").waitFor();
+  await phone.tapControl("Run");
+
+  expect((await phone.saveResult()).name).toBe("Notes.jpg");
 });
 
 test("a spreadsheet is previewed by its first rows", async ({ phone }) => {
