@@ -41,11 +41,18 @@ scene("Forms without fields", async ({ app, captureState }) => {
   await app.waitForText("forms.noFields");
   await captureState("fill-forms-no-fields");
   await app.phone.restartApp();
-  const bytes = await createFormPdf((builder) => {
+  const bytes = await createFormPdf((builder, document) => {
     builder.printLabel("Please wait...", 72, 72);
     setEntries(builder.acroForm.dict, { XFA: [] });
+    setEntries(document.catalog, { NeedsRendering: true });
   });
-  await app.openTool("fill-forms", { name: "Tax return.pdf", bytes });
+  const xfaFile = { name: "Tax return.pdf", bytes };
+  await app.openTool("fill-forms", xfaFile);
   await app.waitForText("forms.openAnyway");
   await captureState("fill-forms-xfa");
+  await app.phone.restartApp();
+  await app.openTool("merge", SAMPLES.invoice, xfaFile);
+  await app.runJob();
+  await app.waitForText("pages.combine.dynamicFormTitle");
+  await captureState("merge-xfa-result");
 });

@@ -44,6 +44,7 @@ scene("Custom size", async ({ app, captureState }) => {
   await app.openTool("resize", SAMPLES.application);
   await app.tapControl("tools.resize.fields.paperSize.choices.custom", "radio");
   await app.fillField("tools.resize.fields.height.label", "0");
+  await app.phone.page.getByRole("alert").scrollIntoViewIfNeeded();
   await captureState("resize-custom");
 });
 

@@ -56,6 +56,9 @@ scene("Redact", async ({ app, captureState }) => {
     await app.tapControl(`privacy.redact.tabs.${tabName}`, "radio");
     await captureState(`redact-${tabName}`);
   }
+  await app.tapControl("common.close");
+  await captureState("redact-discard-dialog");
+  await app.tapControl("common.cancel");
   await app.runJob("privacy.redact.runCount_other");
   await captureState("redact-result");
 });
@@ -87,4 +90,14 @@ scene("Hidden data and a damaged file", async ({ app, captureState }) => {
   await app.tapControl("intake.repair");
   await app.runJob();
   await captureState("repair-result");
+});
+
+scene("Nothing left to remove", async ({ app, phone, captureState }) => {
+  await app.openTool("remove-hidden-data", SAMPLES.invoice);
+  await app.runJob();
+  const cleanFile = await phone.saveResult(app.matchLabel("files.save"));
+  await phone.restartApp();
+  await app.openTool("remove-hidden-data", cleanFile);
+  await app.waitForText("privacy.hiddenData.noneTitle");
+  await captureState("remove-hidden-data-none");
 });

@@ -58,6 +58,14 @@ scene("Links and selection", async ({ app, page, phone, captureState }) => {
   await captureState("viewer-selection");
 });
 
+scene("Internal link", async ({ app, captureState }) => {
+  await app.openDocument("view", SAMPLES.book);
+  await app.holdSnackbars();
+  await app.canvas.tapAt({ x: 130, y: 620 });
+  await app.waitForText("viewer.backToPage");
+  await captureState("viewer-back-to-page");
+});
+
 scene("Listen", async ({ app, captureState }) => {
   await app.installSilentVoice();
   await app.openDocument("listen", SAMPLES.application);

@@ -56,6 +56,13 @@ scene("Result and Files", async ({ app, captureState }) => {
   await app.tapControl("common.done");
   await app.tapControl("files.title", "tab");
   await captureState("files");
+  await app.phone.page
+    .getByLabel(app.matchLabel("files.moreActions"))
+    .filter({ visible: true })
+    .first()
+    .tap();
+  await captureState("files-group-menu");
+  await app.dismissOverlay();
   await app.tapControl("files.moreActions");
   await captureState("files-menu");
   await app.holdSnackbars();

@@ -41,6 +41,11 @@ scene("Lookups", async ({ app, context, captureState }) => {
   await app.tapControl("utilities.dns.lookUp");
   await app.waitForText("utilities.dns.emptyTitle");
   await captureState("dns-lookup-no-records");
+  await context.setOffline(true);
+  await app.tapControl("utilities.dns.lookUp");
+  await app.waitForText("errors.NO_CONNECTION.title");
+  await captureState("dns-lookup-offline");
+  await context.setOffline(false);
   await app.tapControl("common.back");
   await app.openTool("ip-location");
   await captureState("ip-location");
