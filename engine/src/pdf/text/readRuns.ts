@@ -1,3 +1,4 @@
+import type { Ptr } from "@embedpdf/engine-runtime";
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { formatHexColor } from "@sheaf/common/color/formatHexColor";
 import { transformPoint } from "@sheaf/common/geometry/matrix";
@@ -5,10 +6,9 @@ import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
 import type { TextRun, TextStyle } from "@sheaf/common/text/PageText";
-import { readFontName } from "../objectStyles";
+import { readColor, readFontName } from "../objectStyles";
 import { readOutputs } from "../readOutputs";
 import type { PositionedGlyph } from "./buildPageText";
-import { getTextStateReader, type TextState } from "./getTextStateReader";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "./TextPage";
 
 const FIXED_PITCH_FLAG = 1 << 0;
@@ -26,6 +26,22 @@ const SANS_NAME =
 const SERIF_NAME =
   /serif|times|tinos|roman|georgia|cambria|garamond|^cm(r|bx)/i;
 const CASED_LETTERS = /^\p{LC}+$/u;
+
+interface TextState {
+  font: Ptr;
+  renderMode: number;
+  /** Red, green, blue and alpha. */
+  channels: number[];
+}
+
+function readTextState({ runtime }: TextPage, textObject: Ptr): TextState {
+  const { fn } = runtime;
+  return {
+    font: fn.FPDFTextObj_GetFont(textObject),
+    renderMode: fn.FPDFTextObj_GetTextRenderMode(textObject),
+    channels: readColor(runtime, textObject, "FPDFPageObj_GetFillColor"),
+  };
+}
 
 function readStyle(
   { runtime }: TextPage,
@@ -48,19 +64,12 @@ function readStyle(
   };
 }
 
-function isSameState(first: TextState, second: TextState): boolean {
-  return (
-    first.font === second.font &&
-    first.renderMode === second.renderMode &&
-    first.channels.every((value, index) => value === second.channels[index])
-  );
-}
-
 /** Returns a function from a character index to its style. Equal styles are one object. */
 function createStyleReader(
   textPage: TextPage,
 ): (characterIndex: number) => TextStyle {
-  const getState = getTextStateReader(textPage);
+  const { runtime, pointer } = textPage;
+  const stylesByObject = new Map<Ptr, TextStyle>();
   const stylesByJson = new Map<string, TextStyle>();
   // Browsers write every letter as an object of its own.
   const stylesByState = new Map<string, TextStyle>();
@@ -71,15 +80,16 @@ function createStyleReader(
     return stylesByJson.get(json) ?? style;
   }
 
-  let last: { state: TextState; style: TextStyle } | undefined;
   return (characterIndex) => {
-    const state = getState(characterIndex);
-    if (last && isSameState(last.state, state)) return last.style;
-    const key = `${state.font} ${state.renderMode} ${state.channels}`;
-    const style =
-      stylesByState.get(key) ?? internStyle(readStyle(textPage, state));
-    stylesByState.set(key, style);
-    last = { state, style };
+    const object = runtime.fn.FPDFText_GetTextObject(pointer, characterIndex);
+    let style = stylesByObject.get(object);
+    if (!style) {
+      const state = readTextState(textPage, object);
+      const key = `${state.font} ${state.renderMode} ${state.channels}`;
+      style = stylesByState.get(key) ?? internStyle(readStyle(textPage, state));
+      stylesByState.set(key, style);
+      stylesByObject.set(object, style);
+    }
     return style;
   };
 }
@@ -97,25 +107,13 @@ function readOrigin({ runtime, pointer }: TextPage, index: number): Point {
 }
 
 /** A style costs several calls to read, so a word whose ends agree is not read letter by letter. */
-function listStyles(
-  line: readonly PositionedGlyph[],
-  getStyle: (characterIndex: number) => TextStyle,
-): TextStyle[] {
-  const styles: TextStyle[] = [];
-  const isLetter = (index: number): boolean =>
-    CASED_LETTERS.test(line[index]?.glyph.text ?? "");
-  const getStyleAt = (index: number): TextStyle =>
-    getStyle(line[index]!.glyph.characterIndex);
-  while (styles.length < line.length) {
-    const firstStyle = getStyleAt(styles.length);
-    let end = styles.length + 1;
-    if (isLetter(styles.length))
-      while (isLetter(end) && !line[end]!.glyph.followsSpace) end++;
-    const isUniform = getStyleAt(end - 1) === firstStyle;
-    while (styles.length < end)
-      styles.push(isUniform ? firstStyle : getStyleAt(styles.length));
-  }
-  return styles;
+function continuesWord(
+  previous: PositionedGlyph,
+  { glyph }: PositionedGlyph,
+): boolean {
+  return (
+    !glyph.followsSpace && CASED_LETTERS.test(previous.glyph.text + glyph.text)
+  );
 }
 
 export function readRuns(
@@ -125,18 +123,23 @@ export function readRuns(
 ): TextRun[] {
   const toDisplay = getPdfToDisplayMatrix(textPage.geometry);
   const getStyle = createStyleReader(textPage);
-  const groups = glyphsByLine.flatMap((line) => {
-    const styles = listStyles(line, getStyle);
-    return groupConsecutive(
-      line.map(({ glyph, start }, index) => ({
-        glyph,
-        start,
-        style: styles[index]!,
-      })),
+  const groups = glyphsByLine.flatMap((line) =>
+    groupConsecutive(
+      groupConsecutive(line, continuesWord).flatMap((word) => {
+        const firstStyle = getStyle(word[0].glyph.characterIndex);
+        const isUniform =
+          getStyle((word.at(-1) ?? word[0]).glyph.characterIndex) ===
+          firstStyle;
+        return word.map(({ glyph, start }) => ({
+          glyph,
+          start,
+          style: isUniform ? firstStyle : getStyle(glyph.characterIndex),
+        }));
+      }),
       (previous, { glyph, style }) =>
         previous.style === style && previous.glyph.fontSize === glyph.fontSize,
-    );
-  });
+    ),
+  );
   return groups.map((group) => {
     const [{ glyph, start, style }] = group;
     const last = group.at(-1) ?? group[0];

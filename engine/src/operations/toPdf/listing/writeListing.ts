@@ -2,6 +2,7 @@ import { PDF, PdfDict } from "@libpdf/core";
 import type { PrintLayout } from "@sheaf/common/bridge/protocol";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { MONOSPACE_ADVANCE } from "@sheaf/common/text/textStyle";
+import { mapConcurrently } from "../../../concurrency/mapConcurrently";
 import { writeRewrittenOutput } from "../../../pdf/objects/savePdfObjects";
 import { FontSubset } from "../../../pdf/writing/FontSubset";
 import {
@@ -17,6 +18,7 @@ import { wrapLine } from "./wrapLine";
 /** What needs shaping, reordering or a colour font, or has no width. */
 const COMPLEX_CHARACTER =
   /[\p{M}\p{C}\p{Zl}\p{Zp}\p{sc=Hebrew}\p{Emoji_Presentation}\u{10000}-\u{10ffff}]/u;
+const MAX_PENDING_PAGE_COUNT = 16;
 
 export interface ListingLine {
   /** In columns. */
@@ -124,11 +126,11 @@ export async function writeListing(
   }
 
   const pages = paginateListing(listing);
-  for (const [pageIndex, rows] of pages.entries()) {
+  await mapConcurrently(pages, MAX_PENDING_PAGE_COUNT, (rows, pageIndex) => {
     context.reportProgress(pageIndex, pages.length);
     const content = `BT\n${textState}${rows.map(formatRow).join("")}ET\n`;
-    await addContentPage(pdf, layout, content, resourcesRef);
-  }
+    return addContentPage(pdf, layout, content, resourcesRef);
+  });
   subset.embedFont();
   await writeRewrittenOutput(pdf, context);
 }
