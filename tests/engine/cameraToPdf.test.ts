@@ -2,7 +2,12 @@ import { detectCornersQuery } from "@sheaf/common/queries/scanQueries";
 import { WHOLE_PHOTO } from "@sheaf/common/toPdf/ScanPage";
 import { createPaperPhoto } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
-import { findPixelBounds, getPixel, isSolidRed } from "../support/pixels";
+import {
+  findPixelBounds,
+  getPixel,
+  isBlack,
+  isSolidRed,
+} from "../support/pixels";
 import { renderPdfPage } from "../support/readPdf";
 
 /** The page's shorter side is 300 pixels, like the sheet's. */
@@ -35,6 +40,12 @@ test("the clean filter turns lit and shaded paper white", async ({
   expect(
     Math.min(...getPixel(page, 200, 40), ...getPixel(page, 200, 380)),
   ).toBeGreaterThan(250);
+});
+
+test("no strip of the desk remains along the page's edges", async ({
+  runTool,
+}) => {
+  expect(findPixelBounds(await scanPaper(runTool), isBlack)).toBeNull();
 });
 
 test("a quarter turn moves the top-left corner to the top right", async ({

@@ -15,7 +15,7 @@ const MIN_PAPER_COVERAGE = 0.15;
 /** A table's frame scores under 0.4, because it has paper on both sides. */
 const MIN_EDGE_SUPPORT = 0.7;
 /** A share of the diagonal. The detector's outline lies just outside the paper. */
-const CORNER_INSET = 0.009;
+const CORNER_INSET = 0.016;
 /** From strong edges only to scanic's adaptive thresholds. */
 const DETECTION_PASSES: DetectionOptions[] = [
   { lowThreshold: 75, highThreshold: 200, maxProcessingDimension: 500 },
