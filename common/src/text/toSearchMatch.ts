@@ -13,6 +13,8 @@ export function toTextMatch(
   const sliceText = (start: number, end: number): string =>
     text.slice(Math.max(0, start), end).replace(/\n/g, " ");
   const before = sliceText(range.start - BEFORE_LENGTH, range.start);
+  const afterEnd = range.end + AFTER_LENGTH;
+  const after = sliceText(range.end, afterEnd);
   return {
     pageIndex,
     range,
@@ -20,7 +22,7 @@ export function toTextMatch(
       before:
         range.start > BEFORE_LENGTH ? before.replace(/^\S* /, "…") : before,
       text: sliceText(range.start, range.end),
-      after: sliceText(range.end, range.end + AFTER_LENGTH),
+      after: afterEnd < text.length ? after.replace(/( \S*)?$/, "…") : after,
     },
   };
 }
