@@ -107,7 +107,7 @@ function readTextLinks(textPage: TextPage): PageLink[] {
   return links.flat();
 }
 
-/** Resolving a destination in the document loads every page before it. */
+/** A destination in the document costs a search of the page tree. */
 export function readLinks(
   document: PdfDocument,
   textPage: TextPage,

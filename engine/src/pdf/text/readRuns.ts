@@ -1,4 +1,3 @@
-import type { Ptr } from "@embedpdf/engine-runtime";
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { formatHexColor } from "@sheaf/common/color/formatHexColor";
 import { transformPoint } from "@sheaf/common/geometry/matrix";
@@ -6,9 +5,10 @@ import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Point } from "@sheaf/common/geometry/types";
 import type { TextRun, TextStyle } from "@sheaf/common/text/PageText";
-import { readColor, readFontName } from "../objectStyles";
+import { readFontName } from "../objectStyles";
 import { readOutputs } from "../readOutputs";
 import type { PositionedGlyph } from "./buildPageText";
+import { getTextStateReader, type TextState } from "./getTextStateReader";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "./TextPage";
 
 const FIXED_PITCH_FLAG = 1 << 0;
@@ -26,22 +26,6 @@ const SANS_NAME =
 const SERIF_NAME =
   /serif|times|tinos|roman|georgia|cambria|garamond|^cm(r|bx)/i;
 const CASED_LETTERS = /^\p{LC}+$/u;
-
-interface TextState {
-  font: Ptr;
-  renderMode: number;
-  /** Red, green, blue and alpha. */
-  channels: number[];
-}
-
-function readTextState({ runtime }: TextPage, textObject: Ptr): TextState {
-  const { fn } = runtime;
-  return {
-    font: fn.FPDFTextObj_GetFont(textObject),
-    renderMode: fn.FPDFTextObj_GetTextRenderMode(textObject),
-    channels: readColor(runtime, textObject, "FPDFPageObj_GetFillColor"),
-  };
-}
 
 function readStyle(
   { runtime }: TextPage,
@@ -68,8 +52,8 @@ function readStyle(
 function createStyleReader(
   textPage: TextPage,
 ): (characterIndex: number) => TextStyle {
-  const { runtime, pointer } = textPage;
-  const stylesByObject = new Map<Ptr, TextStyle>();
+  const getState = getTextStateReader(textPage);
+  const stylesByObject = new Map<TextState, TextStyle>();
   const stylesByJson = new Map<string, TextStyle>();
   // Browsers write every letter as an object of its own.
   const stylesByState = new Map<string, TextStyle>();
@@ -81,14 +65,13 @@ function createStyleReader(
   }
 
   return (characterIndex) => {
-    const object = runtime.fn.FPDFText_GetTextObject(pointer, characterIndex);
-    let style = stylesByObject.get(object);
+    const state = getState(characterIndex);
+    let style = stylesByObject.get(state);
     if (!style) {
-      const state = readTextState(textPage, object);
       const key = `${state.font} ${state.renderMode} ${state.channels}`;
       style = stylesByState.get(key) ?? internStyle(readStyle(textPage, state));
       stylesByState.set(key, style);
-      stylesByObject.set(object, style);
+      stylesByObject.set(state, style);
     }
     return style;
   };
