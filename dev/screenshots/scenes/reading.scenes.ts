@@ -1,4 +1,4 @@
-import { degrees, PDFString } from "pdf-lib";
+import { degrees, PDFName, PDFString } from "pdf-lib";
 import { addScannedPage } from "../../../tests/support/createScan";
 import { addAnnotation } from "../../../tests/support/layoutFixtures";
 import { editSample, SAMPLES } from "../samples";
@@ -75,6 +75,32 @@ scene("Listen", async ({ app, captureState }) => {
   await app.openDocument("listen", SAMPLES.scan);
   await app.waitForText("viewer.ocr.listenMessage");
   await captureState("viewer-listen-scan");
+});
+
+scene("End of speech", async ({ app, page, captureState }) => {
+  await app.installSilentVoice();
+  await page.evaluate(() => {
+    speechSynthesis.speak = (utterance) =>
+      utterance.dispatchEvent(new Event("end"));
+  });
+  await app.openDocument("listen", SAMPLES.invoice);
+  await app.waitForText("viewer.listen.finished");
+  await captureState("viewer-listen-finished");
+});
+
+scene("Damaged page", async ({ app, captureState }) => {
+  const file = await editSample(SAMPLES.invoice, (_, { catalog, context }) => {
+    const pageTree = catalog.Pages();
+    pageTree.Kids().insert(0, context.nextRef());
+    pageTree.set(PDFName.of("Count"), context.obj(pageTree.Kids().size()));
+  });
+  await app.openTool("view", file);
+  await app.waitForText("pageCanvas.pageFailed");
+  await captureState("viewer-damaged-page");
+  await app.tapControl("common.back");
+  await app.openTool("pdf-to-word", file);
+  await app.runJob();
+  await captureState("pdf-to-word-damaged-page");
 });
 
 scene("Speech failure", async ({ app, page, captureState }) => {

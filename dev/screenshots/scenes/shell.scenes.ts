@@ -1,5 +1,9 @@
+import { expect } from "../../../tests/support/flowTest";
 import { SAMPLES } from "../samples";
 import { scene } from "../scene";
+import { waitForStableDom } from "../waitForStableDom";
+
+const MAX_RECENT_ENTRY_COUNT = 50;
 
 scene("Tools Home", async ({ app, captureState }) => {
   await captureState("home");
@@ -78,6 +82,40 @@ scene("Result and Files", async ({ app, captureState }) => {
   await app.tapControl("settings.title", "tab");
   await app.tapRow("settings.clearHistory");
   await captureState("settings-clear-history");
+});
+
+scene("Long history", async ({ app, captureState }) => {
+  for (let count = 0; count <= MAX_RECENT_ENTRY_COUNT; count++) {
+    // A tap that arrives with a scroll event is dropped.
+    await app.getControl("tools.text-to-pdf.name").scrollIntoViewIfNeeded();
+    await waitForStableDom(app.phone.page);
+    await app.openTool("text-to-pdf", {
+      name: `Note ${count}.txt`,
+      bytes: Buffer.from("Tides"),
+    });
+    await app.runJob();
+    await app.tapControl("common.done");
+  }
+  await app.tapControl("files.title", "tab");
+  const olderRow = app.phone.getText(app.matchLabel("files.older"));
+  // The list renders its rows as it scrolls.
+  await expect(async () => {
+    await app.phone.page.mouse.move(200, 400);
+    await app.phone.page.mouse.wheel(0, 5000);
+    await expect(olderRow).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await captureState("files-older");
+});
+
+scene("Render error", async ({ app, page, captureState }) => {
+  await page.evaluate(() => {
+    Number.prototype.toLocaleString = () => {
+      throw new Error("toLocaleString failed");
+    };
+  });
+  await app.openTool("rotate", SAMPLES.invoice);
+  await app.waitForText("errors.INTERNAL_ERROR.title");
+  await captureState("screen-error");
 });
 
 scene("Engine loading", async ({ app, page, phone, captureState }) => {

@@ -51,3 +51,15 @@ scene("Scan", async ({ app, captureState }) => {
   await app.waitForText("toPdf.scan.discardTitle");
   await captureState("scan-discard-dialog");
 });
+
+scene("Loupe", async ({ app, phone, captureState }) => {
+  await app.openTool("camera-to-pdf");
+  await app.pickFiles("toPdf.scan.takePhoto", createPaperPhoto());
+  await app.tapControl("toPdf.scan.corners");
+  const { x, y } = await phone.getCenter(
+    app.getControl("toPdf.scan.cornerNames.topLeft"),
+  );
+  await phone.sendTouch("touchStart", [{ x, y }]);
+  await phone.moveFingers([{ x, y }], [{ x: x + 12, y: y + 12 }]);
+  await captureState("scan-loupe");
+});
