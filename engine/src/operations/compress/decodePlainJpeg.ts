@@ -13,7 +13,7 @@ const COMPONENT_COUNTS = new Map([
 ]);
 
 /** Whether the image's data, read as a JPEG file without its profile, fits a canvas and looks as it does in the PDF. */
-export function isPlainJpeg(
+function isPlainJpeg(
   pdf: PDF,
   { original, kind, pixelSize }: DrawnImage,
 ): boolean {

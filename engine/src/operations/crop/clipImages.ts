@@ -8,7 +8,7 @@ import { getPdfSource } from "../../pdf/objects/openPdfObjects";
 import { readFilters } from "../../pdf/objects/readObjects";
 import type { OperationContext } from "../../worker/OperationContext";
 import { createImagePdf } from "../compress/createImagePdf";
-import { decodePlainJpeg, isPlainJpeg } from "../compress/decodePlainJpeg";
+import { decodePlainJpeg } from "../compress/decodePlainJpeg";
 import type { RecompressedImage } from "../compress/encodeImage";
 import type { DrawnImage } from "../compress/listImages";
 import { callEncoder, replaceImage } from "../compress/recompressImages";
@@ -68,10 +68,9 @@ export async function clipImages(
   images: readonly ClippedImage[],
   context: OperationContext,
 ): Promise<void> {
-  // A canvas needs about half of PDFium's memory, which leaves room for one more image.
-  const extraCount = images.every((image) => isPlainJpeg(pdf, image)) ? 1 : 0;
-  const maxPendingCount =
-    getConcurrentPageCount(getPdfSource(pdf).bytes.length) + extraCount;
+  const maxPendingCount = getConcurrentPageCount(
+    getPdfSource(pdf).bytes.length,
+  );
   await mapConcurrently(images, maxPendingCount, async (image) => {
     context.reportProgress(image.pageIndex, pdf.getPageCount());
     const result =
