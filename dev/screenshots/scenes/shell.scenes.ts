@@ -102,7 +102,8 @@ scene("Long history", async ({ app, captureState }) => {
   await expect(async () => {
     await app.phone.page.mouse.move(200, 400);
     await app.phone.page.mouse.wheel(0, 5000);
-    await expect(olderRow).toBeInViewport({ timeout: 500 });
+    for (const row of [app.phone.getText("Note 1.pdf"), olderRow])
+      await expect(row).toBeInViewport({ timeout: 500 });
   }).toPass();
   await captureState("files-older");
 });
