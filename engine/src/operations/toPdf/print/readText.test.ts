@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { decodeText } from "./readText";
 
 const SAVED_TEXT = "\ufeffAño\r\n日本";
@@ -16,5 +17,23 @@ test.each([
 ])("%s is refused instead of garbled", (_encoding, bytes) => {
   expect(() => decodeText(bytes)).toThrow(
     expect.objectContaining({ code: "TEXT_ENCODING_UNSUPPORTED" }),
+  );
+});
+
+test("any lines are the same in every encoding and with every line ending", () => {
+  const line = fc
+    .fullUnicodeString({ minLength: 1 })
+    .filter((text) => !/[\0\r\n]/.test(text));
+  fc.assert(
+    fc.property(
+      fc.array(line),
+      fc.constantFrom("\n", "\r\n", "\r"),
+      fc.constantFrom("utf8", "utf16le"),
+      (lines, ending, encoding) => {
+        const bytes = Buffer.from(`\ufeff${lines.join(ending)}`, encoding);
+
+        expect(decodeText(bytes)).toBe(lines.join("\n"));
+      },
+    ),
   );
 });
