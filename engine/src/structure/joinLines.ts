@@ -67,6 +67,12 @@ export function appendPhrase(
   });
 }
 
+export function joinWords(phrase: Phrase): Span[] {
+  const spans: Span[] = [];
+  appendPhrase(spans, "", phrase);
+  return spans;
+}
+
 /** Returns a paragraph as flowing text, with a tab for each wide gap in a line. */
 export function joinLines(
   lines: readonly Phrase[],

@@ -25,6 +25,11 @@ export interface WebLink {
   url: string;
 }
 
+/** Returns the y of the baseline in a level word's box. */
+export function getBaseline({ y, h }: Rect): number {
+  return y + ASCENT_RATIO * h;
+}
+
 function toSpanStyle(
   run: TextRun,
   mainRun: TextRun,

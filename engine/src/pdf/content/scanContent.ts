@@ -1,5 +1,6 @@
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
+import { SPACE } from "../syntax/ascii";
 import {
   createOperatorPattern,
   decodeContent,
@@ -38,7 +39,6 @@ const TOKEN_PATTERN = [
 ].join("|");
 const NUMBER = /[-+]?(?:\d+\.?\d*|\.\d+)/g;
 const MAX_MATRIX_TEXT_LENGTH = 200;
-const SPACE = 0x20;
 
 export function readNumbersBefore(
   content: string,

@@ -7,7 +7,7 @@ import { renderPage } from "../../../pdf/rasterizePage";
 import { isLevel } from "../../../structure/angles";
 import type { FixedLayout, FixedText } from "../../../structure/DocumentModel";
 import { BUNDLED_FAMILIES } from "../../../structure/fontFamilies";
-import { appendPhrase } from "../../../structure/joinLines";
+import { joinWords } from "../../../structure/joinLines";
 import type { PageContent, Span } from "../../../structure/PageContent";
 import { splitPhrases, type Phrase } from "../../../structure/phrases";
 import { layoutText } from "../../../text/layoutText";
@@ -29,8 +29,7 @@ async function measureSpan({ text, style }: Span): Promise<number | null> {
 }
 
 async function toFixedText(phrase: Phrase): Promise<FixedText> {
-  const spans: Span[] = [];
-  appendPhrase(spans, "", phrase);
+  const spans = joinWords(phrase);
   const widths = await Promise.all(spans.map(measureSpan));
   const width = widths.every((value) => value !== null) ? getSum(widths) : 0;
   return {

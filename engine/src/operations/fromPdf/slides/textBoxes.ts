@@ -1,12 +1,12 @@
 import { getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getLevelRect, isSlanted } from "../../../structure/angles";
-import { appendPhrase } from "../../../structure/joinLines";
+import { joinWords } from "../../../structure/joinLines";
 import type { PageContent, Span } from "../../../structure/PageContent";
 import { splitPhrases, type Phrase } from "../../../structure/phrases";
 import { unifyRecognizedStyles } from "../../../structure/recognizedLines";
 import { isRightToLeft } from "../../../structure/spans";
-import { ASCENT_RATIO } from "../../../structure/toWordLines";
+import { ASCENT_RATIO, getBaseline } from "../../../structure/toWordLines";
 
 /** In font sizes. */
 const LINE_PITCHES = { min: 0.9, single: 1.2, max: 1.8 };
@@ -27,21 +27,21 @@ function getStartX({ rect, text }: Phrase): number {
   return isRightToLeft(text) ? rect.x + rect.w : rect.x;
 }
 
-function getBaseline({ words }: Phrase): number {
-  const { y, h } = words[0]!.rect;
-  return y + ASCENT_RATIO * h;
+function getLineBaseline({ words }: Phrase): number {
+  return getBaseline(words[0]!.rect);
 }
 
 function getLinePitch(stack: Stack): number | null {
   return stack.length > 1
-    ? (getBaseline(stack.at(-1)!) - getBaseline(stack[0])) / (stack.length - 1)
+    ? (getLineBaseline(stack.at(-1)!) - getLineBaseline(stack[0])) /
+        (stack.length - 1)
     : null;
 }
 
 function continuesStack(stack: Stack, line: Phrase): boolean {
   const last = stack.at(-1)!;
   const { fontSize } = line;
-  const pitch = getBaseline(line) - getBaseline(last);
+  const pitch = getLineBaseline(line) - getLineBaseline(last);
   const offsets = [
     getStartX(line) - getStartX(stack[0]),
     pitch - (getLinePitch(stack) ?? pitch),
@@ -60,16 +60,12 @@ function toTextBox(stack: Stack): TextBox {
   const [{ angle, fontSize, text }] = stack;
   const linePitch = getLinePitch(stack) ?? LINE_PITCHES.single * fontSize;
   const bounds = getBounds(stack);
-  const lines = stack.map((phrase) => {
-    const spans: Span[] = [];
-    appendPhrase(spans, "", phrase);
-    return spans;
-  });
+  const lines = stack.map(joinWords);
   const rect =
     angle === 0
       ? {
           ...bounds,
-          y: getBaseline(stack[0]) - ASCENT_RATIO * linePitch,
+          y: getLineBaseline(stack[0]) - ASCENT_RATIO * linePitch,
           h: stack.length * linePitch,
         }
       : getLevelRect(bounds, angle, linePitch);

@@ -12,7 +12,7 @@ import {
   toIntervals,
   type Interval,
 } from "../../../structure/intervals";
-import { ASCENT_RATIO } from "../../../structure/toWordLines";
+import { ASCENT_RATIO, getBaseline } from "../../../structure/toWordLines";
 import { toTwips } from "../units";
 import { createLayoutTable } from "./createLayoutTable";
 import { createBackdrop } from "./createPicture";
@@ -30,10 +30,6 @@ const CHARACTER_SCALES = { min: 40, max: 110 };
 interface Stack {
   elements: (Paragraph | Table)[];
   bottom: number;
-}
-
-function getBaseline({ y, h }: Rect): number {
-  return y + ASCENT_RATIO * h;
 }
 
 function getCapitalInterval(rect: Rect): Interval {
