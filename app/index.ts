@@ -1,8 +1,5 @@
 import { registerRootComponent } from "expo";
-import { createElement } from "react";
-import { App } from "./src/app/App";
+import { createRootComponent } from "./src/app/createRootComponent";
 import { createDeviceServices } from "./src/services/createDeviceServices";
 
-const services = createDeviceServices();
-
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(createRootComponent(createDeviceServices()));

@@ -1,9 +1,8 @@
-import { App } from "@sheaf/app/app/App.tsx";
+import { createRootComponent } from "@sheaf/app/app/createRootComponent.tsx";
 import { createDeviceServices } from "@sheaf/app/services/createDeviceServices";
 import { postWithXhr } from "@sheaf/app/services/remote/postWithXhr";
 import type { Services } from "@sheaf/app/services/Services";
 import { registerRootComponent } from "expo";
-import { createElement } from "react";
 import { Platform } from "react-native";
 import { createBrowserServices } from "./browser/createBrowserServices";
 import { preventClippedScrolling } from "./browser/preventClippedScrolling";
@@ -28,4 +27,4 @@ const services: Services = {
 };
 
 if (Platform.OS === "web") preventClippedScrolling();
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(createRootComponent(services));

@@ -1,3 +1,4 @@
+import type { FileStorage } from "@sheaf/app/services/files/FileStorage";
 import type {
   FilePicker,
   PickedFile,
@@ -33,15 +34,38 @@ function showFileChooser(
   });
 }
 
-/** The file chooser stands in for all three pickers. */
-export function createBrowserFilePicker(isCameraDenied: boolean): FilePicker {
+/** Draws a sheet of ruled paper on a desk. */
+function drawPhoto(): Promise<Blob> {
+  const canvas = new OffscreenCanvas(900, 1200);
+  const context = canvas.getContext("2d")!;
+  context.fillStyle = "#5b4636";
+  context.fillRect(0, 0, 900, 1200);
+  context.fillStyle = "#f5f2ea";
+  context.fillRect(100, 100, 700, 1000);
+  context.fillStyle = "#8a8f98";
+  for (let y = 200; y <= 1000; y += 50) context.fillRect(180, y, 540, 10);
+  return canvas.convertToBlob({ type: "image/jpeg" });
+}
+
+/** The file chooser stands in for all three pickers. `cameraState` can be "denied" or "interrupted". */
+export function createBrowserFilePicker(
+  files: FileStorage,
+  cameraState: string | null,
+): FilePicker {
   return {
     pickDocuments: showFileChooser,
     pickPhotos: (maxCount) => showFileChooser(["image/*", ".heic"], maxCount),
     async takePhoto() {
-      if (isCameraDenied)
-        throw new ToolError("PERMISSION_DENIED", "isCameraDenied is true");
+      if (cameraState === "denied")
+        throw new ToolError("PERMISSION_DENIED", 'cameraState is "denied"');
       return showFileChooser(["image/*"], 1);
+    },
+    async recoverPhoto() {
+      if (cameraState !== "interrupted") return null;
+      const photo = await drawPhoto();
+      const uri = `${files.cacheDirectoryUri}/recoveredPhoto.jpg`;
+      await files.moveFile(URL.createObjectURL(photo), uri);
+      return { uri, name: "IMG.jpg", sizeBytes: photo.size };
     },
   };
 }

@@ -33,7 +33,7 @@ export function createBrowserServices(): Omit<Services, "AdSlot"> {
       },
     ),
     files,
-    picker: createBrowserFilePicker(query.get("camera") === "denied"),
+    picker: createBrowserFilePicker(files, query.get("camera")),
     exporter: createBrowserFileExporter(files),
     ...createBrowserSystemServices(files),
     speech: createBrowserSpeechSynthesizer(),

@@ -70,6 +70,35 @@ test("a scanned page survives the app being killed", async ({
   expect(await readPages((await phone.saveResult()).bytes)).toHaveLength(1);
 });
 
+test("a photo taken after the app was killed joins the unsaved scan", async ({
+  phone,
+  page,
+  previewUrl,
+}) => {
+  await scanFirstPage(phone);
+  await expect.poll(() => readStoredDrafts(page)).toContain("photos");
+
+  await page.goto(`${previewUrl}?camera=interrupted`);
+  await phone.tapControl("Add to scan");
+  await expect(phone.getText("Your unsaved scan is back")).toBeVisible();
+  await phone.tapControl("Save PDF");
+
+  expect(await readPages((await phone.saveResult()).bytes)).toHaveLength(2);
+});
+
+test("a photo taken after the app was killed can be saved", async ({
+  phone,
+  page,
+  previewUrl,
+}) => {
+  await page.goto(`${previewUrl}?camera=interrupted`);
+
+  const download = page.waitForEvent("download");
+  await phone.tapControl("Save to device");
+
+  expect((await download).suggestedFilename()).toBe("IMG.jpg");
+});
+
 test("closing an unsaved scan asks first", async ({ phone }) => {
   await scanFirstPage(phone);
   await phone.tapControl("Close");

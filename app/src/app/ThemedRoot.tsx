@@ -10,6 +10,7 @@ import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { SnackbarHost } from "../common/snackbar/SnackbarHost";
 import { PasswordPrompt } from "../features/intake/components/PasswordPrompt";
+import { RecoveredPhotoDialog } from "../features/intake/components/RecoveredPhotoDialog";
 import { useSettingsStore } from "../features/settings/services/settingsStore";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { DARK_THEME, LIGHT_THEME, type AppTheme } from "./theme/theme";
@@ -51,6 +52,7 @@ export function ThemedRoot(): ReactElement {
         <StatusBar style={theme.dark ? "light" : "dark"} />
         <RootNavigator />
         <PasswordPrompt />
+        <RecoveredPhotoDialog />
         <SnackbarHost />
       </PaperProvider>
     </NavigationContainer>

@@ -7,6 +7,7 @@ import * as Font from "expo-font";
 import { loadDrafts } from "../features/editor/drafts/draftsStore";
 import { useToolStylesStore } from "../features/editor/state/toolStyles";
 import { loadHistory } from "../features/files/services/historyStore";
+import { loadRecoveredPhoto } from "../features/intake/services/recoveredPhotoStore";
 import { useSettingsStore } from "../features/settings/services/settingsStore";
 import { useSignatureStore } from "../features/signatures/services/signatureStore";
 import { useShortcutsStore } from "../features/tools/services/shortcutsStore";
@@ -17,7 +18,7 @@ import { startTranslations } from "./translations";
 import type { AppServices } from "./ServicesContext";
 
 /** Loads what the first screen needs. A failed step leaves its defaults, and the app still opens. */
-export async function loadApp({ files }: AppServices): Promise<void> {
+export async function loadApp({ files, picker }: AppServices): Promise<void> {
   await Promise.allSettled([
     Font.loadAsync({
       Inter_400Regular,
@@ -34,7 +35,7 @@ export async function loadApp({ files }: AppServices): Promise<void> {
     loadHistory(files),
     loadDrafts(files),
     new ScanDraft(files).deleteUnusedPhotos(),
-    deleteTemporaryFiles(files),
+    loadRecoveredPhoto(picker).finally(() => deleteTemporaryFiles(files)),
   ]);
   await startTranslations();
 }

@@ -8,8 +8,9 @@ import { createDeviceFileStorage } from "./files/deviceFileStorage";
 import { createExpoImageManipulator } from "./images/expoImageManipulator";
 import { subscribeToIncomingFiles } from "./incoming/incomingFiles";
 import { checkConnection } from "./network/checkConnection";
-import { deviceFilePicker } from "./pickers/deviceFilePicker";
-import { createExpoPrinter } from "./printing/expoPrinter";
+import { createDeviceFilePicker } from "./pickers/deviceFilePicker";
+import { androidPrinter } from "./printing/androidPrinter";
+import { createIosPrinter } from "./printing/iosPrinter";
 import { createHttpServices } from "./remote/createHttpServices";
 import { postWithXhr } from "./remote/postWithXhr";
 import type { Services } from "./Services";
@@ -19,10 +20,11 @@ export function createDeviceServices(): Services {
   const files = createDeviceFileStorage();
   return {
     files,
-    picker: deviceFilePicker,
+    picker: createDeviceFilePicker(files),
     exporter: createDeviceFileExporter(files),
     imageManipulator: createExpoImageManipulator(files),
-    printer: createExpoPrinter(files),
+    printer:
+      Platform.OS === "android" ? androidPrinter : createIosPrinter(files),
     speech: createExpoSpeechSynthesizer(),
     ...createHttpServices(process.env.EXPO_PUBLIC_SERVER_URL, files, (upload) =>
       postWithXhr(files, upload),

@@ -16,6 +16,11 @@ export const intake = {
     message:
       "Sheaf can’t read TIFF on this device. Save it as JPG or PNG, or convert it online.",
   },
+  recoveredPhoto: {
+    title: "Your photo is safe",
+    message: "Your phone closed Sheaf while the camera was open.",
+    addToScan: "Add to scan",
+  },
   removeFile: "Remove {{fileName}}",
   moveFile: "Move {{fileName}}",
 };

@@ -18,6 +18,11 @@ export const intake: typeof english = {
     message:
       "Sheaf no puede leer TIFF en este dispositivo. Guárdala como JPG o PNG, o conviértela en línea.",
   },
+  recoveredPhoto: {
+    title: "Tu foto está a salvo",
+    message: "El teléfono cerró Sheaf mientras la cámara estaba abierta.",
+    addToScan: "Añadir al escaneo",
+  },
   removeFile: "Quitar {{fileName}}",
   moveFile: "Mover {{fileName}}",
 };

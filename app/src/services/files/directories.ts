@@ -3,8 +3,14 @@ import type { FileStorage } from "./FileStorage";
 /** Copies and renderings of users' files that only a running flow needs. */
 const TEMPORARY_AREAS = ["inputs", "previews", "jobs", "exports"] as const;
 
+export const IMAGE_PICKER_DIRECTORY = "ImagePicker";
+
 /** Where Expo's modules write a file before the app moves or deletes it. */
-const EXPO_MODULE_DIRECTORIES = ["ImagePicker", "ImageManipulator", "Print"];
+const EXPO_MODULE_DIRECTORIES = [
+  IMAGE_PICKER_DIRECTORY,
+  "ImageManipulator",
+  "Print",
+];
 
 type TemporaryArea = (typeof TEMPORARY_AREAS)[number];
 

@@ -1,3 +1,4 @@
+import { requireNativeModule } from "expo";
 import { File } from "expo-file-system";
 import * as Linking from "expo-linking";
 import { Platform } from "react-native";
@@ -6,7 +7,14 @@ import type { PickedFile } from "../pickers/FilePicker";
 const FALLBACK_NAME = "Document.pdf";
 const IOS_INBOX_PATH = /^file:.*[/-]Inbox\/[^/]+$/;
 
-function getDisplayName(uri: string): string {
+/** Implemented in `app/modules/sheaf-android`. A provider can omit either value. */
+interface ContentInfoModule {
+  getContentInfo(
+    uri: string,
+  ): Promise<{ name?: string | null; sizeBytes?: number | null }>;
+}
+
+function getNameFromUri(uri: string): string {
   try {
     return /[^/:]+\.pdf$/i.exec(decodeURIComponent(uri))?.[0] ?? FALLBACK_NAME;
   } catch {
@@ -15,30 +23,50 @@ function getDisplayName(uri: string): string {
   }
 }
 
-/** Returns the file that another app opened in Sheaf, or null for any other link. */
-export function parseIncomingFile(uri: string | null): PickedFile | null {
-  if (!uri?.startsWith(Platform.OS === "android" ? "content:" : "file:"))
-    return null;
+async function describeContentUri(uri: string): Promise<PickedFile> {
+  // A provider that refuses queries can still open the file.
+  const info = await requireNativeModule<ContentInfoModule>("ContentInfo")
+    .getContentInfo(uri)
+    .catch(() => null);
   return {
     uri,
-    name: getDisplayName(uri),
+    name: info?.name || getNameFromUri(uri),
+    sizeBytes: info?.sizeBytes ?? null,
+    isTemporaryCopy: false,
+  };
+}
+
+function describeFileUri(uri: string): PickedFile {
+  return {
+    uri,
+    name: getNameFromUri(uri),
     sizeBytes: new File(uri).size,
     isTemporaryCopy: IOS_INBOX_PATH.test(uri),
   };
+}
+
+/** Resolves with the file that another app opened in Sheaf, or with null for any other link. */
+export async function parseIncomingFile(
+  uri: string | null,
+): Promise<PickedFile | null> {
+  if (Platform.OS === "android")
+    return uri?.startsWith("content:") ? describeContentUri(uri) : null;
+  return uri?.startsWith("file:") ? describeFileUri(uri) : null;
 }
 
 /** Reports the file that launched the app, then each later one. Returns the unsubscribe function. */
 export function subscribeToIncomingFiles(
   onFile: (file: PickedFile) => void,
 ): () => void {
-  function handleUri(uri: string | null): void {
-    const file = parseIncomingFile(uri);
+  async function handleUri(uri: string | null): Promise<void> {
+    const file = await parseIncomingFile(uri);
     if (file) onFile(file);
   }
 
   void Linking.getInitialURL().then(handleUri);
-  const subscription = Linking.addEventListener("url", ({ url }) =>
-    handleUri(url),
+  const subscription = Linking.addEventListener(
+    "url",
+    ({ url }) => void handleUri(url),
   );
   return () => subscription.remove();
 }

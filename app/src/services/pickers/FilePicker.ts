@@ -17,4 +17,10 @@ export interface FilePicker {
   pickPhotos(maxCount: number): Promise<PickedFile[]>;
   /** Fails with PERMISSION_DENIED when camera access is refused. */
   takePhoto(): Promise<PickedFile[]>;
+  /** Resolves with the JPEG of a `takePhoto` that the app did not outlive. Call it before `deleteTemporaryFiles`. */
+  recoverPhoto(): Promise<{
+    uri: string;
+    name: string;
+    sizeBytes: number;
+  } | null>;
 }

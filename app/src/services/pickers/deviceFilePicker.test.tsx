@@ -1,10 +1,13 @@
 import * as DocumentPicker from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
-import { deviceFilePicker } from "./deviceFilePicker";
+import { createMemoryFileStorage } from "../../../../tests/support/memoryFileStorage";
+import { createDeviceFilePicker } from "./deviceFilePicker";
 
 jest.mock("expo-document-picker");
 jest.mock("expo-image-picker");
+
+const deviceFilePicker = createDeviceFilePicker(createMemoryFileStorage());
 
 test("documents are picked without a copy, so that their size is checked first", async () => {
   DocumentPicker.getDocumentAsync.mockResolvedValue({

@@ -5,7 +5,7 @@ import type { SpeechSynthesizer } from "./SpeechSynthesizer";
 
 /** On iOS, a rate of 2 selects the system's maximum, which is about four times the normal speed. */
 const IOS_SPEED_PER_RATE = 3;
-/** After Android has recreated the Activity, its engine is shut down and calls nothing back. */
+/** If Android's speech service has died, expo-speech calls nothing back. */
 const START_TIMEOUT_MS = 20_000;
 
 function toNativeRate(rate: number): number {

@@ -15,12 +15,14 @@ import { createInputFile } from "../../intake/services/FileIntake";
 const FORMAT_VERSION = 1;
 const DRAFT_PATH = "scan";
 
+export const UNEDITED_PAGE: ScanPage = { quarterTurns: 0 };
+
 const photoSchema = z.object({
   id: z.string().regex(/^[\w-]+$/),
   name: z.string(),
   mimeType: z.string(),
   sizeBytes: z.number(),
-  page: scanPageSchema.catch({ quarterTurns: 0 }),
+  page: scanPageSchema.catch(UNEDITED_PAGE),
 });
 
 const recordSchema = z.object({
@@ -64,6 +66,12 @@ export class ScanDraft {
   /** An empty list means that nothing is unsaved. */
   storePhotos(photos: readonly ScannedPhoto[]): Promise<void> {
     return this.writeQueue.enqueueTask(() => this.writeRecord(photos));
+  }
+
+  /** Call it only while the scanner is closed: an open one would overwrite the record. */
+  async appendPhoto(file: InputFile): Promise<void> {
+    const photos = await this.readPhotos();
+    await this.storePhotos([...photos, { file, page: UNEDITED_PAGE }]);
   }
 
   /** Call it only while the scanner is closed: Undo can still need a deleted page's photo. */

@@ -8,10 +8,8 @@ import {
   showSnackbar,
 } from "../../../common/snackbar/snackbarStore";
 import type { InputSelection } from "../../intake/hooks/useInputList";
-import type { ScannedPhoto } from "./ScanDraft";
+import { UNEDITED_PAGE, type ScannedPhoto } from "./ScanDraft";
 import { useScanDraft } from "./useScanDraft";
-
-const UNEDITED_PAGE: ScanPage = { quarterTurns: 0 };
 
 export interface ScanPages {
   currentIndex: number;

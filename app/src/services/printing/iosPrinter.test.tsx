@@ -1,5 +1,5 @@
 import { printToFileAsync } from "expo-print";
-import { createExpoPrinter } from "./expoPrinter";
+import { createIosPrinter } from "./iosPrinter";
 
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 
@@ -11,7 +11,7 @@ afterEach(() => jest.useRealTimers());
 test("the PDF is printed in whole points and moved to its target", async () => {
   printToFileAsync.mockResolvedValue({ uri: "file:///Print/1.pdf" });
 
-  await createExpoPrinter(files).printToPdf("<p>", LAYOUT, "file:///out.pdf");
+  await createIosPrinter(files).printToPdf("<p>", LAYOUT, "file:///out.pdf");
 
   expect(printToFileAsync).toHaveBeenCalledWith(
     expect.objectContaining({ width: 595, height: 842 }),
@@ -26,7 +26,7 @@ test("a print that never ends times out", async () => {
   jest.useFakeTimers();
   printToFileAsync.mockReturnValue(new Promise(() => {}));
 
-  const printing = createExpoPrinter(files).printToPdf(
+  const printing = createIosPrinter(files).printToPdf(
     "<p>",
     LAYOUT,
     "file:///out.pdf",
