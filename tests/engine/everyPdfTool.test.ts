@@ -3,8 +3,10 @@ import { TOOLS } from "@sheaf/common/tools/catalog";
 import { SWEEP_OPTIONS } from "../../dev/runner/sweepOptions";
 import { createPdf } from "../support/createPdf";
 import { createRc4Pdf } from "../support/createRc4Pdf";
+import { dumpPdfObjects } from "../support/dumpPdfObjects";
 import { expect, test } from "../support/engineTest";
 import { addSignatureField } from "../support/layoutFixtures";
+import { createRawPdf } from "../support/rawPdf";
 import { readPageTexts } from "../support/readPdf";
 
 const PASSWORD = "año 5€";
@@ -17,6 +19,19 @@ const lockedPdf = await createRc4Pdf(
 const signedPdf = await createPdf((document) => {
   addSignatureField(document.addPage(), document);
   document.addPage().drawText("Body");
+});
+// As UTF-8, both GBK names are four replacement characters.
+const gbkNamesPdf = await createRawPdf(({ addPage, addObject }) => {
+  const addFont = (BaseFont) =>
+    addObject({ Type: "Font", Subtype: "Type1", BaseFont });
+  const Font = {
+    "\xcb\xce\xcc\xe5": addFont("Courier-Bold"),
+    "\xba\xda\xcc\xe5": addFont("Times-Italic"),
+  };
+  const content =
+    "BT 50 300 Td /\xcb\xce\xcc\xe5 20 Tf (Body) Tj /#BA#DA#CC#E5 20 Tf (Body) Tj ET";
+  for (let index = 0; index < 2; index++)
+    addPage(Buffer.from(content, "latin1"), { Font });
 });
 
 const pdfToPdfTools = TOOLS.filter(
@@ -45,17 +60,30 @@ for (const { id, minInputs } of pdfToPdfTools) {
     });
 
   // Compare writes a separate report, and Unlock refuses a file with no password.
-  if (id !== "compare" && id !== "unlock")
-    test(`${id} asks before it rewrites a damaged signed file`, async ({
+  if (id === "compare" || id === "unlock") continue;
+
+  if (id !== "protect")
+    test(`${id} keeps fonts whose resource names are not UTF-8`, async ({
       runTool,
     }) => {
-      const input = Buffer.concat([
-        Buffer.from("HTTP/1.1 200 OK\r\n\r\n"),
-        signedPdf,
-      ]);
+      const objects = await dumpPdfObjects(
+        (await runOnCopies(runTool, gbkNamesPdf)).bytes,
+      );
 
-      await expect(runOnCopies(runTool, input)).rejects.toMatchObject({
-        code: "SIGNATURE_WOULD_BREAK",
-      });
+      expect(objects).toContain("/Courier-Bold");
+      expect(objects).toContain("/Times-Italic");
     });
+
+  test(`${id} asks before it rewrites a damaged signed file`, async ({
+    runTool,
+  }) => {
+    const input = Buffer.concat([
+      Buffer.from("HTTP/1.1 200 OK\r\n\r\n"),
+      signedPdf,
+    ]);
+
+    await expect(runOnCopies(runTool, input)).rejects.toMatchObject({
+      code: "SIGNATURE_WOULD_BREAK",
+    });
+  });
 }

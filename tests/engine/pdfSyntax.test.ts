@@ -1,10 +1,12 @@
 import { expect, test } from "@playwright/test";
 import { concatBytes } from "@sheaf/engine/bytes/concatBytes";
 import { scanObjects } from "@sheaf/engine/operations/repair/scanObjects";
+import { prunePageResources } from "@sheaf/engine/pdf/assembly/pruneResources";
 import { findTextEntries } from "@sheaf/engine/pdf/content/findTextEntries";
 import { scanObject } from "@sheaf/engine/pdf/objects/scanObject";
 import { ENTRY_TYPES } from "@sheaf/engine/pdf/syntax/crossReferences";
 import { FileSerializer } from "@sheaf/engine/pdf/syntax/FileSerializer";
+import { formatName } from "@sheaf/engine/pdf/syntax/formatTokens";
 import { parseFile } from "@sheaf/engine/pdf/syntax/parseFile";
 import {
   createDictionary,
@@ -126,5 +128,31 @@ test("no shown text is taken for an entry, or hides the one after it", () => {
         ).toEqual(["(Ada)"]);
       },
     ),
+  );
+});
+
+test("a pruned page keeps exactly the resources that its content names", () => {
+  const names = fc.uniqueArray(
+    createTextArbitrary([..."a1 /#(\xe4"]).map((suffix) => `Im${suffix}`),
+  );
+  fc.assert(
+    fc.property(names, fc.nat(5), (allNames, usedCount) => {
+      const expected = allNames.slice(0, usedCount);
+      const content = expected
+        .map((name) => `q${formatName(name)} Do Q`)
+        .join("\n");
+      const XObject = new Dictionary(
+        allNames.map((name) => [name, new Dictionary()]),
+      );
+      const page = createDictionary({
+        Contents: new Stream(new Dictionary(), Buffer.from(content)),
+        Resources: createDictionary({ XObject }),
+      });
+
+      prunePageResources(page, new Set());
+
+      const kept = page.getDictionary("Resources").getDictionary("XObject");
+      expect([...(kept?.keys() ?? [])]).toEqual(expected);
+    }),
   );
 });

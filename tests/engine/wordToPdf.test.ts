@@ -1,7 +1,12 @@
 import { createDocx, formatParagraph } from "../../dev/fixtures/officeFiles";
 import { expect, test } from "../support/engineTest";
 import { findPixelBounds, isSolidRed } from "../support/pixels";
-import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
+import {
+  openPdf,
+  readPages,
+  readPageTexts,
+  renderPdfPage,
+} from "../support/readPdf";
 
 const EMU_PER_POINT = 12_700;
 
@@ -151,4 +156,15 @@ test("two equations of one size each keep their own text", async ({
   const { bytes } = await convertDocx(runTool, createDocx(body));
 
   expect(await readPageTexts(bytes)).toEqual(["y=x^2 y=x^3"]);
+});
+
+test("the PDF has no invented title or author", async ({ runTool }) => {
+  const { bytes } = await convertDocx(
+    runTool,
+    createDocx(formatParagraph("Text")),
+  );
+
+  const { info } = await (await openPdf(bytes)).getMetadata();
+
+  expect([info.Title, info.Author]).toEqual([undefined, undefined]);
 });

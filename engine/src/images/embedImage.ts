@@ -58,7 +58,7 @@ export async function encodePhoto(
 
 /**
  * Adds a picture to a document. The result's `ref` is an XObject that fills
- * the unit square upright, so `page.drawImage` and a plain `Do` both work.
+ * the unit square upright.
  */
 export async function embedImage(
   registry: ObjectRegistry,

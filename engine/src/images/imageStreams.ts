@@ -5,7 +5,6 @@ import {
   PdfNumber,
   PdfStream,
   PdfString,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
@@ -13,12 +12,13 @@ import type { Size } from "@sheaf/common/geometry/types";
 import { unzlibSync } from "fflate";
 import { readAscii } from "../bytes/binary";
 import { concatBytes } from "../bytes/concatBytes";
+import type { ObjectModel } from "../pdf/objects/ObjectModel";
 import { createNumberArray } from "../pdf/objects/readObjects";
 import { readJpegColorInfo } from "./jpeg";
 import { findChunkPayload, readPngChunks } from "./png";
 
 /** A libpdf document, or any other store of indirect objects. */
-export type ObjectRegistry = Pick<PDF, "register">;
+export type ObjectRegistry = Pick<ObjectModel, "register">;
 
 type StreamEntries = Record<string, PdfObject>;
 

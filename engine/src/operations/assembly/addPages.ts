@@ -1,4 +1,4 @@
-import { PDF } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import { fitInRect } from "@sheaf/common/geometry/fitInRect";
 import type { Size } from "@sheaf/common/geometry/types";
@@ -15,10 +15,13 @@ import { loadImage } from "../../images/loadImage";
 import { createBlankPage, getPageSize } from "../../pdf/assembly/blankPage";
 import { openSource } from "../../pdf/assembly/openSource";
 import { Source, type SourcePage } from "../../pdf/assembly/Source";
+import { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
 import { parseFile } from "../../pdf/syntax/parseFile";
+import { transformOperators } from "../../pdf/writing/operators";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
+import { addContentPage } from "../toPdf/addContentPage";
 import { writeCombination } from "./writeAssembly";
 
 function isPdf({ mimeType }: InputInfo): boolean {
@@ -31,7 +34,7 @@ async function createPhotoPage(
   paper: Size,
   context: OperationContext,
 ): Promise<SourcePage> {
-  const pdf = PDF.create();
+  const pdf = ObjectModel.create();
   const image = await embedImage(pdf, await loadImage(file, context), context);
   const isTurned =
     (image.width - image.height) * (paper.width - paper.height) < 0;
@@ -39,7 +42,12 @@ async function createPhotoPage(
     ? { width: paper.height, height: paper.width }
     : paper;
   const { x, y, w, h } = fitInRect(image, toOriginRect(pageSize));
-  pdf.addPage(pageSize).drawImage(image, { x, y, width: w, height: h });
+  await addContentPage(
+    pdf,
+    pageSize,
+    transformOperators([w, 0, 0, h, x, y], "/Photo Do\n"),
+    pdf.createDict({ XObject: PdfDict.of({ Photo: image.ref }) }),
+  );
   return new Source(parseFile(savePdfObjects(pdf))).getPage(0);
 }
 

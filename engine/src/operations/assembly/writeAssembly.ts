@@ -44,7 +44,7 @@ export async function writeCombination(
   const passwordInput = inputs.find(({ password }) => password);
   const encryption = (
     passwordInput ?? inputs.find(({ encrypted }) => encrypted)
-  )?.source.encryption;
+  )?.source.file.encryption;
   await writeAssembly(
     { ...assembly, encryption },
     getTotalBytes(files),

@@ -2,7 +2,6 @@ import {
   PdfArray,
   PdfDict,
   PdfStream,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
@@ -12,6 +11,7 @@ import {
   getSubtype,
   readAnnotations,
 } from "../../pdf/annotations/readAnnotations";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { findInherited } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import {
@@ -28,7 +28,7 @@ const IGNORED_KEYS = new Set([
 ]);
 
 /** Returns a hash of all that each page draws. Pages with equal hashes need no parsing or rendering. */
-export function fingerprintPages(pdf: PDF): string[] {
+export function fingerprintPages(pdf: ObjectModel): string[] {
   const pages = pdf.getPages();
   // A reference to a page, as annotations have, is not followed.
   const hashByObjectNumber = new Map(
@@ -36,8 +36,6 @@ export function fingerprintPages(pdf: PDF): string[] {
   );
   const hooks: SerializeHooks = {
     formatRef: hashReferencedObject,
-    encryptString: (bytes) => bytes,
-    findNameToken: () => undefined,
   };
 
   function describeObject(object: PdfObject | null | undefined): string {

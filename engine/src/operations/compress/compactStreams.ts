@@ -1,7 +1,8 @@
-import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
+import { PdfDict, PdfName, PdfStream } from "@libpdf/core";
 import { strFromU8 } from "fflate";
 import { deflateBytes } from "../../bytes/deflateBytes";
 import { getChild, listContainers } from "../../pdf/content/objectGraph";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { decodeStream, readFilters } from "../../pdf/objects/readObjects";
 import { trimFontTables } from "./trimFontTables";
 
@@ -16,7 +17,7 @@ const MIN_STREAM_BYTES = 256;
 /** The second byte of zlib data is below this if the encoder favoured speed. */
 const ZLIB_DEFAULT_LEVEL_FLAG = 0x80;
 
-function isPoorlyCompressed(pdf: PDF, stream: PdfStream): boolean {
+function isPoorlyCompressed(pdf: ObjectModel, stream: PdfStream): boolean {
   if (stream.data.length < MIN_STREAM_BYTES || stream.has("DecodeParms"))
     return false;
   const filters = readFilters(pdf, stream);
@@ -34,7 +35,7 @@ function isArchivalMetadata(stream: PdfStream): boolean {
 }
 
 async function deflateStream(
-  pdf: PDF,
+  pdf: ObjectModel,
   stream: PdfStream,
   isFont: boolean,
 ): Promise<void> {
@@ -52,7 +53,7 @@ async function deflateStream(
 }
 
 /** Deflates fonts without their unused tables, and any stream that is poorly compressed. */
-export async function compactStreams(pdf: PDF): Promise<void> {
+export async function compactStreams(pdf: ObjectModel): Promise<void> {
   const dicts = listContainers(pdf).filter((dict) => dict instanceof PdfDict);
   const fonts = new Set(
     dicts.map(

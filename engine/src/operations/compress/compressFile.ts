@@ -1,4 +1,3 @@
-import type { PDF } from "@libpdf/core";
 import { toFileHandle } from "@sheaf/common/bridge/protocol";
 import { getTotalLength } from "@sheaf/common/collections/getTotalLength";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
@@ -12,7 +11,8 @@ import {
   listUsesByPage,
   type ResourceUse,
 } from "../../pdf/content/ResourceWalker";
-import { getPdfSource, openPdfObjects } from "../../pdf/objects/openPdfObjects";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
+import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { serializeRewrite } from "../../pdf/objects/serializeRewrite";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
@@ -34,7 +34,7 @@ const A4_LONG_SIDE = getPaperSize("a4").height;
 const MAX_PASS_COUNT = Math.ceil(Math.log2(TARGET_SIZE_STEPS.length + 1));
 
 interface Compression {
-  pdf: PDF;
+  pdf: ObjectModel;
   usesByPage: ResourceUse[][];
   context: OperationContext;
 }
@@ -44,14 +44,14 @@ interface SerializedFile {
   sizeBytes: number;
 }
 
-function serializeFile(pdf: PDF): SerializedFile {
+function serializeFile(pdf: ObjectModel): SerializedFile {
   const options = { forcesObjectStreams: true };
-  const chunks = [...serializeRewrite(pdf, getPdfSource(pdf).bytes, options)];
+  const chunks = [...serializeRewrite(pdf, options)];
   return { chunks, sizeBytes: getTotalLength(chunks) };
 }
 
 /** Applies the steps that change no pixel, and returns what each page draws. */
-async function compressStructure(pdf: PDF): Promise<ResourceUse[][]> {
+async function compressStructure(pdf: ObjectModel): Promise<ResourceUse[][]> {
   mergeDuplicates(pdf);
   const usesByPage = listUsesByPage(pdf);
   const uses = usesByPage.flat();

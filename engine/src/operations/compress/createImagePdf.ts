@@ -1,5 +1,4 @@
 import {
-  PDF,
   PdfArray,
   PdfDict,
   PdfName,
@@ -10,6 +9,7 @@ import {
 } from "@libpdf/core";
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { strToU8 } from "fflate";
+import { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { resolveObject } from "../../pdf/objects/readObjects";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
 import type { DrawnImage } from "./listImages";
@@ -28,8 +28,8 @@ const COLOR_KEYS = ["ColorSpace", "Decode", "Intent"];
 const MAX_COPY_DEPTH = 12;
 
 function copyObject(
-  source: PDF,
-  target: PDF,
+  source: ObjectModel,
+  target: ObjectModel,
   value: PdfObject,
   depth = 0,
 ): PdfObject {
@@ -54,7 +54,7 @@ function copyObject(
  * The page is white outside `clip`. A CMYK image has the two pages of `separateInks`.
  */
 export function createImagePdf(
-  source: PDF,
+  source: ObjectModel,
   { original, kind }: DrawnImage,
   { width, height }: Size,
   clip?: Rect,
@@ -69,7 +69,7 @@ export function createImagePdf(
     if (value) image.set(key, value);
   }
 
-  const pdf = PDF.create();
+  const pdf = ObjectModel.create();
   const clipping = clip
     ? `${clip.x} ${clip.y} ${clip.w} ${clip.h} re W n `
     : "";

@@ -1,8 +1,8 @@
-import type { PDF } from "@libpdf/core";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { imageMeta } from "image-meta";
 import { decodeBitmap } from "../../images/decodeImage";
 import { readJpegColorInfo, stripJpegMetadata } from "../../images/jpeg";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { getResolver, readFilters } from "../../pdf/objects/readObjects";
 import type { TaskContext } from "../../worker/TaskContext";
 import type { DrawnImage } from "./listImages";
@@ -14,7 +14,7 @@ const COMPONENT_COUNTS = new Map([
 
 /** Whether the image's data, read as a JPEG file without its profile, fits a canvas and looks as it does in the PDF. */
 function isPlainJpeg(
-  pdf: PDF,
+  pdf: ObjectModel,
   { original, kind, pixelSize }: DrawnImage,
 ): boolean {
   if (kind !== "color" || readFilters(pdf, original).join() !== "DCTDecode")
@@ -43,7 +43,7 @@ function isPlainJpeg(
  * PDFium's. Returns null if the image needs PDFium.
  */
 export async function decodePlainJpeg(
-  pdf: PDF,
+  pdf: ObjectModel,
   image: DrawnImage,
   context: TaskContext,
 ): Promise<ImageBitmap | null> {

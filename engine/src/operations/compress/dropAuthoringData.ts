@@ -1,5 +1,6 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import { removeXmpThumbnails } from "../../pdf/content/removeXmpThumbnails";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { readDicts } from "../../pdf/objects/readObjects";
 
 /** Thumbnails, an editor's private copy of the artwork, and the editing history of each picture. */
@@ -7,7 +8,7 @@ const AUTHORING_KEYS = ["Thumb", "PieceInfo", "Alternates", "Metadata"];
 
 /** Drops what only an authoring program or a printing press reads. The document's properties stay. */
 export function dropAuthoringData(
-  pdf: PDF,
+  pdf: ObjectModel,
   resources: Iterable<PdfDict>,
 ): void {
   for (const dict of [...pdf.getPages().map((page) => page.dict), ...resources])

@@ -1,10 +1,4 @@
-import {
-  PdfArray,
-  PdfName,
-  PdfStream,
-  type PDF,
-  type PdfDict,
-} from "@libpdf/core";
+import { PdfArray, PdfName, PdfStream, type PdfDict } from "@libpdf/core";
 import {
   toBoxRect,
   type PageGeometry,
@@ -12,6 +6,7 @@ import {
 import type { Size } from "@sheaf/common/geometry/types";
 import { getChild, isImage } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import {
   getResolver,
   readArray,
@@ -38,12 +33,12 @@ export interface DrawnImage {
   pageIndex: number;
 }
 
-function readNumber(pdf: PDF, dict: PdfDict, key: string): number {
+function readNumber(pdf: ObjectModel, dict: PdfDict, key: string): number {
   return dict.getNumber(key, getResolver(pdf))?.value ?? 0;
 }
 
 /** Transparency that depends on exact sample values would not survive JPEG. */
-function needsExactSamples(pdf: PDF, image: PdfDict): boolean {
+function needsExactSamples(pdf: ObjectModel, image: PdfDict): boolean {
   return (
     resolveObject(pdf, image.get("Mask")) instanceof PdfArray ||
     readNumber(pdf, image, "SMaskInData") > 0 ||
@@ -52,14 +47,17 @@ function needsExactSamples(pdf: PDF, image: PdfDict): boolean {
 }
 
 /** Each reader converts these samples to RGB differently, so they must stay CMYK. */
-function isDeviceCmyk(pdf: PDF, image: PdfDict): boolean {
+function isDeviceCmyk(pdf: ObjectModel, image: PdfDict): boolean {
   const colorSpace = resolveObject(pdf, image.get("ColorSpace"));
   const [family, base] = readArray(pdf, colorSpace);
   const sampleSpace = family === PdfName.of("Indexed") ? base : colorSpace;
   return sampleSpace?.type === "name" && sampleSpace.value === "DeviceCMYK";
 }
 
-function getKind(pdf: PDF, { resource, category }: ResourceUse): ImageKind {
+function getKind(
+  pdf: ObjectModel,
+  { resource, category }: ResourceUse,
+): ImageKind {
   const isStencil = resource.getBool("ImageMask", getResolver(pdf))?.value;
   if (isStencil || readNumber(pdf, resource, "BitsPerComponent") === 1)
     return "bilevel";
@@ -91,7 +89,7 @@ function getDrawnSize(
 
 /** Returns each image that can be recompressed once, however often it is drawn. */
 export function listImages(
-  pdf: PDF,
+  pdf: ObjectModel,
   usesByPage: readonly ResourceUse[][],
   getPointsPerUnit: (geometry: PageGeometry) => number,
 ): DrawnImage[] {

@@ -2,13 +2,13 @@ import {
   PdfArray,
   PdfDict,
   PdfStream,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
 import { areBytesEqual } from "../../bytes/areBytesEqual";
 import { listContainers, replaceValues } from "../../pdf/content/objectGraph";
 import { listAppearances } from "../../pdf/content/ResourceWalker";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import {
   serializeEntries,
   serializeObject,
@@ -42,7 +42,7 @@ class DuplicateIndex {
   /** Readers rewrite an appearance in place when its field is filled. */
   private readonly appearances: Set<PdfObject>;
 
-  constructor(private readonly pdf: PDF) {
+  constructor(private readonly pdf: ObjectModel) {
     this.appearances = new Set(
       pdf.getPages().flatMap(({ dict }) => listAppearances(pdf, dict)),
     );
@@ -57,7 +57,7 @@ class DuplicateIndex {
     if (!object || !isValueObject(object) || this.appearances.has(object))
       return ref;
 
-    const key = this.createKey(object, ref);
+    const key = this.createKey(object);
     const candidates = this.refsByKey.get(key) ?? [];
     const match = candidates.find((candidate) =>
       hasEqualData(this.pdf.getObject(candidate), object),
@@ -67,12 +67,9 @@ class DuplicateIndex {
     return match ?? ref;
   }
 
-  private createKey(object: PdfObject, { objectNumber }: PdfRef): string {
+  private createKey(object: PdfObject): string {
     const hooks: SerializeHooks = {
       formatRef: (ref) => `${this.getCanonicalRef(ref).objectNumber} R`,
-      encryptString: (bytes) => bytes,
-      // libpdf can decode different non-ASCII names to one string.
-      findNameToken: () => `/${objectNumber}`,
     };
     if (!(object instanceof PdfStream)) return serializeObject(object, hooks);
     const { data } = object;
@@ -81,7 +78,7 @@ class DuplicateIndex {
 }
 
 /** Points every reference to a repeated font, image or stream at one copy. */
-export function mergeDuplicates(pdf: PDF): void {
+export function mergeDuplicates(pdf: ObjectModel): void {
   const index = new DuplicateIndex(pdf);
   replaceValues(listContainers(pdf), (value) =>
     value.type === "ref" ? index.getCanonicalRef(value) : undefined,

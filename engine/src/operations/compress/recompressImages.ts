@@ -1,4 +1,4 @@
-import { PdfName, PdfNumber, type PDF } from "@libpdf/core";
+import { PdfName, PdfNumber } from "@libpdf/core";
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import type { Size } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
@@ -11,7 +11,7 @@ import {
 } from "../../images/imageStreams";
 import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { clearDict } from "../../pdf/content/objectGraph";
-import { getPdfSource } from "../../pdf/objects/openPdfObjects";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { createNumberArray } from "../../pdf/objects/readObjects";
 import { createPoolClient } from "../../worker/remoteClients";
 import type { TaskContext } from "../../worker/TaskContext";
@@ -65,7 +65,7 @@ function restoreImage({ stream, original }: DrawnImage): void {
 }
 
 export function replaceImage(
-  pdf: PDF,
+  pdf: ObjectModel,
   { stream, kind }: DrawnImage,
   { bytes, filter, componentCount, width, height }: RecompressedImage,
 ): void {
@@ -88,7 +88,7 @@ export function replaceImage(
 
 /** Encodes each image from its original, in parallel, and keeps whichever is smaller. */
 export async function recompressImages(
-  pdf: PDF,
+  pdf: ObjectModel,
   images: readonly DrawnImage[],
   settings: ImageSettings,
   {
@@ -96,7 +96,7 @@ export async function recompressImages(
     onPage,
   }: { context: TaskContext; onPage(pageIndex: number): void },
 ): Promise<void> {
-  const fileBytes = getPdfSource(pdf).bytes.length;
+  const fileBytes = pdf.source.bytes.length;
   // Two more images are decoded while the pool encodes the others.
   const maxPendingCount = getConcurrentPageCount(fileBytes) + 2;
   await mapConcurrently(images, maxPendingCount, async (image) => {

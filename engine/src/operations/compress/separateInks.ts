@@ -1,11 +1,6 @@
-import {
-  PdfArray,
-  PdfName,
-  PdfNumber,
-  PdfStream,
-  type PDF,
-} from "@libpdf/core";
+import { PdfArray, PdfName, PdfNumber, PdfStream } from "@libpdf/core";
 import { strToU8 } from "fflate";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { createNumberArray, readArray } from "../../pdf/objects/readObjects";
 
 /** PostScript functions from CMYK to RGB: (1-C, 1-M, 1-Y), and (1-K, 1-K, 1-K). */
@@ -29,7 +24,7 @@ function createInkSpace(tintTransform: string): PdfArray {
 }
 
 /** PDFium renders only RGB. Returns two copies of a CMYK image that render as its inverted CMY and K samples. */
-export function separateInks(pdf: PDF, image: PdfStream): PdfStream[] {
+export function separateInks(pdf: ObjectModel, image: PdfStream): PdfStream[] {
   const [indexedName, , ...palette] = readArray(pdf, image.get("ColorSpace"));
   return TINT_TRANSFORMS.map(createInkSpace).map((space) => {
     const copy = new PdfStream(image, image.data);

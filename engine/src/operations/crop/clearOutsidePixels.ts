@@ -1,4 +1,4 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { invertMatrix, transformRect } from "@sheaf/common/geometry/matrix";
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
@@ -13,6 +13,7 @@ import {
   ResourceWalker,
   type ResourceUse,
 } from "../../pdf/content/ResourceWalker";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import type { OperationContext } from "../../worker/OperationContext";
 import { listImages } from "../compress/listImages";
@@ -24,7 +25,7 @@ const MARGIN_PIXELS = 3;
 
 /** Returns the part of each image's unit square that some page shows. */
 function findVisibleAreas(
-  pdf: PDF,
+  pdf: ObjectModel,
   usesByPage: readonly ResourceUse[][],
   croppedPageIndexes: ReadonlySet<number>,
 ): Map<PdfDict, Rect> {
@@ -62,7 +63,7 @@ function toPixelClip(area: Rect, { width, height }: Size): Rect | null {
 
 /** Whitens the pixels that the new crop boxes hide. An image that was lossless stays so. */
 export async function clearOutsidePixels(
-  pdf: PDF,
+  pdf: ObjectModel,
   croppedPageIndexes: ReadonlySet<number>,
   context: OperationContext,
 ): Promise<void> {

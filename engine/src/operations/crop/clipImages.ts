@@ -1,10 +1,10 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { estimateJpegQuality } from "../../images/estimateJpegQuality";
 import { getConcurrentPageCount } from "../../messaging/poolSize";
-import { getPdfSource } from "../../pdf/objects/openPdfObjects";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { readFilters } from "../../pdf/objects/readObjects";
 import type { OperationContext } from "../../worker/OperationContext";
 import { createImagePdf } from "../compress/createImagePdf";
@@ -21,13 +21,13 @@ interface ClippedImage extends DrawnImage {
   clip: Rect;
 }
 
-function isLossy(pdf: PDF, image: PdfDict): boolean {
+function isLossy(pdf: ObjectModel, image: PdfDict): boolean {
   return readFilters(pdf, image).some((name) => LOSSY_FILTERS.includes(name));
 }
 
 /** Returns null if the image needs PDFium. A JPEG's own quality keeps its size, and changes its pixels least. */
 async function clipWithCanvas(
-  pdf: PDF,
+  pdf: ObjectModel,
   image: ClippedImage,
   context: OperationContext,
 ): Promise<RecompressedImage | null> {
@@ -46,7 +46,7 @@ async function clipWithCanvas(
 }
 
 function clipWithPdfium(
-  pdf: PDF,
+  pdf: ObjectModel,
   image: ClippedImage,
   context: OperationContext,
 ): Promise<RecompressedImage | null> {
@@ -64,13 +64,11 @@ function clipWithPdfium(
 
 /** Whitens each image outside its `clip`, in the pool of encoders. */
 export async function clipImages(
-  pdf: PDF,
+  pdf: ObjectModel,
   images: readonly ClippedImage[],
   context: OperationContext,
 ): Promise<void> {
-  const maxPendingCount = getConcurrentPageCount(
-    getPdfSource(pdf).bytes.length,
-  );
+  const maxPendingCount = getConcurrentPageCount(pdf.source.bytes.length);
   await mapConcurrently(images, maxPendingCount, async (image) => {
     context.reportProgress(image.pageIndex, pdf.getPageCount());
     const result =

@@ -1,4 +1,3 @@
-import type { PDF } from "@libpdf/core";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { toBoxRect, toPdfBox } from "@sheaf/common/geometry/pageTransform";
 import { LARGE_JOB_BYTES } from "@sheaf/common/limits";
@@ -11,6 +10,7 @@ import {
 import type { RemovalReport } from "@sheaf/common/tools/removalReport";
 import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { getPoolSize } from "../../messaging/poolSize";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
 import { removeContent } from "../../pdf/removal/removeContent";
@@ -64,7 +64,7 @@ async function planAllCrops(
 
 /** Returns the indexes of the pages that were rasterized. */
 function removeOutsideContent(
-  pdf: PDF,
+  pdf: ObjectModel,
   crops: readonly PageCrop[],
   context: OperationContext,
 ): Promise<number[]> {

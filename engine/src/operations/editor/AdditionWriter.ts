@@ -4,8 +4,6 @@ import {
   PdfDict,
   PdfName,
   PdfNumber,
-  type PDF,
-  type PDFPage,
   type PdfRef,
 } from "@libpdf/core";
 import { getShape } from "@sheaf/common/editor/shapes";
@@ -18,6 +16,7 @@ import type { SignaturePayload } from "@sheaf/common/signatures/signaturePayload
 import { loadImage } from "../../images/loadImage";
 import { memoizeAsync } from "../../memoization/memoizeAsync";
 import { appendAnnotation } from "../../pdf/annotations/appendAnnotation";
+import type { ModelPage, ObjectModel } from "../../pdf/objects/ObjectModel";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { createNumberArray } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
@@ -43,7 +42,7 @@ export class AdditionWriter {
   private readonly textWriter: PdfTextWriter;
 
   constructor(
-    private readonly pdf: PDF,
+    private readonly pdf: ObjectModel,
     private readonly additions: readonly Addition[],
     private readonly context: OperationContext,
   ) {
@@ -68,7 +67,7 @@ export class AdditionWriter {
   }
 
   private async writePage(
-    page: PDFPage,
+    page: ModelPage,
     additions: readonly Addition[],
   ): Promise<void> {
     const { pdf, contentWriter } = this;
@@ -96,7 +95,7 @@ export class AdditionWriter {
   }
 
   /** Text goes into the page's own stream, because pdf.js copies a form's text without the line break before it. */
-  private flattenDrawing({ dict }: PDFPage, drawing: Drawing): string {
+  private flattenDrawing({ dict }: ModelPage, drawing: Drawing): string {
     const { pdf, contentWriter } = this;
     const fonts = drawing.resources.Font;
     if (!fonts)
@@ -107,7 +106,7 @@ export class AdditionWriter {
   }
 
   private addAnnotation(
-    { dict, ref }: PDFPage,
+    { dict, ref }: ModelPage,
     editOp: DrawnOp,
     drawing: Drawing,
   ): void {

@@ -1,8 +1,9 @@
-import { PdfDict, type PDF, type PdfObject, type PdfRef } from "@libpdf/core";
+import { PdfDict, type PdfObject, type PdfRef } from "@libpdf/core";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
 import { toRectBox } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { createFormXObject } from "../../pdf/objects/createFormXObject";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { createNumberArray } from "../../pdf/objects/readObjects";
 
 /** The graphics of one EditOp, in displayed page points. */
@@ -16,7 +17,7 @@ export interface Drawing {
 
 /** Adds `drawing` to `pdf` as a form XObject. */
 export function registerDrawing(
-  pdf: PDF,
+  pdf: ObjectModel,
   { operators, bounds, resources }: Drawing,
   matrix?: Matrix,
 ): PdfRef {

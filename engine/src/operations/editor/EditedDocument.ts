@@ -1,6 +1,6 @@
-import type { PDF } from "@libpdf/core";
 import type { InputInfo } from "@sheaf/common/model/files";
 import { removeUsageRights } from "../../pdf/forms/repairForm";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { loadPdfObjects } from "../../pdf/objects/openPdfObjects";
 import {
   writeAppendedOutput,
@@ -15,7 +15,7 @@ export class EditedDocument {
   /** Whether something was removed that an appended revision would leave in the file. */
   requiresRewrite = false;
   readonly rasterizedPageIndexes = new Set<number>();
-  private pdf: PDF | null = null;
+  private pdf: ObjectModel | null = null;
 
   constructor(
     private readonly input: InputInfo,
@@ -26,7 +26,7 @@ export class EditedDocument {
     return this.input.hasDigitalSignature && !this.requiresRewrite;
   }
 
-  async getObjects(): Promise<PDF> {
+  async getObjects(): Promise<ObjectModel> {
     const { password, pageCount } = this.input;
     return (this.pdf ??= await loadPdfObjects(this.bytes, password, pageCount));
   }

@@ -1,11 +1,11 @@
-import type { PDF } from "@libpdf/core";
 import type { EditOpOf } from "@sheaf/common/editor/EditOp";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { removeAnnotations } from "../../pdf/annotations/removeAnnotations";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { getResolver } from "../../pdf/objects/readObjects";
 
 export function deleteAnnotations(
-  pdf: PDF,
+  pdf: ObjectModel,
   editOps: readonly EditOpOf<"deleteAnnotation">[],
 ): void {
   const resolver = getResolver(pdf);

@@ -1,17 +1,18 @@
-import type { PDF, PdfRef } from "@libpdf/core";
+import type { PdfRef } from "@libpdf/core";
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { decodeImage } from "../../images/decodeImage";
 import { embedAsJpeg, embedImage } from "../../images/embedImage";
 import { embedRaster } from "../../images/embedRaster";
 import { isOpaquePhoto, type EncodedImage } from "../../images/loadImage";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import type { TaskContext } from "../../worker/TaskContext";
 
 const MAX_PIXELS_PER_POINT = 300 / POINTS_PER_INCH;
 
 /** Embeds `image` once, at no more than 300 dpi in the largest of `rects`. */
 export async function embedPlacedImage(
-  pdf: PDF,
+  pdf: ObjectModel,
   image: EncodedImage,
   rects: readonly Rect[],
   context: TaskContext,

@@ -1,4 +1,4 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import {
   toDisplayedRect,
   type PageGeometry,
@@ -9,13 +9,14 @@ import {
   isDisplayed,
   readAnnotations,
 } from "../../pdf/annotations/readAnnotations";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { readBox } from "../../pdf/objects/readPageGeometry";
 
 const OPAQUE_SUBTYPES = ["Stamp", "FreeText"];
 
 /** Returns where a stamp, a text box or a filled shape can hide the page's content. */
 export function listOpaqueAnnotationRects(
-  pdf: PDF,
+  pdf: ObjectModel,
   page: PdfDict,
   geometry: PageGeometry,
 ): Rect[] {

@@ -1,4 +1,4 @@
-import { PdfDict, PdfStream, PdfString, type PDF } from "@libpdf/core";
+import { PdfDict, PdfStream, PdfString } from "@libpdf/core";
 import type { HiddenDataKind } from "@sheaf/common/tools/privacy/hiddenDataTool";
 import { findJpegExif, stripJpegMetadata } from "../../images/jpeg";
 import {
@@ -15,6 +15,7 @@ import {
 } from "../../pdf/content/objectGraph";
 import { findAcroForm } from "../../pdf/forms/fieldEntries";
 import { removeXfa } from "../../pdf/forms/repairForm";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import {
   getResolver,
   readFilters,
@@ -52,7 +53,7 @@ export interface HiddenItems {
 }
 
 function readStringEntry(
-  pdf: PDF,
+  pdf: ObjectModel,
   dict: PdfDict | undefined,
   key: string,
 ): string | undefined {
@@ -60,7 +61,7 @@ function readStringEntry(
 }
 
 /** A photo keeps its camera's EXIF, with its location, when it is placed in a PDF. */
-function hasExif(pdf: PDF, dict: PdfDict): dict is PdfStream {
+function hasExif(pdf: ObjectModel, dict: PdfDict): dict is PdfStream {
   if (readFilters(pdf, dict)[0] !== "DCTDecode") return false;
   try {
     return dict instanceof PdfStream && findJpegExif(dict.data) !== undefined;
@@ -76,7 +77,10 @@ function stripExif(photo: PdfStream): void {
 }
 
 /** XMP, thumbnails and the private data of the authoring program, wherever they are attached. */
-function findMetadataStreams(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
+function findMetadataStreams(
+  pdf: ObjectModel,
+  dicts: readonly PdfDict[],
+): HiddenItems {
   const owners = dicts.filter((dict) =>
     METADATA_KEYS.some(
       (key) => getChild(pdf, dict, key) ?? readStringEntry(pdf, dict, key),
@@ -93,11 +97,11 @@ function findMetadataStreams(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
 }
 
 function findMetadata(
-  pdf: PDF,
+  pdf: ObjectModel,
   dicts: readonly PdfDict[],
   streams: HiddenItems,
 ): HiddenItems {
-  const { trailer } = pdf.context.info;
+  const { trailer } = pdf;
   const info = getChild(pdf, trailer, "Info");
   const properties = [...(info ?? [])]
     .map(([, value]) => resolveObject(pdf, value))
@@ -117,7 +121,10 @@ function findMetadata(
   };
 }
 
-function findAttachments(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
+function findAttachments(
+  pdf: ObjectModel,
+  dicts: readonly PdfDict[],
+): HiddenItems {
   const files = dicts.filter((dict) => getChild(pdf, dict, "EF"));
   return {
     count: files.length,
@@ -138,7 +145,7 @@ function findAttachments(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
   };
 }
 
-function findScripts(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
+function findScripts(pdf: ObjectModel, dicts: readonly PdfDict[]): HiddenItems {
   const actions = new Set(
     dicts.filter((dict) =>
       SCRIPT_ACTIONS.includes(dict.getName("S", getResolver(pdf))?.value ?? ""),
@@ -163,7 +170,7 @@ function findScripts(pdf: PDF, dicts: readonly PdfDict[]): HiddenItems {
   };
 }
 
-function findComments(pdf: PDF): HiddenItems {
+function findComments(pdf: ObjectModel): HiddenItems {
   const isComment = (annotation: PdfDict): boolean => {
     const subtype = getSubtype(pdf, annotation);
     return (
@@ -184,7 +191,7 @@ function findComments(pdf: PDF): HiddenItems {
 }
 
 export function findHiddenItems(
-  pdf: PDF,
+  pdf: ObjectModel,
 ): Record<
   Exclude<HiddenDataKind, "revisions"> | "metadataStreams",
   HiddenItems

@@ -1,4 +1,3 @@
-import type { PDF } from "@libpdf/core";
 import type { InputInfo } from "@sheaf/common/model/files";
 import {
   HIDDEN_DATA_KINDS,
@@ -7,6 +6,7 @@ import {
   type HiddenDataOptions,
   type HiddenDataReport,
 } from "@sheaf/common/tools/privacy/hiddenDataTool";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
 import type { OperationInputs } from "../../worker/bindings";
@@ -23,7 +23,10 @@ const MAX_SAMPLE_LENGTH = 80;
 async function inspectFile(
   file: InputInfo,
   context: TaskContext,
-): Promise<{ pdf: PDF; groups: (HiddenItems & { kind: HiddenDataKind })[] }> {
+): Promise<{
+  pdf: ObjectModel;
+  groups: (HiddenItems & { kind: HiddenDataKind })[];
+}> {
   const pdf = await openPdfObjects(file, context);
   const revisionCount = countEarlierRevisions(
     await getFileBytes(file, context),

@@ -1,10 +1,11 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import type { PageGeometry } from "@sheaf/common/geometry/pageTransform";
 import type { Size } from "@sheaf/common/geometry/types";
 import type { InputInfo } from "@sheaf/common/model/files";
 import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
 import type { ToolDefinition } from "@sheaf/common/tools/ToolDefinition";
 import { loadWithAppearances } from "../../pdf/annotations/loadWithAppearances";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { loadPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import type { TaskContext } from "../../worker/TaskContext";
@@ -18,7 +19,7 @@ export interface LayoutPage {
 
 /** In a Job, `pdf` is the whole input. In a preview it is an excerpt of it. */
 export interface LayoutRequest<Options> {
-  pdf: PDF;
+  pdf: ObjectModel;
   pages: LayoutPage[];
   /** The displayed size of every page of the input. */
   inputPageSizes: readonly Size[];
@@ -40,7 +41,10 @@ export interface PageLayout<Options = unknown> {
   flattensAnnotations?: boolean;
 }
 
-export function readLayoutPages(pdf: PDF, firstPageIndex = 0): LayoutPage[] {
+export function readLayoutPages(
+  pdf: ObjectModel,
+  firstPageIndex = 0,
+): LayoutPage[] {
   return pdf.getPages().map(({ dict }, index) => ({
     dict,
     pageIndex: firstPageIndex + index,

@@ -1,4 +1,4 @@
-import { PdfDict, type PDF } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
 import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import {
@@ -7,6 +7,7 @@ import {
 } from "../../pdf/annotations/readAnnotations";
 import { readWidgetStyle } from "../../pdf/forms/readWidgetStyle";
 import { createFormXObject } from "../../pdf/objects/createFormXObject";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import {
   createNumberArray,
   readObjectText,
@@ -24,7 +25,7 @@ import { fillForm } from "../editor/forms/fillForm";
 const DEFAULT_FONT_SIZE = 12;
 
 async function drawTextBox(
-  pdf: PDF,
+  pdf: ObjectModel,
   annotation: PdfDict,
   writer: PdfTextWriter,
 ): Promise<void> {
@@ -57,7 +58,7 @@ async function drawTextBox(
   annotation.set("AP", PdfDict.of({ N: pdf.register(appearance) }));
 }
 
-async function drawMissingTextAppearances(pdf: PDF): Promise<void> {
+async function drawMissingTextAppearances(pdf: ObjectModel): Promise<void> {
   const writer = new PdfTextWriter(pdf);
   for (const annotation of listAnnotations(pdf))
     if (!annotation.has("AP") && getSubtype(pdf, annotation) === "FreeText")
@@ -67,7 +68,7 @@ async function drawMissingTextAppearances(pdf: PDF): Promise<void> {
 
 /** Like `flattenAnnotations`, but first draws the field values and text boxes that have no appearance. */
 export async function flattenDocument(
-  pdf: PDF,
+  pdf: ObjectModel,
   options: FlattenOptions = { flattensFields: true, flattensAnnotations: true },
 ): Promise<number> {
   if (options.flattensFields)

@@ -1,4 +1,4 @@
-import { PdfDict, PdfName, PdfStream, PdfString, type PDF } from "@libpdf/core";
+import { PdfDict, PdfName, PdfStream, PdfString } from "@libpdf/core";
 import type { InputInfo } from "@sheaf/common/model/files";
 import {
   METADATA_NAMES,
@@ -6,14 +6,20 @@ import {
   type MetadataName,
 } from "@sheaf/common/tools/layout/editMetadataTool";
 import { strFromU8, strToU8 } from "fflate";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
-import { decodeStream, getResolver } from "../../pdf/objects/readObjects";
+import {
+  decodeStream,
+  getResolver,
+  readObjectText,
+} from "../../pdf/objects/readObjects";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
 import type * as xmpModule from "../../webview/modules/xmp";
 import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
 import { createPageModuleClient } from "../../worker/remoteClients";
 import type { TaskContext } from "../../worker/TaskContext";
+import { formatPdfDate, parsePdfDate } from "./pdfDates";
 
 const INFO_KEYS: Record<MetadataName, string> = {
   title: "Title",
@@ -38,11 +44,11 @@ function createMetadata(getValue: (name: MetadataName) => string): Metadata {
   ) as Metadata;
 }
 
-function getInfo(pdf: PDF): PdfDict | undefined {
-  return pdf.context.info.trailer.getDict("Info", getResolver(pdf));
+function getInfo(pdf: ObjectModel): PdfDict | undefined {
+  return pdf.trailer.getDict("Info", getResolver(pdf));
 }
 
-function readXml(pdf: PDF): string {
+function readXml(pdf: ObjectModel): string {
   const stream = pdf.getCatalog().get("Metadata", getResolver(pdf));
   return stream instanceof PdfStream
     ? strFromU8(decodeStream(pdf, stream))
@@ -50,7 +56,7 @@ function readXml(pdf: PDF): string {
 }
 
 /** The Info dictionary wins where both have a value. PDF 2.0 files have only XMP. */
-function mergeMetadata(pdf: PDF, xmpValues: Metadata): Metadata {
+function mergeMetadata(pdf: ObjectModel, xmpValues: Metadata): Metadata {
   return createMetadata(
     (name) =>
       getInfo(pdf)?.getString(INFO_KEYS[name], getResolver(pdf))?.asString() ||
@@ -58,9 +64,13 @@ function mergeMetadata(pdf: PDF, xmpValues: Metadata): Metadata {
   );
 }
 
-function writeInfo(pdf: PDF, metadata: Metadata, xmpCreationDate: Date): void {
+function writeInfo(
+  pdf: ObjectModel,
+  metadata: Metadata,
+  xmpCreationDate: Date,
+): void {
   const info = getInfo(pdf)?.clone() ?? new PdfDict();
-  pdf.context.info.trailer.set("Info", pdf.register(info));
+  pdf.trailer.set("Info", pdf.register(info));
   for (const name of METADATA_NAMES) {
     if (metadata[name])
       info.set(INFO_KEYS[name], PdfString.fromString(metadata[name]));
@@ -71,12 +81,19 @@ function writeInfo(pdf: PDF, metadata: Metadata, xmpCreationDate: Date): void {
   const creationDate = info.getString("CreationDate", getResolver(pdf));
   if (creationDate) info.set("CreationDate", creationDate);
   else if (!Number.isNaN(xmpCreationDate.getTime()))
-    pdf.setCreationDate(xmpCreationDate);
-  pdf.setModificationDate(new Date());
+    info.set(
+      "CreationDate",
+      PdfString.fromString(formatPdfDate(xmpCreationDate)),
+    );
+  info.set("ModDate", PdfString.fromString(formatPdfDate(new Date())));
 }
 
-function formatXmpDate(date: Date | undefined): string {
-  return date?.toISOString().replace(MILLISECONDS, "") ?? "";
+/** Returns an Info date in XMP's format, or "" if it is missing or malformed. */
+function readXmpDate(pdf: ObjectModel, key: string): string {
+  const date = parsePdfDate(readObjectText(pdf, getInfo(pdf)?.get(key)));
+  return Number.isNaN(date.getTime())
+    ? ""
+    : date.toISOString().replace(MILLISECONDS, "");
 }
 
 export async function getMetadata(
@@ -108,8 +125,8 @@ export async function editMetadata(
 
   const values = {
     ...metadata,
-    creationDate: formatXmpDate(pdf.getCreationDate()),
-    modificationDate: formatXmpDate(pdf.getModificationDate()),
+    creationDate: readXmpDate(pdf, "CreationDate"),
+    modificationDate: readXmpDate(pdf, "ModDate"),
   };
   const packet = await callXmpModule("updateXmp", { xml, values }, context);
   const entries = { Type: PdfName.of("Metadata"), Subtype: PdfName.of("XML") };

@@ -1,7 +1,8 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import { getDisplayToPdfMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getSum } from "@sheaf/common/math/getSum";
 import type { RecognizedParagraph } from "../../ocr/Recognition";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import { INVISIBLE_RENDER_MODE } from "../../pdf/text/TextPage";
@@ -32,7 +33,7 @@ export class TextLayerWriter {
 
   /** `font` gives the relative widths of a word's letters. */
   constructor(
-    private readonly pdf: PDF,
+    private readonly pdf: ObjectModel,
     private readonly font: Font,
   ) {
     this.textWriter = new PdfTextWriter(pdf);

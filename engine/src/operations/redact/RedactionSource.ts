@@ -1,4 +1,3 @@
-import type { PDF } from "@libpdf/core";
 import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
@@ -7,6 +6,7 @@ import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { recognizePage } from "../../ocr/recognizePages";
 import { loadWithAppearances } from "../../pdf/annotations/loadWithAppearances";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
 import { PdfDocument } from "../../pdf/PdfDocument";
 import { SearchIndex } from "../../pdf/text/SearchIndex";
@@ -31,7 +31,7 @@ export class RedactionSource extends SearchIndex {
   private readonly recognizedTexts = new Map<number, PageText>();
 
   constructor(
-    readonly pdf: PDF,
+    readonly pdf: ObjectModel,
     document: PdfDocument,
   ) {
     super(document, { includesCroppedText: true });

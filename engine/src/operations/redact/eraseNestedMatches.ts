@@ -1,4 +1,4 @@
-import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
+import { PdfDict, PdfName, PdfStream } from "@libpdf/core";
 import { toPdfRect } from "@sheaf/common/geometry/pageTransform";
 import type { TextFinder } from "@sheaf/common/text/findText";
 import { getChild } from "../../pdf/content/objectGraph";
@@ -6,6 +6,7 @@ import {
   ResourceWalker,
   type ResourceUse,
 } from "../../pdf/content/ResourceWalker";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { readPageContent } from "../../pdf/objects/PageContentWriter";
 import { pickEntries } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
@@ -14,7 +15,7 @@ import { eraseBatch } from "../../pdf/removal/eraseBatch";
 import { searchDetachedPage } from "./searchDetachedPage";
 
 function listNestedStreams(
-  pdf: PDF,
+  pdf: ObjectModel,
   uses: readonly ResourceUse[],
 ): PdfStream[] {
   const containersWithText = new Set(
@@ -33,7 +34,7 @@ function listNestedStreams(
 }
 
 /** Returns a page, outside the page tree, whose content is `stream`. */
-function createStreamPage(pdf: PDF, stream: PdfStream): SourcePage {
+function createStreamPage(pdf: ObjectModel, stream: PdfStream): SourcePage {
   const encoding = pickEntries(stream, ["Filter", "DecodeParms"]);
   const dict = PdfDict.of({
     Type: PdfName.Page,
@@ -49,7 +50,7 @@ function createStreamPage(pdf: PDF, stream: PdfStream): SourcePage {
  * which a page's text omits. Returns their count.
  */
 export async function eraseNestedMatches(
-  pdf: PDF,
+  pdf: ObjectModel,
   uses: readonly ResourceUse[],
   findRanges: TextFinder,
 ): Promise<number> {

@@ -1,4 +1,4 @@
-import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
+import { PdfDict, PdfName, PdfStream } from "@libpdf/core";
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
 import type { TextFinder } from "@sheaf/common/text/findText";
@@ -11,6 +11,7 @@ import {
 import { getChild } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
 import { decodeContent } from "../../pdf/content/tokenizeContent";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { readPageContent } from "../../pdf/objects/PageContentWriter";
 import {
   createNumberArray,
@@ -31,7 +32,7 @@ interface DrawnContent {
 }
 
 function listContents(
-  pdf: PDF,
+  pdf: ObjectModel,
   usesByPage: readonly ResourceUse[][],
 ): DrawnContent[] {
   return usesByPage.flatMap((uses, pageIndex) => {
@@ -49,7 +50,7 @@ function listContents(
 }
 
 /** Content that cannot be decoded is empty. */
-function readContent(pdf: PDF, owner: PdfDict): Uint8Array {
+function readContent(pdf: ObjectModel, owner: PdfDict): Uint8Array {
   try {
     return owner instanceof PdfStream
       ? decodeStream(pdf, owner)
@@ -59,7 +60,11 @@ function readContent(pdf: PDF, owner: PdfDict): Uint8Array {
   }
 }
 
-function writeContent(pdf: PDF, owner: PdfDict, bytes: Uint8Array): void {
+function writeContent(
+  pdf: ObjectModel,
+  owner: PdfDict,
+  bytes: Uint8Array,
+): void {
   if (owner instanceof PdfStream) owner.setData(bytes);
   else owner.set("Contents", pdf.register(new PdfStream([], bytes)));
 }
@@ -82,7 +87,7 @@ function enlargeStrings(
 }
 
 function createTextPage(
-  pdf: PDF,
+  pdf: ObjectModel,
   fonts: PdfDict,
   content: Uint8Array,
 ): SourcePage {
@@ -111,7 +116,7 @@ function clearStrings(
  * match loses all such text, since no reader displays it. Returns the match count.
  */
 export async function eraseZeroSizeMatches(
-  pdf: PDF,
+  pdf: ObjectModel,
   usesByPage: readonly ResourceUse[][],
   findRanges: TextFinder,
 ): Promise<number> {

@@ -1,6 +1,7 @@
-import { PdfArray, PdfDict, type PDF, type PdfObject } from "@libpdf/core";
+import { PdfArray, PdfDict, type PdfObject } from "@libpdf/core";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { getChild, type PdfContainer } from "../../pdf/content/objectGraph";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import {
   getResolver,
   readDicts,
@@ -9,13 +10,13 @@ import {
 
 type Entry = [key: PdfObject, destination: PdfObject];
 
-function readName(pdf: PDF, key: PdfObject | undefined): string {
+function readName(pdf: ObjectModel, key: PdfObject | undefined): string {
   const name = resolveObject(pdf, key);
   if (name?.type === "string") return name.asString();
   return name?.type === "name" ? name.value : "";
 }
 
-function readTreeEntries(pdf: PDF): Entry[] {
+function readTreeEntries(pdf: ObjectModel): Entry[] {
   const visited = new Set<PdfDict>();
   function readNode(node: PdfDict | undefined): Entry[] {
     if (!node || visited.has(node)) return [];
@@ -30,20 +31,20 @@ function readTreeEntries(pdf: PDF): Entry[] {
 }
 
 /** PDF has two tables of them: a name tree and, from its first version, a dictionary. */
-function readEntries(pdf: PDF): Entry[] {
+function readEntries(pdf: ObjectModel): Entry[] {
   return [
     ...readTreeEntries(pdf),
     ...(getChild(pdf, pdf.getCatalog(), "Dests") ?? []),
   ];
 }
 
-export function listDestinationNames(pdf: PDF): string[] {
+export function listDestinationNames(pdf: ObjectModel): string[] {
   return readEntries(pdf).map(([key]) => readName(pdf, key));
 }
 
 /** Deletes the named destinations that match. Links and bookmarks that used them get the target itself. */
 export function inlineDestinations(
-  pdf: PDF,
+  pdf: ObjectModel,
   containers: readonly PdfContainer[],
   isMatch: (name: string) => boolean,
 ): void {

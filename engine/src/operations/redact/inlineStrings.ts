@@ -1,4 +1,4 @@
-import { PdfStream, type PDF } from "@libpdf/core";
+import { PdfStream } from "@libpdf/core";
 import { strToU8 } from "fflate";
 import { concatBytes } from "../../bytes/concatBytes";
 import {
@@ -7,6 +7,7 @@ import {
 } from "../../pdf/content/findTextEntries";
 import { isImage } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { decodeStream } from "../../pdf/objects/readObjects";
 import { formatString } from "../../pdf/syntax/formatTokens";
 import { encodeText } from "../../pdf/syntax/textStrings";
@@ -17,7 +18,7 @@ interface InlineStrings {
   strings: TextEntry[];
 }
 
-function readStrings(pdf: PDF, stream: PdfStream): TextEntry[] {
+function readStrings(pdf: ObjectModel, stream: PdfStream): TextEntry[] {
   let bytes: Uint8Array;
   try {
     bytes = decodeStream(pdf, stream);
@@ -28,7 +29,7 @@ function readStrings(pdf: PDF, stream: PdfStream): TextEntry[] {
 }
 
 export function listInlineStrings(
-  pdf: PDF,
+  pdf: ObjectModel,
   uses: readonly ResourceUse[],
 ): InlineStrings[] {
   return [...new Set(uses.map(({ resource }) => resource))].flatMap((stream) =>
@@ -39,7 +40,7 @@ export function listInlineStrings(
 }
 
 export function replaceInlineStrings(
-  pdf: PDF,
+  pdf: ObjectModel,
   { stream, strings }: InlineStrings,
   replaceText: (text: string) => string,
 ): void {

@@ -1,4 +1,4 @@
-import { PdfStream, type PDF } from "@libpdf/core";
+import { PdfStream } from "@libpdf/core";
 import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { getDisplayToPdfMatrix } from "@sheaf/common/geometry/pageTransform";
@@ -11,6 +11,7 @@ import type {
 import { dropUnusedResources } from "../../pdf/content/dropUnusedResources";
 import { isImage } from "../../pdf/content/objectGraph";
 import { listUsesByPage } from "../../pdf/content/ResourceWalker";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
@@ -55,7 +56,7 @@ function toRemovals({ pageIndex, rects, isWholePage }: Mark): ContentRemoval[] {
   return removals;
 }
 
-function paintMarks(pdf: PDF, marks: readonly Mark[]): void {
+function paintMarks(pdf: ObjectModel, marks: readonly Mark[]): void {
   const pathsByPage = new Map<number, string[]>();
   for (const { pageIndex, rects } of marks) {
     for (const { x, y, w, h } of rects)

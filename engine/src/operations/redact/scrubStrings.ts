@@ -1,4 +1,4 @@
-import { PdfArray, PdfDict, PdfString, type PDF } from "@libpdf/core";
+import { PdfArray, PdfDict, PdfString } from "@libpdf/core";
 import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
 import {
   getChild,
@@ -7,6 +7,7 @@ import {
   type PdfContainer,
 } from "../../pdf/content/objectGraph";
 import type { ResourceUse } from "../../pdf/content/ResourceWalker";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { resolveObject } from "../../pdf/objects/readObjects";
 import { inlineDestinations, listDestinationNames } from "./inlineDestinations";
 import { listInlineStrings, replaceInlineStrings } from "./inlineStrings";
@@ -23,7 +24,10 @@ const STANDARD_INFO_KEY =
 const WORD_SEPARATOR = /%20|[-_+.]/g;
 const REPLACEMENT = "█";
 
-function listTextStrings(pdf: PDF, container: PdfContainer): PdfString[] {
+function listTextStrings(
+  pdf: ObjectModel,
+  container: PdfContainer,
+): PdfString[] {
   const isColorSpace =
     container instanceof PdfArray && container.at(0)?.type === "name";
   if (isColorSpace) return [];
@@ -65,7 +69,7 @@ function scrubText(text: string, finders: readonly TextFinder[]): string {
  * string that no page displays. Returns whether there were any.
  */
 export function scrubStrings(
-  pdf: PDF,
+  pdf: ObjectModel,
   uses: readonly ResourceUse[],
   terms: Iterable<string>,
 ): boolean {
@@ -76,7 +80,7 @@ export function scrubStrings(
       .map((string) => [string, string.asString()]),
   );
   const inlineStrings = listInlineStrings(pdf, uses);
-  const info = getChild(pdf, pdf.context.info.trailer, "Info");
+  const info = getChild(pdf, pdf.trailer, "Info");
   const customKeys = Array.from(
     info?.keys() ?? [],
     ({ value }) => value,

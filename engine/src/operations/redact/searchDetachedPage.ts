@@ -1,6 +1,6 @@
-import type { PDF } from "@libpdf/core";
 import type { SearchMatch } from "@sheaf/common/queries/textQueries";
 import type { TextFinder } from "@sheaf/common/text/findText";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import {
   createExcerpt,
   type SourcePage,
@@ -10,7 +10,7 @@ import { withDocument } from "../../pdf/withDocument";
 
 /** Searches a page that is not in the page tree. */
 export function searchDetachedPage(
-  pdf: PDF,
+  pdf: ObjectModel,
   page: SourcePage,
   findRanges: TextFinder,
 ): Promise<SearchMatch[]> {

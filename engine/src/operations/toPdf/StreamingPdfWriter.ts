@@ -1,5 +1,4 @@
 import {
-  PDF,
   PdfArray,
   PdfDict,
   PdfName,
@@ -20,8 +19,7 @@ const PAGE_TREE_REF = PdfRef.of(1, 0);
 /** Writes a new PDF as its objects are registered, so memory does not grow with the page count. */
 export class StreamingPdfWriter {
   private readonly pageRefs: PdfRef[] = [];
-  private readonly writer = new RevisionWriter(PDF.create(), {
-    sourceBytes: new Uint8Array(),
+  private readonly writer = new RevisionWriter({
     startOffset: 0,
     formatRef: ({ objectNumber }) => `${objectNumber} 0 R`,
   });
@@ -36,7 +34,7 @@ export class StreamingPdfWriter {
   /** Later changes to `object` have no effect. */
   register(object: PdfObject): PdfRef {
     const ref = PdfRef.of(this.objectCount++, 0);
-    this.writer.writeObject(ref, object, 0);
+    this.writer.writeObject(ref, object);
     return ref;
   }
 
@@ -62,7 +60,7 @@ export class StreamingPdfWriter {
       Kids: new PdfArray(this.pageRefs),
       Count: PdfNumber.of(pageCount),
     });
-    this.writer.writeObject(PAGE_TREE_REF, pageTree, 0);
+    this.writer.writeObject(PAGE_TREE_REF, pageTree);
     const catalogRef = this.register(
       PdfDict.of({ Type: PdfName.of("Catalog"), Pages: PAGE_TREE_REF }),
     );

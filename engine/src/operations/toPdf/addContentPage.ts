@@ -1,14 +1,15 @@
-import { PdfName, type PDF, type PDFPage, type PdfRef } from "@libpdf/core";
+import { PdfName, type PdfRef } from "@libpdf/core";
 import type { Size } from "@sheaf/common/geometry/types";
 import { deflateBytes } from "../../bytes/deflateBytes";
+import type { ModelPage, ObjectModel } from "../../pdf/objects/ObjectModel";
 
 /** Concurrent calls add their pages in call order. */
 export async function addContentPage(
-  pdf: PDF,
+  pdf: ObjectModel,
   { width, height }: Size,
   content: string,
   resourcesRef: PdfRef,
-): Promise<PDFPage> {
+): Promise<ModelPage> {
   const page = pdf.addPage({ width, height });
   const data = await deflateBytes(new TextEncoder().encode(content));
   page.dict.set(

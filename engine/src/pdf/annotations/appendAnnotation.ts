@@ -1,8 +1,9 @@
-import { PDF, PdfArray, PdfDict, PdfRef } from "@libpdf/core";
+import { PdfArray, PdfDict, PdfRef } from "@libpdf/core";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { getResolver } from "../objects/readObjects";
 
 export function appendAnnotation(
-  pdf: PDF,
+  pdf: ObjectModel,
   page: PdfDict,
   annotation: PdfRef,
 ): void {

@@ -2,7 +2,6 @@ import {
   AnnotationFlags,
   PdfDict,
   PdfName,
-  type PDF,
   type PdfRef,
   type PdfStream,
 } from "@libpdf/core";
@@ -18,6 +17,7 @@ import {
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
 import { findAcroForm } from "../forms/fieldEntries";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { PageContentWriter } from "../objects/PageContentWriter";
 import {
   readBox,
@@ -37,7 +37,7 @@ import { removeAnnotations } from "./removeAnnotations";
 
 /** ISO 32000, 12.5.5: the appearance's transformed box is fitted to the annotation's rectangle. */
 function getPlacementMatrix(
-  pdf: PDF,
+  pdf: ObjectModel,
   page: PdfDict,
   annotation: PdfDict,
   appearance: PdfStream,
@@ -60,7 +60,7 @@ function getPlacementMatrix(
 }
 
 /** Readers supply these entries for an appearance, but not for a form in page content. */
-function completeFormEntries(pdf: PDF, appearance: PdfStream): void {
+function completeFormEntries(pdf: ObjectModel, appearance: PdfStream): void {
   appearance.set("Subtype", PdfName.of("Form"));
   const defaultResources = findAcroForm(pdf)?.get("DR");
   if (defaultResources && !appearance.has("Resources"))
@@ -71,7 +71,7 @@ export class AppearancePainter {
   private readonly writer: PageContentWriter;
   private multiplyState?: PdfRef;
 
-  constructor(private readonly pdf: PDF) {
+  constructor(private readonly pdf: ObjectModel) {
     this.writer = new PageContentWriter(pdf);
   }
 
@@ -106,7 +106,7 @@ export class AppearancePainter {
 }
 
 /** Such an annotation, like a stamp that has only a name, would vanish if it were flattened. */
-function isDrawnByReader(pdf: PDF, annotation: PdfDict): boolean {
+function isDrawnByReader(pdf: ObjectModel, annotation: PdfDict): boolean {
   return isDisplayed(pdf, annotation) && !annotation.has("AP");
 }
 
@@ -115,7 +115,7 @@ function isDrawnByReader(pdf: PDF, annotation: PdfDict): boolean {
  * removes them. Returns their count. Load `pdf` with `loadWithAppearances`.
  */
 export function flattenAnnotations(
-  pdf: PDF,
+  pdf: ObjectModel,
   { flattensFields, flattensAnnotations }: FlattenOptions,
 ): number {
   const isMatch = (annotation: PdfDict): boolean =>

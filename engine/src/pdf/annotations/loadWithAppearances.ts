@@ -1,4 +1,5 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { loadPdfObjects } from "../objects/openPdfObjects";
 import type { PdfDocument } from "../PdfDocument";
 import { saveDocument } from "../saveDocument";
@@ -22,7 +23,7 @@ const SKIPPED_SUBTYPE_CODES = [
   SUBTYPE_CODES.widget,
 ];
 
-function lacksAppearance(pdf: PDF, annotation: PdfDict): boolean {
+function lacksAppearance(pdf: ObjectModel, annotation: PdfDict): boolean {
   return (
     !annotation.has("AP") &&
     isFlattenable(pdf, annotation) &&
@@ -48,7 +49,7 @@ function generateAppearances(document: PdfDocument): void {
 }
 
 /** Readers draw a highlight without /AP at its /QuadPoints even if /Rect disagrees, but fit an appearance to /Rect. */
-function fitRectToAppearance(pdf: PDF, annotation: PdfDict): void {
+function fitRectToAppearance(pdf: ObjectModel, annotation: PdfDict): void {
   const box = findAppearance(pdf, annotation)?.stream.get("BBox");
   if (box && annotation.has("QuadPoints")) annotation.set("Rect", box);
 }
@@ -58,7 +59,7 @@ export async function loadWithAppearances(
   bytes: Uint8Array,
   password: string | null,
   expectedPageCount: number | null = null,
-): Promise<PDF> {
+): Promise<ObjectModel> {
   const source = await loadPdfObjects(bytes, password, expectedPageCount);
   const isGenerated = listAnnotations(source).map((annotation) =>
     lacksAppearance(source, annotation),

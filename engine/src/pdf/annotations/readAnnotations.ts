@@ -3,9 +3,9 @@ import {
   PdfDict,
   PdfName,
   PdfStream,
-  type PDF,
   type PdfRef,
 } from "@libpdf/core";
+import type { ObjectModel } from "../objects/ObjectModel";
 import {
   findInherited,
   getResolver,
@@ -29,21 +29,21 @@ const UNFLATTENABLE_SUBTYPES = new Set([
   "Sound",
 ]);
 
-export function readAnnotations(pdf: PDF, page: PdfDict): PdfDict[] {
+export function readAnnotations(pdf: ObjectModel, page: PdfDict): PdfDict[] {
   return readDicts(pdf, page.get("Annots"));
 }
 
 /** Returns the annotations of every page. */
-export function listAnnotations(pdf: PDF): PdfDict[] {
+export function listAnnotations(pdf: ObjectModel): PdfDict[] {
   return pdf.getPages().flatMap(({ dict }) => readAnnotations(pdf, dict));
 }
 
-export function getSubtype(pdf: PDF, annotation: PdfDict): string {
+export function getSubtype(pdf: ObjectModel, annotation: PdfDict): string {
   return annotation.getName("Subtype", getResolver(pdf))?.value ?? "";
 }
 
 export function hasAnyFlag(
-  pdf: PDF,
+  pdf: ObjectModel,
   annotation: PdfDict,
   flags: number,
 ): boolean {
@@ -52,7 +52,7 @@ export function hasAnyFlag(
   );
 }
 
-export function isDisplayed(pdf: PDF, annotation: PdfDict): boolean {
+export function isDisplayed(pdf: ObjectModel, annotation: PdfDict): boolean {
   return !hasAnyFlag(
     pdf,
     annotation,
@@ -60,13 +60,13 @@ export function isDisplayed(pdf: PDF, annotation: PdfDict): boolean {
   );
 }
 
-export function isFlattenable(pdf: PDF, annotation: PdfDict): boolean {
+export function isFlattenable(pdf: ObjectModel, annotation: PdfDict): boolean {
   return !UNFLATTENABLE_SUBTYPES.has(getSubtype(pdf, annotation));
 }
 
 /** Returns the normal appearance stream for the annotation's current state. */
 export function findAppearance(
-  pdf: PDF,
+  pdf: ObjectModel,
   annotation: PdfDict,
 ): { ref: PdfRef; stream: PdfStream } | null {
   let entry = annotation.getDict("AP", getResolver(pdf))?.get("N");

@@ -1,6 +1,7 @@
-import { PdfArray, PdfDict, type PDF } from "@libpdf/core";
+import { PdfArray, PdfDict } from "@libpdf/core";
 import { clearDict } from "../content/objectGraph";
 import { findAcroForm } from "../forms/fieldEntries";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { getResolver, resolveObject } from "../objects/readObjects";
 import {
   getSubtype,
@@ -10,7 +11,7 @@ import {
 
 /** Keeps the items of `owner[key]`, an array or one item, that are not `isRemoved`. Returns how many remain. */
 function filterChildren(
-  pdf: PDF,
+  pdf: ObjectModel,
   owner: PdfDict,
   key: string,
   isRemoved: (child: PdfDict) => boolean,
@@ -28,7 +29,7 @@ function filterChildren(
 }
 
 /** A field whose widgets are all removed is removed too, and joins `removed`. */
-function pruneFields(pdf: PDF, removed: Set<PdfDict>): void {
+function pruneFields(pdf: ObjectModel, removed: Set<PdfDict>): void {
   const form = findAcroForm(pdf);
   if (!form) return;
   const visited = new Set<PdfDict>();
@@ -50,7 +51,10 @@ function pruneFields(pdf: PDF, removed: Set<PdfDict>): void {
   if (!hasWidgets) pdf.getCatalog().delete("AcroForm");
 }
 
-function pruneStructureTree(pdf: PDF, removed: ReadonlySet<PdfDict>): void {
+function pruneStructureTree(
+  pdf: ObjectModel,
+  removed: ReadonlySet<PdfDict>,
+): void {
   const resolver = getResolver(pdf);
   const root = pdf.getCatalog().getDict("StructTreeRoot", resolver);
   const elements = new Set(root ? [root] : []);
@@ -68,7 +72,7 @@ function pruneStructureTree(pdf: PDF, removed: ReadonlySet<PdfDict>): void {
  * tree and the tag tree. Returns how many matched. Save with a full rewrite.
  */
 export function removeAnnotations(
-  pdf: PDF,
+  pdf: ObjectModel,
   isMatch: (annotation: PdfDict, pageIndex: number) => boolean,
 ): number {
   const pages = pdf.getPages().map(({ dict }) => dict);

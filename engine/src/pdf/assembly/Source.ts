@@ -1,6 +1,5 @@
 import { createPageIndexError } from "@sheaf/common/pages/createPageIndexError";
 import { DEFAULT_MEDIA_BOX, INHERITED_PAGE_KEYS } from "../pageDefaults";
-import type { Encryption } from "../syntax/encryption";
 import type { PdfFile } from "../syntax/parseFile";
 import {
   createDictionary,
@@ -25,10 +24,7 @@ export class Source {
   readonly pages: SourcePage[] = [];
   private readonly pagesByObject = new Map<PdfValue | undefined, SourcePage>();
 
-  constructor(
-    readonly file: PdfFile,
-    readonly encryption?: Encryption,
-  ) {
+  constructor(readonly file: PdfFile) {
     this.catalog = file.trailer.getDictionary("Root") ?? new Dictionary();
     const defaults = createDictionary({
       MediaBox: [...DEFAULT_MEDIA_BOX],

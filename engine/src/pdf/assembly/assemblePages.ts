@@ -65,7 +65,7 @@ function createFileId(): PdfValue {
 export function assemblePages({
   pages,
   mainSource,
-  encryption = mainSource.encryption,
+  encryption = mainSource.file.encryption,
   keepsAttachments = true,
 }: Assembly): OutputPdf {
   const assignedPages = assignExcerpts(pages);

@@ -1,4 +1,4 @@
-import { PdfDict, PdfStream, type PDF } from "@libpdf/core";
+import { PdfDict, PdfStream } from "@libpdf/core";
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import {
   multiplyMatrices,
@@ -8,6 +8,8 @@ import {
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { readAnnotations } from "../annotations/readAnnotations";
+import { decodeName, encodeName } from "../objects/names";
+import type { ObjectModel } from "../objects/ObjectModel";
 import {
   getContentStreams,
   readPageContent,
@@ -48,7 +50,7 @@ interface Scope extends Pick<ResourceUse, "matrix" | "container"> {
 }
 
 /** Returns the appearance streams of a page's annotations, for every mode and state. */
-export function listAppearances(pdf: PDF, page: PdfDict): PdfDict[] {
+export function listAppearances(pdf: ObjectModel, page: PdfDict): PdfDict[] {
   return readAnnotations(pdf, page)
     .flatMap((annotation) => getChildren(pdf, getChild(pdf, annotation, "AP")))
     .flatMap((mode) =>
@@ -64,7 +66,7 @@ export class ResourceWalker {
 
   /** Without `listsEveryPosition`, a form that a page repeats at one scale is entered once. */
   constructor(
-    private readonly pdf: PDF,
+    private readonly pdf: ObjectModel,
     private readonly listsEveryPosition = false,
   ) {}
 
@@ -111,7 +113,7 @@ export class ResourceWalker {
         [...(getChild(this.pdf, resources, category)?.keys() ?? [])].map(
           ({ value }) => ({
             category,
-            name: value,
+            name: encodeName(value),
             getMatrix: () => UNKNOWN_SCALE,
           }),
         ),
@@ -132,7 +134,9 @@ export class ResourceWalker {
     )) {
       if (settledKeys.has(category + name)) continue;
       const resource = scope.resourceDicts
-        .map((resources) => getChild(this.pdf, resources, category, name))
+        .map((resources) =>
+          getChild(this.pdf, resources, category, decodeName(name)),
+        )
         .find(Boolean);
       // A pattern is anchored to its content stream, and a font has no position.
       const isPlaced =
@@ -210,7 +214,7 @@ export class ResourceWalker {
   }
 }
 
-export function listUsesByPage(pdf: PDF): ResourceUse[][] {
+export function listUsesByPage(pdf: ObjectModel): ResourceUse[][] {
   const walker = new ResourceWalker(pdf);
   return pdf.getPages().map(({ dict }) => walker.listUses(dict));
 }

@@ -1,4 +1,4 @@
-import type { PDF } from "@libpdf/core";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { findResources } from "../objects/readObjects";
 import { getChild, getChildren } from "./objectGraph";
 import type { ResourceUse } from "./ResourceWalker";
@@ -7,7 +7,7 @@ const CATEGORIES = ["XObject", "Font", "Pattern", "Shading"];
 
 /** Removes the resources that no page draws from the dictionaries of pages and their forms. */
 export function dropUnusedResources(
-  pdf: PDF,
+  pdf: ObjectModel,
   uses: readonly ResourceUse[],
 ): void {
   const fieldFonts = getChild(pdf, pdf.getCatalog(), "AcroForm", "DR", "Font");

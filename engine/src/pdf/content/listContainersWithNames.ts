@@ -1,6 +1,6 @@
-import type { PDF, PdfRef } from "@libpdf/core";
-import { getPdfSource } from "../objects/openPdfObjects";
-import { getSourceObjects } from "../objects/SourceObjects";
+import type { PdfRef } from "@libpdf/core";
+import { createUnchangedLookup } from "../objects/createUnchangedLookup";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { listContainers, type PdfContainer } from "./objectGraph";
 
 /**
@@ -8,16 +8,15 @@ import { listContainers, type PdfContainer } from "./objectGraph";
  * of `names` occurs. That leaves most of a tagged file unparsed.
  */
 export function listContainersWithNames(
-  pdf: PDF,
+  pdf: ObjectModel,
   names: ReadonlySet<string>,
 ): PdfContainer[] {
-  const sourceObjects = getSourceObjects(pdf, getPdfSource(pdf).bytes);
-  const findUnchanged = sourceObjects.createUnchangedLookup();
+  const findUnchanged = createUnchangedLookup(pdf);
   const visitedNumbers = new Set<number>();
   let hasIndirectName = false;
 
   function skipIrrelevantObjects(startRef: PdfRef): PdfRef[] {
-    if (!sourceObjects.entries.has(startRef.objectNumber)) return [startRef];
+    if (startRef.objectNumber > pdf.lastSourceNumber) return [startRef];
     const refs: PdfRef[] = [];
     const pendingNumbers = [startRef.objectNumber];
     for (const objectNumber of pendingNumbers) {
@@ -33,7 +32,7 @@ export function listContainersWithNames(
           pendingNumbers.push(reference);
         continue;
       }
-      const ref = sourceObjects.getRef(objectNumber);
+      const ref = pdf.getRef(objectNumber);
       const object = pdf.getObject(ref);
       hasIndirectName ||= object?.type === "name" && names.has(object.value);
       refs.push(ref);

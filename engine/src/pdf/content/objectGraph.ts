@@ -2,17 +2,17 @@ import {
   PdfArray,
   PdfDict,
   PdfStream,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { getResolver, resolveObject } from "../objects/readObjects";
 
 export type PdfContainer = PdfDict | PdfArray;
 
 /** Returns the dictionary or stream at a path of keys. */
 export function getChild(
-  pdf: PDF,
+  pdf: ObjectModel,
   dict: PdfDict | undefined,
   ...keys: string[]
 ): PdfDict | undefined {
@@ -23,13 +23,16 @@ export function getChild(
 }
 
 /** Returns the values of `dict` that are dictionaries or streams. */
-export function getChildren(pdf: PDF, dict: PdfDict | undefined): PdfDict[] {
+export function getChildren(
+  pdf: ObjectModel,
+  dict: PdfDict | undefined,
+): PdfDict[] {
   return [...(dict ?? [])]
     .map(([, value]) => resolveObject(pdf, value))
     .filter((child) => child instanceof PdfDict);
 }
 
-export function isImage(pdf: PDF, object: PdfObject): boolean {
+export function isImage(pdf: ObjectModel, object: PdfObject): boolean {
   return (
     object instanceof PdfStream &&
     object.getName("Subtype", getResolver(pdf))?.value === "Image"
@@ -41,7 +44,7 @@ export function isImage(pdf: PDF, object: PdfObject): boolean {
  * `redirectRef` returns the objects to visit in place of a reference's target.
  */
 export function listContainers(
-  pdf: PDF,
+  pdf: ObjectModel,
   redirectRef: (ref: PdfRef) => PdfRef[] = (ref) => [ref],
 ): PdfContainer[] {
   const containers = new Set<PdfContainer>();
@@ -54,7 +57,7 @@ export function listContainers(
     for (const ref of redirectRef(value)) addObject(pdf.getObject(ref));
   };
   addValue(pdf.getCatalog());
-  addValue(pdf.context.info.trailer.get("Info"));
+  addValue(pdf.trailer.get("Info"));
   for (const container of containers) {
     if (container instanceof PdfArray) container.toArray().forEach(addValue);
     else for (const [, value] of container) addValue(value);

@@ -1,6 +1,7 @@
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
 import { SPACE } from "../syntax/ascii";
+import { Lexer } from "../syntax/Lexer";
 import {
   createOperatorPattern,
   decodeContent,
@@ -28,6 +29,7 @@ export const RESOURCE_CATEGORIES: readonly ResourceCategory[] = [
 
 export interface ResourceReference {
   category: ResourceCategory;
+  /** One character per byte. */
   name: string;
   /** Returns the transform in force at the operator, relative to the start of the content. */
   getMatrix(): Matrix;
@@ -87,19 +89,6 @@ function resolveTransform(content: string, last: Transform): Matrix {
   );
 }
 
-function decodeName(bytes: Uint8Array): string {
-  const decoder = new TextDecoder();
-  return decoder
-    .decode(bytes)
-    .replace(/(#[\da-f]{2})+/gi, (escapes) =>
-      decoder.decode(
-        Uint8Array.from(escapes.slice(1).split("#"), (digits) =>
-          parseInt(digits, 16),
-        ),
-      ),
-    );
-}
-
 /** Returns each use of a named resource in a content stream, in drawing order. */
 export function scanContent(bytes: Uint8Array): ResourceReference[] {
   const content = decodeContent(bytes);
@@ -111,9 +100,8 @@ export function scanContent(bytes: Uint8Array): ResourceReference[] {
     if (token === "q") savedTransforms.push(transform);
     else if (token === "Q") transform = savedTransforms.pop() ?? transform;
     else if (token === "cm") transform = { position, previous: transform };
-    else if (/^\/\w*$/.test(token)) name = token.slice(1);
     else if (token.startsWith("/"))
-      name = decodeName(bytes.subarray(position + 1, position + token.length));
+      name = new Lexer(bytes, position).readName();
     else {
       const category = CATEGORY_BY_OPERATOR[token as ResourceOperator];
       const getMatrix = resolveTransform.bind(null, content, transform);

@@ -1,4 +1,5 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
+import type { ObjectModel } from "../objects/ObjectModel";
 import {
   getResolver,
   readArray,
@@ -11,7 +12,7 @@ const NO_CHANGES_PERMISSION = 1;
 const DEFAULT_PERMISSION = 2;
 
 /** Returns what a certified file allows: 1 for nothing, 2 for filling in, 3 for annotating too. */
-export function readCertifiedPermission(pdf: PDF): number | null {
+export function readCertifiedPermission(pdf: ObjectModel): number | null {
   const resolver = getResolver(pdf);
   const certification = pdf
     .getCatalog()
@@ -29,7 +30,11 @@ export function readCertifiedPermission(pdf: PDF): number | null {
   return permission;
 }
 
-function coversField(pdf: PDF, lock: PdfDict, fieldName: string): boolean {
+function coversField(
+  pdf: ObjectModel,
+  lock: PdfDict,
+  fieldName: string,
+): boolean {
   const action = readObjectText(pdf, lock.get("Action"));
   const isListed = readArray(pdf, lock.get("Fields")).some((name) =>
     `${fieldName}.`.startsWith(`${readObjectText(pdf, name)}.`),
@@ -39,7 +44,7 @@ function coversField(pdf: PDF, lock: PdfDict, fieldName: string): boolean {
 
 /** Marks as read-only the signed fields, and those whose change would invalidate a digital signature. */
 export function applySignatureLocks(
-  pdf: PDF,
+  pdf: ObjectModel,
   fields: AcroField[],
 ): AcroField[] {
   const signedFields = fields.filter(

@@ -1,4 +1,5 @@
-import { PdfNumber, type PDF, type PdfDict } from "@libpdf/core";
+import { PdfNumber, type PdfDict } from "@libpdf/core";
+import type { ObjectModel } from "../objects/ObjectModel";
 import {
   findInherited,
   getResolver,
@@ -6,12 +7,12 @@ import {
   resolveObject,
 } from "../objects/readObjects";
 
-export function findAcroForm(pdf: PDF): PdfDict | undefined {
+export function findAcroForm(pdf: ObjectModel): PdfDict | undefined {
   return pdf.getCatalog().getDict("AcroForm", getResolver(pdf));
 }
 
 export function readInheritedText(
-  pdf: PDF,
+  pdf: ObjectModel,
   dict: PdfDict,
   key: string,
 ): string {
@@ -19,7 +20,7 @@ export function readInheritedText(
 }
 
 export function readInheritedNumber(
-  pdf: PDF,
+  pdf: ObjectModel,
   dict: PdfDict,
   key: string,
 ): number | undefined {
@@ -28,7 +29,7 @@ export function readInheritedNumber(
 }
 
 /** Returns `widget` and then its ancestors, nearest first. */
-export function listAncestry(pdf: PDF, widget: PdfDict): PdfDict[] {
+export function listAncestry(pdf: ObjectModel, widget: PdfDict): PdfDict[] {
   // Iterating a Set visits added items, and ends on a cyclic /Parent.
   const nodes = new Set([widget]);
   for (const node of nodes)

@@ -1,14 +1,14 @@
-import type { PDF } from "@libpdf/core";
 import { isEmptyValue, isWidgetChecked } from "@sheaf/common/forms/fieldValues";
 import { isToggleField } from "@sheaf/common/forms/FormField";
 import { findAppearance } from "../annotations/readAnnotations";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { getResolver } from "../objects/readObjects";
 import type { AcroField, AcroWidget } from "./AcroField";
 import { findAcroForm } from "./fieldEntries";
 
 /** Whether the file leaves it to the reader to draw `field`. */
 export function needsAppearance(
-  pdf: PDF,
+  pdf: ObjectModel,
   field: Pick<AcroField, "kind" | "value" | "widgets">,
 ): boolean {
   if (field.kind === "signature") return false;

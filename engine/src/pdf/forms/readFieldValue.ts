@@ -1,7 +1,8 @@
-import { PdfArray, type PDF, type PdfDict } from "@libpdf/core";
+import { PdfArray, type PdfDict } from "@libpdf/core";
 import type { FieldOption } from "@sheaf/common/forms/FormField";
 import type { FieldValue } from "@sheaf/common/forms/formValuePayload";
 import { normalizeLineBreaks } from "@sheaf/common/forms/parseFieldValue";
+import type { ObjectModel } from "../objects/ObjectModel";
 import {
   findInherited,
   readArray,
@@ -12,7 +13,10 @@ import type { AcroField, AcroWidget } from "./AcroField";
 import { readInheritedText } from "./fieldEntries";
 
 /** Reads /Opt, whose items are a text or an `[exportValue, label]` pair. */
-export function readChoiceOptions(pdf: PDF, dict: PdfDict): FieldOption[] {
+export function readChoiceOptions(
+  pdf: ObjectModel,
+  dict: PdfDict,
+): FieldOption[] {
   return readArray(pdf, findInherited(pdf, dict, "Opt")).map((item) => {
     const parts = item instanceof PdfArray ? readArray(pdf, item) : [item];
     const [value = "", label = value] = parts.map((part) =>
@@ -22,7 +26,7 @@ export function readChoiceOptions(pdf: PDF, dict: PdfDict): FieldOption[] {
   });
 }
 
-function readChoiceValues(pdf: PDF, dict: PdfDict): string[] {
+function readChoiceValues(pdf: ObjectModel, dict: PdfDict): string[] {
   const value = resolveObject(pdf, findInherited(pdf, dict, "V"));
   return (value instanceof PdfArray ? readArray(pdf, value) : [value])
     .map((item) => readObjectText(pdf, item))
@@ -30,14 +34,14 @@ function readChoiceValues(pdf: PDF, dict: PdfDict): string[] {
 }
 
 /** /AS is what readers display, so it overrides a /V that disagrees. */
-function isChecked(pdf: PDF, { dict, onState }: AcroWidget): boolean {
+function isChecked(pdf: ObjectModel, { dict, onState }: AcroWidget): boolean {
   const state =
     readObjectText(pdf, dict.get("AS")) || readInheritedText(pdf, dict, "V");
   return state === onState;
 }
 
 export function readFieldValue(
-  pdf: PDF,
+  pdf: ObjectModel,
   dict: PdfDict,
   field: Omit<AcroField, "value" | "needsAppearance">,
 ): FieldValue {

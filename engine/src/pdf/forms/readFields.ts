@@ -1,10 +1,11 @@
-import type { PDF, PdfDict, PDFPage } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import {
   isToggleField,
   type FieldKind,
   type FormField,
 } from "@sheaf/common/forms/FormField";
+import type { ModelPage, ObjectModel } from "../objects/ObjectModel";
 import { getResolver, readObjectText } from "../objects/readObjects";
 import type { AcroField, WidgetLocation } from "./AcroField";
 import { applySignatureLocks } from "./applySignatureLocks";
@@ -47,12 +48,12 @@ function getFieldKind(type: string, hasFlag: FlagReader): FieldKind | null {
   return hasFlag("radio") ? "radioGroup" : "checkBox";
 }
 
-function findFieldDict(pdf: PDF, widget: PdfDict): PdfDict {
+function findFieldDict(pdf: ObjectModel, widget: PdfDict): PdfDict {
   return listAncestry(pdf, widget).find((node) => node.has("T")) ?? widget;
 }
 
 function readFormat(
-  pdf: PDF,
+  pdf: ObjectModel,
   fieldDict: PdfDict,
 ): Pick<FormField, "format" | "datePattern"> {
   const resolver = getResolver(pdf);
@@ -66,7 +67,7 @@ function readFormat(
 }
 
 function readField(
-  pdf: PDF,
+  pdf: ObjectModel,
   name: string,
   locations: WidgetGroup,
 ): AcroField | null {
@@ -116,8 +117,8 @@ function readField(
 
 /** Returns the fields that have a widget on `pages`, in the order of their /Annots. */
 export function readFields(
-  pdf: PDF,
-  pages: PDFPage[] = pdf.getPages(),
+  pdf: ObjectModel,
+  pages: readonly ModelPage[] = pdf.getPages(),
 ): AcroField[] {
   const groups = new Map<string, WidgetGroup>();
   for (const location of findWidgets(pdf, pages)) {
@@ -135,6 +136,6 @@ export function readFields(
   );
 }
 
-export function isXfaOnly(pdf: PDF, fields: AcroField[]): boolean {
+export function isXfaOnly(pdf: ObjectModel, fields: AcroField[]): boolean {
   return fields.length === 0 && findAcroForm(pdf)?.has("XFA") === true;
 }

@@ -1,4 +1,4 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import { formatHexColor } from "@sheaf/common/color/formatHexColor";
 import { BLACK } from "@sheaf/common/color/namedColors";
 import type {
@@ -8,6 +8,7 @@ import type {
 } from "@sheaf/common/forms/FormField";
 import { clamp } from "@sheaf/common/math/clamp";
 import { TEXT_ALIGNMENTS, type FontStyle } from "@sheaf/common/text/textStyle";
+import type { ObjectModel } from "../objects/ObjectModel";
 import {
   getResolver,
   readNumbers,
@@ -60,7 +61,7 @@ function matchFont(fontName: string): FontStyle {
 }
 
 function readTextStyle(
-  pdf: PDF,
+  pdf: ObjectModel,
   widget: PdfDict,
 ): FontStyle & Pick<WidgetStyle, "fontSize" | "color"> {
   const resolver = getResolver(pdf);
@@ -81,7 +82,7 @@ function readTextStyle(
 }
 
 export function readWidgetStyle(
-  pdf: PDF,
+  pdf: ObjectModel,
   widget: PdfDict,
   kind: FieldKind,
 ): WidgetStyle {

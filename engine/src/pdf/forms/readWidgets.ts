@@ -1,4 +1,4 @@
-import { PdfDict, type PDF, type PDFPage } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import type { FieldKind } from "@sheaf/common/forms/FormField";
 import {
   normalizeRotation,
@@ -6,6 +6,7 @@ import {
 } from "@sheaf/common/geometry/pageTransform";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import { getSubtype, isDisplayed } from "../annotations/readAnnotations";
+import type { ModelPage, ObjectModel } from "../objects/ObjectModel";
 import {
   findInherited,
   getResolver,
@@ -20,7 +21,10 @@ import { readWidgetStyle } from "./readWidgetStyle";
 const DEFAULT_ON_STATE = "Yes";
 
 /** Searches the pages and not /Fields, which macOS Preview leaves empty. */
-export function findWidgets(pdf: PDF, pages: PDFPage[]): WidgetLocation[] {
+export function findWidgets(
+  pdf: ObjectModel,
+  pages: readonly ModelPage[],
+): WidgetLocation[] {
   return pages.flatMap(({ dict: page, index: pageIndex }) => {
     const annotations = page.getArray("Annots", getResolver(pdf));
     if (!annotations) return [];
@@ -36,7 +40,7 @@ export function findWidgets(pdf: PDF, pages: PDFPage[]): WidgetLocation[] {
 
 /** Returns the normal appearances of a check box or radio button, by state. */
 export function findAppearanceStates(
-  pdf: PDF,
+  pdf: ObjectModel,
   widget: PdfDict,
 ): PdfDict | undefined {
   const resolver = getResolver(pdf);
@@ -45,7 +49,7 @@ export function findAppearanceStates(
 }
 
 function readOnState(
-  pdf: PDF,
+  pdf: ObjectModel,
   widget: PdfDict,
   isSingleCheckBox: boolean,
 ): string | undefined {
@@ -64,7 +68,7 @@ function getExportValue(onState: string, exportValues: string[]): string {
 
 /** Reads the widgets of one field. */
 export function readWidgets(
-  pdf: PDF,
+  pdf: ObjectModel,
   locations: WidgetLocation[],
   kind: FieldKind,
 ): AcroWidget[] {

@@ -1,14 +1,9 @@
-import {
-  PdfArray,
-  PdfName,
-  PdfString,
-  type PDF,
-  type PdfObject,
-} from "@libpdf/core";
+import { PdfArray, PdfName, PdfString, type PdfObject } from "@libpdf/core";
 import { isWidgetChecked, listValues } from "@sheaf/common/forms/fieldValues";
 import { isToggleField } from "@sheaf/common/forms/FormField";
 import type { FieldValue } from "@sheaf/common/forms/formValuePayload";
 import { normalizeLineBreaks } from "@sheaf/common/forms/parseFieldValue";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { createNumberArray, readObjectText } from "../objects/readObjects";
 import { OFF_STATE, type AcroField } from "./AcroField";
 
@@ -41,7 +36,7 @@ function getValueEntries(field: AcroField, value: FieldValue): Entries {
 
 /** Replaces `field.value` and every copy of it, except in the appearance streams. */
 export function writeFieldValue(
-  pdf: PDF,
+  pdf: ObjectModel,
   field: AcroField,
   value: FieldValue,
 ): void {

@@ -42,7 +42,6 @@ export class ObjectStreamWriter {
     this.writer.writeObject(
       { objectNumber: streamNumber, generation: 0 },
       stream,
-      streamNumber,
     );
   }
 
@@ -69,7 +68,6 @@ export class ObjectStreamWriter {
     this.writer.writeObject(
       id,
       PdfStream.fromDict(entries, this.deflate(data)),
-      0,
     );
   }
 }

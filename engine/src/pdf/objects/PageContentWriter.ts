@@ -2,13 +2,13 @@ import {
   PdfArray,
   PdfDict,
   PdfStream,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
 import { strToU8 } from "fflate";
 import { concatBytes } from "../../bytes/concatBytes";
 import { measureStateDepth } from "../content/measureStateDepth";
+import type { ObjectModel } from "./ObjectModel";
 import {
   decodeStream,
   findResources,
@@ -20,21 +20,24 @@ const STREAM_SEPARATOR = strToU8("\n");
 
 export type ResourceCategory = "ExtGState" | "Font" | "Properties" | "XObject";
 
-function getContentRefs(pdf: PDF, page: PdfDict): PdfObject[] {
+function getContentRefs(pdf: ObjectModel, page: PdfDict): PdfObject[] {
   const contents = page.get("Contents");
   const resolved = resolveObject(pdf, contents);
   if (resolved instanceof PdfArray) return resolved.toArray();
   return contents && resolved instanceof PdfStream ? [contents] : [];
 }
 
-export function getContentStreams(pdf: PDF, page: PdfDict): PdfStream[] {
+export function getContentStreams(
+  pdf: ObjectModel,
+  page: PdfDict,
+): PdfStream[] {
   return getContentRefs(pdf, page)
     .map((ref) => resolveObject(pdf, ref))
     .filter((stream) => stream instanceof PdfStream);
 }
 
 /** Returns the decoded content of all of a page's streams. */
-export function readPageContent(pdf: PDF, page: PdfDict): Uint8Array {
+export function readPageContent(pdf: ObjectModel, page: PdfDict): Uint8Array {
   const contents = getContentStreams(pdf, page).map((stream) =>
     decodeStream(pdf, stream),
   );
@@ -47,7 +50,7 @@ export function readPageContent(pdf: PDF, page: PdfDict): Uint8Array {
 export class PageContentWriter {
   private readonly streamByContent = new Map<string, PdfRef>();
 
-  constructor(private readonly pdf: PDF) {}
+  constructor(private readonly pdf: ObjectModel) {}
 
   /** Draws `content` on top, in the default graphics state, whatever state the page ends in. */
   appendContent(page: PdfDict, content: string): void {

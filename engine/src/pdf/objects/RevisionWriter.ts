@@ -1,17 +1,13 @@
-import { PdfStream, type PDF, type PdfObject, type PdfRef } from "@libpdf/core";
+import { PdfStream, type PdfObject, type PdfRef } from "@libpdf/core";
 import { strToU8, zlibSync } from "fflate";
+import type { Encryption } from "../syntax/encryption";
 import {
   formatXrefStream,
   formatXrefTable,
   type XrefEntry,
 } from "./formatXref";
 import type { SourceObject } from "./scanObject";
-import {
-  serializeEntries,
-  serializeObject,
-  type SerializeHooks,
-} from "./serializeObject";
-import { getSourceObjects } from "./SourceObjects";
+import { serializeEntries, serializeObject } from "./serializeObject";
 
 /** Below this size, deflate costs more time than it saves space. */
 const MIN_DEFLATED_BYTES = 1024;
@@ -22,32 +18,21 @@ export interface ObjectId {
 }
 
 interface RevisionOptions {
-  sourceBytes: Uint8Array;
   /** The file offset of the revision's first byte. */
   startOffset: number;
-  omitsEncryption?: boolean;
+  encryption?: Encryption;
   formatRef(ref: PdfRef): string;
 }
 
-/**
- * Writes the objects and cross-reference section of one revision, encrypted
- * like the source. docs/pdf-objects.md lists why `PDF.save` is not used.
- */
+/** Writes the objects and cross-reference section of one revision. */
 export class RevisionWriter {
   private readonly xrefEntries: XrefEntry[] = [];
   private readonly chunks: Uint8Array[] = [];
-  private readonly securityHandler: PDF["context"]["info"]["securityHandler"];
   private pendingText = "";
   private offset: number;
 
-  constructor(
-    private readonly pdf: PDF,
-    private readonly options: RevisionOptions,
-  ) {
+  constructor(private readonly options: RevisionOptions) {
     this.offset = options.startOffset;
-    this.securityHandler = options.omitsEncryption
-      ? null
-      : pdf.context.info.securityHandler;
   }
 
   /** Returns the bytes written since the last call. Stream data is not copied. */
@@ -62,13 +47,14 @@ export class RevisionWriter {
   }
 
   /** For what is never encrypted on its own: object stream members, the trailer and /Encrypt. */
-  serializeUnencrypted(object: PdfObject, sourceNumber = 0): string {
-    return serializeObject(object, this.createHooks(sourceNumber, null));
+  serializeUnencrypted(object: PdfObject): string {
+    return serializeObject(object, { formatRef: this.options.formatRef });
   }
 
-  /** `sourceNumber` is the object's number in the source file. */
-  writeObject(id: ObjectId, object: PdfObject, sourceNumber: number): void {
-    const hooks = this.createHooks(sourceNumber, id);
+  writeObject(id: ObjectId, object: PdfObject): void {
+    const { encryption, formatRef } = this.options;
+    const cipher = encryption?.createEncryptor(id.objectNumber, id.generation);
+    const hooks = { formatRef, cipher };
     if (!(object instanceof PdfStream))
       return this.writeSerialized(id, serializeObject(object, hooks));
 
@@ -81,14 +67,15 @@ export class RevisionWriter {
       data = zlibSync(data);
       entries += "/Filter/FlateDecode";
     }
-    const { securityHandler } = this;
-    if (securityHandler?.shouldEncryptStream(type))
-      data = securityHandler.encryptStream(
-        data,
-        id.objectNumber,
-        id.generation,
-      );
-    this.writeStream(id, entries, data);
+    const filter = object.get("Filter");
+    const firstFilter = filter?.type === "array" ? filter.at(0) : filter;
+    const hasCryptFilter =
+      firstFilter?.type === "name" && firstFilter.value === "Crypt";
+    this.writeStream(
+      id,
+      entries,
+      cipher?.transformStream(data, { type, hasCryptFilter }) ?? data,
+    );
   }
 
   writeSerialized(id: ObjectId, body: string): void {
@@ -104,9 +91,7 @@ export class RevisionWriter {
       const offset = this.offset + sourceOffset - start;
       this.addXrefEntry({ kind: "inUse", objectNumber, generation, offset });
     }
-    this.writeBytes(
-      this.options.sourceBytes.subarray(start, objects.at(-1)?.end),
-    );
+    this.writeBytes(objects[0].bytes.subarray(start, objects.at(-1)?.end));
     this.writeText("\n");
   }
 
@@ -178,24 +163,5 @@ export class RevisionWriter {
   private flushText(): void {
     this.chunks.push(strToU8(this.pendingText, true));
     this.pendingText = "";
-  }
-
-  private createHooks(
-    sourceNumber: number,
-    id: ObjectId | null,
-  ): SerializeHooks {
-    const { securityHandler } = this;
-    return {
-      formatRef: this.options.formatRef,
-      findNameToken: (name) =>
-        getSourceObjects(this.pdf, this.options.sourceBytes).findNameToken(
-          name,
-          sourceNumber,
-        ),
-      encryptString: (bytes) =>
-        id && securityHandler
-          ? securityHandler.encryptString(bytes, id.objectNumber, id.generation)
-          : bytes,
-    };
   }
 }

@@ -5,7 +5,6 @@ import {
   PdfRef,
   PdfStream,
   PdfString,
-  type PDF,
   type PdfDict,
   type PdfObject,
 } from "@libpdf/core";
@@ -13,22 +12,23 @@ import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { zlibSync } from "fflate";
 import { deflateQuickly } from "../../bytes/zlib";
-import { ENTRY_TYPES } from "../syntax/crossReferences";
+import { ENTRY_TYPES, getGeneration } from "../syntax/crossReferences";
+import type { Encryption } from "../syntax/encryption";
 import { formatFileHeader } from "../syntax/formatTokens";
+import { formatDirectValue } from "../syntax/formatValue";
 import { generateFileId } from "../syntax/generateFileId";
+import { createUnchangedLookup } from "./createUnchangedLookup";
+import type { ObjectModel } from "./ObjectModel";
 import { ObjectStreamWriter } from "./ObjectStreamWriter";
-import { readEncryptDict } from "./readEncryptDict";
 import { resolveObject } from "./readObjects";
 import { RevisionWriter, type ObjectId } from "./RevisionWriter";
 import { getValueText, type SourceObject } from "./scanObject";
-import { getSourceObjects, type SourceObjects } from "./SourceObjects";
 
 export const OBJECT_STREAM_VERSION = "1.5";
 /** Keeps free entries from bloating a file with few objects and very high numbers. */
 const MAX_XREF_GROWTH_RATIO = 2;
 
 interface RewriteScope {
-  sourceBytes: Uint8Array;
   /** The objects that it reaches are written. */
   trailer: PdfDict;
   /** References to these are written as null. */
@@ -40,7 +40,7 @@ interface RewriteScope {
 }
 
 interface QueuedObject extends ObjectId {
-  /** A reference into libpdf's model, or an unchanged object. */
+  /** A reference into the model, or an unchanged object. */
   source: PdfRef | SourceObject;
 }
 
@@ -55,32 +55,28 @@ function createFileId(): PdfArray {
  */
 export class Rewriter {
   private readonly writer: RevisionWriter;
-  private readonly sourceObjects: SourceObjects;
+  private readonly encryption?: Encryption;
   private readonly findUnchanged: (objectNumber: number) => SourceObject | null;
-  /** By number in libpdf's model. A Map iterates over later additions. */
+  /** By number in the model. A Map iterates over later additions. */
   private readonly queue = new Map<number, QueuedObject>();
   private objectStreams?: ObjectStreamWriter;
-  private lastNumber = 0;
+  private lastNumber: number;
 
   constructor(
-    private readonly pdf: PDF,
+    private readonly pdf: ObjectModel,
     private readonly scope: RewriteScope,
   ) {
-    this.writer = new RevisionWriter(pdf, {
-      sourceBytes: scope.sourceBytes,
-      omitsEncryption: !scope.trailer.has("Encrypt"),
+    if (scope.trailer.has("Encrypt")) this.encryption = pdf.source.encryption;
+    this.writer = new RevisionWriter({
+      encryption: this.encryption,
       startOffset: 0,
       formatRef: (ref) => {
-        const id = this.enqueueObject(ref.objectNumber, ref);
+        const id = this.enqueueObject(ref.objectNumber);
         return id ? `${id.objectNumber} ${id.generation} R` : "null";
       },
     });
-    this.sourceObjects = getSourceObjects(pdf, scope.sourceBytes);
-    this.findUnchanged = this.sourceObjects.createUnchangedLookup(
-      scope.omittedObjects,
-    );
-    for (const objectNumber of this.sourceObjects.entries.keys())
-      this.lastNumber = Math.max(this.lastNumber, objectNumber);
+    this.findUnchanged = createUnchangedLookup(pdf, scope.omittedObjects);
+    this.lastNumber = pdf.lastSourceNumber;
   }
 
   *serializeFile(version: string): Generator<Uint8Array> {
@@ -103,26 +99,20 @@ export class Rewriter {
         unchangedObjects.push(source);
         continue;
       }
-      const ref = this.toRef(source);
-      const object = this.pdf.getObject(ref) ?? PdfNull.instance;
+      const object = this.pdf.getObject(this.toRef(source)) ?? PdfNull.instance;
       if (
         this.objectStreams &&
         queued.generation === 0 &&
         !(object instanceof PdfStream)
       )
-        this.writeValue(
-          queued,
-          writer.serializeUnencrypted(object, ref.objectNumber),
-        );
-      else writer.writeObject(queued, object, ref.objectNumber);
+        this.writeValue(queued, writer.serializeUnencrypted(object));
+      else writer.writeObject(queued, object);
       if (object instanceof PdfStream) yield* writer.takeChunks();
     }
     this.copyObjects(unchangedObjects);
 
     this.objectStreams?.flushMembers();
-    writer.addFreeEntries(
-      MAX_XREF_GROWTH_RATIO * this.sourceObjects.listedCount,
-    );
+    writer.addFreeEntries(MAX_XREF_GROWTH_RATIO * this.pdf.source.entries.size);
     const objectCount = writer.getObjectCount();
     if (this.objectStreams) writer.writeXrefStream(trailerEntries, objectCount);
     else writer.writeXrefTable(trailerEntries, objectCount);
@@ -136,26 +126,24 @@ export class Rewriter {
   private toRef(source: QueuedObject["source"]): PdfRef {
     return source instanceof PdfRef
       ? source
-      : this.sourceObjects.getRef(source.objectNumber);
+      : this.pdf.getRef(source.objectNumber);
   }
 
   /** Returns the object's id in the new file, or null if it is missing or omitted. */
-  private enqueueObject(sourceNumber: number, ref?: PdfRef): ObjectId | null {
-    const { sourceObjects, scope } = this;
+  private enqueueObject(sourceNumber: number): ObjectId | null {
+    const { pdf, scope } = this;
     const known = this.queue.get(sourceNumber);
     if (known) return known;
-    const source =
-      this.findUnchanged(sourceNumber) ??
-      ref ??
-      sourceObjects.getRef(sourceNumber);
+    const source = this.findUnchanged(sourceNumber) ?? pdf.getRef(sourceNumber);
     if (source instanceof PdfRef) {
-      const object = this.pdf.getObject(source);
+      const object = pdf.getObject(source);
       if (!object || scope.omittedObjects?.has(object)) return null;
     }
-    const objectNumber = sourceObjects.entries.has(sourceNumber)
-      ? sourceNumber
-      : this.allocateId().objectNumber;
-    const generation = sourceObjects.getGeneration(sourceNumber);
+    const objectNumber =
+      sourceNumber <= pdf.lastSourceNumber
+        ? sourceNumber
+        : this.allocateId().objectNumber;
+    const generation = getGeneration(pdf.source.entries.get(sourceNumber));
     const queued = { objectNumber, generation, source };
     this.queue.set(sourceNumber, queued);
     scope.onRenumber?.(this.toRef(source), objectNumber);
@@ -166,7 +154,7 @@ export class Rewriter {
   private enqueueReferences({ references }: SourceObject): boolean {
     return references.every(
       (number) =>
-        this.sourceObjects.entries.has(number) && this.enqueueObject(number),
+        number <= this.pdf.lastSourceNumber && this.enqueueObject(number),
     );
   }
 
@@ -228,10 +216,9 @@ export class Rewriter {
     const entries = Object.entries(values).map(([key, value]) =>
       value ? `/${key} ${writer.serializeUnencrypted(value)}` : "",
     );
-    const encryptDict = readEncryptDict(pdf, trailer);
-    if (encryptDict) {
+    if (this.encryption) {
       const id = this.allocateId();
-      writer.writeSerialized(id, writer.serializeUnencrypted(encryptDict));
+      writer.writeSerialized(id, formatDirectValue(this.encryption.dictionary));
       entries.push(`/Encrypt ${id.objectNumber} 0 R`);
     }
     return entries.join("");

@@ -5,22 +5,24 @@ import {
   PdfNumber,
   PdfStream,
   PdfString,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
 import { inflateBytes } from "../../bytes/zlib";
+import type { ObjectModel } from "./ObjectModel";
 
 /** Bounds a walk along /Parent, which is cyclic in some files. */
 const MAX_PARENT_DEPTH = 64;
 
 /** Returns the second argument of libpdf's `dict.getDict(key, resolver)` and its siblings. */
-export function getResolver(pdf: PDF): (ref: PdfRef) => PdfObject | null {
+export function getResolver(
+  pdf: ObjectModel,
+): (ref: PdfRef) => PdfObject | null {
   return (ref) => pdf.getObject(ref);
 }
 
 export function resolveObject(
-  pdf: PDF,
+  pdf: ObjectModel,
   object: PdfObject | undefined,
 ): PdfObject | undefined {
   return object?.type === "ref" ? (pdf.getObject(object) ?? undefined) : object;
@@ -28,7 +30,7 @@ export function resolveObject(
 
 /** Returns the resolved items of an array, or none if `object` is not one. */
 export function readArray(
-  pdf: PDF,
+  pdf: ObjectModel,
   object: PdfObject | undefined,
 ): PdfObject[] {
   const array = resolveObject(pdf, object);
@@ -36,11 +38,17 @@ export function readArray(
   return array.toArray().flatMap((item) => resolveObject(pdf, item) ?? []);
 }
 
-export function readDicts(pdf: PDF, object: PdfObject | undefined): PdfDict[] {
+export function readDicts(
+  pdf: ObjectModel,
+  object: PdfObject | undefined,
+): PdfDict[] {
   return readArray(pdf, object).filter((item) => item instanceof PdfDict);
 }
 
-export function readNumbers(pdf: PDF, object: PdfObject | undefined): number[] {
+export function readNumbers(
+  pdf: ObjectModel,
+  object: PdfObject | undefined,
+): number[] {
   return readArray(pdf, object)
     .filter((item) => item instanceof PdfNumber)
     .map(({ value }) => value);
@@ -52,7 +60,7 @@ export function createNumberArray(values: readonly number[]): PdfArray {
 
 /** Returns the unresolved value of `key` in a page or field, or in its nearest ancestor. */
 export function findInherited(
-  pdf: PDF,
+  pdf: ObjectModel,
   dict: PdfDict,
   key: string,
 ): PdfObject | undefined {
@@ -66,7 +74,7 @@ export function findInherited(
 }
 
 /** Unlike `getDecodedData`, follows an indirect /Filter or /DecodeParms. */
-export function decodeStream(pdf: PDF, stream: PdfStream): Uint8Array {
+export function decodeStream(pdf: ObjectModel, stream: PdfStream): Uint8Array {
   if (
     stream.get("Filter") === PdfName.FlateDecode &&
     !stream.has("DecodeParms")
@@ -95,7 +103,7 @@ export function pickEntries(dict: PdfDict, keys: readonly string[]): PdfDict {
 }
 
 /** Returns the names of a stream's filters, in decoding order. */
-export function readFilters(pdf: PDF, stream: PdfDict): string[] {
+export function readFilters(pdf: ObjectModel, stream: PdfDict): string[] {
   const filter = resolveObject(pdf, stream.get("Filter"));
   return [filter, ...readArray(pdf, filter)]
     .filter((name) => name instanceof PdfName)
@@ -103,14 +111,17 @@ export function readFilters(pdf: PDF, stream: PdfDict): string[] {
 }
 
 /** Returns the own or inherited /Resources of a page or form. */
-export function findResources(pdf: PDF, owner: PdfDict): PdfDict | undefined {
+export function findResources(
+  pdf: ObjectModel,
+  owner: PdfDict,
+): PdfDict | undefined {
   const resources = resolveObject(pdf, findInherited(pdf, owner, "Resources"));
   return resources instanceof PdfDict ? resources : undefined;
 }
 
 /** Returns the text of a string, name or stream, or "" for any other object. */
 export function readObjectText(
-  pdf: PDF,
+  pdf: ObjectModel,
   object: PdfObject | undefined,
 ): string {
   const value = resolveObject(pdf, object);

@@ -1,9 +1,4 @@
-import {
-  PdfNumber,
-  type PDF,
-  type PdfDict,
-  type PdfObject,
-} from "@libpdf/core";
+import { PdfNumber, type PdfDict, type PdfObject } from "@libpdf/core";
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
 import {
@@ -12,6 +7,7 @@ import {
   type PdfBox,
 } from "@sheaf/common/geometry/pageTransform";
 import { DEFAULT_MEDIA_BOX } from "../pageDefaults";
+import type { ObjectModel } from "./ObjectModel";
 import {
   findInherited,
   getResolver,
@@ -25,7 +21,7 @@ function rejectEmptyBox(box: PdfBox): PdfBox | null {
 
 /** Returns a rectangle with its corners in order, or null if it is missing or empty. */
 export function readBox(
-  pdf: PDF,
+  pdf: ObjectModel,
   object: PdfObject | undefined,
 ): PdfBox | null {
   const [x1 = 0, y1 = 0, x2 = x1, y2 = y1] = readNumbers(pdf, object);
@@ -38,7 +34,10 @@ export function readBox(
 }
 
 /** Applies the defaults that PDFium does, so that it agrees with the rendered page. */
-export function readPageGeometry(pdf: PDF, page: PdfDict): PageGeometry {
+export function readPageGeometry(
+  pdf: ObjectModel,
+  page: PdfDict,
+): PageGeometry {
   const mediaBox =
     readBox(pdf, findInherited(pdf, page, "MediaBox")) ?? DEFAULT_MEDIA_BOX;
   const cropBox = readBox(pdf, findInherited(pdf, page, "CropBox")) ?? mediaBox;
@@ -57,7 +56,7 @@ export function readPageGeometry(pdf: PDF, page: PdfDict): PageGeometry {
   };
 }
 
-export function readFormMatrix(pdf: PDF, form: PdfDict): Matrix {
+export function readFormMatrix(pdf: ObjectModel, form: PdfDict): Matrix {
   const values = readNumbers(pdf, form.get("Matrix"));
   return values.length === IDENTITY_MATRIX.length
     ? (values as [...Matrix])

@@ -3,13 +3,12 @@ import {
   PdfDict,
   PdfName,
   PdfNumber,
-  type PDF,
   type PdfRef,
 } from "@libpdf/core";
 import { concatBytes } from "../../bytes/concatBytes";
 import { findAcroForm } from "../forms/fieldEntries";
 import { INHERITED_PAGE_KEYS } from "../pageDefaults";
-import { getPdfSource } from "./openPdfObjects";
+import type { ObjectModel } from "./ObjectModel";
 import { findInherited, pickEntries } from "./readObjects";
 import { Rewriter } from "./Rewriter";
 
@@ -25,7 +24,10 @@ export interface SavedExcerpt {
 }
 
 /** Returns the entries that decide how a page looks, inherited ones included. */
-export function copyDisplayEntries(pdf: PDF, sourcePage: PdfDict): PdfDict {
+export function copyDisplayEntries(
+  pdf: ObjectModel,
+  sourcePage: PdfDict,
+): PdfDict {
   const page = pickEntries(sourcePage, DISPLAY_PAGE_KEYS);
   for (const key of INHERITED_PAGE_KEYS) {
     const value = findInherited(pdf, sourcePage, key);
@@ -36,7 +38,7 @@ export function copyDisplayEntries(pdf: PDF, sourcePage: PdfDict): PdfDict {
 
 /** Saves results of `copyDisplayEntries` as an unencrypted file. */
 export function savePageCopies(
-  pdf: PDF,
+  pdf: ObjectModel,
   pages: readonly PdfDict[],
   form?: PdfDict,
 ): SavedExcerpt {
@@ -58,7 +60,6 @@ export function savePageCopies(
 
   const sourceRefs = new Map<number, PdfRef>();
   const rewriter = new Rewriter(pdf, {
-    sourceBytes: getPdfSource(pdf).bytes,
     trailer: PdfDict.of({ Root: pdf.register(catalog) }),
     omittedObjects: new Set(pdf.getPages().map(({ dict }) => dict)),
     onRenumber: (ref, objectNumber) => sourceRefs.set(objectNumber, ref),
@@ -72,7 +73,7 @@ export function savePageCopies(
  * pages. It is for rendering in memory: links to other pages are null.
  */
 export function saveExcerpt(
-  pdf: PDF,
+  pdf: ObjectModel,
   firstPageIndex: number,
   pageCount: number,
 ): Uint8Array {

@@ -1,30 +1,12 @@
 import type { PdfDict, PdfObject, PdfRef } from "@libpdf/core";
-import { strFromU8, strToU8 } from "fflate";
-import { formatName, formatString } from "../syntax/formatTokens";
-
-const DECIMAL_PLACES = 10;
-const TRAILING_ZEROS = /\.?0+$/;
-const NON_ASCII = /[^\0-\x7f]/;
+import { strFromU8 } from "fflate";
+import type { ObjectCipher } from "../syntax/encryption";
+import { formatName, formatNumber, formatString } from "../syntax/formatTokens";
+import { encodeName } from "./names";
 
 export interface SerializeHooks {
   formatRef(ref: PdfRef): string;
-  encryptString(bytes: Uint8Array): Uint8Array;
-  /** Returns the token that the source file has for a non-ASCII name. */
-  findNameToken(name: string): string | undefined;
-}
-
-/** PDF numbers have no exponent form. */
-export function formatNumber(value: number): string {
-  if (Number.isSafeInteger(value)) return String(value);
-  if (Number.isInteger(value)) return `${BigInt(value)}.0`;
-  return value.toFixed(DECIMAL_PLACES).replace(TRAILING_ZEROS, "");
-}
-
-function serializeName(name: string, hooks: SerializeHooks): string {
-  if (!NON_ASCII.test(name)) return formatName(name);
-  return (
-    hooks.findNameToken(name) ?? formatName(strFromU8(strToU8(name), true))
-  );
+  cipher?: ObjectCipher;
 }
 
 /** Omits a stream's /Length, which depends on how its data is written. */
@@ -32,7 +14,7 @@ export function serializeEntries(dict: PdfDict, hooks: SerializeHooks): string {
   let text = "";
   for (const [key, value] of dict) {
     if (dict.type === "stream" && key.value === "Length") continue;
-    text += `${serializeName(key.value, hooks)} ${serializeObject(value, hooks)}`;
+    text += `${formatName(encodeName(key.value))} ${serializeObject(value, hooks)}`;
   }
   return text;
 }
@@ -46,13 +28,15 @@ export function serializeObject(
     case "ref":
       return hooks.formatRef(object);
     case "name":
-      return serializeName(object.value, hooks);
+      return formatName(encodeName(object.value));
     case "number":
       return formatNumber(object.value);
     case "bool":
       return String(object.value);
-    case "string":
-      return formatString(strFromU8(hooks.encryptString(object.bytes), true));
+    case "string": {
+      const binary = strFromU8(object.bytes, true);
+      return formatString(hooks.cipher?.transformString(binary) ?? binary);
+    }
     case "array":
       return `[${object
         .toArray()

@@ -1,4 +1,5 @@
-import type { PDF } from "@libpdf/core";
+import { hasXrefStream } from "../syntax/parseFile";
+import type { ObjectModel } from "./ObjectModel";
 import { OBJECT_STREAM_VERSION, Rewriter } from "./Rewriter";
 
 export interface RewriteOptions {
@@ -8,19 +9,17 @@ export interface RewriteOptions {
 
 /** Yields a complete file in chunks, so that no second copy of it is in memory. */
 export function serializeRewrite(
-  pdf: PDF,
-  sourceBytes: Uint8Array,
+  pdf: ObjectModel,
   { forcesObjectStreams = false }: RewriteOptions,
 ): Generator<Uint8Array> {
-  pdf.fonts.finalize(true);
   // Its signatures cover the old bytes, and Acrobat locks a form whose usage rights fail.
   pdf.getCatalog().delete("Perms");
+  const { version } = pdf.source;
   const raisesVersion =
-    (forcesObjectStreams || pdf.usesXRefStreams) &&
-    pdf.version < OBJECT_STREAM_VERSION;
+    (forcesObjectStreams || hasXrefStream(pdf.source)) &&
+    version < OBJECT_STREAM_VERSION;
   return new Rewriter(pdf, {
-    sourceBytes,
-    trailer: pdf.context.info.trailer,
+    trailer: pdf.trailer,
     minimizesSize: forcesObjectStreams,
-  }).serializeFile(raisesVersion ? OBJECT_STREAM_VERSION : pdf.version);
+  }).serializeFile(raisesVersion ? OBJECT_STREAM_VERSION : version);
 }

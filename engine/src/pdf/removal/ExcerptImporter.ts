@@ -3,11 +3,11 @@ import {
   PdfDict,
   PdfNull,
   PdfStream,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
 import { areBytesEqual } from "../../bytes/areBytesEqual";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { decodeStream } from "../objects/readObjects";
 
 /** PDFium keeps real numbers as 32-bit floats. */
@@ -71,8 +71,8 @@ export class ExcerptImporter {
   private readonly importedRefs = new Map<number, PdfRef>();
 
   constructor(
-    private readonly pdf: PDF,
-    private readonly edited: PDF,
+    private readonly pdf: ObjectModel,
+    private readonly edited: ObjectModel,
     /** PDFium keeps object numbers when it saves. */
     private readonly sourceRefs: ReadonlyMap<number, PdfRef>,
   ) {}
@@ -106,9 +106,9 @@ export class ExcerptImporter {
   private importRef(ref: PdfRef): PdfRef {
     const knownRef = this.importedRefs.get(ref.objectNumber);
     if (knownRef) return knownRef;
-    const { registry } = this.pdf.context;
+    const { pdf } = this;
     const sourceRef = this.sourceRefs.get(ref.objectNumber);
-    const provisionalRef = sourceRef ?? registry.allocateRef();
+    const provisionalRef = sourceRef ?? pdf.allocateRef();
     // A reference cycle finds this entry and ends.
     this.importedRefs.set(ref.objectNumber, provisionalRef);
     let copy = this.importValue(this.edited.getObject(ref) ?? PdfNull.instance);
@@ -120,8 +120,8 @@ export class ExcerptImporter {
       const isDrawable = copy.has("BBox") || copy.has("Width");
       if (isDrawable) this.newStreams.push(copy as PdfStream);
     }
-    const copyRef = sourceRef ? registry.allocateRef() : provisionalRef;
-    registry.registerAt(copyRef, copy);
+    const copyRef = sourceRef ? pdf.allocateRef() : provisionalRef;
+    pdf.registerAt(copyRef, copy);
     this.importedRefs.set(ref.objectNumber, copyRef);
     return copyRef;
   }

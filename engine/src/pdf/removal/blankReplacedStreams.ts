@@ -1,6 +1,7 @@
-import { PdfName, type PDF, type PdfStream } from "@libpdf/core";
+import { PdfName, type PdfStream } from "@libpdf/core";
 import { clearDict } from "../content/objectGraph";
 import { ResourceWalker } from "../content/ResourceWalker";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { getContentStreams } from "../objects/PageContentWriter";
 import { createNumberArray } from "../objects/readObjects";
 
@@ -19,7 +20,7 @@ function blankStream(stream: PdfStream): void {
  * that only a page's /Contents can use.
  */
 export function blankReplacedStreams(
-  output: PDF,
+  output: ObjectModel,
   candidates: Iterable<PdfStream>,
   editedPageIndexes: readonly number[],
   pageContents: ReadonlySet<PdfStream>,

@@ -1,6 +1,7 @@
-import { PdfDict, PdfNumber, type PDF } from "@libpdf/core";
+import { PdfDict, PdfNumber } from "@libpdf/core";
 import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
 import { getChild } from "../content/objectGraph";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { readArray, resolveObject } from "../objects/readObjects";
 import { listLeafObjects, TEXT_OBJECT, type PageObject } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
@@ -18,7 +19,7 @@ export interface DescribedContent {
   tags: PdfDict[];
 }
 
-export function listDescribedContent(pdf: PDF): DescribedContent[] {
+export function listDescribedContent(pdf: ObjectModel): DescribedContent[] {
   const contents: DescribedContent[] = [];
   const visited = new Set<PdfDict>();
   function visitNode(

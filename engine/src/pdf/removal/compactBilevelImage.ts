@@ -1,5 +1,6 @@
-import { PdfName, type PDF, type PdfStream } from "@libpdf/core";
+import { PdfName, type PdfStream } from "@libpdf/core";
 import { encodeJbig2 } from "../../images/encodeJbig2";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { decodeStream, readFilters } from "../objects/readObjects";
 
 /** A smaller image saves too little for the encoder's time. */
@@ -7,7 +8,7 @@ const MIN_IMAGE_BYTES = 16_000;
 const MAX_PIXEL_COUNT = 64_000_000;
 
 /** PDFium stores an edited black and white scan with Flate, at twice the size of lossless JBIG2. */
-export function compactBilevelImage(pdf: PDF, stream: PdfStream): void {
+export function compactBilevelImage(pdf: ObjectModel, stream: PdfStream): void {
   const readNumber = (key: string): number => stream.getNumber(key)?.value ?? 0;
   const [width, height] = [readNumber("Width"), readNumber("Height")];
   const isBilevel =

@@ -1,6 +1,7 @@
-import { PdfDict, type PDF } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import { getChild } from "../content/objectGraph";
 import type { ResourceUse } from "../content/ResourceWalker";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { resolveObject } from "../objects/readObjects";
 import {
   copyDisplayEntries,
@@ -13,7 +14,7 @@ export interface SourcePage {
   uses: readonly ResourceUse[];
 }
 
-function copyContent(pdf: PDF, { dict, uses }: SourcePage): PdfDict {
+function copyContent(pdf: ObjectModel, { dict, uses }: SourcePage): PdfDict {
   const page = copyDisplayEntries(pdf, dict);
   page.delete("Annots");
   // A shared Resources dictionary would bring every page's pictures along.
@@ -29,7 +30,7 @@ function copyContent(pdf: PDF, { dict, uses }: SourcePage): PdfDict {
 
 /** Returns a file with the content of `pages` and nothing else. */
 export function createExcerpt(
-  pdf: PDF,
+  pdf: ObjectModel,
   pages: readonly SourcePage[],
 ): SavedExcerpt {
   return savePageCopies(

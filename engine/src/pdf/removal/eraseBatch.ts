@@ -1,5 +1,6 @@
-import type { PDF, PdfStream } from "@libpdf/core";
+import type { PdfStream } from "@libpdf/core";
 import { releaseBuffer } from "../../bytes/releaseBuffer";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { loadPdfObjects } from "../objects/openPdfObjects";
 import { withDocument } from "../withDocument";
 import { clearTagText, type DescribedContent } from "./clearTagText";
@@ -26,7 +27,7 @@ interface BatchResult {
  * PDFium walks its whole document for each page that it rewrites.
  */
 export async function eraseBatch(
-  pdf: PDF,
+  pdf: ObjectModel,
   pages: readonly BatchPage[],
   erase: typeof eraseExcerpt = eraseExcerpt,
 ): Promise<BatchResult> {

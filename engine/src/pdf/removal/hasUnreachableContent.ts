@@ -1,10 +1,10 @@
-import type { PDF } from "@libpdf/core";
 import { UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import { getArea, intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { isImage } from "../content/objectGraph";
 import type { ResourceUse } from "../content/ResourceWalker";
+import type { ObjectModel } from "../objects/ObjectModel";
 import type { PageObject } from "../pageObjects";
 import { hasPatternFill } from "../pathObjects";
 import type { PdfDocument } from "../PdfDocument";
@@ -55,7 +55,7 @@ function showsPatternDetail(
 }
 
 export function findNestedContent(
-  pdf: PDF,
+  pdf: ObjectModel,
   uses: readonly ResourceUse[],
 ): NestedContent {
   const maskedRects: Rect[] = [];

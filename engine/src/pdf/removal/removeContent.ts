@@ -1,4 +1,4 @@
-import { PdfStream, type PDF } from "@libpdf/core";
+import { PdfStream } from "@libpdf/core";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { toPdfRect } from "@sheaf/common/geometry/pageTransform";
 import { MEGABYTE } from "@sheaf/common/limits";
@@ -10,7 +10,7 @@ import { createPoolClient } from "../../worker/remoteClients";
 import type { TaskContext } from "../../worker/TaskContext";
 import { removeXmpThumbnails } from "../content/removeXmpThumbnails";
 import { ResourceWalker } from "../content/ResourceWalker";
-import { getPdfSource } from "../objects/openPdfObjects";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { getContentStreams } from "../objects/PageContentWriter";
 import { readPageGeometry } from "../objects/readPageGeometry";
 import { blankReplacedStreams } from "./blankReplacedStreams";
@@ -37,7 +37,7 @@ const callEraser = createPoolClient<{ eraseExcerpt: typeof eraseExcerpt }>(
 );
 
 function groupByPage(
-  pdf: PDF,
+  pdf: ObjectModel,
   removals: readonly ContentRemoval[],
 ): PageRemoval[] {
   const pages = new Map<number, PageRemoval>();
@@ -63,7 +63,7 @@ function groupByPage(
  * cleaned only by rasterizing them. docs/content-removal.md has the method.
  */
 export async function removeContent(
-  pdf: PDF,
+  pdf: ObjectModel,
   removals: readonly ContentRemoval[],
   { context, onProgress }: RemovalControls = {},
 ): Promise<number[]> {
@@ -80,7 +80,7 @@ export async function removeContent(
       getContentStreams(pdf, pdf.getPage(pageIndex)!.dict),
     )
     .filter((stream) => !stream.has("BBox"));
-  const fileBytes = getPdfSource(pdf).bytes.length;
+  const fileBytes = pdf.source.bytes.length;
   const pagesPerBatch = clamp(
     Math.floor((MAX_BATCH_BYTES * pdf.getPageCount()) / fileBytes),
     1,

@@ -1,4 +1,4 @@
-import type { PDF, PdfDict } from "@libpdf/core";
+import type { PdfDict } from "@libpdf/core";
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { AppearancePainter } from "../annotations/flattenAnnotations";
@@ -8,6 +8,7 @@ import {
   readAnnotations,
 } from "../annotations/readAnnotations";
 import { removeAnnotations } from "../annotations/removeAnnotations";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { readBox } from "../objects/readPageGeometry";
 import type { PageRemoval } from "./ContentRemoval";
 import { getAreaCoverage } from "./coverage";
@@ -34,7 +35,7 @@ function isCovered(subtype: string, bounds: Rect, rect: Rect): boolean {
  * the page first, so that its uncovered part stays. Returns whether there were any.
  */
 export function removeCoveredAnnotations(
-  pdf: PDF,
+  pdf: ObjectModel,
   removals: readonly PageRemoval[],
 ): boolean {
   const painter = new AppearancePainter(pdf);

@@ -1,4 +1,4 @@
-import { PdfDict, PdfStream, type PDF } from "@libpdf/core";
+import { PdfDict, PdfStream } from "@libpdf/core";
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import { multiplyMatrices, transformRect } from "@sheaf/common/geometry/matrix";
 import {
@@ -11,6 +11,7 @@ import { MAX_CANVAS_PIXELS } from "@sheaf/common/limits";
 import { strToU8 } from "fflate";
 import { WHITE_LEVEL } from "../../grayscale/GrayImage";
 import { embedRaster } from "../../images/embedRaster";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { readPageGeometry } from "../objects/readPageGeometry";
 import type { PdfDocument } from "../PdfDocument";
 import { renderPage } from "../rasterizePage";
@@ -22,7 +23,7 @@ const PIXELS_PER_POINT = 200 / POINTS_PER_INCH;
 
 /** Replaces a page of `output` with a picture of that page in `source`, less the rectangles. */
 export async function replacePageWithRaster(
-  output: PDF,
+  output: ObjectModel,
   page: PdfDict,
   source: PdfDocument,
   { pageIndex, all, text, outside }: PageRemoval,

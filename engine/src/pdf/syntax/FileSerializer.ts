@@ -1,7 +1,7 @@
 import { strToU8 } from "fflate";
 import { deflateQuickly } from "../../bytes/zlib";
 import { ENTRY_TYPES, type CrossReference } from "./crossReferences";
-import type { Encryption, ObjectCipher } from "./encryption";
+import type { ObjectCipher } from "./encryption";
 import { createCompressedStream } from "./filters";
 import { formatFileHeader } from "./formatTokens";
 import { formatValue } from "./formatValue";
@@ -15,6 +15,7 @@ import type { PdfFile } from "./parseFile";
 import {
   createDictionary,
   Dictionary,
+  getStreamTraits,
   Stream,
   toIndirectObject,
   type IndirectObject,
@@ -24,7 +25,6 @@ import {
 const OBJECTS_PER_STREAM = 500;
 
 export interface OutputPdf extends PdfFile {
-  encryption?: Encryption;
   /** Returns the object to write in place of `object`, or null to omit it. */
   substituteObject(object: IndirectObject): IndirectObject | null;
 }
@@ -91,7 +91,10 @@ export class FileSerializer {
 
   protected getStreamBytes(stream: Stream, cipher?: ObjectCipher): Uint8Array {
     const bytes = stream.getEncodedBytes();
-    return cipher?.transformStream(bytes, stream.dictionary) ?? bytes;
+    return (
+      cipher?.transformStream(bytes, getStreamTraits(stream.dictionary)) ??
+      bytes
+    );
   }
 
   private allocateNumber(): number {

@@ -11,6 +11,7 @@ import { Lexer } from "./Lexer";
 import {
   ByteString,
   Dictionary,
+  getStreamTraits,
   Stream,
   type IndirectObject,
   type PdfValue,
@@ -130,7 +131,8 @@ export class Parser extends Lexer {
     return new Stream(
       dictionary,
       this.bytes.subarray(start, end),
-      cipher && ((bytes) => cipher.transformStream(bytes, dictionary)),
+      cipher &&
+        ((bytes) => cipher.transformStream(bytes, getStreamTraits(dictionary))),
     );
   }
 

@@ -1,14 +1,21 @@
-import type { PDF } from "@libpdf/core";
 import { strFromU8, strToU8 } from "fflate";
-import { mapReferences, type Dictionary, type PdfValue } from "./values";
+import {
+  loadSecurityHandler,
+  type SecurityHandler,
+} from "./loadSecurityHandler";
+import {
+  mapReferences,
+  type Dictionary,
+  type PdfValue,
+  type StreamTraits,
+} from "./values";
 
-type SecurityHandler = NonNullable<PDF["context"]["info"]["securityHandler"]>;
 type Transform = SecurityHandler["decryptString"];
 
 /** Encrypts or decrypts the strings and the stream of one object. */
 export interface ObjectCipher {
   transformString(binary: string): string;
-  transformStream(bytes: Uint8Array, dictionary: Dictionary): Uint8Array;
+  transformStream(bytes: Uint8Array, traits: StreamTraits): Uint8Array;
 }
 
 export type CipherFactory = (
@@ -39,10 +46,8 @@ function createCipherFactory(
         transformString(strToU8(binary, true), objectNumber, generation),
         true,
       ),
-    transformStream(bytes, dictionary) {
-      const isExempt =
-        !handler.shouldEncryptStream(dictionary.getName("Type")) ||
-        dictionary.getArray("Filter").includes("Crypt");
+    transformStream(bytes, { type, hasCryptFilter }) {
+      const isExempt = hasCryptFilter || !handler.shouldEncryptStream(type);
       return isExempt
         ? bytes
         : transformStream(bytes, objectNumber, generation);
@@ -62,13 +67,16 @@ function allowPlaintext(decrypt: Transform): Transform {
 }
 
 /** `trailer` must come from a file parsed without a cipher. */
-export function createEncryption(
+export async function createEncryption(
   trailer: Dictionary,
-  handler: SecurityHandler,
-): Encryption {
+  password: string,
+): Promise<Encryption> {
+  const dictionary = inlineReferences(trailer.getResolved("Encrypt"));
+  const fileId = inlineReferences(trailer.getResolved("ID"));
+  const handler = await loadSecurityHandler(dictionary, fileId, password);
   return {
-    dictionary: inlineReferences(trailer.getResolved("Encrypt")),
-    fileId: inlineReferences(trailer.getResolved("ID")),
+    dictionary,
+    fileId,
     createDecryptor: createCipherFactory(
       handler,
       allowPlaintext(handler.decryptString.bind(handler)),

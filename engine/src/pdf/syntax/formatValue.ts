@@ -1,5 +1,5 @@
 import type { ObjectCipher } from "./encryption";
-import { formatName, formatString } from "./formatTokens";
+import { formatName, formatNumber, formatString } from "./formatTokens";
 import {
   ByteString,
   Dictionary,
@@ -8,22 +8,9 @@ import {
   type PdfValue,
 } from "./values";
 
-// PDF has no exponent notation, which String uses outside this range.
-const MIN_PLAIN_MAGNITUDE = 1e-6;
-const MAX_PLAIN_MAGNITUDE = Number.MAX_SAFE_INTEGER;
-const MAX_FRACTION_DIGITS = 20;
-
 export interface FormatContext {
   formatReference(object: IndirectObject): string;
   cipher?: ObjectCipher;
-}
-
-function formatNumber(value: number): string {
-  const magnitude = Math.abs(value);
-  if (magnitude > MAX_PLAIN_MAGNITUDE) return `${BigInt(value)}.0`;
-  return magnitude > 0 && magnitude < MIN_PLAIN_MAGNITUDE
-    ? value.toFixed(MAX_FRACTION_DIGITS)
-    : String(value);
 }
 
 function formatDictionary(
@@ -52,4 +39,9 @@ export function formatValue(value: PdfValue, context: FormatContext): string {
     return formatString(binary);
   }
   return context.formatReference(toIndirectObject(value));
+}
+
+/** Formats a value that has no references, without encrypting it. */
+export function formatDirectValue(value: PdfValue): string {
+  return formatValue(value, { formatReference: () => "null" });
 }

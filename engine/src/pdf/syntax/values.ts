@@ -24,7 +24,12 @@ export class ByteString {
 export class IndirectObject {
   private cachedValue: DirectValue | undefined;
 
-  constructor(private readonly loadValue: () => PdfValue) {}
+  constructor(
+    /** Bypasses the cache of `value`. */
+    readonly loadValue: () => PdfValue,
+    /** Its number in the file that it was parsed from, or else 0. */
+    readonly sourceNumber: number = 0,
+  ) {}
 
   get value(): DirectValue {
     if (this.cachedValue === undefined) {
@@ -80,6 +85,19 @@ export class Dictionary extends Map<string, PdfValue> {
     const value = this.getResolved(key);
     return value instanceof ByteString ? value : undefined;
   }
+}
+
+/** What decides whether a stream is encrypted. */
+export interface StreamTraits {
+  type: string | undefined;
+  hasCryptFilter: boolean;
+}
+
+export function getStreamTraits(dictionary: Dictionary): StreamTraits {
+  return {
+    type: dictionary.getName("Type"),
+    hasCryptFilter: dictionary.getArray("Filter").includes("Crypt"),
+  };
 }
 
 export function resolveValue(value: PdfValue | undefined): DirectValue {

@@ -4,7 +4,6 @@ import {
   PdfName,
   PdfNumber,
   PdfString,
-  type PDF,
   type PdfRef,
 } from "@libpdf/core";
 import { strToU8 } from "fflate";
@@ -16,6 +15,7 @@ import {
 } from "../../text/encodeTrueType";
 import type { ClusterGlyph, Font } from "../../text/Font";
 import { UNITS_PER_EM } from "../../text/FontFile";
+import type { ObjectModel } from "../objects/ObjectModel";
 import { createNumberArray } from "../objects/readObjects";
 import { createToUnicodeMap, formatCode } from "./toUnicodeMap";
 
@@ -70,10 +70,10 @@ export class FontSubset {
   private readonly codesByGlyph = new Map<ClusterGlyph, string>();
 
   constructor(
-    private readonly pdf: PDF,
+    private readonly pdf: ObjectModel,
     private readonly font: Font,
   ) {
-    this.ref = pdf.context.registry.allocateRef();
+    this.ref = pdf.allocateRef();
   }
 
   /** Returns the hexadecimal character codes that show `glyph`. */
@@ -110,7 +110,7 @@ export class FontSubset {
       W: PdfArray.of(PdfNumber.of(0), widths),
     });
     const toUnicodeMap = createToUnicodeMap(glyphs.map(({ text }) => text));
-    pdf.context.registry.registerAt(
+    pdf.registerAt(
       this.ref,
       PdfDict.of({
         Type: PdfName.Font,

@@ -1,14 +1,15 @@
-import type { PDF, PdfRef } from "@libpdf/core";
+import type { PdfRef } from "@libpdf/core";
 import type { Cluster, Font } from "../../text/Font";
 import type { TextLayout } from "../../text/layoutText";
-import { formatNumber } from "../objects/serializeObject";
+import type { ObjectModel } from "../objects/ObjectModel";
+import { formatOperand } from "./operators";
 import { FontSubset, toGlyphSpace } from "./FontSubset";
 
 /** Writes laid-out text as content stream operators, with one subset per font and document. */
 export class PdfTextWriter {
   private readonly subsets = new Map<Font, FontSubset>();
 
-  constructor(private readonly pdf: PDF) {}
+  constructor(private readonly pdf: ObjectModel) {}
 
   /** The /Font resources of all text written so far. */
   get fontResources(): Record<string, PdfRef> {
@@ -24,7 +25,7 @@ export class PdfTextWriter {
   writeText({ lines, fontSize }: TextLayout): string {
     const lineOperators = lines.map(
       ({ x, baselineY, clusters }) =>
-        `1 0 0 -1 ${formatNumber(x)} ${formatNumber(baselineY)} Tm ${this.showClusters(clusters, fontSize)}\n`,
+        `1 0 0 -1 ${formatOperand(x)} ${formatOperand(baselineY)} Tm ${this.showClusters(clusters, fontSize)}\n`,
     );
     return `BT\n${lineOperators.join("")}ET\n`;
   }
@@ -45,7 +46,7 @@ export class PdfTextWriter {
     clusters.forEach(({ glyph, advance }, index) => {
       const subset = this.getSubset(glyph.font);
       if (clusters[index - 1]?.glyph.font !== glyph.font)
-        operators += `/${subset.tag} ${formatNumber(fontSize)} Tf [<`;
+        operators += `/${subset.tag} ${formatOperand(fontSize)} Tf [<`;
       operators += subset.encodeGlyph(glyph);
       if (advance !== glyph.width)
         operators += `>${toGlyphSpace(glyph.width - advance)}<`;

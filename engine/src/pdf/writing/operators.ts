@@ -3,16 +3,26 @@ import { parsePath } from "@sheaf/common/editor/parsePath";
 import type { Matrix } from "@sheaf/common/geometry/matrix";
 import { interpolatePoints } from "@sheaf/common/geometry/points";
 import type { Point } from "@sheaf/common/geometry/types";
-import { formatNumber } from "../objects/serializeObject";
+import { formatNumber } from "../syntax/formatTokens";
 
 const PATH_OPERATORS = { M: "m", L: "l", Q: "c", C: "c", Z: "h" };
-const PATH_DECIMAL_PLACES = 3;
+const OPERAND_PRECISION = 1e10;
+const PATH_PRECISION = 1e3;
+
+function roundNumber(value: number, precision: number): number {
+  return Math.round(value * precision) / precision;
+}
+
+/** Omits the digits that are only floating-point error. */
+export function formatOperand(value: number): string {
+  return formatNumber(roundNumber(value, OPERAND_PRECISION));
+}
 
 export function formatOperator(
   operands: readonly number[],
   operator: string,
 ): string {
-  return `${operands.map(formatNumber).join(" ")} ${operator}\n`;
+  return `${operands.map(formatOperand).join(" ")} ${operator}\n`;
 }
 
 export function formatFillColor(color: string): string {
@@ -44,7 +54,7 @@ export function formatPath(path: string): string {
       command === "Q" ? convertQuadraticToCubic(currentPoint, points) : points
     )
       .flatMap(({ x, y }) => [x, y])
-      .map((value) => Number(value.toFixed(PATH_DECIMAL_PLACES)));
+      .map((value) => roundNumber(value, PATH_PRECISION));
     operators += formatOperator(operands, PATH_OPERATORS[command]);
     currentPoint = points.at(-1) ?? currentPoint;
   }

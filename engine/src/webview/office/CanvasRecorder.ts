@@ -22,7 +22,7 @@ import {
 } from "./canvasState";
 import { findEquation } from "./equationTexts";
 import type { ImageStore } from "./ImageStore";
-import { parseCanvasFont } from "./officeFonts";
+import { parseCanvasFont } from "./fontSubstitution";
 import type { PathRecorder } from "./PathRecorder";
 import { getTextItemBounds, removeHiddenCharacters } from "./textItems";
 

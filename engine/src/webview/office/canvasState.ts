@@ -2,7 +2,7 @@ import { parseHexColor } from "@sheaf/common/color/parseHexColor";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
 import type { TextItem } from "../../operations/toPdf/office/Drawing";
 import { formatOperator } from "../../pdf/writing/operators";
-import { parseCanvasFont } from "./officeFonts";
+import { parseCanvasFont } from "./fontSubstitution";
 
 const LINE_CAPS = ["butt", "round", "square"];
 const LINE_JOINS = ["miter", "round", "bevel"];

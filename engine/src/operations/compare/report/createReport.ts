@@ -1,4 +1,4 @@
-import { PdfDict, type PDF } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import {
   groupAreasByPage,
   mapVersions,
@@ -12,6 +12,7 @@ import { loadWithAppearances } from "../../../pdf/annotations/loadWithAppearance
 import { removeAnnotations } from "../../../pdf/annotations/removeAnnotations";
 import { assemblePages } from "../../../pdf/assembly/assemblePages";
 import { openSource } from "../../../pdf/assembly/openSource";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import { FileSerializer } from "../../../pdf/syntax/FileSerializer";
 import { PdfTextWriter } from "../../../pdf/writing/PdfTextWriter";
 import type { OperationContext } from "../../../worker/OperationContext";
@@ -29,7 +30,7 @@ async function combinePages(
   pairs: Comparison["pagePairs"],
   files: Versions<InputInfo>,
   context: OperationContext,
-): Promise<PDF> {
+): Promise<ObjectModel> {
   const sources = {
     original: await openSource(files.original, context),
     revised: await openSource(files.revised, context),
@@ -57,12 +58,12 @@ async function combinePages(
 }
 
 /** Leaves only what the pages display. */
-async function removeInteractivity(pdf: PDF): Promise<void> {
+async function removeInteractivity(pdf: ObjectModel): Promise<void> {
   await flattenDocument(pdf);
   for (const key of [...pdf.getCatalog().keys()])
     if (!KEPT_CATALOG_KEYS.includes(key.value)) pdf.getCatalog().delete(key);
   removeAnnotations(pdf, () => true);
-  pdf.context.info.trailer.delete("Info");
+  pdf.trailer.delete("Info");
 }
 
 /** Returns a list of the changes, followed by each changed pair of pages side by side. */
@@ -70,7 +71,7 @@ export async function createReport(
   { changes, pagePairs }: Comparison,
   files: Versions<InputInfo>,
   context: OperationContext,
-): Promise<PDF> {
+): Promise<ObjectModel> {
   const strings = getReportStrings(context.locale);
   const areas = mapVersions((version) => groupAreasByPage(changes, version));
   const changedPairs = pagePairs.filter((pair) =>

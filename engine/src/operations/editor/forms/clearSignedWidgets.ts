@@ -1,14 +1,15 @@
-import { PdfDict, type PDF } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import type { EditOpOf } from "@sheaf/common/editor/EditOp";
 import { isEmptyValue } from "@sheaf/common/forms/fieldValues";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { AcroField, AcroWidget } from "../../../pdf/forms/AcroField";
 import { readFields } from "../../../pdf/forms/readFields";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import { getResolver } from "../../../pdf/objects/readObjects";
 import { createAppearance } from "./createAppearance";
 
 function removeBackground(
-  pdf: PDF,
+  pdf: ObjectModel,
   field: AcroField,
   widget: AcroWidget,
 ): void {
@@ -24,7 +25,7 @@ function removeBackground(
 
 /** Makes the empty fields under signatures transparent, since readers draw widgets above the page. */
 export function clearSignedWidgets(
-  pdf: PDF,
+  pdf: ObjectModel,
   signatures: readonly EditOpOf<"signature">[],
 ): void {
   const pageIndexes = new Set(signatures.map(({ page }) => page - 1));

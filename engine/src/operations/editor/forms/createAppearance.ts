@@ -1,4 +1,4 @@
-import type { PDF, PdfRef } from "@libpdf/core";
+import type { PdfRef } from "@libpdf/core";
 import type { Shape } from "@sheaf/common/editor/shapes";
 import { getFrameShapes } from "@sheaf/common/forms/widgetShapes";
 import {
@@ -8,6 +8,7 @@ import {
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { AcroField, AcroWidget } from "../../../pdf/forms/AcroField";
 import { getWidgetGeometry } from "../../../pdf/forms/getWidgetGeometry";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import { transformOperators } from "../../../pdf/writing/operators";
 import { registerDrawing, type Drawing } from "../Drawing";
 import { drawShape } from "../drawShape";
@@ -23,7 +24,7 @@ export function formatShapes(shapes: Shape[]): string {
 
 /** Returns an appearance stream with the widget's background and border, and `valueOperators` over them. */
 export function createAppearance(
-  pdf: PDF,
+  pdf: ObjectModel,
   field: AcroField,
   widget: AcroWidget,
   valueOperators: string,

@@ -1,9 +1,10 @@
-import { PdfDict, type PDF } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import { isToggleField } from "@sheaf/common/forms/FormField";
 import { getDisplayedSize } from "@sheaf/common/geometry/pageTransform";
 import { layoutFieldValue } from "../../../forms/layoutFieldValue";
 import type { AcroField, AcroWidget } from "../../../pdf/forms/AcroField";
 import { getWidgetGeometry } from "../../../pdf/forms/getWidgetGeometry";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import {
   formatFillColor,
   transformOperators,
@@ -14,7 +15,7 @@ import { createAppearance, formatShapes } from "./createAppearance";
 import { drawToggle } from "./drawToggle";
 
 async function drawValue(
-  pdf: PDF,
+  pdf: ObjectModel,
   field: AcroField,
   widget: AcroWidget,
   textWriter: PdfTextWriter,
@@ -35,7 +36,7 @@ async function drawValue(
 
 /** Makes every widget of `field` show `field.value` in any reader. */
 export async function drawField(
-  pdf: PDF,
+  pdf: ObjectModel,
   field: AcroField,
   textWriter: PdfTextWriter,
 ): Promise<void> {

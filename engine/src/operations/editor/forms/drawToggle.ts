@@ -1,4 +1,4 @@
-import { PdfDict, PdfName, PdfStream, type PDF } from "@libpdf/core";
+import { PdfDict, PdfName, PdfStream } from "@libpdf/core";
 import { isWidgetChecked } from "@sheaf/common/forms/fieldValues";
 import { getMarkShape } from "@sheaf/common/forms/widgetShapes";
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
@@ -10,6 +10,7 @@ import {
   type AcroWidget,
 } from "../../../pdf/forms/AcroField";
 import { findAppearanceStates } from "../../../pdf/forms/readWidgets";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import { decodeStream } from "../../../pdf/objects/readObjects";
 import { readBox } from "../../../pdf/objects/readPageGeometry";
 import { transformOperators } from "../../../pdf/writing/operators";
@@ -23,7 +24,7 @@ const TEXT_OBJECT = /\bBT\b[^]*?\bET\b/g;
 
 /** Returns a copy of `appearance` whose mark is a path, or null if it already is one. */
 function replaceGlyphMark(
-  pdf: PDF,
+  pdf: ObjectModel,
   { style }: AcroWidget,
   appearance: PdfStream,
 ): PdfStream | null {
@@ -49,7 +50,7 @@ function replaceGlyphMark(
  * but not a mark that is a glyph: its font is seldom embedded, and the editor previews a path.
  */
 export function drawToggle(
-  pdf: PDF,
+  pdf: ObjectModel,
   field: AcroField,
   widget: AcroWidget,
 ): void {

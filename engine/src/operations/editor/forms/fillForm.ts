@@ -1,4 +1,3 @@
-import type { PDF } from "@libpdf/core";
 import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
 import { isEmptyValue } from "@sheaf/common/forms/fieldValues";
 import type { FormValuePayload } from "@sheaf/common/forms/formValuePayload";
@@ -11,6 +10,7 @@ import {
   removeXfa,
 } from "../../../pdf/forms/repairForm";
 import { writeFieldValue } from "../../../pdf/forms/writeFieldValue";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import { PdfTextWriter } from "../../../pdf/writing/PdfTextWriter";
 import { drawField } from "./drawField";
 import { resolveChanges } from "./resolveChanges";
@@ -22,7 +22,7 @@ interface FillResult {
 
 /** A value that no bundled font covers gets no appearance, so that each reader draws it in its own fonts. */
 async function drawFieldIfSupported(
-  pdf: PDF,
+  pdf: ObjectModel,
   field: AcroField,
   textWriter: PdfTextWriter,
 ): Promise<void> {
@@ -39,7 +39,7 @@ async function drawFieldIfSupported(
  * With `precedesFlattening`, an existing value that cannot be drawn is an error too.
  */
 export async function fillForm(
-  pdf: PDF,
+  pdf: ObjectModel,
   payloads: readonly FormValuePayload[],
   { precedesFlattening }: { precedesFlattening: boolean },
 ): Promise<FillResult> {

@@ -1,5 +1,6 @@
-import { PdfDict, PdfStream, type PDF, type PdfRef } from "@libpdf/core";
+import { PdfDict, PdfStream, type PdfRef } from "@libpdf/core";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import {
   createNumberArray,
   findResources,
@@ -8,7 +9,11 @@ import {
 } from "../../../pdf/objects/readObjects";
 import { readFormMatrix } from "../../../pdf/objects/readPageGeometry";
 
-function copyPatterns(pdf: PDF, patterns: PdfDict, matrix: Matrix): PdfRef {
+function copyPatterns(
+  pdf: ObjectModel,
+  patterns: PdfDict,
+  matrix: Matrix,
+): PdfRef {
   const copies = new PdfDict();
   for (const [name, value] of patterns) {
     const pattern = resolveObject(pdf, value);
@@ -31,7 +36,7 @@ function copyPatterns(pdf: PDF, patterns: PdfDict, matrix: Matrix): PdfRef {
  * function gives a page transformed copies, which pages with the same matrix share.
  */
 export function createPatternTransformer(
-  pdf: PDF,
+  pdf: ObjectModel,
 ): (page: PdfDict, matrix: Matrix) => void {
   const cache = new Map<PdfDict, Map<string, PdfRef>>();
   return (page, matrix) => {

@@ -3,7 +3,6 @@ import {
   PdfDict,
   PdfName,
   PdfStream,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
@@ -18,6 +17,7 @@ import { strToU8 } from "fflate";
 import { readAnnotations } from "../../../pdf/annotations/readAnnotations";
 import { clearDict, getChild } from "../../../pdf/content/objectGraph";
 import { createFormXObject } from "../../../pdf/objects/createFormXObject";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import {
   getContentStreams,
   readPageContent,
@@ -51,7 +51,7 @@ export interface Sheet {
 }
 
 function registerPageForm(
-  pdf: PDF,
+  pdf: ObjectModel,
   { dict: page, geometry }: LayoutPage,
 ): PdfRef {
   const [stream, ...otherStreams] = getContentStreams(pdf, page);
@@ -76,7 +76,7 @@ function registerPageForm(
 }
 
 function registerSheet(
-  pdf: PDF,
+  pdf: ObjectModel,
   sheet: Sheet,
   overlayResources: Record<string, PdfObject>,
   moves: Map<PdfDict, PageMove>,
@@ -118,7 +118,7 @@ function registerSheet(
 }
 
 /** A bookmark's /SE would keep the whole tag tree in the file. */
-function detachBookmarksFromTags(pdf: PDF): void {
+function detachBookmarksFromTags(pdf: ObjectModel): void {
   const items = new Set([getChild(pdf, pdf.getCatalog(), "Outlines")]);
   for (const item of items) {
     item?.delete("SE");
@@ -131,7 +131,7 @@ function detachBookmarksFromTags(pdf: PDF): void {
  * bookmarks follow. Flatten first, since an appearance cannot turn with its page.
  */
 export function imposeSheets(
-  pdf: PDF,
+  pdf: ObjectModel,
   sheets: readonly Sheet[],
   overlayResources: Record<string, PdfObject> = {},
 ): void {
@@ -142,8 +142,7 @@ export function imposeSheets(
   );
   movePageObjects(pdf, moves);
 
-  for (const { index } of [...oldPages].reverse()) pdf.removePage(index);
-  sheetRefs.forEach((ref, index) => pdf.insertPage(index, ref));
+  pdf.replacePages(sheetRefs);
   // A remaining reference to an old page must not keep a second copy of its content.
   for (const { dict } of oldPages) clearDict(dict);
 

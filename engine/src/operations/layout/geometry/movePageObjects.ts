@@ -4,7 +4,6 @@ import {
   PdfName,
   PdfNull,
   PdfNumber,
-  type PDF,
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
@@ -14,6 +13,7 @@ import {
   listAnnotations,
   readAnnotations,
 } from "../../../pdf/annotations/readAnnotations";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import {
   getResolver,
   pickEntries,
@@ -81,7 +81,7 @@ function transformOperands(
 }
 
 function moveDestination(
-  pdf: PDF,
+  pdf: ObjectModel,
   destination: PdfArray,
   moves: ReadonlyMap<PdfDict, PageMove>,
 ): void {
@@ -106,7 +106,7 @@ function moveDestination(
   );
 }
 
-function findDestinations(pdf: PDF): PdfArray[] {
+function findDestinations(pdf: ObjectModel): PdfArray[] {
   const catalog = pdf.getCatalog();
   const destinationsByName = catalog.getDict("Dests", getResolver(pdf));
   const objects = new Set<PdfObject | undefined>([
@@ -131,7 +131,7 @@ function findDestinations(pdf: PDF): PdfArray[] {
 
 /** Makes annotations, and the destinations of links and bookmarks, follow moved page content. */
 export function movePageObjects(
-  pdf: PDF,
+  pdf: ObjectModel,
   moves: ReadonlyMap<PdfDict, PageMove>,
 ): void {
   // A map, because duplicated pages can share an annotation.

@@ -3,7 +3,6 @@ import {
   PdfArray,
   PdfNumber,
   PdfString,
-  type PDF,
   type PdfDict,
   type PdfObject,
 } from "@libpdf/core";
@@ -22,6 +21,7 @@ import { intersectRects } from "@sheaf/common/geometry/rects";
 import { strFromU8, strToU8 } from "fflate";
 import { getSubtype } from "../../../pdf/annotations/readAnnotations";
 import { findAcroForm } from "../../../pdf/forms/fieldEntries";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import {
   createNumberArray,
   findInherited,
@@ -30,13 +30,13 @@ import {
   resolveObject,
 } from "../../../pdf/objects/readObjects";
 import { readBox } from "../../../pdf/objects/readPageGeometry";
-import { formatNumber } from "../../../pdf/objects/serializeObject";
+import { formatOperand } from "../../../pdf/writing/operators";
 
 const POINT_LIST_KEYS = ["QuadPoints", "Vertices", "L", "CL"];
 const FONT_SIZE_OPERAND = /[\d.]+(?=\s+Tf)/;
 
 function transformPoints(
-  pdf: PDF,
+  pdf: ObjectModel,
   points: PdfObject,
   matrix: Matrix,
 ): PdfArray {
@@ -57,7 +57,11 @@ export function transformBox(
 }
 
 /** Scales the size at which a reader draws text that is typed later. */
-function scaleFontSize(pdf: PDF, annotation: PdfDict, scale: number): void {
+function scaleFontSize(
+  pdf: ObjectModel,
+  annotation: PdfDict,
+  scale: number,
+): void {
   if (!["Widget", "FreeText"].includes(getSubtype(pdf, annotation))) return;
   const form = findAcroForm(pdf);
   const appearance = resolveObject(
@@ -67,14 +71,14 @@ function scaleFontSize(pdf: PDF, annotation: PdfDict, scale: number): void {
   if (!(appearance instanceof PdfString)) return;
   const operators = strFromU8(appearance.bytes, true).replace(
     FONT_SIZE_OPERAND,
-    (size) => formatNumber(Number(size) * scale),
+    (size) => formatOperand(Number(size) * scale),
   );
   annotation.set("DA", new PdfString(strToU8(operators, true)));
 }
 
 /** Keeps an annotation that the old crop box hid from appearing in a new margin. */
 export function hideIfCropped(
-  pdf: PDF,
+  pdf: ObjectModel,
   annotation: PdfDict,
   cropBox: PdfBox,
 ): void {
@@ -86,7 +90,7 @@ export function hideIfCropped(
 
 /** Moves an annotation with its page's content. Its appearance follows /Rect. */
 export function transformAnnotation(
-  pdf: PDF,
+  pdf: ObjectModel,
   annotation: PdfDict,
   matrix: Matrix,
 ): void {

@@ -3,7 +3,6 @@ import {
   PdfDict,
   PdfName,
   PdfNumber,
-  type PDF,
   type PdfRef,
 } from "@libpdf/core";
 import { ToolError } from "@sheaf/common/errors/ToolError";
@@ -12,6 +11,7 @@ import type { StampOptions } from "@sheaf/common/tools/layout/layoutOptions";
 import { appendAnnotation } from "../../../pdf/annotations/appendAnnotation";
 import { readCertifiedPermission } from "../../../pdf/forms/applySignatureLocks";
 import { createFormXObject } from "../../../pdf/objects/createFormXObject";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import {
   PageContentWriter,
   type ResourceCategory,
@@ -33,7 +33,7 @@ export interface Stamp {
 /** The names must be ones that no page has. */
 type StampResources = [ResourceCategory, Record<string, PdfRef>][];
 
-function assertAcceptsAnnotations(pdf: PDF): void {
+function assertAcceptsAnnotations(pdf: ObjectModel): void {
   assertIsAppendable(pdf);
   const permission = readCertifiedPermission(pdf) ?? ANNOTATION_PERMISSION;
   if (permission < ANNOTATION_PERMISSION) {
@@ -46,7 +46,7 @@ function assertAcceptsAnnotations(pdf: PDF): void {
 
 export class StampWriter {
   private readonly contentWriter: PageContentWriter;
-  private readonly pdf: PDF;
+  private readonly pdf: ObjectModel;
   private readonly isSigned: boolean;
 
   constructor({ pdf, input, options }: LayoutRequest<StampOptions>) {

@@ -1,8 +1,9 @@
-import { PDF, PdfDict } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import type { PrintLayout } from "@sheaf/common/bridge/protocol";
 import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { MONOSPACE_ADVANCE } from "@sheaf/common/text/textStyle";
 import { mapConcurrently } from "../../../concurrency/mapConcurrently";
+import { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import { writeRewrittenOutput } from "../../../pdf/objects/savePdfObjects";
 import { FontSubset } from "../../../pdf/writing/FontSubset";
 import {
@@ -104,7 +105,7 @@ export async function writeListing(
   context: OperationContext,
 ): Promise<void> {
   const { layout, fontSize } = listing;
-  const [pdf, font] = [PDF.create(), await loadListingFont()];
+  const [pdf, font] = [ObjectModel.create(), await loadListingFont()];
   const subset = new FontSubset(pdf, font);
   const encodeText = createTextEncoder(font, subset);
   const resourcesRef = pdf.createDict({

@@ -1,7 +1,8 @@
-import { PdfDict, PdfNumber, type PDF, type PdfRef } from "@libpdf/core";
+import { PdfDict, PdfNumber, type PdfRef } from "@libpdf/core";
 import { multiplyMatrices, type Matrix } from "@sheaf/common/geometry/matrix";
 import { BASELINE_RATIO, getFontAssetName } from "@sheaf/common/text/textStyle";
 import type { Raster } from "../../../messaging/Raster";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import { INVISIBLE_RENDER_MODE } from "../../../pdf/text/TextPage";
 import {
   formatOperator,
@@ -62,7 +63,7 @@ export class DrawingWriter {
   private readonly textWriter: PdfTextWriter;
 
   constructor(
-    private readonly pdf: PDF,
+    private readonly pdf: ObjectModel,
     private readonly callSession: SessionClient,
     private readonly context: TaskContext,
   ) {

@@ -1,8 +1,9 @@
-import type { PDF, PdfRef } from "@libpdf/core";
+import type { PdfRef } from "@libpdf/core";
 import { embedAsJpeg } from "../../../images/embedImage";
 import { embedRaster } from "../../../images/embedRaster";
 import { hasTransparency } from "../../../images/hasTransparency";
 import type { Raster } from "../../../messaging/Raster";
+import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import type { TaskContext } from "../../../worker/TaskContext";
 
 /** In a logo, a chart or a screenshot, most pixels repeat the one before. */
@@ -18,7 +19,7 @@ function isPhotographic({ buffer }: Raster): boolean {
 
 /** Stores a photograph as JPEG, and anything else losslessly. */
 export async function embedPicture(
-  pdf: PDF,
+  pdf: ObjectModel,
   raster: Raster,
   context: TaskContext,
 ): Promise<PdfRef> {

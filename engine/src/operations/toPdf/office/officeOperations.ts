@@ -1,8 +1,8 @@
-import { PDF, type PDFPage } from "@libpdf/core";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { ExcelOptions } from "@sheaf/common/tools/toPdf/officeTools";
 import type { ConversionReport } from "@sheaf/common/toPdf/ConversionReport";
+import { ObjectModel, type ModelPage } from "../../../pdf/objects/ObjectModel";
 import { writeRewrittenOutput } from "../../../pdf/objects/savePdfObjects";
 import { transformOperators } from "../../../pdf/writing/operators";
 import type * as excelLayoutModule from "../../../webview/modules/excelLayout";
@@ -31,10 +31,10 @@ async function readPackage(
 }
 
 async function addPage(
-  pdf: PDF,
+  pdf: ObjectModel,
   writer: DrawingWriter,
   { width, height, layers }: DrawnPage,
-): Promise<PDFPage> {
+): Promise<ModelPage> {
   let operators = "";
   for (const layer of layers) operators += await writer.writeLayer(layer);
   const content = transformOperators([1, 0, 0, -1, 0, height], operators);
@@ -45,9 +45,9 @@ async function writePages(
   callSession: SessionClient,
   context: OperationContext,
 ): Promise<ConversionReport> {
-  const pdf = PDF.create();
+  const pdf = ObjectModel.create();
   const writer = new DrawingWriter(pdf, callSession, context);
-  const linksByPage = new Map<PDFPage, PageLink[]>();
+  const linksByPage = new Map<ModelPage, PageLink[]>();
 
   let next = await callSession("drawNextPage", null, context);
   while (!next.done) {

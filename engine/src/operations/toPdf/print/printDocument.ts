@@ -1,5 +1,5 @@
-import { PDF } from "@libpdf/core";
 import type { PrintLayout } from "@sheaf/common/bridge/protocol";
+import { loadPdfObjects } from "../../../pdf/objects/openPdfObjects";
 import type { OperationContext } from "../../../worker/OperationContext";
 
 // iOS runs scripts while printing, and neither system blocks requests.
@@ -44,8 +44,7 @@ export async function printDocument(
     file,
     layout: document.layout,
   });
-  // Android reports only an estimate of the page count.
-  const pdf = await PDF.load(await context.readFile(output));
+  const pdf = await loadPdfObjects(await context.readFile(output), null);
   context.addOutput(output, {
     extension: "pdf",
     pageCount: pdf.getPageCount(),

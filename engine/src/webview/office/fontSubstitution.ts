@@ -1,0 +1,47 @@
+import type { FontFamily, TextStyle } from "@sheaf/common/text/textStyle";
+
+/** The bundled fonts that have the same character widths, so lines break as they do in Office. */
+export const METRIC_COMPATIBLE_FAMILIES = new Map<string, FontFamily>([
+  ["calibri", "carlito"],
+  ["calibri light", "carlito"],
+  ["carlito", "carlito"],
+  ["cambria", "caladea"],
+  ["caladea", "caladea"],
+  ["arial", "sans"],
+  ["helvetica", "sans"],
+  ["liberation sans", "sans"],
+  ["times new roman", "serif"],
+  ["times", "serif"],
+  ["liberation serif", "serif"],
+  ["courier new", "mono"],
+  ["courier", "mono"],
+  ["liberation mono", "mono"],
+  // Aptos has no free counterpart: these are the nearest in width.
+  ["aptos", "sans"],
+  ["aptos display", "sans"],
+  ["aptos narrow", "carlito"],
+]);
+const GENERIC_FAMILIES = new Map<string, FontFamily>([
+  ["serif", "serif"],
+  ["monospace", "mono"],
+]);
+const CSS_FONT = /^(.*?)([\d.e+-]+)px (.*)$/;
+const BOLD_WEIGHT = /bold|[6-9]00/;
+
+/** Chooses the bundled font that writes text which a canvas measured with `cssFont`. */
+export function parseCanvasFont(cssFont: string): TextStyle {
+  const [, modifiers = "", fontSize, familyList = ""] =
+    CSS_FONT.exec(cssFont) ?? [];
+  const [fontFamily = "sans"] = familyList.split(",").flatMap((entry) => {
+    const name = entry.replace(/["']/g, "").trim().toLowerCase();
+    return (
+      METRIC_COMPATIBLE_FAMILIES.get(name) ?? GENERIC_FAMILIES.get(name) ?? []
+    );
+  });
+  return {
+    fontFamily,
+    fontSize: Number(fontSize),
+    bold: BOLD_WEIGHT.test(modifiers),
+    italic: /italic|oblique/.test(modifiers),
+  };
+}
