@@ -12,7 +12,7 @@ import type { Drawing } from "./Drawing";
 
 const ROUND_CAPS_AND_JOINS = "1 J 1 j\n";
 
-function formatPaintedPath({ path, color, strokeWidth }: Shape): string {
+export function formatPaintedPath({ path, color, strokeWidth }: Shape): string {
   if (strokeWidth === null)
     return `${formatFillColor(color)}${formatPath(path)}f\n`;
   const strokeStyle =

@@ -52,7 +52,7 @@ async function applyObjectEdits(
     document.requiresRewrite = !document.keepsSignature;
   }
   if (locksForm) {
-    flattenAnnotations(await document.getObjects(), {
+    await flattenAnnotations(await document.getObjects(), {
       flattensFields: true,
       flattensAnnotations: false,
     });

@@ -68,12 +68,12 @@ function completeFormEntries(pdf: ObjectModel, appearance: PdfStream): void {
 }
 
 export class AppearancePainter {
-  private readonly writer: PageContentWriter;
   private multiplyState?: PdfRef;
 
-  constructor(private readonly pdf: ObjectModel) {
-    this.writer = new PageContentWriter(pdf);
-  }
+  constructor(
+    private readonly pdf: ObjectModel,
+    private readonly writer: PageContentWriter = new PageContentWriter(pdf),
+  ) {}
 
   paintAnnotations(page: PdfDict, annotations: readonly PdfDict[]): void {
     const content = annotations
@@ -114,18 +114,24 @@ function isDrawnByReader(pdf: ObjectModel, annotation: PdfDict): boolean {
  * Draws annotations and fields into the page content as they are displayed, then
  * removes them. Returns their count. Load `pdf` with `loadWithAppearances`.
  */
-export function flattenAnnotations(
+export async function flattenAnnotations(
   pdf: ObjectModel,
   { flattensFields, flattensAnnotations }: FlattenOptions,
-): number {
+): Promise<number> {
   const isMatch = (annotation: PdfDict): boolean =>
     getSubtype(pdf, annotation) === "Widget"
       ? flattensFields
       : flattensAnnotations &&
         isFlattenable(pdf, annotation) &&
         !isDrawnByReader(pdf, annotation);
-  const painter = new AppearancePainter(pdf);
-  for (const { dict: page } of pdf.getPages())
+  const pages = pdf
+    .getPages()
+    .map(({ dict }) => dict)
+    .filter((page) => readAnnotations(pdf, page).some(isMatch));
+  const writer = new PageContentWriter(pdf);
+  await writer.preparePages(pages);
+  const painter = new AppearancePainter(pdf, writer);
+  for (const page of pages)
     painter.paintAnnotations(page, readAnnotations(pdf, page).filter(isMatch));
   const flattenedCount = removeAnnotations(pdf, isMatch);
   if (flattensFields) pdf.getCatalog().delete("AcroForm");

@@ -60,19 +60,20 @@ export function findZeroSizeStrings(
     horizontalScale: 1,
   };
   let name = "";
+  // Some writers show each glyph as its own string.
+  let isStateZeroSize: boolean | undefined;
 
   function visitString(start: number, end: number): void {
     const { fontName } = state;
-    if (fontName && isZeroSize(state)) strings.push({ start, end, fontName });
+    isStateZeroSize ??= isZeroSize(state);
+    if (fontName && isStateZeroSize) strings.push({ start, end, fontName });
   }
 
-  function visitToken(token: string, position: number): void {
+  function applyOperator(token: string, position: number): void {
     const readNumber = (): number =>
       readNumbersBefore(content, position, 1)[0] ?? 0;
-    if (token.startsWith("/")) name = token;
-    else if (token.startsWith("<"))
-      visitString(position, position + token.length);
-    else if (token === "q") savedStates.push({ ...state });
+    isStateZeroSize = undefined;
+    if (token === "q") savedStates.push({ ...state });
     else if (token === "Q") state = savedStates.pop() ?? state;
     else if (token === "cm")
       state.matrix = multiplyMatrices(
@@ -84,6 +85,12 @@ export function findZeroSizeStrings(
     else if (token === "ET") state.textMatrix = IDENTITY_MATRIX;
     else if (token === "Tz") state.horizontalScale = readNumber() / 100;
     else [state.fontName, state.fontSize] = [name, readNumber()];
+  }
+
+  function visitToken(token: string, position: number): void {
+    if (token.startsWith("<")) visitString(position, position + token.length);
+    else if (token.startsWith("/")) name = token;
+    else applyOperator(token, position);
   }
 
   forEachToken(content, TOKEN_PATTERN, visitToken, visitString);

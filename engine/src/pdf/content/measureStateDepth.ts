@@ -6,7 +6,7 @@ import {
 
 const SAVE_OR_RESTORE = createOperatorPattern(["q", "Q"]);
 
-interface StateDepth {
+export interface StateDepth {
   /** The lowest depth reached: negative if a `Q` has no `q`. */
   minimum: number;
   final: number;

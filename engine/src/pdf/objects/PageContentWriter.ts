@@ -5,18 +5,24 @@ import {
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
+import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { strToU8 } from "fflate";
 import { concatBytes } from "../../bytes/concatBytes";
-import { measureStateDepth } from "../content/measureStateDepth";
+import {
+  measureStateDepth,
+  type StateDepth,
+} from "../content/measureStateDepth";
 import type { ObjectModel } from "./ObjectModel";
 import {
   decodeStream,
+  decodeStreamAsync,
   findResources,
   getResolver,
   resolveObject,
 } from "./readObjects";
 
 const STREAM_SEPARATOR = strToU8("\n");
+const CONCURRENT_PAGE_COUNT = 16;
 
 export type ResourceCategory = "ExtGState" | "Font" | "Properties" | "XObject";
 
@@ -36,21 +42,40 @@ export function getContentStreams(
     .filter((stream) => stream instanceof PdfStream);
 }
 
-/** Returns the decoded content of all of a page's streams. */
-export function readPageContent(pdf: ObjectModel, page: PdfDict): Uint8Array {
-  const contents = getContentStreams(pdf, page).map((stream) =>
-    decodeStream(pdf, stream),
-  );
+function joinContents(contents: readonly Uint8Array[]): Uint8Array {
   return contents.length === 1
     ? contents[0]!
     : concatBytes(contents.flatMap((content) => [content, STREAM_SEPARATOR]));
 }
 
+/** Returns the decoded content of all of a page's streams. */
+export function readPageContent(pdf: ObjectModel, page: PdfDict): Uint8Array {
+  return joinContents(
+    getContentStreams(pdf, page).map((stream) => decodeStream(pdf, stream)),
+  );
+}
+
 /** Adds content to pages and leaves their existing streams untouched. */
 export class PageContentWriter {
   private readonly streamByContent = new Map<string, PdfRef>();
+  private readonly depthByPage = new Map<PdfDict, StateDepth>();
 
   constructor(private readonly pdf: ObjectModel) {}
+
+  /** Optional: reads the content of `pages` ahead, which is faster than reading it on demand. */
+  async preparePages(pages: readonly PdfDict[]): Promise<void> {
+    const { pdf } = this;
+    const measurePage = async (page: PdfDict): Promise<void> => {
+      const contents = await Promise.all(
+        getContentStreams(pdf, page).map((stream) =>
+          decodeStreamAsync(pdf, stream),
+        ),
+      );
+      this.depthByPage.set(page, measureStateDepth(joinContents(contents)));
+    };
+    for (const batch of chunkItems(pages, CONCURRENT_PAGE_COUNT))
+      await Promise.all(batch.map(measurePage));
+  }
 
   /** Draws `content` on top, in the default graphics state, whatever state the page ends in. */
   appendContent(page: PdfDict, content: string): void {
@@ -59,7 +84,10 @@ export class PageContentWriter {
 
   /** Puts the page's content, with its `q` and `Q` operators balanced, between `prefix` and `suffix`. */
   wrapContent(page: PdfDict, prefix: string, suffix: string): void {
-    const depth = measureStateDepth(readPageContent(this.pdf, page));
+    const depth =
+      this.depthByPage.get(page) ??
+      measureStateDepth(readPageContent(this.pdf, page));
+    this.depthByPage.delete(page);
     const saveCount = 1 - depth.minimum;
     const restoreCount = saveCount + depth.final;
     page.set(

@@ -8,6 +8,7 @@ import {
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
+import { inflateNatively } from "../../bytes/inflateNatively";
 import { inflateBytes } from "../../bytes/zlib";
 import type { ObjectModel } from "./ObjectModel";
 
@@ -73,12 +74,15 @@ export function findInherited(
   return undefined;
 }
 
+function isOnlyDeflated(stream: PdfStream): boolean {
+  return (
+    stream.get("Filter") === PdfName.FlateDecode && !stream.has("DecodeParms")
+  );
+}
+
 /** Unlike `getDecodedData`, follows an indirect /Filter or /DecodeParms. */
 export function decodeStream(pdf: ObjectModel, stream: PdfStream): Uint8Array {
-  if (
-    stream.get("Filter") === PdfName.FlateDecode &&
-    !stream.has("DecodeParms")
-  ) {
+  if (isOnlyDeflated(stream)) {
     try {
       return inflateBytes(stream.data);
     } catch {
@@ -95,6 +99,16 @@ export function decodeStream(pdf: ObjectModel, stream: PdfStream): Uint8Array {
     );
   }
   return directStream.getDecodedData();
+}
+
+/** Has the result of `decodeStream`, from the web view's own inflater where that accepts the data. */
+export async function decodeStreamAsync(
+  pdf: ObjectModel,
+  stream: PdfStream,
+): Promise<Uint8Array> {
+  return isOnlyDeflated(stream)
+    ? inflateNatively(stream.data).catch(() => decodeStream(pdf, stream))
+    : decodeStream(pdf, stream);
 }
 
 /** Returns a new dictionary with those of `keys` that `dict` has. */

@@ -11,7 +11,7 @@ import { getWidgetGeometry } from "../../../pdf/forms/getWidgetGeometry";
 import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import { transformOperators } from "../../../pdf/writing/operators";
 import { registerDrawing, type Drawing } from "../Drawing";
-import { drawShape } from "../drawShape";
+import { formatPaintedPath } from "../drawShape";
 
 /** Returns the widget's bounds in the space that its value is drawn in: upright, with y down. */
 export function getUprightRect(widget: AcroWidget): Rect {
@@ -19,7 +19,7 @@ export function getUprightRect(widget: AcroWidget): Rect {
 }
 
 export function formatShapes(shapes: Shape[]): string {
-  return shapes.map((shape) => drawShape(shape).operators).join("");
+  return shapes.map(formatPaintedPath).join("");
 }
 
 /** Returns an appearance stream with the widget's background and border, and `valueOperators` over them. */

@@ -57,6 +57,11 @@ export class StampWriter {
     this.contentWriter = new PageContentWriter(pdf);
   }
 
+  async preparePages(pages: readonly LayoutPage[]): Promise<void> {
+    if (!this.isSigned)
+      await this.contentWriter.preparePages(pages.map(({ dict }) => dict));
+  }
+
   writeStamps(
     page: LayoutPage,
     stamps: readonly Stamp[],

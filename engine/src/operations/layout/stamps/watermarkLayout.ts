@@ -107,7 +107,9 @@ export const watermarkLayout: PageLayout<WatermarkOptions> = {
     const stampWriter = new StampWriter(request);
     const formByPageSize = new Map<string, PdfRef>();
 
-    for (const page of getSelectedPages(request)) {
+    const pages = getSelectedPages(request);
+    await stampWriter.preparePages(pages);
+    for (const page of pages) {
       const pageSize = getDisplayedSize(page.geometry);
       const key = JSON.stringify(pageSize);
       const form =

@@ -86,6 +86,7 @@ export async function writeMarginTexts(
   );
   const textWriter = new PdfTextWriter(pdf);
   const stampWriter = new StampWriter(request);
+  await stampWriter.preparePages(pages.map(({ page }) => page));
   // Most rows repeat on every page, and shaping is the main cost.
   const operatorsByRow = new Map<string, string>();
 
