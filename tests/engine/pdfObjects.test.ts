@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { PDFDocument, PDFHexString, PDFName } from "pdf-lib";
 import { setEntries } from "../support/createLinkedPdf";
 import { createNumberedPdf } from "../support/createPdf";
@@ -119,3 +120,22 @@ test("a rewritten file does not grow with the gaps in its input's numbering", as
 
   expect(bytes.length).toBeLessThan(3 * input.length);
 });
+
+for (const toolId of ["n-up", "rotate"])
+  test(`${toolId} keeps the pages that precede damage in an object stream`, async ({
+    runTool,
+  }) => {
+    const document = await PDFDocument.load(twoPages);
+    const padding = PDFHexString.of(randomBytes(2000).toString("hex"));
+    setEntries(document.catalog, {
+      Private: document.context.register(document.context.obj([[padding]])),
+    });
+    const input = Buffer.from(await document.save());
+    const streamEnd = input.indexOf("endstream", input.indexOf("/ObjStm"));
+    // The same length, with the last deflated bytes outside the stream.
+    input.write("\nendstream\nendobj\n".padEnd(510), streamEnd - 500);
+
+    const { bytes } = await runTool(toolId, [input]);
+
+    expect((await readPageTexts(bytes)).join("")).toBe("A1A2");
+  });

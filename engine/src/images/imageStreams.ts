@@ -17,7 +17,7 @@ import { createNumberArray } from "../pdf/objects/readObjects";
 import { readJpegColorInfo } from "./jpeg";
 import { findChunkPayload, readPngChunks } from "./png";
 
-/** A libpdf document, or any other store of indirect objects. */
+/** An `ObjectModel`, or any other store of indirect objects. */
 export type ObjectRegistry = Pick<ObjectModel, "register">;
 
 type StreamEntries = Record<string, PdfObject>;

@@ -36,7 +36,7 @@ const getWasmUrl = memoizeAsync(async () => {
 
 /**
  * Rewrites a PDF with the qpdf command line. The output keeps the encryption.
- * This build has no error recovery, so pass it what PDFium or libpdf saved.
+ * This build has no error recovery, so pass it what PDFium or `savePdfObjects` saved.
  */
 export async function runQpdf(
   bytes: Uint8Array,

@@ -1,7 +1,11 @@
 import type { PdfObject } from "@libpdf/core";
 import { memoize } from "../../memoization/memoize";
 import { ENTRY_TYPES } from "../syntax/crossReferences";
-import { indexObjectStream, type ParsedFile } from "../syntax/parseFile";
+import {
+  indexObjectStream,
+  parseOrNull,
+  type ParsedFile,
+} from "../syntax/parseFile";
 import { Stream } from "../syntax/values";
 import { isDirty } from "./isDirty";
 import type { ObjectModel } from "./ObjectModel";
@@ -51,7 +55,8 @@ export function createUnchangedLookup(
     const loaded = loadedObjects.get(objectNumber);
     if (loaded && (excluded?.has(loaded) || isDirty(loaded))) return null;
     const object =
-      scans.get(objectNumber) ?? scanSourceObject(source, objectNumber);
+      scans.get(objectNumber) ??
+      parseOrNull(() => scanSourceObject(source, objectNumber));
     scans.set(objectNumber, object);
     return object?.isCopyable ? object : null;
   };

@@ -17,7 +17,7 @@ export interface SourceObject {
   references: number[];
   names: string[];
   isStream: boolean;
-  /** Whether its bytes are well-formed, and hold nothing that libpdf's model lacks. */
+  /** Whether its bytes are well-formed, and hold nothing that the model lacks. */
   isCopyable: boolean;
 }
 

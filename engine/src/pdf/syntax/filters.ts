@@ -10,13 +10,12 @@ import {
   type DictionaryEntries,
 } from "./values";
 
-function applyFilter(
+/** libpdf's inflater returns the readable part of damaged data. */
+function applyFilterLeniently(
   bytes: Uint8Array,
   filter: string,
   parameters?: Dictionary,
 ): Uint8Array {
-  if (filter === "FlateDecode" && !parameters) return inflateBytes(bytes);
-
   const numericParameters = [...(parameters ?? [])].map(
     ([key, value]): [string, PdfNumber] => [
       key,
@@ -29,14 +28,24 @@ function applyFilter(
   ).getDecodedData();
 }
 
-export function decodeStream(stream: Stream): Uint8Array {
+function applyFilter(
+  bytes: Uint8Array,
+  filter: string,
+  parameters?: Dictionary,
+): Uint8Array {
+  return filter === "FlateDecode" && !parameters
+    ? inflateBytes(bytes)
+    : applyFilterLeniently(bytes, filter, parameters);
+}
+
+function applyFilters(stream: Stream, apply: typeof applyFilter): Uint8Array {
   const parameters = stream.dictionary.getArray("DecodeParms");
   try {
     return stream.dictionary
       .getArray("Filter")
       .reduce<Uint8Array>(
         (bytes, filter, index) =>
-          applyFilter(
+          apply(
             bytes,
             String(resolveValue(filter)),
             toDictionary(parameters[index]),
@@ -45,6 +54,19 @@ export function decodeStream(stream: Stream): Uint8Array {
       );
   } catch (error) {
     throw toToolError(error, "CORRUPT_FILE");
+  }
+}
+
+export function decodeStream(stream: Stream): Uint8Array {
+  return applyFilters(stream, applyFilter);
+}
+
+/** Like a viewer, it keeps what precedes damage in deflated data. */
+export function decodeReadablePart(stream: Stream): Uint8Array {
+  try {
+    return decodeStream(stream);
+  } catch {
+    return applyFilters(stream, applyFilterLeniently);
   }
 }
 

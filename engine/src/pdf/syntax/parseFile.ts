@@ -1,4 +1,4 @@
-import { ToolError } from "@sheaf/common/errors/ToolError";
+import { ToolError, toToolError } from "@sheaf/common/errors/ToolError";
 import { strFromU8 } from "fflate";
 import { memoize } from "../../memoization/memoize";
 import {
@@ -7,7 +7,7 @@ import {
   type CrossReference,
 } from "./crossReferences";
 import type { Encryption } from "./encryption";
-import { decodeStream } from "./filters";
+import { decodeReadablePart } from "./filters";
 import { Lexer } from "./Lexer";
 import { Parser, type ObjectLookup } from "./Parser";
 import {
@@ -40,6 +40,16 @@ export function hasXrefStream({ trailer }: PdfFile): boolean {
   return trailer.getName("Type") === "XRef";
 }
 
+/** Like a viewer, it reads an object that does not parse as null. */
+export function parseOrNull<Value>(parse: () => Value): Value | null {
+  try {
+    return parse();
+  } catch (error) {
+    if (toToolError(error).code === "CORRUPT_FILE") return null;
+    throw error;
+  }
+}
+
 function assertObjectOffsets(
   bytes: Uint8Array,
   entries: ParsedFile["entries"],
@@ -58,7 +68,7 @@ function assertObjectOffsets(
 
 /** Returns an object stream's data, and the position of each object by number. */
 export const indexObjectStream = memoize((stream: Stream) => {
-  const lexer = new Lexer(decodeStream(stream));
+  const lexer = new Lexer(decodeReadablePart(stream));
   const firstPosition = stream.dictionary.getNumber("First") ?? 0;
   const objectCount = Math.min(
     stream.dictionary.getNumber("N") ?? 0,
@@ -138,7 +148,7 @@ export function parseFile(
       const entry = entries.get(objectNumber);
       if (!entry || entry[0] === ENTRY_TYPES.free) return null;
       object = new IndirectObject(
-        () => readObject(objectNumber, entry),
+        () => parseOrNull(() => readObject(objectNumber, entry)),
         objectNumber,
       );
       objects.set(objectNumber, object);
