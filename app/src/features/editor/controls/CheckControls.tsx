@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ColorSwatches } from "../../../common/components/ColorSwatches";
 import { PEN_COLORS } from "../state/toolStyles";
-import { FloatingBar } from "./FloatingBar";
+import { ColorBar } from "./ColorBar";
 import { IconChoices } from "./IconChoices";
 import type { StyleControlsProps } from "./StyleControlsProps";
 
@@ -18,19 +17,17 @@ export function CheckControls({
 }: StyleControlsProps<"check">): ReactElement {
   const { t } = useTranslation();
   return (
-    <FloatingBar isWide>
+    <ColorBar
+      presets={PEN_COLORS}
+      value={value.color}
+      onChange={(color) => onChange({ color })}
+    >
       <IconChoices
         icons={MARK_ICONS}
         value={value.mark}
         getLabel={(mark) => t(`editor.check.${mark}`)}
         onChange={(mark) => onChange({ mark })}
       />
-      <ColorSwatches
-        label={t("editor.color")}
-        presets={PEN_COLORS}
-        value={value.color}
-        onChange={(color) => onChange({ color })}
-      />
-    </FloatingBar>
+    </ColorBar>
   );
 }

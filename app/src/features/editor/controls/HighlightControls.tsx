@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ColorSwatches } from "../../../common/components/ColorSwatches";
 import { getHighlightColors } from "../state/toolStyles";
-import { FloatingBar } from "./FloatingBar";
+import { ColorBar } from "./ColorBar";
 import { IconChoices } from "./IconChoices";
 import type { StyleControlsProps } from "./StyleControlsProps";
 
@@ -28,19 +27,17 @@ export function HighlightControls({
   }
 
   return (
-    <FloatingBar isWide>
+    <ColorBar
+      presets={getHighlightColors(value.style)}
+      value={value.color}
+      onChange={(color) => onChange({ style: value.style, color })}
+    >
       <IconChoices
         icons={STYLE_ICONS}
         value={value.style}
         getLabel={(style) => t(`editor.highlight.${style}`)}
         onChange={changeStyle}
       />
-      <ColorSwatches
-        label={t("editor.color")}
-        presets={getHighlightColors(value.style)}
-        value={value.color}
-        onChange={(color) => onChange({ style: value.style, color })}
-      />
-    </FloatingBar>
+    </ColorBar>
   );
 }

@@ -4,9 +4,8 @@ import {
 } from "@sheaf/common/text/textStyle";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { createStylesHook } from "../../../app/theme/theme";
-import { MIN_TOUCH_SIZE, RADII } from "../../../app/theme/tokens";
+import { StyleSheet } from "react-native";
+import { MIN_TOUCH_SIZE } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
 import { Chip } from "../../../common/components/Chip";
 import { ColorSwatches } from "../../../common/components/ColorSwatches";
@@ -15,6 +14,7 @@ import { IconButton } from "../../../common/components/IconButton";
 import { Touchable } from "../../../common/components/Touchable";
 import { useIsNarrowScreen } from "../../../common/hooks/useIsNarrowScreen";
 import { TEXT_COLORS } from "../state/toolStyles";
+import { ColorButton } from "./ColorButton";
 import { ChipRow, FloatingBar } from "./FloatingBar";
 import { FontSizeStepper } from "./FontSizeStepper";
 import type { StyleControlsProps } from "./StyleControlsProps";
@@ -38,7 +38,6 @@ export function TextControls({
   onChange,
 }: StyleControlsProps<"text">): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [openMenu, setOpenMenu] = useState<"font" | "color" | null>(null);
   const toggleMenu = (menu: typeof openMenu): void =>
     setOpenMenu(menu === openMenu ? null : menu);
@@ -118,21 +117,18 @@ export function TextControls({
           isChecked={value.italic}
           onPress={() => onChange({ italic: !value.italic })}
         />
-        <Touchable
-          aria-label={t("editor.color")}
-          aria-expanded={openMenu === "color"}
+        <ColorButton
+          color={value.color}
+          isExpanded={openMenu === "color"}
           onPress={() => toggleMenu("color")}
-          style={styles.button}
-        >
-          <View style={[styles.swatch, { backgroundColor: value.color }]} />
-        </Touchable>
+        />
         {!isNarrow && alignmentButton}
       </FloatingBar>
     </>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   button: {
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -141,11 +137,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: "center",
   },
   font: { paddingLeft: 10 },
-  swatch: {
-    width: 26,
-    height: 26,
-    borderWidth: 1,
-    borderRadius: RADII.pill,
-    borderColor: colors.textSecondary,
-  },
-}));
+});
