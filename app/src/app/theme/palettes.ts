@@ -16,6 +16,8 @@ const FIXED_COLORS = {
   brandEnd: "#a855f7",
   onBrand: "#ffffff",
   /** Behind labels that float over a page or a photo. */
+  /** Translucent, so that it shows on the canvas and on paper too. */
+  skeleton: "rgba(100, 116, 139, 0.22)",
   overlay: "rgba(15, 23, 42, 0.8)",
   onOverlay: "#ffffff",
   transparent: "transparent",

@@ -1,12 +1,12 @@
 import type { Size } from "@sheaf/common/geometry/types";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { createStylesHook } from "../../app/theme/theme";
 import { RADII } from "../../app/theme/tokens";
 import { Icon, type IconName } from "../components/Icon";
 import { FileGraphic } from "./FileGraphic";
 import { Checkerboard } from "./Checkerboard";
-import { LocalImage } from "./LocalImage";
+import { ThumbnailImage } from "./ThumbnailImage";
 
 export const LIST_THUMBNAIL_SIZE: Size = { width: 42, height: 54 };
 
@@ -24,7 +24,7 @@ export interface ThumbnailLayout {
 interface ThumbnailProps extends ThumbnailLayout {
   /** With no `image`, `mimeType` or `icon`, the thumbnail is a loading placeholder. */
   image?: { uri: string } & Partial<Size>;
-  /** The format that is shown when there is no `image`. */
+  /** The file's format, which is shown when there is no `image`. */
   mimeType?: string;
   /** Shows why there is no `image`, such as a lock. */
   icon?: IconName;
@@ -46,6 +46,7 @@ export function Thumbnail({
     ? { ...decoded, ...image }
     : LIST_THUMBNAIL_SIZE;
   const scale = Math.min(size.width / width, size.height / height);
+  const iconSize = Math.min(width * scale * 0.55, 56);
   return (
     <View
       aria-hidden
@@ -67,28 +68,22 @@ export function Thumbnail({
             <Checkerboard w={width * scale} h={height * scale} />
           )}
           {image && (
-            <LocalImage
+            <ThumbnailImage
               uri={image.uri}
-              recyclingKey={image.uri}
-              contentFit="cover"
-              // Otherwise iOS decodes a photo at full size before it scales it down.
-              enforceEarlyResizing
+              mimeType={mimeType}
+              iconSize={iconSize}
               // A resized frame loads the picture again, with a differently rounded size.
               onLoad={
                 image.width || image.uri === decoded.uri
                   ? undefined
-                  : ({ source }) => setDecoded({ ...source, uri: image.uri })
+                  : (decodedSize) =>
+                      setDecoded({ ...decodedSize, uri: image.uri })
               }
-              style={StyleSheet.absoluteFill}
             />
           )}
           {mimeType && !image ? <FileGraphic mimeType={mimeType} /> : null}
           {icon && !image && (
-            <Icon
-              name={icon}
-              size={Math.min(width * scale * 0.55, 56)}
-              color="primary"
-            />
+            <Icon name={icon} size={iconSize} color="primary" />
           )}
         </View>
         {badge ? <View style={styles.badge}>{badge}</View> : null}

@@ -29,6 +29,7 @@ export function PhotoStrip({
           <PictureChoice
             label={file.name}
             uri={file.uri}
+            mimeType={file.mimeType}
             side={THUMBNAIL_SIDE}
             isSelected={file === picture.file}
             onPress={() => picture.showFile(file)}

@@ -1,17 +1,17 @@
-import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { RADII } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
-import { Icon } from "../../../common/components/Icon";
 import { Touchable } from "../../../common/components/Touchable";
-import { LocalImage } from "../../../common/previews/LocalImage";
+import { ThumbnailImage } from "../../../common/previews/ThumbnailImage";
 
 interface PictureChoiceProps {
   label: string;
   showsLabel?: boolean;
   /** Without it, the square is empty. */
   uri?: string;
+  mimeType?: string;
   side: number;
   isSelected: boolean;
   onPress(): void;
@@ -22,12 +22,12 @@ export function PictureChoice({
   label,
   showsLabel,
   uri,
+  mimeType,
   side,
   isSelected,
   onPress,
 }: PictureChoiceProps): ReactElement {
   const styles = useStyles();
-  const [hasFailed, setHasFailed] = useState(false);
   return (
     <Touchable
       role="radio"
@@ -37,17 +37,14 @@ export function PictureChoice({
       style={styles.choice}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={[styles.square, { width: side, height: side }]}>
-          {hasFailed && <Icon name="image-off-outline" color="textSecondary" />}
-          {uri && !hasFailed && (
-            <LocalImage
-              uri={uri}
-              enforceEarlyResizing
-              contentFit="cover"
-              onError={() => setHasFailed(true)}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+        <View
+          style={[
+            styles.square,
+            !uri && styles.empty,
+            { width: side, height: side },
+          ]}
+        >
+          {uri ? <ThumbnailImage uri={uri} mimeType={mimeType} /> : null}
         </View>
       </View>
       {showsLabel && (
@@ -72,10 +69,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   selectedRing: { borderColor: colors.primary },
   square: {
-    alignItems: "center",
-    justifyContent: "center",
     overflow: "hidden",
     borderRadius: 12,
     backgroundColor: colors.surface,
   },
+  empty: { backgroundColor: colors.skeleton },
 }));
