@@ -31,5 +31,5 @@ export function Skeleton({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  block: { borderRadius: RADII.small, backgroundColor: colors.border },
+  block: { borderRadius: RADII.small, backgroundColor: colors.skeleton },
 }));

@@ -3,12 +3,13 @@ import { splitFileName } from "@sheaf/common/model/fileNames";
 import type { InputFile } from "@sheaf/common/model/files";
 import { getPageSizesQuery } from "@sheaf/common/queries/documentQueries";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
+import { createStylesHook } from "../../app/theme/theme";
 import { ErrorView } from "../components/ErrorView";
 import { Header } from "../components/Header";
 import { Screen } from "../components/Screen";
-import { Skeleton } from "../components/Skeleton";
 import { useEngineQuery } from "../hooks/useEngineQuery";
+import { PageSkeleton } from "../previews/PageSkeleton";
 import { PAGE_MARGIN } from "./canvasLayout";
 
 interface PageSizesLoaderProps {
@@ -21,6 +22,7 @@ export function PageSizesLoader({
   file,
   children,
 }: PageSizesLoaderProps): ReactElement {
+  const styles = useStyles();
   const {
     data: pageSizes,
     error,
@@ -41,10 +43,22 @@ export function PageSizesLoader({
       {error ? (
         <ErrorView error={error} onRetry={retry} />
       ) : (
-        <Skeleton style={styles.page} />
+        <View style={styles.canvas}>
+          <View style={styles.page}>
+            <PageSkeleton />
+          </View>
+        </View>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 0.6, margin: PAGE_MARGIN } });
+const useStyles = createStylesHook(({ colors }) => ({
+  canvas: {
+    flex: 1,
+    overflow: "hidden",
+    padding: PAGE_MARGIN,
+    backgroundColor: colors.canvas,
+  },
+  page: { aspectRatio: Math.SQRT1_2, backgroundColor: colors.surface },
+}));

@@ -3,7 +3,7 @@ export const fromPdf = {
   text: "Text",
   showMore: "Show more",
   restInFile: "The rest is in the file.",
-  tooLongToCopy: "Too long to copy. Save or share the file instead.",
+  tooLongToCopy: "Too long to copy",
   previewFailed: "The preview couldn’t be loaded.",
   picture: "Picture",
   tableCount_one: "{{count, number}} table",

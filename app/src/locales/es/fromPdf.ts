@@ -5,8 +5,7 @@ export const fromPdf: typeof english = {
   text: "Texto",
   showMore: "Mostrar más",
   restInFile: "El resto está en el archivo.",
-  tooLongToCopy:
-    "Es demasiado largo para copiarlo. Guarda o comparte el archivo.",
+  tooLongToCopy: "Muy largo para copiar",
   previewFailed: "No se pudo cargar la vista previa.",
   picture: "Imagen",
   tableCount_one: "{{count, number}} tabla",

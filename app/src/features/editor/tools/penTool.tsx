@@ -73,6 +73,11 @@ function PenBar(): ReactElement {
     store.setState({ isErasing: false });
   }
 
+  function toggleEraser(): void {
+    setShowsShapes(false);
+    store.setState({ isErasing: !isErasing });
+  }
+
   return (
     <>
       {showsShapes && (
@@ -100,7 +105,7 @@ function PenBar(): ReactElement {
           icon="eraser-variant"
           label={t("editor.pen.eraser")}
           isChecked={isErasing}
-          onPress={() => store.setState({ isErasing: !isErasing })}
+          onPress={toggleEraser}
         />
       </InkControls>
     </>

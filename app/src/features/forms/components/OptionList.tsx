@@ -79,7 +79,10 @@ export function OptionList({
           onPress={() => onChange([customText])}
         />
       )}
-      {options.length > 0 ? list : <FieldMessage hint={t("forms.noOptions")} />}
+      {options.length > 0 && list}
+      {options.length === 0 && customText === "" && (
+        <FieldMessage hint={t("forms.noOptions")} />
+      )}
       {matches.length > options.length && (
         <FieldMessage hint={t("forms.moreOptions")} />
       )}

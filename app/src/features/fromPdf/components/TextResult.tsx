@@ -6,7 +6,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useServices } from "../../../app/ServicesContext";
 import { AppText } from "../../../common/components/AppText";
 import { Button } from "../../../common/components/Button";
-import { Skeleton } from "../../../common/components/Skeleton";
+import { TextSkeleton } from "../../../common/components/TextSkeleton";
 import { copyText } from "../../../common/copyText";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
 import { getDocumentUri } from "../../../services/files/directories";
@@ -118,7 +118,9 @@ export function TextResult({ entry }: ResultDetailsProps): ReactElement {
               {t("fromPdf.previewFailed")}
             </AppText>
           )}
-          {!hasFailed && text === null && <Skeleton style={styles.skeleton} />}
+          {!hasFailed && text === null && (
+            <TextSkeleton style={styles.skeleton} />
+          )}
           {text !== null && (
             <Excerpt
               toolId={entry.toolId}

@@ -30,7 +30,9 @@ export function SizeComparison({
     <View role="status" aria-busy={isStale} style={styles.row}>
       <AppText variant="section" style={styles.sizes}>
         <AppText color="textSecondary">
-          {t("privacy.sizeChange.before", { size: formatSize(inputBytes) })}
+          {outputBytes === undefined
+            ? formatSize(inputBytes)
+            : t("privacy.sizeChange.before", { size: formatSize(inputBytes) })}
         </AppText>
         {outputBytes !== undefined && t("images.compress.estimate", { size })}
       </AppText>

@@ -4,6 +4,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { RADII } from "../../../app/theme/tokens";
+import { Icon } from "../../../common/components/Icon";
+import { Skeleton } from "../../../common/components/Skeleton";
 import { LocalImage } from "../../../common/previews/LocalImage";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
 import { PictureLabel } from "../stage/PictureLabel";
@@ -22,7 +24,9 @@ export function UpscaleDetail({
   label,
 }: UpscaleDetailProps): ReactElement {
   const styles = useStyles();
-  const { image } = usePreviewImage(previewUpscaleQuery, file, { factor });
+  const { image, error } = usePreviewImage(previewUpscaleQuery, file, {
+    factor,
+  });
   return (
     <View aria-hidden style={styles.detail}>
       {image && (
@@ -32,6 +36,8 @@ export function UpscaleDetail({
           style={StyleSheet.absoluteFill}
         />
       )}
+      {!image && !error && <Skeleton style={StyleSheet.absoluteFill} />}
+      {error && <Icon name="image-broken-variant" color="textSecondary" />}
       <PictureLabel text={label} />
     </View>
   );
@@ -40,6 +46,8 @@ export function UpscaleDetail({
 const useStyles = createStylesHook(({ colors }) => ({
   detail: {
     flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
     aspectRatio: 5 / 3,
     overflow: "hidden",
     borderWidth: 1,

@@ -1,10 +1,10 @@
 import { readImageMetadataQuery } from "@sheaf/common/queries/imageToolQueries";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ErrorNotice } from "../../../common/components/ErrorNotice";
+import { ListSkeleton } from "../../../common/components/ListSkeleton";
 import { Notice } from "../../../common/components/Notice";
 import { PrivacyNote } from "../../../common/components/PrivacyNote";
-import { Skeleton } from "../../../common/components/Skeleton";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
 import type { ToolViewProps } from "../../tools/ToolView";
 import { MetadataRows } from "../components/MetadataRows";
@@ -14,14 +14,16 @@ import { ImageScreen } from "./ImageScreen";
 export function MetadataScreen(props: ToolViewProps): ReactElement {
   const { t } = useTranslation();
   const picture = usePicture(props);
-  const { data: metadata, isLoading } = useEngineQuery(
-    readImageMetadataQuery,
-    picture.file,
-    null,
-  );
+  const {
+    data: metadata,
+    isLoading,
+    error,
+    retry,
+  } = useEngineQuery(readImageMetadataQuery, picture.file, null);
   return (
     <ImageScreen {...props} handlesAnimation picture={picture}>
-      {isLoading && <Skeleton style={styles.placeholder} />}
+      {isLoading && <ListSkeleton rowCount={2} />}
+      {error && !picture.error && <ErrorNotice error={error} onRetry={retry} />}
       {metadata?.hasMetadata && <MetadataRows metadata={metadata} />}
       {metadata?.hasMetadata === false && (
         <Notice
@@ -34,5 +36,3 @@ export function MetadataScreen(props: ToolViewProps): ReactElement {
     </ImageScreen>
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { height: 120 } });

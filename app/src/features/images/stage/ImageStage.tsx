@@ -3,12 +3,11 @@ import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { isImageError } from "@sheaf/common/tools/images/imageToolDefaults";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { CONTENT_COLUMN, SCREEN_MARGIN } from "../../../app/theme/tokens";
-import { ErrorNotice } from "../../../common/components/ErrorNotice";
+import { SCREEN_MARGIN } from "../../../app/theme/tokens";
 import { Skeleton } from "../../../common/components/Skeleton";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { PreviewArea } from "../../../common/previews/PreviewArea";
+import { PreviewError } from "../../../common/previews/PreviewError";
 import type { Picture } from "../hooks/usePicture";
 import { PictureView } from "./PictureView";
 import type { Stage } from "./Stage";
@@ -43,12 +42,10 @@ export function ImageStage({
   function renderContent(area: Rect): ReactNode {
     if (error) {
       return (
-        <View style={styles.error}>
-          <ErrorNotice
-            error={error}
-            onRetry={isImageError(error) ? undefined : retry}
-          />
-        </View>
+        <PreviewError
+          error={error}
+          onRetry={isImageError(error) ? undefined : retry}
+        />
       );
     }
     const bounds = inflateRect(area, -SCREEN_MARGIN);
@@ -60,7 +57,3 @@ export function ImageStage({
 
   return <PreviewArea>{renderContent}</PreviewArea>;
 }
-
-const styles = StyleSheet.create({
-  error: { ...CONTENT_COLUMN, flex: 1, justifyContent: "center" },
-});

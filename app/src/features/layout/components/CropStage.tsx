@@ -5,10 +5,10 @@ import type { CropOptions } from "@sheaf/common/tools/layout/geometryTools";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, useWindowDimensions } from "react-native";
-import { ErrorView } from "../../../common/components/ErrorView";
 import { CropBox } from "../../../common/cropBox/CropBox";
 import { HANDLE_HIT_SLOP } from "../../../common/cropBox/cropGeometry";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
+import { PreviewError } from "../../../common/previews/PreviewError";
 import { usePageImage } from "../../../common/previews/usePreviewImage";
 import { PageStage } from "./PageStage";
 
@@ -30,7 +30,7 @@ export function CropStage({
   const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(
     useWindowDimensions().width,
   );
-  const { image } = usePageImage(file, { pageIndex, pixelWidth });
+  const { image, error } = usePageImage(file, { pageIndex, pixelWidth });
   const trimmed = useEngineQuery(
     findTrimmedBoxQuery,
     file,
@@ -39,7 +39,8 @@ export function CropStage({
   );
   const box = options.box ?? trimmed.data;
   if (trimmed.error)
-    return <ErrorView error={trimmed.error} onRetry={trimmed.retry} />;
+    return <PreviewError error={trimmed.error} onRetry={trimmed.retry} />;
+  if (error) return <PreviewError error={error} />;
   return (
     <PageStage
       image={image}

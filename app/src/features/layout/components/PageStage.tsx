@@ -4,9 +4,9 @@ import type { Rect, Size } from "@sheaf/common/geometry/types";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
-import { Skeleton } from "../../../common/components/Skeleton";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
+import { PageSkeleton } from "../../../common/previews/PageSkeleton";
 import { PreviewArea } from "../../../common/previews/PreviewArea";
 import { LIST_THUMBNAIL_SIZE } from "../../../common/previews/Thumbnail";
 
@@ -47,7 +47,7 @@ export function PageStage({
             {renderOverlay?.({ width: rect.w, height: rect.h })}
           </>
         ) : (
-          <Skeleton style={styles.placeholder} />
+          <PageSkeleton />
         )}
       </View>
     );
@@ -61,5 +61,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
-  placeholder: { flex: 1, margin: 12 },
 }));

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { PixelRatio, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { createStylesHook } from "../../../app/theme/theme";
-import { CONTENT_COLUMN, RADII } from "../../../app/theme/tokens";
-import { ErrorNotice } from "../../../common/components/ErrorNotice";
+import { RADII } from "../../../app/theme/tokens";
 import { IconButton } from "../../../common/components/IconButton";
 import { Screen } from "../../../common/components/Screen";
+import { PreviewError } from "../../../common/previews/PreviewError";
 import { IntakeFailures } from "../../intake/components/IntakeFailures";
 import { OptionFields } from "../../tools/components/OptionFields";
 import { RunButton } from "../../tools/components/RunButton";
@@ -53,14 +53,12 @@ export function LayoutScreen({
   const preview = (
     <View style={[styles.preview, error ? { minHeight: height } : { height }]}>
       {error ? (
-        <View style={styles.error}>
-          <ErrorNotice
-            error={error}
-            onRetry={
-              PERMANENT_ERROR_CODES.includes(error.code) ? undefined : retry
-            }
-          />
-        </View>
+        <PreviewError
+          error={error}
+          onRetry={
+            PERMANENT_ERROR_CODES.includes(error.code) ? undefined : retry
+          }
+        />
       ) : (
         <>
           <PageStage image={image} label={t("layout.preview")} margin={8} />
@@ -103,12 +101,6 @@ export function LayoutScreen({
 
 const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
   preview: { paddingTop: 6, backgroundColor: colors.canvas },
-  error: {
-    ...CONTENT_COLUMN,
-    flexGrow: 1,
-    justifyContent: "center",
-    paddingTop: 10,
-  },
   sizeToggle: {
     position: "absolute",
     top: 8,

@@ -7,6 +7,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { createStylesHook } from "../../../app/theme/theme";
 import { RADII } from "../../../app/theme/tokens";
+import { Icon } from "../../../common/components/Icon";
 import { LocalImage } from "../../../common/previews/LocalImage";
 import { usePageThumbnail } from "../../../common/previews/PageThumbnail";
 
@@ -30,7 +31,7 @@ export function PagePicture({
   children,
 }: PagePictureProps): ReactElement {
   const styles = useStyles();
-  const { image } = usePageThumbnail(
+  const { image, error } = usePageThumbnail(
     file,
     isBlank ? null : page - 1,
     bounds.width,
@@ -41,7 +42,7 @@ export function PagePicture({
     turnSize(pageSize),
     toOriginRect(bounds),
   );
-  const isLoading = !image && !isBlank;
+  const isLoading = !image && !error && !isBlank;
   return (
     <View aria-busy={isLoading}>
       <View
@@ -55,6 +56,9 @@ export function PagePicture({
               { transform: [{ rotate: `${degrees}deg` }] },
             ]}
           />
+        )}
+        {error && (
+          <Icon name="file-alert-outline" size={36} color="primaryOnPaper" />
         )}
       </View>
       {children}

@@ -5,12 +5,11 @@ import {
 } from "@sheaf/common/tools/privacy/hiddenDataTool";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { ListCard } from "../../../common/components/Card";
 import { ErrorNotice } from "../../../common/components/ErrorNotice";
 import { Notice } from "../../../common/components/Notice";
 import { Section } from "../../../common/components/Section";
-import { Skeleton } from "../../../common/components/Skeleton";
+import { ListSkeleton } from "../../../common/components/ListSkeleton";
 import { CheckboxRow } from "../../../common/components/ToggleRows";
 import { joinCaption } from "../../../common/formatting/useFormatters";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
@@ -49,7 +48,7 @@ function Findings({ file, form }: ToolViewProps): ReactElement {
     retry,
   } = useEngineQuery(findHiddenDataQuery, file, null);
   if (error) return <ErrorNotice error={error} onRetry={retry} />;
-  if (!findings) return <Skeleton style={styles.skeleton} />;
+  if (!findings) return <ListSkeleton rowCount={2} />;
   if (findings.length === 0)
     return (
       <Notice
@@ -77,5 +76,3 @@ export function HiddenDataForm(props: ToolViewProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { height: 160 } });

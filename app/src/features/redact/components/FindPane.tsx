@@ -103,6 +103,7 @@ export function FindPane({ textMarks, onReveal }: FindPaneProps): ReactElement {
               <SearchHeading
                 search={search}
                 unsearchedPageCount={getUnsearchedPageIndexes(textMarks).length}
+                hasFailed={textMarks.error !== undefined}
                 onRemove={() => textMarks.removeTarget(search.target)}
               />
             </CardSegment>

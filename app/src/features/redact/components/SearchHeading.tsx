@@ -17,12 +17,14 @@ export const PATTERN_ICONS: Record<SensitivePattern, IconName> = {
 interface SearchHeadingProps {
   search: Search;
   unsearchedPageCount: number;
+  hasFailed: boolean;
   onRemove(): void;
 }
 
 export function SearchHeading({
   search: { target, matches, isDone },
   unsearchedPageCount,
+  hasFailed,
   onRemove,
 }: SearchHeadingProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +36,8 @@ export function SearchHeading({
   const outcome = joinCaption(
     matches.length > 0 &&
       t("privacy.redact.matchCount", { count: matches.length }),
-    !isDone && t("privacy.redact.searching"),
+    !isDone &&
+      t(hasFailed ? "viewer.search.failed" : "privacy.redact.searching"),
     unsearchedPageCount > 0 &&
       t("privacy.redact.unsearchedCount", { count: unsearchedPageCount }),
   );

@@ -7,12 +7,12 @@ import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useServices } from "../../../app/ServicesContext";
-import { CONTENT_COLUMN, RADII } from "../../../app/theme/tokens";
+import { CONTENT_COLUMN } from "../../../app/theme/tokens";
 import { CardSegment } from "../../../common/components/Card";
 import { ErrorView } from "../../../common/components/ErrorView";
 import { Header } from "../../../common/components/Header";
 import { Screen } from "../../../common/components/Screen";
-import { Skeleton } from "../../../common/components/Skeleton";
+import { ListSkeleton } from "../../../common/components/ListSkeleton";
 import { AboutSummary } from "../components/AboutSummary";
 import { LicenseRow } from "../components/LicenseRow";
 
@@ -43,7 +43,7 @@ export function AboutScreen(): ReactElement {
           error ? (
             <ErrorView error={error} onRetry={loadNotices} />
           ) : (
-            <Skeleton style={styles.skeleton} />
+            <ListSkeleton rowCount={4} />
           )
         }
         renderItem={({ item, index }) => (
@@ -61,5 +61,4 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { ...CONTENT_COLUMN, paddingBottom: 16 },
-  skeleton: { height: 240, borderRadius: RADII.card },
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { RADII } from "../../../app/theme/tokens";
+import { ListSkeleton } from "../../../common/components/ListSkeleton";
 import { Skeleton } from "../../../common/components/Skeleton";
 
 export function LoadingCards(): ReactElement {
   return (
     <>
       <Skeleton style={styles.card} />
-      <Skeleton style={styles.card} />
+      <ListSkeleton rowCount={2} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useServices } from "../../../app/ServicesContext";
 import { Button } from "../../../common/components/Button";
 import { ChipGroup } from "../../../common/components/ChipGroup";
 import { ErrorView } from "../../../common/components/ErrorView";
+import { ListSkeleton } from "../../../common/components/ListSkeleton";
 import { Screen } from "../../../common/components/Screen";
 import { Section } from "../../../common/components/Section";
 import { StateView } from "../../../common/components/StateView";
@@ -18,7 +19,6 @@ import { joinCaption } from "../../../common/formatting/useFormatters";
 import { ToolHeader } from "../../tools/components/ToolHeader";
 import type { ToolScreenProps } from "../../tools/ToolView";
 import { CopyableRows } from "../components/CopyableRows";
-import { LoadingCards } from "../components/LoadingCards";
 import { PasteField } from "../components/PasteField";
 import { useLookup, type LookupState } from "../hooks/useLookup";
 
@@ -29,7 +29,6 @@ const TYPE_CHOICES = DNS_RECORD_TYPES.map((type) => ({
 
 interface DnsAnswersProps extends LookupState<DnsAnswer[]> {
   recordType: DnsRecordType;
-  onRetry(): void;
 }
 
 function DnsAnswers({
@@ -37,11 +36,10 @@ function DnsAnswers({
   error,
   data: answers,
   recordType,
-  onRetry,
 }: DnsAnswersProps): ReactElement {
   const { t } = useTranslation();
-  if (isLoading) return <LoadingCards />;
-  if (error) return <ErrorView error={error} onRetry={onRetry} />;
+  if (isLoading) return <ListSkeleton rowCount={3} />;
+  if (error) return <ErrorView error={error} />;
   if (!answers)
     return (
       <StateView
@@ -114,7 +112,7 @@ export function DnsLookupScreen({ tool }: ToolScreenProps): ReactElement {
         value={recordType}
         onChange={lookUpRecords}
       />
-      <DnsAnswers {...lookup} recordType={recordType} onRetry={lookUpRecords} />
+      <DnsAnswers {...lookup} recordType={recordType} />
     </Screen>
   );
 }

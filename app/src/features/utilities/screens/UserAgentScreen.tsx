@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useServices } from "../../../app/ServicesContext";
 import { Screen } from "../../../common/components/Screen";
+import { EngineFailureView } from "../../tools/components/EngineFailureView";
 import { ToolHeader } from "../../tools/components/ToolHeader";
 import type { ToolScreenProps } from "../../tools/ToolView";
 import { CopyableRows } from "../components/CopyableRows";
@@ -49,13 +50,14 @@ function UserAgentCards({ userAgent }: { userAgent: string }): ReactElement {
 }
 
 export function UserAgentScreen({ tool }: ToolScreenProps): ReactElement {
-  const userAgent = useStore(
-    useServices().engine.connection.store,
-    (state) => state.userAgent,
-  );
+  const { status, userAgent } = useStore(useServices().engine.connection.store);
+
+  function renderBody(): ReactElement {
+    if (userAgent) return <UserAgentCards userAgent={userAgent} />;
+    return status === "failed" ? <EngineFailureView /> : <LoadingCards />;
+  }
+
   return (
-    <Screen header={<ToolHeader hasTitle tool={tool} />}>
-      {userAgent ? <UserAgentCards userAgent={userAgent} /> : <LoadingCards />}
-    </Screen>
+    <Screen header={<ToolHeader hasTitle tool={tool} />}>{renderBody()}</Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../../common/components/AppText";
 import { ErrorView } from "../../../common/components/ErrorView";
-import { Skeleton } from "../../../common/components/Skeleton";
+import { ListSkeleton } from "../../../common/components/ListSkeleton";
 import { useEngineQuery } from "../../../common/hooks/useEngineQuery";
 import { useCurrentPageIndex } from "../../../common/pageCanvas/usePageCanvas";
 import type { ViewerProps } from "../services/Viewer";
@@ -46,7 +46,7 @@ export function BookmarkList({
         error ? (
           <ErrorView error={error} onRetry={retry} />
         ) : (
-          <Skeleton style={styles.skeleton} />
+          <ListSkeleton rowCount={4} />
         )
       }
       renderItem={({ item: { title, depth, destination }, index }) => (
@@ -76,5 +76,4 @@ export function BookmarkList({
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  skeleton: { height: 260 },
 });

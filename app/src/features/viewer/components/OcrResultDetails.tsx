@@ -55,9 +55,11 @@ export function OcrResultDetails({
       )}
       {doubtfulPageIndexes.length > 0 && (
         <Section title={t("viewer.ocrResult.checkTitle")}>
-          <AppText variant="caption" color="textSecondary">
-            {t("viewer.ocrResult.checkMessage")}
-          </AppText>
+          {wordCount > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {t("viewer.ocrResult.checkMessage")}
+            </AppText>
+          )}
           <ListCard>
             {doubtfulPageIndexes.map((pageIndex) => (
               <ListRow
