@@ -75,6 +75,13 @@ export class AppDriver {
     await this.canvas.getPage().locator("img").first().waitFor();
   }
 
+  /** Opens an image tool, and waits for the first photo. */
+  async openPhotos(toolId, ...files) {
+    await this.openTool(toolId);
+    await this.pickFiles("tool.choosePhoto_one", ...files);
+    await this.getControl("images.preview", "img").waitFor();
+  }
+
   /** Starts the Job and waits for Result. */
   async runJob(buttonKey = "tool.run") {
     await this.tapControl(buttonKey);
@@ -91,8 +98,8 @@ export class AppDriver {
     });
   }
 
-  /** Drops long timers until the app restarts, so that a snackbar stays for every variant. */
-  holdSnackbars() {
+  /** Drops long timers until the app restarts, so that a snackbar or a pending request stays for every variant. */
+  dropLongTimers() {
     return this.phone.page.evaluate((minDelayMs) => {
       const startTimer = window.setTimeout;
       Object.assign(window, {

@@ -6,12 +6,16 @@ import {
 } from "../../tests/support/findAccessibilityViolations";
 import { expect, test } from "../../tests/support/flowTest";
 import { AppDriver } from "./AppDriver";
+import { holdEngineRequests } from "./holdEngineRequests";
 import { applyVariant, DEFAULT_VARIANT, VARIANTS } from "./variants";
 import { waitForStableDom } from "./waitForStableDom";
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL("output", import.meta.url));
 const VARIANT_FILTER = new RegExp(process.env.VARIANTS ?? "");
 const STATE_FILTER = new RegExp(process.env.STATES ?? "");
+// A loading state never becomes stable, so its waits always take these times.
+const UNRELATED_CONTENT_TIMEOUT_MS = 2500;
+const LAYOUT_TIMEOUT_MS = 750;
 
 /** Structure does not depend on the variant, so only one of them needs every rule. */
 const ACCESSIBILITY_CHECKS = {
@@ -45,5 +49,22 @@ export const scene = test.extend({
       }
       await applyVariant(phone, DEFAULT_VARIANT);
       await waitForStableDom(page, timeoutMs);
+    }),
+
+  captureLoadingState: ({ page, captureState }, use) =>
+    use(async (stateName) => {
+      await waitForStableDom(page, UNRELATED_CONTENT_TIMEOUT_MS);
+      await captureState(stateName, { timeoutMs: LAYOUT_TIMEOUT_MS });
+    }),
+
+  /** Captures the screen while the engine request that `sendRequest` causes is pending, and again after it fails. */
+  captureRequestStates: ({ page, captureState, captureLoadingState }, use) =>
+    use(async (stateName, requestName, sendRequest) => {
+      const hold = await holdEngineRequests(page, requestName);
+      await sendRequest();
+      await hold.waitForRequest();
+      await captureLoadingState(`${stateName}-loading`);
+      await hold.failRequests();
+      await captureState(`${stateName}-failed`);
     }),
 });

@@ -5,8 +5,9 @@ import {
   tickCheckboxes,
   typeAnswers,
 } from "../editorSteps";
-import { SAMPLES } from "../samples";
+import { createHighlightedApplication, SAMPLES } from "../samples";
 import { scene } from "../scene";
+import { applyVariant, VARIANTS } from "../variants";
 
 scene("Text, Check and drafts", async ({ app, captureState }) => {
   await app.openDocument("edit", SAMPLES.application);
@@ -46,6 +47,9 @@ scene("Drawing tools and Image", async ({ app, captureState }) => {
   await app.dismissOverlay();
   await app.phone.page.getByLabel(app.matchLabel("editor.pen.shape")).tap();
   await captureState("editor-shapes");
+  await app.phone.page.getByLabel(app.matchLabel("editor.pen.eraser")).tap();
+  await app.waitForText("editor.pen.eraserHint");
+  await captureState("editor-eraser");
   await selectEditorTool(app, "image");
   await captureState("editor-image-sources");
   await app.pickFiles("editor.image.photos", SAMPLES.photo);
@@ -70,4 +74,51 @@ scene("Thumbnails", async ({ app, captureState }) => {
   await app.openDocument("edit", SAMPLES.book);
   await app.tapControl("pageCanvas.currentPage");
   await captureState("editor-thumbnails");
+});
+
+scene("Editor loupe", async ({ app, page, phone, captureState }) => {
+  await app.openDocument("edit", SAMPLES.application);
+  await selectEditorTool(app, "whiteout");
+  const start = await app.canvas.toScreenPoint({ x: 50, y: 346 });
+  const end = await app.canvas.toScreenPoint({ x: 180, y: 368 });
+  await phone.sendTouch("touchStart", [start]);
+  await phone.moveFingers([start], [end]);
+  await page.getByTestId("loupe").waitFor();
+  await captureState("editor-loupe");
+});
+
+scene("Snap guide", async ({ app, page, phone, captureState }) => {
+  await app.openDocument("edit", SAMPLES.application);
+  await tickCheckboxes(app);
+  const marks = page.getByRole("img", {
+    name: app.matchLabel("editor.objects.check"),
+  });
+  const start = await phone.getCenter(marks.last());
+  const { x } = await phone.getCenter(marks.first());
+  await page.touchscreen.tap(start.x, start.y);
+  await app.getControl("editor.menu.duplicate").waitFor();
+  await captureState("editor-check-selected");
+  await phone.sendTouch("touchStart", [start]);
+  await phone.moveFingers([start], [{ x, y: start.y }]);
+  await page.getByTestId("loupe").waitFor();
+  await captureState("editor-snap-guide");
+});
+
+scene("Colours of a narrow bar", async ({ app, phone, captureState }) => {
+  await app.openDocument("edit", SAMPLES.application);
+  await highlightDeposit(app);
+  await applyVariant(
+    phone,
+    VARIANTS.find(({ name }) => name === "small-light"),
+  );
+  await app.tapControl("editor.color");
+  await captureState("editor-highlight-colors");
+});
+
+scene("Existing annotation", async ({ app, captureState }) => {
+  await app.openDocument("edit", await createHighlightedApplication());
+  await selectEditorTool(app, "highlight");
+  await app.canvas.tapAt({ x: 200, y: 147 });
+  await app.getControl("editor.menu.delete").waitFor();
+  await captureState("editor-annotation-menu");
 });

@@ -15,6 +15,10 @@ scene("Fill forms", async ({ app, captureState }) => {
   await app.dismissOverlay();
   await app.tapControl("forms.previous");
   await captureState("fill-forms-field");
+  await app.tapControl("common.done");
+  await app.tapControl("forms.lock", "switch");
+  await app.waitForText("forms.locked");
+  await captureState("fill-forms-locked");
 });
 
 scene("Searchable options", async ({ app, captureState }) => {
@@ -35,8 +39,36 @@ scene("Searchable options", async ({ app, captureState }) => {
   await captureState("fill-forms-search-no-match");
 });
 
+scene("Kinds of field", async ({ app, captureState }) => {
+  const Opt = createStrings(["Water", "Electricity", "Winter storage"]);
+  const bytes = await createFormPdf((builder) => {
+    builder.printLabel("Services", 72, 100);
+    builder.addField("Services", {
+      FT: "Ch",
+      Ff: FLAGS.multiSelect | FLAGS.required,
+      Opt,
+    });
+    builder.printLabel("Other", 72, 160);
+    builder.addField(
+      "Other",
+      { FT: "Ch", Ff: FLAGS.combo | FLAGS.edit, Opt },
+      { y: 160 },
+    );
+  });
+  await app.openDocument("fill-forms", { name: "Services.pdf", bytes });
+  await app.waitForText("forms.missing_one");
+  await captureState("fill-forms-required");
+  await app.canvas.tapAt({ x: 240, y: 107 });
+  await app.phone.tapControl("Water", "checkbox");
+  await captureState("fill-forms-multiple-choice");
+  await app.dismissOverlay();
+  await app.canvas.tapAt({ x: 240, y: 165 });
+  await app.fillField("forms.searchOrType", "Crane");
+  await captureState("fill-forms-custom-text");
+});
+
 scene("Forms without fields", async ({ app, captureState }) => {
-  await app.holdSnackbars();
+  await app.dropLongTimers();
   await app.openDocument("fill-forms", SAMPLES.application);
   await app.waitForText("forms.noFields");
   await captureState("fill-forms-no-fields");

@@ -1,5 +1,6 @@
-import { editSample, SAMPLES } from "../samples";
+import { createHighlightedApplication, editSample, SAMPLES } from "../samples";
 import { scene } from "../scene";
+import { waitForStableDom } from "../waitForStableDom";
 
 const FORM_TOOL_IDS = [
   "page-numbers",
@@ -7,6 +8,7 @@ const FORM_TOOL_IDS = [
   "watermark",
   "n-up",
   "resize",
+  "flatten",
   "remove-annotations",
   "edit-metadata",
 ];
@@ -40,6 +42,17 @@ scene("Layout preview", async ({ app, captureState }) => {
   await captureState("watermark-enlarged");
 });
 
+scene("Custom page number format", async ({ app, page, captureState }) => {
+  await app.openTool("page-numbers", SAMPLES.application);
+  await app.getControl("layout.customFormat", "radio").scrollIntoViewIfNeeded();
+  await waitForStableDom(page);
+  await app.tapControl("layout.customFormat", "radio");
+  await app.fillField("layout.yourFormat", "Sheet");
+  await app.waitForText("errors.PAGE_TOKEN_MISSING.message");
+  await app.getControl("layout.tokens.total").scrollIntoViewIfNeeded();
+  await captureState("page-numbers-custom");
+});
+
 scene("Custom size", async ({ app, captureState }) => {
   await app.openTool("resize", SAMPLES.application);
   await app.tapControl("tools.resize.fields.paperSize.choices.custom", "radio");
@@ -64,6 +77,21 @@ scene("Crop and Flatten", async ({ app, captureState }) => {
   await captureState("remove-annotations-none");
 });
 
+scene("Annotation counts", async ({ app, captureState }) => {
+  await app.openTool("flatten", SAMPLES.invoice);
+  await app.runJob();
+  await app.waitForText("layout.flattened.none");
+  await captureState("flatten-none");
+  await app.tapControl("common.done");
+  await app.openTool(
+    "remove-annotations",
+    await createHighlightedApplication(),
+  );
+  await app.runJob();
+  await app.waitForText("layout.removed.count_one");
+  await captureState("remove-annotations-result");
+});
+
 scene("Compare", async ({ app, captureState }) => {
   await app.openTool("compare", SAMPLES.invoice, await createRevisedInvoice());
   await app.waitForText("compare.position");
@@ -74,4 +102,6 @@ scene("Compare", async ({ app, captureState }) => {
   await app.openTool("compare", SAMPLES.invoice, SAMPLES.invoice);
   await app.waitForText("compare.noChanges");
   await captureState("compare-no-changes");
+  await app.runJob("compare.saveReport");
+  await captureState("compare-no-changes-result");
 });

@@ -31,7 +31,7 @@ scene("Long file names", async ({ app, captureState }) => {
   await captureState("long-name-files");
   await app.tapControl("files.moreActions");
   await captureState("long-name-menu");
-  await app.holdSnackbars();
+  await app.dropLongTimers();
   await app.tapControl("common.delete");
   await captureState("long-name-deleted");
   await app.tapControl("common.undo");

@@ -1,8 +1,5 @@
-import { encryptPdf } from "../../../tests/support/encryptPdf";
-import { SAMPLES } from "../samples";
+import { encryptSample, SAMPLE_PASSWORD, SAMPLES } from "../samples";
 import { scene } from "../scene";
-
-const PASSWORD = "high water";
 
 scene("Compress", async ({ app, captureState }) => {
   await app.openTool("compress", SAMPLES.scan);
@@ -20,57 +17,50 @@ scene("Unreachable size", async ({ app, captureState }) => {
   await captureState("compress-target-missed");
 });
 
+scene("File that is already small", async ({ app, phone, captureState }) => {
+  await app.openTool("compress", SAMPLES.form);
+  await app.runJob();
+  const { bytes } = await phone.saveResult(app.matchLabel("files.save"));
+  await phone.restartApp();
+  await app.openTool("compress", { ...SAMPLES.form, bytes });
+  await app.runJob();
+  await app.waitForText("privacy.compress.unchangedTitle");
+  await captureState("compress-unchanged");
+});
+
+scene("Web optimize", async ({ app, captureState }) => {
+  await app.openTool("web-optimize", SAMPLES.book);
+  await app.getControl("tool.run").waitFor();
+  await captureState("web-optimize");
+  await app.runJob();
+  await captureState("web-optimize-result");
+});
+
 scene("Passwords", async ({ app, captureState }) => {
   await app.openTool("protect", SAMPLES.invoice);
-  await app.fillField("tools.protect.fields.newPassword.label", PASSWORD);
+  await app.fillField(
+    "tools.protect.fields.newPassword.label",
+    SAMPLE_PASSWORD,
+  );
   await app.fillField("tools.protect.fields.repeatedPassword.label", "low");
   await captureState("protect");
-  await app.fillField("tools.protect.fields.repeatedPassword.label", PASSWORD);
+  await app.fillField(
+    "tools.protect.fields.repeatedPassword.label",
+    SAMPLE_PASSWORD,
+  );
   await app.runJob();
   await captureState("protect-result");
   await app.tapControl("common.done");
-  await app.openTool("unlock", {
-    ...SAMPLES.invoice,
-    bytes: await encryptPdf(SAMPLES.invoice.bytes, PASSWORD),
-  });
+  await app.openTool("unlock", await encryptSample(SAMPLES.invoice));
   await app.fillField("intake.password", "low water");
   await app.tapControl("common.open");
   await captureState("password-prompt", { timeoutMs: 1500 });
-  await app.fillField("intake.password", PASSWORD);
+  await app.fillField("intake.password", SAMPLE_PASSWORD);
   await app.tapControl("common.open");
   await app.waitForText("privacy.unlock.noticeTitle");
   await captureState("unlock");
   await app.runJob("tools.unlock.runLabel");
   await captureState("unlock-result");
-});
-
-scene("Redact", async ({ app, captureState }) => {
-  await app.openTool("redact", SAMPLES.application);
-  await app.waitForText("privacy.redact.patterns.email");
-  await captureState("redact-empty");
-  await app.tapRow("privacy.redact.patterns.email");
-  await app.fillField("privacy.redact.searchField", "Marta Lindqvist");
-  await app.getControl("privacy.redact.runCount_other").waitFor();
-  await captureState("redact-matches");
-  for (const tabName of ["draw", "pages"]) {
-    await app.tapControl(`privacy.redact.tabs.${tabName}`, "radio");
-    await captureState(`redact-${tabName}`);
-  }
-  await app.tapControl("common.close");
-  await captureState("redact-discard-dialog");
-  await app.tapControl("common.cancel");
-  await app.runJob("privacy.redact.runCount_other");
-  await captureState("redact-result");
-});
-
-scene("Redact a scan", async ({ app, captureState }) => {
-  await app.openTool("redact", SAMPLES.scan);
-  await app.fillField("privacy.redact.searchField", "invoice");
-  await app.waitForText("privacy.redact.scans.title_one");
-  await captureState("redact-scan");
-  await app.tapControl("privacy.redact.scans.recognize");
-  await app.waitForText("privacy.redact.scans.doneTitle");
-  await captureState("redact-scan-recognized");
 });
 
 scene("Hidden data and a damaged file", async ({ app, captureState }) => {
@@ -88,8 +78,21 @@ scene("Hidden data and a damaged file", async ({ app, captureState }) => {
   await app.waitForText("intake.repair");
   await captureState("tool-damaged-file");
   await app.tapControl("intake.repair");
+  await app.getControl("tool.run").waitFor();
+  await captureState("repair");
   await app.runJob();
   await captureState("repair-result");
+});
+
+scene("Partial repair", async ({ app, captureState }) => {
+  const { name, bytes } = SAMPLES.application;
+  await app.openTool("repair", {
+    name,
+    bytes: bytes.subarray(0, bytes.length / 3),
+  });
+  await app.runJob();
+  await app.waitForText("privacy.repair.incomplete_other");
+  await captureState("repair-partial-result");
 });
 
 scene("Nothing left to remove", async ({ app, phone, captureState }) => {
@@ -100,4 +103,7 @@ scene("Nothing left to remove", async ({ app, phone, captureState }) => {
   await app.openTool("remove-hidden-data", cleanFile);
   await app.waitForText("privacy.hiddenData.noneTitle");
   await captureState("remove-hidden-data-none");
+  await app.runJob();
+  await app.waitForText("privacy.hiddenData.nothingRemoved");
+  await captureState("remove-hidden-data-none-result");
 });

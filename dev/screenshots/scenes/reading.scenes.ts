@@ -1,7 +1,7 @@
-import { degrees, PDFName, PDFString } from "pdf-lib";
-import { addScannedPage } from "../../../tests/support/createScan";
+import { PDFName, PDFString } from "pdf-lib";
+import { createPdf } from "../../../tests/support/createPdf";
 import { addAnnotation } from "../../../tests/support/layoutFixtures";
-import { editSample, SAMPLES } from "../samples";
+import { createDoubtfulScan, editSample, SAMPLES } from "../samples";
 import { scene } from "../scene";
 
 scene("Viewer", async ({ app, captureState }) => {
@@ -60,7 +60,7 @@ scene("Links and selection", async ({ app, page, phone, captureState }) => {
 
 scene("Internal link", async ({ app, captureState }) => {
   await app.openDocument("view", SAMPLES.book);
-  await app.holdSnackbars();
+  await app.dropLongTimers();
   await app.canvas.tapAt({ x: 130, y: 620 });
   await app.waitForText("viewer.backToPage");
   await captureState("viewer-back-to-page");
@@ -71,6 +71,8 @@ scene("Listen", async ({ app, captureState }) => {
   await app.openDocument("listen", SAMPLES.application);
   await app.tapControl("viewer.listen.next");
   await captureState("viewer-listen");
+  await app.tapControl("viewer.listen.pause");
+  await captureState("viewer-listen-paused");
   await app.tapControl("common.back");
   await app.openDocument("listen", SAMPLES.scan);
   await app.waitForText("viewer.ocr.listenMessage");
@@ -98,6 +100,10 @@ scene("Damaged page", async ({ app, captureState }) => {
   await app.waitForText("pageCanvas.pageFailed");
   await captureState("viewer-damaged-page");
   await app.tapControl("common.back");
+  await app.openTool("organize", file);
+  await app.waitForText("pages.hints.drag");
+  await captureState("organize-damaged-page");
+  await app.tapControl("common.close");
   await app.openTool("pdf-to-word", file);
   await app.runJob();
   await captureState("pdf-to-word-damaged-page");
@@ -132,23 +138,54 @@ scene("OCR outcomes", async ({ app, captureState }) => {
   await app.waitForText("viewer.ocrResult.unneeded.title");
   await captureState("ocr-already-searchable");
   await app.tapControl("common.done");
-  // A line at another angle is not recognized, which marks its page as doubtful.
-  const file = await editSample(SAMPLES.invoice, (_, document) =>
-    addScannedPage(document, [480, 200], (page) => {
-      page.setFontSize(12);
-      page.drawText("Moorings are free in winter\nWater is on the north quay", {
-        x: 20,
-        y: 160,
-      });
-      page.drawText("Harbour dues are payable", {
-        x: 280,
-        y: 30,
-        rotate: degrees(25),
-      });
-    }),
-  );
-  await app.openTool("ocr", file);
+  await app.openTool("ocr", await createDoubtfulScan());
   await app.runJob();
   await app.waitForText("viewer.ocrResult.checkTitle");
   await captureState("ocr-check-page");
+});
+
+scene("OCR of a photo", async ({ app, captureState }) => {
+  const bytes = await createPdf(async (document) => {
+    const page = document.addPage([480, 360]);
+    page.drawImage(
+      await document.embedJpg(Uint8Array.from(SAMPLES.photo.bytes)),
+      page.getSize(),
+    );
+  });
+  await app.openTool("ocr", { name: "Lighthouse.pdf", bytes });
+  await app.runJob();
+  await app.waitForText("viewer.ocrResult.nothingFound.title");
+  await captureState("ocr-nothing-found");
+});
+
+scene("Partly scanned file", async ({ app, phone, captureState }) => {
+  const file = await editSample(SAMPLES.scan, (_, document) =>
+    document.addPage().drawText("Paid in full on 4 March", { x: 50, y: 760 }),
+  );
+  await app.installSilentVoice();
+  await app.openDocument("listen", file);
+  await app.getControl("viewer.listen.skipPage").waitFor();
+  await captureState("viewer-listen-skip-scan");
+  await app.tapControl("common.close");
+  await app.tapControl("viewer.search.title");
+  await app.fillField("viewer.search.field", "invoice");
+  await app.waitForText("viewer.search.noResults");
+  await captureState("viewer-search-scan");
+  await app.dropLongTimers();
+  await phone.sendTouch("touchStart", [
+    await app.canvas.toScreenPoint({ x: 140, y: 147 }),
+  ]);
+  await app.waitForText("viewer.ocr.pageTitle");
+  await phone.liftFingers();
+  await captureState("viewer-selection-scan");
+});
+
+scene("Scrubber", async ({ app, page, phone, captureState }) => {
+  await app.openDocument("view", SAMPLES.book);
+  await app.canvas.dragBetween({ x: 300, y: 500 }, { x: 300, y: 400 });
+  const start = await phone.getCenter(page.getByTestId("scrubber"));
+  await phone.sendTouch("touchStart", [start]);
+  await phone.moveFingers([start], [{ ...start, y: start.y + 200 }]);
+  await app.waitForText("viewer.page");
+  await captureState("viewer-scrubber");
 });

@@ -13,7 +13,7 @@ scene("Denied permission", async ({ app, page, previewUrl, captureState }) => {
   await app.tapControl("common.back");
   await app.openDocument("edit", SAMPLES.application);
   await selectEditorTool(app, "image");
-  await app.holdSnackbars();
+  await app.dropLongTimers();
   await app.tapControl("editor.image.camera");
   await app.waitForText("common.openSettings");
   await captureState("permission-denied-snackbar");

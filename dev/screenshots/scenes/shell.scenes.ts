@@ -1,4 +1,5 @@
 import { expect } from "../../../tests/support/flowTest";
+import { holdEngineProgress } from "../holdEngineRequests";
 import { SAMPLES } from "../samples";
 import { scene } from "../scene";
 import { waitForStableDom } from "../waitForStableDom";
@@ -32,6 +33,42 @@ scene("Settings", async ({ app, captureState }) => {
   await captureState("settings-about");
   await app.phone.page.getByRole("button", { name: /MIT/ }).first().tap();
   await captureState("settings-license");
+});
+
+scene(
+  "Loading the licences",
+  async ({ app, page, captureState, captureLoadingState }) => {
+    const heldRoutes = [];
+    await page.route(/licenses/, (route) => heldRoutes.push(route));
+    await app.tapControl("settings.title", "tab");
+    await app.tapRow("about.title");
+    await captureLoadingState("settings-about-loading");
+    for (const route of heldRoutes) await route.abort();
+    await app.waitForText("common.retry");
+    await captureState("settings-about-failed");
+  },
+);
+
+scene("Progress of a local Job", async ({ app, page, captureState }) => {
+  await app.openTool("pdf-to-jpg", SAMPLES.book);
+  await holdEngineProgress(page);
+  await app.tapControl("tool.run");
+  await app.waitForText("jobs.pagePosition");
+  await captureState("progress-pages");
+});
+
+scene("Saving results", async ({ app, captureState, captureRequestStates }) => {
+  await app.openTool("pdf-to-jpg", SAMPLES.application);
+  await app.runJob();
+  await app.dropLongTimers();
+  await captureRequestStates("result-zip", "createArchive", () =>
+    app.tapControl("files.saveZip"),
+  );
+  await app.tapControl("files.moreActions");
+  await captureState("result-multiple-menu");
+  await app.tapControl("files.save");
+  await app.waitForText("files.saved_one");
+  await captureState("result-saved");
 });
 
 scene("Result and Files", async ({ app, captureState }) => {
@@ -69,7 +106,7 @@ scene("Result and Files", async ({ app, captureState }) => {
   await app.dismissOverlay();
   await app.tapControl("files.moreActions");
   await captureState("files-menu");
-  await app.holdSnackbars();
+  await app.dropLongTimers();
   await app.tapControl("common.delete");
   await captureState("files-deleted");
   await app.tapControl("common.undo");
@@ -119,15 +156,18 @@ scene("Render error", async ({ app, page, captureState }) => {
   await captureState("screen-error");
 });
 
-scene("Engine loading", async ({ app, page, phone, captureState }) => {
-  // A request that is never answered keeps the engine starting.
-  await page.route(/engine.*\.html/, () => {});
-  await phone.restartApp();
-  await app.openTool("compress");
-  await captureState("tool-choose-file");
-  await app.pickFiles("tool.chooseFile_one", SAMPLES.scan);
-  await captureState("tool-loading", { timeoutMs: 500 });
-});
+scene(
+  "Engine loading",
+  async ({ app, page, phone, captureState, captureLoadingState }) => {
+    // A request that is never answered keeps the engine starting.
+    await page.route(/engine.*\.html/, () => {});
+    await phone.restartApp();
+    await app.openTool("compress");
+    await captureState("tool-choose-file");
+    await app.pickFiles("tool.chooseFile_one", SAMPLES.scan);
+    await captureLoadingState("tool-loading");
+  },
+);
 
 scene("Engine failure", async ({ app, page, phone, captureState }) => {
   await page.route(/engine.*\.html/, (route) => route.abort());

@@ -11,10 +11,25 @@ const SAVED_NAMES = [
   "ML",
 ];
 
+async function drawLoops(app) {
+  const { x, y } = await app.phone.getCenter(
+    app.getControl("signatures.drawingArea", "img"),
+  );
+  const [start, ...points] = Array.from({ length: 40 }, (_, step) => ({
+    x: x - 90 + 4 * step + 20 * Math.sin(step / 2),
+    y: y + 35 * Math.cos(step / 2),
+  }));
+  await app.phone.sendTouch("touchStart", [start]);
+  for (const point of points) await app.phone.sendTouch("touchMove", [point]);
+  await app.phone.liftFingers();
+}
+
 scene("Sign", async ({ app, captureState }) => {
   await app.openDocument("edit", SAMPLES.application);
   await openSignaturePad(app);
   await captureState("sign-draw");
+  await drawLoops(app);
+  await captureState("sign-drawn");
   await app.tapControl("signatures.kinds.uploaded.action", "radio");
   await captureState("sign-upload");
   await typeSignature(app);

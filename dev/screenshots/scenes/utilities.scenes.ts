@@ -55,6 +55,46 @@ scene("Lookups", async ({ app, context, captureState }) => {
 });
 
 scene(
+  "Pending lookups",
+  async ({ app, page, previewUrl, captureState, captureLoadingState }) => {
+    const heldRoutes = [];
+    await page.route(`${previewUrl}/api/*`, (route) => heldRoutes.push(route));
+    await page.goto(`${previewUrl}?server=${previewUrl}/api`);
+    await app.dropLongTimers();
+    await app.openTool("ip-location");
+    await captureLoadingState("ip-location-loading");
+    for (const route of heldRoutes)
+      await route.fulfill({
+        json: {
+          ip: "2001:db8:85a3:8d3:1319:8a2e:370:7348",
+          city: null,
+          country: null,
+        },
+      });
+    await app.waitForText("utilities.ip.unknownLocation");
+    await captureState("ip-location-unknown");
+    await app.tapControl("common.back");
+    await app.openTool("dns-lookup");
+    await app.fillField("utilities.dns.domain", "example.com");
+    await app.tapControl("utilities.dns.lookUp");
+    await captureLoadingState("dns-lookup-loading");
+  },
+);
+
+scene(
+  "Loading the user agent",
+  async ({ app, page, phone, captureState, captureLoadingState }) => {
+    const heldRoutes = [];
+    await page.route(/engine.*\.html/, (route) => heldRoutes.push(route));
+    await phone.restartApp();
+    await app.openTool("user-agent");
+    await captureLoadingState("user-agent-loading");
+    for (const route of heldRoutes) await route.abort();
+    await captureState("user-agent-failed");
+  },
+);
+
+scene(
   "Remote conversion",
   async ({ app, page, context, previewUrl, captureState }) => {
     // In this failure mode the fake never answers, so Progress stays on the screen.
