@@ -1,6 +1,6 @@
-import { App } from "@sheaf/app/app/App.tsx";
-import { TipsAdSlot } from "@sheaf/app/services/ads/TipsAdSlot.tsx";
-import { EngineClient } from "@sheaf/app/services/engine/EngineClient";
+import { App } from "../../app/src/app/App";
+import { TipsAdSlot } from "../../app/src/services/ads/TipsAdSlot";
+import { EngineClient } from "../../app/src/services/engine/EngineClient";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createMemoryFileStorage } from "./memoryFileStorage";
 
