@@ -2,6 +2,7 @@ import type { Size } from "@sheaf/common/geometry/types";
 import { MIME_TYPES } from "@sheaf/common/mimeTypes";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { createStylesHook } from "../../app/theme/theme";
 import { Icon } from "../components/Icon";
 import { LocalImage } from "./LocalImage";
 
@@ -19,6 +20,7 @@ export function ThumbnailImage({
   iconSize,
   onLoad,
 }: ThumbnailImageProps): ReactElement {
+  const styles = useStyles();
   const [fallbackUri, setFallbackUri] = useState<string>();
 
   function handleLoad(size: Size): void {
@@ -31,11 +33,7 @@ export function ThumbnailImage({
     <>
       {fallbackUri === uri && (
         <View style={[StyleSheet.absoluteFill, styles.fallback]}>
-          <Icon
-            name="image-broken-variant"
-            size={iconSize}
-            color="textSecondary"
-          />
+          <Icon name="image-broken-variant" size={iconSize} color="primary" />
         </View>
       )}
       <LocalImage
@@ -52,6 +50,10 @@ export function ThumbnailImage({
   );
 }
 
-const styles = StyleSheet.create({
-  fallback: { alignItems: "center", justifyContent: "center" },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  fallback: {
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.tint,
+  },
+}));

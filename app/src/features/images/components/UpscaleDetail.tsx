@@ -48,6 +48,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
+    // Keeps the icon clear of the label.
+    paddingTop: 20,
     aspectRatio: 5 / 3,
     overflow: "hidden",
     borderWidth: 1,

@@ -9,6 +9,7 @@ import { Icon } from "../../../common/components/Icon";
 import { IconButton } from "../../../common/components/IconButton";
 import { playHaptic } from "../../../common/haptics";
 import type { InputSelection } from "../hooks/useInputList";
+import { DragOutline } from "./DragOutline";
 import { InputCard } from "./InputCard";
 import { IntakeFailures } from "./IntakeFailures";
 import { PendingFileCard } from "./PendingFileCard";
@@ -28,35 +29,38 @@ function SortableInput({
   const index = inputs.indexOf(file);
 
   return (
-    <InputCard file={file}>
-      <IconButton
-        icon="close"
-        size={20}
-        color="textSecondary"
-        label={t("intake.removeFile", { fileName: file.name })}
-        onPress={() => list.removeInput(file)}
-      />
-      <Sortable.Handle>
-        <View
-          accessible
-          role="slider"
-          aria-label={t("intake.moveFile", { fileName: file.name })}
-          aria-valuemin={1}
-          aria-valuemax={inputs.length}
-          aria-valuenow={index + 1}
-          accessibilityActions={MOVE_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            list.moveInput(
-              file,
-              nativeEvent.actionName === "increment" ? index + 1 : index - 1,
-            )
-          }
-          style={styles.handle}
-        >
-          <Icon name="drag-horizontal-variant" color="textSecondary" />
-        </View>
-      </Sortable.Handle>
-    </InputCard>
+    <View>
+      <InputCard file={file}>
+        <IconButton
+          icon="close"
+          size={20}
+          color="textSecondary"
+          label={t("intake.removeFile", { fileName: file.name })}
+          onPress={() => list.removeInput(file)}
+        />
+        <Sortable.Handle>
+          <View
+            accessible
+            role="slider"
+            aria-label={t("intake.moveFile", { fileName: file.name })}
+            aria-valuemin={1}
+            aria-valuemax={inputs.length}
+            aria-valuenow={index + 1}
+            accessibilityActions={MOVE_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              list.moveInput(
+                file,
+                nativeEvent.actionName === "increment" ? index + 1 : index - 1,
+              )
+            }
+            style={styles.handle}
+          >
+            <Icon name="drag-horizontal-variant" color="textSecondary" />
+          </View>
+        </Sortable.Handle>
+      </InputCard>
+      <DragOutline />
+    </View>
   );
 }
 
@@ -85,7 +89,7 @@ export function SortableInputs({
         overDrag="vertical"
         dragActivationDelay={0}
         activeItemScale={1.03}
-        inactiveItemOpacity={0.75}
+        inactiveItemOpacity={1}
         onDragStart={() => playHaptic("impact")}
         onOrderChange={() => playHaptic("tick")}
         onDragEnd={({ data }) => selection.list.reorderInputs(data)}

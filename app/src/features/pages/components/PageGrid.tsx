@@ -73,7 +73,7 @@ export function PageGrid({
           renderItem={renderCell}
           scrollableRef={scrollViewRef}
           dragActivationDelay={DRAG_DELAY_MS}
-          inactiveItemOpacity={0.75}
+          inactiveItemOpacity={1}
           onDragStart={() => playHaptic("impact")}
           onOrderChange={() => playHaptic("tick")}
           onDragEnd={({ data }) => dispatch({ type: "reorder", pages: data })}
