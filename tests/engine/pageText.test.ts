@@ -7,6 +7,7 @@ import { degrees, PDFName, PDFNumber } from "pdf-lib";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
 import { findPixelBounds } from "../support/pixels";
+import { createRawPdf } from "../support/rawPdf";
 import { renderPdfPage } from "../support/readPdf";
 import { searchText } from "../support/searchText";
 
@@ -64,6 +65,48 @@ test("text outside the crop box is omitted", async ({ app, importFile }) => {
 
   expect(text).toBe("visible");
 });
+
+const spaceLetters = (text, spacing) =>
+  [...text].map((letter) => `(${letter})`).join(` ${-spacing} `);
+
+for (const [description, operands, expected] of [
+  [
+    "a letter-spaced heading reads as words",
+    spaceLetters("MARTA KOWALSKA", 300),
+    "MARTA KOWALSKA",
+  ],
+  [
+    "a wider gap separates letter-spaced words",
+    `${spaceLetters("Marta", 250)} -550 ${spaceLetters("Kowalska", 250)}`,
+    "Marta Kowalska",
+  ],
+  [
+    "a letter and its shadow read as one letter",
+    "(A) 567 (A) 100 (n) 456 (n) 100 (n) 456 (n)",
+    "Ann",
+  ],
+  [
+    "evenly spaced digits stay separate",
+    spaceLetters("12345", 400),
+    "1 2 3 4 5",
+  ],
+]) {
+  test(description, async ({ app, importFile }) => {
+    const file = await importFile(
+      await createRawPdf(({ addPage, fonts }) =>
+        addPage(`BT /F 20 Tf 50 500 Td [${operands}] TJ ET`, { Font: fonts }),
+      ),
+    );
+
+    const { text } = await app.engine.runQuery(
+      getPageTextQuery,
+      file,
+      FIRST_PAGE,
+    );
+
+    expect(text).toBe(expected);
+  });
+}
 
 test("a hyphenated match has a rectangle on each line", async ({
   app,

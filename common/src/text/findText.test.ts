@@ -21,6 +21,10 @@ test.each([
   ["a wrap after a hyphen", "well-\nknown", "well-known", "well-\nknown"],
   ["a wrap in an address", "a@b.\ncom", "a@b.com", "a@b.\ncom"],
   ["a wrap in Chinese", "你好\n世界", "好世", "好\n世"],
+  ["a wrap in a narrow cell", "Kowal\nska", "kowalska", "Kowal\nska"],
+  ["digit groups in the text", "DE89 3704 00", "de89370400", "DE89 3704 00"],
+  ["digit groups in the term", "DE89370400", "de89 3704 00", "DE89370400"],
+  ["one box per letter", "Name: A N N A", "anna", "A N N A"],
   ["earlier emoji", "😀 done", "done", "done"],
 ])("search ignores %s", (_difference, text, searchTerm, expected) => {
   expect(findMatches(text, searchTerm)).toEqual([expected]);
@@ -30,7 +34,11 @@ test("a match that ends inside a ligature covers the ligature", () => {
   expect(findMatches("oﬃce", "of")).toEqual(["oﬃ"]);
 });
 
-test("a term does not match across a space that it lacks", () => {
+test("a term does not match parts of adjacent words", () => {
+  expect(findMatches("breathe rapists", "therapist")).toEqual([]);
+});
+
+test("a short term does not match across a space that it lacks", () => {
   expect(findMatches("an other", "another")).toEqual([]);
 });
 

@@ -5,6 +5,10 @@ import type { TextRange } from "./PageText";
 /** Thai, kana and Han wrap at any character, with no hyphen. */
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3000-\u30ff\u3400-\u9fff]/;
 
+/** Shorter terms often form by chance from adjacent words, or from a table's digits. */
+const MIN_REGROUPED_LENGTH = 8;
+const MIN_SPELLED_LENGTH = 4;
+
 export type TextFinder = (text: string) => TextRange[];
 
 function escapeRegExp(text: string): string {
@@ -29,13 +33,33 @@ function createWordPattern(word: string): string {
 }
 
 /**
+ * Returns the patterns of a term whose white space differs: a number in groups,
+ * a word that wraps in a narrow cell, or a form with one letter per box.
+ */
+function createRespacedPatterns(words: readonly string[]): string[] {
+  const characters = Array.from(words.join(""), escapeRegExp);
+  if (characters.length < MIN_SPELLED_LENGTH) return [];
+  const separator = characters.length < MIN_REGROUPED_LENGTH ? "\\s" : "\\s*";
+  const { source } = LETTER_OR_DIGIT;
+  // A leading lookbehind would be evaluated at every offset of the text.
+  characters[0] += `(?<!${source}.)`;
+  return [`${characters.join(separator)}(?!${source})`];
+}
+
+/**
  * Returns a function that finds every occurrence of `searchTerm` in a text,
  * ignoring case, accents, ligatures, line breaks and hyphenation.
  */
 export function createTextFinder(searchTerm: string): TextFinder {
   const words = foldText(searchTerm).split(/\s+/).filter(Boolean);
   if (words.length === 0) return () => [];
-  const pattern = new RegExp(words.map(createWordPattern).join("\\s+"), "g");
+  const pattern = new RegExp(
+    [
+      words.map(createWordPattern).join("\\s+"),
+      ...createRespacedPatterns(words),
+    ].join("|"),
+    "gu",
+  );
 
   return (text) => {
     const matches = [...foldText(text).matchAll(pattern)];

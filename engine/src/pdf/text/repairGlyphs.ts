@@ -1,6 +1,7 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { transposeRect } from "@sheaf/common/geometry/rects";
 import { RIGHT_TO_LEFT } from "./buildPageText";
+import { dropLetterSpaces } from "./dropLetterSpaces";
+import { measureGlyphDistance } from "./measureGlyphDistance";
 import type { Glyph } from "./readGlyphs";
 import type { TextPage } from "./TextPage";
 
@@ -13,6 +14,7 @@ const INDIC_LETTER = /[\u0900-\u0dff]/;
 /** In font sizes. */
 const MAX_KERNING = 0.08;
 const MAX_SPACE_WIDTH = 0.7;
+const MAX_SHADOW_OFFSET = 0.15;
 /** Above this, a page separates its words by position alone. */
 const MAX_INFERRED_SPACE_FRACTION = 0.8;
 
@@ -55,18 +57,8 @@ function dropBreaksInsideWords(
       glyph.characterIndex - previous.characterIndex > LINE_BREAK.length + 1
     )
       return;
-    const isVertical = glyph.angle % 180 === 90;
-    const first = isVertical ? transposeRect(previous.rect) : previous.rect;
-    const second = isVertical ? transposeRect(glyph.rect) : glyph.rect;
-    const gap = Math.max(
-      second.x - first.x - first.w,
-      first.x - second.x - second.w,
-    );
-    if (
-      Math.max(gap, Math.abs(second.y - first.y)) <=
-      MAX_KERNING * glyph.fontSize
-    )
-      glyph.followsSpace = false;
+    const { gap, shift } = measureGlyphDistance(previous, glyph);
+    if (Math.max(gap, shift) <= MAX_KERNING) glyph.followsSpace = false;
   });
 }
 
@@ -88,6 +80,20 @@ function dropSpacesBetweenSyllables(
   if (inferredGlyphs.length > MAX_INFERRED_SPACE_FRACTION * spacedGlyphs.length)
     return;
   for (const glyph of inferredGlyphs) glyph.followsSpace = false;
+}
+
+/** Whether `glyph` is the second copy of shadowed text, which would read "MMaarrttaa". The letters of an "ff" ligature have no offset. */
+function isShadowCopy(glyph: Glyph, previous: Glyph | undefined): boolean {
+  if (glyph.text !== previous?.text) return false;
+  const { x, y, w, h } = glyph.rect;
+  const offset = Math.max(
+    Math.abs(x - previous.rect.x),
+    Math.abs(y - previous.rect.y),
+  );
+  return (
+    offset > 0 &&
+    offset < Math.min(MAX_SHADOW_OFFSET * glyph.fontSize, w / 2, h / 2)
+  );
 }
 
 type GlyphWord = [Glyph, ...Glyph[]];
@@ -119,15 +125,19 @@ function restoreLatinWordOrder(glyphs: readonly Glyph[]): Glyph[] {
   );
 }
 
-/** Corrects the order and spacing that PDFium reports. It modifies `glyphs`. */
+/** Corrects the order and spacing that PDFium reports. It modifies `reportedGlyphs`. */
 export function repairGlyphs(
   textPage: TextPage,
-  glyphs: Glyph[],
+  reportedGlyphs: readonly Glyph[],
   characterTexts: readonly string[],
 ): Glyph[] {
+  const glyphs = reportedGlyphs.filter(
+    (glyph, index) => !isShadowCopy(glyph, reportedGlyphs[index - 1]),
+  );
   const text = characterTexts.join("");
   dropBreaksInsideWords(glyphs, characterTexts);
   dropSpacesUnderLigatures(glyphs);
+  dropLetterSpaces(textPage, glyphs);
   if (INDIC_LETTER.test(text)) dropSpacesBetweenSyllables(textPage, glyphs);
   if (!RIGHT_TO_LEFT.test(text)) return glyphs;
   restoreLamAlefOrder(glyphs);
