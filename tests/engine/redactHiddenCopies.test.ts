@@ -73,6 +73,34 @@ for (const [holderName, build] of Object.entries({
   });
 }
 
+test("patterns are removed from properties and contact links, but not from web links", async ({
+  runTool,
+}) => {
+  const webUri = "https://example.com/order/2025550111";
+  const input = await createRawPdf((pdf) => {
+    const page = addBodyPage(pdf);
+    pdf.document.setAuthor("lovelace@example.org");
+    for (const uri of [
+      "mailto:babbage@example.org",
+      "tel:+12025550199",
+      webUri,
+    ])
+      addAnnotation(page, {
+        Subtype: "Link",
+        Rect: [0, 0, 90, 30],
+        A: { S: "URI", URI: PDFString.of(uri) },
+      });
+  });
+
+  const { bytes } = await runTool("redact", [input], {
+    searchPatterns: ["email", "phone"],
+  });
+
+  const storedText = await readStoredText(bytes);
+  expect(storedText).not.toMatch(/lovelace|babbage|5550199/);
+  expect(storedText).toContain(webUri);
+});
+
 test("a tiling pattern keeps its other words", async ({ runTool }) => {
   const { bytes } = await runTool(
     "redact",

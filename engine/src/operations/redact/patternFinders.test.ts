@@ -11,6 +11,14 @@ test.each([
   ["email", "ada.lovelace+pdf@mail.example.co.uk"],
   ["email", "josé@correo.es"],
   ["email", "ada@\nexample.com"],
+  ["email", "ada@exam\nple.com"],
+  ["email", "ada@example.\ncom"],
+  ["email", "ada@example.c\nom"],
+  ["email", "ada\n@example.com"],
+  ["phone", "+44 20\n7946 0958"],
+  ["phone", "(202)\n555-0143"],
+  ["phone", "+1 (202) 555 - 0143"],
+  ["phone", "030/12345678"],
   ["phone", "+44 20 7946 0958"],
   ["phone", "+33 6 12 34 56 78"],
   ["phone", "+49 (0)30 1234567"],
@@ -24,6 +32,25 @@ test.each([
 ])("the %s pattern finds %j in a sentence", (pattern, text) => {
   expect(findTexts(pattern, `Use ${text}.`)).toEqual([text]);
 });
+
+test.each([
+  ["email", "ada@example.com.\nand more", ["ada@example.com"]],
+  ["email", "ada@example.com\nexample.org", ["ada@example.com"]],
+  ["phone", "NY 10001 212-555-0177", ["212-555-0177"]],
+  ["phone", "2024-01-15 202-555-0121 12 min", ["202-555-0121"]],
+  ["phone", "202-555-0111 202-555-0112", ["202-555-0111", "202-555-0112"]],
+  ["phone", "202-555-0111/202-555-0112", ["202-555-0111", "202-555-0112"]],
+  ["phone", "202-555-0117x12", ["202-555-0117"]],
+  ["phone", "+44 20 7946 0958\n12 High Street", ["+44 20 7946 0958"]],
+  ["card", "15 Jan 2024 4111 1111 1111 1111", ["4111 1111 1111 1111"]],
+  ["card", "Room 4120 4111 1111 1111 1111", ["4111 1111 1111 1111"]],
+  ["card", "7,4111111111111111,Visa", ["4111111111111111"]],
+])(
+  "the %s pattern separates its matches from the rest of %j",
+  (pattern, text, expected) => {
+    expect(findTexts(pattern, text)).toEqual(expected);
+  },
+);
 
 test.each([
   ["email", "follow @sheaf.app"],

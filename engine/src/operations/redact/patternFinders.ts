@@ -1,14 +1,25 @@
 import { getSum } from "@sheaf/common/math/getSum";
 import type { TextFinder } from "@sheaf/common/text/findText";
+import type { TextRange } from "@sheaf/common/text/PageText";
 import type { SensitivePattern } from "@sheaf/common/tools/privacy/redactTool";
 
 // Each pattern starts only at the start of a run, which keeps its time linear.
 const EMAIL =
   /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|-\n){0,63}@\n?(?:(?:[\p{L}\p{N}]|-\n?){1,63}\.){1,8}\p{L}{2,24}/gu;
+/** A narrow table cell wraps a domain at any character. */
+const WRAPPED_EMAIL =
+  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+][\p{L}\p{N}._%+'-]{0,63}\n?@[\p{L}\p{N}-]{1,63}(?:\n[\p{L}\p{N}-]{0,63})?(?:(?:\.[\p{L}\p{N}-]{1,63}){0,7}\.\p{L}{2,24}|\.\p{L}?\n\p{Ll}{1,24})/gu;
+/** The lookahead lets candidates overlap, since a four-digit number can precede a card. A row of years is none. */
 const CARD =
-  /(?<![\d.,])(?:\d{13,19}|\d{4}[\s-]\d{6}[\s-]\d{4,5}|\d{4}(?:[\s-]\d{4}){3})(?!\d)/g;
+  /(?<!\d|\d\.)(?=(?<candidate>\d{13,19}|\d{4}[\s-]\d{6}[\s-]\d{4,5}|(?!19|20)\d{4}(?:[\s-]\d{4}){3})(?!\d))/g;
 const PHONE =
   /(?<![\p{L}\d$€£#]|\d[.,/-])(?:\+ ?\d{1,3}[ .-]?)?(?:\(\+?\d{1,5}\)[ .-]?)?\d+(?:(?:[ .\u00a0\u2010-\u2013]|-\n?)\d{2,})*(?![\p{L}\d%]|[,/:]\d)/gu;
+/** These shapes are distinct enough to be found beside other numbers and across lines. */
+const NORTH_AMERICAN_PHONE =
+  /(?<![\p{L}\d]|\d[.-])(?:\+1[\s.-]?|1[.-])?(?:\(\d{3}\)\s?\d{3}(?:\s|\s?[.\u2010-\u2013-]\s?)|\d{3}(\s?[.\u2010-\u2013-])\s?\d{3}\1\s?)\d{4}(?!\d|[.-]\d)/gu;
+const INTERNATIONAL_PHONE =
+  /\+\d{1,3} (?:\d\s?){7}\d(?:[ -]?\d){0,4}(?!\d|[.,]\d)/g;
+const SLASHED_PHONE = /(?<![\d.,/-])0\d{2,4} ?\/ ?\d(?: ?\d){5,7}(?![\d/])/g;
 
 const INTERNATIONAL_PREFIX = /^(\(?\+|00)/;
 const LOCAL_NUMBER = /^\d{3}-\d{4}$/;
@@ -57,16 +68,36 @@ function createFinder(
   isValid: (text: string) => boolean = () => true,
 ): TextFinder {
   return (text) =>
-    [...text.matchAll(pattern)]
-      .filter(([match]) => isValid(match))
-      .map(({ index, 0: { length } }) => ({
-        start: index,
-        end: index + length,
-      }));
+    [...text.matchAll(pattern)].flatMap(({ index, 0: consumed, groups }) => {
+      const match = groups?.candidate ?? consumed;
+      return isValid(match) ? { start: index, end: index + match.length } : [];
+    });
+}
+
+/** Returns a finder that merges the overlapping matches of `finders`. */
+function combineFinders(...finders: TextFinder[]): TextFinder {
+  return (text) => {
+    const ranges = finders
+      .flatMap((findRanges) => findRanges(text))
+      .sort((first, second) => first.start - second.start);
+    const mergedRanges: TextRange[] = [];
+    for (const range of ranges) {
+      const previous = mergedRanges.at(-1);
+      if (previous && range.start < previous.end)
+        previous.end = Math.max(previous.end, range.end);
+      else mergedRanges.push(range);
+    }
+    return mergedRanges;
+  };
 }
 
 export const PATTERN_FINDERS: Record<SensitivePattern, TextFinder> = {
-  email: createFinder(EMAIL),
-  phone: createFinder(PHONE, isPhoneNumber),
-  card: createFinder(CARD, passesLuhnCheck),
+  email: combineFinders(createFinder(EMAIL), createFinder(WRAPPED_EMAIL)),
+  phone: combineFinders(
+    createFinder(PHONE, isPhoneNumber),
+    ...[NORTH_AMERICAN_PHONE, INTERNATIONAL_PHONE, SLASHED_PHONE].map(
+      (pattern) => createFinder(pattern),
+    ),
+  ),
+  card: combineFinders(createFinder(CARD, passesLuhnCheck)),
 };

@@ -28,6 +28,7 @@ import type { OperationContext } from "../../worker/OperationContext";
 import { eraseNestedMatches } from "./eraseNestedMatches";
 import { eraseZeroSizeMatches } from "./eraseZeroSizeMatches";
 import { extendOverInk } from "./extendOverInk";
+import { findHiddenPatternMatches } from "./findHiddenPatternMatches";
 import {
   createSearchFinder,
   findAreaMarks,
@@ -117,7 +118,11 @@ export async function redactFile(
   const hadCopies = scrubStrings(
     pdf,
     uses,
-    new Set([...options.searchTerms, ...coveredTexts]),
+    new Set([
+      ...options.searchTerms,
+      ...coveredTexts,
+      ...findHiddenPatternMatches(pdf, options.searchPatterns),
+    ]),
   );
   if (markCount === 0 && !hadCopies) {
     const code =
