@@ -41,6 +41,20 @@ test("a fill spans its merged cells", async ({ runTool }) => {
   expect(merged.w / single.w).toBeCloseTo(3, 0);
 });
 
+test("frozen rows above the print area do not appear", async ({ runTool }) => {
+  const rows = [["secret"], ...Array.from({ length: 80 }, () => ["item"])];
+  const before =
+    '<sheetViews><sheetView><pane ySplit="1" state="frozen"/></sheetView></sheetViews>';
+
+  const texts = await readSheetTexts(
+    runTool,
+    [{ rows, before }],
+    defineName("Print_Area", "$A$2:$A$81"),
+  );
+
+  expect(texts.join()).not.toContain("secret");
+});
+
 test("hidden sheets and columns do not appear", async ({ runTool }) => {
   const before = '<cols><col min="2" max="2" width="9" hidden="1"/></cols>';
   const sheets = [

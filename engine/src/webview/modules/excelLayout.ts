@@ -34,6 +34,13 @@ const WITHOUT_SCREEN_AIDS: Partial<Worksheet> = {
   commentRefs: [],
 };
 
+/** A chart sheet's cells have no size, so no range of them would hold its chart. */
+const CHART_SHEET_GRID: Partial<Worksheet> = {
+  isChartSheet: false,
+  defaultColWidth: 2,
+  defaultRowHeight: 15,
+};
+
 const createLoadOptions = createLoadOptionsFactory(fontResolver, "xlsx.wasm");
 
 /** A workbook that a program wrote, and no spreadsheet has saved, stores no results. */
@@ -125,6 +132,7 @@ export function openDocument(request: WorkbookRequest, task: PageTask): void {
         WITHOUT_SCREEN_AIDS,
       );
       if (sheet.parseError) throw new Error(sheet.parseError);
+      if (sheet.isChartSheet) Object.assign(sheet, CHART_SHEET_GRID);
       uncalculatedFormulaCount += countUncalculatedFormulas(sheet);
       await viewer.goToSheet(sheetIndex);
       const renderer = new SheetRenderer(

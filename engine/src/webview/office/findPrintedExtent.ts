@@ -1,5 +1,6 @@
 import { transformRect } from "@sheaf/common/geometry/matrix";
 import type { Cell, Worksheet } from "@silurus/ooxml/xlsx";
+import { listDrawingRanges } from "./listDrawingRanges";
 import { findContentRange, hasValue, type CellRange } from "./sheetRanges";
 import { BORDER_BLEED, type SheetRenderer } from "./SheetRenderer";
 
@@ -65,7 +66,7 @@ export async function findPrintedExtent(
   renderer: SheetRenderer,
 ): Promise<CellRange | null> {
   const { sheet } = renderer;
-  const content = findContentRange(sheet);
+  const content = findContentRange(sheet, listDrawingRanges(renderer));
   if (!content) return null;
 
   const lastColumn = Math.min(

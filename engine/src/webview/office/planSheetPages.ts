@@ -2,14 +2,10 @@ import { getPaperSize } from "@sheaf/common/geometry/paperSizes";
 import type { Size } from "@sheaf/common/geometry/types";
 import type { ExcelOptions } from "@sheaf/common/tools/toPdf/officeTools";
 import { POINTS_PER_PIXEL } from "../../operations/toPdf/print/printStyles";
+import { listDrawingRanges } from "./listDrawingRanges";
 import { ZOOM_LIMITS, type PrintSettings } from "./readPrintSettings";
 import { SheetAxis, type Span } from "./SheetAxis";
-import {
-  findContentRange,
-  findTitleRows,
-  listDrawingRanges,
-  type CellRange,
-} from "./sheetRanges";
+import { findContentRange, findTitleRows, type CellRange } from "./sheetRanges";
 import type { SheetRenderer } from "./SheetRenderer";
 
 /** A sheet that needs more shrinking than this on a portrait page gets a landscape one. */
@@ -80,7 +76,8 @@ export function planSheetPages(
   scaling: ExcelOptions["scaling"],
 ): SheetPlan {
   const { sheet } = renderer;
-  const blocks = [...sheet.mergeCells, ...listDrawingRanges(sheet)];
+  const drawingRanges = listDrawingRanges(renderer);
+  const blocks = [...sheet.mergeCells, ...drawingRanges];
   const columns = new SheetAxis(
     [area.left, area.right],
     (column) => renderer.measureColumns(column, column),
@@ -96,7 +93,7 @@ export function planSheetPages(
   const setup = choosePageSetup(columns.getMaxSectionSize(), settings, scaling);
   const content = getContentSize(setup, settings);
 
-  const titleRows = findTitleRows(sheet);
+  const titleRows = findTitleRows(sheet, area);
   const fullTitleHeight = titleRows
     ? renderer.measureRows(titleRows.top, titleRows.bottom)
     : Infinity;
@@ -106,7 +103,7 @@ export function planSheetPages(
     !isOnePageTall &&
     fullTitleHeight * setup.scale <= content.height * MAX_TITLE_HEIGHT_RATIO;
   const titleHeight = repeatsTitles ? fullTitleHeight : 0;
-  const lastContentRow = findContentRange(sheet)?.bottom ?? 0;
+  const lastContentRow = findContentRange(sheet, drawingRanges)?.bottom ?? 0;
 
   const planAtScale = (scale: number): SheetPlan => ({
     setup: { ...setup, scale },

@@ -62,11 +62,16 @@ function readBoolean(element: Element | undefined, name: string): boolean {
   return ["1", "true"].includes(element?.getAttribute(name) ?? "");
 }
 
+function isChartSheet(sheetXml: Document): boolean {
+  return sheetXml.documentElement.localName === "chartsheet";
+}
+
 function readPagination(
   sheetXml: Document,
   fitAttribute: "fitToWidth" | "fitToHeight",
   breaksElement: "colBreaks" | "rowBreaks",
 ): Pagination {
+  if (isChartSheet(sheetXml)) return { maxPageCount: 1, breaks: [] };
   const [properties] = findElements(sheetXml, "sheetPr > pageSetUpPr");
   const [setup] = findElements(sheetXml, "pageSetup");
   const maxPageCount = readNumber(setup, fitAttribute, 1);
@@ -100,7 +105,8 @@ export function readPrintSettings(sheetXml: Document): PrintSettings {
   // Excel also writes "portrait" for a sheet that nobody has set up for printing.
   const isSetUp =
     isFitted || zoom !== 1 || rows.breaks.length + columns.breaks.length > 0;
-  const defaultOrientation = isSetUp ? "portrait" : "auto";
+  const defaultOrientation =
+    isSetUp && !isChartSheet(sheetXml) ? "portrait" : "auto";
   return {
     paperName:
       (setup &&

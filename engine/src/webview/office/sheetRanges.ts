@@ -5,6 +5,7 @@ export type CellRange = MergeCell;
 
 const COLUMN_LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 const AREA_REFERENCE = /!\$?([A-Z]*)\$?(\d*)(?::\$?([A-Z]*)\$?(\d*))?(?=,|$)/g;
+const QUOTED_SHEET_NAME = /'[^']*'/g;
 const ROWS_REFERENCE = /!\$?(\d+):\$?(\d+)/;
 
 export function hasValue({ value }: Cell): boolean {
@@ -13,22 +14,11 @@ export function hasValue({ value }: Cell): boolean {
   );
 }
 
-/** Returns the cells that each picture, chart and shape lies over. */
-export function listDrawingRanges({
-  images,
-  charts,
-  shapeGroups = [],
-}: Worksheet): CellRange[] {
-  return [...images, ...charts, ...shapeGroups].map((anchor) => ({
-    top: anchor.fromRow + 1,
-    left: anchor.fromCol + 1,
-    bottom: anchor.toRow + 1,
-    right: anchor.toCol + 1,
-  }));
-}
-
 /** Returns the range from A1 to the last value, merged cell or drawing, or null for an empty sheet. */
-export function findContentRange(sheet: Worksheet): CellRange | null {
+export function findContentRange(
+  sheet: Worksheet,
+  drawingRanges: readonly CellRange[],
+): CellRange | null {
   const range = { top: 1, left: 1, bottom: 0, right: 0 };
   function includeCell(row: number, column: number): void {
     range.bottom = Math.max(range.bottom, row);
@@ -40,7 +30,7 @@ export function findContentRange(sheet: Worksheet): CellRange | null {
   const merges = sheet.mergeCells.filter(
     ({ top, left }) => top <= range.bottom && left <= range.right,
   );
-  for (const { bottom, right } of [...merges, ...listDrawingRanges(sheet)])
+  for (const { bottom, right } of [...merges, ...drawingRanges])
     includeCell(bottom, right);
   return range.bottom > 0 ? range : null;
 }
@@ -59,15 +49,18 @@ function parseColumnLetters(letters: string): number {
   );
 }
 
-/** Returns the parts of `extent` inside the sheet's print areas, or `extent` if it has none. */
+/** Returns the parts of `extent` inside the sheet's print areas, or `extent` if it has none or calculates them. */
 export function listPrintAreas(
   sheet: Worksheet,
   extent: CellRange,
 ): CellRange[] {
-  const references = [
-    ...findDefinedName(sheet, "_xlnm.Print_Area").matchAll(AREA_REFERENCE),
-  ];
-  if (references.length === 0) return [extent];
+  const formula = findDefinedName(sheet, "_xlnm.Print_Area").replace(
+    QUOTED_SHEET_NAME,
+    "",
+  );
+  const references = [...formula.matchAll(AREA_REFERENCE)];
+  const callsFunction = formula.includes("(");
+  if (references.length === 0 || callsFunction) return [extent];
   return references
     .map(([, left = "", top, right = left, bottom = top]) => ({
       top: Number(top) || 1,
@@ -78,13 +71,14 @@ export function listPrintAreas(
     .filter(({ top, left, bottom, right }) => top <= bottom && left <= right);
 }
 
-/** Returns the rows to repeat on each page: the print titles, or else the frozen rows. */
+/** Returns the rows to repeat on each page: the print titles, or else the frozen rows inside `area`. */
 export function findTitleRows(
   sheet: Worksheet,
+  area: CellRange,
 ): Pick<CellRange, "top" | "bottom"> | null {
-  const [, top = 1, bottom = sheet.freezeRows] =
+  const [, top = area.top, bottom = sheet.freezeRows] =
     ROWS_REFERENCE.exec(findDefinedName(sheet, "_xlnm.Print_Titles")) ?? [];
-  return Number(bottom) > 0
+  return Number(bottom) >= Number(top)
     ? { top: Number(top), bottom: Number(bottom) }
     : null;
 }
