@@ -41,6 +41,57 @@ test("pages have the document's size and header", async ({ runTool }) => {
   expect((await readPages(bytes))[1].view).toEqual([0, 0, 400, 300]);
 });
 
+function formatField(instruction, { result = "", formData = "" }) {
+  return `<w:p><w:r><w:fldChar w:fldCharType="begin">${formData}</w:fldChar></w:r>
+    <w:r><w:instrText> ${instruction} </w:instrText></w:r><w:r><w:fldChar w:fldCharType="separate"/></w:r>
+    <w:r><w:t>${result}</w:t></w:r><w:r><w:fldChar w:fldCharType="end"/></w:r></w:p>`;
+}
+
+for (const [description, body, expected] of [
+  [
+    "a drop-down field's value",
+    formatField("FORMDROPDOWN", {
+      formData:
+        '<w:ffData><w:ddList><w:result w:val="1"/><w:listEntry w:val="No"/><w:listEntry w:val="Yes"/></w:ddList></w:ffData>',
+    }),
+    "Yes",
+  ],
+  [
+    "a date field's stored text",
+    formatField('DATE \\@ "MMMM yyyy"', { result: "mayo 2020" }),
+    "mayo 2020",
+  ],
+  [
+    "text with a direction",
+    '<w:p><w:dir w:val="ltr"><w:r><w:t>555 0143</w:t></w:r></w:dir></w:p>',
+    "555 0143",
+  ],
+  [
+    "a paragraph in custom XML",
+    `<w:customXml w:element="clause">${formatParagraph("Terms")}</w:customXml>`,
+    "Terms",
+  ],
+]) {
+  test(`${description} is printed`, async ({ runTool }) => {
+    const { bytes } = await convertDocx(runTool, createDocx(body));
+
+    expect(await readPageTexts(bytes)).toEqual([expected]);
+  });
+}
+
+test("a document with embedded HTML is refused instead of losing it", async ({
+  runTool,
+}) => {
+  const conversion = convertDocx(
+    runTool,
+    createDocx('<w:altChunk r:id="html"/>'),
+  );
+
+  await expect(conversion).rejects.toMatchObject({
+    code: "OFFICE_FILE_UNREADABLE",
+  });
+});
+
 test("text in other scripts is selectable", async ({ runTool }) => {
   const { bytes } = await convertDocx(
     runTool,

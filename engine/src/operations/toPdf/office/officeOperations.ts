@@ -14,6 +14,7 @@ import { addContentPage } from "../addContentPage";
 import { addLinks } from "./addLinks";
 import type { DrawnPage, PageLink } from "./Drawing";
 import { DrawingWriter, type SessionClient } from "./DrawingWriter";
+import { normalizeWordPackage } from "./normalizeWordPackage";
 import { validateUnpackedSize } from "./unpackedSize";
 
 const callWordLayout =
@@ -24,10 +25,10 @@ const callExcelLayout =
 async function readPackage(
   input: InputInfo,
   context: OperationContext,
-): Promise<ArrayBuffer> {
+): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = await context.readFile(input);
   validateUnpackedSize(bytes);
-  return bytes.buffer;
+  return bytes;
 }
 
 async function addPage(
@@ -81,7 +82,7 @@ export async function convertWord(
   _options: unknown,
   context: OperationContext,
 ): Promise<ConversionReport> {
-  const buffer = await readPackage(input, context);
+  const { buffer } = normalizeWordPackage(await readPackage(input, context));
   await callWordLayout(
     "openDocument",
     { buffer, locale: context.locale },
@@ -95,7 +96,7 @@ export async function convertExcel(
   options: ExcelOptions,
   context: OperationContext,
 ): Promise<ConversionReport> {
-  const buffer = await readPackage(input, context);
+  const { buffer } = await readPackage(input, context);
   await callExcelLayout(
     "openDocument",
     { buffer, fileName: input.name, locale: context.locale, options },

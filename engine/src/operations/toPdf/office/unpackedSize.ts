@@ -1,6 +1,6 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { MEGABYTE } from "@sheaf/common/limits";
-import { unzipSync } from "fflate";
+import { readPackageParts } from "./readPackageParts";
 
 /** The parser enforces these too, on an archive whose directory understates its sizes. */
 export const UNPACKED_SIZE_LIMITS = {
@@ -10,16 +10,10 @@ export const UNPACKED_SIZE_LIMITS = {
 
 function listEntrySizes(archive: Uint8Array): number[] {
   const sizes: number[] = [];
-  try {
-    unzipSync(archive, {
-      filter({ originalSize }) {
-        sizes.push(originalSize);
-        return false;
-      },
-    });
-  } catch {
-    // The parser tells an encrypted file from a damaged one.
-  }
+  readPackageParts(archive, ({ originalSize }) => {
+    sizes.push(originalSize);
+    return false;
+  });
   return sizes;
 }
 
