@@ -64,6 +64,7 @@ test("locking a form is refused if it would lose a value that no font covers", a
 for (const [description, entries] of Object.entries({
   "only a value": { V: "On" },
   "no appearance for its state": { V: "Yes", AS: "Yes", AP: { N: {} } },
+  "an on state of another name": { V: "Yes", AS: "Yes", AP: { N: { on: {} } } },
 })) {
   test(`flattening draws a ticked box that has ${description}`, async ({
     runTool,

@@ -11,6 +11,7 @@ import {
 } from "../objects/readObjects";
 import type { AcroField, AcroWidget } from "./AcroField";
 import { readInheritedText } from "./fieldEntries";
+import { DEFAULT_ON_STATE } from "./readWidgets";
 
 /** Reads /Opt, whose items are a text or an `[exportValue, label]` pair. */
 export function readChoiceOptions(
@@ -34,10 +35,10 @@ function readChoiceValues(pdf: ObjectModel, dict: PdfDict): string[] {
 }
 
 /** /AS is what readers display, so it overrides a /V that disagrees. */
-function isChecked(pdf: ObjectModel, { dict, onState }: AcroWidget): boolean {
-  const state =
-    readObjectText(pdf, dict.get("AS")) || readInheritedText(pdf, dict, "V");
-  return state === onState;
+function readState(pdf: ObjectModel, { dict }: AcroWidget): string {
+  return (
+    readObjectText(pdf, dict.get("AS")) || readInheritedText(pdf, dict, "V")
+  );
 }
 
 export function readFieldValue(
@@ -52,11 +53,15 @@ export function readFieldValue(
         field.isMultiline,
       );
     case "checkBox":
-      return field.widgets.some((widget) => isChecked(pdf, widget));
+      // LibreOffice writes /Yes for a ticked box, whatever its on state is named.
+      return field.widgets.some((widget) =>
+        [widget.onState, DEFAULT_ON_STATE].includes(readState(pdf, widget)),
+      );
     case "radioGroup":
       return (
-        field.widgets.find((widget) => isChecked(pdf, widget))?.exportValue ??
-        ""
+        field.widgets.find(
+          (widget) => readState(pdf, widget) === widget.onState,
+        )?.exportValue ?? ""
       );
     case "dropDown":
     case "list": {

@@ -18,7 +18,7 @@ import { readBox, readPageGeometry } from "../objects/readPageGeometry";
 import { OFF_STATE, type AcroWidget, type WidgetLocation } from "./AcroField";
 import { readWidgetStyle } from "./readWidgetStyle";
 
-const DEFAULT_ON_STATE = "Yes";
+export const DEFAULT_ON_STATE = "Yes";
 
 /** Searches the pages and not /Fields, which macOS Preview leaves empty. */
 export function findWidgets(
