@@ -72,3 +72,12 @@ test("any text is a table or is refused with its cause", () => {
     }),
   );
 });
+
+test("a single column keeps its decimal commas", () => {
+  expect(parseCsv("Betrag\n1,50\n3\n1.022,75 €\n").rows).toEqual([
+    ["Betrag"],
+    ["1,50"],
+    ["3"],
+    ["1.022,75 €"],
+  ]);
+});

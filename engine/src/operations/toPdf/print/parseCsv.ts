@@ -7,6 +7,8 @@ const DELIMITERS = ["\t", ";", ",", "|"];
 const DEFAULT_DELIMITER = ",";
 /** Excel's way of declaring the delimiter. */
 const DELIMITER_DECLARATION = /^"?sep=(.)"?$/im;
+const DECIMAL_COMMA_NUMBER = /^[-+]?\d[\d.\s]*,\d+\s?[%\p{Sc}]?$/u;
+const COMMA_OR_SEMICOLON = /[,;]/;
 const SAMPLE_ROW_COUNT = 200;
 const MAX_TITLE_ROW_COUNT = 10;
 
@@ -29,6 +31,18 @@ function findTypicalLength(rows: readonly string[][]): {
   return { length: typical?.item.length ?? 1, rowCount: typical?.count ?? 0 };
 }
 
+/** A spreadsheet that separates with semicolons writes none, and no quotes, for one column. */
+function hasOnlyDecimalCommas(text: string): boolean {
+  const [header = "", ...lines] = text.split("\n", SAMPLE_ROW_COUNT);
+  return (
+    !COMMA_OR_SEMICOLON.test(header) &&
+    lines.every(
+      (line) =>
+        !COMMA_OR_SEMICOLON.test(line) || DECIMAL_COMMA_NUMBER.test(line),
+    )
+  );
+}
+
 // Papa Parse's own guess fails on a two-column table under a title row.
 function detectDelimiter(text: string): string {
   let best = { delimiter: DEFAULT_DELIMITER, rowCount: 0 };
@@ -42,7 +56,9 @@ function detectDelimiter(text: string): string {
     if (rowCount > best.rowCount && rowCount > data.length / 3)
       best = { delimiter, rowCount };
   }
-  return best.delimiter;
+  return best.delimiter === "," && hasOnlyDecimalCommas(text)
+    ? ";"
+    : best.delimiter;
 }
 
 function parseRows(source: string): string[][] {
