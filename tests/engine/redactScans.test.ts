@@ -3,6 +3,7 @@ import { createPdf } from "../support/createPdf";
 import { addScannedPage } from "../support/createScan";
 import { expect, test } from "../support/engineTest";
 import { getPixel } from "../support/pixels";
+import { createRawPdf } from "../support/rawPdf";
 import { renderPdfPage } from "../support/readPdf";
 
 const NAME = { searchTerms: ["ada lovelace"] };
@@ -39,6 +40,68 @@ test("a term in a scan is found through OCR by default", async ({
   const [gapInName, gapBeforeName] = [150, 109];
   expect(getPixel(page, gapInName, 43)[0]).toBe(0);
   expect(getPixel(page, gapBeforeName, 38)[0]).toBeGreaterThan(200);
+});
+
+test("a term is found in a scan under a tiled watermark", async ({
+  runTool,
+}) => {
+  const scan = await createPdf((document) =>
+    addScannedPage(document, [600, 800], (page) =>
+      page.drawText("Signed by Ada Lovelace\n".repeat(8), {
+        x: 20,
+        y: 700,
+        size: 20,
+      }),
+    ),
+  );
+  const { bytes } = await runTool("watermark", [scan], {
+    arrangement: "tiled",
+    text: "Only for the rental application of this year",
+  });
+
+  const { report } = await runTool("redact", [bytes], NAME);
+
+  expect(report.markCount).toBe(8);
+});
+
+test("a term is found in text whose font has no usable character map", async ({
+  runTool,
+}) => {
+  const input = await createRawPdf(({ addPage, addStream }) => {
+    const ToUnicode = addStream(
+      "1 begincodespacerange <00> <ff> endcodespacerange 1 beginbfrange <21> <7e> <e021> endbfrange",
+    );
+    addPage("BT /F 20 Tf 50 500 Td (Signed by Ada Lovelace on Monday) Tj ET", {
+      Font: {
+        F: { Type: "Font", Subtype: "Type1", BaseFont: "Helvetica", ToUnicode },
+      },
+    });
+  });
+
+  const { report } = await runTool("redact", [input], NAME);
+
+  expect(report.markCount).toBe(1);
+});
+
+test("a term is found once in a scan and once in the long text typed on it", async ({
+  runTool,
+}) => {
+  const words = Array.from({ length: 100 }, (_, index) => `item${index}`);
+  const input = await createPdf(async (document) => {
+    const page = await addScannedPage(document, [400, 400], (original) =>
+      original.drawText("Signed by Ada Lovelace", { x: 20, y: 350, size: 14 }),
+    );
+    page.drawText(`Ada Lovelace ${words.join(" ")}`, {
+      x: 20,
+      y: 310,
+      size: 12,
+      maxWidth: 360,
+    });
+  });
+
+  const { report } = await runTool("redact", [input], NAME);
+
+  expect(report.markCount).toBe(2);
 });
 
 for (const offset of [-4, 4]) {

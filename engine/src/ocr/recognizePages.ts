@@ -1,3 +1,7 @@
+import {
+  getDirectionDegrees,
+  normalizeAngle,
+} from "@sheaf/common/geometry/angles";
 import { POINTS_PER_INCH } from "@sheaf/common/geometry/lengthUnits";
 import { containsCenter } from "@sheaf/common/geometry/rects";
 import type { OcrLanguageChoice } from "@sheaf/common/text/ocrLanguages";
@@ -24,19 +28,23 @@ const MIN_LONG_SIDE_PIXELS = 2000;
 /** A4 and Letter at 300 dpi. */
 const MAX_PIXEL_COUNT = 9_000_000;
 const MAX_LAYER_SIZE_RATIO = 2;
+const MAX_LAYER_TURN_DEGREES = 10;
 
 interface PageRecognition extends Recognition {
   pageIndex: number;
 }
 
-/** Some scanners hide their own text layer under the picture. A watermark is larger than the words that it crosses. */
+/** Some scanners hide their own text layer under the picture. A watermark is larger than the words that it crosses, or at another angle. */
 function omitExistingWords(
   paragraphs: readonly RecognizedParagraph[],
   pageText: PageText,
 ): RecognizedParagraph[] {
   return filterLines(paragraphs, ({ words, height }) => {
+    const direction = words[0] ? getDirectionDegrees(...words[0].baseline) : 0;
     const lines = pageText.lines.filter(
-      ({ fontSize }) => fontSize < MAX_LAYER_SIZE_RATIO * height,
+      ({ fontSize, angle }) =>
+        fontSize < MAX_LAYER_SIZE_RATIO * height &&
+        Math.abs(normalizeAngle(angle - direction)) <= MAX_LAYER_TURN_DEGREES,
     );
     const existingWords = words.filter((word) =>
       lines.some(({ rect }) => containsCenter(rect, word.rect)),

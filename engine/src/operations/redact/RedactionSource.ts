@@ -6,10 +6,12 @@ import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import { getConcurrentPageCount } from "../../messaging/poolSize";
 import { recognizePage } from "../../ocr/recognizePages";
 import { loadWithAppearances } from "../../pdf/annotations/loadWithAppearances";
+import { hasGarbledText } from "../../pdf/extraction/hasGarbledText";
 import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { savePdfObjects } from "../../pdf/objects/savePdfObjects";
 import { PdfDocument } from "../../pdf/PdfDocument";
 import { SearchIndex } from "../../pdf/text/SearchIndex";
+import { withReadableTextPage } from "../../pdf/text/TextPage";
 import { cachePerFile, getFileBytes } from "../../worker/fileCache";
 import type { TaskContext } from "../../worker/TaskContext";
 import { assertHasRealPages } from "../layout/assertHasRealPages";
@@ -34,7 +36,10 @@ export class RedactionSource extends SearchIndex {
     readonly pdf: ObjectModel,
     document: PdfDocument,
   ) {
-    super(document, { includesCroppedText: true });
+    super(document, {
+      includesCroppedText: true,
+      detectsUnsearchableText: true,
+    });
   }
 
   /** `isScanned` stays true after OCR. */
@@ -70,6 +75,10 @@ export class RedactionSource extends SearchIndex {
         pageIndex,
         "auto",
         context,
+        {
+          replacesText:
+            withReadableTextPage(document, pageIndex, hasGarbledText) ?? false,
+        },
       );
       recognizedTexts.set(pageIndex, toPageText(paragraphs));
     });

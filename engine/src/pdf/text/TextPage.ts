@@ -66,7 +66,7 @@ export function withReadableTextPage<Result>(
   }
 }
 
-function readRawText(textPage: TextSource): string {
+export function readRawText(textPage: TextSource): string {
   const { runtime, pointer, characterCount } = textPage;
   const maxUnitCount = 2 * characterCount + 1;
   return withAllocation(runtime, maxUnitCount * UTF16_UNIT_BYTES, (buffer) => {

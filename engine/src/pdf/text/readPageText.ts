@@ -4,9 +4,10 @@ import {
 } from "@sheaf/common/geometry/pageTransform";
 import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
 import type { PageText, StyledPageText } from "@sheaf/common/text/PageText";
+import { hasGarbledText } from "../extraction/hasGarbledText";
 import type { PdfDocument } from "../PdfDocument";
 import { buildPageText } from "./buildPageText";
-import { isScannedPage } from "./isScannedPage";
+import { hasLargePicture, isScannedPage } from "./isScannedPage";
 import { readGlyphs, type Glyph } from "./readGlyphs";
 import { readRuns } from "./readRuns";
 import { withReadableTextPage, withTextPage, type TextPage } from "./TextPage";
@@ -14,6 +15,8 @@ import { withReadableTextPage, withTextPage, type TextPage } from "./TextPage";
 export interface PageTextOptions {
   /** Whether text outside the crop box, which no reader displays, is included. */
   includesCroppedText?: boolean;
+  /** Whether a page of text with a large picture, or without a character map, counts as scanned. */
+  detectsUnsearchableText?: boolean;
 }
 
 export function readPageGlyphs(
@@ -49,7 +52,10 @@ export function readPageContents(
   const { glyphs = [], isScanned = false } =
     withReadableTextPage(document, pageIndex, (textPage) => ({
       glyphs: readPageGlyphs(textPage, options),
-      isScanned: isScannedPage(textPage),
+      isScanned:
+        isScannedPage(textPage) ||
+        (options?.detectsUnsearchableText &&
+          (hasLargePicture(textPage) || hasGarbledText(textPage))),
     })) ?? {};
   return { glyphs, isScanned };
 }
