@@ -22,6 +22,17 @@ function createNoise(color) {
   });
 }
 
+function createBilevelPdf(isWhite) {
+  const bits = new Uint8Array((SIDE * SIDE) / 8);
+  for (let index = 0; index < SIDE * SIDE; index++)
+    bits[index >> 3] |= Number(isWhite(index)) << (7 - (index % 8));
+  return createRawPdf(({ addPage, addImage }) =>
+    addPage(DRAW_IMAGE, {
+      XObject: { Image: addImage(bits, SIDE, { BitsPerComponent: 1 }) },
+    }).setCropBox(0, 456, 288, 144),
+  );
+}
+
 function createPhotoPdf() {
   return createRawPdf(({ addPage, addImage, fonts }) =>
     addPage(`${DRAW_IMAGE} BT /F 20 Tf 50 50 Td (Caption) Tj ET`, {
@@ -134,18 +145,10 @@ test("an inverted CMYK image keeps its colour", async ({ runTool }) => {
 test("a bilevel scan at 300 dpi becomes smaller without changing a pixel", async ({
   runTool,
 }) => {
-  const bits = new Uint8Array((SIDE * SIDE) / 8);
-  for (let index = 0; index < SIDE * SIDE; index++) {
-    const isWhite =
-      Math.hypot((index % SIDE) + 50, Math.floor(index / SIDE)) % 23 > 6;
-    bits[index >> 3] |= Number(isWhite) << (7 - (index % 8));
-  }
-  const input = await createRawPdf(({ addPage, addImage }) => {
-    const page = addPage(DRAW_IMAGE, {
-      XObject: { Image: addImage(bits, SIDE, { BitsPerComponent: 1 }) },
-    });
-    page.setCropBox(0, 456, 288, 144);
-  });
+  const input = await createBilevelPdf(
+    (index) =>
+      Math.hypot((index % SIDE) + 50, Math.floor(index / SIDE)) % 23 > 6,
+  );
 
   const { bytes } = await runTool("compress", [input], { level: "light" });
 
@@ -158,6 +161,42 @@ test("a bilevel scan at 300 dpi becomes smaller without changing a pixel", async
   expect((await renderPixels(bytes)).equals(await renderPixels(input))).toBe(
     true,
   );
+});
+
+test("a finely ruled bilevel image is no larger at Recommended than at Light", async ({
+  runTool,
+}) => {
+  const input = await createBilevelPdf(
+    (index) =>
+      Math.hypot((index % SIDE) + 2000, Math.floor(index / SIDE)) % 3 > 1.5,
+  );
+
+  const light = await runTool("compress", [input], { level: "light" });
+  const recommended = await runTool("compress", [input], {
+    level: "recommended",
+  });
+
+  const [[lightImage], [image]] = await Promise.all(
+    [light, recommended].map(({ bytes }) => readStoredImages(bytes)),
+  );
+  expect(image.encodedBytes.length).toBeLessThanOrEqual(
+    lightImage.encodedBytes.length,
+  );
+});
+
+test("a halftone keeps its tone when it is downsampled", async ({
+  runTool,
+}) => {
+  // The noise runs from 0 to 23, so a quarter of the pixels are black.
+  const noise = createNoise([0]);
+  const input = await createBilevelPdf((index) => noise[index] >= 6);
+
+  const { bytes } = await runTool("compress", [input], { level: "strong" });
+
+  const page = await renderPdfPage(bytes, { scale: 200 / 72 });
+  const blackCount = page.data.filter((value) => value < 128).length / 3;
+  expect(await readImageWidths(bytes)).toEqual([400]);
+  expect(blackCount / 400 ** 2).toBeCloseTo(0.25, 2);
 });
 
 test("an image that cannot be decoded is left as it is", async ({

@@ -9,6 +9,7 @@ import { withOffscreenCanvas } from "../../images/withOffscreenCanvas";
 import { BYTES_PER_PIXEL, type Raster } from "../../messaging/Raster";
 import { rasterizePage } from "../../pdf/rasterizePage";
 import { withDocument } from "../../pdf/withDocument";
+import { ditherRaster, hasHalftone } from "./halftones";
 import type { ImageKind } from "./listImages";
 import { binarizeRaster, isBlank, isGray } from "./rasterAnalysis";
 
@@ -64,7 +65,10 @@ async function encodeSamples(
   { kind, quality, prefersSpeed, isLossless }: EncodeRequest,
 ): Promise<EncodedSamples> {
   if (kind === "bilevel") {
-    const bytes = encodeJbig2(binarizeRaster(raster), raster);
+    const bits = hasHalftone(raster)
+      ? ditherRaster(raster)
+      : binarizeRaster(raster);
+    const bytes = encodeJbig2(bits, raster);
     return { filter: "JBIG2Decode", componentCount: 1, bytes };
   }
   if (isLossless) {

@@ -18,7 +18,7 @@ import type { TaskContext } from "../../worker/TaskContext";
 import { createImagePdf } from "./createImagePdf";
 import { decodePlainJpeg } from "./decodePlainJpeg";
 import type { encodeImage, RecompressedImage } from "./encodeImage";
-import type { ImageSettings } from "./imageSettings";
+import { LEVEL_SETTINGS, type ImageSettings } from "./imageSettings";
 import type { DrawnImage } from "./listImages";
 
 /** Resampling by less than this would blur an image for almost no gain. */
@@ -56,6 +56,22 @@ function getTargetSize(
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
   };
+}
+
+/** Resampling makes a bilevel image less regular, so it can be smaller at the resolution that Light keeps. */
+function listCandidateSizes(
+  image: DrawnImage,
+  settings: ImageSettings,
+): Size[] {
+  const { kind, pixelSize } = image;
+  const isResampled = ({ width, height }: Size): boolean =>
+    width < pixelSize.width || height < pixelSize.height;
+  const size = getTargetSize(image, settings);
+  return kind === "bilevel" &&
+    isResampled(size) &&
+    !isResampled(getTargetSize(image, LEVEL_SETTINGS.light))
+    ? [pixelSize, size]
+    : [size];
 }
 
 function restoreImage({ stream, original }: DrawnImage): void {
@@ -102,18 +118,19 @@ export async function recompressImages(
   await mapConcurrently(images, maxPendingCount, async (image) => {
     onPage(image.pageIndex);
     restoreImage(image);
-    const size = getTargetSize(image, settings);
-    const pixelCount = size.width * size.height;
-    if (pixelCount > MAX_DECODED_PIXELS) return;
-    const bitmap = await decodePlainJpeg(pdf, image, context);
-    const request = {
-      source: bitmap ? { bitmap, size } : createImagePdf(pdf, image, size),
-      kind: image.kind,
-      quality: settings.quality,
-      prefersSpeed: pixelCount > MAX_MOZJPEG_PIXELS,
-    };
-    const result = await callEncoder("encodeImage", request, context);
-    if (result && result.bytes.length < image.original.data.length)
-      replaceImage(pdf, image, result);
+    for (const size of listCandidateSizes(image, settings)) {
+      const pixelCount = size.width * size.height;
+      if (pixelCount > MAX_DECODED_PIXELS) continue;
+      const bitmap = await decodePlainJpeg(pdf, image, context);
+      const request = {
+        source: bitmap ? { bitmap, size } : createImagePdf(pdf, image, size),
+        kind: image.kind,
+        quality: settings.quality,
+        prefersSpeed: pixelCount > MAX_MOZJPEG_PIXELS,
+      };
+      const result = await callEncoder("encodeImage", request, context);
+      if (result && result.bytes.length < image.stream.data.length)
+        replaceImage(pdf, image, result);
+    }
   });
 }
