@@ -108,6 +108,28 @@ for (const [description, operands, expected] of [
   });
 }
 
+test("a Thai syllable is read once when its mark lies past the next letter", async ({
+  app,
+  importFile,
+}) => {
+  const drawSyllable = (codePoints, positions) =>
+    `/Span <</ActualText <feff${codePoints}>>> BDC ${positions.map((x) => `1 0 0 1 ${x} 500 Tm (${x % 10}) Tj`).join(" ")} EMC`;
+  const content = `BT /F 20 Tf ${drawSyllable("0e040e38", [50, 62])} ${drawSyllable("0e13", [61])} ET`;
+  const file = await importFile(
+    await createRawPdf(({ addPage, fonts }) =>
+      addPage(content, { Font: fonts }),
+    ),
+  );
+
+  const { text } = await app.engine.runQuery(
+    getPageTextQuery,
+    file,
+    FIRST_PAGE,
+  );
+
+  expect(text).toBe("คุณ");
+});
+
 test("a hyphenated match has a rectangle on each line", async ({
   app,
   importFile,

@@ -21,6 +21,7 @@ test.each([
   ["a wrap after a hyphen", "well-\nknown", "well-known", "well-\nknown"],
   ["a wrap in an address", "a@b.\ncom", "a@b.com", "a@b.\ncom"],
   ["a wrap in Chinese", "你好\n世界", "好世", "好\n世"],
+  ["an inferred space in Thai", "คุณสม ชายมา", "สมชาย", "สม ชาย"],
   ["a wrap in a narrow cell", "Kowal\nska", "kowalska", "Kowal\nska"],
   ["digit groups in the text", "DE89 3704 00", "de89370400", "DE89 3704 00"],
   ["digit groups in the term", "DE89370400", "de89 3704 00", "DE89370400"],

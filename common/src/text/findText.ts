@@ -2,7 +2,7 @@ import { LETTER_OR_DIGIT } from "./characterClasses";
 import { foldText, getSourceOffsets } from "./foldText";
 import type { TextRange } from "./PageText";
 
-/** Thai, kana and Han wrap at any character, with no hyphen. */
+/** Thai, kana and Han wrap at any character, with no hyphen, and readers infer spaces inside their words. */
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3000-\u30ff\u3400-\u9fff]/;
 
 /** Shorter terms often form by chance from adjacent words, or from a table's digits. */
@@ -17,9 +17,8 @@ function escapeRegExp(text: string): string {
 
 /** Returns the pattern of a line break that may follow `character` inside a word. */
 function getWrapPattern(character: string): string {
-  const wrapsWithHyphen =
-    LETTER_OR_DIGIT.test(character) && !UNSPACED_SCRIPT.test(character);
-  return wrapsWithHyphen ? "(?:-\\n)?" : "\\n?";
+  if (UNSPACED_SCRIPT.test(character)) return "\\s?";
+  return LETTER_OR_DIGIT.test(character) ? "(?:-\\n)?" : "\\n?";
 }
 
 function createWordPattern(word: string): string {

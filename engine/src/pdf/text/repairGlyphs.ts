@@ -2,6 +2,7 @@ import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { RIGHT_TO_LEFT } from "./buildPageText";
 import { dropLetterSpaces } from "./dropLetterSpaces";
 import { measureGlyphDistance } from "./measureGlyphDistance";
+import { omitRepeatedActualText } from "./omitRepeatedActualText";
 import type { Glyph } from "./readGlyphs";
 import type { TextPage } from "./TextPage";
 
@@ -10,7 +11,7 @@ const LATIN_LETTER = /\p{Script=Latin}/u;
 const ALEF = /[\u0622\u0623\u0625\u0627]/;
 const LAM = "\u0644";
 const LIGATURE_END = /[a-z]/;
-const INDIC_LETTER = /[\u0900-\u0dff]/;
+const INDIC_OR_THAI_LETTER = /[\u0900-\u0eff]/;
 /** In font sizes. */
 const MAX_KERNING = 0.08;
 const MAX_SPACE_WIDTH = 0.7;
@@ -62,7 +63,7 @@ function dropBreaksInsideWords(
   });
 }
 
-/** PDFium infers a space after each Indic syllable that has /ActualText. A page that draws its spaces needs no inferred ones. */
+/** PDFium infers a space after each Indic or Thai syllable that has /ActualText. A page that draws its spaces needs no inferred ones. */
 function dropSpacesBetweenSyllables(
   { runtime, pointer }: TextPage,
   glyphs: readonly Glyph[],
@@ -70,8 +71,8 @@ function dropSpacesBetweenSyllables(
   const spacedGlyphs = glyphs.filter(
     (glyph, index) =>
       glyph.followsSpace &&
-      INDIC_LETTER.test(glyph.text) &&
-      INDIC_LETTER.test(glyphs[index - 1]?.text ?? "") &&
+      INDIC_OR_THAI_LETTER.test(glyph.text) &&
+      INDIC_OR_THAI_LETTER.test(glyphs[index - 1]?.text ?? "") &&
       glyph.characterIndex === glyphs[index - 1]!.characterIndex + 2,
   );
   const inferredGlyphs = spacedGlyphs.filter(({ characterIndex }) =>
@@ -131,14 +132,17 @@ export function repairGlyphs(
   reportedGlyphs: readonly Glyph[],
   characterTexts: readonly string[],
 ): Glyph[] {
-  const glyphs = reportedGlyphs.filter(
-    (glyph, index) => !isShadowCopy(glyph, reportedGlyphs[index - 1]),
-  );
   const text = characterTexts.join("");
+  const hasSyllables = INDIC_OR_THAI_LETTER.test(text);
+  const glyphs = (
+    hasSyllables
+      ? omitRepeatedActualText(textPage, reportedGlyphs)
+      : reportedGlyphs
+  ).filter((glyph, index, others) => !isShadowCopy(glyph, others[index - 1]));
   dropBreaksInsideWords(glyphs, characterTexts);
   dropSpacesUnderLigatures(glyphs);
   dropLetterSpaces(textPage, glyphs);
-  if (INDIC_LETTER.test(text)) dropSpacesBetweenSyllables(textPage, glyphs);
+  if (hasSyllables) dropSpacesBetweenSyllables(textPage, glyphs);
   if (!RIGHT_TO_LEFT.test(text)) return glyphs;
   restoreLamAlefOrder(glyphs);
   return restoreLatinWordOrder(glyphs);
