@@ -1,6 +1,7 @@
-import { PdfDict, type PDF } from "@libpdf/core";
+import { PdfDict } from "@libpdf/core";
 import type { SensitivePattern } from "@sheaf/common/tools/privacy/redactTool";
 import { listContainers } from "../../pdf/content/objectGraph";
+import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { getResolver } from "../../pdf/objects/readObjects";
 import { PATTERN_FINDERS } from "./patternFinders";
 
@@ -8,7 +9,7 @@ import { PATTERN_FINDERS } from "./patternFinders";
 const PROSE_KEYS = ["Title", "Author", "Subject", "Keywords", "Alt"];
 const CONTACT_URI = /^(mailto|tel|sms):/i;
 
-function listSearchedTexts(pdf: PDF, dict: PdfDict): string[] {
+function listSearchedTexts(pdf: ObjectModel, dict: PdfDict): string[] {
   const readText = (key: string): string =>
     dict.getString(key, getResolver(pdf))?.asString() ?? "";
   const uri = readText("URI");
@@ -17,7 +18,7 @@ function listSearchedTexts(pdf: PDF, dict: PdfDict): string[] {
 
 /** Returns the matches of `patterns` in properties, bookmarks, tags and links. */
 export function findHiddenPatternMatches(
-  pdf: PDF,
+  pdf: ObjectModel,
   patterns: readonly SensitivePattern[],
 ): string[] {
   if (patterns.length === 0) return [];
