@@ -9,7 +9,7 @@ function createCache() {
     cache.requestImage({
       key,
       getPriority: () => priority,
-      onSettled: () => {},
+      onChange: () => {},
       async renderImage() {
         renderedKeys.push(key);
         return { uri: key, width: 1000, height: 2000 };
@@ -49,4 +49,25 @@ test("scrolling 1,000 pages keeps 60 page images, and any image still in use", a
 
   expect(deleteFile).toHaveBeenCalledTimes(940);
   expect(cache.getOutcome("in use").image.uri).toBe("in use");
+});
+
+test("a failed image is rendered again on retry", async () => {
+  const { cache } = createCache();
+  const image = { uri: "page", width: 1, height: 1 };
+  const renderImage = jest
+    .fn()
+    .mockRejectedValueOnce(new Error("disk is full"))
+    .mockResolvedValue(image);
+  cache.requestImage({
+    key: "page",
+    renderImage,
+    getPriority: () => 0,
+    onChange: () => {},
+  });
+  await setImmediate();
+
+  cache.retryImage("page");
+  await setImmediate();
+
+  expect(cache.getOutcome("page")).toEqual({ image });
 });

@@ -20,7 +20,7 @@ interface PreviewRequest {
   renderImage(): Promise<CachedImage>;
   /** Lower values render first. */
   getPriority(): number;
-  onSettled(): void;
+  onChange(): void;
 }
 
 interface CacheEntry {
@@ -60,6 +60,16 @@ export class PreviewCache {
     };
   }
 
+  /** Has no effect unless the image has failed. */
+  retryImage(key: string): void {
+    const entry = this.entries.get(key);
+    if (!entry?.outcome?.error) return;
+    entry.outcome = undefined;
+    entry.hasStarted = false;
+    for (const request of entry.requests) request.onChange();
+    this.startNextRender();
+  }
+
   private startNextRender(): void {
     if (this.activeCount >= MAX_ACTIVE_COUNT) return;
     const [next] = [...this.entries.values()]
@@ -87,7 +97,7 @@ export class PreviewCache {
       if (entry.requests.size === 0) this.entries.delete(key);
     }
     this.activeCount--;
-    for (const request of entry.requests) request.onSettled();
+    for (const request of entry.requests) request.onChange();
     this.evictExcessImages();
     this.startNextRender();
   }

@@ -11,13 +11,17 @@ import type { PreviewOutcome } from "./PreviewCache";
 
 const PENDING_OUTCOME: PreviewOutcome = {};
 
+interface Preview extends PreviewOutcome {
+  retry(): void;
+}
+
 /** Returns the cached image of a query. Null `params` request nothing; a lower `priority` renders first. */
 export function usePreviewImage<Params>(
   query: QueryDefinition<Params, PreviewImage>,
   file: InputFile,
   params: Params | null,
   priority = 0,
-): PreviewOutcome {
+): Preview {
   const { engine, previews } = useServices();
   const paramsJson = params === null ? null : JSON.stringify(params);
   const key = `${file.id}/${query.queryName}/${paramsJson}`;
@@ -28,11 +32,11 @@ export function usePreviewImage<Params>(
   }, [priority]);
 
   const subscribe = useCallback(
-    (onSettled: () => void) => {
+    (onChange: () => void) => {
       if (paramsJson === null) return () => undefined;
       return previews.requestImage({
         key,
-        onSettled,
+        onChange,
         getPriority: () => latestPriority.current,
         async renderImage() {
           const { fileId, width, height } = await engine.runQuery(
@@ -46,16 +50,17 @@ export function usePreviewImage<Params>(
     },
     [engine, previews, query, file, key, paramsJson],
   );
-  return useSyncExternalStore(
+  const outcome = useSyncExternalStore(
     subscribe,
     () => previews.getOutcome(key) ?? PENDING_OUTCOME,
   );
+  return { ...outcome, retry: () => previews.retryImage(key) };
 }
 
 export function usePageImage(
   file: InputFile,
   params: RenderPageParams | null,
   priority?: number,
-): PreviewOutcome {
+): Preview {
   return usePreviewImage(renderPageQuery, file, params, priority);
 }

@@ -30,7 +30,7 @@ export function CropStage({
   const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(
     useWindowDimensions().width,
   );
-  const { image, error } = usePageImage(file, { pageIndex, pixelWidth });
+  const { image, error, retry } = usePageImage(file, { pageIndex, pixelWidth });
   const trimmed = useEngineQuery(
     findTrimmedBoxQuery,
     file,
@@ -40,7 +40,7 @@ export function CropStage({
   const box = options.box ?? trimmed.data;
   if (trimmed.error)
     return <PreviewError error={trimmed.error} onRetry={trimmed.retry} />;
-  if (error) return <PreviewError error={error} />;
+  if (error) return <PreviewError error={error} onRetry={retry} />;
   return (
     <PageStage
       image={image}

@@ -42,7 +42,7 @@ export function CornerEditor({
   onClose,
 }: CornerEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { image, error } = usePreviewImage(
+  const { image, error, retry } = usePreviewImage(
     renderImageQuery,
     file,
     PHOTO_PARAMS,
@@ -58,7 +58,7 @@ export function CornerEditor({
   }
 
   function renderPhoto(bounds: Rect): ReactElement {
-    if (error) return <ErrorView error={error} />;
+    if (error) return <ErrorView error={error} onRetry={retry} />;
     const frame = fitInRect(
       image ?? getPaperSize("a4"),
       inflateRect(bounds, -PHOTO_MARGIN),
@@ -119,7 +119,7 @@ export function CornerEditor({
           onLeadingPress={onClose}
         />
       }
-      footer={footer}
+      footer={error ? undefined : footer}
     >
       <PreviewArea>{renderPhoto}</PreviewArea>
     </Screen>

@@ -39,7 +39,7 @@ function ScanPreview({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const { image, error } = usePreviewImage(
+  const { image, error, retry } = usePreviewImage(
     renderScanQuery,
     file,
     params,
@@ -48,7 +48,7 @@ function ScanPreview({
   // The previous rendering stays while another filter renders.
   const [shownImage, setShownImage] = useState(image);
   if (image && image !== shownImage) setShownImage(image);
-  if (error) return <ErrorView error={error} />;
+  if (error) return <ErrorView error={error} onRetry={retry} />;
 
   const area = inflateRect(
     { ...bounds, h: bounds.h - MIN_TOUCH_SIZE + SCREEN_MARGIN },
