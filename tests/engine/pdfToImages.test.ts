@@ -5,9 +5,11 @@ import {
   createMarkedPicture,
   createOrientedJpeg,
 } from "../support/createPictures";
+import { encryptPdf } from "../support/encryptPdf";
 import { expect, test } from "../support/engineTest";
 import { createArticle } from "../support/fromPdfFixtures";
 import { decodeImage, getPixel, isSolidRed } from "../support/pixels";
+import { createRawPdf } from "../support/rawPdf";
 
 /** Embeds each picture anew, on a page of its own, at a size unlike its own. */
 function createAlbum(pictures) {
@@ -91,6 +93,103 @@ test("a JPEG is extracted without re-encoding, and without its metadata", async 
 
   expect(bytes.subarray(-200)).toEqual(Buffer.from(photo.bytes).subarray(-200));
   expect(bytes.includes("GPS 53.27 N")).toBe(false);
+});
+
+/** Adds a 60 × 40 JPEG image whose dictionary also has `entries`. */
+function addJpeg({ document: { context } }, entries = {}) {
+  return context.register(
+    context.stream(createMarkedPicture("jpeg").bytes, {
+      Subtype: "Image",
+      Width: 60,
+      Height: 40,
+      BitsPerComponent: 8,
+      ColorSpace: "DeviceRGB",
+      Filter: "DCTDecode",
+      ...entries,
+    }),
+  );
+}
+
+/** Each hides the blue bottom-right quarter, and shows the red top-left one. */
+const MASK_FACTORIES = {
+  "soft mask": ({ addImage }) => ({
+    SMask: addImage(Uint8Array.of(255, 255, 255, 0), 2),
+  }),
+  "stencil mask": ({ addImage }) => ({
+    Mask: addImage(Uint8Array.of(0, 0b0100_0000), 2, {
+      ImageMask: true,
+      BitsPerComponent: 1,
+      ColorSpace: undefined,
+    }),
+  }),
+  "colour key mask": () => ({ Mask: [0, 40, 0, 40, 200, 255] }),
+};
+
+/** Returns a page that draws one JPEG twice: without a mask, then with one inside a form. */
+function createMaskedPair(createMask) {
+  return createRawPdf((builder) =>
+    builder.addPage("200 0 0 200 0 0 cm /Opaque Do /Form Do", {
+      XObject: {
+        Opaque: addJpeg(builder),
+        Form: builder.addForm("1 0 0 1 1 0 cm /Masked Do", {
+          XObject: { Masked: addJpeg(builder, createMask(builder)) },
+        }),
+      },
+    }),
+  );
+}
+
+function listImageTypes(outputs) {
+  return outputs.map(({ bytes }) => imageMeta(bytes).type);
+}
+
+for (const [maskName, createMask] of Object.entries(MASK_FACTORIES))
+  test(`a JPEG with a ${maskName} becomes a transparent PNG`, async ({
+    runTool,
+  }) => {
+    const { outputs } = await runTool("extract-images", [
+      await createMaskedPair(createMask),
+    ]);
+
+    expect(listImageTypes(outputs)).toEqual(["jpg", "png"]);
+    expect(getPixel(await decodeImage(outputs[1].bytes), 58, 38)[3]).toBe(0);
+  });
+
+test("a JPEG in an encrypted file keeps its mask", async ({ runTool }) => {
+  const pdf = await createMaskedPair(MASK_FACTORIES["soft mask"]);
+
+  const { outputs } = await runTool("extract-images", [
+    await encryptPdf(pdf, ""),
+  ]);
+
+  expect(listImageTypes(outputs)).toEqual(["jpg", "png"]);
+});
+
+test("a JPEG in a file without cross-references keeps its mask", async ({
+  runTool,
+}) => {
+  const pdf = Buffer.from(await createMaskedPair(MASK_FACTORIES["soft mask"]));
+
+  const { outputs } = await runTool("extract-images", [
+    pdf.subarray(0, pdf.lastIndexOf("startxref")),
+  ]);
+
+  expect(listImageTypes(outputs)).toEqual(["jpg", "png"]);
+});
+
+test("a JPEG without a mask is copied even if the page draws it translucent", async ({
+  runTool,
+}) => {
+  const pdf = await createRawPdf((builder) =>
+    builder.addPage("/Translucent gs 200 0 0 200 0 0 cm /Image Do", {
+      ExtGState: { Translucent: { ca: 0.5 } },
+      XObject: { Image: addJpeg(builder) },
+    }),
+  );
+
+  const { outputs } = await runTool("extract-images", [pdf]);
+
+  expect(listImageTypes(outputs)).toEqual(["jpg"]);
 });
 
 test("a file with no picture fails with NO_IMAGES_FOUND", async ({

@@ -8,13 +8,11 @@ import {
   pdfToXmlTool,
 } from "@sheaf/common/tools/fromPdf/documentTools";
 import {
-  extractImagesTool,
   pdfToBase64Tool,
   pdfToJpgTool,
   pdfToPngTool,
   pdfToWebpTool,
 } from "@sheaf/common/tools/fromPdf/fromPdfTools";
-import { extractImages } from "../operations/fromPdf/extractImages";
 import { convertToBase64 } from "../operations/fromPdf/pdfToBase64";
 import { convertToImages } from "../operations/fromPdf/pdfToImages";
 import { convertToCsv } from "../operations/fromPdf/sheets/convertToCsv";
@@ -40,7 +38,6 @@ serveWorker(
     ),
     ...bindOperation(pdfToCsvTool, convertToCsv),
     ...bindOperation(pdfToBase64Tool, convertToBase64),
-    ...bindOperation(extractImagesTool, extractImages),
   },
   getPdfRuntime,
 );

@@ -42,7 +42,7 @@ export const pdfToWebpTool = definePageImageTool("webp");
 
 export const extractImagesTool = defineTool<PageOptions>({
   id: "extract-images",
-  workerName: FROM_PDF_WORKER,
+  workerName: "imageExtractor",
   outputType: MIME_TYPES.png,
   optionsSchema: pageOptionsSchema,
   fields: [{ name: "pageRanges", kind: "pageRanges" }],

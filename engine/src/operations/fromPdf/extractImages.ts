@@ -2,6 +2,7 @@ import type { OperationOutput } from "@sheaf/common/bridge/protocol";
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { parsePageSelection } from "@sheaf/common/pages/pageRanges";
 import type { PageOptions } from "@sheaf/common/tools/fromPdf/documentTools";
+import { releaseBuffer } from "../../bytes/releaseBuffer";
 import { encodePng } from "../../images/encodePng";
 import {
   readEmbeddedImages,
@@ -20,7 +21,9 @@ async function writeImage(
     image instanceof Uint8Array
       ? ([image, "jpg"] as const)
       : ([await encodePng(image), "png"] as const);
-  return { file: await context.writeFile(bytes, extension), extension };
+  const file = await context.writeFile(bytes, extension);
+  releaseBuffer(image.buffer);
+  return { file, extension };
 }
 
 export async function extractImages(

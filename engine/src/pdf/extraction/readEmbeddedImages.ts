@@ -12,6 +12,7 @@ import {
   type PageObject,
 } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
+import { findOpaqueData } from "./findOpaqueData";
 import {
   rasterizeImage,
   readJpegData,
@@ -31,16 +32,11 @@ const CMYK_COMPONENT_COUNT = 4;
 export type EmbeddedImage = Uint8Array | Raster;
 
 /** Returns null for CMYK, which most apps show in the wrong colours, and for a truncated file. */
-function readPortableJpeg(
-  page: OpenPage,
-  image: PageObject,
-): Uint8Array | null {
-  const bytes = readJpegData(page, image);
+function toPortableJpeg(bytes: Uint8Array): Uint8Array | null {
   try {
     const componentCount =
-      (bytes && readJpegColorInfo(bytes)?.componentCount) ??
-      CMYK_COMPONENT_COUNT;
-    return bytes && componentCount < CMYK_COMPONENT_COUNT
+      readJpegColorInfo(bytes)?.componentCount ?? CMYK_COMPONENT_COUNT;
+    return componentCount < CMYK_COMPONENT_COUNT
       ? stripJpegMetadata(bytes)
       : null;
   } catch (error) {
@@ -61,6 +57,14 @@ function getDecodedSize(page: OpenPage, image: PageObject): Size {
   };
 }
 
+/** Adds the hash of `parts` to `seenKeys`, and returns whether it was new. */
+function addNewKey(seenKeys: Set<string>, parts: Uint8Array[]): boolean {
+  const key = parts.map(hashBytes).join();
+  const isNew = !seenKeys.has(key);
+  seenKeys.add(key);
+  return isNew;
+}
+
 function readNewImage(
   document: PdfDocument,
   page: OpenPage,
@@ -70,18 +74,20 @@ function readNewImage(
   const size = getDecodedSize(page, image);
   if (Math.min(Math.abs(size.width), Math.abs(size.height)) < MIN_SIDE_PIXELS)
     return null;
+  const isMirrored = size.width < 0 || size.height < 0;
+  const jpeg = isMirrored ? null : readJpegData(page, image);
+  const opaqueJpeg =
+    jpeg && findOpaqueData(document, readPixelSize(page, image), jpeg);
+  const copy = opaqueJpeg && toPortableJpeg(opaqueJpeg);
+  if (copy) return addNewKey(seenKeys, [copy]) ? copy : null;
+
   // PDFium shows an image's mask and palette only by rendering it.
   const thumbnail = rasterizeImage(document, page, image, THUMBNAIL_SIZE);
   if (!thumbnail) return null;
-  const key = [readRawData(page, image), new Uint8Array(thumbnail.buffer)]
-    .map(hashBytes)
-    .join();
-  if (seenKeys.has(key)) return null;
-  seenKeys.add(key);
-  const isStoredAsShown =
-    !hasTransparency(thumbnail) && size.width > 0 && size.height > 0;
+  const keyParts = [readRawData(page, image), new Uint8Array(thumbnail.buffer)];
+  if (!addNewKey(seenKeys, keyParts)) return null;
   return (
-    (isStoredAsShown && readPortableJpeg(page, image)) ||
+    (jpeg && !hasTransparency(thumbnail) && toPortableJpeg(jpeg)) ||
     rasterizeImage(document, page, image, size)
   );
 }
