@@ -23,6 +23,7 @@ import {
 } from "./substituteFonts";
 
 const FPDF_BITMAP_BGRX = 3;
+const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x1;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const EPDF_RENDER_WIDGETS = 0x8000;
@@ -31,7 +32,7 @@ const MAX_PADDED_HEIGHT = 4096;
 /** Finding the images would add a fifth to the time of a thumbnail. */
 const MAX_THUMBNAIL_WIDTH = 360;
 
-interface RasterizeOptions {
+export interface RasterizeOptions {
   pixelsPerPoint: number;
   /** `pixelsPerPoint` is reduced until the raster fits. */
   maxPixelCount: number;
@@ -41,6 +42,16 @@ interface RasterizeOptions {
   includesAnnotations?: boolean;
   /** Selects the objects of the page's content that are drawn. Defaults to all. */
   isDrawn?: (object: PageObject, paintIndex: number) => boolean;
+  /** The red, green and blue under the page's content. Defaults to white. */
+  backdropChannels?: readonly number[];
+}
+
+/** Returns an RGBA pixel as a little-endian integer. */
+function toOpaquePixel(channels: readonly number[]): number {
+  return channels.reduceRight(
+    (pixel, channel) => pixel * 0x100 + channel,
+    0xff,
+  );
 }
 
 /**
@@ -70,7 +81,11 @@ function rasterizeLoadedPage(
     includesAnnotations = true,
     isDrawn,
     maxPixelCount,
+    backdropChannels,
   } = options;
+  const backdrop = backdropChannels
+    ? toOpaquePixel(backdropChannels)
+    : OPAQUE_WHITE;
   const scale = Math.min(
     options.pixelsPerPoint,
     Math.sqrt(maxPixelCount / (region.w * region.h)),
@@ -105,11 +120,12 @@ function rasterizeLoadedPage(
     const bitmap = runtime.fn.FPDFBitmap_CreateEx(
       width,
       paddedHeight,
-      FPDF_BITMAP_BGRX,
+      // Without an alpha channel, PDFium's blend modes ignore the bitmap's initial pixels.
+      backdropChannels ? FPDF_BITMAP_BGRA : FPDF_BITMAP_BGRX,
       pixels,
       stride,
     );
-    runtime.fn.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+    runtime.fn.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, backdrop);
     withFloats(runtime, matrix, (matrixPointer) =>
       withFloats(runtime, [0, 0, width, height], (clip) =>
         runtime.fn.FPDF_RenderPageBitmapWithMatrix(

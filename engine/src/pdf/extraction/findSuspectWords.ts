@@ -13,6 +13,7 @@ import {
 } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { coversMostOfPage } from "../../structure/intervals";
+import { isUnspacedScript } from "../../structure/phrases";
 import { readColor } from "../objectStyles";
 import { PATH_OBJECT } from "../pageObjects";
 import { readDrawMode } from "../pathObjects";
@@ -26,6 +27,7 @@ export const MAX_CHANNEL_DIFFERENCE = 6;
 /** In points. A thinner shape is a rule. */
 const MIN_SURFACE_THICKNESS = 3;
 const PAPER_CHANNELS = [255, 255, 255];
+const COMBINING_MARK = /\p{M}/u;
 
 /** A filled path, an image, a shading or an annotation, in displayed points. */
 interface Surface {
@@ -41,6 +43,9 @@ export interface SuspectWord {
   rect: Rect;
   /** Of the text objects that draw it. */
   paintIndexes: number[];
+  /** The paint index of the lowest surface over it; Infinity if there is none. */
+  firstCoverIndex: number;
+  isTransparent: boolean;
   /** Whether it may stand for lettering that other objects draw, as an OCR layer does. */
   mayBeTranscript: boolean;
 }
@@ -64,6 +69,16 @@ function listSurfacesFromTop(textPage: TextPage): Surface[] {
           : null,
     }))
     .reverse();
+}
+
+/** In a script without spaces each character is a word, or a covered name would count as part of its sentence. */
+function continuesWord(previous: Glyph, glyph: Glyph): boolean {
+  return (
+    !glyph.followsSpace &&
+    previous.fontSize === glyph.fontSize &&
+    (!isUnspacedScript(previous.text + glyph.text) ||
+      COMBINING_MARK.test(glyph.text))
+  );
 }
 
 /** Returns the words that are transparent, lie under a later surface, or have their background's colour. */
@@ -95,28 +110,32 @@ export function findSuspectWords(
     const isTransparent =
       channels[3] === 0 || renderMode === INVISIBLE_RENDER_MODE;
     const background = surface ? surface.channels : PAPER_CHANNELS;
-    const isCovered = surface && surface.paintIndex > getPaintIndex(glyphs[0]);
+    const paintIndex = getPaintIndex(glyphs[0]);
+    const isCovered = surface && surface.paintIndex > paintIndex;
     const matchesBackground = background?.every(
       (value, index) =>
         isTransparent ||
         Math.abs(value - channels[index]!) <= MAX_CHANNEL_DIFFERENCE,
     );
     if (!isCovered && !matchesBackground) return [];
+    const rect = getBounds(glyphs);
+    const covers = pageSurfaces.filter(
+      (other) =>
+        other.paintIndex > paintIndex && intersectRects(other.rect, rect),
+    );
     return [
       {
         glyphs,
-        rect: getBounds(glyphs),
+        rect,
         paintIndexes: glyphs.map(getPaintIndex),
+        firstCoverIndex: covers.at(-1)?.paintIndex ?? Infinity,
+        isTransparent,
         mayBeTranscript: isTransparent || !background,
       },
     ];
   }
 
-  const words = groupConsecutive(
-    pageGlyphs,
-    (previous, glyph) =>
-      !glyph.followsSpace && previous.fontSize === glyph.fontSize,
-  );
+  const words = groupConsecutive(pageGlyphs, continuesWord);
   return words.flatMap((word) => {
     const bounds = getBounds(word);
     const surface = pageSurfaces.find(
