@@ -1,5 +1,6 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getMedian } from "@sheaf/common/math/getMedian";
+import { mayEndParagraph } from "./finalPunctuation";
 import {
   getRowDistance,
   isProseWidth,
@@ -8,7 +9,6 @@ import {
 } from "./PageLines";
 import { isNextInColumn } from "./sortInReadingOrder";
 
-const SENTENCE_END = /[.!?:。！？؟।]["'”’»)\]\d]*$/u;
 const LOWER_CASE_START = /^\p{Ll}/u;
 const LIST_MARKER =
   /^([•◦▪‣∙●■\ue000-\uf8ff]|([-–*]|\(?(\d{1,2}|[a-z])[.)])\s)/u;
@@ -80,7 +80,7 @@ function continuesParagraph(
   if (!isNextInColumn(previous, line) || LIST_MARKER.test(line.text))
     return false;
   const sizeDifference = getSizeDifference(previous, line);
-  return LOWER_CASE_START.test(line.text) && !SENTENCE_END.test(previous.text)
+  return LOWER_CASE_START.test(line.text) && !mayEndParagraph(previous.text)
     ? sizeDifference <= MAX_ESTIMATED_SIZE_DIFFERENCE
     : isWrapped && sizeDifference <= MAX_SIZE_DIFFERENCE;
 }
@@ -133,9 +133,7 @@ export function groupParagraphs(lines: readonly Line[]): Line[][] {
   while (remaining.length > 0) {
     const lastLine = paragraphs.at(-1)?.at(-1);
     const isOpen =
-      lastLine &&
-      wrappedLines.has(lastLine) &&
-      !SENTENCE_END.test(lastLine.text);
+      lastLine && wrappedLines.has(lastLine) && !mayEndParagraph(lastLine.text);
     const index = isOpen
       ? findContinuation(lastLine, paragraphs.at(-1)?.length === 1, remaining)
       : -1;

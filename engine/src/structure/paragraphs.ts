@@ -1,5 +1,6 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getBounds } from "@sheaf/common/geometry/rects";
+import { mayEndBlock } from "../readingOrder/finalPunctuation";
 import { groupParagraphs } from "../readingOrder/groupParagraphs";
 import { getRowDistance, isSameRow } from "../readingOrder/PageLines";
 import { isNextInColumn } from "../readingOrder/sortInReadingOrder";
@@ -20,7 +21,6 @@ const MAX_UNWRAPPED_WIDTH_FRACTION = 0.85;
 const CAPITAL_START = /^[\p{Lu}\d]/u;
 const LEADER = /(\. ?){3}/;
 const NUMBERED_CLAUSE = /^\d\d?(\.\d\d?)+\.? ["“]?\p{Lu}/u;
-const SENTENCE_END = /[.!?:;。]["'”’)\]\d]*$/;
 
 export type Paragraph = [Phrase, ...Phrase[]];
 
@@ -52,7 +52,7 @@ function isWeightChange(previous: Phrase, line: Phrase): boolean {
   if (!CAPITAL_START.test(line.text)) return false;
   return isBold(previous)
     ? !startsBold(line)
-    : startsBold(line) && SENTENCE_END.test(previous.text);
+    : startsBold(line) && mayEndBlock(previous.text);
 }
 
 function isIndented(previous: Phrase, line: Phrase): boolean {
@@ -89,7 +89,7 @@ function isVisibleBreak(
   if (isWeightChange(previous, line) || (isCode(previous) && isCode(line)))
     return true;
   const opensParagraph =
-    SENTENCE_END.test(previous.text) &&
+    mayEndBlock(previous.text) &&
     (startsWithMarker(line) || isIndented(previous, line));
   return (
     isNextInColumn(previous, line) &&

@@ -1,9 +1,9 @@
+import { endsSentence } from "../../readingOrder/finalPunctuation";
 import type { Cell, TableRow } from "../DocumentModel";
 import { appendSpan, getCellText, getMainStyle } from "../spans";
 import { isNumeric } from "./textRows";
 
 const LOWER_CASE_START = /^\p{Ll}+(?!\p{L})/u;
-const SENTENCE_END = /[.!?。]$/;
 /** A shorter text is a name or a value, which does not wrap. */
 const MIN_WRAPPED_WORD_COUNT = 3;
 const MAX_SAMPLE_ROW_COUNT = 50;
@@ -38,8 +38,7 @@ function dividesSentence({ head, tail, others }: ColumnTexts): boolean {
     LOWER_CASE_START.test(tail) &&
     ![head, ...texts].some((text) => LOWER_CASE_START.test(text));
   const endsInSentence =
-    !SENTENCE_END.test(head) &&
-    [tail, ...texts].every((text) => SENTENCE_END.test(text));
+    !endsSentence(head) && [tail, ...texts].every(endsSentence);
   return startsInSentence || endsInSentence;
 }
 
