@@ -2,6 +2,7 @@ import { WHITE } from "@sheaf/common/color/namedColors";
 import { toOriginRect } from "@sheaf/common/geometry/createRect";
 import {
   containsCenter,
+  containsRect,
   getArea,
   getBounds,
   inflateRect,
@@ -20,10 +21,13 @@ const MAX_TILE_GAP = 1;
 const MAX_SHAPE_GAP = 10;
 const MIN_IMAGE_SIDE = 10;
 const MIN_DRAWING_SIDE = 20;
+const MAX_ICON_SIDE = 72;
+const MIN_ICON_MARGIN = 2;
 /** A shape with more text on it is a panel behind that text. */
 const MAX_LABEL_COVERAGE = 0.18;
 const MAX_PROSE_LABEL_COUNT = 1;
 const MIN_BAR_COUNT = 4;
+const BOX_EDGE_COUNT = 4;
 const MAX_COVER_WORD_COUNT = 50;
 
 interface Part {
@@ -57,6 +61,23 @@ function isBehindText(rect: Rect, labels: readonly Phrase[]): boolean {
   );
 }
 
+/** Whether a small tile has more straight lines on it than a check box has. */
+function isLineIcon(rect: Rect, parts: readonly Part[]): boolean {
+  const rulings = parts.filter(({ kind }) => kind === "ruling");
+  return (
+    Math.max(rect.w, rect.h) <= MAX_ICON_SIDE &&
+    rulings.length > BOX_EDGE_COUNT &&
+    parts.some(
+      (tile) =>
+        tile.kind === "fill" &&
+        containsRect(
+          inflateRect(tile.rect, -MIN_ICON_MARGIN),
+          getBounds(rulings),
+        ),
+    )
+  );
+}
+
 /** Whether some shapes are there for their own sake, and do not just frame text. */
 function isDrawing(
   { rect, items }: Cluster<Part>,
@@ -75,7 +96,9 @@ function isDrawing(
     curves.length > 0 && getArea(getBounds(curves)) >= getArea(rect) / 10;
   return (
     getShorterSide(rect) >= MIN_DRAWING_SIDE &&
-    (hasArtwork || barAreas.size >= MIN_BAR_COUNT) &&
+    (hasArtwork ||
+      barAreas.size >= MIN_BAR_COUNT ||
+      isLineIcon(rect, unlabeledShapes)) &&
     !isBehindText(rect, labels)
   );
 }
