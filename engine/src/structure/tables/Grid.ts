@@ -1,9 +1,12 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getRectCenter } from "@sheaf/common/geometry/rects";
 import { findIntervalIndex, toIntervals, type Interval } from "../intervals";
-import type { Phrase } from "../phrases";
+import { isProse, type Phrase } from "../phrases";
 import { isRuled, SNAP_DISTANCE, type Rule, type Rules } from "./rules";
 import { isNumeric } from "./textRows";
+
+/** A cell with more lines of prose is a column of a framed page. */
+const MAX_PROSE_LINE_COUNT = 25;
 
 /** A cell under construction. A span of 0 marks one that a neighbor has absorbed. */
 export interface GridCell {
@@ -24,6 +27,14 @@ export function isOccupied({ phrases }: GridCell): boolean {
 
 export function isAbsorbed({ rowSpan }: GridCell): boolean {
   return rowSpan === 0;
+}
+
+export function hasPageColumn(grid: Grid): boolean {
+  return grid
+    .flat()
+    .some(
+      ({ phrases }) => phrases.filter(isProse).length > MAX_PROSE_LINE_COUNT,
+    );
 }
 
 export function createGrid(

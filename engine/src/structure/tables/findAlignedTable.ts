@@ -9,7 +9,9 @@ import { getMedian } from "@sheaf/common/math/getMedian";
 import { getSum } from "@sheaf/common/math/getSum";
 import {
   getGap,
+  getHorizontalGap,
   getMidpoint,
+  getSpread,
   getXInterval,
   getYInterval,
   type Interval,
@@ -31,7 +33,9 @@ const MIN_CELL_COUNT = 6;
 /** A curve that covers this fraction of the rows makes them the labels of a diagram. */
 const DIAGRAM_COVERAGE = { min: 0.05, max: 0.95 };
 const MIN_DIAGRAM_CURVE_COUNT = 2;
+/** In points. */
 const CELL_PADDING = 4;
+const MAX_SPACE_DIFFERENCE = 1;
 /** Displayed mathematics and program code line up too. */
 const FORMULA = /[=⇒⇔→↦∈⊆≤≥∀∃∑∫{}\uf8e5-\uf8fe]/;
 const MAX_FORMULA_FRACTION = 0.15;
@@ -59,12 +63,26 @@ function countAlignedPhrases({ phrases }: TextColumn): number {
   ).length;
 }
 
+/** Whether the phrases of `row` are the words of a justified line: unequal in width, and equally spaced. */
+function isStretchedLine({ phrases }: TextRow): boolean {
+  const gaps = phrases
+    .slice(1)
+    .map(({ rect }, index) => getHorizontalGap(phrases[index]!.rect, rect));
+  return (
+    gaps.length > 1 &&
+    !phrases.some((phrase) => isNumeric(phrase) || phrase.text.includes(" ")) &&
+    getSpread(gaps) <= MAX_SPACE_DIFFERENCE &&
+    getSpread(phrases.map(({ rect }) => rect.w)) > MAX_SPACE_DIFFERENCE
+  );
+}
+
 function isTabular(
   rows: readonly TextRow[],
   columns: readonly TextColumn[],
 ): boolean {
   const phrases = rows.flatMap((row) => row.phrases);
-  const recordCount = rows.filter(hasSeveralPhrases).length;
+  const records = rows.filter(hasSeveralPhrases);
+  const recordCount = records.length;
   const filledColumns = columns.filter(
     (column) => column.phrases.length >= Math.max(2, recordCount / 2),
   );
@@ -77,6 +95,7 @@ function isTabular(
     filledColumns.length > 1 &&
     recordCount * filledColumns.length >= MIN_CELL_COUNT &&
     hasValueColumn &&
+    !records.every(isStretchedLine) &&
     phrases.filter(({ text }) => FORMULA.test(text)).length <=
       MAX_FORMULA_FRACTION * phrases.length &&
     getSum(columns.map(countAlignedPhrases)) >=
@@ -84,7 +103,7 @@ function isTabular(
   );
 }
 
-function isInDiagram(bounds: Rect, curves: readonly Rect[]): boolean {
+export function isInDiagram(bounds: Rect, curves: readonly Rect[]): boolean {
   const crossingCurves = curves.filter((curve) => {
     const overlap = intersectRects(bounds, curve);
     const coverage =
@@ -137,6 +156,21 @@ function findRowBoundaries(
     .slice(0, -1);
 }
 
+/** Returns an edge in each gap between the ascending `extents`, and one on either side of `outerExtent`. */
+export function getCellEdges(
+  extents: readonly Interval[],
+  outerExtent: Interval,
+): number[] {
+  const gapCenters = extents
+    .slice(1)
+    .map(({ start }, index) => (extents[index]!.end + start) / 2);
+  return [
+    outerExtent.start - CELL_PADDING,
+    ...gapCenters,
+    outerExtent.end + CELL_PADDING,
+  ];
+}
+
 /** Returns the table that `textRows` form by their alignment alone, if they do. */
 export function findAlignedTable(
   textRows: readonly TextRow[],
@@ -148,11 +182,8 @@ export function findAlignedTable(
   const bounds = getBounds(rows);
   if (!isTabular(rows, columns) || isInDiagram(bounds, curves)) return null;
 
-  const { x, y, w, h } = inflateRect(bounds, CELL_PADDING);
-  const gapCenters = columns
-    .slice(1)
-    .map(({ start }, index) => (columns[index]!.end + start) / 2);
-  const xEdges = [x, ...gapCenters, x + w];
+  const { y, h } = inflateRect(bounds, CELL_PADDING);
+  const xEdges = getCellEdges(columns, getXInterval(bounds));
   const ruleYs = findRowRules(rows, bounds, horizontalRules);
   const yEdges = [y, ...findRowBoundaries(rows, xEdges, ruleYs), y + h];
   const grid = createGrid(

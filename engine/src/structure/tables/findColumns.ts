@@ -6,7 +6,7 @@ export interface TextColumn extends Interval {
   phrases: Phrase[];
 }
 
-function extendColumn(
+export function extendColumn(
   column: TextColumn,
   { start, end, phrases }: TextColumn,
 ): void {

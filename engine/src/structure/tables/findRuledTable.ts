@@ -6,9 +6,10 @@ import {
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { findIntervalIndex, toIntervals } from "../intervals";
 import type { Fill } from "../PageContent";
-import { isProse, type Phrase } from "../phrases";
+import type { Phrase } from "../phrases";
 import {
   createGrid,
+  hasPageColumn,
   isAbsorbed,
   isOccupied,
   mergeUnruledCells,
@@ -26,8 +27,6 @@ import { toTable, type FoundTable } from "./toTable";
 
 /** This many labelled numbers under one another are records, not the lines of one cell. */
 const MIN_STACKED_NUMBER_COUNT = 3;
-/** A cell with more lines of prose is a column of a framed page. */
-const MAX_PROSE_LINE_COUNT = 25;
 /** The boxes of a form share few edges, so each spans many columns of its grid. */
 const MAX_TYPICAL_COLUMN_SPAN = 3;
 
@@ -85,11 +84,7 @@ function isTabular(grid: Grid, columnCount: number): boolean {
   return (
     hasRecords &&
     getMedian(cellCounts) * MAX_TYPICAL_COLUMN_SPAN >= columnCount &&
-    grid
-      .flat()
-      .every(
-        ({ phrases }) => phrases.filter(isProse).length <= MAX_PROSE_LINE_COUNT,
-      )
+    !hasPageColumn(grid)
   );
 }
 

@@ -3,8 +3,10 @@ import { getHorizontalGap } from "../intervals";
 import type { PageGraphics } from "../PageContent";
 import type { Phrase } from "../phrases";
 import { findAlignedTable } from "./findAlignedTable";
+import { findProseTables } from "./findProseTables";
 import { findRowRuns } from "./findRowRuns";
 import { findRuledTable } from "./findRuledTable";
+import { findRuleStacks } from "./ruledBands";
 import { findLattices, toRules } from "./rules";
 import { isNumeric } from "./textRows";
 import type { FoundTable } from "./toTable";
@@ -31,7 +33,7 @@ function isSideBySideText(
   );
 }
 
-/** Finds ruled tables, then unruled ones, and returns the phrases that are in neither. */
+/** Finds grids, then prose between horizontal rules, then aligned columns, and returns the phrases that are in none. */
 export function findTables(
   pagePhrases: readonly Phrase[],
   graphics: PageGraphics,
@@ -50,6 +52,8 @@ export function findTables(
     const found = findRuledTable(lattice, phrases, graphics.fills);
     if (found) addTable(found);
   }
+  for (const stack of findRuleStacks(rules.horizontal))
+    findProseTables(stack, phrases, graphics).forEach(addTable);
   for (const rows of findRowRuns(phrases.filter(({ angle }) => angle === 0))) {
     const found = findAlignedTable(rows, rules.horizontal, graphics);
     if (found && !isSideBySideText(found, phrases)) addTable(found);

@@ -23,10 +23,12 @@ export interface Rules {
 }
 
 /** Producers draw a line cell by cell, dash by dash, or twice. */
-function joinCollinear(pieces: Rule[]): Rule[] {
-  pieces.sort((first, second) => first.position - second.position);
+export function joinCollinear(
+  pieces: readonly Rule[],
+  maxGap = SNAP_DISTANCE,
+): Rule[] {
   const tracks = groupConsecutive(
-    pieces,
+    [...pieces].sort((first, second) => first.position - second.position),
     (previous, piece) =>
       piece.position - previous.position <= SNAP_DISTANCE / 2,
   );
@@ -37,9 +39,9 @@ function joinCollinear(pieces: Rule[]): Rule[] {
         (first, second) => first.start - second.start,
       )) {
         const last = rules.at(-1);
-        if (last && piece.start - last.end <= SNAP_DISTANCE)
+        if (last && piece.start - last.end <= maxGap)
           last.end = Math.max(last.end, piece.end);
-        else rules.push(piece);
+        else rules.push({ ...piece });
       }
       return rules;
     })
