@@ -56,6 +56,7 @@ async function convertToText(
         ExtGState: { Multiply: { BM: "Multiply" }, Translucent: { ca: 0.4 } },
         XObject: {
           Opaque: builder.addImage(Uint8Array.of(90), 1),
+          Scan: builder.addImage(Uint8Array.of(0, 255, 255, 0), 2),
           Transparent: builder.addImage(Uint8Array.of(90), 1, {
             SMask: builder.addImage(Uint8Array.of(0), 1),
           }),
@@ -102,7 +103,7 @@ const NAME = "王小明";
 
 for (const [description, operators, expectedText] of [
   ["omitted under a white box", { after: `1 g ${BOX}` }, ""],
-  ["omitted under an image", { after: `${IMAGE_MATRIX} /Opaque Do` }, ""],
+  ["omitted under a plain image", { after: `${IMAGE_MATRIX} /Opaque Do` }, ""],
   ["omitted under a black highlight", { after: `/Multiply gs ${BOX}` }, ""],
   [
     "omitted under a rectangle annotation",
@@ -126,6 +127,11 @@ for (const [description, operators, expectedText] of [
   [
     "kept inside a frame",
     { after: "110 390 120 30 re 112 392 116 26 re f*" },
+    NAME,
+  ],
+  [
+    "kept under an image that it may transcribe",
+    { after: `${IMAGE_MATRIX} /Scan Do` },
     NAME,
   ],
   ["kept in white with an outline", { before: "1 g 2 Tr" }, NAME],

@@ -18,6 +18,16 @@ const BOX = "106 396 45 15 re f";
 for (const [description, content, expectedText] of [
   ["white text on paper is omitted", `1 g ${PRICE}`, "Price:"],
   ["text under a black box is omitted", `${PRICE} ${BOX}`, "Price:"],
+  [
+    "text under a marker stroke is omitted",
+    `${PRICE} 15 w 106 404 m 151 404 l S`,
+    "Price:",
+  ],
+  [
+    "struck-through text is kept",
+    `${PRICE} 3 w 106 404 m 151 404 l S`,
+    "Price: 999.00",
+  ],
   ["black text on a black highlight is omitted", `${BOX} ${PRICE}`, "Price:"],
   ["invisible text on blank paper is omitted", `3 Tr ${PRICE}`, "Price:"],
   [
@@ -61,6 +71,16 @@ for (const [description, annotation, expectedText] of [
   [
     "a black highlight annotation is omitted",
     { Subtype: "Highlight", C: [0, 0, 0] },
+    "Price:",
+  ],
+  [
+    "a wide ink annotation is omitted",
+    {
+      Subtype: "Ink",
+      C: [0, 0, 0],
+      BS: { W: 15 },
+      InkList: [[112, 404, 151, 404]],
+    },
     "Price:",
   ],
   [

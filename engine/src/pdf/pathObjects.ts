@@ -75,6 +75,16 @@ export function readDrawMode(
   return { fillMode, isStroked: Boolean(strokeFlag) };
 }
 
+/** Returns the line width in the page's PDF space. */
+export function readStrokeWidth(page: OpenPage, path: PageObject): number {
+  const { runtime } = page;
+  const [localWidth = 0] = readOutputs(runtime, "f32", 1, (getPointer) =>
+    runtime.fn.FPDFPageObj_GetStrokeWidth(path.pointer, getPointer(0)),
+  );
+  const [a, b] = getObjectMatrix(page, path);
+  return localWidth * Math.hypot(a, b);
+}
+
 export function hasPatternFill(
   { runtime: { fn }, pointer }: PdfDocument,
   object: PageObject,

@@ -94,21 +94,20 @@ export function findUnchangedGlyphs(
   });
 }
 
-/** Returns the glyphs of the words whose area has one colour when no other text is drawn. */
-export function findGlyphsOnBlankAreas(
+/** Returns the words whose area has one colour when no other text is drawn. */
+export function findWordsOnBlankAreas(
   words: readonly SuspectWord[],
   rasterize: Rasterizer,
-): Glyph[] {
+): SuspectWord[] {
   if (words.length === 0) return [];
   const region = getRegion(words);
   const raster = rasterizeWithoutOtherText(words, rasterize);
-  return words.flatMap(({ glyphs, rect }) => {
+  return words.filter(({ rect }) => {
     const rows = listPixelRows(raster, region, rect);
-    const isBlank = matchesPixels(
+    return matchesPixels(
       rows,
       (_, offset) => rows[0]![offset % BYTES_PER_PIXEL]!,
     );
-    return isBlank ? glyphs : [];
   });
 }
 

@@ -15,8 +15,8 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import { coversMostOfPage } from "../../structure/intervals";
 import { isUnspacedScript } from "../../structure/phrases";
 import { readColor } from "../objectStyles";
-import { PATH_OBJECT } from "../pageObjects";
-import { readDrawMode } from "../pathObjects";
+import { PATH_OBJECT, type PageObject } from "../pageObjects";
+import { readDrawMode, readStrokeWidth } from "../pathObjects";
 import { getTextStateReader } from "../text/getTextStateReader";
 import type { Glyph } from "../text/readGlyphs";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "../text/TextPage";
@@ -29,12 +29,14 @@ const MIN_SURFACE_THICKNESS = 3;
 const PAPER_CHANNELS = [255, 255, 255];
 const COMBINING_MARK = /\p{M}/u;
 
-/** A filled path, an image, a shading or an annotation, in displayed points. */
+/** A filled path, a wide stroke, an image, a shading or an annotation, in displayed points. */
 interface Surface {
   rect: Rect;
   paintIndex: number;
   /** Red, green and blue; null for an image or a shading. */
   channels: number[] | null;
+  /** A stroke may leave most of its bounds empty, so it counts only as a cover, not as a background. */
+  isStroke?: boolean;
 }
 
 /** Text that the page may not show. */
@@ -54,21 +56,26 @@ function listSurfacesFromTop(textPage: TextPage): Surface[] {
   const { runtime, geometry } = textPage;
   const { graphics, paintOrder } = getPaintedObjects(textPage);
   const toDisplay = getPdfToDisplayMatrix(geometry);
-  return graphics
-    .filter(
-      ({ type, bounds, pointer }) =>
-        Math.min(bounds.w, bounds.h) >= MIN_SURFACE_THICKNESS &&
-        (type !== PATH_OBJECT || readDrawMode(runtime, pointer).fillMode),
-    )
-    .map(({ type, bounds, pointer }) => ({
+  const page = { runtime, pointer: textPage.page };
+
+  function toSurfaces(object: PageObject): Surface[] {
+    const { type, bounds, pointer } = object;
+    if (Math.min(bounds.w, bounds.h) < MIN_SURFACE_THICKNESS) return [];
+    const area = {
       rect: transformRect(bounds, toDisplay),
       paintIndex: paintOrder.get(pointer)!,
-      channels:
-        type === PATH_OBJECT
-          ? readColor(runtime, pointer, "FPDFPageObj_GetFillColor").slice(0, 3)
-          : null,
-    }))
-    .reverse();
+    };
+    if (type !== PATH_OBJECT) return [{ ...area, channels: null }];
+    if (readDrawMode(runtime, pointer).fillMode) {
+      const color = readColor(runtime, pointer, "FPDFPageObj_GetFillColor");
+      return [{ ...area, channels: color.slice(0, 3) }];
+    }
+    return readStrokeWidth(page, object) >= MIN_SURFACE_THICKNESS
+      ? [{ ...area, channels: PAPER_CHANNELS, isStroke: true }]
+      : [];
+  }
+
+  return graphics.flatMap(toSurfaces).reverse();
 }
 
 /** In a script without spaces each character is a word, or a covered name would count as part of its sentence. */
@@ -89,7 +96,7 @@ export function findSuspectWords(
 ): SuspectWord[] {
   const { geometry } = textPage;
   const { paintOrder } = getPaintedObjects(textPage);
-  const pageSurfaces = [
+  const pageSurfaces: Surface[] = [
     ...annotationCovers.map((box) => ({
       rect: toDisplayedRect(box, geometry),
       paintIndex: paintOrder.size,
@@ -123,6 +130,8 @@ export function findSuspectWords(
       (other) =>
         other.paintIndex > paintIndex && intersectRects(other.rect, rect),
     );
+    const isUnderImage =
+      covers.find(({ isStroke }) => !isStroke)?.channels === null;
     return [
       {
         glyphs,
@@ -130,7 +139,7 @@ export function findSuspectWords(
         paintIndexes: glyphs.map(getPaintIndex),
         firstCoverIndex: covers.at(-1)?.paintIndex ?? Infinity,
         isTransparent,
-        mayBeTranscript: isTransparent || !background,
+        mayBeTranscript: isTransparent || !background || isUnderImage,
       },
     ];
   }
@@ -139,8 +148,9 @@ export function findSuspectWords(
   return words.flatMap((word) => {
     const bounds = getBounds(word);
     const surface = pageSurfaces.find(
-      ({ rect }) =>
+      ({ rect, paintIndex, isStroke }) =>
         intersectRects(rect, bounds) &&
+        (!isStroke || paintIndex > getPaintIndex(word[0])) &&
         word.some((glyph) => containsCenter(rect, glyph.rect)),
     );
     if (!surface) return toSuspectWords(word, surface);

@@ -4,8 +4,8 @@ import { getTextStateReader } from "../text/getTextStateReader";
 import type { Glyph } from "../text/readGlyphs";
 import type { TextPage } from "../text/TextPage";
 import {
-  findGlyphsOnBlankAreas,
   findGlyphsWithoutInk,
+  findWordsOnBlankAreas,
   type Rasterizer,
 } from "./findHiddenGlyphs";
 import { findSuspectWords, type SuspectWord } from "./findSuspectWords";
@@ -48,19 +48,22 @@ export function omitHiddenGlyphs(
   const lacksFont = (word: SuspectWord): boolean =>
     !word.isTransparent &&
     !word.glyphs.every((glyph) => isDrawable(textPage, glyph));
-  const drawableWords = words.filter((word) => !lacksFont(word));
+  const blankWords = findWordsOnBlankAreas(
+    words.filter((word) => word.mayBeTranscript),
+    rasterize,
+  );
+  const paintedWords = words.filter((word) => !word.mayBeTranscript);
   const hiddenGlyphs = [
-    ...findGlyphsOnBlankAreas(
-      drawableWords.filter((word) => word.mayBeTranscript),
-      rasterize,
-    ),
+    ...blankWords
+      .filter((word) => !lacksFont(word))
+      .flatMap((word) => word.glyphs),
     ...findGlyphsWithoutInk(
-      drawableWords.filter((word) => !word.mayBeTranscript),
+      paintedWords.filter((word) => !lacksFont(word)),
       rasterize,
       textPage,
     ),
     ...findGlyphsWithoutSimulatedInk(
-      words.filter(lacksFont),
+      [...blankWords, ...paintedWords].filter(lacksFont),
       rasterize,
       textPage,
     ),

@@ -3,13 +3,16 @@ import { containsPoint, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { readColor } from "../objectStyles";
 import {
-  getObjectMatrix,
   listRootPointers,
   type OpenPage,
   type PageObject,
 } from "../pageObjects";
-import { readClipRects, readDrawMode, readPolylines } from "../pathObjects";
-import { readOutputs } from "../readOutputs";
+import {
+  readClipRects,
+  readDrawMode,
+  readPolylines,
+  readStrokeWidth,
+} from "../pathObjects";
 import { subtractRects, type Line } from "./subtractRects";
 
 const FPDF_FILLMODE_NONE = 0;
@@ -73,11 +76,7 @@ export function cutThinStroke(
   const { fillMode, isStroked } = readDrawMode(runtime, original);
   if (!isStroked || path.parent || fn.FPDFPageObj_GetDashCount(original) > 0)
     return;
-  const [localWidth = 0] = readOutputs(runtime, "f32", 1, (getPointer) =>
-    fn.FPDFPageObj_GetStrokeWidth(original, getPointer(0)),
-  );
-  const [a, b] = getObjectMatrix(page, path);
-  const width = localWidth * Math.hypot(a, b);
+  const width = readStrokeWidth(page, path);
   const lines = width <= MAX_THIN_WIDTH && readLines(page, path);
   if (!lines || isClipped(runtime, original, lines)) return;
 
