@@ -1,6 +1,7 @@
 import type { Size } from "@sheaf/common/geometry/types";
 import { MEGABYTE } from "@sheaf/common/limits";
 import { hashBytes } from "../../bytes/hashBytes";
+import { releaseBuffer } from "../../bytes/releaseBuffer";
 import { hasTransparency } from "../../images/hasTransparency";
 import { readJpegColorInfo, stripJpegMetadata } from "../../images/jpeg";
 import type { Raster } from "../../messaging/Raster";
@@ -45,6 +46,18 @@ function toPortableJpeg(bytes: Uint8Array): Uint8Array | null {
   }
 }
 
+/** Returns null unless the image is known to have no mask. Otherwise it may free `jpeg`. */
+function takeOpaqueJpeg(
+  document: PdfDocument,
+  pixelSize: Size,
+  jpeg: Uint8Array,
+): Uint8Array | null {
+  const data = findOpaqueData(document, pixelSize, jpeg);
+  const copy = data && toPortableJpeg(data);
+  if (copy && data !== jpeg) releaseBuffer(jpeg.buffer);
+  return copy;
+}
+
 /** Some producers store an image mirrored and draw it mirrored back. */
 function getDecodedSize(page: OpenPage, image: PageObject): Size {
   const { width, height } = readPixelSize(page, image);
@@ -76,9 +89,8 @@ function readNewImage(
     return null;
   const isMirrored = size.width < 0 || size.height < 0;
   const jpeg = isMirrored ? null : readJpegData(page, image);
-  const opaqueJpeg =
-    jpeg && findOpaqueData(document, readPixelSize(page, image), jpeg);
-  const copy = opaqueJpeg && toPortableJpeg(opaqueJpeg);
+  const copy =
+    jpeg && takeOpaqueJpeg(document, readPixelSize(page, image), jpeg);
   if (copy) return addNewKey(seenKeys, [copy]) ? copy : null;
 
   // PDFium shows an image's mask and palette only by rendering it.
