@@ -3,7 +3,7 @@ import { CanvasDriver } from "../support/CanvasDriver";
 import { createNumberedPdf, createPdf } from "../support/createPdf";
 import { addScannedPage } from "../support/createScan";
 import { expect, test } from "../support/flowTest";
-import { createRawPdf } from "../support/rawPdf";
+import { createRawPdf, readStoredText } from "../support/rawPdf";
 import { readPageTexts } from "../support/readPdf";
 
 const SEARCH_FIELD = "Name, number or phrase";
@@ -143,4 +143,22 @@ test("a corrupt file is handed to Repair with one tap", async ({ phone }) => {
     "A2",
   ]);
   await expect(phone.getText("2 pages recovered")).toBeVisible();
+});
+
+test("a name that only the properties hold can be redacted", async ({
+  phone,
+}) => {
+  const bytes = await createPdf((document) => {
+    document.addPage().drawText("Anonymous report");
+    document.setAuthor("Ada Lovelace");
+  });
+  await phone.openTool("Redact PDF", [{ name: "Report.pdf", bytes }]);
+  await phone.fillField(SEARCH_FIELD, "lovelace");
+
+  await phone.tapControl("Redact hidden copies");
+
+  await phone.getText("Hidden copies removed").waitFor();
+  const storedText = await readStoredText((await phone.saveResult()).bytes);
+  expect(storedText).toContain("Ada");
+  expect(storedText).not.toContain("Lovelace");
 });

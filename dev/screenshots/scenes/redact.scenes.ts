@@ -1,6 +1,6 @@
 import { addScannedPage } from "../../../tests/support/createScan";
 import { createRawPdf } from "../../../tests/support/rawPdf";
-import { SAMPLES } from "../samples";
+import { editSample, SAMPLES } from "../samples";
 import { scene } from "../scene";
 
 /** Returns a PDF with text over a picture inside a tiling pattern, a scanned page and an attachment. */
@@ -71,6 +71,16 @@ scene("Redact without a match", async ({ app, captureState }) => {
   await app.fillField("privacy.redact.searchField", "xylophone");
   await app.waitForText("privacy.redact.noMatches");
   await captureState("redact-no-match");
+});
+
+scene("Redact hidden copies", async ({ app, captureState }) => {
+  const file = await editSample(SAMPLES.application, (_page, document) =>
+    document.setAuthor("Xylophone"),
+  );
+  await app.openTool("redact", file);
+  await app.fillField("privacy.redact.searchField", "xylophone");
+  await app.runJob("privacy.redact.runHidden");
+  await captureState("redact-hidden-result");
 });
 
 scene("Redact warnings", async ({ app, captureState }) => {

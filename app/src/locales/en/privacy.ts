@@ -97,6 +97,7 @@ export const privacy = {
     boxRemoved: "Box removed",
     pagesHint: "Tap the pages to black out completely",
     run: "Redact",
+    runHidden: "Redact hidden copies",
     runCount_one: "Redact {{count, number}} item",
     runCount_other: "Redact {{count, number}} items",
     discard: {
@@ -116,6 +117,10 @@ export const privacy = {
     removed_one: "{{count, number}} item removed",
     removed_other: "{{count, number}} items removed",
     verified: "Checked: nothing remains under the black boxes.",
+    hiddenOnly: {
+      title: "Hidden copies removed",
+      message: "They were in the file’s properties, links or bookmarks.",
+    },
     unsearched: {
       title_one: "Page {{pages}} wasn’t fully searched",
       title_other: "Pages {{pages}} weren’t fully searched",

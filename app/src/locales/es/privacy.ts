@@ -96,6 +96,7 @@ export const privacy: typeof english = {
     boxRemoved: "Recuadro quitado",
     pagesHint: "Toca las páginas que quieres tachar enteras",
     run: "Censurar",
+    runHidden: "Censurar copias ocultas",
     runCount_one: "Censurar {{count, number}} elemento",
     runCount_other: "Censurar {{count, number}} elementos",
     discard: {
@@ -117,6 +118,11 @@ export const privacy: typeof english = {
     removed_one: "{{count, number}} elemento eliminado",
     removed_other: "{{count, number}} elementos eliminados",
     verified: "Comprobado: no queda nada bajo los recuadros negros.",
+    hiddenOnly: {
+      title: "Copias ocultas eliminadas",
+      message:
+        "Estaban en las propiedades, los enlaces o los marcadores del archivo.",
+    },
     unsearched: {
       title_one: "No se buscó del todo en la página {{pages}}",
       title_other: "No se buscó del todo en las páginas {{pages}}",

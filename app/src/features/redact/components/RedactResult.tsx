@@ -12,18 +12,23 @@ export function RedactResult({
   const { data: report } = redactReportSchema.safeParse(entry.report);
   if (!report) return null;
   const { markCount, removedAttachmentCount } = report;
+  const summary =
+    markCount > 0
+      ? {
+          title: t("privacy.redact.removed", { count: markCount }),
+          message: t("privacy.redact.verified"),
+        }
+      : {
+          title: t("privacy.redact.hiddenOnly.title"),
+          message: t("privacy.redact.hiddenOnly.message"),
+        };
   return (
     <>
       <PagesWarning
         kind="unsearched"
         pageIndexes={report.unsearchedPageIndexes}
       />
-      <Notice
-        tone="success"
-        icon="shield-check-outline"
-        title={t("privacy.redact.removed", { count: markCount })}
-        message={t("privacy.redact.verified")}
-      />
+      <Notice tone="success" icon="shield-check-outline" {...summary} />
       <PagesWarning
         kind="rasterized"
         pageIndexes={report.rasterizedPageIndexes}

@@ -11,7 +11,10 @@ import { Button } from "../../../common/components/Button";
 import { DiscardGuard } from "../../../common/components/DiscardGuard";
 import { useStartJob } from "../../jobs/hooks/useStartJob";
 import type { ToolViewProps } from "../../tools/ToolView";
-import type { TextMarks } from "../hooks/useTextMarks";
+import {
+  getUnsearchedPageIndexes,
+  type TextMarks,
+} from "../hooks/useTextMarks";
 
 export interface Marks {
   textMarks: TextMarks;
@@ -24,6 +27,17 @@ function listMarkedMatches({
   keptMatchKeys,
 }: TextMarks): SearchMatch[] {
   return matches.filter((match) => !keptMatchKeys.has(getMatchKey(match)));
+}
+
+/** The Job also searches what no page shows, such as properties, links and text of zero size. */
+function canOnlyMatchHiddenText(textMarks: TextMarks): boolean {
+  const { activeSearches, matches } = textMarks;
+  return (
+    activeSearches.length > 0 &&
+    activeSearches.every(({ isDone }) => isDone) &&
+    matches.length === 0 &&
+    getUnsearchedPageIndexes(textMarks).length === 0
+  );
 }
 
 function toOptions({
@@ -70,25 +84,27 @@ export function RunFooter({
     wholePageIndexes.length;
   const isSearching = textMarks.activeSearches.some(({ isDone }) => !isDone);
   const onSuccess = (): void => setSavedOptionsJson(optionsJson);
+  const runJob = (): void =>
+    startJob({ tool, inputs: [file], attachments: [], options, onSuccess });
   return (
     <>
-      <Button
-        label={
-          count > 0
-            ? t("privacy.redact.runCount", { count })
-            : t("privacy.redact.run")
-        }
-        isDisabled={count === 0 || isSearching}
-        onPress={() =>
-          startJob({
-            tool,
-            inputs: [file],
-            attachments: [],
-            options,
-            onSuccess,
-          })
-        }
-      />
+      {count === 0 && canOnlyMatchHiddenText(textMarks) ? (
+        <Button
+          variant="tonal"
+          label={t("privacy.redact.runHidden")}
+          onPress={runJob}
+        />
+      ) : (
+        <Button
+          label={
+            count > 0
+              ? t("privacy.redact.runCount", { count })
+              : t("privacy.redact.run")
+          }
+          isDisabled={count === 0 || isSearching}
+          onPress={runJob}
+        />
+      )}
       <DiscardGuard
         isActive={count > 0 && optionsJson !== savedOptionsJson}
         title={t("privacy.redact.discard.title")}
