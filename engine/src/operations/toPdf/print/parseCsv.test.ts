@@ -11,6 +11,10 @@ const EXPECTED_ROWS = [
 
 test.each([
   ["quoted commas", 'Item,Price\nTea,"1,50"\nJam,"2,00"'],
+  [
+    "spaces around quoted cells",
+    ' "Item", "Price"\nTea, "1,50" \nJam,  "2,00" ',
+  ],
   ["semicolons", "Item;Price\nTea;1,50\nJam;2,00\n"],
   ["tabs", "Item\tPrice\nTea\t1,50\nJam\t2,00"],
   ["a delimiter declaration", "sep=;\nItem;Price\nTea;1,50\nJam;2,00"],
@@ -29,6 +33,12 @@ test("a title row is not taken for the header", () => {
 test("cells stay as typed", () => {
   expect(parseCsv("007,1e5,TRUE,=A1, x ").rows).toEqual([
     ["007", "1e5", "TRUE", "=A1", " x "],
+  ]);
+});
+
+test("a quote that does not enclose its cell stays text", () => {
+  expect(parseCsv('Ann, "Red" label, 5" nail').rows).toEqual([
+    ["Ann", ' "Red" label', ' 5" nail'],
   ]);
 });
 

@@ -43,11 +43,23 @@ function hasOnlyDecimalCommas(text: string): boolean {
   );
 }
 
+/** People type `a, "b, c"`, but Papa Parse takes a quote after a space for text. */
+function trimQuotedCells(text: string, delimiter: string): string {
+  if (!text.includes(' "') || !DELIMITERS.includes(delimiter)) return text;
+  const boundary = `[${delimiter}\\n]`;
+  // Matching every quoted cell skips the delimiters inside it.
+  const quotedCell = new RegExp(
+    `(^|${boundary}) *((?:"[^"]*")+) *(?=${boundary}|$)`,
+    "g",
+  );
+  return text.replace(quotedCell, "$1$2");
+}
+
 // Papa Parse's own guess fails on a two-column table under a title row.
 function detectDelimiter(text: string): string {
   let best = { delimiter: DEFAULT_DELIMITER, rowCount: 0 };
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(text, {
+    const { data } = Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
       delimiter,
       preview: SAMPLE_ROW_COUNT,
       skipEmptyLines: true,
@@ -63,9 +75,11 @@ function detectDelimiter(text: string): string {
 
 function parseRows(source: string): string[][] {
   const declaration = DELIMITER_DECLARATION.exec(source.split("\n", 1).join());
-  const text = source.slice(declaration?.[0].length);
+  const body = source.slice(declaration?.[0].length);
+  const delimiter = declaration?.[1] ?? detectDelimiter(body);
+  const text = trimQuotedCells(body, delimiter);
   const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter: declaration?.[1] ?? detectDelimiter(text),
+    delimiter,
     newline: "\n",
   });
   const [error] = errors;
