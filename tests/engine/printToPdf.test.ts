@@ -232,3 +232,48 @@ test("a wide table with nowrap cells keeps its last column", async ({
 
   expect((await readPageTexts(bytes)).join()).toContain("Z");
 });
+
+const LONG_LINE = `${"word ".repeat(300)}Total`;
+
+for (const [description, html] of [
+  ["a text area", `<textarea>${"Row\n".repeat(99)}Total</textarea>`],
+  ["a text field", `Notes <input value="${LONG_LINE}">`],
+  ["a wide block", '<p style="width: 2000px" align="right">Total</p>'],
+  [
+    "a block with a minimum width",
+    '<p style="min-width: 120em" align="right">Total</p>',
+  ],
+  [
+    "a wide table",
+    '<table width="2000"><tr><td width="1900">A<td>Total</table>',
+  ],
+  [
+    "a wide row of cards",
+    `<div style="display: flex">${'<p style="flex: 0 0 300px">Card</p>'.repeat(7)}Total</div>`,
+  ],
+  [
+    "a wide drawing",
+    '<svg width="2000" height="50"><text x="1900" y="20">Total</text></svg>',
+  ],
+  ["an unwrapped line", `<p style="white-space: nowrap">${LONG_LINE}</p>`],
+]) {
+  test(`${description} is printed to its end`, async ({ convert }) => {
+    const { bytes } = await convert("html", html);
+
+    expect((await readPageTexts(bytes)).at(-1)).toContain("Total");
+  });
+}
+
+for (const [description, html] of [
+  [
+    "text area",
+    `<style>textarea { display: none }</style><textarea>${LONG_LINE}</textarea>`,
+  ],
+  ["custom element", "<app-menu hidden>Secret</app-menu>"],
+]) {
+  test(`a hidden ${description} is not printed`, async ({ convert }) => {
+    const { bytes } = await convert("html", `<p>Report</p>${html}`);
+
+    expect(await readPageTexts(bytes)).toEqual(["Report"]);
+  });
+}

@@ -30,12 +30,13 @@ async function printUntrustedHtml(
   options: PageOptions,
   context: OperationContext,
 ): Promise<ConversionReport> {
+  const layout = getLayout(options);
   const { markup, linkedPictureCount } = await callPrintLayout(
     "sanitizeHtml",
-    html,
+    { html, layout },
     context,
   );
-  await printDocument({ layout: getLayout(options), styles, markup }, context);
+  await printDocument({ layout, styles, markup }, context);
   return { linkedPictureCount };
 }
 
