@@ -62,6 +62,11 @@ for (const [description, body, expected] of [
     "mayo 2020",
   ],
   [
+    "a simple date field's stored text",
+    '<w:p><w:fldSimple w:instr=" DATE "><w:r><w:t>mayo 2020</w:t></w:r></w:fldSimple></w:p>',
+    "mayo 2020",
+  ],
+  [
     "text with a direction",
     '<w:p><w:dir w:val="ltr"><w:r><w:t>555 0143</w:t></w:r></w:dir></w:p>',
     "555 0143",
@@ -78,6 +83,28 @@ for (const [description, body, expected] of [
     expect(await readPageTexts(bytes)).toEqual([expected]);
   });
 }
+
+test("a hidden VML text box is not printed", async ({ runTool }) => {
+  const boxes = ["hidden", "visible"].map(
+    (visibility) => `<w:p><w:r><w:pict>
+    <v:rect xmlns:v="urn:schemas-microsoft-com:vml" style="width:120pt;height:30pt;visibility:${visibility}">
+    <v:textbox><w:txbxContent>${formatParagraph(visibility)}</w:txbxContent></v:textbox></v:rect></w:pict></w:r></w:p>`,
+  );
+
+  const { bytes } = await convertDocx(runTool, createDocx(boxes.join("")));
+
+  expect(await readPageTexts(bytes)).toEqual(["visible"]);
+});
+
+test("a Wingdings check box is square", async ({ runTool }) => {
+  const body = `<w:p><w:r><w:rPr><w:color w:val="FF0000"/><w:sz w:val="144"/></w:rPr>
+    <w:sym w:font="Wingdings" w:char="F06F"/></w:r></w:p>`;
+
+  const { bytes } = await convertDocx(runTool, createDocx(body));
+
+  const { w, h } = findPixelBounds(await renderPdfPage(bytes), isSolidRed);
+  expect(w / h).toBeCloseTo(1, 1);
+});
 
 test("a document with embedded HTML is refused instead of losing it", async ({
   runTool,

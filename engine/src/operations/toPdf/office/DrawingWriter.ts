@@ -21,6 +21,8 @@ import { embedPicture } from "./embedPicture";
 const FLIP_UNIT_SQUARE: Matrix = [1, 0, 0, -1, 0, 1];
 /** Around rasterized text, in font sizes: some scripts stack marks far from the baseline. */
 const GLYPH_OVERHANG = { side: 0.3, above: 1.3, below: 0.7 };
+/** A symbol of Wingdings, which the layout measures as a missing glyph if no system font has it. */
+const DINGBAT = /^[\u2b00-\u2bff\u{1f500}-\u{1f8ff}]\ufe0e?$/u;
 
 export type SessionClient = ReturnType<
   typeof createPageModuleClient<Omit<typeof officeSession, "startSession">>
@@ -131,12 +133,13 @@ export class DrawingWriter {
     const clusterCount = layout.lines[0]?.clusters.length ?? 0;
     const naturalWidth = layout.width + clusterCount * letterSpacing;
     if (naturalWidth <= 0) return "";
+    const width = DINGBAT.test(text) ? naturalWidth : item.width;
     const toBaseline: Matrix = [
-      item.width / naturalWidth,
+      width / naturalWidth,
       0,
       0,
       1,
-      0,
+      (item.width - width) / 2,
       -BASELINE_RATIO * fontSize,
     ];
     return transformOperators(

@@ -1,6 +1,5 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
-import { readPackageParts } from "./readPackageParts";
+import { rewritePackageParts } from "./rewritePackageParts";
 
 const TEXT_PART = /^word\/(document|header|footer|footnotes|endnotes)\d*\.xml$/;
 const DIRECTION_START = /<w:(?:dir|bdo)\b[^/>]*>/g;
@@ -11,7 +10,12 @@ const LIST_ENTRY = /<w:listEntry w:val="([^"]*)"/g;
 const LIST_INDEX = /<w:(?:result|default) w:val="(\d+)"/;
 const STORED_DATE_FIELD =
   /(<w:instrText[^>]*>\s*)(?:DATE|TIME)\b(?=(?:(?!fldCharType).)*fldCharType="separate")/gs;
+const STORED_SIMPLE_DATE_FIELD =
+  /(<w:fldSimple [^>]*w:instr="\s*)(?:DATE|TIME)\b(?![^>]*\/>)/g;
 const CUSTOM_XML_TAG = /<\/?w:customXml\b[^>]*>/g;
+/** Without a nested element of the same name, whose end tag would end the match. */
+const HIDDEN_VML_SHAPE =
+  /<(v:\w+) [^>]*visibility:\s*hidden[^>]*(?:\/>|(?<!\/)>(?:(?!<\1\b).)*?<\/\1>)/gs;
 const BIDI_CONTROLS = { ltr: "\u202a", rtl: "\u202b", pop: "\u202c" };
 
 function formatText(text: string): string {
@@ -40,7 +44,9 @@ function insertDropDownValues(xml: string): string {
 
 /** The library would recalculate a date field with English month names. It keeps the stored text of CREATEDATE. */
 function keepStoredDates(xml: string): string {
-  return xml.replace(STORED_DATE_FIELD, "$1CREATEDATE");
+  return xml
+    .replace(STORED_DATE_FIELD, "$1CREATEDATE")
+    .replace(STORED_SIMPLE_DATE_FIELD, "$1CREATEDATE");
 }
 
 function normalizePart(xml: string): string {
@@ -49,24 +55,13 @@ function normalizePart(xml: string): string {
       "OFFICE_FILE_UNREADABLE",
       "the layout library omits the content of w:altChunk",
     );
-  return keepStoredDates(
-    insertDropDownValues(unwrapDirections(xml.replace(CUSTOM_XML_TAG, ""))),
-  );
+  const content = xml.replace(CUSTOM_XML_TAG, "").replace(HIDDEN_VML_SHAPE, "");
+  return keepStoredDates(insertDropDownValues(unwrapDirections(content)));
 }
 
 /** Rewrites the markup that the layout library omits or misreads. */
 export function normalizeWordPackage(
   archive: Uint8Array<ArrayBuffer>,
 ): Uint8Array<ArrayBuffer> {
-  const textParts = readPackageParts(archive, ({ name }) =>
-    TEXT_PART.test(name),
-  );
-  const changedParts = Object.entries(textParts).flatMap(([path, bytes]) => {
-    const xml = strFromU8(bytes);
-    const normalized = normalizePart(xml);
-    return normalized === xml ? [] : [[path, strToU8(normalized)] as const];
-  });
-  if (changedParts.length === 0) return archive;
-  const parts = { ...unzipSync(archive), ...Object.fromEntries(changedParts) };
-  return zipSync(parts, { level: 0 });
+  return rewritePackageParts(archive, TEXT_PART, normalizePart);
 }
