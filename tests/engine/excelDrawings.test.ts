@@ -82,3 +82,17 @@ test("a chart sheet becomes one page", async ({ runTool }) => {
 
   expect(await readPageTexts(bytes)).toEqual(["North"]);
 });
+
+test("a shape that is set not to print is left out", async ({ runTool }) => {
+  const unprintedAnchor = formatOneCellAnchor(RED_SHAPE).replace(
+    "<clientData",
+    '$& fPrintsWithSheet="0"',
+  );
+
+  const { bytes } = await convertDrawing(
+    runTool,
+    formatOneCellAnchor(CHART_FRAME) + unprintedAnchor,
+  );
+
+  expect(await readPageTexts(bytes)).toEqual(["North"]);
+});

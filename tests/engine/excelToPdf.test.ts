@@ -27,6 +27,28 @@ test("numbers have their cell's format", async ({ runTool }) => {
   expect(await readSheetTexts(runTool, [{ rows }])).toEqual(["12.50%"]);
 });
 
+for (const [description, value, expected] of [
+  ["a tie rounds up", 0.00115, "0.12%"],
+  ["a negative tie rounds down", -0.00115, "-0.12%"],
+  ["a tie with a binary residue rounds up", 0.12344999999999999, "12.35%"],
+  ["a number that rounds to zero has no sign", -0.00001, "0.00%"],
+]) {
+  test(description, async ({ runTool }) => {
+    const rows = [[{ value, style: CELL_STYLES.percent }]];
+
+    expect(await readSheetTexts(runTool, [{ rows }])).toEqual([expected]);
+  });
+}
+
+test("a number in a narrow font fits a tight column", async ({ runTool }) => {
+  const rows = [[{ value: 1234567.89, style: CELL_STYLES.narrowFont }]];
+  const before = '<cols><col min="1" max="1" width="11"/></cols>';
+
+  expect(await readSheetTexts(runTool, [{ rows, before }])).toEqual([
+    "1,234,567.89",
+  ]);
+});
+
 test("a fill spans its merged cells", async ({ runTool }) => {
   const rows = [[{ value: "Total", style: CELL_STYLES.redFill }]];
   const after = '<mergeCells><mergeCell ref="A1:C1"/></mergeCells>';

@@ -11,6 +11,7 @@ import { createLoadOptionsFactory } from "../office/createLoadOptions";
 import { drawRunningText } from "../office/drawRunningText";
 import { drawSheetArea } from "../office/drawSheetArea";
 import { findPrintedExtent } from "../office/findPrintedExtent";
+import { normalizeNumbers } from "../office/normalizeNumbers";
 import { startSession } from "../office/officeSession";
 import {
   readPrintSettings,
@@ -134,6 +135,7 @@ export function openDocument(request: WorkbookRequest, task: PageTask): void {
       if (sheet.parseError) throw new Error(sheet.parseError);
       if (sheet.isChartSheet) Object.assign(sheet, CHART_SHEET_GRID);
       uncalculatedFormulaCount += countUncalculatedFormulas(sheet);
+      normalizeNumbers(sheet, workbook);
       await viewer.goToSheet(sheetIndex);
       const renderer = new SheetRenderer(
         sheet,

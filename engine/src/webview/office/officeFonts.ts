@@ -3,6 +3,7 @@ import type { FontFaceDeclaration } from "@silurus/ooxml/docx";
 import { memoize } from "../../memoization/memoize";
 import { memoizeAsync } from "../../memoization/memoizeAsync";
 import type { AssetLoader } from "../AssetLoader";
+import { condenseFont } from "./condenseFont";
 import { METRIC_COMPATIBLE_FAMILIES } from "./fontSubstitution";
 import { measureText } from "./textItems";
 
@@ -17,32 +18,48 @@ const REFERENCE_WIDTHS = {
   "Courier New": 600,
 };
 
+const NARROW_FAMILY = /\b(narrow|condensed|cond)\b/i;
+/** Arial Narrow has exactly this fraction of Arial's widths. */
+const NARROW_WIDTH_RATIO = 0.82;
+
 const getFontFileLoader = memoize((assets: AssetLoader) =>
   memoizeAsync((assetName: string) => assets.loadBytes(assetName)),
 );
 
 type LoadedFace = FontFaceDeclaration & { data: ArrayBuffer };
 
-/** Returns the bundled faces that stand for `families`, under those names. */
-export function loadFontFaces(
-  families: readonly string[],
+async function loadFamily(
+  family: string,
   assets: AssetLoader,
 ): Promise<LoadedFace[]> {
   const loadFontFile = getFontFileLoader(assets);
+  const compatibleFamily = METRIC_COMPATIBLE_FAMILIES.get(family.toLowerCase());
+  if (!compatibleFamily && !NARROW_FAMILY.test(family)) return [];
+  const fontFamily = compatibleFamily ?? "sans";
   return Promise.all(
-    families.flatMap((family) => {
-      const fontFamily = METRIC_COMPATIBLE_FAMILIES.get(family.toLowerCase());
-      if (!fontFamily) return [];
-      return FACE_STYLES.map(async ({ bold, italic }) => ({
+    FACE_STYLES.map(async ({ bold, italic }) => {
+      const data = await loadFontFile(
+        getFontAssetName({ fontFamily, bold, italic }),
+      );
+      return {
         family,
         weight: bold ? "700" : "400",
         style: italic ? "italic" : "normal",
-        data: await loadFontFile(
-          getFontAssetName({ fontFamily, bold, italic }),
-        ),
-      }));
+        data: compatibleFamily ? data : condenseFont(data, NARROW_WIDTH_RATIO),
+      };
     }),
   );
+}
+
+/** Returns the bundled faces that stand for `families`, under those names. */
+export async function loadFontFaces(
+  families: readonly string[],
+  assets: AssetLoader,
+): Promise<LoadedFace[]> {
+  const faces = await Promise.all(
+    families.map((family) => loadFamily(family, assets)),
+  );
+  return faces.flat();
 }
 
 /** Android answers these names with fonts of other widths, which the layout library takes for the real ones. */

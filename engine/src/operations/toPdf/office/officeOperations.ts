@@ -15,6 +15,7 @@ import { addLinks } from "./addLinks";
 import type { DrawnPage, PageLink } from "./Drawing";
 import { DrawingWriter, type SessionClient } from "./DrawingWriter";
 import { normalizeWordPackage } from "./normalizeWordPackage";
+import { removeUnprintedDrawings } from "./removeUnprintedDrawings";
 import { validateUnpackedSize } from "./unpackedSize";
 
 const callWordLayout =
@@ -96,7 +97,7 @@ export async function convertExcel(
   options: ExcelOptions,
   context: OperationContext,
 ): Promise<ConversionReport> {
-  const { buffer } = await readPackage(input, context);
+  const { buffer } = removeUnprintedDrawings(await readPackage(input, context));
   await callExcelLayout(
     "openDocument",
     { buffer, fileName: input.name, locale: context.locale, options },
