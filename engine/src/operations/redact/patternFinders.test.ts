@@ -15,6 +15,9 @@ test.each([
   ["email", "ada@example.\ncom"],
   ["email", "ada@example.c\nom"],
   ["email", "ada\n@example.com"],
+  ["email", "ada.\nlovelace@example.com"],
+  ["email", "ada\n.lovelace@example.com"],
+  ["email", "ada_\nking-\nnoel@exam\nple.com"],
   ["phone", "+44 20\n7946 0958"],
   ["phone", "(202)\n555-0143"],
   ["phone", "+1 (202) 555 - 0143"],
@@ -29,6 +32,12 @@ test.each([
   ["card", "4111 1111 1111 1111"],
   ["card", "4111-1111-1111-1111"],
   ["card", "3782 822463 10005"],
+  ["card", "4111 1111 11\n11 1111"],
+  ["card", "4111 11\n11 1111\n1111"],
+  ["card", "4111-1111-\n1111-1111"],
+  ["card", "4111-1111\n-1111-1111"],
+  ["card", "41111111111\n11111"],
+  ["card", "3782 822\n463 10005"],
 ])("the %s pattern finds %j in a sentence", (pattern, text) => {
   expect(findTexts(pattern, `Use ${text}.`)).toEqual([text]);
 });
@@ -36,6 +45,12 @@ test.each([
 test.each([
   ["email", "ada@example.com.\nand more", ["ada@example.com"]],
   ["email", "ada@example.com\nexample.org", ["ada@example.com"]],
+  [
+    "email",
+    "ada@example.com.\nbob@example.com",
+    ["ada@example.com", "bob@example.com"],
+  ],
+  ["email", "Ada\nada@example.com", ["ada@example.com"]],
   ["phone", "NY 10001 212-555-0177", ["212-555-0177"]],
   ["phone", "2024-01-15 202-555-0121 12 min", ["202-555-0121"]],
   ["phone", "202-555-0111 202-555-0112", ["202-555-0111", "202-555-0112"]],
@@ -62,6 +77,8 @@ test.each([
   ["phone", "1234.56 7890.12"],
   ["phone", "4111 1111 1111 1111"],
   ["card", "4111 1111 1111 1112"],
+  ["card", "41\n11\n11\n11\n11\n11\n11\n11"],
+  ["card", "10000000\n00000008"],
 ])("the %s pattern ignores %j", (pattern, text) => {
   expect(findTexts(pattern, text)).toEqual([]);
 });

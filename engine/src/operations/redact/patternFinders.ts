@@ -5,13 +5,18 @@ import type { SensitivePattern } from "@sheaf/common/tools/privacy/redactTool";
 
 // Each pattern starts only at the start of a run, which keeps its time linear.
 const EMAIL =
-  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|-\n){0,63}@\n?(?:(?:[\p{L}\p{N}]|-\n?){1,63}\.){1,8}\p{L}{2,24}/gu;
+  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|[._+-]\n|\n(?=[._]\p{L})){0,63}@\n?(?:(?:[\p{L}\p{N}]|-\n?){1,63}\.){1,8}\p{L}{2,24}/gu;
 /** A narrow table cell wraps a domain at any character. */
 const WRAPPED_EMAIL =
-  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+][\p{L}\p{N}._%+'-]{0,63}\n?@[\p{L}\p{N}-]{1,63}(?:\n[\p{L}\p{N}-]{0,63})?(?:(?:\.[\p{L}\p{N}-]{1,63}){0,7}\.\p{L}{2,24}|\.\p{L}?\n\p{Ll}{1,24})/gu;
+  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|[._+-]\n){0,63}\n?@[\p{L}\p{N}-]{1,63}(?:\n[\p{L}\p{N}-]{0,63})?(?:(?:\.[\p{L}\p{N}-]{1,63}){0,7}\.\p{L}{2,24}|\.\p{L}?\n\p{Ll}{1,24})/gu;
 /** The lookahead lets candidates overlap, since a four-digit number can precede a card. A row of years is none. */
 const CARD =
   /(?<!\d|\d\.)(?=(?<candidate>\d{13,19}|\d{4}[\s-]\d{6}[\s-]\d{4,5}|(?!19|20)\d{4}(?:[\s-]\d{4}){3})(?!\d))/g;
+/** A narrow table cell wraps a card number at any character. */
+const WRAPPED_CARD =
+  /(?<!\d|\d[.,])(?=(?<candidate>\d{1,15}\n\d{1,15})(?!\d|[.,]\d))/g;
+const WRAPPED_GROUPED_CARD =
+  /(?<!\d|\d[.,])(?=(?<candidate>(?:\d\n?){4}(?:(?:[\s-](?:\n?\d){4}\n??){3}|[\s-](?:\n?\d){6}\n?[\s-](?:\n?\d){5}))(?!\d|[.,]\d))/g;
 const PHONE =
   /(?<![\p{L}\d$€£#]|\d[.,/-])(?:\+ ?\d{1,3}[ .-]?)?(?:\(\+?\d{1,5}\)[ .-]?)?\d+(?:(?:[ .\u00a0\u2010-\u2013]|-\n?)\d{2,})*(?![\p{L}\d%]|[,/:]\d)/gu;
 /** These shapes are distinct enough to be found beside other numbers and across lines. */
@@ -21,6 +26,9 @@ const INTERNATIONAL_PHONE =
   /\+\d{1,3} (?:\d\s?){7}\d(?:[ -]?\d){0,4}(?!\d|[.,]\d)/g;
 const SLASHED_PHONE = /(?<![\d.,/-])0\d{2,4} ?\/ ?\d(?: ?\d){5,7}(?![\d/])/g;
 
+/** American Express, then Mastercard, JCB, Visa, Discover and UnionPay. */
+const ISSUED_CARD = /^(?:3[47]\d{13}|(?:2[2-7]|35|4\d|5[1-5]|6\d)\d{14})$/;
+const MAX_CARD_LINE_COUNT = 3;
 const INTERNATIONAL_PREFIX = /^(\(?\+|00)/;
 const LOCAL_NUMBER = /^\d{3}-\d{4}$/;
 const INTERNATIONAL_DIGIT_COUNTS = { min: 8, max: 15 };
@@ -43,6 +51,15 @@ function passesLuhnCheck(text: string): boolean {
     .map((digit, index) => (index % 2 === 1 ? 2 * digit : digit));
   const checksum = getSum(getDigits(weightedDigits.join("")));
   return checksum > 0 && checksum % 10 === 0;
+}
+
+/** Adjacent table cells also read as lines of digits, and one in ten passes the Luhn check. */
+function isWrappedCard(text: string): boolean {
+  return (
+    text.split("\n").length <= MAX_CARD_LINE_COUNT &&
+    ISSUED_CARD.test(getDigits(text).join("")) &&
+    passesLuhnCheck(text)
+  );
 }
 
 function hasDigitCount(
@@ -99,5 +116,9 @@ export const PATTERN_FINDERS: Record<SensitivePattern, TextFinder> = {
       (pattern) => createFinder(pattern),
     ),
   ),
-  card: combineFinders(createFinder(CARD, passesLuhnCheck)),
+  card: combineFinders(
+    createFinder(CARD, passesLuhnCheck),
+    createFinder(WRAPPED_CARD, isWrappedCard),
+    createFinder(WRAPPED_GROUPED_CARD, isWrappedCard),
+  ),
 };
