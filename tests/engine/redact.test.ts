@@ -63,6 +63,79 @@ test("a term is removed from each page of a file long enough for a pool of worke
   );
 });
 
+function createPages(pageTexts) {
+  return createPdf((document) => {
+    for (const text of pageTexts)
+      document.addPage().drawText(text, { x: 50, y: 300, size: 14 });
+  });
+}
+
+test("a term is removed across a page break with a footer and a header", async ({
+  runTool,
+}) => {
+  const input = await createPages([
+    "Dear Ada\nPage 1",
+    "Report\nLovelace, meet Ada\nPage 2",
+    "Report\nByron",
+  ]);
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  expect(await readPageTexts(bytes)).toEqual([
+    "Dear Page 1",
+    "Report , meet Ada Page 2",
+    "Report Byron",
+  ]);
+});
+
+test("an address in a header takes no word from the previous page", async ({
+  runTool,
+}) => {
+  const input = await createPages(["It was paid.", "ada@example.com\nTerms"]);
+
+  const { bytes } = await runTool("redact", [input], {
+    searchPatterns: ["email"],
+  });
+
+  expect(await readPageTexts(bytes)).toEqual(["It was paid.", "Terms"]);
+});
+
+test("a term in a diagonal watermark is removed, and the text beneath it stays visible", async ({
+  runTool,
+}) => {
+  const input = await createLetter("The rent is due", (_, page) =>
+    page.drawText("Ada Lovelace", {
+      x: 20,
+      y: 200,
+      size: 40,
+      rotate: degrees(45),
+    }),
+  );
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  expect(await readPageTexts(bytes)).toEqual(["The rent is due"]);
+  expect(await readStoredText(bytes)).not.toMatch(/lovelace|re f/i);
+});
+
+test("a term in invisible diagonal text gets a black box", async ({
+  runTool,
+}) => {
+  const input = await createLetter("The rent is due", (_, page) =>
+    page.drawText("Ada Lovelace", {
+      x: 20,
+      y: 200,
+      size: 40,
+      rotate: degrees(45),
+      opacity: 0,
+    }),
+  );
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  expect(await readStoredText(bytes)).toContain("re f");
+});
+
 test("a term is found through a ligature", async ({ runTool }) => {
   const input = await createRawPdf(({ addPage }) => {
     const F = {

@@ -11,6 +11,8 @@ export interface TextMatch {
 
 export interface SearchMatch extends TextMatch {
   rects: Rect[];
+  /** Whether each of its lines is diagonal. Absent for a match that OCR found. */
+  isDiagonal?: boolean;
 }
 
 export interface SearchParams {

@@ -3,6 +3,7 @@ import { getDisplayToPdfMatrix } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { PdfDocument } from "./PdfDocument";
 import { readPageGeometry } from "./readPageGeometry";
+import { createPageRemoval } from "./removal/ContentRemoval";
 import { erasePage } from "./removal/erasePage";
 
 /** Previews in memory what saving removes from `rects`. `document` must not be the shared one. */
@@ -15,10 +16,6 @@ export function eraseReplacedText(
   const toPdf = document.withPage(pageIndex, (page) =>
     getDisplayToPdfMatrix(readPageGeometry(document, pageIndex, page)),
   );
-  erasePage(document, {
-    pageIndex,
-    all: [],
-    outside: [],
-    text: rects.map((rect) => transformRect(rect, toPdf)),
-  });
+  const text = rects.map((rect) => transformRect(rect, toPdf));
+  erasePage(document, createPageRemoval(pageIndex, { text }));
 }

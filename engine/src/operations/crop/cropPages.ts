@@ -13,6 +13,7 @@ import { getPoolSize } from "../../messaging/poolSize";
 import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { openPdfObjects } from "../../pdf/objects/openPdfObjects";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
+import { createPageRemoval } from "../../pdf/removal/ContentRemoval";
 import { removeContent } from "../../pdf/removal/removeContent";
 import { removeCoveredAnnotations } from "../../pdf/removal/removeCoveredAnnotations";
 import type { OperationInputs } from "../../worker/bindings";
@@ -99,7 +100,7 @@ export async function cropPages(
     const { dict, geometry } = pages[pageIndex]!;
     const box = toPdfBox(rect, geometry);
     setPageBox(dict, box);
-    return { pageIndex, all: [], text: [], outside: [toBoxRect(box)] };
+    return createPageRemoval(pageIndex, { outside: [toBoxRect(box)] });
   });
   removeCoveredAnnotations(pdf, annotationRemovals);
   // Trimming cuts off only blank margins, which hide nothing.

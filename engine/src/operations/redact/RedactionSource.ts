@@ -16,6 +16,7 @@ import { cachePerFile, getFileBytes } from "../../worker/fileCache";
 import type { TaskContext } from "../../worker/TaskContext";
 import { assertHasRealPages } from "../layout/assertHasRealPages";
 import { flattenDocument } from "../layout/flattenDocument";
+import { findAcrossPages } from "./findAcrossPages";
 import { PATTERN_FINDERS } from "./patternFinders";
 import { toPageText } from "./toPageText";
 
@@ -42,11 +43,17 @@ export class RedactionSource extends SearchIndex {
     });
   }
 
-  /** `isScanned` stays true after OCR. */
+  /** A match that crosses a page break is one match on each page. `isScanned` stays true after OCR. */
   override searchPage(
     pageIndex: number,
-    findRanges: TextFinder,
+    ...finders: TextFinder[]
   ): ReturnType<SearchIndex["searchPage"]> {
+    const previousText = this.getText(pageIndex - 1);
+    const nextText = this.getText(pageIndex + 1);
+    const findRanges: TextFinder = (text) =>
+      finders.flatMap((finder) =>
+        findAcrossPages([previousText, text, nextText], finder),
+      );
     const result = super.searchPage(pageIndex, findRanges);
     const pageText = this.recognizedTexts.get(pageIndex);
     if (!pageText) return result;
@@ -54,6 +61,12 @@ export class RedactionSource extends SearchIndex {
       toSearchMatch(pageIndex, pageText, range),
     );
     return { ...result, matches: [...result.matches, ...matches] };
+  }
+
+  private getText(pageIndex: number): string {
+    if (pageIndex < 0 || pageIndex >= this.document.pageCount) return "";
+    return (this.recognizedTexts.get(pageIndex) ?? this.getPage(pageIndex))
+      .text;
   }
 
   async recognizeScans(

@@ -10,6 +10,7 @@ import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { readPageContent } from "../../pdf/objects/PageContentWriter";
 import { pickEntries } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
+import { createPageRemoval } from "../../pdf/removal/ContentRemoval";
 import type { SourcePage } from "../../pdf/removal/createExcerpt";
 import { eraseBatch } from "../../pdf/removal/eraseBatch";
 import { searchDetachedPage } from "./searchDetachedPage";
@@ -63,7 +64,7 @@ export async function eraseNestedMatches(
     const text = matches
       .flatMap(({ rects }) => rects)
       .map((rect) => toPdfRect(rect, geometry));
-    const removal = { pageIndex: 0, all: [], text, outside: [] };
+    const removal = createPageRemoval(0, { text });
     await eraseBatch(pdf, [{ ...page, removal, describedContents: [] }]);
     stream.setData(readPageContent(pdf, page.dict));
     stream.set("Resources", page.dict.get("Resources")!);

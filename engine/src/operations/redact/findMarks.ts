@@ -13,6 +13,7 @@ import type { PdfDocument } from "../../pdf/PdfDocument";
 import { indexInPool } from "../../pdf/text/indexInPool";
 import { readPageText } from "../../pdf/text/readPageText";
 import type { OperationContext } from "../../worker/OperationContext";
+import { isWatermark } from "./isWatermark";
 import { createTargetFinder, type RedactionSource } from "./RedactionSource";
 
 /** A match, a drawn box or a whole page. */
@@ -22,20 +23,32 @@ export interface Mark {
   /** The text that it covers, line by line. */
   texts: string[];
   isWholePage?: boolean;
+  /** Only its glyphs are removed, since a box would hide the content that it crosses. */
+  isWatermark?: boolean;
 }
 
-function toMark({ pageIndex, rects, snippet }: SearchMatch): Mark {
-  return { pageIndex, rects, texts: [snippet.text] };
+function toMark(document: PdfDocument, match: SearchMatch): Mark {
+  const { pageIndex, rects, snippet } = match;
+  return {
+    pageIndex,
+    rects,
+    texts: [snippet.text],
+    isWatermark: isWatermark(document, match),
+  };
 }
 
-export function createSearchFinder({
+function createFinders({
   searchTerms,
   searchPatterns,
-}: RedactOptions): TextFinder {
-  const finders = [
+}: RedactOptions): TextFinder[] {
+  return [
     ...searchTerms.map((term) => ({ term })),
     ...searchPatterns.map((pattern) => ({ pattern })),
   ].map(createTargetFinder);
+}
+
+export function createSearchFinder(options: RedactOptions): TextFinder {
+  const finders = createFinders(options);
   return (text) => finders.flatMap((find) => find(text));
 }
 
@@ -47,28 +60,31 @@ export async function findMatchMarks(
   const { searchTerms, searchPatterns, keptMatchKeys, scanHandling } = options;
   if (searchTerms.length + searchPatterns.length === 0)
     return { marks: [], unsearchedPageIndexes: [] };
-  const findRanges = createSearchFinder(options);
+  const finders = createFinders(options);
 
   const { pageCount } = source.document;
   const pageIndexes = [...Array(pageCount).keys()];
   await indexInPool(source, pageIndexes, context);
   const pages = pageIndexes.map((pageIndex) =>
-    source.searchPage(pageIndex, findRanges),
+    source.searchPage(pageIndex, ...finders),
   );
   const scanIndexes = pageIndexes.filter((index) => pages[index]?.isScanned);
   if (scanHandling === "recognize") {
     await source.recognizeScans(scanIndexes, context, (pageIndex) =>
       context.reportProgress(pageIndex, pageCount),
     );
-    for (const index of scanIndexes)
-      pages[index] = source.searchPage(index, findRanges);
+    // A match in a scan can continue on the page before or after it.
+    for (const index of pageIndexes) {
+      if ([-1, 0, 1].some((offset) => pages[index + offset]?.isScanned))
+        pages[index] = source.searchPage(index, ...finders);
+    }
   }
   const keptKeys = new Set(keptMatchKeys);
   return {
     marks: pages
       .flatMap(({ matches }) => matches)
       .filter((match) => !keptKeys.has(getMatchKey(match)))
-      .map(toMark),
+      .map((match) => toMark(source.document, match)),
     unsearchedPageIndexes: scanHandling === "skip" ? scanIndexes : [],
   };
 }

@@ -46,11 +46,16 @@ const OFF_PAGE_RECT: Rect = { x: -20_000, y: -20_000, w: 1, h: 1 };
 /** Shorter text under a box, such as "the", identifies nothing elsewhere in the file. */
 const MIN_COPY_LENGTH = 4;
 
-function toRemovals({ pageIndex, rects, isWholePage }: Mark): ContentRemoval[] {
+function toRemovals({
+  pageIndex,
+  rects,
+  isWholePage,
+  isWatermark,
+}: Mark): ContentRemoval[] {
   const removals = rects.map((rect): ContentRemoval => ({
     pageIndex,
     rect: inflateRect(rect, ROUNDING_MARGIN),
-    scope: "all",
+    scope: isWatermark ? "diagonalText" : "all",
   }));
   if (isWholePage)
     removals.push({ pageIndex, rect: OFF_PAGE_RECT, scope: "outside" });
@@ -130,7 +135,10 @@ export async function redactFile(
     throw new ToolError(code, "searchTerms and searchPatterns match no text");
   }
 
-  paintMarks(pdf, marks);
+  paintMarks(
+    pdf,
+    marks.filter(({ isWatermark }) => !isWatermark),
+  );
   // The edited images of a scan can be as large as the file.
   for (const { resource } of uses)
     if (resource instanceof PdfStream && isImage(pdf, resource))

@@ -51,7 +51,9 @@ function isAffected(
 ): boolean {
   const area = inflateRect(bounds, MIN_EXTENT);
   const isText = type === TEXT_OBJECT;
-  const rects = isText ? [...removal.all, ...removal.text] : removal.all;
+  const rects = isText
+    ? [...removal.all, ...removal.text, ...removal.diagonalText]
+    : removal.all;
   return (
     rects.some((rect) => intersectRects(area, rect)) ||
     removal.outside.some(

@@ -6,7 +6,7 @@ import { withTextPage } from "../text/TextPage";
 import type { PageRemoval } from "./ContentRemoval";
 import { eraseOutside } from "./eraseOutside";
 import { eraseRects } from "./eraseRects";
-import { eraseText } from "./eraseText";
+import { eraseDiagonalText, eraseText } from "./eraseText";
 
 function readGlyphRects(document: PdfDocument, pageIndex: number): Rect[] {
   return withTextPage(document, pageIndex, (textPage) =>
@@ -17,7 +17,7 @@ function readGlyphRects(document: PdfDocument, pageIndex: number): Rect[] {
 /** Rewrites a page's content without what `removal` selects. Returns false if PDFium fails. */
 export function erasePage(
   document: PdfDocument,
-  { pageIndex, all, text, outside }: PageRemoval,
+  { pageIndex, all, text, diagonalText, outside }: PageRemoval,
 ): boolean {
   const { runtime } = document;
   const glyphRects =
@@ -27,6 +27,7 @@ export function erasePage(
     return (
       outside.every((box) => eraseOutside(page, box, glyphRects)) &&
       text.every((rect) => eraseText(page, rect)) &&
+      diagonalText.every((rect) => eraseDiagonalText(page, rect)) &&
       (all.length === 0 || eraseRects(page, all)) &&
       runtime.fn.FPDFPage_GenerateContent(pointer)
     );

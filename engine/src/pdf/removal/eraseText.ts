@@ -1,8 +1,14 @@
+import { isDiagonal, toDegrees } from "@sheaf/common/geometry/angles";
 import { inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getAreaCoverage, getLineCoverage } from "./coverage";
 import { deleteGlyphs, deleteObjects } from "./isolateObjects";
-import { listLeafObjects, TEXT_OBJECT, type OpenPage } from "../pageObjects";
+import {
+  getObjectMatrix,
+  listLeafObjects,
+  TEXT_OBJECT,
+  type OpenPage,
+} from "../pageObjects";
 
 const MIN_LINE_COVERAGE = 0.5;
 const WHOLE_RUN_COVERAGE = 0.999;
@@ -10,8 +16,12 @@ const WHOLE_RUN_COVERAGE = 0.999;
 const OVERHANG = 1;
 
 /** Removes the glyphs of the lines in `rect` and nothing else. Returns false if PDFium fails. */
-export function eraseText(page: OpenPage, rect: Rect): boolean {
-  const textRuns = listLeafObjects(page).filter(
+export function eraseText(
+  page: OpenPage,
+  rect: Rect,
+  leaves = listLeafObjects(page),
+): boolean {
+  const textRuns = leaves.filter(
     (leaf) =>
       leaf.type === TEXT_OBJECT &&
       getLineCoverage(page, leaf, rect) >= MIN_LINE_COVERAGE,
@@ -25,4 +35,13 @@ export function eraseText(page: OpenPage, rect: Rect): boolean {
   return (
     deleteObjects(page, wholeRuns) && deleteGlyphs(page, partialRuns, [rect])
   );
+}
+
+/** Like `eraseText`, but horizontal and vertical lines stay. */
+export function eraseDiagonalText(page: OpenPage, rect: Rect): boolean {
+  const textRuns = listLeafObjects(page, [TEXT_OBJECT]).filter((textRun) => {
+    const [a, b] = getObjectMatrix(page, textRun);
+    return isDiagonal(toDegrees(Math.atan2(b, a)));
+  });
+  return eraseText(page, rect, textRuns);
 }

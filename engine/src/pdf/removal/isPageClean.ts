@@ -1,3 +1,4 @@
+import { isDiagonal } from "@sheaf/common/geometry/angles";
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
@@ -7,8 +8,8 @@ import {
   type PageObject,
 } from "../pageObjects";
 import type { PdfDocument } from "../PdfDocument";
-import { readGlyphs } from "../text/readGlyphs";
-import { withTextPage, type TextPage } from "../text/TextPage";
+import { readGlyphs, type Glyph } from "../text/readGlyphs";
+import { withTextPage } from "../text/TextPage";
 import type { PageRemoval } from "./ContentRemoval";
 import { getAreaCoverage } from "./coverage";
 import { getMaxPixelSide } from "./getMaxPixelSide";
@@ -21,8 +22,8 @@ function isGraphic({ type }: PageObject): boolean {
   return GRAPHIC_OBJECTS.includes(type);
 }
 
-function hasGlyphs(textPage: TextPage, rects: readonly Rect[]): boolean {
-  return readGlyphs(textPage, IDENTITY_MATRIX).some((glyph) =>
+function hasGlyphs(glyphs: readonly Glyph[], rects: readonly Rect[]): boolean {
+  return glyphs.some((glyph) =>
     rects.some(
       (rect) => getAreaCoverage(glyph.rect, rect) >= MIN_GLYPH_COVERAGE,
     ),
@@ -32,11 +33,17 @@ function hasGlyphs(textPage: TextPage, rects: readonly Rect[]): boolean {
 /** Whether a saved page has no glyph and no graphic left under the rectangles. */
 export function isPageClean(
   document: PdfDocument,
-  { pageIndex, all, text }: PageRemoval,
+  { pageIndex, all, text, diagonalText }: PageRemoval,
 ): boolean {
-  if (all.length + text.length === 0) return true;
+  if (all.length + text.length + diagonalText.length === 0) return true;
   return withTextPage(document, pageIndex, (textPage) => {
-    if (hasGlyphs(textPage, [...all, ...text])) return false;
+    const glyphs = readGlyphs(textPage, IDENTITY_MATRIX);
+    const diagonalGlyphs = glyphs.filter(({ angle }) => isDiagonal(angle));
+    if (
+      hasGlyphs(glyphs, [...all, ...text]) ||
+      hasGlyphs(diagonalGlyphs, diagonalText)
+    )
+      return false;
     const { runtime, page: pointer, geometry } = textPage;
     const graphics = listLeafObjects({ runtime, pointer }, GRAPHIC_OBJECTS);
     const rects = all.filter((rect) =>

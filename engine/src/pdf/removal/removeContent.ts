@@ -15,7 +15,11 @@ import { getContentStreams } from "../objects/PageContentWriter";
 import { readPageGeometry } from "../objects/readPageGeometry";
 import { blankReplacedStreams } from "./blankReplacedStreams";
 import { listDescribedContent } from "./clearTagText";
-import type { ContentRemoval, PageRemoval } from "./ContentRemoval";
+import {
+  createPageRemoval,
+  type ContentRemoval,
+  type PageRemoval,
+} from "./ContentRemoval";
 import { eraseBatch } from "./eraseBatch";
 import { eraseExcerpt } from "./eraseExcerpt";
 import { removeCoveredAnnotations } from "./removeCoveredAnnotations";
@@ -45,12 +49,7 @@ function groupByPage(
     const dict = pdf.getPage(pageIndex)?.dict;
     if (!dict) throw createPageIndexError(pageIndex, pdf.getPageCount());
     if (rect.w <= 0 || rect.h <= 0) continue;
-    const page = pages.get(pageIndex) ?? {
-      pageIndex,
-      all: [],
-      text: [],
-      outside: [],
-    };
+    const page = pages.get(pageIndex) ?? createPageRemoval(pageIndex);
     page[scope].push(toPdfRect(rect, readPageGeometry(pdf, dict)));
     pages.set(pageIndex, page);
   }

@@ -26,7 +26,7 @@ export async function replacePageWithRaster(
   output: ObjectModel,
   page: PdfDict,
   source: PdfDocument,
-  { pageIndex, all, text, outside }: PageRemoval,
+  { pageIndex, all, text, diagonalText, outside }: PageRemoval,
 ): Promise<void> {
   const geometry = readPageGeometry(output, page);
   const toDisplayed = (rect: Rect): Rect =>
@@ -38,7 +38,7 @@ export async function replacePageWithRaster(
     maxPixelCount: MAX_CANVAS_PIXELS,
     includesAnnotations: false,
   });
-  for (const rect of [...all, ...text]) {
+  for (const rect of [...all, ...text, ...diagonalText]) {
     for (const row of listPixelRows(raster, region, toDisplayed(rect)))
       row.fill(WHITE_LEVEL);
   }

@@ -1,3 +1,4 @@
+import { isDiagonal } from "@sheaf/common/geometry/angles";
 import type { SearchMatch } from "@sheaf/common/queries/textQueries";
 import type { TextFinder } from "@sheaf/common/text/findText";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
@@ -34,9 +35,12 @@ export class SearchIndex {
       return { ...cached, matches: [] };
     const { page, glyphs } = this.indexPage(pageIndex);
     const { pageText } = buildPageText(glyphs);
-    const matches = findRanges(pageText.text).map((range) =>
-      toSearchMatch(pageIndex, pageText, range),
-    );
+    const matches = findRanges(pageText.text).map((range) => ({
+      ...toSearchMatch(pageIndex, pageText, range),
+      isDiagonal: pageText.lines
+        .filter(({ start, end }) => start < range.end && range.start < end)
+        .every(({ angle }) => isDiagonal(angle)),
+    }));
     return { ...page, matches };
   }
 
