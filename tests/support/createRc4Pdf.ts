@@ -30,10 +30,15 @@ function encryptRc4(key, data) {
 }
 
 /** Returns a page for each text, under 40-bit RC4 (ISO 32000-1, 7.6.3). */
-export async function createRc4Pdf(pageTexts, passwordBytes) {
+export async function createRc4Pdf(
+  pageTexts,
+  passwordBytes,
+  { hasFileId = true, streamEntries = {} } = {},
+) {
   const password = Buffer.concat([passwordBytes, PADDING], 32);
   const ownerHash = encryptRc4(deriveKey(5, password), password);
-  const key = deriveKey(5, password, ownerHash, PERMISSIONS, FILE_ID);
+  const fileId = hasFileId ? FILE_ID : Buffer.alloc(0);
+  const key = deriveKey(5, password, ownerHash, PERMISSIONS, fileId);
 
   const document = await PDFDocument.create({ updateMetadata: false });
   const { context } = document;
@@ -49,13 +54,15 @@ export async function createRc4Pdf(pageTexts, passwordBytes) {
       ref,
       context.stream(
         encryptRc4(objectKey, `BT /F 20 Tf 50 300 Td (${text}) Tj ET`),
+        streamEntries,
       ),
     );
     const { node } = document.addPage();
     node.set(PDFName.Contents, ref);
     node.set(PDFName.Resources, context.obj({ Font: { F: font.ref } }));
   }
-  context.trailerInfo.ID = context.obj([FILE_ID, FILE_ID].map(toPdfString));
+  if (hasFileId)
+    context.trailerInfo.ID = context.obj([FILE_ID, FILE_ID].map(toPdfString));
   context.trailerInfo.Encrypt = context.register(
     context.obj({
       Filter: "Standard",

@@ -7,6 +7,7 @@ import type { RemovalReport } from "@sheaf/common/tools/removalReport";
 import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import { assertIsAppendable } from "../../pdf/objects/savePdfObjects";
 import { getOpenDocument } from "../../pdf/PdfDocument";
+import { assertSamePageSizes } from "../../pdf/removal/assertSamePageSizes";
 import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
 import {
   bindOperation,
@@ -92,6 +93,7 @@ async function saveEdits(
     assertIsAppendable(await document.getObjects());
   await applyObjectEdits(document, options);
   for (const stage of planStages(resolveDrawnOps(options.editOps, source))) {
+    assertSamePageSizes(await document.getObjects(), source, stage.removals);
     const removals = spareGrazedLetters(source, stage.removals);
     const additions = coverSeams(source, stage.additions);
     await applyStage(document, { removals, additions }, context);

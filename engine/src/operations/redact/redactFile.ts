@@ -15,6 +15,7 @@ import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
 import { writeRewrittenOutput } from "../../pdf/objects/savePdfObjects";
+import { assertSamePageSizes } from "../../pdf/removal/assertSamePageSizes";
 import type { ContentRemoval } from "../../pdf/removal/ContentRemoval";
 import { removeContent } from "../../pdf/removal/removeContent";
 import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
@@ -99,6 +100,7 @@ export async function redactFile(
     ...findAreaMarks(source.document, options),
   ];
   const { pdf } = source;
+  assertSamePageSizes(pdf, source.document, marks);
   const rasterizedPageIndexes = await removeContent(
     pdf,
     spareGrazedLetters(source.document, marks.flatMap(toRemovals)),

@@ -11,9 +11,12 @@ import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { Size } from "@sheaf/common/geometry/types";
 import { getGeneration } from "../syntax/crossReferences";
 import type { ParsedFile } from "../syntax/parseFile";
-import { Dictionary } from "../syntax/values";
+import { Dictionary, mapReferences } from "../syntax/values";
 import { convertValue } from "./convertValue";
 import { createNumberArray, getResolver } from "./readObjects";
+
+/** Keeps new objects far below PDFium's highest object number, whatever /Size says. */
+const MAX_DECLARED_COUNT = 1_000_000;
 
 const EMPTY_FILE: ParsedFile = {
   version: "1.7",
@@ -43,8 +46,16 @@ export class ObjectModel {
   constructor(readonly source: ParsedFile) {
     for (const objectNumber of source.entries.keys())
       this.lastSourceNumber = Math.max(this.lastSourceNumber, objectNumber);
-    this.lastNumber = this.lastSourceNumber;
-    this.trailer = convertValue(source.trailer, this.getRef) as PdfDict;
+    // A new object must not become the target of a reference to a missing one.
+    const declaredCount = source.trailer.getNumber("Size") ?? 0;
+    this.lastNumber = Math.max(
+      this.lastSourceNumber,
+      Math.min(Math.floor(declaredCount), MAX_DECLARED_COUNT) - 1,
+    );
+    const trailer = mapReferences(source.trailer, ({ sourceNumber }) =>
+      source.findObject(sourceNumber),
+    );
+    this.trailer = convertValue(trailer, this.getRef) as PdfDict;
   }
 
   /** Returns a document with no pages. */
@@ -157,7 +168,8 @@ export class ObjectModel {
       visitedRefs.add(ref);
       const dict = this.getObject(ref);
       if (!(dict instanceof PdfDict)) return;
-      if (dict.get("Type") === PdfName.Page)
+      const type = dict.getName("Type", getResolver(this));
+      if (type === PdfName.Page || (!type && !dict.has("Kids")))
         pages.push({ ref, dict, index: pages.length });
       else
         dict.getArray("Kids", getResolver(this))?.toArray().forEach(visitNode);

@@ -19,12 +19,7 @@ function rejectEmptyBox(box: PdfBox): PdfBox | null {
   return box[2] > box[0] && box[3] > box[1] ? box : null;
 }
 
-/** Returns a rectangle with its corners in order, or null if it is missing or empty. */
-export function readBox(
-  pdf: ObjectModel,
-  object: PdfObject | undefined,
-): PdfBox | null {
-  const [x1 = 0, y1 = 0, x2 = x1, y2 = y1] = readNumbers(pdf, object);
+function toBox([x1 = 0, y1 = 0, x2 = x1, y2 = y1]: number[]): PdfBox | null {
   return rejectEmptyBox([
     Math.min(x1, x2),
     Math.min(y1, y2),
@@ -33,14 +28,38 @@ export function readBox(
   ]);
 }
 
+/** Returns a rectangle with its corners in order, or null if it is missing or empty. */
+export function readBox(
+  pdf: ObjectModel,
+  object: PdfObject | undefined,
+): PdfBox | null {
+  return toBox(readNumbers(pdf, object));
+}
+
+/** PDFium ignores an array of another length, and reads an item that is no number as 0. */
+function readPageBox(
+  pdf: ObjectModel,
+  page: PdfDict,
+  key: string,
+): PdfBox | null {
+  const array = resolveObject(pdf, findInherited(pdf, page, key));
+  if (array?.type !== "array" || array.length !== DEFAULT_MEDIA_BOX.length)
+    return null;
+  return toBox(
+    array
+      .toArray()
+      .map((item) => resolveObject(pdf, item))
+      .map((item) => (item instanceof PdfNumber ? item.value : 0)),
+  );
+}
+
 /** Applies the defaults that PDFium does, so that it agrees with the rendered page. */
 export function readPageGeometry(
   pdf: ObjectModel,
   page: PdfDict,
 ): PageGeometry {
-  const mediaBox =
-    readBox(pdf, findInherited(pdf, page, "MediaBox")) ?? DEFAULT_MEDIA_BOX;
-  const cropBox = readBox(pdf, findInherited(pdf, page, "CropBox")) ?? mediaBox;
+  const mediaBox = readPageBox(pdf, page, "MediaBox") ?? DEFAULT_MEDIA_BOX;
+  const cropBox = readPageBox(pdf, page, "CropBox") ?? mediaBox;
   const rotate = resolveObject(pdf, findInherited(pdf, page, "Rotate"));
   const userUnit = page.getNumber("UserUnit", getResolver(pdf))?.value ?? 1;
   const visibleBox = rejectEmptyBox([

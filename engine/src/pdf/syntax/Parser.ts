@@ -8,6 +8,7 @@ import {
 } from "./ascii";
 import type { ObjectCipher } from "./encryption";
 import { Lexer } from "./Lexer";
+import { removeCryptFilter } from "./removeCryptFilter";
 import {
   ByteString,
   Dictionary,
@@ -18,6 +19,16 @@ import {
 } from "./values";
 
 export type ObjectLookup = (objectNumber: number) => IndirectObject | null;
+
+const NUMBER = /^[+-]?(?:\d{1,300}(?:\.\d*)?|\.\d+)$/;
+const NUMBER_CHARACTERS = /^[\d.+-]+$/;
+
+/** Like PDFium, it reads `4.5-3` as 4.5, and `--5` or `.` as 0. */
+function parseMalformedNumber(token: string): number | null {
+  const number = parseFloat(token);
+  if (Number.isFinite(number)) return number;
+  return NUMBER_CHARACTERS.test(token) ? 0 : null;
+}
 
 /** Parses values. Like a viewer, it reads a malformed token as null. */
 export class Parser extends Lexer {
@@ -78,12 +89,11 @@ export class Parser extends Lexer {
 
     this.position = start;
     const token = this.readToken();
-    const number = parseFloat(token);
-    if (Number.isFinite(number)) return number;
+    if (NUMBER.test(token)) return Number(token);
     if (token === "true" || token === "false") return token === "true";
     if (token === "") this.position++;
     this.hasIgnoredSyntax ||= token !== "null";
-    return null;
+    return parseMalformedNumber(token);
   }
 
   /** Consumes the `G R` that makes the preceding number a reference. */
@@ -127,7 +137,8 @@ export class Parser extends Lexer {
     this.skipLineEnd();
     const start = this.position;
     const end = this.findStreamEnd(start, dictionary.getNumber("Length") ?? 0);
-    const { cipher } = this;
+    const isPlaintext = this.cipher && removeCryptFilter(dictionary);
+    const cipher = isPlaintext ? undefined : this.cipher;
     return new Stream(
       dictionary,
       this.bytes.subarray(start, end),

@@ -4,11 +4,15 @@ import {
   type SecurityHandler,
 } from "./loadSecurityHandler";
 import {
+  ByteString,
   mapReferences,
   type Dictionary,
   type PdfValue,
   type StreamTraits,
 } from "./values";
+
+/** The key depends on the ID, and an empty one gives the same key as none. */
+const EMPTY_FILE_ID = [new ByteString(""), new ByteString("")];
 
 type Transform = SecurityHandler["decryptString"];
 
@@ -72,7 +76,7 @@ export async function createEncryption(
   password: string,
 ): Promise<Encryption> {
   const dictionary = inlineReferences(trailer.getResolved("Encrypt"));
-  const fileId = inlineReferences(trailer.getResolved("ID"));
+  const fileId = inlineReferences(trailer.getResolved("ID")) ?? EMPTY_FILE_ID;
   const handler = await loadSecurityHandler(dictionary, fileId, password);
   return {
     dictionary,

@@ -11,11 +11,10 @@ export type SecurityHandler = NonNullable<
 /** Returns a file with no pages, whose one object is both its catalog and its page tree. */
 function createStubFile(dictionary: PdfValue, fileId: PdfValue): string {
   const body = "%PDF-1.7\n1 0 obj <</Pages 1 0 R>> endobj\n";
-  const id = fileId ? formatDirectValue(fileId) : "[()]";
   return `${body}xref
 1 1
 0000000009 00000 n\r
-trailer <</Size 2/Root 1 0 R/ID ${id}/Encrypt ${formatDirectValue(dictionary)}>>
+trailer <</Size 2/Root 1 0 R/ID ${formatDirectValue(fileId)}/Encrypt ${formatDirectValue(dictionary)}>>
 startxref
 ${body.length}
 %%EOF`;
