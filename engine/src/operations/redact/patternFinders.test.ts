@@ -37,6 +37,8 @@ test.each([
   ["card", "4111-1111-\n1111-1111"],
   ["card", "4111-1111\n-1111-1111"],
   ["card", "41111111111\n11111"],
+  ["card", "4111111\n1111111\n11"],
+  ["card", "4111-\n1111-\n1111-\n1111"],
   ["card", "3782 822\n463 10005"],
 ])("the %s pattern finds %j in a sentence", (pattern, text) => {
   expect(findTexts(pattern, `Use ${text}.`)).toEqual([text]);

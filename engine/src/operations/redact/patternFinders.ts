@@ -13,10 +13,18 @@ const WRAPPED_EMAIL =
 const CARD =
   /(?<!\d|\d\.)(?=(?<candidate>\d{13,19}|\d{4}[\s-]\d{6}[\s-]\d{4,5}|(?!19|20)\d{4}(?:[\s-]\d{4}){3})(?!\d))/g;
 /** A narrow table cell wraps a card number at any character. */
-const WRAPPED_CARD =
-  /(?<!\d|\d[.,])(?=(?<candidate>\d{1,15}\n\d{1,15})(?!\d|[.,]\d))/g;
-const WRAPPED_GROUPED_CARD =
-  /(?<!\d|\d[.,])(?=(?<candidate>(?:\d\n?){4}(?:(?:[\s-](?:\n?\d){4}\n??){3}|[\s-](?:\n?\d){6}\n?[\s-](?:\n?\d){5}))(?!\d|[.,]\d))/g;
+const WRAPPED_CARDS = [
+  /\d{1,15}\n\d{1,15}/,
+  /\d{1,8}\n\d{6,14}\n\d{1,8}/,
+  /(?:\d\n?){4}(?:[\s-](?:\n?\d){4}\n??){3}/,
+  /(?:\d\n?){4}[\s-](?:\n?\d){6}\n?[\s-](?:\n?\d){5}/,
+].map(
+  ({ source }) =>
+    new RegExp(
+      String.raw`(?<!\d|\d[.,])(?=(?<candidate>${source})(?!\d|[.,]\d))`,
+      "g",
+    ),
+);
 const PHONE =
   /(?<![\p{L}\d$€£#]|\d[.,/-])(?:\+ ?\d{1,3}[ .-]?)?(?:\(\+?\d{1,5}\)[ .-]?)?\d+(?:(?:[ .\u00a0\u2010-\u2013]|-\n?)\d{2,})*(?![\p{L}\d%]|[,/:]\d)/gu;
 /** These shapes are distinct enough to be found beside other numbers and across lines. */
@@ -28,7 +36,7 @@ const SLASHED_PHONE = /(?<![\d.,/-])0\d{2,4} ?\/ ?\d(?: ?\d){5,7}(?![\d/])/g;
 
 /** American Express, then Mastercard, JCB, Visa, Discover and UnionPay. */
 const ISSUED_CARD = /^(?:3[47]\d{13}|(?:2[2-7]|35|4\d|5[1-5]|6\d)\d{14})$/;
-const MAX_CARD_LINE_COUNT = 3;
+const MAX_CARD_LINE_COUNT = 4;
 const INTERNATIONAL_PREFIX = /^(\(?\+|00)/;
 const LOCAL_NUMBER = /^\d{3}-\d{4}$/;
 const INTERNATIONAL_DIGIT_COUNTS = { min: 8, max: 15 };
@@ -118,7 +126,6 @@ export const PATTERN_FINDERS: Record<SensitivePattern, TextFinder> = {
   ),
   card: combineFinders(
     createFinder(CARD, passesLuhnCheck),
-    createFinder(WRAPPED_CARD, isWrappedCard),
-    createFinder(WRAPPED_GROUPED_CARD, isWrappedCard),
+    ...WRAPPED_CARDS.map((pattern) => createFinder(pattern, isWrappedCard)),
   ),
 };
