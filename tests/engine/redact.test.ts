@@ -118,6 +118,21 @@ test("a term in a diagonal watermark is removed, and the text beneath it stays v
   expect(await readStoredText(bytes)).not.toMatch(/lovelace|re f/i);
 });
 
+test("a term in a translucent watermark that pages share is removed without a black box", async ({
+  runTool,
+}) => {
+  const watermarked = await runTool(
+    "watermark",
+    [await createPages(["A1", "A2"])],
+    { text: "Ada Lovelace", arrangement: "tiled" },
+  );
+
+  const { bytes } = await runTool("redact", [watermarked.bytes], NAME);
+
+  expect(await readPageTexts(bytes)).toEqual(["A1", "A2"]);
+  expect(await readStoredText(bytes)).not.toContain("re f");
+});
+
 test("a term in invisible diagonal text gets a black box", async ({
   runTool,
 }) => {

@@ -1,6 +1,7 @@
-import { createEditOp } from "../support/editOps";
+import { setEntries } from "../support/createLinkedPdf";
+import { createEditOp, RED } from "../support/editOps";
 import { expect, test } from "../support/engineTest";
-import { findPixelBounds, getPixel } from "../support/pixels";
+import { findPixelBounds, getPixel, isBlack } from "../support/pixels";
 import { createRawPdf, readStoredText } from "../support/rawPdf";
 import { readWidgetValues } from "../support/readNavigation";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
@@ -82,6 +83,59 @@ test("replacing part of a text run in nested forms keeps the rest and the backgr
     255, 0, 0, 255,
   ]);
 });
+
+/** Replaces the first word of a form that `content` draws as /Form. */
+async function replaceInForm(runTool, content) {
+  const input = await createRawPdf(
+    ({ document, addPage, addForm, addObject, fonts }) => {
+      const Hidden = addObject({ Type: "OCG" });
+      setEntries(document.catalog, {
+        OCProperties: { OCGs: [Hidden], D: { OFF: [Hidden] } },
+      });
+      addPage(content, {
+        XObject: {
+          Form: addForm("BT /F 20 Tf 50 500 Td (SECRET  public) Tj ET", {
+            Font: fonts,
+          }),
+        },
+        ExtGState: { Faint: { ca: 0.3 } },
+        Properties: { Hidden },
+      });
+    },
+  );
+  const replacedArea = { page: 1, rect: { x: 48, y: 80, w: 90, h: 26 } };
+  const payload = { text: "new", color: RED, replacedArea };
+  const editOps = [
+    createEditOp("text", { x: 50, y: 400, w: 90, h: 26 }, payload),
+  ];
+  return (await runTool("edit", [input], { editOps })).bytes;
+}
+
+test("replacing text in a form that a page draws twice keeps the other copy", async ({
+  runTool,
+}) => {
+  const bytes = await replaceInForm(
+    runTool,
+    "/Form Do 1 0 0 1 0 -100 cm /Form Do",
+  );
+
+  expect((await readPageTexts(bytes))[0]).toMatch(
+    /^public ?SECRET public new$/,
+  );
+});
+
+for (const [description, content] of Object.entries({
+  translucent: "/Faint gs /Form Do",
+  hidden: "/OC /Hidden BDC /Form Do EMC",
+}))
+  test(`the rest of a replaced text run in a ${description} form stays ${description}`, async ({
+    runTool,
+  }) => {
+    const bytes = await replaceInForm(runTool, content);
+
+    expect(await readStoredText(bytes)).toContain("public");
+    expect(findPixelBounds(await renderPdfPage(bytes), isBlack)).toBeNull();
+  });
 
 test("cropping removes the outside part of a text run in nested forms", async ({
   runTool,

@@ -7,6 +7,7 @@ import {
 } from "@sheaf/common/geometry/matrix";
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
 import type { Rect } from "@sheaf/common/geometry/types";
+import { readColor } from "./objectStyles";
 import { readOutputs } from "./readOutputs";
 import { readFloats } from "./runtime";
 
@@ -15,6 +16,7 @@ export const PATH_OBJECT = 2;
 export const IMAGE_OBJECT = 3;
 const SHADING_OBJECT = 4;
 const FORM_OBJECT = 5;
+const OPAQUE_ALPHA = 255;
 
 export const GRAPHIC_OBJECTS = [PATH_OBJECT, IMAGE_OBJECT, SHADING_OBJECT];
 
@@ -46,6 +48,21 @@ export function getObjectMatrix(
     (output) => runtime.fn.FPDFPageObj_GetMatrix(object.pointer, output),
   );
   return multiplyMatrices([a, b, c, d, e, f], object.parentMatrix);
+}
+
+/** Returns the product, from 0 to 1, of the fill opacities of an object and its forms. */
+export function getObjectOpacity(
+  runtime: PdfRuntimeModule,
+  { pointer, parent }: PageObject,
+): number {
+  const [, , , alpha = OPAQUE_ALPHA] = readColor(
+    runtime,
+    pointer,
+    "FPDFPageObj_GetFillColor",
+  );
+  return (
+    (alpha / OPAQUE_ALPHA) * (parent ? getObjectOpacity(runtime, parent) : 1)
+  );
 }
 
 function readBounds(runtime: PdfRuntimeModule, pointer: Ptr): Rect {

@@ -6,8 +6,11 @@ import {
 } from "@sheaf/common/geometry/matrix";
 import { getUnionRect, inflateRect } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
+import { readColor } from "../objectStyles";
 import {
+  getObjectOpacity,
   listRootPointers,
+  listTextPointers,
   TEXT_OBJECT,
   type OpenPage,
   type PageObject,
@@ -43,6 +46,43 @@ function redactInIsolation(
   );
 }
 
+function multiplyOpacity(
+  { runtime }: OpenPage,
+  { pointer }: PageObject,
+  opacity: number,
+): void {
+  if (opacity === 1) return;
+  for (const paint of ["Fill", "Stroke"] as const) {
+    const [red = 0, green = 0, blue = 0, alpha] = readColor(
+      runtime,
+      pointer,
+      `FPDFPageObj_Get${paint}Color`,
+    );
+    if (alpha === undefined) continue;
+    runtime.fn[`FPDFPageObj_Set${paint}Color`](
+      pointer,
+      red,
+      green,
+      blue,
+      Math.round(alpha * opacity),
+    );
+  }
+}
+
+/** Marked content puts a form in a layer, which can be hidden, or in a tag. */
+function copyMarks(
+  { runtime: { fn } }: OpenPage,
+  source: PageObject,
+  target: PageObject,
+): void {
+  const markCount = fn.FPDFPageObj_CountMarks(source.pointer);
+  for (let index = 0; index < markCount; index++)
+    fn.FPDFPageObj_AddExistingMark(
+      target.pointer,
+      fn.FPDFPageObj_GetMark(source.pointer, index),
+    );
+}
+
 /** Moves an object out of its forms, to just above them. */
 function hoistObject(page: OpenPage, object: PageObject): void {
   const { fn } = page.runtime;
@@ -50,6 +90,8 @@ function hoistObject(page: OpenPage, object: PageObject): void {
   if (!parent) return;
   // PDFium saves a removal from a form only if the page draws that form directly.
   hoistObject(page, parent);
+  copyMarks(page, parent, object);
+  multiplyOpacity(page, object, getObjectOpacity(page.runtime, parent));
   fn.FPDFFormObj_RemoveObject(parent.pointer, pointer);
   fn.FPDFPageObj_Transform(pointer, ...parentMatrix);
   fn.FPDFPageObj_TransformClipPath(pointer, ...parentMatrix);
@@ -86,13 +128,13 @@ export function deleteGlyphs(
   rects: readonly Rect[],
 ): boolean {
   if (textRuns.length === 0 || rects.length === 0) return true;
-  // A form is rewritten during redaction, which would keep its text displaced.
-  for (const textRun of textRuns) hoistObject(page, textRun);
   const isRedacted = redactInIsolation(page, textRuns, rects);
-  const remainingPointers = new Set(listRootPointers(page));
+  const remainingPointers = new Set(listTextPointers(page));
   for (const textRun of textRuns) {
-    if (remainingPointers.has(textRun.pointer))
-      translateObject(page, textRun, -ISOLATION_OFFSET);
+    if (!remainingPointers.has(textRun.pointer)) continue;
+    // Redaction has stored a private copy of the form, in which the text is displaced.
+    hoistObject(page, textRun);
+    translateObject(page, textRun, -ISOLATION_OFFSET);
   }
   return isRedacted;
 }
