@@ -99,9 +99,13 @@ function createFinder(
     });
 }
 
-/** Returns a finder that merges the overlapping matches of `finders`. */
-function combineFinders(...finders: TextFinder[]): TextFinder {
+/** Returns a finder that merges the overlapping matches of `finders`. It skips a text without `prefilter`. */
+function combineFinders(
+  prefilter: RegExp,
+  ...finders: TextFinder[]
+): TextFinder {
   return (text) => {
+    if (!prefilter.test(text)) return [];
     const ranges = finders
       .flatMap((findRanges) => findRanges(text))
       .sort((first, second) => first.start - second.start);
@@ -117,14 +121,16 @@ function combineFinders(...finders: TextFinder[]): TextFinder {
 }
 
 export const PATTERN_FINDERS: Record<SensitivePattern, TextFinder> = {
-  email: combineFinders(createFinder(EMAIL), createFinder(WRAPPED_EMAIL)),
+  email: combineFinders(/@/, createFinder(EMAIL), createFinder(WRAPPED_EMAIL)),
   phone: combineFinders(
+    /\d(?:\D{0,4}\d){6}/,
     createFinder(PHONE, isPhoneNumber),
     ...[NORTH_AMERICAN_PHONE, INTERNATIONAL_PHONE, SLASHED_PHONE].map(
       (pattern) => createFinder(pattern),
     ),
   ),
   card: combineFinders(
+    /\d(?:[\s-]{0,3}\d){12}/,
     createFinder(CARD, passesLuhnCheck),
     ...WRAPPED_CARDS.map((pattern) => createFinder(pattern, isWrappedCard)),
   ),
