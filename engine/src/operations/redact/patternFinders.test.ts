@@ -17,6 +17,7 @@ test.each([
   ["email", "ada\n@example.com"],
   ["email", "ada.\nlovelace@example.com"],
   ["email", "ada\n.lovelace@example.com"],
+  ["email", "ada\n_king@exa\nmple.com"],
   ["email", "ada_\nking-\nnoel@exam\nple.com"],
   ["phone", "+44 20\n7946 0958"],
   ["phone", "(202)\n555-0143"],

@@ -8,7 +8,7 @@ const EMAIL =
   /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|[._+-]\n|\n(?=[._]\p{L})){0,63}@\n?(?:(?:[\p{L}\p{N}]|-\n?){1,63}\.){1,8}\p{L}{2,24}/gu;
 /** A narrow table cell wraps a domain at any character. */
 const WRAPPED_EMAIL =
-  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|[._+-]\n){0,63}\n?@[\p{L}\p{N}-]{1,63}(?:\n[\p{L}\p{N}-]{0,63})?(?:(?:\.[\p{L}\p{N}-]{1,63}){0,7}\.\p{L}{2,24}|\.\p{L}?\n\p{Ll}{1,24})/gu;
+  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|[._+-]\n|\n(?=[._]\p{L})){0,63}\n?@[\p{L}\p{N}-]{1,63}(?:\n[\p{L}\p{N}-]{0,63})?(?:(?:\.[\p{L}\p{N}-]{1,63}){0,7}\.\p{L}{2,24}|\.\p{L}?\n\p{Ll}{1,24})/gu;
 /** The lookahead lets candidates overlap, since a four-digit number can precede a card. A row of years is none. */
 const CARD =
   /(?<!\d|\d\.)(?=(?<candidate>\d{13,19}|\d{4}[\s-]\d{6}[\s-]\d{4,5}|(?!19|20)\d{4}(?:[\s-]\d{4}){3})(?!\d))/g;
