@@ -3,40 +3,37 @@ import type { TextRange } from "@sheaf/common/text/PageText";
 
 /** Headers, footers and page numbers, which a writer puts at either end of a page's text. */
 const MAX_SKIPPED_LINE_COUNT = 6;
-/** The characters searched on each side of a page break. */
-const CONTEXT_LENGTH = 100;
+/** The limits of the text that is searched on each side of a page break. */
+const MAX_CONTEXT_LINE_COUNT = 3;
+const MAX_CONTEXT_LENGTH = 100;
 
 /** A match's part before a page break, and its part after it. */
 type SplitMatch = [tail: TextRange, head: TextRange];
 
-function listLineRanges(text: string): TextRange[] {
-  return [...text.matchAll(/.+/g)].map(({ index, 0: line }) => ({
-    start: index,
-    end: index + line.length,
-  }));
+/** Returns the possible ends of a page's body. */
+function listTails(pageText: string): { text: string; end: number }[] {
+  const lines = pageText.split("\n");
+  const tails = [];
+  let end = pageText.length;
+  while (lines.length > 0 && tails.length <= MAX_SKIPPED_LINE_COUNT) {
+    const text = lines.slice(-MAX_CONTEXT_LINE_COUNT).join("\n");
+    tails.push({ text: text.slice(-MAX_CONTEXT_LENGTH), end });
+    end -= lines.pop()!.length + 1;
+  }
+  return tails;
 }
 
-/** Returns the matches that run from `firstText` at `end` into `secondText` at `start`. */
-function findAtBreak(
-  [firstText, end]: [string, number],
-  [secondText, start]: [string, number],
-  findRanges: TextFinder,
-): SplitMatch[] {
-  const tail = firstText.slice(Math.max(0, end - CONTEXT_LENGTH), end);
-  const head = secondText.slice(start, start + CONTEXT_LENGTH);
-  return findRanges(`${tail}\n${head}`).flatMap((range): SplitMatch[] => {
-    const tailLength = tail.length - range.start;
-    const headLength = range.end - tail.length - 1;
-    if (tailLength <= 0 || headLength <= 0) return [];
-    // An address in a header is complete, and continues no sentence of the previous page.
-    if (findRanges(head.slice(0, headLength)).length > 0) return [];
-    return [
-      [
-        { start: end - tailLength, end },
-        { start, end: start + headLength },
-      ],
-    ];
-  });
+/** Returns the possible starts of a page's body. */
+function listHeads(pageText: string): { text: string; start: number }[] {
+  const lines = pageText.split("\n");
+  const heads = [];
+  let start = 0;
+  while (lines.length > 0 && heads.length <= MAX_SKIPPED_LINE_COUNT) {
+    const text = lines.slice(0, MAX_CONTEXT_LINE_COUNT).join("\n");
+    heads.push({ text: text.slice(0, MAX_CONTEXT_LENGTH), start });
+    start += lines.shift()!.length + 1;
+  }
+  return heads;
 }
 
 function findSplitMatches(
@@ -44,14 +41,25 @@ function findSplitMatches(
   secondText: string,
   findRanges: TextFinder,
 ): SplitMatch[] {
-  const lineCount = MAX_SKIPPED_LINE_COUNT + 1;
-  const lastLines = listLineRanges(firstText).slice(-lineCount);
-  const firstLines = listLineRanges(secondText).slice(0, lineCount);
-  return lastLines.flatMap(({ end }) =>
-    firstLines.flatMap(({ start }) =>
-      findAtBreak([firstText, end], [secondText, start], findRanges),
-    ),
-  );
+  const heads = listHeads(secondText);
+  const matches: SplitMatch[] = [];
+  for (const { text: tail, end } of listTails(firstText)) {
+    for (const { text: head, start } of heads) {
+      const range = findRanges(`${tail}\n${head}`).find(
+        (candidate) =>
+          candidate.start < tail.length && candidate.end > tail.length + 1,
+      );
+      if (!range) continue;
+      const headLength = range.end - tail.length - 1;
+      // An address in a header is complete, and continues no sentence of the previous page.
+      if (findRanges(head.slice(0, headLength)).length > 0) continue;
+      matches.push([
+        { start: end - tail.length + range.start, end },
+        { start, end: start + headLength },
+      ]);
+    }
+  }
+  return matches;
 }
 
 /** Returns the matches in `text`, and its parts of those that continue on an adjacent page. */
