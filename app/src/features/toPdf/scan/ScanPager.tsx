@@ -15,11 +15,11 @@ import {
   SCREEN_MARGIN,
 } from "../../../app/theme/tokens";
 import { AppText } from "../../../common/components/AppText";
-import { ErrorView } from "../../../common/components/ErrorView";
 import { IconButton } from "../../../common/components/IconButton";
 import { getRectStyle } from "../../../common/pageCanvas/placementStyles";
 import { LocalImage } from "../../../common/previews/LocalImage";
 import { PreviewArea } from "../../../common/previews/PreviewArea";
+import { PreviewError } from "../../../common/previews/PreviewError";
 import { usePreviewImage } from "../../../common/previews/usePreviewImage";
 import type { ScanProps } from "./ScanProps";
 
@@ -48,7 +48,7 @@ function ScanPreview({
   // The previous rendering stays while another filter renders.
   const [shownImage, setShownImage] = useState(image);
   if (image && image !== shownImage) setShownImage(image);
-  if (error) return <ErrorView error={error} onRetry={retry} />;
+  if (error) return <PreviewError error={error} onRetry={retry} />;
 
   const area = inflateRect(
     { ...bounds, h: bounds.h - MIN_TOUCH_SIZE + SCREEN_MARGIN },
