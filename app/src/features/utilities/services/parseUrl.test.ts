@@ -3,6 +3,7 @@ import { createTextArbitrary } from "../../../../../tests/support/arbitraries";
 import { parseUrl } from "./parseUrl";
 
 test.each([
+  ["tel:112", { protocol: "tel", path: "112" }],
   [
     "https://ana@Example.com:8443/a%20b?q=1#top",
     {

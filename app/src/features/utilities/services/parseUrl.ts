@@ -9,7 +9,7 @@ const DEFAULT_PORTS: Record<string, string> = {
   ftp: "21",
 };
 // "localhost:3000" is a host and a port, although it has the form of a scheme.
-const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d{1,5}([/?#]|$))/i;
+const SCHEME = /^(tel:|sms:|[a-z][a-z\d+.-]*:(?!\d{1,5}([/?#]|$)))/i;
 
 export interface UrlParts {
   protocol: string;

@@ -3,6 +3,7 @@ import { parseDecimal } from "../../../common/formatting/parseDecimal";
 /** Captures the first separator, the further groups, and a fraction after the other separator. */
 const GROUPED_NUMBER =
   /^-?[1-9]\d{0,2}([.,])\d{3}((?:\1\d{3})*)((?!\1)[.,]\d*)?$/;
+const SCIENTIFIC_NUMBER = /^-?\d+([.,]\d+)?e[+-]?\d{1,2}$/i;
 const SIGNIFICANT_DIGITS = 10;
 const PLAIN_NOTATION_RANGE = { min: 1e-6, max: 1e15 };
 
@@ -12,6 +13,7 @@ const PLAIN_NOTATION_RANGE = { min: 1e-6, max: 1e15 };
  */
 export function parseQuantity(text: string, locale: string): number {
   const compact = text.replace(/\s/g, "").replace("−", "-");
+  if (SCIENTIFIC_NUMBER.test(compact)) return Number(compact.replace(",", "."));
   const usesDecimalComma = (0.5).toLocaleString(locale).includes(",");
   const [, separator, moreGroups, fraction] =
     GROUPED_NUMBER.exec(compact) ?? [];
