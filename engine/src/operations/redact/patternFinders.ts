@@ -3,12 +3,22 @@ import type { TextFinder } from "@sheaf/common/text/findText";
 import type { TextRange } from "@sheaf/common/text/PageText";
 import type { SensitivePattern } from "@sheaf/common/tools/privacy/redactTool";
 
+/** A full stop at a line's end usually ends a sentence, so the text before it must be a value by itself. */
+const PART_BEFORE_WRAP = /(?<=^|[\n<(]|: )(?:\p{Ll}[\p{Ll}\d]{0,30}\.){1,3}\n/u;
 // Each pattern starts only at the start of a run, which keeps its time linear.
-const EMAIL =
-  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|[._+-]\n|\n(?=[._]\p{L})){0,63}@\n?(?:(?:[\p{L}\p{N}]|-\n?){1,63}\.){1,8}\p{L}{2,24}/gu;
-/** A narrow table cell wraps a domain at any character. */
-const WRAPPED_EMAIL =
-  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|[._+-]\n|\n(?=[._]\p{L})){0,63}\n?@[\p{L}\p{N}-]{1,63}(?:\n[\p{L}\p{N}-]{0,63})?(?:(?:\.[\p{L}\p{N}-]{1,63}){0,7}\.\p{L}{2,24}|\.\p{L}?\n\p{Ll}{1,24})/gu;
+const LOCAL_PART =
+  /(?<![\p{L}\p{N}_%+])[\p{L}\p{N}_%+](?:[\p{L}\p{N}._%+'-]|[_+-]\n|\n(?=[._]\p{L})){0,63}/u;
+const EMAILS = [
+  /@\n?(?:(?:[\p{L}\p{N}]|-\n?){1,63}\.){1,8}\p{L}{2,24}/u,
+  // A narrow table cell wraps a domain at any character.
+  /\n?@[\p{L}\p{N}-]{1,63}(?:\n[\p{L}\p{N}-]{0,63})?(?:(?:\.[\p{L}\p{N}-]{1,63}){0,7}\.\p{L}{2,24}|\.\p{L}?\n\p{Ll}{1,24})/u,
+].map(
+  (domain) =>
+    new RegExp(
+      `(?:${PART_BEFORE_WRAP.source})?${LOCAL_PART.source}${domain.source}`,
+      "gu",
+    ),
+);
 /** The lookahead lets candidates overlap, since a four-digit number can precede a card. A row of years is none. */
 const CARD =
   /(?<!\d|\d\.)(?=(?<candidate>\d{13,19}|\d{4}[\s-]\d{6}[\s-]\d{4,5}|(?!19|20)\d{4}(?:[\s-]\d{4}){3})(?!\d))/g;
@@ -121,7 +131,7 @@ function combineFinders(
 }
 
 export const PATTERN_FINDERS: Record<SensitivePattern, TextFinder> = {
-  email: combineFinders(/@/, createFinder(EMAIL), createFinder(WRAPPED_EMAIL)),
+  email: combineFinders(/@/, ...EMAILS.map((pattern) => createFinder(pattern))),
   phone: combineFinders(
     /\d(?:\D{0,4}\d){6}/,
     createFinder(PHONE, isPhoneNumber),
