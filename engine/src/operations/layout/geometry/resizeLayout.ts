@@ -42,12 +42,14 @@ function getTargetBox(geometry: PageGeometry, options: ResizeOptions): PdfBox {
 
 export const resizeLayout: PageLayout<ResizeOptions> = {
   tool: resizeTool,
-  applyLayout(request) {
+  async applyLayout(request) {
     const { pdf, options } = request;
     const writer = new PageContentWriter(pdf);
     const transformPatterns = createPatternTransformer(pdf);
     const moves = new Map<PdfDict, PageMove>();
-    for (const { dict: page, geometry } of getSelectedPages(request)) {
+    const pages = getSelectedPages(request);
+    await writer.preparePages(pages.map(({ dict }) => dict));
+    for (const { dict: page, geometry } of pages) {
       const source = toBoxRect(geometry.cropBox);
       const targetBox = getTargetBox(geometry, options);
       const target = fitInRect(
