@@ -139,3 +139,13 @@ for (const toolId of ["n-up", "rotate"])
 
     expect((await readPageTexts(bytes)).join("")).toBe("A1A2");
   });
+
+test("a padded file ends with its trailer even if no object changes", async ({
+  runTool,
+}) => {
+  const input = Buffer.concat([twoPages, Buffer.alloc(5000)]);
+
+  const { bytes } = await runTool("ocr", [input]);
+
+  expect(bytes.subarray(-30).toString()).toMatch(/startxref\n\d+\n%%EOF\n$/);
+});
