@@ -1,34 +1,18 @@
 import { createDataView, readAscii } from "../../bytes/binary";
 import { concatBytes } from "../../bytes/concatBytes";
+import {
+  HEADER_BYTES,
+  readFontTables,
+  RECORD_BYTES,
+  RECORD_OFFSETS,
+  TABLE_COUNT_OFFSET,
+} from "../../text/fontTables";
 
 const SFNT_SIGNATURES = ["\0\x01\0\0", "true", "OTTO"];
 /** A PDF places every glyph itself, so no reader uses layout tables or device metrics. */
 const UNUSED_TAGS =
   "BASE DSIG GDEF GPOS GSUB JSTF LTSH PCLT VDMX hdmx kern".split(" ");
-const HEADER_BYTES = 12;
-const RECORD_BYTES = 16;
-const TABLE_COUNT_OFFSET = 4;
-const RECORD_OFFSETS = { position: 8, length: 12 };
 const TABLE_ALIGNMENT = 4;
-
-interface FontTable {
-  record: Uint8Array;
-  data: Uint8Array;
-}
-
-function readTables(font: Uint8Array): FontTable[] {
-  const view = createDataView(font);
-  const length = view.getUint16(TABLE_COUNT_OFFSET);
-  return Array.from({ length }, (_, index) => {
-    const offset = HEADER_BYTES + index * RECORD_BYTES;
-    const start = view.getUint32(offset + RECORD_OFFSETS.position);
-    const end = start + view.getUint32(offset + RECORD_OFFSETS.length);
-    return {
-      record: font.slice(offset, offset + RECORD_BYTES),
-      data: font.subarray(start, end),
-    };
-  });
-}
 
 function createHeader(font: Uint8Array, tableCount: number): Uint8Array {
   const header = font.slice(0, HEADER_BYTES);
@@ -44,7 +28,7 @@ function createHeader(font: Uint8Array, tableCount: number): Uint8Array {
 /** Returns a TrueType or OpenType font without its unused tables. Other data is returned as it is. */
 export function trimFontTables(font: Uint8Array): Uint8Array {
   if (!SFNT_SIGNATURES.includes(readAscii(font, 0, 4))) return font;
-  const tables = readTables(font).filter(
+  const tables = readFontTables(font).filter(
     ({ record }) => !UNUSED_TAGS.includes(readAscii(record, 0, 4)),
   );
   let position = HEADER_BYTES + tables.length * RECORD_BYTES;

@@ -16,7 +16,7 @@ import type { SignaturePayload } from "@sheaf/common/signatures/signaturePayload
 import { loadImage } from "../../images/loadImage";
 import { memoizeAsync } from "../../memoization/memoizeAsync";
 import { appendAnnotation } from "../../pdf/annotations/appendAnnotation";
-import type { ModelPage, ObjectModel } from "../../pdf/objects/ObjectModel";
+import type { ObjectModel, PageNode } from "../../pdf/objects/ObjectModel";
 import { PageContentWriter } from "../../pdf/objects/PageContentWriter";
 import { createNumberArray } from "../../pdf/objects/readObjects";
 import { readPageGeometry } from "../../pdf/objects/readPageGeometry";
@@ -67,7 +67,7 @@ export class AdditionWriter {
   }
 
   private async writePage(
-    page: ModelPage,
+    page: PageNode,
     additions: readonly Addition[],
   ): Promise<void> {
     const { pdf, contentWriter } = this;
@@ -95,7 +95,7 @@ export class AdditionWriter {
   }
 
   /** Text goes into the page's own stream, because pdf.js copies a form's text without the line break before it. */
-  private flattenDrawing({ dict }: ModelPage, drawing: Drawing): string {
+  private flattenDrawing({ dict }: PageNode, drawing: Drawing): string {
     const { pdf, contentWriter } = this;
     const fonts = drawing.resources.Font;
     if (!fonts)
@@ -106,7 +106,7 @@ export class AdditionWriter {
   }
 
   private addAnnotation(
-    { dict, ref }: ModelPage,
+    { dict, ref }: PageNode,
     editOp: DrawnOp,
     drawing: Drawing,
   ): void {

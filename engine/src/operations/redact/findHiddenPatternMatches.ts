@@ -1,6 +1,6 @@
 import { PdfDict } from "@libpdf/core";
 import type { SensitivePattern } from "@sheaf/common/tools/privacy/redactTool";
-import { listContainers } from "../../pdf/content/objectGraph";
+import { listContainersWithNames } from "../../pdf/content/listContainersWithNames";
 import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { getResolver } from "../../pdf/objects/readObjects";
 import { PATTERN_FINDERS } from "./patternFinders";
@@ -22,7 +22,7 @@ export function findHiddenPatternMatches(
   patterns: readonly SensitivePattern[],
 ): string[] {
   if (patterns.length === 0) return [];
-  const text = listContainers(pdf)
+  const text = listContainersWithNames(pdf, new Set([...PROSE_KEYS, "URI"]))
     .filter((container) => container instanceof PdfDict)
     .flatMap((dict) => listSearchedTexts(pdf, dict).filter(Boolean))
     .join("\0");

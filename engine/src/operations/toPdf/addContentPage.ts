@@ -1,7 +1,7 @@
 import { PdfName, type PdfRef } from "@libpdf/core";
 import type { Size } from "@sheaf/common/geometry/types";
 import { deflateBytes } from "../../bytes/deflateBytes";
-import type { ModelPage, ObjectModel } from "../../pdf/objects/ObjectModel";
+import type { ObjectModel, PageNode } from "../../pdf/objects/ObjectModel";
 
 /** Concurrent calls add their pages in call order. */
 export async function addContentPage(
@@ -9,7 +9,7 @@ export async function addContentPage(
   { width, height }: Size,
   content: string,
   resourcesRef: PdfRef,
-): Promise<ModelPage> {
+): Promise<PageNode> {
   const page = pdf.addPage({ width, height });
   const data = await deflateBytes(new TextEncoder().encode(content));
   page.dict.set(

@@ -5,7 +5,7 @@ import {
   type FieldKind,
   type FormField,
 } from "@sheaf/common/forms/FormField";
-import type { ModelPage, ObjectModel } from "../objects/ObjectModel";
+import type { ObjectModel, PageNode } from "../objects/ObjectModel";
 import { getResolver, readObjectText } from "../objects/readObjects";
 import type { AcroField, WidgetLocation } from "./AcroField";
 import { applySignatureLocks } from "./applySignatureLocks";
@@ -118,7 +118,7 @@ function readField(
 /** Returns the fields that have a widget on `pages`, in the order of their /Annots. */
 export function readFields(
   pdf: ObjectModel,
-  pages: readonly ModelPage[] = pdf.getPages(),
+  pages: readonly PageNode[] = pdf.getPages(),
 ): AcroField[] {
   const groups = new Map<string, WidgetGroup>();
   for (const location of findWidgets(pdf, pages)) {

@@ -6,7 +6,7 @@ import {
 } from "@sheaf/common/geometry/pageTransform";
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import { getSubtype, isDisplayed } from "../annotations/readAnnotations";
-import type { ModelPage, ObjectModel } from "../objects/ObjectModel";
+import type { ObjectModel, PageNode } from "../objects/ObjectModel";
 import {
   findInherited,
   getResolver,
@@ -23,7 +23,7 @@ export const DEFAULT_ON_STATE = "Yes";
 /** Searches the pages and not /Fields, which macOS Preview leaves empty. */
 export function findWidgets(
   pdf: ObjectModel,
-  pages: readonly ModelPage[],
+  pages: readonly PageNode[],
 ): WidgetLocation[] {
   return pages.flatMap(({ dict: page, index: pageIndex }) => {
     const annotations = page.getArray("Annots", getResolver(pdf));

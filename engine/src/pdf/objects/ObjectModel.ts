@@ -27,7 +27,7 @@ const EMPTY_FILE: ParsedFile = {
   findObject: () => null,
 };
 
-export interface ModelPage {
+export interface PageNode {
   ref: PdfRef;
   dict: PdfDict;
   index: number;
@@ -41,7 +41,7 @@ export class ObjectModel {
   readonly lastSourceNumber: number = 0;
   private readonly refs = new Map<number, PdfRef>();
   private lastNumber: number;
-  private pages?: ModelPage[];
+  private pages?: PageNode[];
 
   constructor(readonly source: ParsedFile) {
     for (const objectNumber of source.entries.keys())
@@ -115,11 +115,11 @@ export class ObjectModel {
     return this.getRequiredDict(this.trailer, "Root");
   }
 
-  getPages(): readonly ModelPage[] {
+  getPages(): readonly PageNode[] {
     return (this.pages ??= this.listPages());
   }
 
-  getPage(pageIndex: number): ModelPage | undefined {
+  getPage(pageIndex: number): PageNode | undefined {
     return this.getPages()[pageIndex];
   }
 
@@ -128,7 +128,7 @@ export class ObjectModel {
   }
 
   /** Appends an empty page. */
-  addPage({ width, height }: Size): ModelPage {
+  addPage({ width, height }: Size): PageNode {
     return this.appendPage(
       this.createDict({
         Type: PdfName.Page,
@@ -147,7 +147,7 @@ export class ObjectModel {
     for (const ref of pageRefs) this.appendPage(ref);
   }
 
-  private appendPage(ref: PdfRef): ModelPage {
+  private appendPage(ref: PdfRef): PageNode {
     const catalog = this.getCatalog();
     const root = this.getRequiredDict(catalog, "Pages");
     const dict = this.getObject(ref) as PdfDict;
@@ -160,8 +160,8 @@ export class ObjectModel {
   }
 
   /** Omits a repeated or direct page, so the count differs from that of a viewer. */
-  private listPages(): ModelPage[] {
-    const pages: ModelPage[] = [];
+  private listPages(): PageNode[] {
+    const pages: PageNode[] = [];
     const visitedRefs = new Set<PdfRef>();
     const visitNode = (ref: PdfObject | undefined): void => {
       if (ref?.type !== "ref" || visitedRefs.has(ref)) return;

@@ -5,9 +5,9 @@ import {
   type PdfObject,
   type PdfRef,
 } from "@libpdf/core";
-import { chunkItems } from "@sheaf/common/collections/chunkItems";
 import { strToU8 } from "fflate";
 import { concatBytes } from "../../bytes/concatBytes";
+import { mapConcurrently } from "../../concurrency/mapConcurrently";
 import {
   measureStateDepth,
   type StateDepth,
@@ -65,16 +65,14 @@ export class PageContentWriter {
   /** Optional: reads the content of `pages` ahead, which is faster than reading it on demand. */
   async preparePages(pages: readonly PdfDict[]): Promise<void> {
     const { pdf } = this;
-    const measurePage = async (page: PdfDict): Promise<void> => {
+    await mapConcurrently(pages, CONCURRENT_PAGE_COUNT, async (page) => {
       const contents = await Promise.all(
         getContentStreams(pdf, page).map((stream) =>
           decodeStreamAsync(pdf, stream),
         ),
       );
       this.depthByPage.set(page, measureStateDepth(joinContents(contents)));
-    };
-    for (const batch of chunkItems(pages, CONCURRENT_PAGE_COUNT))
-      await Promise.all(batch.map(measurePage));
+    });
   }
 
   /** Draws `content` on top, in the default graphics state, whatever state the page ends in. */

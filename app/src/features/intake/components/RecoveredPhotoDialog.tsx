@@ -1,5 +1,4 @@
 import type { InputFile } from "@sheaf/common/model/files";
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../../app/navigation/routes";
@@ -8,6 +7,7 @@ import { createStylesHook } from "../../../app/theme/theme";
 import { RADII } from "../../../app/theme/tokens";
 import { Dialog } from "../../../common/components/Dialog";
 import { useAsyncAction } from "../../../common/hooks/useAsyncAction";
+import { LocalImage } from "../../../common/previews/LocalImage";
 import { showSnackbar } from "../../../common/snackbar/snackbarStore";
 import { saveToDevice } from "../../files/services/exportFiles";
 import { ScanDraft } from "../../toPdf/scan/ScanDraft";
@@ -50,11 +50,9 @@ export function RecoveredPhotoDialog(): ReactElement | null {
       }}
       onClose={dismissRecoveredPhoto}
     >
-      <Image
-        source={files.getImageUri(photo.uri)}
+      <LocalImage
+        uri={photo.uri}
         accessibilityLabel={photo.name}
-        cachePolicy="none"
-        contentFit="contain"
         style={styles.photo}
       />
     </Dialog>

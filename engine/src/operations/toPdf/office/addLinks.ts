@@ -5,7 +5,7 @@ import {
   PdfString,
   type PdfObject,
 } from "@libpdf/core";
-import type { ModelPage, ObjectModel } from "../../../pdf/objects/ObjectModel";
+import type { ObjectModel, PageNode } from "../../../pdf/objects/ObjectModel";
 import {
   createNumberArray,
   readNumbers,
@@ -33,7 +33,7 @@ function createTargetEntry(
 /** Call after every page exists, because a link can point forward. */
 export function addLinks(
   pdf: ObjectModel,
-  { dict }: ModelPage,
+  { dict }: PageNode,
   links: readonly PageLink[],
 ): void {
   const [, , , height = 0] = readNumbers(pdf, dict.get("MediaBox"));

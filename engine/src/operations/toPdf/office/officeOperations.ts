@@ -2,7 +2,7 @@ import { ToolError } from "@sheaf/common/errors/ToolError";
 import type { InputInfo } from "@sheaf/common/model/files";
 import type { ExcelOptions } from "@sheaf/common/tools/toPdf/officeTools";
 import type { ConversionReport } from "@sheaf/common/toPdf/ConversionReport";
-import { ObjectModel, type ModelPage } from "../../../pdf/objects/ObjectModel";
+import { ObjectModel, type PageNode } from "../../../pdf/objects/ObjectModel";
 import { writeRewrittenOutput } from "../../../pdf/objects/savePdfObjects";
 import { transformOperators } from "../../../pdf/writing/operators";
 import type * as excelLayoutModule from "../../../webview/modules/excelLayout";
@@ -36,7 +36,7 @@ async function addPage(
   pdf: ObjectModel,
   writer: DrawingWriter,
   { width, height, layers }: DrawnPage,
-): Promise<ModelPage> {
+): Promise<PageNode> {
   let operators = "";
   for (const layer of layers) operators += await writer.writeLayer(layer);
   const content = transformOperators([1, 0, 0, -1, 0, height], operators);
@@ -49,7 +49,7 @@ async function writePages(
 ): Promise<ConversionReport> {
   const pdf = ObjectModel.create();
   const writer = new DrawingWriter(pdf, callSession, context);
-  const linksByPage = new Map<ModelPage, PageLink[]>();
+  const linksByPage = new Map<PageNode, PageLink[]>();
 
   let next = await callSession("drawNextPage", null, context);
   while (!next.done) {
