@@ -5,6 +5,7 @@ import { expect, test } from "../support/engineTest";
 import { decodeImage, getPixel, isRed } from "../support/pixels";
 import {
   createRawPdf,
+  PATTERN_ENTRIES,
   readStoredImages,
   readStoredText,
 } from "../support/rawPdf";
@@ -17,14 +18,6 @@ const SAMPLES = new Uint8Array(64)
   .fill(PUBLIC_SAMPLE, 32);
 const DRAW_IMAGE = "q 600 0 0 600 0 0 cm /Image Do Q";
 const DRAW_TEXT = "BT /F 20 Tf 50 500 Td (SECRET) Tj 0 -400 Td (public) Tj ET";
-const PATTERN_ENTRIES = {
-  PatternType: 1,
-  PaintType: 1,
-  TilingType: 1,
-  BBox: [0, 0, 600, 600],
-  XStep: 600,
-  YStep: 600,
-};
 /** Each gives the first page's Resources, or an object in them, a second holder. */
 const SECOND_HOLDERS = {
   "another page": (pdf, { resources }) => pdf.addPage("", resources),

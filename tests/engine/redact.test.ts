@@ -4,7 +4,7 @@ import {
 } from "@sheaf/common/tools/privacy/redactTool";
 import { degrees, PDFBool, PDFName, PDFNumber, PDFString } from "pdf-lib";
 import { setEntries } from "../support/createLinkedPdf";
-import { createNumberedPdf, createPdf } from "../support/createPdf";
+import { createNumberedPdf } from "../support/createPdf";
 import { encryptPdf } from "../support/encryptPdf";
 import { expect, test } from "../support/engineTest";
 import { findPixelBounds, getPixel } from "../support/pixels";
@@ -14,16 +14,7 @@ import {
   readWidgetValues,
 } from "../support/readNavigation";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
-
-const NAME = { searchTerms: ["ada lovelace"] };
-
-function createLetter(text, decorate?) {
-  return createPdf(async (document) => {
-    const page = document.addPage([400, 400]);
-    page.drawText(text, { x: 50, y: 300, size: 14, lineHeight: 16 });
-    await decorate?.(document, page);
-  });
-}
+import { createLetter, createPages, NAME } from "../support/redactFixtures";
 
 test("a term is removed in any case and across a line break, and other text stays", async ({
   runTool,
@@ -63,13 +54,6 @@ test("a term is removed from each page of a file long enough for a pool of worke
   );
 });
 
-function createPages(pageTexts) {
-  return createPdf((document) => {
-    for (const text of pageTexts)
-      document.addPage().drawText(text, { x: 50, y: 300, size: 14 });
-  });
-}
-
 test("a term is removed across a page break with a footer and a header", async ({
   runTool,
 }) => {
@@ -98,57 +82,6 @@ test("an address in a header takes no word from the previous page", async ({
   });
 
   expect(await readPageTexts(bytes)).toEqual(["It was paid.", "Terms"]);
-});
-
-test("a term in a diagonal watermark is removed, and the text beneath it stays visible", async ({
-  runTool,
-}) => {
-  const input = await createLetter("The rent is due", (_, page) =>
-    page.drawText("Ada Lovelace", {
-      x: 20,
-      y: 200,
-      size: 40,
-      rotate: degrees(45),
-    }),
-  );
-
-  const { bytes } = await runTool("redact", [input], NAME);
-
-  expect(await readPageTexts(bytes)).toEqual(["The rent is due"]);
-  expect(await readStoredText(bytes)).not.toMatch(/lovelace|re f/i);
-});
-
-test("a term in a translucent watermark that pages share is removed without a black box", async ({
-  runTool,
-}) => {
-  const watermarked = await runTool(
-    "watermark",
-    [await createPages(["A1", "A2"])],
-    { text: "Ada Lovelace", arrangement: "tiled" },
-  );
-
-  const { bytes } = await runTool("redact", [watermarked.bytes], NAME);
-
-  expect(await readPageTexts(bytes)).toEqual(["A1", "A2"]);
-  expect(await readStoredText(bytes)).not.toContain("re f");
-});
-
-test("a term in invisible diagonal text gets a black box", async ({
-  runTool,
-}) => {
-  const input = await createLetter("The rent is due", (_, page) =>
-    page.drawText("Ada Lovelace", {
-      x: 20,
-      y: 200,
-      size: 40,
-      rotate: degrees(45),
-      opacity: 0,
-    }),
-  );
-
-  const { bytes } = await runTool("redact", [input], NAME);
-
-  expect(await readStoredText(bytes)).toContain("re f");
 });
 
 test("a term is found through a ligature", async ({ runTool }) => {

@@ -4,6 +4,7 @@ import { createSolidPicture } from "../support/imageFixtures";
 import { getPixel } from "../support/pixels";
 import {
   createRawPdf,
+  PATTERN_ENTRIES,
   readImageWidths,
   readStoredImages,
 } from "../support/rawPdf";
@@ -69,12 +70,7 @@ for (const [description, isDark, expectedPageIndexes] of [
     );
     const input = await createRawPdf(({ addPage, addImage, addStream }) => {
       const Background = addStream("600 0 0 600 0 0 cm /Image Do", {
-        PatternType: 1,
-        PaintType: 1,
-        TilingType: 1,
-        BBox: [0, 0, 600, 600],
-        XStep: 600,
-        YStep: 600,
+        ...PATTERN_ENTRIES,
         Resources: { XObject: { Image: addImage(samples, 600) } },
       });
       addPage("/Pattern cs /Background scn 0 0 600 600 re f", {

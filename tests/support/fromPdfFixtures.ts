@@ -152,3 +152,13 @@ export function findElements(xml, tagName) {
 export function stripTags(xml) {
   return xml.replace(/<[^>]*>/g, "");
 }
+
+export async function convertToWord(runTool, pdf) {
+  const parts = readOfficeParts(
+    (await runTool("pdf-to-word", [await pdf])).bytes,
+  );
+  const body = parts["word/document.xml"];
+  const findParagraph = (text) =>
+    findElements(body, "w:p").find((xml) => stripTags(xml) === text);
+  return { parts, body, findParagraph };
+}

@@ -8,6 +8,15 @@ import { createPdf } from "./createPdf";
 import { dumpPdfObjects } from "./dumpPdfObjects";
 
 const PAGE_BOX = [0, 0, 600, 600];
+/** Of a tiling pattern whose one cell fills a page. */
+export const PATTERN_ENTRIES = {
+  PatternType: 1,
+  PaintType: 1,
+  TilingType: 1,
+  BBox: PAGE_BOX,
+  XStep: 600,
+  YStep: 600,
+};
 
 /** Returns a PDF of 600-point square pages that `build` writes in PDF operators. */
 export function createRawPdf(build) {

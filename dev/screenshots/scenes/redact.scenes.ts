@@ -1,5 +1,5 @@
 import { addScannedPage } from "../../../tests/support/createScan";
-import { createRawPdf } from "../../../tests/support/rawPdf";
+import { createRawPdf, PATTERN_ENTRIES } from "../../../tests/support/rawPdf";
 import { editSample, SAMPLES } from "../samples";
 import { scene } from "../scene";
 
@@ -8,12 +8,7 @@ function createPdfWithUnsearchableContent() {
   return createRawPdf(
     async ({ document, fonts, addImage, addPage, addStream }) => {
       const Tile = addStream("q 600 0 0 600 0 0 cm /Image Do Q", {
-        PatternType: 1,
-        PaintType: 1,
-        TilingType: 1,
-        BBox: [0, 0, 600, 600],
-        XStep: 600,
-        YStep: 600,
+        ...PATTERN_ENTRIES,
         Resources: {
           XObject: {
             Image: addImage(
