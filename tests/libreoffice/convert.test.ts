@@ -5,6 +5,7 @@ import { createServer } from "node:http";
 import { pathToFileURL } from "node:url";
 import { createPresentation } from "../support/createPresentation";
 import { test as base, expect } from "../support/flowTest";
+import { getScratchPath } from "../support/getScratchPath";
 import { serverFixture } from "../support/localServer";
 import { Phone } from "../support/Phone";
 import { findPixelBounds, isSolidRed } from "../support/pixels";
@@ -69,24 +70,22 @@ test("CSV cells keep their accents and stay text", async ({ startServer }) => {
 });
 
 for (const [fileName, createDocument] of Object.entries(LINKING_DOCUMENTS)) {
-  test(`${fileName} embeds no linked local file`, async ({
-    startServer,
-  }, testInfo) => {
+  test(`${fileName} embeds no linked local file`, async ({ startServer }) => {
     const context = Object.assign(createCanvas(40, 40).getContext("2d"), {
       fillStyle: "red",
     });
     context.fillRect(0, 0, 40, 40);
     await fs.writeFile(
-      testInfo.outputPath("linked.png"),
+      getScratchPath("linked.png"),
       context.canvas.toBuffer("image/png"),
     );
-    await fs.writeFile(testInfo.outputPath("linked.txt"), "Confidential");
+    await fs.writeFile(getScratchPath("linked.txt"), "Confidential");
 
     const response = await (
       await startServer()
     ).uploadFile(
       fileName,
-      createDocument(pathToFileURL(testInfo.outputPath("linked")).href),
+      createDocument(pathToFileURL(getScratchPath("linked")).href),
     );
 
     const bytes = Buffer.from(await response.arrayBuffer());

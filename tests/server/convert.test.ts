@@ -2,13 +2,14 @@ import fs from "node:fs/promises";
 import { request } from "node:http";
 import { once } from "node:events";
 import { test as base, expect } from "@playwright/test";
+import { getScratchPath } from "../support/getScratchPath";
 import { serverFixture } from "../support/localServer";
 
 const test = base.extend(serverFixture);
 
 /** Returns the environment for a shell script that stands in for the sandboxed soffice. */
 async function createSofficeStandIn(script) {
-  const scriptPath = test.info().outputPath("soffice");
+  const scriptPath = getScratchPath("soffice");
   await fs.writeFile(scriptPath, `#!/bin/sh\n${script}`, { mode: 0o755 });
   return { BWRAP_PATH: scriptPath };
 }
@@ -18,9 +19,7 @@ const HANGING_SCRIPT = 'echo $$ > "$0.pid"; sleep 60';
 async function waitForProcessId() {
   const readProcessId = async () =>
     Number(
-      await fs
-        .readFile(test.info().outputPath("soffice.pid"), "utf8")
-        .catch(() => 0),
+      await fs.readFile(getScratchPath("soffice.pid"), "utf8").catch(() => 0),
     );
   await expect.poll(readProcessId).toBeGreaterThan(0);
   return readProcessId();

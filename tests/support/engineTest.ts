@@ -6,17 +6,15 @@ import { launchChromium } from "../../dev/runner/chromium";
 import { startHeadlessApp } from "../../dev/runner/HeadlessApp";
 import { importPath, runToolOnPaths } from "../../dev/runner/runToolOnPaths";
 import { launchWebKit } from "../../dev/runner/webkit";
+import { getScratchPath } from "./getScratchPath";
 
 export { expect } from "@playwright/test";
 
 /** `input` is `{ name, bytes }`, or the bytes of a PDF. */
-async function writeInput(input, testInfo) {
+async function writeInput(input) {
   const { name, bytes } =
     input instanceof Uint8Array ? { name: "input.pdf", bytes: input } : input;
-  const inputPath = path.join(
-    await fs.mkdtemp(testInfo.outputPath("input-")),
-    name,
-  );
+  const inputPath = path.join(await fs.mkdtemp(getScratchPath("input-")), name);
   await fs.writeFile(inputPath, bytes);
   return inputPath;
 }
@@ -43,15 +41,13 @@ export const test = base.extend({
   ],
 
   /** Runs a Job. It rejects with a ToolError, or resolves with the outputs, the first one's bytes and the report. */
-  runTool: ({ app }, use, testInfo) =>
+  runTool: ({ app }, use) =>
     use(
       async (toolId, inputs, options = {}, { password, ...controls } = {}) => {
         const inputPaths = await Promise.all(
-          inputs.map((input) => writeInput(input, testInfo)),
+          inputs.map((input) => writeInput(input)),
         );
-        const outputDirectory = await fs.mkdtemp(
-          testInfo.outputPath("output-"),
-        );
+        const outputDirectory = await fs.mkdtemp(getScratchPath("output-"));
         const { outputPaths, report } = await runToolOnPaths(
           app,
           { toolId, inputPaths, options, password, outputDirectory },
@@ -63,12 +59,12 @@ export const test = base.extend({
     ),
 
   /** Takes a file through intake, for `app.engine.runQuery`. */
-  importFile: async ({ app }, use, testInfo) => {
+  importFile: async ({ app }, use) => {
     const files = [];
     await use(async (input, password) => {
       const file = await importPath(
         app,
-        await writeInput(input, testInfo),
+        await writeInput(input),
         [ANY_MIME_TYPE],
         password,
       );

@@ -1,6 +1,7 @@
 import fs from "node:fs/promises";
 import DNS from "dns2";
 import { pino } from "pino";
+import { getScratchPath } from "./getScratchPath";
 
 const { CLASS, TYPE } = DNS.Packet;
 const RCODE_NXDOMAIN = 3;
@@ -35,13 +36,13 @@ async function startResolver() {
 /** A Playwright fixture: `startServer(environment)` runs the real server on loopback until the test ends. */
 export const serverFixture = {
   // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture dependencies from this pattern
-  startServer: async ({}, use, testInfo) => {
+  startServer: async ({}, use) => {
     const { parseConfig } = await import("../../server/src/config");
     const { startServer } = await import("../../server/src/startServer");
     const resolver = await startResolver();
     let server;
     await use(async (environment = {}) => {
-      const workDirectory = await fs.mkdtemp(testInfo.outputPath("work-"));
+      const workDirectory = await fs.mkdtemp(getScratchPath("work-"));
       const logLines = [];
       const config = parseConfig({
         HOST: "127.0.0.1",
