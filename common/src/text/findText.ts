@@ -1,6 +1,6 @@
 import { LETTER_OR_DIGIT } from "./characterClasses";
 import { foldText, getSourceOffsets } from "./foldText";
-import type { TextRange } from "./PageText";
+import type { PageText, TextRange } from "./PageText";
 
 /** Thai, kana and Han wrap at any character, with no hyphen, and readers infer spaces inside their words. */
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3000-\u30ff\u3400-\u9fff]/;
@@ -9,7 +9,11 @@ const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3000-\u30ff\u3400-\u9fff]/;
 const MIN_REGROUPED_LENGTH = 8;
 const MIN_SPELLED_LENGTH = 4;
 
-export type TextFinder = (text: string) => TextRange[];
+/** `getPageText` returns the positions of `text`, for which it may parse the page. */
+export type TextFinder = (
+  text: string,
+  getPageText?: () => PageText,
+) => TextRange[];
 
 function escapeRegExp(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");

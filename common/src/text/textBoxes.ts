@@ -1,6 +1,6 @@
 import { getUnionRect } from "../geometry/rects";
 import type { Rect } from "../geometry/types";
-import type { PageText, TextBox, TextRange } from "./PageText";
+import type { PageText, TextBox, TextLine, TextRange } from "./PageText";
 
 function getRangeBounds(pageText: PageText, { start, end }: TextRange): Rect[] {
   const rects = pageText.characterRects
@@ -21,12 +21,18 @@ export function getWords(pageText: PageText, range?: TextRange): TextBox[] {
   });
 }
 
+/** Returns the lines that `range` touches. */
+export function getLines({ lines }: PageText, range: TextRange): TextLine[] {
+  return lines.filter(
+    ({ start, end }) => start < range.end && range.start < end,
+  );
+}
+
 /** Returns one rectangle per line of `range`, or per word where a line is slanted. */
 export function getRangeRects(pageText: PageText, range: TextRange): Rect[] {
-  return pageText.lines.flatMap((line) => {
+  return getLines(pageText, range).flatMap((line) => {
     const start = Math.max(range.start, line.start);
     const end = Math.min(range.end, line.end);
-    if (start >= end) return [];
     return line.angle % 90 === 0
       ? getRangeBounds(pageText, { start, end })
       : getWords(pageText, { start, end }).map(({ rect }) => rect);

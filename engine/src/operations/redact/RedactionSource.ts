@@ -50,15 +50,15 @@ export class RedactionSource extends SearchIndex {
   ): ReturnType<SearchIndex["searchPage"]> {
     const previousText = this.getText(pageIndex - 1);
     const nextText = this.getText(pageIndex + 1);
-    const findRanges: TextFinder = (text) =>
+    const findRanges: TextFinder = (text, getPageText) =>
       finders.flatMap((finder) =>
-        findAcrossPages([previousText, text, nextText], finder),
+        findAcrossPages([previousText, text, nextText], finder, getPageText),
       );
     const result = super.searchPage(pageIndex, findRanges);
-    const pageText = this.recognizedTexts.get(pageIndex);
-    if (!pageText) return result;
-    const matches = findRanges(pageText.text).map((range) =>
-      toSearchMatch(pageIndex, pageText, range),
+    const ocrText = this.recognizedTexts.get(pageIndex);
+    if (!ocrText) return result;
+    const matches = findRanges(ocrText.text, () => ocrText).map((range) =>
+      toSearchMatch(pageIndex, ocrText, range),
     );
     return { ...result, matches: [...result.matches, ...matches] };
   }

@@ -1,8 +1,8 @@
 import type { TextFinder } from "@sheaf/common/text/findText";
-import type { TextRange } from "@sheaf/common/text/PageText";
+import type { PageText, TextRange } from "@sheaf/common/text/PageText";
 
 /** Headers, footers and page numbers, which a writer puts at either end of a page's text. */
-const MAX_SKIPPED_LINE_COUNT = 6;
+export const MAX_SKIPPED_LINE_COUNT = 6;
 /** The limits of the text that is searched on each side of a page break. */
 const MAX_CONTEXT_LINE_COUNT = 3;
 const MAX_CONTEXT_LENGTH = 100;
@@ -42,6 +42,8 @@ function findSplitMatches(
   findRanges: TextFinder,
 ): SplitMatch[] {
   const heads = listHeads(secondText);
+  const isInsideMatch = (text: string, offset: number): boolean =>
+    findRanges(text).some(({ start, end }) => start < offset && offset < end);
   const matches: SplitMatch[] = [];
   for (const { text: tail, end } of listTails(firstText)) {
     for (const { text: head, start } of heads) {
@@ -53,6 +55,9 @@ function findSplitMatches(
       const headLength = range.end - tail.length - 1;
       // An address in a header is complete, and continues no sentence of the previous page.
       if (findRanges(head.slice(0, headLength)).length > 0) continue;
+      // Nor does a page's body start or end inside a match.
+      if (isInsideMatch(firstText, end) || isInsideMatch(secondText, start))
+        continue;
       matches.push([
         { start: end - tail.length + range.start, end },
         { start, end: start + headLength },
@@ -66,8 +71,9 @@ function findSplitMatches(
 export function findAcrossPages(
   [previousText, text, nextText]: [string, string, string],
   findRanges: TextFinder,
+  getPageText?: () => PageText,
 ): TextRange[] {
-  const ranges = findRanges(text);
+  const ranges = findRanges(text, getPageText);
   const parts = [
     ...findSplitMatches(previousText, text, findRanges).map(([, head]) => head),
     ...findSplitMatches(text, nextText, findRanges).map(([tail]) => tail),

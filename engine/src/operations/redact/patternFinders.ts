@@ -2,6 +2,8 @@ import { getSum } from "@sheaf/common/math/getSum";
 import type { TextFinder } from "@sheaf/common/text/findText";
 import type { TextRange } from "@sheaf/common/text/PageText";
 import type { SensitivePattern } from "@sheaf/common/tools/privacy/redactTool";
+import { findWrappedEmails } from "./findWrappedEmails";
+import { hasStackedLines } from "./stackedLines";
 
 /** A full stop at a line's end usually ends a sentence, so the text before it must be a value by itself. */
 const PART_BEFORE_WRAP = /(?<=^|[\n<(]|: )(?:\p{Ll}[\p{Ll}\d]{0,30}\.){1,3}\n/u;
@@ -109,15 +111,23 @@ function createFinder(
     });
 }
 
+function createWrappedCardFinder(pattern: RegExp): TextFinder {
+  const findRanges = createFinder(pattern, isWrappedCard);
+  return (text, getPageText) =>
+    findRanges(text).filter(
+      (range) => !getPageText || hasStackedLines(getPageText(), range),
+    );
+}
+
 /** Returns a finder that merges the overlapping matches of `finders`. It skips a text without `prefilter`. */
 function combineFinders(
   prefilter: RegExp,
   ...finders: TextFinder[]
 ): TextFinder {
-  return (text) => {
+  return (text, getPageText) => {
     if (!prefilter.test(text)) return [];
     const ranges = finders
-      .flatMap((findRanges) => findRanges(text))
+      .flatMap((findRanges) => findRanges(text, getPageText))
       .sort((first, second) => first.start - second.start);
     const mergedRanges: TextRange[] = [];
     for (const range of ranges) {
@@ -131,7 +141,11 @@ function combineFinders(
 }
 
 export const PATTERN_FINDERS: Record<SensitivePattern, TextFinder> = {
-  email: combineFinders(/@/, ...EMAILS.map((pattern) => createFinder(pattern))),
+  email: combineFinders(
+    /@/,
+    ...EMAILS.map((pattern) => createFinder(pattern)),
+    (_, getPageText) => (getPageText ? findWrappedEmails(getPageText()) : []),
+  ),
   phone: combineFinders(
     /\d(?:\D{0,4}\d){6}/,
     createFinder(PHONE, isPhoneNumber),
@@ -142,6 +156,6 @@ export const PATTERN_FINDERS: Record<SensitivePattern, TextFinder> = {
   card: combineFinders(
     /\d(?:[\s-]{0,3}\d){12}/,
     createFinder(CARD, passesLuhnCheck),
-    ...WRAPPED_CARDS.map((pattern) => createFinder(pattern, isWrappedCard)),
+    ...WRAPPED_CARDS.map(createWrappedCardFinder),
   ),
 };

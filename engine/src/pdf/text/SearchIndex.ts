@@ -1,6 +1,8 @@
 import { isDiagonal } from "@sheaf/common/geometry/angles";
 import type { SearchMatch } from "@sheaf/common/queries/textQueries";
 import type { TextFinder } from "@sheaf/common/text/findText";
+import type { PageText } from "@sheaf/common/text/PageText";
+import { getLines } from "@sheaf/common/text/textBoxes";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
 import type { PdfDocument } from "../PdfDocument";
 import { buildPageText, joinGlyphs } from "./buildPageText";
@@ -31,15 +33,19 @@ export class SearchIndex {
     findRanges: TextFinder,
   ): IndexedPage & { matches: SearchMatch[] } {
     const cached = this.pages.get(pageIndex);
-    if (cached && findRanges(cached.text).length === 0)
-      return { ...cached, matches: [] };
-    const { page, glyphs } = this.indexPage(pageIndex);
-    const { pageText } = buildPageText(glyphs);
-    const matches = findRanges(pageText.text).map((range) => ({
-      ...toSearchMatch(pageIndex, pageText, range),
-      isDiagonal: pageText.lines
-        .filter(({ start, end }) => start < range.end && range.start < end)
-        .every(({ angle }) => isDiagonal(angle)),
+    const { page, glyphs } = cached
+      ? { page: cached }
+      : this.indexPage(pageIndex);
+    let pageText: PageText | undefined;
+    const getPageText = (): PageText =>
+      (pageText ??= buildPageText(
+        glyphs ?? this.indexPage(pageIndex).glyphs,
+      ).pageText);
+    const matches = findRanges(page.text, getPageText).map((range) => ({
+      ...toSearchMatch(pageIndex, getPageText(), range),
+      isDiagonal: getLines(getPageText(), range).every(({ angle }) =>
+        isDiagonal(angle),
+      ),
     }));
     return { ...page, matches };
   }
