@@ -30,6 +30,20 @@ export interface TextPage extends TextSource {
   geometry: PageGeometry;
 }
 
+/** Reads the text of a page that is already open. */
+export function withLoadedText<Result>(
+  { runtime, page, geometry }: Pick<TextPage, "runtime" | "page" | "geometry">,
+  action: (textPage: TextPage) => Result,
+): Result {
+  const pointer = runtime.fn.FPDFText_LoadPage(page);
+  const characterCount = Math.max(0, runtime.fn.FPDFText_CountChars(pointer));
+  try {
+    return action({ runtime, pointer, characterCount, page, geometry });
+  } finally {
+    runtime.fn.FPDFText_ClosePage(pointer);
+  }
+}
+
 export function withTextPage<Result>(
   document: PdfDocument,
   pageIndex: number,
@@ -40,13 +54,7 @@ export function withTextPage<Result>(
     const geometry = readPageGeometry(document, pageIndex, page);
     if (document.usesSystemFonts)
       widenGlyphlessRuns({ runtime, pointer: page });
-    const pointer = runtime.fn.FPDFText_LoadPage(page);
-    const characterCount = Math.max(0, runtime.fn.FPDFText_CountChars(pointer));
-    try {
-      return action({ runtime, pointer, characterCount, page, geometry });
-    } finally {
-      runtime.fn.FPDFText_ClosePage(pointer);
-    }
+    return withLoadedText({ runtime, page, geometry }, action);
   });
 }
 

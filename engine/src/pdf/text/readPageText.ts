@@ -8,6 +8,7 @@ import { hasGarbledText } from "../extraction/hasGarbledText";
 import type { PdfDocument } from "../PdfDocument";
 import { buildPageText } from "./buildPageText";
 import { hasLargePicture, isScannedPage } from "./isScannedPage";
+import { orderTurnedGlyphs } from "./orderTurnedGlyphs";
 import { readGlyphs, type Glyph } from "./readGlyphs";
 import { readRuns } from "./readRuns";
 import { withReadableTextPage, withTextPage, type TextPage } from "./TextPage";
@@ -24,7 +25,10 @@ export function readPageGlyphs(
   { includesCroppedText }: PageTextOptions = {},
 ): Glyph[] {
   const { geometry } = textPage;
-  const glyphs = readGlyphs(textPage, getPdfToDisplayMatrix(geometry));
+  const glyphs = orderTurnedGlyphs(
+    textPage,
+    readGlyphs(textPage, getPdfToDisplayMatrix(geometry)),
+  );
   const pageRect = toDisplayedRect(geometry.cropBox, geometry);
   return includesCroppedText
     ? glyphs
