@@ -1,6 +1,7 @@
 import { degrees, StandardFonts } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
+import { createRawPdf } from "../support/rawPdf";
 import { readPageTexts } from "../support/readPdf";
 import { searchText } from "../support/searchText";
 
@@ -70,4 +71,25 @@ test("a sideways phrase is found on a page that also has upright text", async ({
   );
 
   expect(await searchText(app, await importFile(input), NAME)).toHaveLength(1);
+});
+
+test("a space drawn under a ligature does not split a sideways word", async ({
+  app,
+  importFile,
+}) => {
+  const input = await createRawPdf(({ addObject, addPage }) => {
+    const font = addObject({
+      Type: "Font",
+      Subtype: "Type1",
+      BaseFont: "Helvetica",
+      Encoding: { Differences: [49, "fi"] },
+    });
+    addPage("BT /F 12 Tf 0 1 -1 0 72 200 Tm [(Of1) 278 ( ce)] TJ ET", {
+      Font: { F: font },
+    });
+  });
+
+  expect(await searchText(app, await importFile(input), "Office")).toHaveLength(
+    1,
+  );
 });

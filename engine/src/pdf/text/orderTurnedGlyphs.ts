@@ -6,10 +6,8 @@ function getTurnCount({ angle }: Glyph): number {
   return Math.round(angle / 90) % 4;
 }
 
-/** PDFium sorts text from left to right as displayed. This reverses the lines at one quarter turn, and the words at two. */
-function isReversed(glyph: Glyph): boolean {
-  const turnCount = getTurnCount(glyph);
-  return turnCount === 1 || turnCount === 2;
+function isTurned(glyph: Glyph): boolean {
+  return getTurnCount(glyph) > 0;
 }
 
 function getPositionKey({ rect }: Glyph): string {
@@ -30,18 +28,21 @@ function readUprightGlyphs(textPage: TextPage, turnCount: number): Glyph[] {
   }
 }
 
-/** Returns `glyphs` with the sideways and upside-down ones last, in reading order. */
+/**
+ * Returns `glyphs` with the sideways and upside-down ones last, in reading order. PDFium
+ * sorts text from left to right as displayed, which reverses their lines or words.
+ */
 export function orderTurnedGlyphs(
   textPage: TextPage,
   glyphs: Glyph[],
 ): Glyph[] {
-  const reversedGlyphs = glyphs.filter(isReversed);
-  const [firstGlyph] = reversedGlyphs;
+  const turnedGlyphs = glyphs.filter(isTurned);
+  const [firstGlyph] = turnedGlyphs;
   if (!firstGlyph) return glyphs;
   const glyphsByPosition = new Map(
-    reversedGlyphs.map((glyph) => [getPositionKey(glyph), glyph]),
+    turnedGlyphs.map((glyph) => [getPositionKey(glyph), glyph]),
   );
-  const orderedGlyphs = [...new Set(reversedGlyphs.map(getTurnCount))]
+  const orderedGlyphs = [...new Set(turnedGlyphs.map(getTurnCount))]
     .flatMap((turnCount) => readUprightGlyphs(textPage, turnCount))
     .map((glyph) => {
       // Styles are read by the index in `textPage`.
@@ -49,5 +50,5 @@ export function orderTurnedGlyphs(
         glyphsByPosition.get(getPositionKey(glyph)) ?? firstGlyph;
       return { ...glyph, characterIndex };
     });
-  return [...glyphs.filter((glyph) => !isReversed(glyph)), ...orderedGlyphs];
+  return [...glyphs.filter((glyph) => !isTurned(glyph)), ...orderedGlyphs];
 }

@@ -19,25 +19,29 @@ const MAX_SHADOW_OFFSET = 0.15;
 /** Above this, a page separates its words by position alone. */
 const MAX_INFERRED_SPACE_FRACTION = 0.8;
 
+/** A ligature's letters share one box. */
+function isSameLigature({ rect }: Glyph, other: Glyph | undefined): boolean {
+  return rect.x === other?.rect.x && rect.y === other.rect.y;
+}
+
 /** PDFium reverses the lam-alef ligature's two letters along with the rest of an Arabic line. */
 function restoreLamAlefOrder(glyphs: readonly Glyph[]): void {
   glyphs.forEach((glyph, index) => {
     const previous = glyph.text === LAM ? glyphs[index - 1] : undefined;
-    if (previous?.rect.x === glyph.rect.x && ALEF.test(previous.text))
+    if (previous && isSameLigature(previous, glyph) && ALEF.test(previous.text))
       [previous.text, glyph.text] = [glyph.text, previous.text];
   });
 }
 
-/** InDesign draws a space under a ligature, which would read "Offi ce". A ligature's letters share one box. */
+/** InDesign draws a space under a ligature, which would read "Offi ce". */
 function dropSpacesUnderLigatures(glyphs: readonly Glyph[]): void {
   glyphs.forEach((glyph, index) => {
     const previous = glyph.followsSpace ? glyphs[index - 1] : undefined;
-    if (!previous || previous.rect.x !== glyphs[index - 2]?.rect.x) return;
-    const { x, y, w } = previous.rect;
-    const distance = Math.hypot(glyph.rect.x - x - w, glyph.rect.y - y);
+    if (!previous || !isSameLigature(previous, glyphs[index - 2])) return;
+    const { gap, shift } = measureGlyphDistance(previous, glyph);
     if (
       LIGATURE_END.test(previous.text) &&
-      distance <= MAX_KERNING * glyph.fontSize
+      Math.hypot(gap, shift) <= MAX_KERNING
     )
       glyph.followsSpace = false;
   });
