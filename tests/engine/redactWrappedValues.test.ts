@@ -5,6 +5,7 @@ import { readPageTexts } from "../support/readPdf";
 import { createLetter, createPages } from "../support/redactFixtures";
 
 const EMAIL = { searchPatterns: ["email"] };
+const PHONE = { searchPatterns: ["phone"] };
 const CARD = { searchPatterns: ["card"] };
 
 for (const [description, address] of Object.entries({
@@ -92,4 +93,56 @@ test("two cells of a row are no card number", async ({ runTool }) => {
   await expect(runTool("redact", [input], CARD)).rejects.toMatchObject({
     code: "NO_MATCHES",
   });
+});
+
+for (const phone of [
+  "07700\n900123",
+  "+55 11\n91234-5678",
+  "+49151\n234567\n89",
+  "612 34 56\n78",
+])
+  test(`the wrapped phone number ${JSON.stringify(phone)} is removed whole`, async ({
+    runTool,
+  }) => {
+    const input = await createLetter(`Call:\n${phone}\nToday`);
+
+    const { bytes } = await runTool("redact", [input], PHONE);
+
+    expect(await readPageTexts(bytes)).toEqual(["Call: Today"]);
+  });
+
+test("a street number below a phone number stays", async ({ runTool }) => {
+  const input = await createLetter("+44 20 7946 0958\n12 High Street");
+
+  const { bytes } = await runTool("redact", [input], PHONE);
+
+  expect(await readPageTexts(bytes)).toEqual(["12 High Street"]);
+});
+
+test("a column of numbers is no phone number", async ({ runTool }) => {
+  const input = await createLetter("120\n340\n560");
+
+  await expect(runTool("redact", [input], PHONE)).rejects.toMatchObject({
+    code: "NO_MATCHES",
+  });
+});
+
+test("a card number that wraps between two vertically centered cells is removed", async ({
+  runTool,
+}) => {
+  const input = await createPdf((document) => {
+    const page = document.addPage();
+    page.drawText("Ada", { x: 50, y: 293, size: 14 });
+    page.drawText("41111111\n11111111", {
+      x: 90,
+      y: 300,
+      size: 14,
+      lineHeight: 14,
+    });
+    page.drawText("Visa", { x: 165, y: 293, size: 14 });
+  });
+
+  const { bytes } = await runTool("redact", [input], CARD);
+
+  expect(await readPageTexts(bytes)).toEqual(["Ada Visa"]);
 });

@@ -17,7 +17,7 @@ import type { TaskContext } from "../../worker/TaskContext";
 import { assertHasRealPages } from "../layout/assertHasRealPages";
 import { flattenDocument } from "../layout/flattenDocument";
 import { findAcrossPages } from "./findAcrossPages";
-import { PATTERN_FINDERS } from "./patternFinders";
+import { PATTERN_FINDERS } from "./patterns/patternFinders";
 import { toPageText } from "./toPageText";
 
 export function createTargetFinder(target: SearchTarget): TextFinder {

@@ -3,7 +3,7 @@ import type { SensitivePattern } from "@sheaf/common/tools/privacy/redactTool";
 import { listContainersWithNames } from "../../pdf/content/listContainersWithNames";
 import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import { getResolver } from "../../pdf/objects/readObjects";
-import { PATTERN_FINDERS } from "./patternFinders";
+import { PATTERN_FINDERS } from "./patterns/patternFinders";
 
 /** Other strings hold identifiers, which can have the shape of a phone or card number. */
 const PROSE_KEYS = ["Title", "Author", "Subject", "Keywords", "Alt"];

@@ -4,7 +4,7 @@ import type {
   TextRange,
 } from "@sheaf/common/text/PageText";
 import { getWords } from "@sheaf/common/text/textBoxes";
-import { MAX_SKIPPED_LINE_COUNT } from "./findAcrossPages";
+import { MAX_SKIPPED_LINE_COUNT } from "../findAcrossPages";
 import { alignLine, isStacked } from "./stackedLines";
 
 /** The most lines that are searched on each side of an `@`. */
