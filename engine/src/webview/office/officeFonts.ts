@@ -2,9 +2,10 @@ import { getFontAssetName } from "@sheaf/common/text/textStyle";
 import type { FontFaceDeclaration } from "@silurus/ooxml/docx";
 import { memoize } from "../../memoization/memoize";
 import { memoizeAsync } from "../../memoization/memoizeAsync";
+import { DINGBAT_FAMILY } from "../../operations/toPdf/office/dingbatFonts";
 import type { AssetLoader } from "../AssetLoader";
-import { condenseFont } from "./condenseFont";
 import { METRIC_COMPATIBLE_FAMILIES } from "./fontSubstitution";
+import { condenseFont, copyLineMetrics } from "./measuringFonts";
 import { measureText } from "./textItems";
 
 const FACE_STYLES = [false, true].flatMap((bold) =>
@@ -28,10 +29,22 @@ const getFontFileLoader = memoize((assets: AssetLoader) =>
 
 type LoadedFace = FontFaceDeclaration & { data: ArrayBuffer };
 
+/** The later face has priority, as in the text writer. The symbols' own lines are half as tall again as Wingdings'. */
+async function loadDingbatFaces(assets: AssetLoader): Promise<LoadedFace[]> {
+  const loadFontFile = getFontFileLoader(assets);
+  const sans = await loadFontFile(getFontAssetName({ fontFamily: "sans" }));
+  const symbols = copyLineMetrics(await loadFontFile("symbols.ttf"), sans);
+  return [
+    { family: DINGBAT_FAMILY, data: symbols, unicodeRange: "U+2100-1FFFF" },
+    { family: DINGBAT_FAMILY, data: sans, unicodeRange: "U+0-FFFF" },
+  ];
+}
+
 async function loadFamily(
   family: string,
   assets: AssetLoader,
 ): Promise<LoadedFace[]> {
+  if (family === DINGBAT_FAMILY) return loadDingbatFaces(assets);
   const loadFontFile = getFontFileLoader(assets);
   const compatibleFamily = METRIC_COMPATIBLE_FAMILIES.get(family.toLowerCase());
   if (!compatibleFamily && !NARROW_FAMILY.test(family)) return [];
