@@ -1,6 +1,6 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { createXlsx } from "../../dev/fixtures/officeFiles";
 import { expect, test } from "../support/engineTest";
+import { formatRelationship, patchPackage } from "../support/patchPackage";
 import { findPixelBounds, isSolidRed } from "../support/pixels";
 import { readPageTexts, renderPdfPage } from "../support/readPdf";
 
@@ -19,36 +19,30 @@ const CHART = `<chartSpace xmlns="${DRAWING}/chart"><chart><plotArea><pieChart><
   <val><numLit><ptCount val="1"/><pt idx="0"><v>1</v></pt></numLit></val>
   </ser></pieChart></plotArea><legend><legendPos val="b"/></legend></chart></chartSpace>`;
 
-function formatRelationship(type, target) {
-  return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships"><Relationship Id="${type}" Type="${RELATIONSHIPS}/${type}" Target="${target}"/></Relationships>`;
-}
-
 function formatOneCellAnchor(content) {
   return `<oneCellAnchor><from><col>1</col><colOff>0</colOff><row>2</row><rowOff>0</rowOff></from>
     <ext ${EXTENT}/>${content}<clientData/></oneCellAnchor>`;
 }
 
 function convertDrawing(runTool, anchor, sheetType = "worksheet") {
-  const parts = unzipSync(
+  const setSheetType = (xml) => xml.replace(/\bworksheet\b/g, sheetType);
+  const bytes = patchPackage(
     createXlsx([{ rows: [], after: '<drawing r:id="drawing"/>' }]),
+    {
+      "xl/worksheets/S0.xml": setSheetType,
+      "xl/_rels/workbook.xml.rels": setSheetType,
+      "xl/worksheets/_rels/S0.xml.rels": formatRelationship(
+        "drawing",
+        "../drawings/drawing1.xml",
+      ),
+      "xl/drawings/drawing1.xml": `<wsDr xmlns="${DRAWING}/spreadsheetDrawing" xmlns:a="${DRAWING}/main" xmlns:r="${RELATIONSHIPS}">${anchor}</wsDr>`,
+      "xl/drawings/_rels/drawing1.xml.rels": formatRelationship(
+        "chart",
+        "../charts/chart1.xml",
+      ),
+      "xl/charts/chart1.xml": CHART,
+    },
   );
-  for (const path of ["xl/worksheets/S0.xml", "xl/_rels/workbook.xml.rels"])
-    parts[path] = strToU8(
-      strFromU8(parts[path]).replace(/\bworksheet\b/g, sheetType),
-    );
-  const bytes = zipSync({
-    ...parts,
-    "xl/worksheets/_rels/S0.xml.rels": strToU8(
-      formatRelationship("drawing", "../drawings/drawing1.xml"),
-    ),
-    "xl/drawings/drawing1.xml": strToU8(
-      `<wsDr xmlns="${DRAWING}/spreadsheetDrawing" xmlns:a="${DRAWING}/main" xmlns:r="${RELATIONSHIPS}">${anchor}</wsDr>`,
-    ),
-    "xl/drawings/_rels/drawing1.xml.rels": strToU8(
-      formatRelationship("chart", "../charts/chart1.xml"),
-    ),
-    "xl/charts/chart1.xml": strToU8(CHART),
-  });
   return runTool("excel-to-pdf", [{ name: "input.xlsx", bytes }]);
 }
 

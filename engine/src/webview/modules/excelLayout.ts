@@ -7,6 +7,7 @@ import {
   type Worksheet,
 } from "@silurus/ooxml/xlsx";
 import type { DrawnPage } from "../../operations/toPdf/office/Drawing";
+import { addStyleVariants } from "../office/cellStyles";
 import { createLoadOptionsFactory } from "../office/createLoadOptions";
 import { drawRunningText } from "../office/drawRunningText";
 import { drawSheetArea } from "../office/drawSheetArea";
@@ -17,9 +18,14 @@ import {
   readPrintSettings,
   type PrintSettings,
 } from "../office/readPrintSettings";
-import { readSheetXml } from "../office/readSheetXml";
+import {
+  readRunningPictures,
+  type RunningPicture,
+} from "../office/readRunningPictures";
+import { restyleCells } from "../office/restyleCells";
 import { listPrintAreas } from "../office/sheetRanges";
 import { SheetRenderer } from "../office/SheetRenderer";
+import { findSheetPath, readSheetXml } from "../office/workbookParts";
 import type { PageTask } from "../PageTask";
 
 export {
@@ -76,6 +82,7 @@ function applyOptions(
 async function* drawSheet(
   renderer: SheetRenderer,
   settings: PrintSettings,
+  pictures: Map<string, RunningPicture>,
   { fileName, locale, options }: WorkbookRequest,
 ): AsyncGenerator<DrawnPage> {
   const { sheet } = renderer;
@@ -88,7 +95,7 @@ async function* drawSheet(
     T: new Date().toLocaleTimeString(locale, { timeStyle: "short" }),
   };
   for (const area of listPrintAreas(sheet, extent)) {
-    let pageNumber = 0;
+    let pageIndex = 0;
     for await (const page of drawSheetArea(
       renderer,
       area,
@@ -96,14 +103,20 @@ async function* drawSheet(
       options.scaling,
     )) {
       const counters = {
-        P: String(++pageNumber),
-        N: String(pageNumber + page.remainingPageCount),
+        P: String(pageIndex + 1),
+        N: String(pageIndex + 1 + page.remainingPageCount),
       };
-      if (settings.header || settings.footer)
-        page.layers.push(
-          await drawRunningText(settings, { ...fields, ...counters }, page),
-        );
-      yield page;
+      const layers = await drawRunningText(
+        renderer,
+        settings,
+        {
+          pictures,
+          fields: { ...fields, ...counters },
+          pageIndex: pageIndex++,
+        },
+        page,
+      );
+      yield { ...page, layers };
     }
   }
 }
@@ -111,8 +124,10 @@ async function* drawSheet(
 export function openDocument(request: WorkbookRequest, task: PageTask): void {
   const { buffer, locale } = request;
   startSession(task, async function* drawPages(images) {
+    const original = new Uint8Array(buffer);
+    const { archive, styles } = addStyleVariants(original);
     const workbook = await XlsxWorkbook.load(
-      buffer,
+      archive.buffer,
       await createLoadOptions(task, locale),
     );
     // Only a viewer reports cell positions, which depend on fonts and automatic row heights.
@@ -144,12 +159,13 @@ export function openDocument(request: WorkbookRequest, task: PageTask): void {
         viewer,
         images,
       );
-      const settings = readPrintSettings(
-        readSheetXml(new Uint8Array(buffer), sheetIndex),
-      );
+      restyleCells(renderer, workbook, styles);
+      const sheetPath = findSheetPath(original, sheetIndex);
+      const sheetXml = readSheetXml(original, sheetPath);
       yield* drawSheet(
         renderer,
-        applyOptions(settings, request.options),
+        applyOptions(readPrintSettings(sheetXml), request.options),
+        await readRunningPictures(original, sheetPath, sheetXml),
         request,
       );
     }

@@ -29,7 +29,7 @@ export class SheetRenderer {
     private readonly sheetIndex: number,
     private readonly workbook: XlsxWorkbook,
     private readonly locator: CellLocator,
-    private readonly images: ImageStore,
+    readonly images: ImageStore,
   ) {}
 
   measureColumns(left: number, right: number): number {

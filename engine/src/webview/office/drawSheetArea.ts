@@ -4,10 +4,16 @@ import type {
   DrawingLayer,
   DrawnPage,
 } from "../../operations/toPdf/office/Drawing";
+import { POINTS_PER_PIXEL } from "../../operations/toPdf/print/printStyles";
 import { planSheetPages } from "./planSheetPages";
 import type { PrintSettings } from "./readPrintSettings";
 import type { CellRange } from "./sheetRanges";
 import type { SheetRenderer } from "./SheetRenderer";
+
+export interface SheetPage extends DrawnPage {
+  /** 1 at actual size. */
+  zoom: number;
+}
 
 /** Yields the pages of one print area, across and then down. A page with no text or picture is left out. */
 export async function* drawSheetArea(
@@ -15,7 +21,7 @@ export async function* drawSheetArea(
   area: CellRange,
   settings: PrintSettings,
   scaling: ExcelOptions["scaling"],
-): AsyncGenerator<DrawnPage> {
+): AsyncGenerator<SheetPage> {
   const { setup, titleRange, rowSpans, columnSpans } = planSheetPages(
     renderer,
     area,
@@ -23,6 +29,7 @@ export async function* drawSheetArea(
     scaling,
   );
   const { width, height, scale } = setup;
+  const zoom = scale / POINTS_PER_PIXEL;
   const { margins, isCentered } = settings;
   const sliceTitles =
     titleRange && rowSpans.length > 1
@@ -67,7 +74,7 @@ export async function* drawSheetArea(
               ),
             ]
           : [placeLayer(body, 0)];
-      yield { width, height, layers, links: [], remainingPageCount };
+      yield { width, height, layers, links: [], zoom, remainingPageCount };
     }
   }
 }

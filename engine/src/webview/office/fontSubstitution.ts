@@ -1,7 +1,7 @@
 import type { FontFamily, TextStyle } from "@sheaf/common/text/textStyle";
 
 /** The bundled fonts that have the same character widths, so lines break as they do in Office. */
-export const METRIC_COMPATIBLE_FAMILIES = new Map<string, FontFamily>([
+const METRIC_COMPATIBLE_FAMILIES = new Map<string, FontFamily>([
   ["calibri", "carlito"],
   ["calibri light", "carlito"],
   ["carlito", "carlito"],
@@ -16,7 +16,9 @@ export const METRIC_COMPATIBLE_FAMILIES = new Map<string, FontFamily>([
   ["courier new", "mono"],
   ["courier", "mono"],
   ["liberation mono", "mono"],
-  // Aptos has no free counterpart: these are the nearest in width.
+]);
+/** Aptos has no free counterpart: these are the nearest in width. */
+const SIMILAR_FAMILIES = new Map<string, FontFamily>([
   ["aptos", "sans"],
   ["aptos display", "sans"],
   ["aptos narrow", "carlito"],
@@ -28,15 +30,22 @@ const GENERIC_FAMILIES = new Map<string, FontFamily>([
 const CSS_FONT = /^(.*?)([\d.e+-]+)px (.*)$/;
 const BOLD_WEIGHT = /bold|[6-9]00/;
 
+export function hasExactWidths(fontName: string): boolean {
+  return METRIC_COMPATIBLE_FAMILIES.has(fontName.toLowerCase());
+}
+
+export function findBundledFamily(fontName: string): FontFamily | undefined {
+  const name = fontName.toLowerCase();
+  return METRIC_COMPATIBLE_FAMILIES.get(name) ?? SIMILAR_FAMILIES.get(name);
+}
+
 /** Chooses the bundled font that writes text which a canvas measured with `cssFont`. */
 export function parseCanvasFont(cssFont: string): TextStyle {
   const [, modifiers = "", fontSize, familyList = ""] =
     CSS_FONT.exec(cssFont) ?? [];
   const [fontFamily = "sans"] = familyList.split(",").flatMap((entry) => {
     const name = entry.replace(/["']/g, "").trim().toLowerCase();
-    return (
-      METRIC_COMPATIBLE_FAMILIES.get(name) ?? GENERIC_FAMILIES.get(name) ?? []
-    );
+    return findBundledFamily(name) ?? GENERIC_FAMILIES.get(name) ?? [];
   });
   return {
     fontFamily,

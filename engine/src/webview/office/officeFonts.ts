@@ -4,7 +4,7 @@ import { memoize } from "../../memoization/memoize";
 import { memoizeAsync } from "../../memoization/memoizeAsync";
 import { DINGBAT_FAMILY } from "../../operations/toPdf/office/dingbatFonts";
 import type { AssetLoader } from "../AssetLoader";
-import { METRIC_COMPATIBLE_FAMILIES } from "./fontSubstitution";
+import { findBundledFamily } from "./fontSubstitution";
 import { condenseFont, copyLineMetrics } from "./measuringFonts";
 import { measureText } from "./textItems";
 
@@ -46,7 +46,7 @@ async function loadFamily(
 ): Promise<LoadedFace[]> {
   if (family === DINGBAT_FAMILY) return loadDingbatFaces(assets);
   const loadFontFile = getFontFileLoader(assets);
-  const compatibleFamily = METRIC_COMPATIBLE_FAMILIES.get(family.toLowerCase());
+  const compatibleFamily = findBundledFamily(family);
   if (!compatibleFamily && !NARROW_FAMILY.test(family)) return [];
   const fontFamily = compatibleFamily ?? "sans";
   return Promise.all(

@@ -4,9 +4,12 @@ import type {
   PageOrientation,
   PaperName,
 } from "@sheaf/common/geometry/paperSizes";
+import { readBoolean, readNumber } from "./workbookParts";
 
 /** In points. The largest margins leave room for cells on the smallest paper. */
 const MARGIN = { default: 40, max: 180, minForRunningText: 24 };
+/** In points, from the paper's edge to a header or footer. */
+const DEFAULT_RUNNING_MARGIN = 21.6;
 /** Excel's own range. */
 export const ZOOM_LIMITS = { min: 0.1, max: 4 };
 /** Excel omits the attribute for Letter. */
@@ -29,37 +32,33 @@ export interface Pagination {
   breaks: number[];
 }
 
+/** In Excel's notation, such as `&CPage &P`. */
+interface RunningText {
+  header: string;
+  footer: string;
+}
+
 /** A sheet's page setup, which the layout library does not read. */
 export interface PrintSettings {
   paperName: PaperName;
   orientation: PageOrientation | "auto";
   /** In points. */
-  margins: Record<"top" | "right" | "bottom" | "left", number>;
+  margins: Record<
+    "top" | "right" | "bottom" | "left" | "header" | "footer",
+    number
+  >;
   zoom: number;
   isCentered: boolean;
   rows: Pagination;
   columns: Pagination;
-  /** In Excel's notation, such as `&CPage &P`. */
-  header: string;
-  footer: string;
+  /** `even` and `first` are null unless those pages differ. */
+  runningTexts: Record<"odd" | "even" | "first", RunningText | null>;
+  scalesRunningText: boolean;
 }
 
 // Paths start at the root, because a custom view has elements of the same names.
 function findElements(sheetXml: Document, path: string): Element[] {
   return [...sheetXml.querySelectorAll(`:root > ${path}`)];
-}
-
-function readNumber(
-  element: Element | undefined,
-  name: string,
-  defaultValue: number,
-): number {
-  const value = parseFloat(element?.getAttribute(name) ?? "");
-  return Number.isFinite(value) ? value : defaultValue;
-}
-
-function readBoolean(element: Element | undefined, name: string): boolean {
-  return ["1", "true"].includes(element?.getAttribute(name) ?? "");
 }
 
 function isChartSheet(sheetXml: Document): boolean {
@@ -84,18 +83,26 @@ function readPagination(
   return { maxPageCount: Infinity, breaks };
 }
 
+function readRunningText(sheetXml: Document, pageKind: string): RunningText {
+  const [header = "", footer = ""] = ["Header", "Footer"].map(
+    (band) =>
+      findElements(sheetXml, `headerFooter > ${pageKind}${band}`)[0]
+        ?.textContent,
+  );
+  return { header, footer };
+}
+
 export function readPrintSettings(sheetXml: Document): PrintSettings {
   const [setup] = findElements(sheetXml, "pageSetup");
   const [margins] = findElements(sheetXml, "pageMargins");
   const [printOptions] = findElements(sheetXml, "printOptions");
-  const [header = "", footer = ""] = ["oddHeader", "oddFooter"].map(
-    (name) => findElements(sheetXml, `headerFooter > ${name}`)[0]?.textContent,
-  );
-  const readMargin = (side: string, runningText = ""): number =>
+  const [headerFooter] = findElements(sheetXml, "headerFooter");
+  const odd = readRunningText(sheetXml, "odd");
+  const readMargin = (side: string, defaultMargin = MARGIN.default): number =>
     clamp(
       POINTS_PER_INCH *
-        readNumber(margins, side, MARGIN.default / POINTS_PER_INCH),
-      runningText ? MARGIN.minForRunningText : 0,
+        readNumber(margins, side, defaultMargin / POINTS_PER_INCH),
+      0,
       MARGIN.max,
     );
   const rows = readPagination(sheetXml, "fitToHeight", "rowBreaks");
@@ -119,16 +126,32 @@ export function readPrintSettings(sheetXml: Document): PrintSettings {
         ? "landscape"
         : defaultOrientation,
     margins: {
-      top: readMargin("top", header),
+      top: Math.max(
+        readMargin("top"),
+        odd.header ? MARGIN.minForRunningText : 0,
+      ),
       right: readMargin("right"),
-      bottom: readMargin("bottom", footer),
+      bottom: Math.max(
+        readMargin("bottom"),
+        odd.footer ? MARGIN.minForRunningText : 0,
+      ),
       left: readMargin("left"),
+      header: readMargin("header", DEFAULT_RUNNING_MARGIN),
+      footer: readMargin("footer", DEFAULT_RUNNING_MARGIN),
     },
     zoom: clamp(zoom, ZOOM_LIMITS.min, ZOOM_LIMITS.max),
     isCentered: readBoolean(printOptions, "horizontalCentered"),
     rows,
     columns,
-    header,
-    footer,
+    runningTexts: {
+      odd,
+      even: readBoolean(headerFooter, "differentOddEven")
+        ? readRunningText(sheetXml, "even")
+        : null,
+      first: readBoolean(headerFooter, "differentFirst")
+        ? readRunningText(sheetXml, "first")
+        : null,
+    },
+    scalesRunningText: readBoolean(headerFooter, "scaleWithDoc", true),
   };
 }
