@@ -270,6 +270,41 @@ test("a hyperlink becomes a link over its text", async ({ runTool }) => {
   );
 });
 
+for (const [description, body, expected] of [
+  [
+    "a HYPERLINK field",
+    formatField('HYPERLINK "https://example.com/?a=1&amp;b=2" \\l "top"', {
+      result: "Site",
+    }),
+    "https://example.com/?a=1&b=2#top",
+  ],
+  [
+    "a simple HYPERLINK field",
+    '<w:p><w:fldSimple w:instr="HYPERLINK &quot;mailto:a@example.com&quot;"><w:r><w:t>Mail</w:t></w:r></w:fldSimple></w:p>',
+    "mailto:a@example.com",
+  ],
+]) {
+  test(`${description} becomes a link`, async ({ runTool }) => {
+    const { bytes } = await convertDocx(runTool, createDocx(body));
+
+    const [page] = await readPages(bytes);
+    expect(await page.getAnnotations()).toMatchObject([{ url: expected }]);
+  });
+}
+
+test("text in Consolas has a fixed pitch", async ({ runTool }) => {
+  const body = ["iiii", "WWWW"].map(
+    (text) =>
+      `<w:p><w:r><w:rPr><w:rFonts w:ascii="Consolas"/></w:rPr><w:t>${text}</w:t></w:r></w:p>`,
+  );
+
+  const { bytes } = await convertDocx(runTool, createDocx(body.join("")));
+
+  const [page] = await readPages(bytes);
+  const { items } = await page.getTextContent();
+  expect(items[0].width).toBeCloseTo(items.at(-1).width, 0);
+});
+
 test("a document with broken XML is refused", async ({ runTool }) => {
   await expect(
     convertDocx(runTool, createDocx("<w:p><w:r>")),

@@ -3,6 +3,7 @@ import {
   fontResolver,
   type DocxTextRunInfo,
 } from "@silurus/ooxml/docx";
+import { isUrlAnchor } from "../../operations/toPdf/office/convertLinkFields";
 import type {
   DrawnPage,
   PageLink,
@@ -31,6 +32,8 @@ function findLink(
   const rect = { x, y, w, h };
   if (hyperlink.kind === "external")
     return [{ rect, target: { url: hyperlink.url } }];
+  if (isUrlAnchor(hyperlink.ref))
+    return [{ rect, target: { url: hyperlink.ref } }];
   const pageIndex = document.getBookmarkPage(hyperlink.ref);
   return pageIndex === undefined ? [] : [{ rect, target: { pageIndex } }];
 }

@@ -17,11 +17,22 @@ const METRIC_COMPATIBLE_FAMILIES = new Map<string, FontFamily>([
   ["courier", "mono"],
   ["liberation mono", "mono"],
 ]);
-/** Aptos has no free counterpart: these are the nearest in width. */
+/** The nearest bundled font of a common one, whose kind a file does not always state. */
 const SIMILAR_FAMILIES = new Map<string, FontFamily>([
   ["aptos", "sans"],
   ["aptos display", "sans"],
   ["aptos narrow", "carlito"],
+  ["baskerville old face", "serif"],
+  ["book antiqua", "serif"],
+  ["bookman old style", "serif"],
+  ["century", "serif"],
+  ["century schoolbook", "serif"],
+  ["constantia", "serif"],
+  ["garamond", "serif"],
+  ["georgia", "serif"],
+  ["palatino linotype", "serif"],
+  ["consolas", "mono"],
+  ["lucida console", "mono"],
 ]);
 const GENERIC_FAMILIES = new Map<string, FontFamily>([
   ["serif", "serif"],

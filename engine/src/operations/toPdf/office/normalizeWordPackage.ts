@@ -1,5 +1,6 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { convertDingbats } from "./convertDingbats";
+import { convertLinkFields } from "./convertLinkFields";
 import { removeHiddenShapes } from "./removeHiddenShapes";
 import { rewritePackageParts } from "./rewritePackageParts";
 
@@ -93,6 +94,7 @@ function normalizePart(xml: string): string {
     insertDropDownValues,
     keepStoredDates,
     normalizeNumberFormats,
+    convertLinkFields,
     convertDingbats,
   ].reduce(
     (content, rewriteXml) => rewriteXml(content),
