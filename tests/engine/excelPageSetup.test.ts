@@ -1,6 +1,7 @@
 import { createXlsx } from "../../dev/fixtures/officeFiles";
 import { expect, test } from "../support/engineTest";
-import { readPages, readPageTexts } from "../support/readPdf";
+import { findPixelBounds } from "../support/pixels";
+import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
 
 const FIT_TO_PAGE = '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>';
 const GRID = [
@@ -90,6 +91,46 @@ test("a centred sheet lies in the middle of the page", async ({ runTool }) => {
   );
 
   expect(x).toBeCloseTo(595 / 2, -1);
+});
+
+test("a vertically centred sheet lies halfway down the page", async ({
+  runTool,
+}) => {
+  const after = '<printOptions verticalCentered="1"/>';
+
+  const { y } = await readFirstCell(await convertSheet(runTool, { after }));
+
+  expect(y).toBeCloseTo(842 / 2, -1);
+});
+
+for (const printsGridlines of [false, true]) {
+  test(`gridlines follow the print option gridLines ${printsGridlines}`, async ({
+    runTool,
+  }) => {
+    const after = `<printOptions gridLines="${printsGridlines}"/>`;
+
+    const bytes = await convertSheet(runTool, {
+      rows: [["", "", "", "a"]],
+      after,
+    });
+
+    const { w } = findPixelBounds(
+      await renderPdfPage(bytes),
+      ([red]) => red < 250,
+    );
+    expect(w > 100).toBe(printsGridlines);
+  });
+}
+
+test("page numbers start at the sheet's first page number", async ({
+  runTool,
+}) => {
+  const after =
+    '<pageSetup firstPageNumber="5" useFirstPageNumber="1"/><headerFooter><oddFooter>&amp;P</oddFooter></headerFooter>';
+
+  const bytes = await convertSheet(runTool, { after });
+
+  expect(await readPageTexts(bytes)).toEqual(["a b c d 5"]);
 });
 
 test("text has the sheet's print scale", async ({ runTool }) => {

@@ -1,7 +1,8 @@
 import { CELL_STYLES, createXlsx } from "../../dev/fixtures/officeFiles";
 import { expect, test } from "../support/engineTest";
+import { formatRelationship, patchPackage } from "../support/patchPackage";
 import { findPixelBounds, isSolidRed } from "../support/pixels";
-import { readPageTexts, renderPdfPage } from "../support/readPdf";
+import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
 
 const LONG_TEXT = "Quarterly results for the northern region before the audit";
 
@@ -172,6 +173,54 @@ test("a print area limits only its own sheet", async ({ runTool }) => {
   );
 
   expect(texts).toEqual(["e f", "a b c d e f"]);
+});
+
+/** Cell B2 has the text "Site" and a link. */
+async function convertLinkedSheet(runTool, before) {
+  const rows = [
+    ["a", "b", "c"],
+    ["d", "Site"],
+  ];
+  const after =
+    '<hyperlinks><hyperlink ref="B2" r:id="hyperlink"/></hyperlinks>';
+  const bytes = patchPackage(createXlsx([{ rows, before, after }]), {
+    "xl/worksheets/_rels/S0.xml.rels": formatRelationship(
+      "hyperlink",
+      "https://example.com/",
+    ).replace("/>", ' TargetMode="External"/>'),
+  });
+  const output = await runTool("excel-to-pdf", [{ name: "input.xlsx", bytes }]);
+  return (await readPages(output.bytes))[0];
+}
+
+for (const isRightToLeft of [false, true]) {
+  test(`a hyperlink becomes a link over its cell, with rightToLeft ${isRightToLeft}`, async ({
+    runTool,
+  }) => {
+    const page = await convertLinkedSheet(
+      runTool,
+      `<sheetViews><sheetView workbookViewId="0" rightToLeft="${Number(isRightToLeft)}"/></sheetViews><cols><col min="1" max="1" width="30"/></cols>`,
+    );
+
+    const [link] = await page.getAnnotations();
+    const { items } = await page.getTextContent();
+    const { transform } = items.find(({ str }) => str.includes("Site"));
+    expect([link.url, ...link.rect.slice(0, 2)]).toEqual([
+      "https://example.com/",
+      ...transform.slice(4).map((position) => expect.closeTo(position - 2, -1)),
+    ]);
+  });
+}
+
+test("the hyperlink of a hidden cell is not in the file", async ({
+  runTool,
+}) => {
+  const page = await convertLinkedSheet(
+    runTool,
+    '<cols><col min="2" max="2" width="9" hidden="1"/></cols>',
+  );
+
+  expect(await page.getAnnotations()).toEqual([]);
 });
 
 test("formulas with no stored result are counted", async ({ runTool }) => {

@@ -36,7 +36,6 @@ export {
 
 /** What Excel shows on screen and leaves off paper. */
 const WITHOUT_SCREEN_AIDS: Partial<Worksheet> = {
-  showGridlines: false,
   autoFilter: null,
   commentRefs: [],
 };
@@ -103,7 +102,7 @@ async function* drawSheet(
       options.scaling,
     )) {
       const counters = {
-        P: String(pageIndex + 1),
+        P: String(pageIndex + settings.firstPageNumber),
         N: String(pageIndex + 1 + page.remainingPageCount),
       };
       const layers = await drawRunningText(
@@ -151,6 +150,10 @@ export function openDocument(request: WorkbookRequest, task: PageTask): void {
       if (sheet.isChartSheet) Object.assign(sheet, CHART_SHEET_GRID);
       uncalculatedFormulaCount += countUncalculatedFormulas(sheet);
       normalizeNumbers(sheet, workbook);
+      const sheetPath = findSheetPath(original, sheetIndex);
+      const sheetXml = readSheetXml(original, sheetPath);
+      const settings = readPrintSettings(sheetXml);
+      sheet.showGridlines = settings.printsGridlines;
       await viewer.goToSheet(sheetIndex);
       const renderer = new SheetRenderer(
         sheet,
@@ -160,11 +163,9 @@ export function openDocument(request: WorkbookRequest, task: PageTask): void {
         images,
       );
       restyleCells(renderer, workbook, styles);
-      const sheetPath = findSheetPath(original, sheetIndex);
-      const sheetXml = readSheetXml(original, sheetPath);
       yield* drawSheet(
         renderer,
-        applyOptions(readPrintSettings(sheetXml), request.options),
+        applyOptions(settings, request.options),
         await readRunningPictures(original, sheetPath, sheetXml),
         request,
       );

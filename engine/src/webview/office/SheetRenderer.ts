@@ -24,6 +24,8 @@ type ColumnSlicer = (left: number, right: number) => DrawingLayer;
 
 /** Measures and records ranges of one worksheet. Sizes are in CSS pixels. */
 export class SheetRenderer {
+  private readonly columnRects = new Map<number, Rect>();
+
   constructor(
     readonly sheet: Worksheet,
     private readonly sheetIndex: number,
@@ -35,7 +37,7 @@ export class SheetRenderer {
   measureColumns(left: number, right: number): number {
     return right < left
       ? 0
-      : getUnionRect([this.locateCell(1, left), this.locateCell(1, right)]).w;
+      : getUnionRect([this.locateColumn(left), this.locateColumn(right)]).w;
   }
 
   measureRows(top: number, bottom: number): number {
@@ -90,6 +92,12 @@ export class SheetRenderer {
         matrix: [1 / ratio, 0, 0, 1 / ratio, -x, -y],
       };
     };
+  }
+
+  private locateColumn(col: number): Rect {
+    const rect = this.columnRects.get(col) ?? this.locateCell(1, col);
+    this.columnRects.set(col, rect);
+    return rect;
   }
 
   private locateCell(row: number, col: number): Rect {

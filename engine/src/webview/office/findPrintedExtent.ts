@@ -34,6 +34,10 @@ function chooseSampleRows({ rows }: Worksheet): number[] {
   return [...new Set(rowNumbers)].slice(0, MAX_SAMPLE_ROW_COUNT);
 }
 
+function findLastStoredColumn({ rows }: Worksheet, row: number): number {
+  return rows.find(({ index }) => index === row)?.cells.at(-1)?.col ?? 0;
+}
+
 /** Returns how far a row's text, and its borders and fills, reach from column A. */
 async function measureRowExtent(
   renderer: SheetRenderer,
@@ -82,7 +86,10 @@ export async function findPrintedExtent(
   let { right } = content;
   for (const row of chooseSampleRows(sheet)) {
     const extent = await measureRowExtent(renderer, row, lastColumn);
-    const blankColumn = findColumn(extent.path - BORDER_BLEED * 2);
+    // Gridlines have no end, and cannot be told from borders.
+    const blankColumn = sheet.showGridlines
+      ? findLastStoredColumn(sheet, row)
+      : findColumn(extent.path - BORDER_BLEED * 2);
     if (blankColumn <= content.right + MAX_BLANK_COLUMN_COUNT)
       right = Math.max(right, blankColumn);
     right = Math.max(right, findColumn(extent.text));

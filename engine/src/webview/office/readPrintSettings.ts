@@ -48,7 +48,9 @@ export interface PrintSettings {
     number
   >;
   zoom: number;
-  isCentered: boolean;
+  isCentered: Record<"horizontally" | "vertically", boolean>;
+  printsGridlines: boolean;
+  firstPageNumber: number;
   rows: Pagination;
   columns: Pagination;
   /** `even` and `first` are null unless those pages differ. */
@@ -140,7 +142,14 @@ export function readPrintSettings(sheetXml: Document): PrintSettings {
       footer: readMargin("footer", DEFAULT_RUNNING_MARGIN),
     },
     zoom: clamp(zoom, ZOOM_LIMITS.min, ZOOM_LIMITS.max),
-    isCentered: readBoolean(printOptions, "horizontalCentered"),
+    isCentered: {
+      horizontally: readBoolean(printOptions, "horizontalCentered"),
+      vertically: readBoolean(printOptions, "verticalCentered"),
+    },
+    printsGridlines: readBoolean(printOptions, "gridLines"),
+    firstPageNumber: readBoolean(setup, "useFirstPageNumber")
+      ? readNumber(setup, "firstPageNumber", 1)
+      : 1,
     rows,
     columns,
     runningTexts: {
