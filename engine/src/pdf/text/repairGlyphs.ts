@@ -1,9 +1,11 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { RIGHT_TO_LEFT } from "./buildPageText";
 import { dropLetterSpaces } from "./dropLetterSpaces";
+import { isSameLigature } from "./isSameLigature";
 import { measureGlyphDistance } from "./measureGlyphDistance";
 import { omitRepeatedActualText } from "./omitRepeatedActualText";
 import type { Glyph } from "./readGlyphs";
+import { separateOverlaidText } from "./separateOverlaidText";
 import type { TextPage } from "./TextPage";
 
 const LINE_BREAK = "\r\n";
@@ -18,11 +20,6 @@ const MAX_SPACE_WIDTH = 0.7;
 const MAX_SHADOW_OFFSET = 0.15;
 /** Above this, a page separates its words by position alone. */
 const MAX_INFERRED_SPACE_FRACTION = 0.8;
-
-/** A ligature's letters share one box. */
-function isSameLigature({ rect }: Glyph, other: Glyph | undefined): boolean {
-  return rect.x === other?.rect.x && rect.y === other.rect.y;
-}
 
 /** PDFium reverses the lam-alef ligature's two letters along with the rest of an Arabic line. */
 function restoreLamAlefOrder(glyphs: readonly Glyph[]): void {
@@ -147,7 +144,7 @@ export function repairGlyphs(
   dropSpacesUnderLigatures(glyphs);
   dropLetterSpaces(textPage, glyphs);
   if (hasSyllables) dropSpacesBetweenSyllables(textPage, glyphs);
-  if (!RIGHT_TO_LEFT.test(text)) return glyphs;
+  if (!RIGHT_TO_LEFT.test(text)) return separateOverlaidText(textPage, glyphs);
   restoreLamAlefOrder(glyphs);
   return restoreLatinWordOrder(glyphs);
 }
