@@ -32,7 +32,7 @@ export function isMarkup(
   return editOp.type === "highlight" || editOp.type === "ink";
 }
 
-function getPaintedRects(editOp: DrawnOp): Rect[] {
+export function getPaintedRects(editOp: DrawnOp): Rect[] {
   if (editOp.type === "image") return [getImageBounds(editOp)];
   if (!isMarkup(editOp)) return [editOp.rect];
   const { path, strokeWidth } = getShape(editOp);

@@ -20,8 +20,8 @@ import { AdditionWriter } from "./AdditionWriter";
 import { deleteAnnotations } from "./deleteAnnotations";
 import { coverSeams } from "./coverSeams";
 import { EditedDocument } from "./EditedDocument";
-import { clearSignedWidgets } from "./forms/clearSignedWidgets";
 import { fillForm } from "./forms/fillForm";
+import { flattenWidgetFrames } from "./forms/flattenWidgetFrames";
 import { planStages, type Stage } from "./planStages";
 import { resolveDrawnOps } from "./resolveDrawnOps";
 
@@ -42,9 +42,6 @@ async function applyObjectEdits(
     );
     if (overwritesValue) document.requiresRewrite = !document.keepsSignature;
   }
-  const signatures = editOps.filter((editOp) => editOp.type === "signature");
-  if (signatures.length > 0 && !document.keepsSignature)
-    clearSignedWidgets(await document.getObjects(), signatures);
   const deletions = editOps.filter(
     (editOp) => editOp.type === "deleteAnnotation",
   );
@@ -92,7 +89,10 @@ async function saveEdits(
   if (document.keepsSignature && !options.allowSignatureInvalidation)
     assertIsAppendable(await document.getObjects());
   await applyObjectEdits(document, options);
-  for (const stage of planStages(resolveDrawnOps(options.editOps, source))) {
+  const drawnOps = resolveDrawnOps(options.editOps, source);
+  if (!document.keepsSignature)
+    flattenWidgetFrames(await document.getObjects(), drawnOps);
+  for (const stage of planStages(drawnOps)) {
     assertSamePageSizes(await document.getObjects(), source, stage.removals);
     const removals = spareGrazedLetters(source, stage.removals);
     const additions = coverSeams(source, stage.additions);

@@ -1,8 +1,7 @@
-import { PdfDict, PdfName, PdfStream } from "@libpdf/core";
+import { PdfDict, PdfName, type PdfRef, type PdfStream } from "@libpdf/core";
 import { isWidgetChecked } from "@sheaf/common/forms/fieldValues";
 import { getMarkShape } from "@sheaf/common/forms/widgetShapes";
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
-import { strFromU8, strToU8 } from "fflate";
 import { findAppearance } from "../../../pdf/annotations/readAnnotations";
 import {
   OFF_STATE,
@@ -11,7 +10,6 @@ import {
 } from "../../../pdf/forms/AcroField";
 import { findAppearanceStates } from "../../../pdf/forms/readWidgets";
 import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
-import { decodeStream } from "../../../pdf/objects/readObjects";
 import { readBox } from "../../../pdf/objects/readPageGeometry";
 import { transformOperators } from "../../../pdf/writing/operators";
 import {
@@ -19,6 +17,7 @@ import {
   formatShapes,
   getUprightRect,
 } from "./createAppearance";
+import { readOperators, rewriteAppearance } from "./rewriteAppearance";
 
 const TEXT_OBJECT = /\bBT\b[^]*?\bET\b/g;
 
@@ -27,22 +26,16 @@ function replaceGlyphMark(
   pdf: ObjectModel,
   { style }: AcroWidget,
   appearance: PdfStream,
-): PdfStream | null {
+): PdfRef | null {
   const box = readBox(pdf, appearance.get("BBox"));
-  const operators = strFromU8(decodeStream(pdf, appearance), true);
+  const operators = readOperators(pdf, appearance);
   const frame = operators.replace(TEXT_OBJECT, "");
   if (!box || frame === operators) return null;
   const mark = transformOperators(
     [1, 0, 0, -1, 0, box[1] + box[3]],
     formatShapes([getMarkShape(style, toBoxRect(box))]),
   );
-  const copy = new PdfStream(
-    appearance,
-    strToU8(`q\n${frame}\nQ\n${mark}`, true),
-  );
-  copy.delete("Filter");
-  copy.delete("DecodeParms");
-  return copy;
+  return rewriteAppearance(pdf, appearance, `q\n${frame}\nQ\n${mark}`);
 }
 
 /**
@@ -62,7 +55,7 @@ export function drawToggle(
   const appearance = isChecked ? findAppearance(pdf, dict) : null;
   if (appearance) {
     const replacement = replaceGlyphMark(pdf, widget, appearance.stream);
-    if (replacement) states.set(onState, pdf.register(replacement));
+    if (replacement) states.set(onState, replacement);
   } else if (isChecked || !states.has(onState)) {
     const mark = formatShapes([getMarkShape(style, getUprightRect(widget))]);
     states.set(onState, createAppearance(pdf, field, widget, mark));
