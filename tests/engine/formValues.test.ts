@@ -1,6 +1,7 @@
 import { PDFDocument, PDFString } from "pdf-lib";
 import { setEntries } from "../support/createLinkedPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
+import { findRedRect } from "../support/editOps";
 import { encryptPdf } from "../support/encryptPdf";
 import {
   createFillOptions,
@@ -68,6 +69,61 @@ for (const [code, entries, values] of [
     ).rejects.toMatchObject({ code });
   });
 }
+
+test.describe("an option that shares its export value", () => {
+  const Opt = [createStrings(["10", "Small"]), createStrings(["10", "Medium"])];
+  const buildForm = (form) => form.addField("size", { ...DROP_DOWN, Opt });
+
+  test("stores that value", async ({ fillForm }) => {
+    const bytes = await fillForm(buildForm, { size: "Medium" });
+
+    expect((await loadForm(bytes)).getDropdown("size").getSelected()).toEqual([
+      "10",
+    ]);
+  });
+
+  test("shows its own label", async ({ fillForm }) => {
+    const bytes = await fillForm(
+      buildForm,
+      { size: "Medium" },
+      { locksForm: true },
+    );
+
+    expect(await readPageTexts(bytes)).toEqual(["Medium"]);
+  });
+
+  test("can be changed to the other one in a later save", async ({
+    fillForm,
+    runTool,
+  }) => {
+    const input = await fillForm(buildForm, { size: "Medium" });
+
+    const { bytes } = await runTool(
+      "fill-forms",
+      [input],
+      createFillOptions({ size: "Small" }, { locksForm: true }),
+    );
+
+    expect(await readPageTexts(bytes)).toEqual(["Small"]);
+  });
+});
+
+test("locking keeps a chosen radio button whose /AS names no state", async ({
+  fillForm,
+}) => {
+  const bytes = await fillForm(
+    (form) => {
+      const N = { Oui: form.createAppearance("1 0 0 rg 0 0 20 20 re f") };
+      form.addParent("answer", { FT: "Btn", Ff: FLAGS.radio, V: "Oui" }, [
+        [{ AS: "O?i", AP: { N } }, { w: 20 }],
+      ]);
+    },
+    {},
+    { locksForm: true },
+  );
+
+  expect(await findRedRect(bytes)).not.toBeNull();
+});
 
 test("a field is addressed by its fully qualified name", async ({
   fillForm,

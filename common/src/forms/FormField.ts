@@ -8,8 +8,11 @@ export type FieldKind =
 export type ToggleMark = "tick" | "cross" | "dot" | "square";
 
 export interface FieldOption {
+  /** Identifies the option. It is the export value, unless an earlier option has the same one. */
   value: string;
   label: string;
+  /** The export value, if it differs from `value`. */
+  sharedExportValue?: string;
 }
 
 export interface WidgetStyle extends Required<TextStyle> {

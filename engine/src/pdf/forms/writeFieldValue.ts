@@ -6,6 +6,7 @@ import { normalizeLineBreaks } from "@sheaf/common/forms/parseFieldValue";
 import type { ObjectModel } from "../objects/ObjectModel";
 import { createNumberArray, readObjectText } from "../objects/readObjects";
 import { OFF_STATE, type AcroField } from "./AcroField";
+import { getOptionExportValue } from "./readFieldValue";
 
 /** The value, its rich text copy, and the selected indexes. */
 const VALUE_KEYS = ["V", "RV", "I"];
@@ -14,7 +15,10 @@ type Entries = Record<string, PdfObject>;
 
 function getChoiceEntries({ options }: AcroField, value: FieldValue): Entries {
   const values = listValues(value);
-  const strings = values.map((text) => PdfString.fromString(text));
+  const strings = values.map((text) => {
+    const option = options.find((candidate) => candidate.value === text);
+    return PdfString.fromString(option ? getOptionExportValue(option) : text);
+  });
   const indexes = values
     .map((text) => options.findIndex((option) => option.value === text))
     .filter((index) => index >= 0)
