@@ -1,5 +1,6 @@
 import { BASELINE_RATIO } from "@sheaf/common/text/textStyle";
 import {
+  createReplacement,
   createTextOnRule,
   restyleText,
   skipPrintedCells,
@@ -26,6 +27,33 @@ test("larger text stays on its rule", () => {
   expect(getBaseline(restyleText(text, { fontSize: 20 }))).toBeCloseTo(
     getBaseline(text),
   );
+});
+
+describe("a replacement", () => {
+  /** The printed line spans 100 to 300, and is `width` wide in the substitute font. */
+  const replaceLine = (width) =>
+    createReplacement(0, {
+      text: "Printed line",
+      fontSize: 10,
+      align: "right",
+      rect: { x: 300 - width, y: 50, w: width, h: 12 },
+      replacedRect: { x: 100, y: 50, w: 200, h: 12 },
+    });
+
+  test("in a wider font shrinks to the printed width", () => {
+    expect(replaceLine(250)).toMatchObject({
+      rect: { x: expect.closeTo(100), w: 200 },
+      payload: { fontSize: 8 },
+    });
+  });
+
+  test("keeps its baseline when it shrinks", () => {
+    expect(getBaseline(replaceLine(250))).toBeCloseTo(50 + 10 * BASELINE_RATIO);
+  });
+
+  test("keeps its size if it is only slightly wider", () => {
+    expect(replaceLine(205).payload.fontSize).toBe(10);
+  });
 });
 
 test.each(["031288", "03/12/88", "03 12 88"])(

@@ -8,6 +8,7 @@ import type {
 } from "@sheaf/common/queries/editorQueries";
 import {
   BASELINE_RATIO,
+  FREE_SPACE_RATIOS,
   LINE_HEIGHT_RATIO,
 } from "@sheaf/common/text/textStyle";
 import type { PagePoint } from "../../../common/pageCanvas/canvasLayout";
@@ -26,6 +27,9 @@ const RULE_CLEARANCE = 0.18;
 const RULE_INDENT = 0.25;
 /** A tap further along a rule than this many font sizes writes there, not at its start. */
 const MAX_JUMP_TO_RULE_START = 24;
+const MAX_REPLACEMENT_OVERFLOW = 1;
+
+const MIN_REPLACEMENT_SCALE = 0.7;
 
 /** The part of a ruled line or box that is left for a text. */
 export interface FitArea {
@@ -121,10 +125,31 @@ export function createTextInComb(
   });
 }
 
+/** A substitute font can be much wider than the printed one, which would run the line into its neighbours. */
+function shrinkToPrintedWidth(line: ReplaceableText): ReplaceableText {
+  const { rect, replacedRect, fontSize, align } = line;
+  if (rect.w - replacedRect.w <= fontSize * MAX_REPLACEMENT_OVERFLOW)
+    return line;
+  const ratio = Math.max(MIN_REPLACEMENT_SCALE, replacedRect.w / rect.w);
+  const fittedSize = Math.floor(fontSize * ratio * 10) / 10 || fontSize;
+  const scale = fittedSize / fontSize;
+  return {
+    ...line,
+    fontSize: fittedSize,
+    rect: {
+      x: rect.x + rect.w * (1 - scale) * FREE_SPACE_RATIOS[align],
+      y: rect.y + (fontSize - fittedSize) * BASELINE_RATIO,
+      w: rect.w * scale,
+      h: rect.h * scale,
+    },
+  };
+}
+
 export function createReplacement(
   pageIndex: number,
-  { rect, replacedRect, ...payload }: ReplaceableText,
+  line: ReplaceableText,
 ): TextObject {
+  const { rect, replacedRect, ...payload } = shrinkToPrintedWidth(line);
   const page = pageIndex + 1;
   return createObject({
     type: "text",
