@@ -5,11 +5,12 @@ import {
   listBlanksQuery,
 } from "@sheaf/common/queries/editorQueries";
 import { BASELINE_RATIO } from "@sheaf/common/text/textStyle";
-import { rgb, StandardFonts } from "pdf-lib";
+import { PDFName, rgb, StandardFonts } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { addScannedPage } from "../support/createScan";
 import { expectWithinOnePoint } from "../support/editOps";
 import { test as engineTest, expect } from "../support/engineTest";
+import { createSinglePagePdf, setContent } from "../support/layoutFixtures";
 
 const PAGE_SIDE = 240;
 const PAGE_KINDS = ["vector", "scanned"];
@@ -183,6 +184,31 @@ test("existing text is offered with its baseline, size and style", async ({
     expect.closeTo(120, 0),
     expect.closeTo(190),
   ]);
+});
+
+test("text in TeX's Times, which lacks the serif flag, is offered in a serif font", async ({
+  app,
+  importFile,
+}) => {
+  const bytes = await createSinglePagePdf((page, { context }) => {
+    const font = {
+      Type: "Font",
+      Subtype: "Type1",
+      BaseFont: "NimbusRomNo9L-Regu",
+      Encoding: "WinAnsiEncoding",
+      FontDescriptor: { Type: "FontDescriptor", Flags: 32 },
+    };
+    page.node.setFontDictionary(PDFName.of("F"), context.obj(font));
+    setContent(page, "BT /F 12 Tf 50 500 Td (Results and discussion) Tj ET");
+  });
+
+  const { line } = await app.engine.runQuery(
+    findTextTargetQuery,
+    await importFile(bytes),
+    { pageIndex: 0, point: { x: 100, y: 96 } },
+  );
+
+  expect(["serif", "caladea"]).toContain(line.fontFamily);
 });
 
 test("a value in another colour than its label is offered alone", async ({

@@ -24,7 +24,7 @@ const MONOSPACE_NAME = /mono(?!type)|courier|consol|cousine|menlo|^(cm|sf)tt/i;
 const SANS_NAME =
   /sans|arial|arimo|helvet|calibri|carlito|verdana|tahoma|gothic|grotes|myriad|frutiger|univers|futura|segoe|roboto/i;
 const SERIF_NAME =
-  /serif|times|tinos|roman|georgia|cambria|garamond|^cm(r|bx)/i;
+  /serif|times|tinos|roman|georgia|cambria|garamond|nimbusrom|minion|palat|melior|caslon|baskerv|bookman|centur|charter|caladea|^cmr|^(cm|sf)(rm|mi|ti|sy|bx|sl)/i;
 const CASED_LETTERS = /^\p{LC}+$/u;
 
 function readStyle(
