@@ -76,3 +76,26 @@ test("a picture that is not attached fails the save", async ({ runTool }) => {
 
   await expect(saving).rejects.toMatchObject({ code: "FILE_UNREADABLE" });
 });
+
+test("a picture hides a pen stroke of an earlier save", async ({ runTool }) => {
+  const points = [
+    { x: 0, y: 20 },
+    { x: 60, y: 20 },
+  ];
+  const { bytes: input } = await runTool(
+    "edit",
+    [await createPdf((document) => document.addPage([100, 100]))],
+    { editOps: [createEditOp("ink", ONE_INCH, { points, strokeWidth: 6 })] },
+  );
+  const picture = createRedPicture("logo.png", 8, 4);
+
+  const { bytes } = await runTool("edit", [input, picture], {
+    editOps: [
+      createEditOp("image", ONE_INCH, { attachmentName: picture.name }),
+    ],
+  });
+
+  expect(getPixel(await renderPdfPage(bytes), 30, 20)).toEqual([
+    255, 0, 0, 255,
+  ]);
+});

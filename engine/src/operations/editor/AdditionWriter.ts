@@ -30,7 +30,7 @@ import { drawShape } from "./drawShape";
 import { drawSignature } from "./drawSignature";
 import { drawText } from "./drawText";
 import { embedPlacedImage } from "./embedPlacedImage";
-import { listOpaqueAnnotationRects } from "./listOpaqueAnnotationRects";
+import { listAnnotationRects } from "./listAnnotationRects";
 import type { Addition } from "./planStages";
 
 /** Keeps the bounding box of a form from clipping anti-aliased edges. */
@@ -72,13 +72,21 @@ export class AdditionWriter {
   ): Promise<void> {
     const { pdf, contentWriter } = this;
     const geometry = readPageGeometry(pdf, page.dict);
-    const opaqueRects = listOpaqueAnnotationRects(pdf, page.dict, geometry);
+    const { opaqueRects, markupRects } = listAnnotationRects(
+      pdf,
+      page.dict,
+      geometry,
+    );
     let operators = "";
     for (const { editOp, isAnnotation } of additions) {
       const drawing = await this.createDrawing(editOp);
       if (!drawing) continue;
       // Only a later annotation can show on top of an annotation.
-      const isOverAnnotation = opaqueRects.some((rect) =>
+      const coveredRects =
+        editOp.type === "image"
+          ? [...opaqueRects, ...markupRects]
+          : opaqueRects;
+      const isOverAnnotation = coveredRects.some((rect) =>
         intersectRects(rect, drawing.bounds),
       );
       if (isOverAnnotation) opaqueRects.push(drawing.bounds);
