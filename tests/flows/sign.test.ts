@@ -162,6 +162,25 @@ test.describe("with five saved signatures", () => {
     expectWithinOnePoint(dateRect, { x: 403, y: 486 });
   });
 
+  test("repeated initials show on an earlier white-out of another page", async ({
+    phone,
+  }) => {
+    const editor = await openSignTool(phone, 2);
+    await editor.tapSwitch("White-out");
+    await editor.dragBetween(
+      { x: 250, y: 40, page: 2 },
+      { x: 450, y: 120, page: 2 },
+    );
+    await editor.tapSwitch("Sign");
+    await editor.tapAt({ x: 350, y: 80 });
+
+    await phone.tapControl("Repeat on every page", "checkbox");
+
+    await expect
+      .poll(() => editor.readScreenPixel({ x: 350, y: 80, page: 2 }))
+      .toEqual([0x1e, 0x3a, 0x8a, 255]);
+  });
+
   test("a sixth asks which one to replace", async ({ phone }) => {
     await openSignTool(phone);
     await phone.tapControl("New signature");

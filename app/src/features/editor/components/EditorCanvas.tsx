@@ -4,7 +4,6 @@ import { PageCanvas } from "../../../common/pageCanvas/PageCanvas";
 import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
 import { FieldMarkers } from "../../forms/components/FieldMarkers";
 import { PageFields } from "../../forms/components/PageFields";
-import { RepeatedSignatures } from "../../signatures/components/RepeatedSignatures";
 import { useTouchHandler } from "../gestures/useTouchHandler";
 import { usePageRenderers } from "../hooks/usePageRenderers";
 import { ObjectMarkers } from "../objects/ObjectMarkers";
@@ -21,7 +20,6 @@ function renderLayerContent(layer: PageLayer): ReactElement {
   return (
     <>
       <PageFields layer={layer} />
-      <RepeatedSignatures layer={layer} />
       <PageObjects layer={layer} />
     </>
   );

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { G } from "react-native-svg";
 import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
-import { usePageObjects } from "../hooks/usePageObjects";
+import { usePaintedObjects } from "../hooks/usePaintedObjects";
 import { isShape, type EditorObject } from "../model/EditorObject";
 import { groupByStackingLevel } from "../model/stacking";
 import { useEditorState } from "../state/Editor";
@@ -14,7 +14,7 @@ export const PageObjects = memo(function PageObjects({
 }: {
   layer: PageLayer;
 }): ReactElement {
-  const objects = usePageObjects(layer.pageIndex);
+  const objects = usePaintedObjects(layer.pageIndex);
   const hiddenId = useEditorState(({ selection, draggedId }) =>
     selection?.kind === "typing" ? selection.object.id : draggedId,
   );
