@@ -1,6 +1,7 @@
 import { degrees } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
+import { createRawPdf } from "../support/rawPdf";
 import { readPageTexts } from "../support/readPdf";
 import { searchText } from "../support/searchText";
 
@@ -42,4 +43,20 @@ test("a value typed over a blank is removed", async ({ runTool }) => {
   expect(await readPageTexts(bytes)).toEqual([
     expect.stringMatching(/^Name:[ _]+$/),
   ]);
+});
+
+test("a name is found whose letter a fallback font fills in afterwards", async ({
+  app,
+  importFile,
+}) => {
+  const input = await createRawPdf(({ addPage, fonts }) =>
+    addPage(
+      "BT /F 12 Tf 72 400 Td [(Dear Nguy) -556 (n, hello!)] TJ ET BT /F 12 Tf 129.35 400 Td (e) Tj ET",
+      { Font: fonts },
+    ),
+  );
+
+  expect(
+    await searchText(app, await importFile(input), "Dear Nguyen,"),
+  ).toHaveLength(1);
 });

@@ -22,6 +22,7 @@ test.each([
   ["a wrap in an address", "a@b.\ncom", "a@b.com", "a@b.\ncom"],
   ["a wrap in Chinese", "你好\n世界", "好世", "好\n世"],
   ["an inferred space in Thai", "คุณสม ชายมา", "สมชาย", "สม ชาย"],
+  ["a space in a Japanese name", "私は山田太郎です", "山田 太郎", "山田太郎"],
   ["a wrap in a narrow cell", "Kowal\nska", "kowalska", "Kowal\nska"],
   ["digit groups in the text", "DE89 3704 00", "de89370400", "DE89 3704 00"],
   ["digit groups in the term", "DE89370400", "de89 3704 00", "DE89370400"],

@@ -58,7 +58,9 @@ export function createTextFinder(searchTerm: string): TextFinder {
   if (words.length === 0) return () => [];
   const pattern = new RegExp(
     [
-      words.map(createWordPattern).join("\\s+"),
+      words
+        .map(createWordPattern)
+        .join(UNSPACED_SCRIPT.test(searchTerm) ? "\\s*" : "\\s+"),
       ...createRespacedPatterns(words),
     ].join("|"),
     "gu",

@@ -5,7 +5,7 @@ import { isSameLigature } from "./isSameLigature";
 import { measureGlyphDistance } from "./measureGlyphDistance";
 import { omitRepeatedActualText } from "./omitRepeatedActualText";
 import type { Glyph } from "./readGlyphs";
-import { separateOverlaidText } from "./separateOverlaidText";
+import { orderOverlaidText } from "./orderOverlaidText";
 import type { TextPage } from "./TextPage";
 
 const LINE_BREAK = "\r\n";
@@ -144,7 +144,7 @@ export function repairGlyphs(
   dropSpacesUnderLigatures(glyphs);
   dropLetterSpaces(textPage, glyphs);
   if (hasSyllables) dropSpacesBetweenSyllables(textPage, glyphs);
-  if (!RIGHT_TO_LEFT.test(text)) return separateOverlaidText(textPage, glyphs);
+  if (!RIGHT_TO_LEFT.test(text)) return orderOverlaidText(textPage, glyphs);
   restoreLamAlefOrder(glyphs);
   return restoreLatinWordOrder(glyphs);
 }

@@ -21,5 +21,6 @@ const EMAILS = [
 export const findEmails = combineFinders(
   /@/,
   ...EMAILS.map((pattern) => createFinder(pattern)),
-  (_, getPageText) => (getPageText ? findWrappedEmails(getPageText()) : []),
+  (text, getPageText) =>
+    getPageText ? findWrappedEmails({ ...getPageText(), text }) : [],
 );

@@ -1,5 +1,6 @@
 import type { TextFinder } from "@sheaf/common/text/findText";
 import type { TextRange } from "@sheaf/common/text/PageText";
+import { toPatternText } from "./toPatternText";
 
 export function getDigits(text: string): number[] {
   return [...text.replace(/\D/g, "")].map(Number);
@@ -21,7 +22,8 @@ export function combineFinders(
   prefilter: RegExp,
   ...finders: TextFinder[]
 ): TextFinder {
-  return (text, getPageText) => {
+  return (sourceText, getPageText) => {
+    const text = toPatternText(sourceText);
     if (!prefilter.test(text)) return [];
     const ranges = finders
       .flatMap((findRanges) => findRanges(text, getPageText))
