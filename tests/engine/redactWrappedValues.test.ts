@@ -2,7 +2,7 @@ import { degrees } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { expect, test } from "../support/engineTest";
 import { readPageTexts } from "../support/readPdf";
-import { createLetter, createPages } from "../support/redactFixtures";
+import { createLetter, createPages, NAME } from "../support/redactFixtures";
 
 const EMAIL = { searchPatterns: ["email"] };
 const PHONE = { searchPatterns: ["phone"] };
@@ -145,4 +145,48 @@ test("a card number that wraps between two vertically centered cells is removed"
   const { bytes } = await runTool("redact", [input], CARD);
 
   expect(await readPageTexts(bytes)).toEqual(["Ada Visa"]);
+});
+
+/** Writes each line across all the columns, as report generators and OCR do. */
+function createTable(lines) {
+  return createPdf((document) => {
+    const page = document.addPage();
+    lines.forEach((cells, lineIndex) =>
+      cells.forEach((text, columnIndex) =>
+        page.drawText(text, {
+          x: 50 + 80 * columnIndex,
+          y: 300 - 16 * lineIndex,
+          size: 14,
+        }),
+      ),
+    );
+  });
+}
+
+test("a name that wraps in a table written line by line is removed", async ({
+  runTool,
+}) => {
+  const input = await createTable([
+    ["Paid to", "Ada", "London"],
+    ["account", "Lovelace", "England"],
+  ]);
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  expect(await readPageTexts(bytes)).toEqual([
+    "Paid to London account England",
+  ]);
+});
+
+test("a name's words in different columns are no match", async ({
+  runTool,
+}) => {
+  const input = await createTable([
+    ["Paid to", "Ada", "London"],
+    ["account", "King", "Lovelace"],
+  ]);
+
+  await expect(runTool("redact", [input], NAME)).rejects.toMatchObject({
+    code: "NO_MATCHES",
+  });
 });

@@ -1,4 +1,4 @@
-import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
+import type { TextFinder } from "@sheaf/common/text/findText";
 import type { PageText } from "@sheaf/common/text/PageText";
 import { toSearchMatch } from "@sheaf/common/text/toSearchMatch";
 import type { SearchTarget } from "@sheaf/common/tools/privacy/redactTool";
@@ -16,13 +16,14 @@ import { cachePerFile, getFileBytes } from "../../worker/fileCache";
 import type { TaskContext } from "../../worker/TaskContext";
 import { assertHasRealPages } from "../layout/assertHasRealPages";
 import { flattenDocument } from "../layout/flattenDocument";
+import { createTermFinder } from "./createTermFinder";
 import { findAcrossPages } from "./findAcrossPages";
 import { PATTERN_FINDERS } from "./patterns/patternFinders";
 import { toPageText } from "./toPageText";
 
 export function createTargetFinder(target: SearchTarget): TextFinder {
   return "term" in target
-    ? createTextFinder(target.term)
+    ? createTermFinder(target.term)
     : PATTERN_FINDERS[target.pattern];
 }
 

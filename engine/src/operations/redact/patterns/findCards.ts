@@ -1,7 +1,7 @@
 import { getSum } from "@sheaf/common/math/getSum";
 import type { TextFinder } from "@sheaf/common/text/findText";
 import { combineFinders, createFinder, getDigits } from "./finders";
-import { hasStackedLines } from "./stackedLines";
+import { hasStackedLines } from "../stackedLines";
 
 /** The lookahead lets candidates overlap, since a four-digit number can precede a card. A row of years is none. */
 const CARD =

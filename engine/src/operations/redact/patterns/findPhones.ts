@@ -1,7 +1,7 @@
 import type { TextFinder } from "@sheaf/common/text/findText";
 import type { TextRange } from "@sheaf/common/text/PageText";
 import { combineFinders, createFinder, getDigits } from "./finders";
-import { hasStackedLines } from "./stackedLines";
+import { hasStackedLines } from "../stackedLines";
 
 const PHONE =
   /(?<![\p{L}\d$€£#]|\d[.,/-])(?:\+ ?\d{1,3}[ .-]?)?(?:\(\+?\d{1,5}\)[ .-]?)?\d+(?:(?:[ .\u00a0\u2010-\u2013]|-\n?)\d{2,})*(?![\p{L}\d%]|[,/:]\d)/gu;

@@ -5,7 +5,7 @@ import type {
 } from "@sheaf/common/text/PageText";
 import { getWords } from "@sheaf/common/text/textBoxes";
 import { MAX_SKIPPED_LINE_COUNT } from "../findAcrossPages";
-import { alignLine, isStacked } from "./stackedLines";
+import { alignLine, isStacked } from "../stackedLines";
 
 /** The most lines that are searched on each side of an `@`. */
 const MAX_PART_COUNT = 12;
