@@ -1,5 +1,6 @@
 import { createDocx, formatParagraph } from "../../dev/fixtures/officeFiles";
 import { expect, test } from "../support/engineTest";
+import { formatRelationship, patchPackage } from "../support/patchPackage";
 import { findPixelBounds, isSolidRed } from "../support/pixels";
 import {
   openPdf,
@@ -100,6 +101,28 @@ for (const [description, body, expected] of [
     "the text around a symbol in one run",
     '<w:p><w:r><w:t>a</w:t><w:sym w:font="Wingdings" w:char="F0FC"/><w:t>b</w:t></w:r></w:p>',
     "a✓b",
+  ],
+  ["a SYMBOL field", formatField("SYMBOL 150", {}), "–"],
+  [
+    "a SYMBOL field in Wingdings",
+    formatField('SYMBOL 0xFC \\f "Wingdings"', {}),
+    "✓",
+  ],
+  [
+    "a MACROBUTTON field's label",
+    formatField("MACROBUTTON NoMacro [Name &amp; title]", {}),
+    "[Name & title]",
+  ],
+  [
+    "a w:pgNum element",
+    '<w:p><w:r><w:t>p</w:t><w:pgNum/></w:r></w:p><w:sectPr><w:pgNumType w:start="7"/></w:sectPr>',
+    "p7",
+  ],
+  [
+    "text with a phonetic guide in a HYPERLINK field",
+    `<w:p><w:fldSimple w:instr="HYPERLINK https://example.com/"><w:r><w:ruby><w:rubyPr/>
+      <w:rt><w:r><w:t>guide</w:t></w:r></w:rt><w:rubyBase><w:r><w:t>base</w:t></w:r></w:rubyBase></w:ruby></w:r></w:fldSimple></w:p>`,
+    expect.stringContaining("base"),
   ],
   [
     "text with a direction",
@@ -224,6 +247,62 @@ test("hidden text and deleted changes do not appear", async ({ runTool }) => {
   expect(await readPageTexts(bytes)).toEqual(["inserted"]);
 });
 
+for (const instruction of ["AUTHOR", "PAGE"]) {
+  test(`a hidden ${instruction} field does not appear`, async ({ runTool }) => {
+    const body = `<w:p><w:r><w:t>public</w:t></w:r>
+      <w:fldSimple w:instr="${instruction}"><w:r><w:rPr><w:vanish/></w:rPr><w:t>secret</w:t></w:r></w:fldSimple></w:p>`;
+
+    const { bytes } = await convertDocx(runTool, createDocx(body));
+
+    expect(await readPageTexts(bytes)).toEqual(["public"]);
+  });
+}
+
+test("a simple page field has the size of its stored result", async ({
+  runTool,
+}) => {
+  const body =
+    '<w:p><w:fldSimple w:instr="PAGE"><w:r><w:rPr><w:sz w:val="60"/></w:rPr><w:t>9</w:t></w:r></w:fldSimple></w:p>';
+
+  const { bytes } = await convertDocx(runTool, createDocx(body));
+
+  const [page] = await readPages(bytes);
+  expect((await page.getTextContent()).items).toMatchObject([
+    { str: "1", height: expect.closeTo(30, 1) },
+  ]);
+});
+
+test("a deleted list item before a hidden one leaves no number", async ({
+  runTool,
+}) => {
+  const formatItem = (markProperties, runs) =>
+    `<w:p><w:pPr><w:numPr><w:numId w:val="1"/></w:numPr><w:rPr>${markProperties}</w:rPr></w:pPr>${runs}</w:p>`;
+  const body =
+    formatItem("", "<w:r><w:t>first</w:t></w:r>") +
+    formatItem(
+      '<w:del w:id="1" w:author="A"/>',
+      '<w:del w:id="2" w:author="A"><w:r><w:delText>deleted</w:delText></w:r></w:del>',
+    ) +
+    formatItem(
+      "<w:vanish/>",
+      "<w:r><w:rPr><w:vanish/></w:rPr><w:t>hidden</w:t></w:r>",
+    ) +
+    formatParagraph("last");
+  const input = patchPackage(createDocx(body), {
+    "word/_rels/document.xml.rels": formatRelationship(
+      "numbering",
+      "numbering.xml",
+    ),
+    "word/numbering.xml": `<w:numbering xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main">
+      <w:abstractNum w:abstractNumId="0"><w:lvl w:ilvl="0"><w:start w:val="1"/><w:numFmt w:val="decimal"/><w:lvlText w:val="%1."/></w:lvl></w:abstractNum>
+      <w:num w:numId="1"><w:abstractNumId w:val="0"/></w:num></w:numbering>`,
+  });
+
+  const { bytes } = await convertDocx(runTool, input);
+
+  expect(await readPageTexts(bytes)).toEqual(["1. first last"]);
+});
+
 for (const preset of ["rect", "roundRect"]) {
   test(`text under an opaque ${preset} is not in the file`, async ({
     runTool,
@@ -279,6 +358,19 @@ for (const [description, body, expected] of [
     "https://example.com/?a=1&b=2#top",
   ],
   [
+    "a HYPERLINK field that starts with a switch",
+    formatField('hyperlink \\o "Tip" "https://example.com/"', {
+      result: "Site",
+    }),
+    "https://example.com/",
+  ],
+  [
+    "the text after a bookmark in a HYPERLINK field",
+    `<w:p><w:fldSimple w:instr="HYPERLINK https://example.com/"><w:bookmarkStart w:id="1" w:name="_Hlt1"/>
+      <w:r><w:t>Site</w:t></w:r><w:bookmarkEnd w:id="1"/></w:fldSimple></w:p>`,
+    "https://example.com/",
+  ],
+  [
     "a simple HYPERLINK field",
     '<w:p><w:fldSimple w:instr="HYPERLINK &quot;mailto:a@example.com&quot;"><w:r><w:t>Mail</w:t></w:r></w:fldSimple></w:p>',
     "mailto:a@example.com",
@@ -289,6 +381,17 @@ for (const [description, body, expected] of [
 
     const [page] = await readPages(bytes);
     expect(await page.getAnnotations()).toMatchObject([{ url: expected }]);
+  });
+}
+
+for (const address of ["javascript:void(0)", "file:///notes.txt"]) {
+  test(`a HYPERLINK field to ${address} is no link`, async ({ runTool }) => {
+    const body = formatField(`HYPERLINK "${address}"`, { result: "Site" });
+
+    const { bytes } = await convertDocx(runTool, createDocx(body));
+
+    const [page] = await readPages(bytes);
+    expect(await page.getAnnotations()).toEqual([]);
   });
 }
 

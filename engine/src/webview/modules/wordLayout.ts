@@ -3,7 +3,7 @@ import {
   fontResolver,
   type DocxTextRunInfo,
 } from "@silurus/ooxml/docx";
-import { isUrlAnchor } from "../../operations/toPdf/office/convertLinkFields";
+import { isUrlAnchor } from "../../operations/toPdf/office/fieldInstructions";
 import type {
   DrawnPage,
   PageLink,

@@ -1,8 +1,12 @@
 import { DINGBAT_FAMILY, findDingbat, isDingbatFont } from "./dingbatFonts";
+import {
+  formatRun,
+  formatRunSplit,
+  formatText,
+  readRunProperties,
+  rewriteRuns,
+} from "./wordRuns";
 
-/** A run that holds no text box. */
-const RUN = /<w:r[ >](?:(?!<w:r[ >]).)*?<\/w:r>/gs;
-const RUN_PROPERTIES = /<w:rPr>(.*)<\/w:rPr>/s;
 const FONTS = /<w:rFonts\b[^>]*>/;
 const TEXT_OR_SYMBOL = /<w:t(?: [^>]*)?>([^<]*)<\/w:t>|<w:sym [^>]*\/>/g;
 const CHARACTER_OR_REFERENCE = /&#?(\w+);|./gsu;
@@ -32,7 +36,7 @@ function convertSymbol(tag: string): string | undefined {
 }
 
 function convertRun(run: string): string {
-  const properties = RUN_PROPERTIES.exec(run)?.[1] ?? "";
+  const properties = readRunProperties(run);
   const fontName = readAttribute(FONTS.exec(properties)?.[0] ?? "", "w:ascii");
   const dingbatProperties = DINGBAT_FONTS + properties.replace(FONTS, "");
   return run.replace(TEXT_OR_SYMBOL, (element, text?: string) => {
@@ -40,12 +44,15 @@ function convertRun(run: string): string {
     const dingbats =
       text === undefined ? convertSymbol(element) : convertText(text, fontName);
     return dingbats
-      ? `</w:r><w:r><w:rPr>${dingbatProperties}</w:rPr><w:t xml:space="preserve">${dingbats}</w:t></w:r><w:r><w:rPr>${properties}</w:rPr>`
+      ? formatRunSplit(
+          formatRun(formatText(dingbats), dingbatProperties),
+          properties,
+        )
       : element;
   });
 }
 
 /** The library measures Wingdings and Webdings with the system's fonts, which lack many of their symbols. */
 export function convertDingbats(xml: string): string {
-  return /(?:wing|web)dings/i.test(xml) ? xml.replace(RUN, convertRun) : xml;
+  return /(?:wing|web)dings/i.test(xml) ? rewriteRuns(xml, convertRun) : xml;
 }

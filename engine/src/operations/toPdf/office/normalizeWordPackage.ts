@@ -1,8 +1,16 @@
 import { ToolError } from "@sheaf/common/errors/ToolError";
 import { convertDingbats } from "./convertDingbats";
-import { convertLinkFields } from "./convertLinkFields";
+import { convertFields } from "./convertFields";
+import { removeDeletedParagraphs } from "./removeDeletedParagraphs";
 import { removeHiddenShapes } from "./removeHiddenShapes";
 import { rewritePackageParts } from "./rewritePackageParts";
+import {
+  formatRun,
+  formatRunSplit,
+  formatText,
+  readRunProperties,
+  rewriteRuns,
+} from "./wordRuns";
 
 const TEXT_PART = /^word\/(document|header|footer|footnotes|endnotes)\d*\.xml$/;
 const DIRECTION_START = /<w:(?:dir|bdo)\b[^/>]*>/g;
@@ -11,13 +19,9 @@ const FORM_FIELD_START = /<w:fldChar [^>]*>\s*<w:ffData>.*?<\/w:ffData>/gs;
 const LIST_ENTRY = /<w:listEntry w:val="([^"]*)"/g;
 /** The chosen index precedes the default one. */
 const LIST_INDEX = /<w:(?:result|default) w:val="(\d+)"/;
-const STORED_DATE_FIELD =
-  /(<w:instrText[^>]*>\s*)(?:DATE|TIME)\b(?=(?:(?!fldCharType).)*fldCharType="separate")/gs;
-const STORED_SIMPLE_DATE_FIELD =
-  /(<w:fldSimple [^>]*w:instr="\s*)(?:DATE|TIME)\b(?![^>]*\/>)/g;
+const PAGE_NUMBER = /<w:pgNum\s*\/>/g;
 const CUSTOM_XML_TAG = /<\/?w:customXml\b[^>]*>/g;
-const FIELD_INSTRUCTION =
-  /<w:fldSimple [^>]*>|<w:instrText\b.*?(?=<w:fldChar)/gs;
+const FIELD_INSTRUCTION = /<w:instrText\b.*?(?=<w:fldChar|$)/gs;
 /** Word can split an instruction into runs between a switch and its argument. */
 const NUMBER_FORMAT_SWITCH = /\\\*((?:\s|<[^>]*>)*)([a-z]+)/gi;
 /** The library's spellings. In Word, only the first letter's case matters, and it sets the number's. */
@@ -31,10 +35,6 @@ const NUMBER_FORMATS = [
   "Hex",
 ];
 const BIDI_CONTROLS = { ltr: "\u202a", rtl: "\u202b", pop: "\u202c" };
-
-function formatText(text: string): string {
-  return `<w:t xml:space="preserve">${text}</w:t>`;
-}
 
 /** Word wraps a pasted phone number, and often the rest of its paragraph, in these elements. */
 function unwrapDirections(xml: string): string {
@@ -56,11 +56,13 @@ function insertDropDownValues(xml: string): string {
   });
 }
 
-/** The library would recalculate a date field with English month names. It keeps the stored text of CREATEDATE. */
-function keepStoredDates(xml: string): string {
-  return xml
-    .replace(STORED_DATE_FIELD, "$1CREATEDATE")
-    .replace(STORED_SIMPLE_DATE_FIELD, "$1CREATEDATE");
+function convertPageNumbers(xml: string): string {
+  if (xml.search(PAGE_NUMBER) < 0) return xml;
+  return rewriteRuns(xml, (run) => {
+    const properties = readRunProperties(run);
+    const field = `<w:fldSimple w:instr="PAGE">${formatRun(formatText("1"), properties)}</w:fldSimple>`;
+    return run.replace(PAGE_NUMBER, () => formatRunSplit(field, properties));
+  });
 }
 
 function normalizeFormatName(name: string): string {
@@ -90,11 +92,12 @@ function normalizePart(xml: string): string {
     );
   return [
     removeHiddenShapes,
+    removeDeletedParagraphs,
     unwrapDirections,
     insertDropDownValues,
-    keepStoredDates,
+    convertPageNumbers,
+    convertFields,
     normalizeNumberFormats,
-    convertLinkFields,
     convertDingbats,
   ].reduce(
     (content, rewriteXml) => rewriteXml(content),
