@@ -1,5 +1,19 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { MEGABYTE } from "@sheaf/common/limits";
+import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from "fflate";
 import { readPackageParts } from "./readPackageParts";
+
+/** Compressing takes time, but the library keeps the archive in memory. */
+const MAX_UNCOMPRESSED_XML_BYTES = 8 * MEGABYTE;
+
+function zipParts(parts: Record<string, Uint8Array>): Uint8Array<ArrayBuffer> {
+  const entries: Zippable = {};
+  for (const [path, bytes] of Object.entries(parts)) {
+    const isLargeXml =
+      path.endsWith(".xml") && bytes.length > MAX_UNCOMPRESSED_XML_BYTES;
+    entries[path] = [bytes, { level: isLargeXml ? 1 : 0 }];
+  }
+  return zipSync(entries);
+}
 
 /** Returns `archive` itself if `rewriteXml` changes no part that matches `pathPattern`. */
 export function rewritePackageParts(
@@ -18,6 +32,8 @@ export function rewritePackageParts(
     },
   );
   if (changedParts.length === 0) return archive;
-  const parts = { ...unzipSync(archive), ...Object.fromEntries(changedParts) };
-  return zipSync(parts, { level: 0 });
+  return zipParts({
+    ...unzipSync(archive),
+    ...Object.fromEntries(changedParts),
+  });
 }
