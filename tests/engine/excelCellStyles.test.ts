@@ -99,3 +99,63 @@ for (const isRightToLeft of [false, true]) {
     expect(await readPageTexts(bytes)).toEqual([text]);
   });
 }
+
+const CUSTOM_STYLE = Object.keys(CELL_STYLES).length + 1;
+const ACCOUNTING_FORMAT =
+  '<numFmts><numFmt numFmtId="44" formatCode="_(&quot;$&quot;* #,##0.00_)"/></numFmts>';
+
+/** The first row has `values` in the style `format`, and the next two mark the left and right edge of column A. */
+async function convertStyledCells(runTool, values, format, cellType = "n") {
+  const rows = [
+    values.map((value) => ({ value, style: CUSTOM_STYLE })),
+    ["left"],
+    [7],
+  ];
+  const before = '<cols><col min="1" max="1" width="40"/></cols>';
+  const bytes = patchPackage(createXlsx([{ rows, before }]), {
+    "xl/worksheets/S0.xml": (xml) =>
+      xml.replaceAll(`<c s="${CUSTOM_STYLE}"`, `$& t="${cellType}"`),
+    "xl/styles.xml": (xml) =>
+      xml
+        .replace("<fonts>", () => `${ACCOUNTING_FORMAT}<fonts>`)
+        .replace("</cellXfs>", `${format}</cellXfs>`),
+  });
+  return (await runTool("excel-to-pdf", [{ name: "input.xlsx", bytes }])).bytes;
+}
+
+for (const alignment of ["general", "center", "left"]) {
+  test(`an accounting amount spans its cell with ${alignment} alignment`, async ({
+    runTool,
+  }) => {
+    const format = `<xf numFmtId="44"><alignment horizontal="${alignment}"/></xf>`;
+
+    const [page] = await readPages(
+      await convertStyledCells(runTool, [5], format),
+    );
+
+    const { items } = await page.getTextContent();
+    const [sign, amount, left, right] = ["$", "5.00", "left", "7"].map((text) =>
+      items.find(({ str }) => str.trim() === text),
+    );
+    expect(sign.transform[4]).toBeCloseTo(left.transform[4], -1);
+    expect(amount.transform[4] + amount.width).toBeCloseTo(
+      right.transform[4] + right.width,
+      -1,
+    );
+  });
+}
+
+for (const [description, format, expected] of [
+  [
+    "check boxes print as boxes",
+    '<xf><extLst><ext><xfpb:xfComplement xmlns:xfpb="http://schemas.microsoft.com/office/spreadsheetml/2022/featurepropertybag" i="0"/></ext></extLst></xf>',
+    "☑ ☐",
+  ],
+  ["other logical values print as words", "<xf/>", "TRUE FALSE"],
+]) {
+  test(description, async ({ runTool }) => {
+    const bytes = await convertStyledCells(runTool, [1, 0], format, "b");
+
+    expect(await readPageTexts(bytes)).toEqual([`${expected} left 7`]);
+  });
+}

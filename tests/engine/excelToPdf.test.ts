@@ -160,6 +160,81 @@ test("print titles and the footer repeat on each page", async ({ runTool }) => {
   ]);
 });
 
+const PAGE_FOOTER =
+  "<headerFooter><oddFooter>&amp;P/&amp;N</oddFooter></headerFooter>";
+const COLUMN_BREAKS = '<colBreaks><brk id="2" man="1"/></colBreaks>';
+
+for (const [description, sheets, definedNames, expected] of [
+  [
+    "page numbers count every visible sheet",
+    [
+      { rows: [["a"]] },
+      { rows: [["b"]], after: PAGE_FOOTER },
+      { rows: [["c"]], isHidden: true },
+      { rows: [] },
+      { rows: [["d"]], after: PAGE_FOOTER },
+    ],
+    "",
+    ["a", "b 2/3", "d 3/3"],
+  ],
+  [
+    "page numbers continue from a sheet's first page number",
+    [
+      {
+        rows: [["a"]],
+        after: '<pageSetup firstPageNumber="5" useFirstPageNumber="1"/>',
+      },
+      { rows: [["b"]], after: PAGE_FOOTER },
+    ],
+    "",
+    ["a", "b 6/2"],
+  ],
+  [
+    "page numbers continue across print areas",
+    [{ rows: [["a", "b"]], after: PAGE_FOOTER }],
+    defineName("Print_Area", "$A$1,S0!$B$1"),
+    ["a 1/2", "b 2/2"],
+  ],
+  [
+    "the page count excludes blank pages",
+    [
+      {
+        rows: [["a", "b", "c"], ["d"]],
+        after: `${PAGE_FOOTER}<rowBreaks><brk id="1" man="1"/></rowBreaks>${COLUMN_BREAKS}`,
+      },
+    ],
+    "",
+    ["a b 1/3", "c 2/3", "d 3/3"],
+  ],
+  [
+    "title rows and columns repeat with their corner",
+    [
+      {
+        rows: [
+          ["a", "b", "c"],
+          ["d", "e", "f"],
+          ["g", "h", "i"],
+        ],
+        after: `<rowBreaks><brk id="2" man="1"/></rowBreaks>${COLUMN_BREAKS}`,
+      },
+    ],
+    defineName("Print_Titles", "$A:$A,S0!$1:$1"),
+    ["a b d e", "a d c f", "a b g h", "a c g i"],
+  ],
+  [
+    "title columns before the print area are printed",
+    [{ rows: [["a", "b", "c"]] }],
+    defineName("Print_Titles", "$A:$A") + defineName("Print_Area", "$C$1"),
+    ["a c"],
+  ],
+]) {
+  test(description, async ({ runTool }) => {
+    expect(await readSheetTexts(runTool, sheets, definedNames)).toEqual(
+      expected,
+    );
+  });
+}
+
 test("a print area limits only its own sheet", async ({ runTool }) => {
   const rows = [
     ["a", "b", "c"],

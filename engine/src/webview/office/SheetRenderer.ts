@@ -3,12 +3,14 @@ import type { Rect } from "@sheaf/common/geometry/types";
 import type {
   Worksheet,
   XlsxSheetViewer,
+  XlsxTextRunInfo,
   XlsxWorkbook,
 } from "@silurus/ooxml/xlsx";
 import type { DrawingLayer } from "../../operations/toPdf/office/Drawing";
+import { expandFills } from "./fillCharacters";
 import type { ImageStore } from "./ImageStore";
 import { PIXEL_RATIO, recordCanvas } from "./recordCanvas";
-import type { CellRange } from "./sheetRanges";
+import { hasValue, type CellRange } from "./sheetRanges";
 import { cropItems } from "./textItems";
 import { wrapRotatedText } from "./wrapRotatedText";
 
@@ -20,11 +22,12 @@ export const BORDER_BLEED = 1.5;
 type CellLocator = Pick<XlsxSheetViewer, "getCellViewportRect">;
 
 /** Returns the given columns of a recorded range, mapped to CSS pixels from their top-left corner. */
-type ColumnSlicer = (left: number, right: number) => DrawingLayer;
+export type ColumnSlicer = (left: number, right: number) => DrawingLayer;
 
 /** Measures and records ranges of one worksheet. Sizes are in CSS pixels. */
 export class SheetRenderer {
   private readonly columnRects = new Map<number, Rect>();
+  private readonly mergedRanges: Map<string, CellRange>;
 
   constructor(
     readonly sheet: Worksheet,
@@ -32,7 +35,23 @@ export class SheetRenderer {
     private readonly workbook: XlsxWorkbook,
     private readonly locator: CellLocator,
     readonly images: ImageStore,
-  ) {}
+  ) {
+    this.mergedRanges = new Map(
+      sheet.mergeCells.map((range) => [`${range.top} ${range.left}`, range]),
+    );
+  }
+
+  /** Returns the merged range that starts at a cell, or else the cell itself. */
+  findMergedRange(row: number, col: number): CellRange {
+    return (
+      this.mergedRanges.get(`${row} ${col}`) ?? {
+        top: row,
+        bottom: row,
+        left: col,
+        right: col,
+      }
+    );
+  }
 
   measureColumns(left: number, right: number): number {
     return right < left
@@ -43,6 +62,25 @@ export class SheetRenderer {
   measureRows(top: number, bottom: number): number {
     return getUnionRect([this.locateCell(top, 1), this.locateCell(bottom, 1)])
       .h;
+  }
+
+  /** Returns the columns in which the rows from `top` to `bottom` show a value. */
+  listFilledColumns(top: number, bottom: number): number[] {
+    const columns = new Set<number>();
+    for (const { index, cells } of this.sheet.rows) {
+      if (index < top || index > bottom || this.measureRows(index, index) === 0)
+        continue;
+      for (const cell of cells)
+        if (
+          !columns.has(cell.col) &&
+          hasValue(cell) &&
+          this.workbook.cellText(this.sheet, cell).trim()
+        )
+          columns.add(cell.col);
+    }
+    return [...columns].filter(
+      (column) => this.measureColumns(column, column) > 0,
+    );
   }
 
   /** Records whole rows at once, so that text which overflows its cell continues across a page break. */
@@ -56,6 +94,7 @@ export class SheetRenderer {
       rows: range.bottom - range.top + 1,
       cols: range.right - range.left + 1,
     };
+    const cellTexts: XlsxTextRunInfo[] = [];
     const recording = await recordCanvas(this.images, (canvas) =>
       this.workbook.renderViewport(canvas, this.sheetIndex, viewport, {
         width,
@@ -64,10 +103,13 @@ export class SheetRenderer {
         scrollOffsetX: -2 * BORDER_BLEED,
         scrollOffsetY: -2 * BORDER_BLEED,
         dpr: PIXEL_RATIO,
+        onTextRun: (cellText) => cellTexts.push(cellText),
       }),
     );
-    const items = wrapRotatedText(recording.items);
     const ratio = recording.canvasWidth / width;
+    const items = wrapRotatedText(
+      expandFills(recording.items, cellTexts, ratio),
+    );
 
     return (left, right) => {
       const sliceWidth = this.measureColumns(left, right);

@@ -1,4 +1,6 @@
 import { rewritePackageParts } from "../../operations/toPdf/office/rewritePackageParts";
+import { markFills } from "./fillCharacters";
+import { appendCheckBoxFormats } from "./checkBoxFormats";
 import { parseXml, readBoolean, readNumber } from "./workbookParts";
 
 const STYLES_PART = /^xl\/styles\.xml$/;
@@ -17,6 +19,8 @@ export interface CellStyle {
   /** The style indexes of its copies. */
   shrunkIndex: number;
   rightAlignedIndex: number;
+  /** Unchecked, then checked. Undefined unless the style shows a check box. */
+  checkBoxIndexes?: number[];
 }
 
 function copyWithAlignment(
@@ -67,7 +71,13 @@ export function addStyleVariants(original: Uint8Array<ArrayBuffer>): {
   const archive = rewritePackageParts(original, STYLES_PART, (xml) => {
     const styleSheet = parseXml(xml);
     if (styleSheet.querySelector("parsererror")) return xml;
-    styles = appendVariants(styleSheet);
+    markFills(styleSheet);
+    const variants = appendVariants(styleSheet);
+    const checkBoxIndexes = appendCheckBoxFormats(styleSheet, variants.length);
+    styles = variants.map((style, index) => ({
+      ...style,
+      checkBoxIndexes: checkBoxIndexes.get(index),
+    }));
     return new XMLSerializer().serializeToString(styleSheet);
   });
   return { archive, styles };

@@ -28,8 +28,9 @@ interface RunningContent {
   pictures: Map<string, RunningPicture>;
   /** The values of codes such as `P`. */
   fields: Record<string, string>;
-  /** Within the print area. */
-  pageIndex: number;
+  pageNumber: number;
+  /** Of its sheet. */
+  isFirstPage: boolean;
 }
 
 function getDefaultStyle(sheet: Worksheet): RunStyle {
@@ -43,15 +44,21 @@ function getDefaultStyle(sheet: Worksheet): RunStyle {
   };
 }
 
+export function printsPageCount({ runningTexts }: PrintSettings): boolean {
+  return Object.values(runningTexts).some(
+    (text) => text && (text.header + text.footer).includes("&N"),
+  );
+}
+
 /** Returns the layers of `page` with its header and footer, whose pictures lie behind the cells. */
 export async function drawRunningText(
   { sheet, images }: SheetRenderer,
   { runningTexts, margins, scalesRunningText }: PrintSettings,
-  { pictures, fields, pageIndex }: RunningContent,
+  { pictures, fields, pageNumber, isFirstPage }: RunningContent,
   { width, height, zoom, layers }: SheetPage,
 ): Promise<DrawingLayer[]> {
-  const parity = pageIndex % 2 === 1 && runningTexts.even ? "even" : "odd";
-  const pageKind = pageIndex === 0 && runningTexts.first ? "first" : parity;
+  const parity = pageNumber % 2 === 0 && runningTexts.even ? "even" : "odd";
+  const pageKind = isFirstPage && runningTexts.first ? "first" : parity;
   const { header = "", footer = "" } = runningTexts[pageKind] ?? {};
   if (!header && !footer) return layers;
   const contentWidth = width - margins.left - margins.right;

@@ -9,15 +9,13 @@ export function listCellLinks(
   { top, bottom, left, right }: CellRange,
   matrix: Matrix,
 ): PageLink[] {
-  const { hyperlinks = [], mergeCells, rightToLeft } = renderer.sheet;
+  const { hyperlinks = [], rightToLeft } = renderer.sheet;
   return hyperlinks.flatMap(({ row, col, url }) => {
     if (!url || row < top || row > bottom || col < left || col > right)
       return [];
-    const merge = mergeCells.find(
-      (range) => range.top === row && range.left === col,
-    );
-    const lastColumn = Math.min(merge?.right ?? col, right);
-    const lastRow = Math.min(merge?.bottom ?? row, bottom);
+    const merge = renderer.findMergedRange(row, col);
+    const lastColumn = Math.min(merge.right, right);
+    const lastRow = Math.min(merge.bottom, bottom);
     const w = renderer.measureColumns(col, lastColumn);
     const h = renderer.measureRows(row, lastRow);
     if (w * h === 0) return [];

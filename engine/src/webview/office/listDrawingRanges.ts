@@ -2,7 +2,7 @@ import type { ChartAnchor, ImageAnchor } from "@silurus/ooxml/xlsx";
 import type { CellRange } from "./sheetRanges";
 import type { SheetRenderer } from "./SheetRenderer";
 
-const EMUS_PER_PIXEL = 9525;
+export const EMUS_PER_PIXEL = 9525;
 /** Ends the search on a sheet whose remaining rows or columns are all hidden. */
 const MAX_SPANNED_CELL_COUNT = 1000;
 

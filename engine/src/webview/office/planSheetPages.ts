@@ -4,8 +4,13 @@ import type { ExcelOptions } from "@sheaf/common/tools/toPdf/officeTools";
 import { POINTS_PER_PIXEL } from "../../operations/toPdf/print/printStyles";
 import { listDrawingRanges } from "./listDrawingRanges";
 import { ZOOM_LIMITS, type PrintSettings } from "./readPrintSettings";
-import { SheetAxis, type Span } from "./SheetAxis";
-import { findContentRange, findTitleRows, type CellRange } from "./sheetRanges";
+import { SheetAxis, type PageSpans, type Span } from "./SheetAxis";
+import {
+  findContentRange,
+  findTitleColumns,
+  findTitleRows,
+  type CellRange,
+} from "./sheetRanges";
 import type { SheetRenderer } from "./SheetRenderer";
 
 /** A sheet that needs more shrinking than this on a portrait page gets a landscape one. */
@@ -13,7 +18,8 @@ const MIN_PORTRAIT_ZOOM = 0.8;
 /** Below this, 11-point text is under 5 points, so the columns continue on further pages. */
 const MIN_FITTED_ZOOM = 0.45;
 const PAGINATED_ZOOM = 0.7;
-const MAX_TITLE_HEIGHT_RATIO = 0.3;
+/** Larger titles are not repeated. */
+const MAX_TITLE_RATIO = { width: 0.6, height: 0.3 };
 /** One step towards the page count that a sheet is fitted to. */
 const SHRINK_RATIO = 0.98;
 
@@ -22,12 +28,11 @@ interface PageSetup extends Size {
   scale: number;
 }
 
-interface SheetPlan {
+export interface SheetPlan {
+  area: CellRange;
   setup: PageSetup;
-  /** Repeated above the rows of later pages. */
-  titleRange: CellRange | null;
-  rowSpans: Span[];
-  columnSpans: Span[];
+  rowSpans: PageSpans[];
+  columnSpans: PageSpans[];
 }
 
 function getContentSize(
@@ -78,39 +83,49 @@ export function planSheetPages(
   const { sheet } = renderer;
   const drawingRanges = listDrawingRanges(renderer);
   const blocks = [...sheet.mergeCells, ...drawingRanges];
-  const columns = new SheetAxis(
-    [area.left, area.right],
-    (column) => renderer.measureColumns(column, column),
-    settings.columns.breaks,
-    blocks.map(({ left, right }) => [left, right]),
-  );
-  const rows = new SheetAxis(
-    [area.top, area.bottom],
-    (row) => renderer.measureRows(row, row),
-    settings.rows.breaks,
-    blocks.map(({ top, bottom }) => [top, bottom]),
-  );
-  const setup = choosePageSetup(columns.getMaxSectionSize(), settings, scaling);
+  const createColumnAxis = (titles: Span | null): SheetAxis =>
+    new SheetAxis(
+      [area.left, area.right],
+      (left, right) => renderer.measureColumns(left, right),
+      settings.columns.breaks,
+      blocks.map(({ left, right }) => [left, right]),
+      titles,
+    );
+  const chooseSetup = (axis: SheetAxis): PageSetup =>
+    choosePageSetup(axis.getMaxSectionSize(), settings, scaling);
+
+  const titleColumns = findTitleColumns(sheet);
+  const untitledSetup = chooseSetup(createColumnAxis(null));
+  const repeatsColumns =
+    titleColumns &&
+    titleColumns[1] < area.right &&
+    renderer.measureColumns(...titleColumns) * untitledSetup.scale <=
+      getContentSize(untitledSetup, settings).width * MAX_TITLE_RATIO.width;
+  const columns = createColumnAxis(repeatsColumns ? titleColumns : null);
+  const setup = chooseSetup(columns);
   const content = getContentSize(setup, settings);
 
   const titleRows = findTitleRows(sheet, area);
-  const fullTitleHeight = titleRows
-    ? renderer.measureRows(titleRows.top, titleRows.bottom)
-    : Infinity;
-  const isOnePageTall =
-    scaling === "fitWidth" && settings.rows.maxPageCount === 1;
-  const repeatsTitles =
-    !isOnePageTall &&
-    fullTitleHeight * setup.scale <= content.height * MAX_TITLE_HEIGHT_RATIO;
-  const titleHeight = repeatsTitles ? fullTitleHeight : 0;
+  const repeatsRows =
+    titleRows &&
+    titleRows[1] < area.bottom &&
+    renderer.measureRows(...titleRows) * setup.scale <=
+      content.height * MAX_TITLE_RATIO.height;
+  const rows = new SheetAxis(
+    [area.top, area.bottom],
+    (top, bottom) => renderer.measureRows(top, bottom),
+    settings.rows.breaks,
+    blocks.map(({ top, bottom }) => [top, bottom]),
+    repeatsRows ? titleRows : null,
+  );
   const lastContentRow = findContentRange(sheet, drawingRanges)?.bottom ?? 0;
 
   const planAtScale = (scale: number): SheetPlan => ({
+    area,
     setup: { ...setup, scale },
-    titleRange: repeatsTitles ? { ...area, ...titleRows } : null,
     rowSpans: rows
-      .splitIntoPages(content.height / scale - titleHeight)
-      .filter(([top]) => top <= lastContentRow),
+      .splitIntoPages(content.height / scale)
+      .filter(({ body: [top] }) => top <= lastContentRow),
     columnSpans: columns.splitIntoPages(content.width / scale),
   });
   const needsShrinking = (plan: SheetPlan): boolean =>
@@ -124,7 +139,7 @@ export function planSheetPages(
     Math.min(
       setup.scale,
       content.width / columns.getMaxItemSize(),
-      content.height / (rows.getMaxItemSize() + titleHeight),
+      content.height / rows.getMaxItemSize(),
     ),
   );
   while (needsShrinking(plan))

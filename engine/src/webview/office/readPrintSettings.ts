@@ -50,7 +50,8 @@ export interface PrintSettings {
   zoom: number;
   isCentered: Record<"horizontally" | "vertically", boolean>;
   printsGridlines: boolean;
-  firstPageNumber: number;
+  /** Null if the numbers continue from the previous sheet. */
+  firstPageNumber: number | null;
   rows: Pagination;
   columns: Pagination;
   /** `even` and `first` are null unless those pages differ. */
@@ -149,7 +150,7 @@ export function readPrintSettings(sheetXml: Document): PrintSettings {
     printsGridlines: readBoolean(printOptions, "gridLines"),
     firstPageNumber: readBoolean(setup, "useFirstPageNumber")
       ? readNumber(setup, "firstPageNumber", 1)
-      : 1,
+      : null,
     rows,
     columns,
     runningTexts: {

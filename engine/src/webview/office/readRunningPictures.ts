@@ -5,9 +5,9 @@ import {
 import type { Rect, Size } from "@sheaf/common/geometry/types";
 import { POINTS_PER_PIXEL } from "../../operations/toPdf/print/printStyles";
 import {
+  decodePicture,
   findRelatedPath,
   readNumber,
-  readPart,
   readXmlPart,
 } from "./workbookParts";
 
@@ -82,9 +82,7 @@ export async function readRunningPictures(
       drawingPath,
       image.getAttribute("o:relid") ?? image.getAttribute("r:id"),
     );
-    const bitmap = await createImageBitmap(
-      new Blob([readPart(archive, path)]),
-    ).catch(() => null);
+    const bitmap = await decodePicture(archive, path);
     if (!bitmap) continue;
     pictures.set(shape.id, {
       bitmap,

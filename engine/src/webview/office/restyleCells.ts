@@ -27,7 +27,7 @@ function isRightToLeft(text: string, { direction }: CellStyle): boolean {
 
 /**
  * Shrinks to fit the numbers that only a substitute font would turn into ### or round,
- * and right-aligns right-to-left text that has no alignment of its own.
+ * right-aligns right-to-left text that has no alignment of its own, and shows check boxes.
  */
 export function restyleCells(
   renderer: SheetRenderer,
@@ -36,19 +36,13 @@ export function restyleCells(
 ): void {
   const { sheet } = renderer;
   const hasExactColumns = hasExactWidths(sheet.defaultFontFamily ?? "");
-  const lastMergedColumns = new Map(
-    sheet.mergeCells.map(({ top, left, right }) => [`${top} ${left}`, right]),
-  );
-  const findLastMergedColumn = ({ row, col }: Cell): number | undefined =>
-    lastMergedColumns.get(`${row} ${col}`);
+  const findLastColumn = ({ row, col }: Cell): number =>
+    renderer.findMergedRange(row, col).right;
 
   function canFitInExcel(cell: Cell, style: CellStyle): boolean {
     const text = workbook.cellText(sheet, cell);
     if (style.hasGeneralFormat && LONG_FRACTION.test(text)) return false;
-    const width = renderer.measureColumns(
-      cell.col,
-      findLastMergedColumn(cell) ?? cell.col,
-    );
+    const width = renderer.measureColumns(cell.col, findLastColumn(cell));
     return (
       measureInArial(text, style) * MIN_WIDTH_RATIO <= width - CELL_PADDING
     );
@@ -63,7 +57,7 @@ export function restyleCells(
     return (
       !sheet.rightToLeft &&
       !style.wrapsText &&
-      !findLastMergedColumn(cell) &&
+      findLastColumn(cell) === cell.col &&
       !(nextCell?.col === cell.col + 1 && hasValue(nextCell)) &&
       measureInArial(workbook.cellText(sheet, cell), style) >
         renderer.measureColumns(1, cell.col)
@@ -74,6 +68,8 @@ export function restyleCells(
     for (const [index, cell] of cells.entries()) {
       const style = styles[cell.styleIndex ?? 0];
       if (!style) continue;
+      if (cell.value.type === "bool" && style.checkBoxIndexes)
+        cell.styleIndex = style.checkBoxIndexes[Number(cell.value.bool)];
       if (
         cell.value.type === "number" &&
         !(hasExactColumns && hasExactWidths(style.fontName)) &&

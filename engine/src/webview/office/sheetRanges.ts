@@ -1,4 +1,5 @@
 import type { Cell, MergeCell, Worksheet } from "@silurus/ooxml/xlsx";
+import type { Span } from "./SheetAxis";
 
 /** Inclusive row and column numbers, counting from 1. */
 export type CellRange = MergeCell;
@@ -6,6 +7,7 @@ export type CellRange = MergeCell;
 const COLUMN_LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 const AREA_REFERENCE = /!\$?([A-Z]*)\$?(\d*)(?::\$?([A-Z]*)\$?(\d*))?(?=,|$)/g;
 const QUOTED_SHEET_NAME = /'[^']*'/g;
+const COLUMNS_REFERENCE = /!\$?([A-Z]+):\$?([A-Z]+)/;
 const ROWS_REFERENCE = /!\$?(\d+):\$?(\d+)/;
 
 export function hasValue({ value }: Cell): boolean {
@@ -41,7 +43,7 @@ function findDefinedName(sheet: Worksheet, name: string): string {
   );
 }
 
-function parseColumnLetters(letters: string): number {
+export function parseColumnLetters(letters: string): number {
   return [...letters].reduce(
     (column, letter) =>
       column * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1,
@@ -72,13 +74,16 @@ export function listPrintAreas(
 }
 
 /** Returns the rows to repeat on each page: the print titles, or else the frozen rows inside `area`. */
-export function findTitleRows(
-  sheet: Worksheet,
-  area: CellRange,
-): Pick<CellRange, "top" | "bottom"> | null {
+export function findTitleRows(sheet: Worksheet, area: CellRange): Span | null {
   const [, top = area.top, bottom = sheet.freezeRows] =
     ROWS_REFERENCE.exec(findDefinedName(sheet, "_xlnm.Print_Titles")) ?? [];
-  return Number(bottom) >= Number(top)
-    ? { top: Number(top), bottom: Number(bottom) }
+  return Number(bottom) >= Number(top) ? [Number(top), Number(bottom)] : null;
+}
+
+export function findTitleColumns(sheet: Worksheet): Span | null {
+  const [, left, right] =
+    COLUMNS_REFERENCE.exec(findDefinedName(sheet, "_xlnm.Print_Titles")) ?? [];
+  return left && right
+    ? [parseColumnLetters(left), parseColumnLetters(right)]
     : null;
 }

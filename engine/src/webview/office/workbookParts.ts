@@ -15,6 +15,16 @@ export function readPart(
   );
 }
 
+/** Returns null for a picture that the web view cannot decode. */
+export function decodePicture(
+  archive: Uint8Array,
+  path: string,
+): Promise<ImageBitmap | null> {
+  return createImageBitmap(new Blob([readPart(archive, path)])).catch(
+    () => null,
+  );
+}
+
 export function parseXml(xml: string): Document {
   return new DOMParser().parseFromString(xml, "application/xml");
 }

@@ -16,7 +16,7 @@ import { getTextItemBounds, measureText } from "./textItems";
 const LINE_HEIGHT = 1.15;
 const MIDDLE_TO_BASELINE = 0.35;
 /** In CSS pixels. */
-const CELL_PADDING = 3;
+export const CELL_PADDING = 3;
 const MIN_SHRINK = 0.6;
 const SHRINK_STEP = 0.05;
 
