@@ -66,8 +66,8 @@ export function expandFills(
       ({ text, x, y, width: w, height: h }) =>
         text === item.text && containsPoint({ x, y, w, h }, center),
     );
-    // A chart's label can have a cell's format too.
     const isRotated = item.matrix[1] !== 0;
+    // A chart's label can have a cell's format too.
     if (!cell || isRotated)
       return [{ ...item, text: item.text.replaceAll(FILL_MARKER, "") }];
     return spreadText(
