@@ -1,8 +1,10 @@
 import { compareQuery } from "@sheaf/common/queries/layoutQueries";
+import { PDFString } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
 import { addScannedPage } from "../support/createScan";
 import { encryptPdf } from "../support/encryptPdf";
 import { test as engineTest, expect } from "../support/engineTest";
+import { createFormPdf } from "../support/forms";
 import { drawRedBox } from "../support/layoutFixtures";
 import { openPdf, readPageTexts } from "../support/readPdf";
 
@@ -201,4 +203,49 @@ test("the report lists the change, shows only its pages and keeps the password",
     expect.stringMatching(/1 change.*− 900 \+ 950/),
     expect.stringMatching(/900 euros.*950 euros/),
   ]);
+});
+
+test("a changed field value is found although its appearance is empty", async ({
+  comparePdfs,
+}) => {
+  const createOrder = (value) =>
+    createFormPdf((form) =>
+      form.addField("total", {
+        V: PDFString.of(value),
+        AP: { N: form.createAppearance("/Tx BMC EMC") },
+      }),
+    );
+
+  const comparison = await comparePdfs(
+    await createOrder("900 euros"),
+    await createOrder("950 euros"),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([
+    ["textReplaced", "900", "950"],
+  ]);
+});
+
+test("a field value that is drawn is one change", async ({ comparePdfs }) => {
+  const createOrder = (value) =>
+    createFormPdf((form) => form.addField("total", { V: PDFString.of(value) }));
+
+  const comparison = await comparePdfs(
+    await createOrder("900"),
+    await createOrder(""),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([["textRemoved", "900", ""]]);
+});
+
+test("another radio button is one change", async ({ comparePdfs }) => {
+  const createOrder = (V) =>
+    createFormPdf((form) => form.addRadioGroup("size", ["S", "L"], { V }));
+
+  const comparison = await comparePdfs(
+    await createOrder("S"),
+    await createOrder("L"),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([["visual", "", ""]]);
 });

@@ -16,6 +16,7 @@ import {
   type ComparedPage,
   type ParsedPage,
 } from "./ComparedPage";
+import { diffFields, type ComparedField } from "./diffFields";
 import { diffAppearance, diffMargins } from "./diffPagePair";
 import { diffPageRun } from "./diffPageRun";
 import { compareSignatures, readImageSignature } from "./imageSimilarity";
@@ -35,10 +36,17 @@ export type ProgressListener = (
   totalCount: number,
 ) => unknown;
 
+/** What is read from a file's objects, without parsing its pages. */
+export interface FileSummary {
+  fingerprints: string[];
+  fields: ComparedField[];
+}
+
 /** Narrows a comparison in three passes: identical pages, pages with the same text, and the rest. */
 export class Comparer {
   private readonly pageMatches: Match[] = [];
   private readonly changeLists: Change[][] = [];
+  private fieldChanges: Change[] = [];
   private readonly signatureReaders = mapVersions((version) =>
     memoize((page: ComparedPage) =>
       readImageSignature(this.documents[version], page.pageIndex),
@@ -53,9 +61,22 @@ export class Comparer {
   ) {}
 
   async compareDocuments(
-    fingerprints: Versions<string[]>,
+    summaries: Versions<FileSummary>,
   ): Promise<Comparison> {
+    const fingerprints = mapVersions(
+      (version) => summaries[version].fingerprints,
+    );
     const identicalPages = matchSequences(fingerprints);
+    this.fieldChanges = diffFields(
+      mapVersions((version) => {
+        const identicalIndexes = new Set(
+          identicalPages.map((match) => match[version]),
+        );
+        return summaries[version].fields.filter(
+          ({ areas }) => !identicalIndexes.has(areas[0].pageIndex),
+        );
+      }),
+    );
     const gaps = listGaps(identicalPages, fingerprints);
     const pages = separateMargins(await this.parsePages(gaps));
     for (const gap of gaps) {
@@ -67,7 +88,7 @@ export class Comparer {
     return orderComparison(
       [...identicalPages, ...this.pageMatches],
       fingerprints,
-      this.changeLists.flat(),
+      [...this.changeLists.flat(), ...this.fieldChanges],
     );
   }
 
@@ -145,7 +166,7 @@ export class Comparer {
     this.pageMatches.push(mapVersions((version) => pair[version].pageIndex));
     this.changeLists.push(
       diffMargins(pair, this.documents),
-      diffAppearance(pair, this.documents, hasTextChanges),
+      diffAppearance(pair, this.documents, hasTextChanges, this.fieldChanges),
     );
     await this.completeSteps(VERSIONS.length);
   }

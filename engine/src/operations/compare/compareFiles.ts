@@ -9,7 +9,8 @@ import type { OperationInputs } from "../../worker/bindings";
 import type { OperationContext } from "../../worker/OperationContext";
 import type { TaskContext } from "../../worker/TaskContext";
 import { assertHasRealPages } from "../layout/assertHasRealPages";
-import { Comparer, type ProgressListener } from "./Comparer";
+import { Comparer, type FileSummary, type ProgressListener } from "./Comparer";
+import { readComparedFields } from "./diffFields";
 import { createReport } from "./report/createReport";
 import { fingerprintPages } from "./fingerprintPages";
 
@@ -35,14 +36,17 @@ async function compareFiles(
     getOpenDocument(files.original, context),
     getOpenDocument(files.revised, context),
   ]);
-  async function readFingerprints(file: InputInfo): Promise<string[]> {
+  async function readSummary(file: InputInfo): Promise<FileSummary> {
     const pdf = await openPdfObjects(file, context);
     assertHasRealPages(pdf);
-    return fingerprintPages(pdf);
+    return {
+      fingerprints: fingerprintPages(pdf),
+      fields: readComparedFields(pdf),
+    };
   }
   return new Comparer({ original, revised }, onProgress).compareDocuments({
-    original: await readFingerprints(files.original),
-    revised: await readFingerprints(files.revised),
+    original: await readSummary(files.original),
+    revised: await readSummary(files.revised),
   });
 }
 

@@ -116,11 +116,21 @@ function areIdentical({ original, revised }: Versions<PixelImage>): boolean {
   );
 }
 
-/** Finds what text cannot show: scans, pictures, styles, annotations and field values. */
+function listChangedRects(pages: Pages, changes: readonly Change[]): Rect[] {
+  return VERSIONS.flatMap((version) =>
+    changes
+      .flatMap((change) => change[version].areas)
+      .filter(({ pageIndex }) => pageIndex === pages[version].pageIndex)
+      .map(({ rect }) => inflateRect(rect, MASK_PADDING)),
+  );
+}
+
+/** Finds what text and `fieldChanges` cannot show: scans, pictures, styles and annotations. */
 export function diffAppearance(
   pages: Pages,
   documents: Documents,
   hasTextChanges: boolean,
+  fieldChanges: readonly Change[],
 ): Change[] {
   const masks = findMasks(pages, hasTextChanges);
   if (!masks) return [];
@@ -135,7 +145,9 @@ export function diffAppearance(
   );
   const isScan = VERSIONS.every((version) => pages[version].lines.length === 0);
   const shift = isScan ? estimateShift(images) : { x: 0, y: 0 };
-  const pixelMasks = masks.map((mask) => scaleRect(mask, scales.original));
+  const pixelMasks = [...masks, ...listChangedRects(pages, fieldChanges)].map(
+    (mask) => scaleRect(mask, scales.original),
+  );
 
   return diffPixels(images, pixelMasks, isScan ? shift : null).map((rect) => {
     const pixelRects = {
