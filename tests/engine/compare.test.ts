@@ -48,6 +48,17 @@ function createScannedPdf(pages) {
   });
 }
 
+/** Each page is a list of `[text, y, size]`, with y from the bottom. */
+function createTypesetPdf(pages) {
+  return createPdf((document, font) => {
+    for (const lines of pages) {
+      const page = document.addPage(PAGE_SIZE);
+      for (const [text, y, size = 12] of lines)
+        page.drawText(text, { x: 50, y, size, font });
+    }
+  });
+}
+
 const summarizeChanges = ({ changes }) =>
   changes.map(({ kind, original, revised }) => [
     kind,
@@ -248,4 +259,93 @@ test("another radio button is one change", async ({ comparePdfs }) => {
   );
 
   expect(summarizeChanges(comparison)).toEqual([["visual", "", ""]]);
+});
+
+for (const brokenWord of ["well-\nknown", "COVID-\n19", "and/\nor"])
+  test(`a line break inside ${brokenWord.replace("\n", "")} is not a change`, async ({
+    comparePdfs,
+  }) => {
+    const comparison = await comparePdfs(
+      await createContract([`The ${brokenWord.replace("\n", "")} rule`]),
+      await createContract([`Note: The ${brokenWord} rule`]),
+    );
+
+    expect(summarizeChanges(comparison)).toEqual([["textAdded", "", "Note:"]]);
+  });
+
+test("a hyphen that is removed within a line is a change", async ({
+  comparePdfs,
+}) => {
+  const comparison = await comparePdfs(
+    await createContract(["They re-sign today"]),
+    await createContract(["They resign today"]),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([
+    ["textReplaced", "re-sign", "resign"],
+  ]);
+});
+
+test("text that flows past a header of several lines is not a change", async ({
+  comparePdfs,
+}) => {
+  const createLease = (pageTexts) =>
+    createTypesetPdf(
+      pageTexts.map((text, index) => [
+        ["Lease", 580],
+        [`Sheet ${index + 1}`, 560],
+        ["Acme Ltd", 540],
+        [text, 400],
+      ]),
+    );
+
+  const comparison = await comparePdfs(
+    await createLease([CLAUSES[0], CLAUSES[1]]),
+    await createLease(["The monthly rent is", `900 euros ${CLAUSES[1]}`]),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([["textAdded", "", "monthly"]]);
+});
+
+test("text that flows past a footnote is not a change", async ({
+  comparePdfs,
+}) => {
+  const footnote = ["1 With heating", 100, 9];
+
+  const comparison = await comparePdfs(
+    await createTypesetPdf([
+      [["The rent1 is 900 euros", 400], footnote],
+      [[CLAUSES[1], 400]],
+    ]),
+    await createTypesetPdf([
+      [["The monthly rent1 is", 400], footnote],
+      [[`900 euros ${CLAUSES[1]}`, 400]],
+    ]),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([["textAdded", "", "monthly"]]);
+});
+
+test("amounts at the edge of a page are not taken for page numbers", async ({
+  comparePdfs,
+}) => {
+  const createLedger = (pages) =>
+    createTypesetPdf(
+      pages.map((amounts) =>
+        amounts.map((amount, row) => [String(amount), 580 - 15 * row]),
+      ),
+    );
+
+  const comparison = await comparePdfs(
+    await createLedger([
+      [11, 25, 37, 42],
+      [58, 63, 79],
+    ]),
+    await createLedger([
+      [11, 99, 25, 37],
+      [42, 58, 63, 79],
+    ]),
+  );
+
+  expect(summarizeChanges(comparison)).toEqual([["textAdded", "", "99"]]);
 });

@@ -24,6 +24,7 @@ export interface Word {
 export interface Line {
   text: string;
   rect: Rect;
+  fontSize: number;
   words: Word[];
 }
 
@@ -35,6 +36,8 @@ export interface ParsedPage extends PageArea {
 export interface ComparedPage extends ParsedPage {
   /** The text that can flow to another page. */
   bodyWords: Word[];
+  /** The index in `bodyWords` at which the footnotes start, or its length. */
+  footnoteOffset: number;
   /** The running header and footer. */
   marginWords: Word[];
 }
@@ -50,7 +53,7 @@ function readLine(pageText: PageText, line: TextLine, pageIndex: number): Line {
       }),
     );
   });
-  return { text: line.text, rect: line.rect, words };
+  return { text: line.text, rect: line.rect, fontSize: line.fontSize, words };
 }
 
 export function parsePage(

@@ -28,12 +28,18 @@ interface RunDiff {
   changes: Change[];
 }
 
+/** Footnotes come last, since a page break would put them into another sentence. */
 function listBodyWords(
   pages: Versions<readonly ComparedPage[]>,
 ): Versions<Word[]> {
-  return mapVersions((version) =>
-    pages[version].flatMap(({ bodyWords }) => bodyWords),
-  );
+  return mapVersions((version) => [
+    ...pages[version].flatMap((page) =>
+      page.bodyWords.slice(0, page.footnoteOffset),
+    ),
+    ...pages[version].flatMap((page) =>
+      page.bodyWords.slice(page.footnoteOffset),
+    ),
+  ]);
 }
 
 /** Counts the matched words of each page, under `original 3`, and of each pair, under `3 4`. */

@@ -1,6 +1,7 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import {
   mapVersions,
+  VERSIONS,
   type Change,
   type PageArea,
   type Versions,
@@ -26,6 +27,9 @@ const MAX_CHANCE_MATCH_LENGTH = 2;
 const MIN_PASSAGE_LENGTH = 3;
 /** In line heights. */
 const MAX_ROW_THICKNESS = 1.4;
+/** A line can break inside a word at these. */
+const BREAK_PUNCTUATION = / ?([-\u2010\u2013\u2014/]) ?/g;
+const INNER_HYPHEN = /(?<=\p{L})[-\u2010](?=\p{L})/gu;
 
 export function matchWords(words: Versions<readonly Word[]>): Match[] {
   return matchSequences(
@@ -78,6 +82,19 @@ function mergeAreas(words: readonly Word[]): PageArea[] {
   }));
 }
 
+/** Whether the passages differ only as "well-known" and "and/or" do when a line ends inside them. */
+function isRewrapped(words: Versions<readonly Word[]>): boolean {
+  const texts = mapVersions((version) =>
+    joinWords(words[version])
+      .replace(BREAK_PUNCTUATION, "$1")
+      .replace(INNER_HYPHEN, ""),
+  );
+  return (
+    texts.original === texts.revised &&
+    VERSIONS.some((version) => mergeAreas(words[version]).length > 1)
+  );
+}
+
 function classifyChange({
   original,
   revised,
@@ -92,7 +109,10 @@ export function listWordChanges(
   matches: readonly Match[],
   defaultAnchors: Versions<PageArea>,
 ): Change[] {
-  return mergeChanceMatches(listGaps(matches, words)).map((gap) => {
+  const gaps = listGaps(matches, words).filter(
+    (gap) => !isRewrapped(sliceGap(words, gap)),
+  );
+  return mergeChanceMatches(gaps).map((gap) => {
     const changedWords = sliceGap(words, gap);
     const sides = mapVersions((version) => {
       const { start } = gap[version];
