@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { PDFDocument, PDFString } from "pdf-lib";
+import { setEntries } from "../support/createLinkedPdf";
 import { createNumberedPdf } from "../support/createPdf";
 import { dumpPdfObjects } from "../support/dumpPdfObjects";
 import { addScannedPage } from "../support/createScan";
@@ -9,11 +10,19 @@ import {
   addAnnotation,
   createMixedGeometryPdf,
   createSinglePagePdf,
+  setContent,
   VARIANT_PAGE_NUMBERS,
 } from "../support/layoutFixtures";
+import { createFormPdf } from "../support/forms";
+import { readWidgetValues } from "../support/readNavigation";
 import { getPixel } from "../support/pixels";
 import { createRawPdf } from "../support/rawPdf";
-import { readPages, readPageTexts, renderPdfPage } from "../support/readPdf";
+import {
+  readPages,
+  readPageTexts,
+  readSubtypes,
+  renderPdfPage,
+} from "../support/readPdf";
 
 const TOP_HALF = { x: 0, y: 0, w: 1, h: 0.5 };
 
@@ -176,4 +185,65 @@ test("a JPEG scan loses its outside pixels", async ({ runTool }) => {
 
   const page = await renderPdfPage(await restorePageBox(bytes));
   expect([299, 330].map((y) => isDarkAt(page, 200, y))).toEqual([true, false]);
+});
+
+test("trimming keeps a field that draws nothing", async ({ runTool }) => {
+  const input = await createFormPdf((form) => {
+    form.printLabel("Name", 50, 100);
+    form.addField("name", {
+      V: PDFString.of("Ada"),
+      AP: { N: form.createAppearance("/Tx BMC EMC") },
+    });
+  });
+
+  const { bytes } = await runTool("crop", [input]);
+
+  expect(await readWidgetValues(bytes)).toEqual({ name: "Ada" });
+});
+
+test("trimming keeps text whose font is not embedded", async ({ runTool }) => {
+  const input = await createSinglePagePdf((page) => {
+    const CIDSystemInfo = {
+      Registry: PDFString.of("Adobe"),
+      Ordering: PDFString.of("Korea1"),
+      Supplement: 1,
+    };
+    const font = { Type: "Font", BaseFont: "HYSMyeongJo-Medium" };
+    const FontDescriptor = { FontName: font.BaseFont, Flags: 6 };
+    const DescendantFonts = [
+      { ...font, Subtype: "CIDFontType0", CIDSystemInfo, FontDescriptor },
+    ];
+    const F = {
+      ...font,
+      Subtype: "Type0",
+      Encoding: "UniKS-UCS2-H",
+      DescendantFonts,
+    };
+    setEntries(page.node, { Resources: { Font: { F } } });
+    setContent(
+      page,
+      "50 500 20 20 re f BT /F 20 Tf 50 100 Td <D55CAE00> Tj ET",
+    );
+  });
+
+  const { bytes } = await runTool("crop", [input]);
+
+  expect(await readPageHeights(bytes)).toEqual([expect.closeTo(450, -2)]);
+});
+
+test("trimming keeps a comment in the margin that has no appearance", async ({
+  runTool,
+}) => {
+  const input = await createSinglePagePdf((page) => {
+    page.drawText("Text", { x: 150, y: 300 });
+    addAnnotation(page, {
+      Subtype: "Stamp",
+      Name: "Approved",
+      Rect: [20, 20, 100, 50],
+    });
+  });
+
+  const { bytes } = await runTool("crop", [input]);
+
+  expect(await readSubtypes(bytes)).toEqual(["Stamp"]);
 });

@@ -1,12 +1,18 @@
 import { toOriginRect, UNIT_SQUARE } from "@sheaf/common/geometry/createRect";
 import { transformRect } from "@sheaf/common/geometry/matrix";
-import { inflateRect, intersectRects } from "@sheaf/common/geometry/rects";
+import {
+  getUnionRect,
+  scaleRect,
+  inflateRect,
+  intersectRects,
+} from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { WHITE_LEVEL } from "../../grayscale/GrayImage";
 import type { Raster } from "../../messaging/Raster";
 import type { PdfDocument } from "../../pdf/PdfDocument";
-import { rasterizePage } from "../../pdf/rasterizePage";
+import { renderPage } from "../../pdf/rasterizePage";
+import { listAnnotationRects } from "./listAnnotationRects";
 
 const RASTER_OPTIONS = { pixelsPerPoint: 2, maxPixelCount: 200_000 };
 /** A darker border is a design or a photo, and not a margin. */
@@ -57,20 +63,26 @@ function findContentPixels({ buffer, width, height }: Raster): Rect | null {
 }
 
 /**
- * Returns what a page shows plus `padding` points, in fractions of the page. It
+ * Returns what a page shows, with its fields and comments, plus `padding` points, in fractions of the page. It
  * renders the page, so scans work too. A blank page is kept whole.
  */
-export function findTrimmedBox(
+export async function findTrimmedBox(
   document: PdfDocument,
   pageIndex: number,
   padding: number,
-): Rect {
-  const raster = rasterizePage(document, pageIndex, RASTER_OPTIONS);
+): Promise<Rect> {
+  const raster = await renderPage(document, pageIndex, RASTER_OPTIONS);
   const contentRect = findContentPixels(raster);
   if (!contentRect) return UNIT_SQUARE;
   const pixelsPerPoint = raster.width / document.getPageSize(pageIndex).width;
+  const annotationRects = listAnnotationRects(document, pageIndex).map((rect) =>
+    scaleRect(rect, pixelsPerPoint),
+  );
   const box = transformRect(
-    inflateRect(contentRect, padding * pixelsPerPoint),
+    inflateRect(
+      getUnionRect([contentRect, ...annotationRects]),
+      padding * pixelsPerPoint,
+    ),
     [1 / raster.width, 0, 0, 1 / raster.height, 0, 0],
   );
   return intersectRects(box, UNIT_SQUARE) ?? UNIT_SQUARE;

@@ -29,14 +29,14 @@ interface PlanParams {
   options: CropOptions;
 }
 
-function getCropRect(
+async function getCropRect(
   document: PdfDocument,
   pageIndex: number,
   { box, padding }: CropOptions,
-): Rect {
+): Promise<Rect> {
   const pageRect = toOriginRect(document.getPageSize(pageIndex));
   const rect = transformRect(
-    box ?? findTrimmedBox(document, pageIndex, padding),
+    box ?? (await findTrimmedBox(document, pageIndex, padding)),
     getRectToRectMatrix(UNIT_SQUARE, pageRect),
   );
   return intersectRects(rect, pageRect) ?? pageRect;
@@ -67,14 +67,17 @@ export async function planCrops(
   return withDocument(
     await getFileBytes(input, context),
     input.password,
-    (document) =>
-      pageIndexes.map((pageIndex) => {
-        const rect = getCropRect(document, pageIndex, options);
-        return {
+    async (document) => {
+      const crops: PageCrop[] = [];
+      for (const pageIndex of pageIndexes) {
+        const rect = await getCropRect(document, pageIndex, options);
+        crops.push({
           pageIndex,
           rect,
           hasContentOutside: hasContentOutside(document, pageIndex, rect),
-        };
-      }),
+        });
+      }
+      return crops;
+    },
   );
 }
