@@ -1,10 +1,20 @@
+import { deflateSync } from "node:zlib";
 import { PDF } from "@libpdf/core";
 import { findHiddenDataQuery } from "@sheaf/common/tools/privacy/hiddenDataTool";
 import { PDFDocument, PDFName, PDFString } from "pdf-lib";
 import { createPdf } from "../support/createPdf";
-import { createRedPicture } from "../support/editOps";
+import {
+  createRedPicture,
+  expectWithinOnePoint,
+  findRedRect,
+} from "../support/editOps";
 import { expect, test } from "../support/engineTest";
-import { createRawPdf, readStoredText } from "../support/rawPdf";
+import { addAnnotation, createSinglePagePdf } from "../support/layoutFixtures";
+import {
+  createRawPdf,
+  readStoredImages,
+  readStoredText,
+} from "../support/rawPdf";
 import {
   readAnnotationsOfType,
   readWidgetValues,
@@ -78,20 +88,69 @@ test("a kind that the user keeps stays", async ({ runTool }) => {
   expect(await readStoredText(bytes)).not.toContain("author");
 });
 
-test("a photo loses its EXIF data", async ({ runTool }) => {
+/** The JPEG is red, and has one more segment that ends in "location". */
+function createPhotoPdf(marker, signature, isDeflated = false) {
   const jpeg = createRedPicture("photo.jpg", 16, 16).bytes;
-  const exif = Buffer.from("\xff\xe1\0\x10Exif\0\0location", "latin1");
-  const photo = new Uint8Array(
-    Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2)]),
-  );
-  const input = await createPdf(async (document) =>
-    document.addPage().drawImage(await document.embedJpg(photo)),
-  );
+  const payload = Buffer.from(`${signature}location`);
+  const header = Uint8Array.of(0xff, marker, 0, payload.length + 2);
+  const photo = Buffer.concat([
+    jpeg.subarray(0, 2),
+    header,
+    payload,
+    jpeg.subarray(2),
+  ]);
+  return createRawPdf(({ document: { context }, addPage }) => {
+    const image = context.stream(isDeflated ? deflateSync(photo) : photo, {
+      Subtype: "Image",
+      Width: 16,
+      Height: 16,
+      BitsPerComponent: 8,
+      ColorSpace: "DeviceRGB",
+      Filter: isDeflated ? ["FlateDecode", "DCTDecode"] : "DCTDecode",
+      DecodeParms: isDeflated ? [null, null] : undefined,
+    });
+    addPage("100 0 0 100 0 500 cm /Photo Do", {
+      XObject: { Photo: context.register(image) },
+    });
+  });
+}
+
+for (const [kind, marker, signature, isDeflated] of [
+  ["EXIF data", 0xe1, "Exif\0\0"],
+  ["EXIF data under a second filter", 0xe1, "Exif\0\0", true],
+  ["XMP", 0xe1, "http://ns.adobe.com/xap/1.0/\0"],
+  ["IPTC data", 0xed, "Photoshop 3.0\0"],
+])
+  test(`a photo loses its ${kind}`, async ({ runTool }) => {
+    const input = await createPhotoPdf(marker, signature, isDeflated);
+
+    const { bytes } = await runTool("remove-hidden-data", [input]);
+
+    const [{ filter, encodedBytes }] = await readStoredImages(bytes);
+    expect(filter).toBe("/DCTDecode");
+    expect(Buffer.from(encodedBytes).includes("location")).toBe(false);
+    expectWithinOnePoint(await findRedRect(bytes), {
+      x: 0,
+      y: 0,
+      w: 100,
+      h: 100,
+    });
+  });
+
+test("an unapplied redaction mark leaves with its note", async ({
+  runTool,
+}) => {
+  const input = await createSinglePagePdf((page) => {
+    addAnnotation(page, {
+      Subtype: "Redact",
+      Rect: [0, 0, 50, 20],
+      Contents: PDFString.of("Ask legal"),
+    });
+  });
 
   const { bytes } = await runTool("remove-hidden-data", [input]);
 
-  expect(bytes.toString("latin1")).toContain("/DCTDecode");
-  expect(bytes.toString("latin1")).not.toContain("location");
+  expect(await readStoredText(bytes)).not.toContain("Ask legal");
 });
 
 for (const useObjectStreams of [false, true]) {

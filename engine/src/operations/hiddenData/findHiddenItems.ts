@@ -1,6 +1,5 @@
-import { PdfDict, PdfStream, PdfString } from "@libpdf/core";
+import { PdfDict, PdfString } from "@libpdf/core";
 import type { HiddenDataKind } from "@sheaf/common/tools/privacy/hiddenDataTool";
-import { findJpegExif, stripJpegMetadata } from "../../images/jpeg";
 import {
   getSubtype,
   isFlattenable,
@@ -16,11 +15,8 @@ import {
 import { findAcroForm } from "../../pdf/forms/fieldEntries";
 import { removeXfa } from "../../pdf/forms/repairForm";
 import type { ObjectModel } from "../../pdf/objects/ObjectModel";
-import {
-  getResolver,
-  readFilters,
-  resolveObject,
-} from "../../pdf/objects/readObjects";
+import { getResolver, resolveObject } from "../../pdf/objects/readObjects";
+import { hasPhotoMetadata, stripPhotoMetadata } from "./photoMetadata";
 
 /** In the order in which they identify a person. */
 const SAMPLED_INFO_KEYS = [
@@ -60,22 +56,6 @@ function readStringEntry(
   return dict?.getString(key, getResolver(pdf))?.asString();
 }
 
-/** A photo keeps its camera's EXIF, with its location, when it is placed in a PDF. */
-function hasExif(pdf: ObjectModel, dict: PdfDict): dict is PdfStream {
-  if (readFilters(pdf, dict)[0] !== "DCTDecode") return false;
-  try {
-    return dict instanceof PdfStream && findJpegExif(dict.data) !== undefined;
-  } catch {
-    return false;
-  }
-}
-
-function stripExif(photo: PdfStream): void {
-  const entries = [...photo];
-  photo.setData(stripJpegMetadata(photo.data));
-  for (const [key, value] of entries) photo.set(key, value);
-}
-
 /** XMP, thumbnails and the private data of the authoring program, wherever they are attached. */
 function findMetadataStreams(
   pdf: ObjectModel,
@@ -106,7 +86,7 @@ function findMetadata(
   const properties = [...(info ?? [])]
     .map(([, value]) => resolveObject(pdf, value))
     .filter((value) => value instanceof PdfString && value.asString() !== "");
-  const photos = dicts.filter((dict) => hasExif(pdf, dict));
+  const photos = dicts.filter((dict) => hasPhotoMetadata(pdf, dict));
   // A form's XFA twin has its own XMP and its own scripts.
   const xfaCount = findAcroForm(pdf)?.has("XFA") ? 1 : 0;
   return {
@@ -116,7 +96,7 @@ function findMetadata(
       trailer.delete("Info");
       streams.remove();
       removeXfa(pdf);
-      photos.forEach(stripExif);
+      for (const photo of photos) stripPhotoMetadata(pdf, photo);
     },
   };
 }
@@ -174,7 +154,7 @@ function findComments(pdf: ObjectModel): HiddenItems {
   const isComment = (annotation: PdfDict): boolean => {
     const subtype = getSubtype(pdf, annotation);
     return (
-      subtype === "Sound" ||
+      ["Redact", "Sound"].includes(subtype) ||
       (subtype !== "Widget" && isFlattenable(pdf, annotation))
     );
   };
