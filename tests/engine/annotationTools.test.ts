@@ -151,3 +151,26 @@ test("removing fields removes the form with its values", async ({
 
   expect(await dumpPdfObjects(bytes)).not.toMatch(/AcroForm|\/V /);
 });
+
+test("a text box without an appearance stays upright on a rotated page", async ({
+  runTool,
+}) => {
+  const input = await createSinglePagePdf((page) => {
+    setEntries(page.node, { Rotate: 90 });
+    addAnnotation(page, {
+      Subtype: "FreeText",
+      Contents: PDFString.of("Paid in full"),
+      Rect: [50, 100, 70, 300],
+      Rotate: 90,
+    });
+  });
+
+  const { bytes } = await runTool("flatten", [input]);
+
+  const { items } = await (await readPages(bytes))[0].getTextContent();
+  expect(items.map(({ str }) => str)).toEqual(["Paid in full"]);
+  expect(items[0].transform.slice(0, 2)).toEqual([
+    expect.closeTo(0),
+    expect.closeTo(12),
+  ]);
+});

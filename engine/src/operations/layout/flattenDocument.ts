@@ -1,4 +1,10 @@
 import { PdfDict } from "@libpdf/core";
+import {
+  getDisplayedSize,
+  getDisplayToPdfMatrix,
+  normalizeRotation,
+  toPdfBox,
+} from "@sheaf/common/geometry/pageTransform";
 import type { FlattenOptions } from "@sheaf/common/tools/layout/annotationTools";
 import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import {
@@ -10,6 +16,7 @@ import { createFormXObject } from "../../pdf/objects/createFormXObject";
 import type { ObjectModel } from "../../pdf/objects/ObjectModel";
 import {
   createNumberArray,
+  getResolver,
   readObjectText,
 } from "../../pdf/objects/readObjects";
 import { readBox } from "../../pdf/objects/readPageGeometry";
@@ -31,26 +38,31 @@ async function drawTextBox(
 ): Promise<void> {
   const box = readBox(pdf, annotation.get("Rect"));
   if (!box) return;
-  const [left, bottom, right, top] = box;
+  // A text box's /Rotate keeps its text upright on a page with the same /Rotate.
+  const degrees = annotation.getNumber("Rotate", getResolver(pdf))?.value ?? 0;
+  const geometry = {
+    cropBox: box,
+    rotation: normalizeRotation(degrees),
+    userUnit: 1,
+  };
+  const { width, height } = getDisplayedSize(geometry);
   const text = readObjectText(pdf, annotation.get("Contents"));
   const style = readWidgetStyle(pdf, annotation, "text");
   const layout = layoutText(text, await loadFonts(style, text), {
     fontSize: style.fontSize || DEFAULT_FONT_SIZE,
-    boxWidth: right - left,
+    boxWidth: width,
     align: style.align,
   });
   assertNoMissingCharacters(layout);
   const content = transformOperators(
-    [1, 0, 0, -1, left, top],
+    getDisplayToPdfMatrix(geometry),
     formatFillColor(style.color) + writer.writeText(layout),
   );
   // The box grows rather than cutting off the last lines.
-  const fullBox = [
-    left,
-    Math.min(bottom, top - layout.height),
-    right,
-    top,
-  ] as const;
+  const fullBox = toPdfBox(
+    { x: 0, y: 0, w: width, h: Math.max(height, layout.height) },
+    geometry,
+  );
   const appearance = createFormXObject(content, fullBox, {
     Resources: PdfDict.of({ Font: PdfDict.of(writer.fontResources) }),
   });
