@@ -183,3 +183,41 @@ test("on a sheet, field values stay visible and links and bookmarks open the rig
     "bookmark-A3": 2,
   });
 });
+
+test("a shape's line width is scaled with the content", async ({ runTool }) => {
+  const input = await createSinglePagePdf((page) => {
+    addAnnotation(page, {
+      Subtype: "Square",
+      Rect: [100, 100, 200, 200],
+      BS: { W: 8 },
+    });
+  });
+
+  const { bytes } = await runTool("resize", [input], SMALL_PAPER);
+
+  expect(await readAnnotationsOfType(bytes, "Square")).toMatchObject([
+    { borderStyle: { width: 4 } },
+  ]);
+});
+
+test("on a sheet, a link to a line of a rotated page keeps its position", async ({
+  runTool,
+}) => {
+  const input = await createSinglePagePdf((page) => {
+    setEntries(page.node, { Rotate: 90 });
+    for (const view of [
+      ["XYZ", 100, 0, null],
+      ["FitV", 100],
+    ])
+      addAnnotation(page, {
+        Subtype: "Link",
+        Rect: [0, 0, 50, 20],
+        Dest: [page.ref, ...view],
+      });
+  });
+
+  const { bytes } = await runTool("n-up", [input]);
+
+  const [pointLink, lineLink] = await readAnnotationsOfType(bytes, "Link");
+  expect(lineLink.dest.slice(1)).toEqual([{ name: "FitH" }, pointLink.dest[3]]);
+});

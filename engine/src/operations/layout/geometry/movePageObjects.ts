@@ -39,6 +39,14 @@ const DESTINATION_PATH_KEYS = [
   "Dest",
 ];
 
+/** The fit types that name a position on one axis, each with that of the other axis. */
+const PERPENDICULAR_FIT_TYPES = new Map([
+  ["FitH", "FitV"],
+  ["FitV", "FitH"],
+  ["FitBH", "FitBV"],
+  ["FitBV", "FitBH"],
+]);
+
 export interface PageMove {
   /** From the page's old PDF space to its new one. */
   matrix: Matrix;
@@ -51,13 +59,16 @@ export interface PageMove {
 /** Null stands for "unchanged" in a destination. */
 type Operands = (number | null)[];
 
+function swapsAxes([a, b]: Matrix): boolean {
+  return Math.abs(b) > Math.abs(a);
+}
+
 function transformPosition(
   [x = null, y = null]: Operands,
   matrix: Matrix,
 ): Operands {
   const point = transformPoint({ x: x ?? 0, y: y ?? 0 }, matrix);
-  const swapsAxes = Math.abs(matrix[1]) > Math.abs(matrix[0]);
-  const [sourceOfX, sourceOfY] = swapsAxes ? [y, x] : [x, y];
+  const [sourceOfX, sourceOfY] = swapsAxes(matrix) ? [y, x] : [x, y];
   return [
     sourceOfX === null ? null : point.x,
     sourceOfY === null ? null : point.y,
@@ -72,10 +83,12 @@ function transformOperands(
 ): Operands {
   const [first = null] = operands;
   if (fitType === "XYZ") return transformPosition(operands, matrix);
-  if (fitType.endsWith("H"))
-    return transformPosition([null, first], matrix).slice(1);
-  if (fitType.endsWith("V"))
-    return transformPosition([first, null], matrix).slice(0, 1);
+  if (PERPENDICULAR_FIT_TYPES.has(fitType)) {
+    const position = fitType.endsWith("H") ? [null, first] : [first, null];
+    return transformPosition(position, matrix).filter(
+      (value) => value !== null,
+    );
+  }
   if (fitType !== "FitR") return [];
   return transformBox(operands.map(Number), matrix);
 }
@@ -94,6 +107,9 @@ function moveDestination(
   const move = pageDict instanceof PdfDict && moves.get(pageDict);
   if (!move || !(fitType instanceof PdfName)) return;
   if (move.targetRef) destination.set(0, move.targetRef);
+  const perpendicularType = PERPENDICULAR_FIT_TYPES.get(fitType.value);
+  if (perpendicularType && swapsAxes(move.matrix))
+    destination.set(1, PdfName.of(perpendicularType));
   const operands = values.map((value) =>
     value instanceof PdfNumber ? value.value : null,
   );

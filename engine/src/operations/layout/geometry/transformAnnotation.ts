@@ -25,6 +25,7 @@ import type { ObjectModel } from "../../../pdf/objects/ObjectModel";
 import {
   createNumberArray,
   findInherited,
+  getResolver,
   readArray,
   readNumbers,
   resolveObject,
@@ -76,6 +77,20 @@ function scaleFontSize(
   annotation.set("DA", new PdfString(strToU8(operators, true)));
 }
 
+/** Scales the width at which a reader strokes a shape that it draws itself. */
+function scaleBorderWidth(
+  pdf: ObjectModel,
+  annotation: PdfDict,
+  scale: number,
+): void {
+  // Annotations can share one dictionary.
+  const style = annotation.getDict("BS", getResolver(pdf))?.clone();
+  const width = style?.getNumber("W", getResolver(pdf));
+  if (!style || !width) return;
+  style.set("W", PdfNumber.of(width.value * scale));
+  annotation.set("BS", style);
+}
+
 /** Keeps an annotation that the old crop box hid from appearing in a new margin. */
 export function hideIfCropped(
   pdf: ObjectModel,
@@ -118,4 +133,5 @@ export function transformAnnotation(
     );
   }
   scaleFontSize(pdf, annotation, scale);
+  scaleBorderWidth(pdf, annotation, scale);
 }
