@@ -44,11 +44,7 @@ test("removing a page drops its picture from the metadata", async ({
 }) => {
   const xml =
     "<dc:title>Plan</dc:title><xmp:Thumbnails>picture-A2</xmp:Thumbnails>";
-  const input = await createLinkedPdf("A", ({ catalog, context }) =>
-    setEntries(catalog, {
-      Metadata: context.register(context.flateStream(xml)),
-    }),
-  );
+  const input = await createWithXmp(xml);
 
   const { bytes } = await runTool("remove-pages", [input], { pageRanges: "2" });
 
@@ -257,4 +253,43 @@ test("a landscape photo is added on the document's paper, turned to landscape", 
   const firstPage = await renderPdfPage(bytes);
   expect([firstPage.width, firstPage.height]).toEqual([792, 612]);
   expect(getPixel(firstPage, 5, 306)).toEqual([0, 0, 0, 255]);
+});
+
+function createWithXmp(xml) {
+  return createLinkedPdf("A", ({ catalog, context }) =>
+    setEntries(catalog, {
+      Metadata: context.register(context.flateStream(xml)),
+    }),
+  );
+}
+
+const PDFA_1 = '<rdf:Description pdfaid:part="1" pdfaid:conformance="B"/>';
+const PDFA_2 = "<pdfaid:part>2</pdfaid:part>";
+
+for (const [description, packets, expected] of [
+  ["two PDF/A-2 files claim PDF/A", [PDFA_2, PDFA_2], true],
+  ["PDF/A-2 and another file claim no PDF/A", [PDFA_2, "<dc:title/>"], false],
+  ["two PDF/A-1 files claim no PDF/A", [PDFA_1, PDFA_1], false],
+])
+  test(`once merged, ${description}`, async ({ runTool }) => {
+    const { bytes } = await runTool(
+      "merge",
+      await Promise.all(packets.map(createWithXmp)),
+    );
+
+    expect((await dumpPdfObjects(bytes)).includes("pdfaid:")).toBe(expected);
+  });
+
+test("a file with damaged XMP is merged", async ({ runTool }) => {
+  const input = await createLinkedPdf("A", ({ catalog, context }) =>
+    setEntries(catalog, {
+      Metadata: context.register(
+        context.stream("damaged", { Filter: "FlateDecode" }),
+      ),
+    }),
+  );
+
+  const { bytes } = await runTool("merge", [input, await createNumberedPdf(1)]);
+
+  expect((await readPageTexts(bytes))[0]).toContain("A1");
 });

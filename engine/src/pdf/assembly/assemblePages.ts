@@ -10,6 +10,7 @@ import {
   type PdfValue,
 } from "../syntax/values";
 import { copyDocumentSettings, mergeCatalogEntries } from "./catalog";
+import { copyMetadata } from "./copyMetadata";
 import { copyPage } from "./copyPage";
 import { Excerpt } from "./Excerpt";
 import { isPageBound } from "./isPageBound";
@@ -93,6 +94,7 @@ export function assemblePages({
       Pages: pageTree,
       PageLabels: createPageLabels(pages.map(({ page }) => page)),
       ...copyDocumentSettings(mainExcerpt),
+      Metadata: copyMetadata(mainExcerpt, excerpts),
       ...mergeCatalogEntries(excerpts, keepsAttachments),
       ...(!structureTree.isEmpty && {
         StructTreeRoot: structureTree.rootObject,

@@ -1,6 +1,3 @@
-import { memoize } from "../../memoization/memoize";
-import { stripXmpThumbnails } from "../stripXmpThumbnails";
-import { decodeStream } from "../syntax/filters";
 import {
   createKeyedTree,
   readKeyedTree,
@@ -10,11 +7,9 @@ import { decodeText, encodeText } from "../syntax/textStrings";
 import {
   ByteString,
   createDictionary,
-  Stream,
   toIndirectObject,
   type Dictionary,
   type DictionaryEntries,
-  type PdfValue,
 } from "../syntax/values";
 import { copyAction, copyDestination } from "./actions";
 import { createDestinationTree } from "./destinations";
@@ -40,21 +35,6 @@ const SETTING_KEYS = [
 /** Whether the source's pages are only a placeholder for a form that the viewer lays out from XFA. */
 export function isDynamicForm({ catalog }: Source): boolean {
   return catalog.getResolved("NeedsRendering") === true;
-}
-
-const removeThumbnails = memoize(
-  (metadata: Stream): Stream =>
-    new Stream(
-      createDictionary({ Type: "Metadata", Subtype: "XML" }),
-      stripXmpThumbnails(decodeStream(metadata)),
-    ),
-);
-
-function copyMetadata({ source, omitsPages }: Excerpt): PdfValue {
-  const metadata = source.catalog.getResolved("Metadata");
-  return omitsPages && metadata instanceof Stream
-    ? removeThumbnails(metadata)
-    : metadata;
 }
 
 function mergeNameTrees(
@@ -92,7 +72,6 @@ export function copyDocumentSettings(excerpt: Excerpt): DictionaryEntries {
   const openAction = excerpt.source.catalog.getResolved("OpenAction");
   return {
     ...pickEntries(excerpt.source, SETTING_KEYS),
-    Metadata: copyMetadata(excerpt),
     OpenAction: Array.isArray(openAction)
       ? copyDestination(excerpt, openAction)
       : copyAction(excerpt, openAction),
