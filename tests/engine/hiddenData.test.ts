@@ -226,3 +226,14 @@ test("a form loses the scripts of its XFA twin and keeps its fields", async ({
     (await PDFDocument.load(bytes)).getForm().getTextField("city").getText(),
   ).toBe("Oslo");
 });
+
+test("the script of a rendition action is removed", async ({ runTool }) => {
+  const input = await createRawPdf(({ addPage, addObject }) => {
+    const action = addObject({ S: "Rendition", JS: PDFString.of("secret()") });
+    addPage("", {}).node.set(PDFName.of("AA"), addObject({ O: action }));
+  });
+
+  const { bytes } = await runTool("remove-hidden-data", [input]);
+
+  expect(await readStoredText(bytes)).not.toContain("secret");
+});

@@ -38,7 +38,12 @@ const METADATA_KEYS = [
 ];
 const SCRIPT_ACTIONS = ["JavaScript", "Launch", "SubmitForm", "ImportData"];
 /** The finders see every stream, but only the dictionaries that have one of these. */
-const SEARCHED_NAMES = new Set([...METADATA_KEYS, ...SCRIPT_ACTIONS, "EF"]);
+const SEARCHED_NAMES = new Set([
+  ...METADATA_KEYS,
+  ...SCRIPT_ACTIONS,
+  "JS",
+  "EF",
+]);
 
 /** The data of one kind that a document holds. */
 export interface HiddenItems {
@@ -127,8 +132,13 @@ function findAttachments(
 
 function findScripts(pdf: ObjectModel, dicts: readonly PdfDict[]): HiddenItems {
   const actions = new Set(
-    dicts.filter((dict) =>
-      SCRIPT_ACTIONS.includes(dict.getName("S", getResolver(pdf))?.value ?? ""),
+    dicts.filter(
+      (dict) =>
+        // A rendition action can hold a script too.
+        (dict.has("S") && dict.has("JS")) ||
+        SCRIPT_ACTIONS.includes(
+          dict.getName("S", getResolver(pdf))?.value ?? "",
+        ),
     ),
   );
   return {
