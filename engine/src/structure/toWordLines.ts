@@ -1,3 +1,4 @@
+import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { containsCenter, getBounds } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type {
@@ -5,17 +6,17 @@ import type {
   TextLine,
   TextRun,
 } from "@sheaf/common/text/PageText";
+import { RIGHT_TO_LEFT } from "../pdf/text/buildPageText";
 import { getFontFamily } from "./fontFamilies";
-import { getHorizontalGap } from "./intervals";
+import { getHorizontalGap, getVerticalGap } from "./intervals";
 import type { SpanStyle, Word, WordLine } from "./PageContent";
-import { repairRightToLeft } from "./repairRightToLeft";
 import { sanitizeText } from "./sanitizeText";
-import { isRightToLeft } from "./spans";
 
 /** The part of a word's box that lies above its baseline. */
 export const ASCENT_RATIO = 0.8;
 /** In font sizes. */
 const MAX_LETTER_GAP = 0.3;
+const MAX_TOUCHING_GAP = 0.1;
 const MIN_SCRIPT_SHIFT = 0.1;
 const MAX_SCRIPT_SIZE = 0.85;
 const MAX_BOX_JITTER = 0.3;
@@ -122,21 +123,38 @@ function applyLinks(words: readonly Word[], links: readonly WebLink[]): void {
   }
 }
 
+/** A line is cut where its logical order jumps over a long Latin word or number to the punctuation at its other end. */
+function joinTouchingLines(lines: readonly WordLine[]): WordLine[] {
+  return groupConsecutive(lines, (previous, { words, angle }) => {
+    const [first, second] = [getBounds(previous.words), getBounds(words)];
+    const tolerance = MAX_TOUCHING_GAP * words[0]!.style.fontSize;
+    return (
+      angle === 0 &&
+      previous.angle === 0 &&
+      getVerticalGap(first, second) < -second.h / 2 &&
+      Math.abs(getHorizontalGap(first, second)) <= tolerance
+    );
+  }).map(([line, ...others]) => {
+    for (const { words } of others) words[0]!.followsSpace = false;
+    return { ...line, words: [line, ...others].flatMap(({ words }) => words) };
+  });
+}
+
 export function toWordLines(
   pageText: StyledPageText,
   links: readonly WebLink[],
 ): WordLine[] {
   let runIndex = 0;
-  return pageText.lines.flatMap((line) => {
+  const lines = pageText.lines.flatMap((line) => {
     const firstRunIndex = runIndex;
     while ((pageText.runs[runIndex]?.start ?? Infinity) < line.end) runIndex++;
     const runs = pageText.runs.slice(firstRunIndex, runIndex);
     const words = readLineWords(pageText, line, runs).filter(
       ({ text }) => text !== "",
     );
-    if (words.some(({ text }) => isRightToLeft(text))) repairRightToLeft(words);
     applyLinks(words, links);
     const isRecognized = runs.every(({ isInvisible }) => isInvisible);
     return words.length > 0 ? [{ words, angle: line.angle, isRecognized }] : [];
   });
+  return RIGHT_TO_LEFT.test(pageText.text) ? joinTouchingLines(lines) : lines;
 }

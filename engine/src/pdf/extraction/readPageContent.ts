@@ -26,6 +26,7 @@ import {
 } from "../text/TextPage";
 import { hasGarbledText } from "./hasGarbledText";
 import { omitHiddenGlyphs } from "./omitHiddenGlyphs";
+import { orderShapedText } from "./orderShapedText";
 import { readPageGraphics } from "./readPageGraphics";
 
 const FULL_XFA_FORM = 2;
@@ -72,7 +73,7 @@ function readLoadedPage(
   const links = readLinks(document, textPage, {
     includesDestinations: false,
   }).filter((link) => "url" in link);
-  const pageGlyphs = readPageGlyphs(textPage);
+  const pageGlyphs = orderShapedText(textPage, readPageGlyphs(textPage));
   const isGarbled = hasGarbledText(textPage);
   const glyphs = isGarbled
     ? []
