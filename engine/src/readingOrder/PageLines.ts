@@ -10,6 +10,9 @@ import type { PageText, TextLine } from "@sheaf/common/text/PageText";
 const MAX_ANGLE_DIFFERENCE = 10;
 /** A line of running text is at least this wide, in font sizes. */
 const MIN_PROSE_WIDTH = 10;
+const MIN_WRAPPED_LINE_COUNT = 3;
+/** A lower-case letter that is no list marker. */
+const CONTINUED_SENTENCE = /^\p{Ll}(?![.)])/u;
 
 /** A line whose `rect` is turned so that its text is upright. */
 export interface Line extends TextLine {
@@ -81,4 +84,18 @@ export function hasHorizontalOverlap(first: Rect, second: Rect): boolean {
 
 export function isProseWidth({ rect, fontSize }: Line): boolean {
   return rect.w >= MIN_PROSE_WIDTH * fontSize;
+}
+
+/** Whether most of `lines` start inside a sentence, which identifies prose however narrow its column is. */
+export function isWrappedText(lines: readonly Line[]): boolean {
+  const continuedLines = lines.filter(({ text }) =>
+    CONTINUED_SENTENCE.test(text),
+  );
+  const phraseCount = continuedLines.filter(({ text }) =>
+    / \S*\p{L}/u.test(text),
+  ).length;
+  return (
+    continuedLines.length >= lines.length / 2 &&
+    phraseCount >= Math.max(MIN_WRAPPED_LINE_COUNT, lines.length / 4)
+  );
 }

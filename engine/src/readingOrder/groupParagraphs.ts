@@ -1,17 +1,18 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getMedian } from "@sheaf/common/math/getMedian";
-import { mayEndParagraph } from "./finalPunctuation";
+import { mayEndBlock, mayEndParagraph } from "./finalPunctuation";
 import {
   getRowDistance,
   isProseWidth,
   isSameRow,
+  isWrappedText,
   type Line,
 } from "./PageLines";
 import { isNextInColumn } from "./sortInReadingOrder";
 
 const LOWER_CASE_START = /^\p{Ll}/u;
 const LIST_MARKER =
-  /^([•◦▪‣∙●■\ue000-\uf8ff]|([-–*]|\(?(\d{1,2}|[a-z])[.)])\s)/u;
+  /^([•◦▪‣∙●■\ue000-\uf8ff]|([-–*]|\(?(\d{1,2}|[a-z])[.)]|\(([A-Z]|[ivx]{2,4})\))\s)/u;
 const ADDRESS_OR_LABEL = /^[!-~]+( [!-~]+)?$/;
 
 /** A larger distance between two lines, relative to their column's, separates paragraphs. */
@@ -21,6 +22,7 @@ const MAX_SIZE_DIFFERENCE = 0.06;
 const MAX_ESTIMATED_SIZE_DIFFERENCE = 0.25;
 /** A first-line indent and the ragged edge of a column, in font sizes. */
 const WIDTH_TOLERANCE = 2.5;
+const EDGE_TOLERANCE = 0.2;
 const MAX_WORD_LENGTH = 12;
 const MAX_CAPTION_LINE_COUNT = 2;
 /** Footnotes, captions and the labels of a figure can interrupt a paragraph. */
@@ -45,8 +47,6 @@ function isFull(line: Line, previous: Line, next: Line): boolean {
     : 0;
   const columnWidth = Math.max(previous.rect.w - hangingIndent, next.rect.w);
   return (
-    isProseWidth(line) &&
-    !ADDRESS_OR_LABEL.test(line.text) &&
     line.rect.w + wordWidth + WIDTH_TOLERANCE * line.fontSize >= columnWidth
   );
 }
@@ -59,16 +59,41 @@ function findWrappedLines(lines: readonly Line[]): Set<Line> {
         getRowDistance(line, column[index + 1] ?? line),
       );
       const maxPitch = MAX_PITCH_RATIO * getMedian(pitches);
+      const right = getMedian(column.map(({ rect }) => rect.x + rect.w));
+      const isProseColumn = isWrappedText(column);
       return column.filter((line, index) => {
         const next = column[index + 1] ?? line;
         const precedesFootnote = next.fontSize < line.fontSize;
         const endsParagraph =
           getRowDistance(line, next) > maxPitch && !precedesFootnote;
-        return !endsParagraph && isFull(line, column[index - 1] ?? line, next);
+        const isProseLine =
+          isProseWidth(line) && !ADDRESS_OR_LABEL.test(line.text);
+        const isFlush =
+          Math.abs(line.rect.x + line.rect.w - right) <=
+          EDGE_TOLERANCE * line.fontSize;
+        const mayWrap =
+          isProseLine ||
+          (isProseColumn &&
+            (isFlush || (next !== line && !mayEndParagraph(line.text))));
+        return (
+          !endsParagraph &&
+          mayWrap &&
+          isFull(line, column[index - 1] ?? line, next)
+        );
       });
     },
   );
   return new Set(wrappedLines);
+}
+
+/** Whether the dash that starts `line` is punctuation in a sentence, not a list marker. */
+function startsWithParenthesisDash(previous: Line, line: Line): boolean {
+  return (
+    line.text.startsWith("– ") &&
+    LOWER_CASE_START.test(previous.text) &&
+    !mayEndBlock(previous.text) &&
+    Math.abs(line.rect.x - previous.rect.x) <= EDGE_TOLERANCE * line.fontSize
+  );
 }
 
 function continuesParagraph(
@@ -77,8 +102,9 @@ function continuesParagraph(
   isWrapped: boolean,
 ): boolean {
   if (isSameRow(previous, line)) return true;
-  if (!isNextInColumn(previous, line) || LIST_MARKER.test(line.text))
-    return false;
+  if (!isNextInColumn(previous, line)) return false;
+  if (LIST_MARKER.test(line.text))
+    return isWrapped && startsWithParenthesisDash(previous, line);
   const sizeDifference = getSizeDifference(previous, line);
   return LOWER_CASE_START.test(line.text) && !mayEndParagraph(previous.text)
     ? sizeDifference <= MAX_ESTIMATED_SIZE_DIFFERENCE

@@ -16,6 +16,8 @@ const MIN_INTERLEAVED_ROW_FRACTION = 0.4;
 const MAX_SORTED_BLOCK_COUNT = 300;
 /** A float is in a column if one of this many following lines runs under it. */
 const FLOAT_LOOKAHEAD_LINE_COUNT = 4;
+/** "2019 – present" belongs to the nearest text on its left, however short the lines around it are. */
+const YEAR_RANGE = /\b(19|20)\d\d ?[-–—] ?(\p{L}|(19|20)\d\d)/u;
 
 interface Block {
   lines: Line[];
@@ -69,7 +71,16 @@ function attachFloats(blocks: Block[]): Block[] {
       isSameRow(line, float) && line.rect.x + line.rect.w < float.rect.x;
     const getInsertionIndex = ({ lines }: Block): number =>
       lines.map(startsRow).lastIndexOf(true) + 1;
+    const [label] = YEAR_RANGE.test(float.text)
+      ? blocks
+          .flatMap(({ lines }) => lines.filter(startsRow))
+          .sort((first, second) => second.rect.x - first.rect.x)
+      : [];
     const host = blocks.find((candidate) => {
+      if (label)
+        return (
+          !attachedBlocks.has(candidate) && candidate.lines.includes(label)
+        );
       const index = hasHorizontalOverlap(candidate.rect, float.rect)
         ? getInsertionIndex(candidate)
         : 0;

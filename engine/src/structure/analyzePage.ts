@@ -6,6 +6,7 @@ import type { FixedLayout, Picture, Table } from "./DocumentModel";
 import { findOverlays } from "./findOverlays";
 import { findPictures } from "./findPictures";
 import { coversMostOfPage, getHorizontalGap } from "./intervals";
+import { joinStretchedLines } from "./joinStretchedLines";
 import { markUnderlines } from "./markUnderlines";
 import type { Fill, PageContent } from "./PageContent";
 import {
@@ -53,7 +54,7 @@ export function analyzePage(content: PageContent): PageLayout {
     ...straightened,
     lines: unifyRecognizedStyles(straightened.lines),
   };
-  const pagePhrases = splitPhrases(page);
+  const pagePhrases = joinStretchedLines(splitPhrases(page));
   const firstPass = findTables(pagePhrases, page);
   // OCR only estimates sizes and boxes.
   const overlays = page.lines.some(({ isRecognized }) => isRecognized)

@@ -9,9 +9,12 @@ import {
   getYInterval,
   type Interval,
 } from "./intervals";
+import { getMainStyle } from "./spans";
 
 /** In points. Blocks this close under one another are read together. */
 const MAX_STACK_GAP = 14;
+/** Between a heading and its list, in font sizes. */
+const MAX_HEADING_GAP = 1.5;
 /** Relative to the main column. */
 const MAX_SIDEBAR_WIDTH_RATIO = 0.6;
 const MIN_SIDEBAR_BLOCK_COUNT = 4;
@@ -56,6 +59,15 @@ export function hasSidebar(blocks: readonly Block[]): boolean {
   );
 }
 
+function getMaxStackGap(above: Block, below: Block): number {
+  return above.kind === "heading" && below.kind === "listItem"
+    ? Math.max(
+        MAX_STACK_GAP,
+        MAX_HEADING_GAP * getMainStyle(above.spans).fontSize,
+      )
+    : MAX_STACK_GAP;
+}
+
 /** Returns, from top to bottom, the groups of blocks that stand at one height, such as a logo and a letterhead. */
 export function splitBands(blocks: readonly Block[]): Block[][] {
   const sidebarIndex = blocks
@@ -68,9 +80,9 @@ export function splitBands(blocks: readonly Block[]): Block[][] {
     ];
   const stacks = groupConsecutive(
     blocks,
-    (above, { rect }) =>
-      getHorizontalGap(above.rect, rect) < 0 &&
-      getVerticalGap(above.rect, rect) <= MAX_STACK_GAP,
+    (above, below) =>
+      getHorizontalGap(above.rect, below.rect) < 0 &&
+      getVerticalGap(above.rect, below.rect) <= getMaxStackGap(above, below),
   );
   return cutAtGaps(stacks, getYInterval);
 }

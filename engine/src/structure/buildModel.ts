@@ -42,7 +42,9 @@ import {
 /** Facing pages have different headers, so a header repeats up to two pages away. */
 const NEARBY_PAGE_OFFSETS = [-2, -1, 1, 2];
 /** In points. */
-const PANEL_TOLERANCE = 2;
+const EDGE_TOLERANCE = 2;
+/** In the heading's heights. */
+const MAX_TITLE_DISTANCE = 2;
 
 interface PageDraft {
   layout: PageLayout;
@@ -111,14 +113,41 @@ function addTextBlocks(
   }
 }
 
-/** Puts a table or picture before the first block under it, or else after the last one over it. */
-function insertByPosition(blocks: Block[], inserted: Block): void {
+function isTitleOf({ kind, rect }: Block, figure: Block): boolean {
+  const gap = figure.rect.y - getRectCenter(rect).y;
+  return (
+    kind === "heading" &&
+    hasHorizontalOverlap(rect, figure.rect) &&
+    gap > 0 &&
+    gap <= MAX_TITLE_DISTANCE * rect.h
+  );
+}
+
+function isTableBeside({ kind, rect }: Block, figure: Block): boolean {
+  return (
+    kind === "table" &&
+    rect.x > figure.rect.x &&
+    Math.abs(rect.y - figure.rect.y) <= EDGE_TOLERANCE
+  );
+}
+
+/** Puts a table or picture after its heading, before a table to its right, before the first block under it, or else after the last one over it. */
+function insertByPosition(
+  blocks: Block[],
+  inserted: Block,
+  { hasColumns }: PageFrame,
+): void {
   const isBelow = ({ rect }: Block): boolean =>
     getRectCenter(rect).y > inserted.rect.y;
   const isInColumn = ({ rect }: Block): boolean =>
     hasHorizontalOverlap(rect, inserted.rect);
   const lastInColumnIndex = blocks.map(isInColumn).lastIndexOf(true);
+  const titleIndex = blocks.findIndex((block) => isTitleOf(block, inserted));
   const [index = blocks.length] = [
+    titleIndex >= 0 ? titleIndex + 1 : -1,
+    hasColumns
+      ? -1
+      : blocks.findIndex((block) => isTableBeside(block, inserted)),
     blocks.findIndex((block) => isBelow(block) && isInColumn(block)),
     lastInColumnIndex >= 0 ? lastInColumnIndex + 1 : blocks.findIndex(isBelow),
   ].filter((candidate) => candidate >= 0);
@@ -127,7 +156,7 @@ function insertByPosition(blocks: Block[], inserted: Block): void {
 
 function findPanel({ rect }: Block, { panels }: PageLayout): Fill | undefined {
   const panel = panels.find((fill) =>
-    containsRect(inflateRect(fill.rect, PANEL_TOLERANCE), rect),
+    containsRect(inflateRect(fill.rect, EDGE_TOLERANCE), rect),
   );
   return panel?.color === WHITE ? undefined : panel;
 }
@@ -143,7 +172,7 @@ function completePage(
     (first, second) =>
       second.rect.y - first.rect.y || second.rect.x - first.rect.x,
   );
-  for (const figure of figures) insertByPosition(blocks, figure);
+  for (const figure of figures) insertByPosition(blocks, figure, frame);
 
   const body = new Set(bodyLines);
   const runningLines = groupTextRows(

@@ -2,18 +2,26 @@ import { getBounds } from "@sheaf/common/geometry/rects";
 import { MONOSPACE_ADVANCE } from "@sheaf/common/text/textStyle";
 import { getRowDistance, isSameRow } from "../readingOrder/PageLines";
 import type { Span } from "./PageContent";
-import { isUnspacedScript, type Phrase } from "./phrases";
+import { isUnspacedScript, startsInLowerCase, type Phrase } from "./phrases";
 import { appendSpan } from "./spans";
 
 const HYPHENATED_END = /(\p{L}+)[-‐]$/u;
 const LOWER_CASE_START = /^\p{Ll}+/u;
-const ATTACHED_END = /\S[-‐–—/]$/;
+const ATTACHED_END = /\S[-‐–—\u05be/]$/;
 const VOCABULARY_WORD = /\p{L}+(-\p{L}+)?/gu;
+/** Of the wrapped lines, compounds end at most this fraction, and hyphenation more. */
+const MAX_COMPOUND_FRACTION = 0.05;
+const MIN_SAMPLE_LINE_COUNT = 20;
 /** In font sizes. */
 const MIN_BLANK_LINE_PITCH = 1.9;
 
-/** The words that a document spells within a line, in lower case. */
-export type Vocabulary = ReadonlySet<string>;
+/** How a document spells. */
+export interface Vocabulary {
+  /** The words that it spells within a line, in lower case. */
+  words: ReadonlySet<string>;
+  /** Whether it may divide words at the end of a line, as browsers and word processors by default do not. */
+  mayHyphenate: boolean;
+}
 
 export function collectVocabulary(lines: readonly Phrase[]): Vocabulary {
   const text = lines
@@ -27,24 +35,40 @@ export function collectVocabulary(lines: readonly Phrase[]): Vocabulary {
       );
     })
     .join(" ");
-  return new Set(text.toLowerCase().match(VOCABULARY_WORD));
+  const words = new Set(text.toLowerCase().match(VOCABULARY_WORD));
+  const cutWords = lines.slice(1).flatMap((line, index) => {
+    const parts = findCutWord(lines[index]!, line);
+    return parts ? [parts.join("")] : [];
+  });
+  const wrappedCount = lines.filter(startsInLowerCase).length;
+  return {
+    words,
+    mayHyphenate:
+      wrappedCount < MIN_SAMPLE_LINE_COUNT ||
+      cutWords.length > MAX_COMPOUND_FRACTION * wrappedCount ||
+      cutWords.some((word) => words.has(word)),
+  };
+}
+
+/** Returns the parts before and after a hyphen at the end of `previous`, in lower case. */
+function findCutWord(previous: Phrase, line: Phrase): [string, string] | null {
+  const head = HYPHENATED_END.exec(previous.words.at(-1)?.text ?? "")?.[1];
+  const tail = head && LOWER_CASE_START.exec(line.text)?.[0];
+  return head && tail ? [head.toLowerCase(), tail] : null;
 }
 
 /** Tells "docu-ment" from "well-known" by how the document spells them elsewhere. */
 function endsWithWrapHyphen(
   previous: Phrase,
   line: Phrase,
-  vocabulary: Vocabulary,
+  { words, mayHyphenate }: Vocabulary,
 ): boolean {
-  const head = HYPHENATED_END.exec(
-    previous.words.at(-1)?.text ?? "",
-  )?.[1]?.toLowerCase();
-  const tail = head && LOWER_CASE_START.exec(line.text)?.[0];
-  if (!head || !tail) return false;
+  const parts = mayHyphenate && findCutWord(previous, line);
+  if (!parts) return false;
   const isCompound =
-    vocabulary.has(`${head}-${tail}`) ||
-    [head, tail].every((part) => part.length > 3 && vocabulary.has(part));
-  return vocabulary.has(head + tail) || !isCompound;
+    words.has(parts.join("-")) ||
+    parts.every((part) => part.length > 3 && words.has(part));
+  return words.has(parts.join("")) || !isCompound;
 }
 
 function getSeparator(previous: Phrase, line: Phrase): string {

@@ -2,7 +2,11 @@ import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getBounds } from "@sheaf/common/geometry/rects";
 import { mayEndBlock } from "../readingOrder/finalPunctuation";
 import { groupParagraphs } from "../readingOrder/groupParagraphs";
-import { getRowDistance, isSameRow } from "../readingOrder/PageLines";
+import {
+  getRowDistance,
+  isSameRow,
+  isWrappedText,
+} from "../readingOrder/PageLines";
 import { isNextInColumn } from "../readingOrder/sortInReadingOrder";
 import type { PageFrame } from "./DocumentModel";
 import { getHorizontalGap, getLength } from "./intervals";
@@ -21,6 +25,7 @@ const MAX_UNWRAPPED_WIDTH_FRACTION = 0.85;
 const CAPITAL_START = /^[\p{Lu}\d]/u;
 const LEADER = /(\. ?){3}/;
 const NUMBERED_CLAUSE = /^\d\d?(\.\d\d?)+\.? ["“]?\p{Lu}/u;
+const FOOTNOTE_START = /^\d\d? ["“]?\p{Lu}/u;
 
 export type Paragraph = [Phrase, ...Phrase[]];
 
@@ -63,10 +68,15 @@ function isIndented(previous: Phrase, line: Phrase): boolean {
   );
 }
 
-function endsBeforeMargin(previous: Phrase, line: Phrase): boolean {
+function endsBeforeMargin(
+  previous: Phrase,
+  line: Phrase,
+  isInProse: boolean,
+): boolean {
   const freeWidth =
     line.rect.w - previous.rect.w - (line.words[0]?.rect.w ?? 0);
   const areSingleWords =
+    !isInProse &&
     previous.words.length + line.words.length === 2 &&
     !isUnspacedScript(previous.text) &&
     !previous.text.endsWith("-");
@@ -78,6 +88,7 @@ function isVisibleBreak(
   previous: Phrase,
   line: Phrase,
   bodyFontSize: number,
+  isInProse: boolean,
 ): boolean {
   if (isSameRow(previous, line)) return false;
   if (
@@ -90,10 +101,12 @@ function isVisibleBreak(
     return true;
   const opensParagraph =
     mayEndBlock(previous.text) &&
-    (startsWithMarker(line) || isIndented(previous, line));
+    (startsWithMarker(line) ||
+      FOOTNOTE_START.test(line.text) ||
+      isIndented(previous, line));
   return (
     isNextInColumn(previous, line) &&
-    (opensParagraph || endsBeforeMargin(previous, line))
+    (opensParagraph || endsBeforeMargin(previous, line, isInProse))
   );
 }
 
@@ -149,13 +162,16 @@ export function findParagraphs(
   getFrame: (line: Phrase) => PageFrame,
 ): Paragraph[] {
   const paragraphs = (groupParagraphs(lines) as Paragraph[]).flatMap(
-    (paragraph) =>
-      isSetLineByLine(paragraph, getFrame(paragraph[0]))
-        ? groupConsecutive(paragraph, isSameRow)
-        : groupConsecutive(
-            paragraph,
-            (previous, line) => !isVisibleBreak(previous, line, bodyFontSize),
-          ),
+    (paragraph) => {
+      if (isSetLineByLine(paragraph, getFrame(paragraph[0])))
+        return groupConsecutive(paragraph, isSameRow);
+      const isProse = isWrappedText(paragraph);
+      return groupConsecutive(
+        paragraph,
+        (previous, line) =>
+          !isVisibleBreak(previous, line, bodyFontSize, isProse),
+      );
+    },
   );
   // What looked like the rest of a paragraph, and was split off again, returns to its position.
   const indexes = new Map(lines.map((line, index) => [line, index]));

@@ -7,6 +7,7 @@ import {
 import type { Rect } from "@sheaf/common/geometry/types";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import { getSum } from "@sheaf/common/math/getSum";
+import { isWrappedText } from "../../readingOrder/PageLines";
 import {
   getGap,
   getHorizontalGap,
@@ -38,6 +39,8 @@ const CELL_PADDING = 4;
 const MAX_SPACE_DIFFERENCE = 1;
 /** Displayed mathematics and program code line up too. */
 const FORMULA = /[=⇒⇔→↦∈⊆≤≥∀∃∑∫{}\uf8e5-\uf8fe]/;
+const CLAUSE_NUMBER =
+  /^(\d{1,3}(\.\d\d?)*\.?|\(?(\p{L}|\d\d?|[ivx]+|[IVX]+)[.)])$/u;
 const MAX_FORMULA_FRACTION = 0.15;
 
 const ANCHORS: ((extent: Interval) => number)[] = [
@@ -76,6 +79,16 @@ function isStretchedLine({ phrases }: TextRow): boolean {
   );
 }
 
+/** Whether `records` are numbered clauses or footnotes, whose text hangs beside their numbers. */
+function areClauses(records: readonly TextRow[]): boolean {
+  return (
+    records.every(
+      ({ phrases: [number, text, third] }) =>
+        !third && CLAUSE_NUMBER.test(number!.text) && !isNumeric(text!),
+    ) && records.some(({ phrases }) => isProse(phrases[1]!))
+  );
+}
+
 function isTabular(
   rows: readonly TextRow[],
   columns: readonly TextColumn[],
@@ -88,13 +101,15 @@ function isTabular(
   );
   const hasValueColumn = filledColumns.some(
     (column) =>
-      column.phrases.filter(isProse).length < column.phrases.length / 4,
+      column.phrases.filter(isProse).length < column.phrases.length / 4 &&
+      !isWrappedText(column.phrases),
   );
   return (
     recordCount > 1 &&
     filledColumns.length > 1 &&
     recordCount * filledColumns.length >= MIN_CELL_COUNT &&
     hasValueColumn &&
+    !areClauses(records) &&
     !records.every(isStretchedLine) &&
     phrases.filter(({ text }) => FORMULA.test(text)).length <=
       MAX_FORMULA_FRACTION * phrases.length &&

@@ -1,6 +1,7 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getBounds } from "@sheaf/common/geometry/rects";
 import { getHorizontalGap, getVerticalGap } from "../intervals";
+import { BULLET } from "../listMarkers";
 import {
   isMarkerOf,
   isProse,
@@ -19,6 +20,7 @@ import {
 
 /** Blank space between two rows of a table, in line heights. */
 const MAX_ROW_GAP = 3.5;
+const MIN_TITLE_SIZE_RATIO = 1.3;
 const MAX_SINGLE_PHRASE_ROW_COUNT = 6;
 /** In points. */
 const MAX_WRAP_INDENT = 2;
@@ -29,7 +31,8 @@ function attachPrefixes(row: TextRow): TextRow {
   const groups = groupConsecutive(row.phrases, (prefix, phrase) =>
     isNumeric(phrase)
       ? CURRENCY_SIGN.test(prefix.text)
-      : prefix === row.phrases[0] && isMarkerOf(prefix, phrase),
+      : (prefix === row.phrases[0] || prefix.text === BULLET) &&
+        isMarkerOf(prefix, phrase),
   );
   return { ...row, phrases: groups.map(mergePhrases) };
 }
@@ -75,6 +78,22 @@ function findLastRecord(run: readonly TextRow[]): TextRow | undefined {
     : undefined;
 }
 
+/** Whether a large heading, and then another number of cells, start a new table. */
+function startsNextTable(
+  reference: TextRow,
+  last: TextRow,
+  row: TextRow,
+): boolean {
+  const fontSize = Math.max(
+    ...reference.phrases.map((phrase) => phrase.fontSize),
+  );
+  return (
+    last !== reference &&
+    last.phrases[0]!.fontSize >= MIN_TITLE_SIZE_RATIO * fontSize &&
+    row.phrases.length !== reference.phrases.length
+  );
+}
+
 function continuesRun(run: readonly TextRow[], row: TextRow): boolean {
   const [last, reference] = [run.at(-1), findLastRecord(run)];
   if (!last || !reference) return false;
@@ -85,6 +104,7 @@ function continuesRun(run: readonly TextRow[], row: TextRow): boolean {
     return false;
   if (!hasSeveralPhrases(row))
     return countSpanningPhrases(row, reference) === 0;
+  if (startsNextTable(reference, last, row)) return false;
   // A title over several columns stands close to them; further away it belongs to other text.
   return (
     getVerticalGap(last.rect, row.rect) <= (MAX_ROW_GAP / 2) * row.rect.h ||

@@ -1,6 +1,6 @@
 import type { Table } from "../DocumentModel";
 import { getHorizontalGap } from "../intervals";
-import type { PageGraphics } from "../PageContent";
+import type { PageGraphics, Word } from "../PageContent";
 import type { Phrase } from "../phrases";
 import { findAlignedTable } from "./findAlignedTable";
 import { findProseTables } from "./findProseTables";
@@ -8,6 +8,7 @@ import { findRowRuns } from "./findRowRuns";
 import { findRuledTable } from "./findRuledTable";
 import { findRuleStacks } from "./ruledBands";
 import { findLattices, toRules } from "./rules";
+import { splitSideBySide } from "./splitSideBySide";
 import { isNumeric } from "./textRows";
 import type { FoundTable } from "./toTable";
 
@@ -33,6 +34,10 @@ function isSideBySideText(
   );
 }
 
+function collectWords({ phrases }: FoundTable): Set<Word> {
+  return new Set(phrases.flatMap(({ words }) => words));
+}
+
 /** Finds grids, then prose between horizontal rules, then aligned columns, and returns the phrases that are in none. */
 export function findTables(
   pagePhrases: readonly Phrase[],
@@ -43,9 +48,22 @@ export function findTables(
   let phrases = [...pagePhrases];
 
   function addTable(found: FoundTable): void {
-    const words = new Set(found.phrases.flatMap((phrase) => phrase.words));
+    const words = collectWords(found);
     phrases = phrases.filter((phrase) => !words.has(phrase.words[0]!));
     tables.push(found.table);
+  }
+
+  function addAlignedTables(candidates: readonly Phrase[]): void {
+    for (const rows of findRowRuns(candidates)) {
+      const found = findAlignedTable(rows, rules.horizontal, graphics);
+      if (!found || isSideBySideText(found, candidates)) continue;
+      const words = collectWords(found);
+      const sides = splitSideBySide(
+        candidates.filter((phrase) => words.has(phrase.words[0]!)),
+      );
+      if (sides) sides.forEach(addAlignedTables);
+      else addTable(found);
+    }
   }
 
   for (const lattice of findLattices(rules)) {
@@ -54,9 +72,6 @@ export function findTables(
   }
   for (const stack of findRuleStacks(rules.horizontal))
     findProseTables(stack, phrases, graphics).forEach(addTable);
-  for (const rows of findRowRuns(phrases.filter(({ angle }) => angle === 0))) {
-    const found = findAlignedTable(rows, rules.horizontal, graphics);
-    if (found && !isSideBySideText(found, phrases)) addTable(found);
-  }
+  addAlignedTables(phrases.filter(({ angle }) => angle === 0));
   return { tables, phrases };
 }

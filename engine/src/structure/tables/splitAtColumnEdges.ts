@@ -1,13 +1,16 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { MONOSPACE_ADVANCE } from "@sheaf/common/text/textStyle";
+import { getXInterval, type Interval } from "../intervals";
+import { parseListMarker } from "../listMarkers";
 import type { Word } from "../PageContent";
 import { createPhrase } from "../phrases";
 import { findColumns } from "./findColumns";
 import type { TextRow } from "./textRows";
 
 /** In font sizes. A proportional space is about 0.3. */
-const MIN_CELL_GAP = 0.45;
+const MIN_CELL_GAP = 0.38;
 const EDGE_TOLERANCE = 0.1;
+const MIN_ALIGNED_CELL_COUNT = 3;
 const MIN_MONOSPACE_ROW_COUNT = 4;
 const DATE_OR_AMOUNT = /\d[-/.,]\d\d\P{L}*$/u;
 
@@ -28,9 +31,12 @@ function findMonospaceGutters(rows: readonly TextRow[]): number[] {
     );
 }
 
-/** Narrow padding joins two cells into one phrase. This splits it where a wide space meets the edge of a column. */
+/** Narrow padding joins two cells into one phrase. This splits it where a wide space meets the edge of a column or of several other cells. */
 export function splitAtColumnEdges(rows: readonly TextRow[]): TextRow[] {
   const columns = findColumns(rows);
+  const extents = rows.flatMap(({ phrases }) =>
+    phrases.map(({ rect }) => getXInterval(rect)),
+  );
   const gutterXs = findMonospaceGutters(rows);
 
   function isInOneCell(left: Word, right: Word): boolean {
@@ -41,11 +47,13 @@ export function splitAtColumnEdges(rows: readonly TextRow[]): TextRow[] {
     const isLeader = left.text === "." || right.text === ".";
     if (isLeader || right.rect.x - leftEnd < MIN_CELL_GAP * fontSize)
       return true;
-    return columns.every(
-      ({ start, end }) =>
-        Math.min(Math.abs(start - right.rect.x), Math.abs(end - leftEnd)) >
-        EDGE_TOLERANCE * fontSize,
-    );
+    const isAtEdge = ({ start, end }: Interval): boolean =>
+      Math.min(Math.abs(start - right.rect.x), Math.abs(end - leftEnd)) <=
+      EDGE_TOLERANCE * fontSize;
+    const isAlignedWithCells =
+      !parseListMarker(left.text) &&
+      extents.filter(isAtEdge).length >= MIN_ALIGNED_CELL_COUNT;
+    return !columns.some(isAtEdge) && !isAlignedWithCells;
   }
 
   return rows.map((row) => ({

@@ -5,7 +5,11 @@ import {
   inflateRect,
 } from "@sheaf/common/geometry/rects";
 import { getSum } from "@sheaf/common/math/getSum";
-import { getRowDistance, isSameRow } from "../../readingOrder/PageLines";
+import {
+  getRowDistance,
+  isSameRow,
+  isWrappedText,
+} from "../../readingOrder/PageLines";
 import { isNextInColumn } from "../../readingOrder/sortInReadingOrder";
 import { getVerticalGap } from "../intervals";
 import { isProse, type Phrase } from "../phrases";
@@ -26,6 +30,7 @@ function isMostlyProse(phrases: readonly Phrase[]): boolean {
       isProse(phrase) && isNextInColumn(phrase, phrases[index + 1] ?? phrase),
   );
   return (
+    isWrappedText(phrases) ||
     countCharacters(stacked) >= MIN_PROSE_FRACTION * countCharacters(phrases)
   );
 }
