@@ -71,8 +71,8 @@ export function joinStretchedLines(phrases: readonly Phrase[]): Phrase[] {
     const nextRow = rows[index + 1];
     return row.length > 1 &&
       nextRow &&
-      isStretched(row, nextRow) &&
-      fillsColumn(row, fullLines)
+      fillsColumn(row, fullLines) &&
+      isStretched(row, nextRow)
       ? [mergePhrases(row)]
       : row;
   });

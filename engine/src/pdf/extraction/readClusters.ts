@@ -1,23 +1,19 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
-import { appendToGroup } from "@sheaf/common/collections/appendToGroup";
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { transformPoint, transformRect } from "@sheaf/common/geometry/matrix";
 import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getBounds, getUnionRect } from "@sheaf/common/geometry/rects";
-import type { Rect } from "@sheaf/common/geometry/types";
+import type { Point, Rect } from "@sheaf/common/geometry/types";
+import { memoize } from "../../memoization/memoize";
 import { ASCENT_RATIO } from "../../structure/toWordLines";
-import {
-  filterLeafObjects,
-  getObjectMatrix,
-  TEXT_OBJECT,
-  type PageObject,
-} from "../pageObjects";
+import { getObjectMatrix, type PageObject } from "../pageObjects";
 import { readOutputs } from "../readOutputs";
 import { readFloats } from "../runtime";
 import { RIGHT_TO_LEFT } from "../text/buildPageText";
 import { getTextStateReader } from "../text/getTextStateReader";
 import type { Glyph } from "../text/readGlyphs";
 import type { TextPage } from "../text/TextPage";
+import { findActualTextSpans } from "./findActualTextSpans";
 
 /** In font sizes. */
 const POSITION_TOLERANCE = 0.08;
@@ -39,64 +35,12 @@ export interface Cluster {
   hasActualText: boolean;
 }
 
-function findActualTextMark(
-  { runtime: { fn } }: TextPage,
-  object: Ptr,
-): Ptr | undefined {
-  return Array.from({ length: fn.FPDFPageObj_CountMarks(object) }, (_, index) =>
-    fn.FPDFPageObj_GetMark(object, index),
-  ).find((mark) => fn.FPDFPageObjMark_GetParamValueType(mark, "ActualText"));
-}
+const getDisplayMatrix = memoize(({ geometry }: TextPage) =>
+  getPdfToDisplayMatrix(geometry),
+);
 
-/** Returns, for each text object that has /ActualText, all the objects that share it, in paint order. */
-function findSpans(textPage: TextPage): Map<Ptr, PageObject[]> {
-  const marks = new Map<Ptr, Ptr>();
-  const objects = filterLeafObjects(
-    { runtime: textPage.runtime, pointer: textPage.page },
-    (type, pointer) => {
-      const mark =
-        type === TEXT_OBJECT && findActualTextMark(textPage, pointer);
-      if (mark) marks.set(pointer, mark);
-      return marks.has(pointer);
-    },
-  );
-  const objectsByMark = new Map<Ptr, PageObject[]>();
-  for (const object of objects)
-    appendToGroup(objectsByMark, marks.get(object.pointer)!, object);
-  return new Map(
-    [...marks].map(([pointer, mark]) => [pointer, objectsByMark.get(mark)!]),
-  );
-}
-
-/** PDFium gives /ActualText the ink of one object, which may be a dot. Marks are painted after their letter, or before it from right to left. */
-function measureSpan(
-  { runtime, page, geometry }: TextPage,
-  objects: readonly PageObject[],
-  { text, fontSize }: Glyph,
-): Pick<Cluster, "rect" | "originX"> {
-  const toDisplay = getPdfToDisplayMatrix(geometry);
-  const origins = objects.map((object) => {
-    const [, , , , x, y] = getObjectMatrix({ runtime, pointer: page }, object);
-    return transformPoint({ x, y }, toDisplay);
-  });
-  const baseline = origins.at(RIGHT_TO_LEFT.test(text) ? -1 : 0)!.y;
-  const pen = getUnionRect(
-    origins.filter(({ y }) => Math.abs(y - baseline) < BASELINE_TOLERANCE),
-  );
-  const { x, w } = getUnionRect([
-    pen,
-    ...objects.map(({ bounds }) => transformRect(bounds, toDisplay)),
-  ]);
-  return {
-    rect: { x, y: baseline - ASCENT_RATIO * fontSize, w, h: fontSize },
-    originX: pen.x,
-  };
-}
-
-function readOriginX(
-  { runtime, pointer, geometry }: TextPage,
-  characterIndex: number,
-): number {
+function readOrigin(textPage: TextPage, characterIndex: number): Point {
+  const { runtime, pointer } = textPage;
   const [x = 0, y = 0] = readOutputs(runtime, "f64", 2, (getPointer) =>
     runtime.fn.FPDFText_GetCharOrigin(
       pointer,
@@ -105,7 +49,7 @@ function readOriginX(
       getPointer(1),
     ),
   );
-  return transformPoint({ x, y }, getPdfToDisplayMatrix(geometry)).x;
+  return transformPoint({ x, y }, getDisplayMatrix(textPage));
 }
 
 /** A space that PDFium has inferred has an empty box. */
@@ -120,15 +64,42 @@ function readSpaceX(textPage: TextPage, glyph: Glyph): number | null {
   const [left, , right] = readFloats(runtime, 4, (output) =>
     runtime.fn.FPDFText_GetLooseCharBox(pointer, index, output),
   );
-  return left === right ? null : readOriginX(textPage, index);
+  return left === right ? null : readOrigin(textPage, index).x;
+}
+
+/** PDFium locates /ActualText by one object, which may be a dot. Marks are painted after their letter, or before it from right to left. */
+function measureSpan(
+  textPage: TextPage,
+  objects: readonly PageObject[],
+  text: string,
+): { origin: Point; ink: Rect } {
+  const toDisplay = getDisplayMatrix(textPage);
+  const page = { runtime: textPage.runtime, pointer: textPage.page };
+  const origins = objects.map((object) => {
+    const [, , , , x, y] = getObjectMatrix(page, object);
+    return transformPoint({ x, y }, toDisplay);
+  });
+  const baseline = origins.at(RIGHT_TO_LEFT.test(text) ? -1 : 0)!.y;
+  return {
+    origin: getUnionRect(
+      origins.filter(({ y }) => Math.abs(y - baseline) < BASELINE_TOLERANCE),
+    ),
+    ink: transformRect(
+      getUnionRect(objects.map(({ bounds }) => bounds)),
+      toDisplay,
+    ),
+  };
 }
 
 /** The letters of a ligature share one box, except in a presentation form that PDFium has decomposed. */
 function continuesLigature(previous: Glyph, glyph: Glyph): boolean {
   const offset = Math.abs(glyph.rect.x - previous.rect.x);
-  return ORDERED_LIGATURE.test(previous.text + glyph.text)
-    ? offset < POSITION_TOLERANCE * glyph.fontSize
-    : offset === 0 && glyph.rect.w === previous.rect.w;
+  return (
+    !glyph.followsSpace &&
+    offset < POSITION_TOLERANCE * glyph.fontSize &&
+    ((offset === 0 && glyph.rect.w === previous.rect.w) ||
+      ORDERED_LIGATURE.test(previous.text + glyph.text))
+  );
 }
 
 /** PDFium reverses the letters of an Arabic ligature along with the rest of the line. */
@@ -136,6 +107,31 @@ function restoreLigatureOrder(glyphs: Glyph[]): void {
   const text = glyphs.map((glyph) => glyph.text).join("");
   if (ARABIC_LETTERS.test(text) && !ORDERED_LIGATURE.test(text))
     glyphs.reverse();
+}
+
+/** PDFium gives /ActualText only the box of its ink, so with `span`, each glyph gets a box on the baseline. */
+function createCluster(
+  textPage: TextPage,
+  glyphs: Cluster["glyphs"],
+  span: readonly PageObject[] | undefined,
+): Cluster {
+  const [{ characterIndex, text, fontSize }] = glyphs;
+  const spaceX = readSpaceX(textPage, glyphs[0]);
+  const { origin, ink } = span?.length
+    ? measureSpan(textPage, span, text)
+    : { origin: readOrigin(textPage, characterIndex), ink: getBounds(glyphs) };
+  if (!span)
+    return {
+      glyphs,
+      rect: ink,
+      originX: origin.x,
+      spaceX,
+      hasActualText: false,
+    };
+  const { x, w } = getUnionRect([origin, ink]);
+  const rect = { x, y: origin.y - ASCENT_RATIO * fontSize, w, h: fontSize };
+  for (const glyph of glyphs) glyph.rect = rect;
+  return { glyphs, rect, originX: origin.x, spaceX, hasActualText: true };
 }
 
 /** Groups `glyphs` into clusters, in the order in which PDFium reports them. It modifies `glyphs`. */
@@ -146,34 +142,26 @@ export function readClusters(
   const getState = getTextStateReader(textPage);
   const getObject = (glyph: Glyph): Ptr =>
     getState(glyph.characterIndex).object;
-  const spans = findSpans(textPage);
+  const spans = findActualTextSpans(textPage);
   const readSpans = new Set<PageObject[]>();
-  return groupConsecutive(
+  const clusters: Cluster[] = [];
+  for (const group of groupConsecutive(
     glyphs,
     (previous, glyph) =>
       getObject(previous) === getObject(glyph) &&
-      (spans.has(getObject(glyph)) ||
-        (!glyph.followsSpace && continuesLigature(previous, glyph))),
-  ).flatMap((group): Cluster[] => {
+      (spans.has(getObject(glyph)) || continuesLigature(previous, glyph)),
+  )) {
     const span = spans.get(getObject(group[0]));
-    const hasSpace = group.slice(1).some(({ followsSpace }) => followsSpace);
-    const spaceX = readSpaceX(textPage, group[0]);
-    if (!span) restoreLigatureOrder(group);
-    if (!span || hasSpace || group[0].angle !== 0)
-      return [
-        {
-          glyphs: group,
-          rect: getBounds(group),
-          originX: readOriginX(textPage, group[0].characterIndex),
-          spaceX,
-          hasActualText: false,
-        },
-      ];
+    if (!span && group.length > 1) restoreLigatureOrder(group);
     // PDFium repeats /ActualText for an object that it sorts after the next letter.
-    if (readSpans.has(span)) return [];
-    readSpans.add(span);
-    const placement = measureSpan(textPage, span, group[0]);
-    for (const glyph of group) glyph.rect = placement.rect;
-    return [{ ...placement, glyphs: group, spaceX, hasActualText: true }];
-  });
+    if (span && readSpans.has(span)) continue;
+    if (span) readSpans.add(span);
+    const isLevelWord =
+      group[0].angle === 0 &&
+      group.every(({ followsSpace }, index) => index === 0 || !followsSpace);
+    clusters.push(
+      createCluster(textPage, group, isLevelWord ? span : undefined),
+    );
+  }
+  return clusters;
 }

@@ -18,11 +18,18 @@ const RIGHT_TO_LEFT_RUN = /R([^L]*R)?/g;
 const REVERSED_NUMBER = /^[.()]\p{Nd}$|^[\p{Nd}.,]+[-+]$/u;
 const BRACKET_PAIRS = ["()", "[]", "{}", "«»"];
 
+const codesByText = new Map<string, string>();
+
 /** Returns D for a digit, S and T for a number's separator and terminator, L or R for a letter, and otherwise N. */
 export function getClassCode(token: Token | undefined): string {
   if (!token) return "N";
   const { text } = token.glyphs[0];
-  return CLASS_CODES.find(([pattern]) => pattern.test(text))?.[1] ?? "L";
+  if (!codesByText.has(text))
+    codesByText.set(
+      text,
+      CLASS_CODES.find(([pattern]) => pattern.test(text))?.[1] ?? "L",
+    );
+  return codesByText.get(text)!;
 }
 
 function replaceRuns(
@@ -68,10 +75,11 @@ export function toLogicalOrder(
   isPageRightToLeft: boolean,
 ): readonly Token[] {
   const codes = tokens.map(getClassCode);
-  const text = tokens.map((token) => token?.glyphs[0].text ?? " ").join("");
+  const getText = (): string =>
+    tokens.map((token) => token?.glyphs[0].text ?? " ").join("");
   if (
     !codes.includes("R") &&
-    !(isPageRightToLeft && REVERSED_NUMBER.test(text))
+    !(isPageRightToLeft && REVERSED_NUMBER.test(getText()))
   )
     return tokens;
   const ordered =
