@@ -250,16 +250,13 @@ for (const [name, lines] of [
   [
     "a footnote's number",
     [
-      "1 See the schedule on dues, which the parties may amend.",
-      "2 See the schedule on berths, which the parties may amend.",
+      "1 See the schedule on dues, which the parties may amend in writing at any time during the term of the lease.",
+      "2 See the schedule on berths, which the parties may amend in writing at any time during the term of the lease.",
     ],
   ],
 ]) {
   test(`${name} starts a paragraph`, async ({ convertHtml }) => {
-    const text = await convertHtml(
-      "pdf-to-text",
-      `<div style="width: 270pt; white-space: nowrap">${lines.join("<br>")}</div>`,
-    );
+    const text = await convertHtml("pdf-to-text", lines.join("<br>"));
 
     expect(listLines(text)).toEqual(lines);
   });
