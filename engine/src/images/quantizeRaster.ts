@@ -96,12 +96,29 @@ function splitIntoPalette(root: ColorBox, maxColorCount: number): ColorBox[] {
   return boxes;
 }
 
+/** Returns one pixel from each occupied cell of a grid over colour space, with 16 levels per channel. */
+function listDistinctColors(pixels: Uint32Array): number[] {
+  const isOccupied = new Uint8Array(0x10000);
+  const colors: number[] = [];
+  for (let index = 0; index < pixels.length; index++) {
+    const color = pixels[index]!;
+    const cell = (color & 0xf0f0) | ((color >>> 20) & 0x0f0f);
+    if (isOccupied[cell]) continue;
+    isOccupied[cell] = 1;
+    colors.push(color);
+  }
+  return colors;
+}
+
 function samplePixels(pixels: Uint32Array): Uint32Array {
   if (pixels.length <= MAX_SAMPLE_COUNT) return pixels.slice();
-  const samples = new Uint32Array(MAX_SAMPLE_COUNT).map(
+  // A small mark can fall between the samples, and would take the colour of its background.
+  const distinctColors = listDistinctColors(pixels);
+  const samples = new Uint32Array(MAX_SAMPLE_COUNT + distinctColors.length).map(
     (_, index) =>
       pixels[Math.floor(((index * GOLDEN_RATIO) % 1) * pixels.length)]!,
   );
+  samples.set(distinctColors, MAX_SAMPLE_COUNT);
   // However few pixels are fully transparent, they need a palette entry.
   if (pixels.includes(TRANSPARENT)) samples[0] = TRANSPARENT;
   return samples;
