@@ -10,7 +10,7 @@ import {
   readCenterPixel,
   readSize,
 } from "../support/imageFixtures";
-import { decodeImage, getPixel } from "../support/pixels";
+import { decodeImage, findPixelBounds, getPixel } from "../support/pixels";
 
 const photo = createGrainyPhoto("jpeg");
 
@@ -78,6 +78,54 @@ test("a quantized PNG keeps flat colours and a single transparent pixel", async 
   expect(bytes.includes("PLTE")).toBe(true);
   expect(await readCenterPixel(bytes)).toEqual([0x12, 0x34, 0x56, 255]);
   expect(getPixel(await decodeImage(bytes), 1, 0)).toEqual([0, 0, 0, 0]);
+});
+
+test("a quantized PNG keeps the colours of single pixels", async ({
+  runTool,
+}) => {
+  const colors = [
+    [255, 0, 0, 255],
+    [0, 160, 0, 255],
+    [0, 0, 255, 255],
+  ];
+  const chart = createPicture("png", 2000, 1500, (context) => {
+    context.fillStyle = "white";
+    context.fillRect(0, 0, 2000, 1500);
+    colors.forEach((color, index) => {
+      context.fillStyle = `rgb(${color.slice(0, 3)})`;
+      context.fillRect(500 + index, 700, 1, 1);
+    });
+  });
+
+  const { bytes } = await runTool("compress-image", [chart]);
+
+  const image = await decodeImage(bytes);
+  expect(bytes.includes("PLTE")).toBe(true);
+  expect(colors.map((_, index) => getPixel(image, 500 + index, 700))).toEqual(
+    colors,
+  );
+});
+
+test("a small target reduces fine stripes to an even grey, without aliasing", async ({
+  runTool,
+}) => {
+  const stripes = createPicture("jpeg", 2400, 2400, (context) => {
+    context.fillRect(0, 0, 2400, 2400);
+    context.fillStyle = "white";
+    for (let x = 0; x < 2400; x += 4) context.fillRect(x, 0, 2, 2400);
+  });
+
+  const { bytes } = await runTool("compress-image", [stripes], {
+    mode: "targetSize",
+    targetBytes: 2000,
+  });
+
+  expect(
+    findPixelBounds(
+      await decodeImage(bytes),
+      ([red]) => Math.abs(red - 128) > 40,
+    ),
+  ).toBeNull();
 });
 
 test("an animation is refused instead of being cut to one frame", async ({

@@ -4,8 +4,6 @@ import {
   MIN_TARGET_BYTES,
   type CompressImageOptions,
 } from "@sheaf/common/tools/images/compressImageTool";
-import { scalePixelSize } from "@sheaf/common/tools/images/scalingTools";
-import { decodeImage } from "../../images/decodeImage";
 import type { EncodedImage } from "../../images/loadImage";
 import type { Raster } from "../../messaging/Raster";
 import type { TaskContext } from "../../worker/TaskContext";
@@ -22,6 +20,7 @@ import {
   isAnimated,
   type ImageFile,
 } from "./imageFiles";
+import { decodeAtScale } from "./scaleImage";
 
 /** Below the minimum, fewer pixels look better than coarser ones. */
 const FITTING_QUALITY_RANGE = { min: 0.4, max: 0.92 };
@@ -54,11 +53,7 @@ export async function planCompression(
   const budgetBytes = maxBytes * UNDERSHOOT;
   let scale = 1;
   for (;;) {
-    const raster = await decodeImage(
-      image,
-      { size: scalePixelSize(image, scale) },
-      context,
-    );
+    const raster = await decodeAtScale(image, scale, context);
     const estimateSize = createSizeEstimator(raster, getOutputFormat(image));
     const minBytes = await estimateSize(FITTING_QUALITY_RANGE.min, context);
     if (minBytes <= budgetBytes) {

@@ -8,8 +8,10 @@ import {
 } from "@sheaf/common/tools/images/scalingTools";
 import { Pica, type ResizeBufferOptions } from "pica/pica_main";
 import { decodeImage } from "../../images/decodeImage";
+import type { EncodedImage } from "../../images/loadImage";
 import { copyRows, getRows, listStrips } from "../../images/rasters";
 import type { Raster } from "../../messaging/Raster";
+import type { TaskContext } from "../../worker/TaskContext";
 import type { ImageRequest } from "./bindImageTool";
 import { decodeAtFullSize } from "./imageFiles";
 
@@ -41,6 +43,22 @@ export async function resampleRaster(
     toHeight: size.height,
   });
   return { ...size, buffer: dest.buffer };
+}
+
+/** The canvas does the first halving, so the resampler's heap holds a quarter of the pixels. */
+export async function decodeAtScale(
+  image: EncodedImage,
+  scale: number,
+  context: TaskContext,
+): Promise<Raster> {
+  const size = scalePixelSize(image, scale);
+  const canvasSize = scalePixelSize(image, MIN_CANVAS_SCALE);
+  if (scale >= MIN_CANVAS_SCALE || canvasSize.height > MAX_RESAMPLER_SIDE)
+    return decodeImage(image, { size }, context);
+  return resampleRaster(
+    await decodeImage(image, { size: canvasSize }, context),
+    size,
+  );
 }
 
 /** Works in strips, since the resampler needs several times the size of its output. */
