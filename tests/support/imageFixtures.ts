@@ -70,14 +70,21 @@ function createTextEntry(tag, text) {
   return [tag, TIFF_TYPES.ascii, text.length + 1, Buffer.from(`${text}\0`)];
 }
 
-/** Returns the EXIF of an Acme Snap 3, on 6 May 2024 at 40°30′ N, 3°45′ W. */
-function createExif() {
+/** Returns the EXIF of an Acme Snap 3, by default on 6 May 2024 at 40°30′ N, 3°45′ W. */
+export function createExif({
+  date = "2024:05:06 12:00:00",
+  hasGpsFix = true,
+} = {}) {
+  const encodeAngle = (degrees, minutes) =>
+    hasGpsFix
+      ? encodeUint32s(degrees, 1, minutes, 1, 0, 1)
+      : encodeUint32s(0, 1, 0, 1, 0, 1);
   const gpsDirectory = encodeDirectory(
     [
       createTextEntry(1, "N"),
-      [2, TIFF_TYPES.rational, 3, encodeUint32s(40, 1, 30, 1, 0, 1)],
+      [2, TIFF_TYPES.rational, 3, encodeAngle(40, 30)],
       createTextEntry(3, "W"),
-      [4, TIFF_TYPES.rational, 3, encodeUint32s(3, 1, 45, 1, 0, 1)],
+      [4, TIFF_TYPES.rational, 3, encodeAngle(3, 45)],
     ],
     8,
   );
@@ -86,7 +93,7 @@ function createExif() {
     [
       createTextEntry(0x010f, "Acme"),
       createTextEntry(0x0110, "Snap 3"),
-      createTextEntry(0x0132, "2024:05:06 12:00:00"),
+      createTextEntry(0x0132, date),
       [GPS_POINTER_TAG, TIFF_TYPES.long, 1, encodeUint32s(8)],
     ],
     mainOffset,
@@ -104,20 +111,11 @@ export function addExifToJpeg({ name, bytes }, exif = createExif()) {
   return { name, bytes: Buffer.concat([header, exif, bytes.subarray(2)]) };
 }
 
-export function addOrientationToPng({ name, bytes }, orientation) {
-  const entry = [
-    ORIENTATION_TAG,
-    TIFF_TYPES.short,
-    1,
-    encodeUint32s(orientation),
-  ];
-  const content = Buffer.concat([
-    Buffer.from("eXIfII*\0"),
-    encodeUint32s(8),
-    encodeDirectory([entry], 8),
-  ]);
+/** Inserts a chunk after the header. */
+export function addChunkToPng({ name, bytes }, type, payload) {
+  const content = Buffer.concat([Buffer.from(type), payload]);
   const chunk = [
-    encodeUint32s(content.length - 4).reverse(),
+    encodeUint32s(payload.length).reverse(),
     content,
     encodeUint32s(crc32(content)).reverse(),
   ];
@@ -128,6 +126,38 @@ export function addOrientationToPng({ name, bytes }, orientation) {
       ...chunk,
       bytes.subarray(PNG_HEADER_BYTES),
     ]),
+  };
+}
+
+export function addOrientationToPng(png, orientation) {
+  const entry = [
+    ORIENTATION_TAG,
+    TIFF_TYPES.short,
+    1,
+    encodeUint32s(orientation),
+  ];
+  const exif = Buffer.concat([
+    Buffer.from("II*\0"),
+    encodeUint32s(8),
+    encodeDirectory([entry], 8),
+  ]);
+  return addChunkToPng(png, "eXIf", exif);
+}
+
+/** Replaces the EOI marker with a Samsung trailer of one block, as in that camera's panoramas. */
+export function toSamsungPanorama({ name, bytes }) {
+  const block = Buffer.from(
+    "\0\0\x01\x02\x05\0\0\0video\xff\x7f\0\x08secret",
+    "latin1",
+  );
+  const directory = Buffer.concat([
+    Buffer.from("SEFH"),
+    encodeUint32s(101, 1, 0x02010000, block.length, block.length),
+  ]);
+  const footer = [encodeUint32s(directory.length), Buffer.from("SEFT")];
+  return {
+    name,
+    bytes: Buffer.concat([bytes.subarray(0, -2), block, directory, ...footer]),
   };
 }
 

@@ -1,6 +1,7 @@
 import { createDataView, readAscii } from "../bytes/binary";
 import { concatBytes } from "../bytes/concatBytes";
 import { concatFileViews } from "../worker/fileParts";
+import { findSamsungTrailer } from "./findSamsungTrailer";
 import type { ExifOrientation } from "./orientation";
 
 export const MARKER_PREFIX = 0xff;
@@ -12,11 +13,25 @@ const EXIF_MARKER = 0xe1;
 /** Baseline, extended and progressive Huffman coding: what DCTDecode reads. */
 export const HUFFMAN_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 
+const JFIF_SIGNATURE = "JFIF\0";
 const EXIF_SIGNATURE = "Exif\0";
 const ICC_SIGNATURE = "ICC_PROFILE\0";
 const ADOBE_SIGNATURE = "Adobe";
 /** The application segments that change how samples are interpreted. */
-const COLOR_SIGNATURES = ["JFIF\0", ICC_SIGNATURE, ADOBE_SIGNATURE];
+const COLOR_SIGNATURES = [
+  JFIF_SIGNATURE,
+  ICC_SIGNATURE,
+  ADOBE_SIGNATURE,
+] as const;
+/** A comment or another application's segment can start with the same text. */
+const SIGNATURE_MARKERS = {
+  [JFIF_SIGNATURE]: FIRST_APPLICATION_MARKER,
+  [EXIF_SIGNATURE]: EXIF_MARKER,
+  [ICC_SIGNATURE]: 0xe2,
+  [ADOBE_SIGNATURE]: 0xee,
+};
+/** In a JFIF payload: the thumbnail's width and height, then its pixels. */
+const JFIF_THUMBNAIL_OFFSET = 12;
 
 export interface JpegSegment {
   marker: number;
@@ -32,8 +47,8 @@ interface JpegColorInfo {
   iccProfile: Uint8Array;
 }
 
-/** Skips fill bytes, stuffed zeros and restart markers. */
-function findNextMarker(bytes: Uint8Array, startOffset: number): number {
+/** Skips fill bytes, stuffed zeros and restart markers. Returns null if there is no other marker. */
+function findNextMarker(bytes: Uint8Array, startOffset: number): number | null {
   let offset = bytes.indexOf(MARKER_PREFIX, startOffset);
   while (offset !== -1) {
     const code = bytes[offset + 1] ?? 0;
@@ -41,18 +56,29 @@ function findNextMarker(bytes: Uint8Array, startOffset: number): number {
     if (code !== 0 && code !== MARKER_PREFIX && !isRestart) return offset;
     offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
   }
-  throw new RangeError("JPEG data ends before its EOI marker");
+  return null;
 }
 
 /** Returns the segments between the SOI marker and the first EOI marker. Throws a RangeError if the file is truncated. */
 export function readJpegSegments(bytes: Uint8Array): JpegSegment[] {
   const view = createDataView(bytes);
   const segments: JpegSegment[] = [];
-  let offset = findNextMarker(bytes, 2);
-  while (bytes[offset + 1] !== END_OF_IMAGE) {
+  // In a Samsung panorama, the trailer follows the scan without an EOI marker.
+  const trailerOffset = findSamsungTrailer(bytes);
+  const imageBytes = bytes.subarray(0, trailerOffset ?? bytes.length);
+
+  function findSegmentEnd(startOffset: number): number {
+    const endOffset = findNextMarker(imageBytes, startOffset) ?? trailerOffset;
+    if (endOffset === null)
+      throw new RangeError("JPEG data ends before its EOI marker");
+    return endOffset;
+  }
+
+  let offset = findSegmentEnd(2);
+  while (offset !== trailerOffset && bytes[offset + 1] !== END_OF_IMAGE) {
     const marker = view.getUint8(offset + 1);
     const payloadEnd = offset + 2 + view.getUint16(offset + 2);
-    const nextOffset = findNextMarker(bytes, payloadEnd);
+    const nextOffset = findSegmentEnd(payloadEnd);
     segments.push({
       marker,
       bytes: bytes.subarray(
@@ -66,9 +92,12 @@ export function readJpegSegments(bytes: Uint8Array): JpegSegment[] {
   return segments;
 }
 
-function hasSignature(segment: JpegSegment, signature: string): boolean {
+function hasSignature(
+  segment: JpegSegment,
+  signature: keyof typeof SIGNATURE_MARKERS,
+): boolean {
   return (
-    segment.marker >= FIRST_APPLICATION_MARKER &&
+    segment.marker === SIGNATURE_MARKERS[signature] &&
     readAscii(segment.payload, 0, signature.length) === signature
   );
 }
@@ -79,9 +108,26 @@ export function findJpegExif(bytes: Uint8Array): Uint8Array | undefined {
     ?.payload.subarray(EXIF_SIGNATURE.length + 1);
 }
 
+function stripJfifThumbnail(segment: JpegSegment): Uint8Array {
+  const { marker, payload, bytes } = segment;
+  const emptyLength = JFIF_THUMBNAIL_OFFSET + 2;
+  if (!hasSignature(segment, JFIF_SIGNATURE) || payload.length <= emptyLength)
+    return bytes;
+  const header = payload.subarray(0, JFIF_THUMBNAIL_OFFSET);
+  return Uint8Array.of(
+    MARKER_PREFIX,
+    marker,
+    0,
+    emptyLength + 2,
+    ...header,
+    0,
+    0,
+  );
+}
+
 /**
- * Drops EXIF, XMP, IPTC and comments without re-encoding. Data after EOI is
- * dropped too: phones append previews and videos that carry their own location.
+ * Drops EXIF, XMP, IPTC, comments and thumbnails without re-encoding. Data after EOI
+ * is dropped too: phones append previews and videos that carry their own location.
  */
 export function stripJpegMetadata(
   bytes: Uint8Array,
@@ -97,7 +143,7 @@ export function stripJpegMetadata(
   );
   return concatFileViews([
     bytes.subarray(0, 2),
-    ...keptSegments.map((segment) => segment.bytes),
+    ...keptSegments.map(stripJfifThumbnail),
     Uint8Array.of(MARKER_PREFIX, END_OF_IMAGE),
   ]);
 }
