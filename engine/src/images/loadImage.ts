@@ -13,8 +13,13 @@ import {
   UPRIGHT,
   type ExifOrientation,
 } from "./orientation";
-import { findPngExif, stripPngMetadata } from "./png";
-import { findWebpExif, isOpaqueLossyWebp, stripWebpMetadata } from "./webp";
+import { findPngExif, isAnimatedPng, stripPngMetadata } from "./png";
+import {
+  findWebpExif,
+  isAnimatedWebp,
+  isOpaqueLossyWebp,
+  stripWebpMetadata,
+} from "./webp";
 
 /** Formats that not every web view decodes, so the system converts them first. */
 const SYSTEM_DECODED_FORMATS = ["heic", "avif"];
@@ -24,13 +29,22 @@ const HEIF_ALPHA_PLANE = /urn:mpeg:(hevc:2015:auxid:1|mpegB:[\w:]+:alpha)/;
 
 interface MetadataCodec {
   findExif?(bytes: Uint8Array): Uint8Array | undefined;
+  isAnimated?(bytes: Uint8Array): boolean;
   stripMetadata(bytes: Uint8Array): Uint8Array<ArrayBuffer>;
 }
 
 const METADATA_CODECS: Record<string, MetadataCodec> = {
   jpg: { findExif: findJpegExif, stripMetadata: stripJpegMetadata },
-  png: { findExif: findPngExif, stripMetadata: stripPngMetadata },
-  webp: { findExif: findWebpExif, stripMetadata: stripWebpMetadata },
+  png: {
+    findExif: findPngExif,
+    isAnimated: isAnimatedPng,
+    stripMetadata: stripPngMetadata,
+  },
+  webp: {
+    findExif: findWebpExif,
+    isAnimated: isAnimatedWebp,
+    stripMetadata: stripWebpMetadata,
+  },
   gif: { stripMetadata: stripGifMetadata },
 };
 
@@ -86,7 +100,10 @@ async function parseImage(
 ): Promise<EncodedImage> {
   const { format, ...storedSize } = probeImage(bytes);
   const codec = METADATA_CODECS[format];
-  const orientation = await readOrientation(codec?.findExif?.(bytes));
+  // Turning an animation would keep only its first frame.
+  const orientation = codec?.isAnimated?.(bytes)
+    ? UPRIGHT
+    : await readOrientation(codec?.findExif?.(bytes));
   return {
     ...orientSize(storedSize, orientation),
     format,
