@@ -8,6 +8,7 @@ import {
   addExifToJpeg,
   addOrientationToPng,
   createAnimatedGif,
+  createExif,
   createGrainyPhoto,
   createPicture,
   createSolidPicture,
@@ -15,6 +16,7 @@ import {
   findRedQuarter,
   readCenterPixel,
   readSize,
+  toSamsungPanorama,
 } from "../support/imageFixtures";
 
 const photo = createGrainyPhoto("jpeg");
@@ -118,6 +120,53 @@ test("the location, device and date of a photo are read", async ({
     device: "Acme Snap 3",
     date: new Date(2024, 4, 6, 12).toISOString(),
   });
+});
+
+for (const [cause, exifOptions, field] of [
+  ["an unset clock", { date: "0000:00:00 00:00:00" }, "date"],
+  ["a missing GPS fix", { hasGpsFix: false }, "location"],
+]) {
+  test(`the zeros of ${cause} are not read as a ${field}`, async ({
+    app,
+    importFile,
+  }) => {
+    const metadata = await app.engine.runQuery(
+      readImageMetadataQuery,
+      await importFile(addExifToJpeg(photo, createExif(exifOptions))),
+      null,
+    );
+
+    expect(metadata).toMatchObject({ device: "Acme Snap 3", [field]: null });
+  });
+}
+
+test("a Samsung panorama without an EOI marker is read, and loses its trailer", async ({
+  runTool,
+}) => {
+  const { bytes } = await runTool("remove-image-metadata", [
+    toSamsungPanorama(photo),
+  ]);
+
+  expect(bytes.equals(photo.bytes)).toBe(true);
+});
+
+test("an animation with an EXIF orientation keeps its frames without its metadata", async ({
+  runTool,
+}) => {
+  const twoFrames = {
+    name: "animation.webp",
+    bytes: Buffer.from(
+      "UklGRqIAAABXRUJQVlA4WAoAAAAaAAAAAAAAAAAAQU5JTQYAAAAAAAAAAABBTk1GJgAAAAAAAAAAAAAAAAAAAGQAAABWUDhMDQAAAC8AAAAQBxAREYiI/gcAQU5NRiYAAAAAAAAAAAAAAAAAAABkAAAAVlA4TA0AAAAvAAAAEAcQERGIiP4HAEVYSUYaAAAATU0AKgAAAAgAAQESAAMAAAABAAYAAAAAAAA=",
+      "base64",
+    ),
+  };
+
+  const { bytes } = await runTool("remove-image-metadata", [twoFrames]);
+
+  expect(bytes.toString("latin1").match(/ANMF|EXIF/g)).toEqual([
+    "ANMF",
+    "ANMF",
+  ]);
 });
 
 test("removing metadata leaves the other bytes of a JPEG unchanged", async ({

@@ -13,8 +13,11 @@ const EXIF_PREFIX = /Exif\0\0(?=MM|II)/;
 
 const textSchema = z.string().trim().min(1).nullable().catch(null);
 const coordinateSchema = z.number().nullable().catch(null);
+/** A camera whose clock is not set writes zeros, which exifr reads as a day in 1899. */
+const MIN_DATE = new Date(1900, 0, 1);
 const dateSchema = z
   .union([z.date(), z.string().pipe(z.coerce.date())])
+  .pipe(z.date().min(MIN_DATE))
   .nullable()
   .catch(null);
 
@@ -52,6 +55,12 @@ async function readTags(bytes: Uint8Array, mimeType: string): Promise<Tags> {
   return tagsSchema.parse(tags ?? {});
 }
 
+/** A camera without a GPS fix writes zero for both coordinates. */
+function getLocation({ latitude, longitude }: Tags): ImageMetadata["location"] {
+  if (latitude === null || longitude === null) return null;
+  return latitude === 0 && longitude === 0 ? null : { latitude, longitude };
+}
+
 /** Some makers repeat their name in the model: "Canon", "Canon EOS R6". */
 function formatDevice({ Make: make, Model: model }: Tags): string | null {
   if (!make || !model) return model ?? make;
@@ -65,11 +74,9 @@ export async function readImageMetadata(
   context: TaskContext,
 ): Promise<ImageMetadata> {
   const tags = await readTags(await context.readFile(file), file.mimeType);
-  const { latitude, longitude } = tags;
   const stripped = await getStrippedFile(image, context);
   return {
-    location:
-      latitude !== null && longitude !== null ? { latitude, longitude } : null,
+    location: getLocation(tags),
     device: formatDevice(tags),
     date:
       (
