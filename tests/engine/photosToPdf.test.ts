@@ -4,6 +4,7 @@ import {
   createOrientedJpeg,
 } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
+import { addChunkToPng } from "../support/imageFixtures";
 import { findPixelBounds, getPixel, isSolidRed } from "../support/pixels";
 import { readPages, renderPdfPage } from "../support/readPdf";
 import { renderPreview } from "../support/renderPreview";
@@ -110,6 +111,24 @@ test("a mix of formats and colour models keeps its colours", async ({
   expect(await describePages(bytes)).toEqual(
     pictures.map(() => "wide top left"),
   );
+});
+
+test("a PNG with linear samples is converted to sRGB", async ({ runTool }) => {
+  const gray = decodeFixture(
+    "gray.png",
+    "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGMwNzcHAAFOAKat0j1FAAAAAElFTkSuQmCC",
+  );
+  const linearGamma = Buffer.from("000186a0", "hex");
+
+  const { bytes } = await runTool(
+    "png-to-pdf",
+    [addChunkToPng(gray, "gAMA", linearGamma)],
+    FULL_PAGE,
+  );
+
+  // A linear sample of 55 is 128 in sRGB.
+  const [red] = getPixel(await renderPdfPage(bytes, { scale: 0.1 }), 20, 20);
+  expect(Math.abs(red - 128)).toBeLessThan(4);
 });
 
 test("transparency shows the white page", async ({ runTool }) => {

@@ -15,7 +15,7 @@ import { concatBytes } from "../bytes/concatBytes";
 import type { ObjectModel } from "../pdf/objects/ObjectModel";
 import { createNumberArray } from "../pdf/objects/readObjects";
 import { readJpegColorInfo } from "./jpeg";
-import { findChunkPayload, readPngChunks } from "./png";
+import { findChunkPayload, needsColorConversion, readPngChunks } from "./png";
 
 /** An `ObjectModel`, or any other store of indirect objects. */
 export type ObjectRegistry = Pick<ObjectModel, "register">;
@@ -102,7 +102,7 @@ export function registerJpeg(
   return registerImageStream(registry, size, entries, bytes);
 }
 
-/** Stores PNG data unchanged. Returns null if it is interlaced or has transparency. */
+/** Stores PNG data unchanged. Returns null if it is interlaced, has transparency or needs a colour conversion. */
 export function registerPng(
   registry: ObjectRegistry,
   bytes: Uint8Array,
@@ -114,7 +114,7 @@ export function registerPng(
   const isOpaque =
     Object.values(PNG_COLOR_TYPES).includes(colorType) &&
     !findChunkPayload(chunks, "tRNS");
-  if (isInterlaced || !isOpaque) return null;
+  if (isInterlaced || !isOpaque || needsColorConversion(chunks)) return null;
 
   // The payload is a name, its terminator, a compression method, then zlib data.
   const profileChunk = findChunkPayload(chunks, "iCCP");

@@ -8,6 +8,10 @@ const CHUNK_OVERHEAD_BYTES = 12;
 const RENDERING_CHUNK_TYPE =
   /^(IHDR|PLTE|IDAT|IEND|tRNS|iCCP|sRGB|gAMA|cHRM|cICP|sBIT|pHYs|acTL|fcTL|fdAT)$/;
 
+/** 1 / 2.2, in the units of a gAMA chunk. */
+const SRGB_GAMMA = 45_455;
+const GAMMA_TOLERANCE = 1000;
+
 export interface ImageChunk {
   type: string;
   /** The whole chunk, with its header. */
@@ -37,6 +41,18 @@ export function findChunkPayload(
   chunkType: string,
 ): Uint8Array | undefined {
   return chunks.find(({ type }) => type === chunkType)?.payload;
+}
+
+/** Whether the samples are not sRGB, and no ICC profile describes them. */
+export function needsColorConversion(chunks: readonly ImageChunk[]): boolean {
+  if (findChunkPayload(chunks, "iCCP") ?? findChunkPayload(chunks, "sRGB"))
+    return false;
+  if (findChunkPayload(chunks, "cICP")) return true;
+  const gamma = findChunkPayload(chunks, "gAMA");
+  return (
+    gamma?.length === 4 &&
+    Math.abs(createDataView(gamma).getUint32(0) - SRGB_GAMMA) > GAMMA_TOLERANCE
+  );
 }
 
 export function findPngExif(bytes: Uint8Array): Uint8Array | undefined {
