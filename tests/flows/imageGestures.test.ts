@@ -96,6 +96,20 @@ test("Undo restores a deleted caption", async ({ phone }) => {
   await expect(phone.getControl("Second", "img")).toBeVisible();
 });
 
+test("Undo keeps the text that was typed after a deletion", async ({
+  phone,
+}) => {
+  await openCaption(phone);
+  await phone.tapControl("Add text");
+  await phone.tapControl("Delete");
+  await phone.fillField("Text", "First");
+
+  await phone.tapControl("Undo");
+
+  await expect(phone.getControl("Your text", "img")).toBeVisible();
+  await expect(phone.getControl("First", "img")).toBeVisible();
+});
+
 test("leaving with a typed caption asks first", async ({ phone }) => {
   await openCaption(phone);
   await phone.fillField("Text", "Summer");

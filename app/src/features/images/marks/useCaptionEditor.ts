@@ -1,5 +1,5 @@
 import type { Caption } from "@sheaf/common/images/captions";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showSnackbar } from "../../../common/snackbar/snackbarStore";
 import type { ToolForm } from "../../tools/hooks/useToolForm";
@@ -30,6 +30,11 @@ export function useCaptionEditor({
   const [currentIndex, setCurrentIndex] = useState(0);
   const [isSelected, setIsSelected] = useState(true);
   const current = captions[currentIndex] ?? captions[0];
+  // Undo must keep the edits that follow the deletion.
+  const latestCaptions = useRef(captions);
+  useEffect(() => {
+    latestCaptions.current = captions;
+  }, [captions]);
 
   function selectCaption(index: number | null): void {
     setIsSelected(index !== null);
@@ -67,7 +72,12 @@ export function useCaptionEditor({
         text: t("images.text.deleted"),
         action: {
           label: t("common.undo"),
-          onPress: () => setValues({ captions }),
+          onPress() {
+            const restored = [...latestCaptions.current];
+            restored.splice(currentIndex, 0, current);
+            setValues({ captions: restored });
+            selectCaption(currentIndex);
+          },
         },
       });
     },
