@@ -64,6 +64,18 @@ test("a caption is saved where it was dropped", async ({ phone }) => {
   expectNear((await saveAndFindMark(phone)).center, [160, 60]);
 });
 
+test("moving a caption while its font loads keeps its font size", async ({
+  phone,
+}) => {
+  await openCaption(phone);
+  await phone.fillField("Text", "港口办公室八点开门");
+
+  await dragOnPicture(phone, [0.5, 0.5, 0.5, 0.2]);
+
+  // Nine square glyphs of 48 points, where 400 points are 300 pixels.
+  expectNear([(await saveAndFindMark(phone)).w], [9 * 36]);
+});
+
 test("the rotation handle turns a caption", async ({ phone }) => {
   await openCaption(phone);
   const handle = await phone.getCenter(

@@ -40,9 +40,17 @@ export function CaptionStage({
 }: CaptionStageProps): ReactElement {
   const { captions } = editor;
 
-  function placeCaption({ center, rotation, size }: Mark, index: number): void {
+  function placeCaption(
+    { center, rotation, size }: Mark,
+    index: number,
+    isResized: boolean,
+  ): void {
     const layout = layouts[index];
-    if (!layout) return;
+    // `size` can come from the layout of an earlier text.
+    if (!layout || !isResized) {
+      editor.updateCaption({ center, rotation }, index);
+      return;
+    }
     // Any wider, and the text would wrap as it is dropped.
     const width = Math.min(
       size.width,

@@ -23,7 +23,7 @@ interface MarkStageProps {
   onSelect(index: number | null): void;
   /** Called throughout a drag. */
   onMove?(mark: Mark, index: number): void;
-  onDrop(mark: Mark, index: number): void;
+  onDrop(mark: Mark, index: number, isResized: boolean): void;
 }
 
 /** A picture whose marks are selected and placed as objects are in the editor. */
@@ -56,7 +56,8 @@ export function MarkStage({
     },
     onMove: (object) =>
       onMove?.(toMark(object, pictureSize), Number(object.id)),
-    onDrop: (object) => onDrop(toMark(object, pictureSize), Number(object.id)),
+    onDrop: (object, isResized) =>
+      onDrop(toMark(object, pictureSize), Number(object.id), isResized),
   });
   const layerStyle = [getRectStyle(rect), showsOriginal && styles.hidden];
 

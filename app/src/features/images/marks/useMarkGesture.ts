@@ -38,7 +38,7 @@ interface MarkGestureOptions {
   /** Called with null for a tap beside every mark. */
   onSelect(object: MarkObject | null): void;
   onMove(object: MarkObject): void;
-  onDrop(object: MarkObject): void;
+  onDrop(object: MarkObject, isResized: boolean): void;
 }
 
 interface MarkGesture {
@@ -90,8 +90,8 @@ export function useMarkGesture({
     if (!touch.get() && !pinchedObject.get()) liveMark.set(null);
   }, [liveMark, touch, pinchedObject, objectsJson, dropCount]);
 
-  const handleDrop = (object: MarkObject): void => {
-    onDrop(object);
+  const handleDrop = (object: MarkObject, isResized: boolean): void => {
+    onDrop(object, isResized);
     setDropCount((count) => count + 1);
   };
   const showDrag = (drag: Drag, action: DragAction): void => {
@@ -104,10 +104,12 @@ export function useMarkGesture({
     "worklet";
     const object = liveMark.get()?.object;
     if (!object) return;
+    const isResized =
+      pinchedObject.get() !== null || touch.get()?.action.kind === "resize";
     liveMark.set({ object, guides: NO_GUIDES });
     touch.set(null);
     pinchedObject.set(null);
-    scheduleOnRN(handleDrop, object);
+    scheduleOnRN(handleDrop, object, isResized);
   };
 
   const pan = Gesture.Pan()
