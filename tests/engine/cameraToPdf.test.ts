@@ -2,13 +2,14 @@ import { detectCornersQuery } from "@sheaf/common/queries/scanQueries";
 import { WHOLE_PHOTO } from "@sheaf/common/toPdf/ScanPage";
 import { createPaperPhoto } from "../support/createPictures";
 import { expect, test } from "../support/engineTest";
+import { createSolidPicture } from "../support/imageFixtures";
 import {
   findPixelBounds,
   getPixel,
   isBlack,
   isSolidRed,
 } from "../support/pixels";
-import { renderPdfPage } from "../support/readPdf";
+import { readPageTexts, renderPdfPage } from "../support/readPdf";
 
 /** The page's shorter side is 300 pixels, like the sheet's. */
 async function scanPaper(runTool, options?) {
@@ -73,4 +74,12 @@ test("a frame printed on a page that fills the photo is not taken for its edge",
   const file = await importFile(createPaperPhoto({ deskColor: null }));
 
   expect(await app.engine.runQuery(detectCornersQuery, file, null)).toBeNull();
+});
+
+test("a picture that is one pixel wide becomes a page", async ({ runTool }) => {
+  const strip = createSolidPicture("gray", "png", 1, 3000);
+
+  const { bytes } = await runTool("camera-to-pdf", [strip]);
+
+  expect(await readPageTexts(bytes)).toHaveLength(1);
 });

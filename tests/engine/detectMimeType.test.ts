@@ -11,6 +11,7 @@ import {
 } from "../support/arbitraries";
 import { createNumberedPdf } from "../support/createPdf";
 import { createMarkedPicture } from "../support/createPictures";
+import { addChunkToPng } from "../support/imageFixtures";
 import "../support/seedProperties.cjs";
 
 const SAMPLES = {
@@ -68,4 +69,14 @@ test("any text in a .csv file is CSV, even if it starts like another format", as
       );
     }),
   );
+});
+
+test("an animated PNG is a PNG", async () => {
+  const { bytes } = addChunkToPng(
+    createMarkedPicture("png"),
+    "acTL",
+    Buffer.alloc(8),
+  );
+
+  expect(await detectType("a.png", bytes)).toBe(MIME_TYPES.png);
 });

@@ -7,6 +7,7 @@ import type { TaskContext } from "../worker/TaskContext";
 
 const SAMPLE_BYTES = 64 * 1024;
 const COMPOUND_FILE_TYPE = "application/x-cfb";
+const ANIMATED_PNG_TYPE = "image/apng";
 /** ZIP and TIFF: the directory that identifies the file can be anywhere in it. */
 const CONTAINER_SIGNATURES = ["PK\u0003\u0004", "II*\0", "MM\0*"];
 const UTF16_BYTE_ORDER_MARK = /^(\xff\xfe|\xfe\xff)/;
@@ -31,6 +32,7 @@ export async function detectMimeType(
     : sample;
   const contentType = (await fileTypeFromBuffer(content))?.mime;
   if (contentType === MIME_TYPES.pdf) return contentType;
+  if (contentType === ANIMATED_PNG_TYPE) return MIME_TYPES.png;
   if (contentType === COMPOUND_FILE_TYPE && extensionType !== MIME_TYPES.pdf)
     return extensionType;
 

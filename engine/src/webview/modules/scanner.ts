@@ -12,6 +12,8 @@ import { measureEdgeSupport } from "../scanning/measureEdgeSupport";
 
 /** A smaller outline is more likely a table or a picture on a page that fills the photo. */
 const MIN_PAPER_COVERAGE = 0.15;
+/** In pixels. scanic reduces a thinner picture to no width. */
+const MIN_PHOTO_SIDE = 16;
 /** A table's frame scores under 0.4, because it has paper on both sides. */
 const MIN_EDGE_SUPPORT = 0.7;
 /** A share of the diagonal. The detector's outline lies just outside the paper. */
@@ -80,6 +82,7 @@ async function findOutline(
 export async function detectCorners(
   raster: Raster,
 ): Promise<Quadrilateral | null> {
+  if (Math.min(raster.width, raster.height) < MIN_PHOTO_SIDE) return null;
   const photo = toOpaqueImageData(raster);
   let bestCorners: Quadrilateral | null = null;
   let bestSupport = MIN_EDGE_SUPPORT;
