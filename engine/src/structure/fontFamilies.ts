@@ -41,10 +41,6 @@ const OFFICE_FAMILIES = [
   "Wingdings",
 ].map((family) => ({ family, prefix: family.replaceAll(" ", "") }));
 
-/** Serif faces whose descriptors often lack the serif flag. */
-const SERIF_NAME =
-  /nimbusrom|minion|palat|melior|caslon|baskerv|bookman|centur|charter|caladea|^(cm|sf)(rm|mi|ti|sy|bx|sl)/i;
-
 /** Returns a family that the reader of an Office file is likely to have. */
 export function getFontFamily({
   fontName,
@@ -55,5 +51,5 @@ export function getFontFamily({
   const match = OFFICE_FAMILIES.find(({ prefix }) => name.startsWith(prefix));
   if (match) return match.family;
   if (isMonospace) return MONOSPACE_FAMILY;
-  return isSerif || SERIF_NAME.test(name) ? SERIF_FAMILY : SANS_FAMILY;
+  return isSerif ? SERIF_FAMILY : SANS_FAMILY;
 }

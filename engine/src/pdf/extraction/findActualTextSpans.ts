@@ -5,25 +5,9 @@ import {
   TEXT_OBJECT,
   type PageObject,
 } from "../pageObjects";
+import { createMarkReader } from "../text/createMarkReader";
 import type { TextPage } from "../text/TextPage";
 import { getPaintedObjects } from "./getPaintedObjects";
-
-/** Returns a function from an object to its innermost mark, if that has /ActualText. */
-function createMarkReader({
-  runtime: { fn },
-}: TextPage): (object: Ptr) => Ptr | null {
-  const results = new Map<Ptr, boolean>();
-  return (object) => {
-    const count = fn.FPDFPageObj_CountMarks(object);
-    if (count <= 0) return null;
-    const mark = fn.FPDFPageObj_GetMark(object, count - 1);
-    const hasActualText =
-      results.get(mark) ??
-      Boolean(fn.FPDFPageObjMark_GetParamValueType(mark, "ActualText"));
-    results.set(mark, hasActualText);
-    return hasActualText ? mark : null;
-  };
-}
 
 /** Returns, for each object that has /ActualText, the text objects that share it, in paint order. The list is empty for an object that is alone. */
 export function findActualTextSpans(

@@ -1,17 +1,15 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { transformPoint, transformRect } from "@sheaf/common/geometry/matrix";
-import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getBounds, getUnionRect } from "@sheaf/common/geometry/rects";
 import type { Point, Rect } from "@sheaf/common/geometry/types";
-import { memoize } from "../../memoization/memoize";
 import { ASCENT_RATIO } from "../../structure/toWordLines";
 import { getObjectMatrix, type PageObject } from "../pageObjects";
-import { readOutputs } from "../readOutputs";
 import { readFloats } from "../runtime";
 import { RIGHT_TO_LEFT } from "../text/buildPageText";
 import { getTextStateReader } from "../text/getTextStateReader";
 import type { Glyph } from "../text/readGlyphs";
+import { getDisplayMatrix, readOrigin } from "../text/readOrigin";
 import type { TextPage } from "../text/TextPage";
 import { findActualTextSpans } from "./findActualTextSpans";
 
@@ -33,23 +31,6 @@ export interface Cluster {
   /** The pen position of the space character before it, unless PDFium only inferred one. */
   spaceX: number | null;
   hasActualText: boolean;
-}
-
-const getDisplayMatrix = memoize(({ geometry }: TextPage) =>
-  getPdfToDisplayMatrix(geometry),
-);
-
-function readOrigin(textPage: TextPage, characterIndex: number): Point {
-  const { runtime, pointer } = textPage;
-  const [x = 0, y = 0] = readOutputs(runtime, "f64", 2, (getPointer) =>
-    runtime.fn.FPDFText_GetCharOrigin(
-      pointer,
-      characterIndex,
-      getPointer(0),
-      getPointer(1),
-    ),
-  );
-  return transformPoint({ x, y }, getDisplayMatrix(textPage));
 }
 
 /** A space that PDFium has inferred has an empty box. */

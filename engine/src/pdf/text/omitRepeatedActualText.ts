@@ -1,15 +1,7 @@
 import type { Ptr } from "@embedpdf/engine-runtime";
+import { createMarkReader } from "./createMarkReader";
 import type { Glyph } from "./readGlyphs";
 import type { TextPage } from "./TextPage";
-
-function findActualTextMark(
-  { runtime: { fn } }: TextPage,
-  object: Ptr,
-): Ptr | undefined {
-  return Array.from({ length: fn.FPDFPageObj_CountMarks(object) }, (_, index) =>
-    fn.FPDFPageObj_GetMark(object, index),
-  ).find((mark) => fn.FPDFPageObjMark_GetParamValueType(mark, "ActualText"));
-}
 
 /** PDFium reports a syllable's /ActualText again for a vowel or tone mark that it sorts after the next letter. */
 export function omitRepeatedActualText(
@@ -17,10 +9,11 @@ export function omitRepeatedActualText(
   glyphs: readonly Glyph[],
 ): Glyph[] {
   const { runtime, pointer } = textPage;
+  const readMark = createMarkReader(textPage);
   const firstObjectByMark = new Map<Ptr, Ptr>();
   return glyphs.filter(({ characterIndex, followsSpace }, index) => {
     const object = runtime.fn.FPDFText_GetTextObject(pointer, characterIndex);
-    const mark = findActualTextMark(textPage, object);
+    const mark = readMark(object);
     if (!mark) return true;
     if (!firstObjectByMark.has(mark)) firstObjectByMark.set(mark, object);
     if (firstObjectByMark.get(mark) === object) return true;

@@ -1,14 +1,11 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { formatHexColor } from "@sheaf/common/color/formatHexColor";
-import { transformPoint } from "@sheaf/common/geometry/matrix";
-import { getPdfToDisplayMatrix } from "@sheaf/common/geometry/pageTransform";
 import { getUnionRect } from "@sheaf/common/geometry/rects";
-import type { Point } from "@sheaf/common/geometry/types";
 import type { TextRun, TextStyle } from "@sheaf/common/text/PageText";
 import { readFontName } from "../objectStyles";
-import { readOutputs } from "../readOutputs";
 import type { PositionedGlyph } from "./buildPageText";
 import { getTextStateReader, type TextState } from "./getTextStateReader";
+import { readOrigin } from "./readOrigin";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "./TextPage";
 
 const FIXED_PITCH_FLAG = 1 << 0;
@@ -77,18 +74,6 @@ function createStyleReader(
   };
 }
 
-function readOrigin({ runtime, pointer }: TextPage, index: number): Point {
-  const [x = 0, y = 0] = readOutputs(runtime, "f64", 2, (getPointer) =>
-    runtime.fn.FPDFText_GetCharOrigin(
-      pointer,
-      index,
-      getPointer(0),
-      getPointer(1),
-    ),
-  );
-  return { x, y };
-}
-
 /** A style costs several calls to read, so a word whose ends agree is not read letter by letter. */
 function continuesWord(
   previous: PositionedGlyph,
@@ -104,7 +89,6 @@ export function readRuns(
   text: string,
   glyphsByLine: readonly PositionedGlyph[][],
 ): TextRun[] {
-  const toDisplay = getPdfToDisplayMatrix(textPage.geometry);
   const getStyle = createStyleReader(textPage);
   const groups = glyphsByLine.flatMap((line) =>
     groupConsecutive(
@@ -127,7 +111,6 @@ export function readRuns(
     const [{ glyph, start, style }] = group;
     const last = group.at(-1) ?? group[0];
     const end = last.start + last.glyph.text.length;
-    const origin = readOrigin(textPage, glyph.characterIndex);
     return {
       ...style,
       start,
@@ -135,7 +118,7 @@ export function readRuns(
       text: text.slice(start, end),
       rect: getUnionRect(group.map((item) => item.glyph.rect)),
       fontSize: glyph.fontSize,
-      origin: transformPoint(origin, toDisplay),
+      origin: readOrigin(textPage, glyph.characterIndex),
     };
   });
 }

@@ -4,8 +4,8 @@ import { dropLetterSpaces } from "./dropLetterSpaces";
 import { isSameLigature } from "./isSameLigature";
 import { measureGlyphDistance } from "./measureGlyphDistance";
 import { omitRepeatedActualText } from "./omitRepeatedActualText";
-import type { Glyph } from "./readGlyphs";
 import { orderOverlaidText } from "./orderOverlaidText";
+import type { Glyph } from "./readGlyphs";
 import type { TextPage } from "./TextPage";
 
 const LINE_BREAK = "\r\n";
