@@ -19,13 +19,22 @@ export const test = base.extend({
     { scope: "worker" },
   ],
 
-  /** Prints `html` in the font `fontName` of app/generated, and resolves with the tool's output as text. */
-  convertHtml: ({ printEngine, runTool }, use) =>
-    use(async (toolId, html, fontName = "sans") => {
+  /** Prints `html` in the font `fontName` of app/generated. */
+  printHtml: ({ printEngine }, use) =>
+    use(async (html, fontName = "sans") => {
       const font = await fs.readFile(`app/generated/${fontName}.ttf`, "base64");
       const pdf = await printEngine.printHtml(
         `<!doctype html><style>@font-face { font-family: Document; src: url(data:font/ttf;base64,${font}) } ${STYLE}</style>${html}`,
       );
-      return (await runTool(toolId, [new Uint8Array(pdf)])).bytes.toString();
+      return new Uint8Array(pdf);
+    }),
+
+  /** Runs a tool on printed `html`, and resolves with its output as text. */
+  convertHtml: ({ printHtml, runTool }, use) =>
+    use(async (toolId, html, fontName) => {
+      const { bytes } = await runTool(toolId, [
+        await printHtml(html, fontName),
+      ]);
+      return bytes.toString();
     }),
 });

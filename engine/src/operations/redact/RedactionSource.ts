@@ -18,13 +18,16 @@ import { assertHasRealPages } from "../layout/assertHasRealPages";
 import { flattenDocument } from "../layout/flattenDocument";
 import { createTermFinder } from "./createTermFinder";
 import { findAcrossPages } from "./findAcrossPages";
+import { includeReversedNumbers } from "./includeReversedNumbers";
 import { PATTERN_FINDERS } from "./patterns/patternFinders";
 import { toPageText } from "./toPageText";
 
 export function createTargetFinder(target: SearchTarget): TextFinder {
-  return "term" in target
-    ? createTermFinder(target.term)
-    : PATTERN_FINDERS[target.pattern];
+  return includeReversedNumbers(
+    "term" in target
+      ? createTermFinder(target.term)
+      : PATTERN_FINDERS[target.pattern],
+  );
 }
 
 /**

@@ -2,11 +2,16 @@ import {
   getPdfToDisplayMatrix,
   toDisplayedRect,
 } from "@sheaf/common/geometry/pageTransform";
-import { containsPoint, getRectCenter } from "@sheaf/common/geometry/rects";
+import {
+  containsPoint,
+  getRectCenter,
+  getUnionRect,
+} from "@sheaf/common/geometry/rects";
 import type { PageText, StyledPageText } from "@sheaf/common/text/PageText";
 import { hasGarbledText } from "../extraction/hasGarbledText";
+import { orderShapedText } from "../extraction/orderShapedText";
 import type { PdfDocument } from "../PdfDocument";
-import { buildPageText } from "./buildPageText";
+import { buildPageText, RIGHT_TO_LEFT } from "./buildPageText";
 import { hasLargePicture, isScannedPage } from "./isScannedPage";
 import { orderTurnedGlyphs } from "./orderTurnedGlyphs";
 import { readGlyphs, type Glyph } from "./readGlyphs";
@@ -35,6 +40,22 @@ export function readPageGlyphs(
     : glyphs.filter(({ rect }) => containsPoint(pageRect, getRectCenter(rect)));
 }
 
+/** PDFium misorders an address or a number in a right-to-left line. Each glyph's box still covers its ink. */
+function readLogicalGlyphs(
+  textPage: TextPage,
+  options?: PageTextOptions,
+): Glyph[] {
+  const glyphs = readPageGlyphs(textPage, options);
+  if (!glyphs.some(({ text }) => RIGHT_TO_LEFT.test(text))) return glyphs;
+  const inkRects = new Map(
+    glyphs.map(({ characterIndex, rect }) => [characterIndex, rect]),
+  );
+  return orderShapedText(textPage, glyphs).map((glyph) => ({
+    ...glyph,
+    rect: getUnionRect([glyph.rect, inkRects.get(glyph.characterIndex)!]),
+  }));
+}
+
 export function readPageText(
   document: PdfDocument,
   pageIndex: number,
@@ -43,11 +64,11 @@ export function readPageText(
   return withTextPage(
     document,
     pageIndex,
-    (textPage) => buildPageText(readPageGlyphs(textPage, options)).pageText,
+    (textPage) => buildPageText(readLogicalGlyphs(textPage, options)).pageText,
   );
 }
 
-/** `readPageGlyphs` for a pass over a whole document. A damaged page has no text. */
+/** Reads glyphs for a pass over a whole document. A damaged page has no text. */
 export function readPageContents(
   document: PdfDocument,
   pageIndex: number,
@@ -55,7 +76,7 @@ export function readPageContents(
 ): { glyphs: Glyph[]; isScanned: boolean } {
   const { glyphs = [], isScanned = false } =
     withReadableTextPage(document, pageIndex, (textPage) => ({
-      glyphs: readPageGlyphs(textPage, options),
+      glyphs: readLogicalGlyphs(textPage, options),
       isScanned:
         isScannedPage(textPage) ||
         (options?.detectsUnsearchableText &&
@@ -66,7 +87,7 @@ export function readPageContents(
 
 export function readStyledText(
   textPage: TextPage,
-  glyphs = readPageGlyphs(textPage),
+  glyphs = readLogicalGlyphs(textPage),
 ): StyledPageText {
   const { pageText, glyphsByLine } = buildPageText(glyphs);
   return { ...pageText, runs: readRuns(textPage, pageText.text, glyphsByLine) };
