@@ -187,3 +187,67 @@ test("the uncovered part of a hairline stays as dark as it was", async ({
     getPixel(await renderPdfPage(input), 100, 400),
   );
 });
+
+/** Shows `text` in one text run, or each letter in its own as browsers and some form printers do. */
+const SHOW_TEXT_BY_GROUPING = {
+  line: (text) => `(${text}) Tj`,
+  letter: (text) => [...text].map((letter) => `(${letter}) Tj`).join(" "),
+};
+
+async function readLetters(bytes) {
+  return (await readPageTexts(bytes))[0].replaceAll(" ", "");
+}
+
+for (const [grouping, showText] of Object.entries(SHOW_TEXT_BY_GROUPING)) {
+  for (const container of ["page", "form"])
+    test(`matches on tightly set lines, with a run per ${grouping} in a ${container}, leave the other text`, async ({
+      runTool,
+    }) => {
+      const lines = [
+        "gypsy, jigsaw Hall",
+        "Hall jigsaw gypsy",
+        "If jigsaw fall",
+      ];
+      const content = `BT /F 20 Tf 18 TL 50 500 Td ${lines.map(showText).join(" T* ")} ET`;
+      const input = await createRawPdf(({ addPage, addForm, fonts }) =>
+        container === "page"
+          ? addPage(content, { Font: fonts })
+          : addPage("/Form Do", {
+              XObject: { Form: addForm(content, { Font: fonts }) },
+            }),
+      );
+
+      const { bytes } = await runTool("redact", [input], {
+        searchTerms: ["jigsaw"],
+      });
+
+      expect(await readLetters(bytes)).toBe("gypsy,HallHallgypsyIffall");
+    });
+
+  for (const [name, rule] of Object.entries({
+    underscores: "_".repeat(12),
+    dots: ".".repeat(24),
+  }))
+    test(`replacing an answer keeps the ${name} beneath it, with a run per ${grouping}`, async ({
+      runTool,
+    }) => {
+      const input = await createRawPdf(({ addPage, fonts }) =>
+        addPage(
+          `BT /F 20 Tf 50 500 Td ${showText(rule)} 4 2 Td ${showText("j-b_lee")} ET`,
+          { Font: fonts },
+        ),
+      );
+      const replacedArea = { page: 1, rect: { x: 54, y: 79, w: 60, h: 23.5 } };
+      const editOps = [
+        createEditOp(
+          "text",
+          { x: 50, y: 400, w: 90, h: 26 },
+          { text: "new", replacedArea },
+        ),
+      ];
+
+      const { bytes } = await runTool("edit", [input], { editOps });
+
+      expect(await readLetters(bytes)).toBe(`${rule}new`);
+    });
+}

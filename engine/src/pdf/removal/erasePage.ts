@@ -1,6 +1,7 @@
 import { IDENTITY_MATRIX } from "@sheaf/common/geometry/createMatrix";
 import type { Rect } from "@sheaf/common/geometry/types";
 import type { PdfDocument } from "../PdfDocument";
+import { readPageGeometry } from "../readPageGeometry";
 import { readGlyphs } from "../text/readGlyphs";
 import { withTextPage } from "../text/TextPage";
 import type { PageRemoval } from "./ContentRemoval";
@@ -26,7 +27,9 @@ export function erasePage(
     const page = { runtime, pointer };
     return (
       outside.every((box) => eraseOutside(page, box, glyphRects)) &&
-      text.every((rect) => eraseText(page, rect)) &&
+      text.every((rect) =>
+        eraseText(page, readPageGeometry(document, pageIndex, pointer), rect),
+      ) &&
       diagonalText.every((rect) => eraseDiagonalText(page, rect)) &&
       (all.length === 0 || eraseRects(page, all)) &&
       runtime.fn.FPDFPage_GenerateContent(pointer)

@@ -1,6 +1,7 @@
 import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import {
+  getObjectMatrix,
   getRootPointer,
   listLeafObjects,
   TEXT_OBJECT,
@@ -40,8 +41,9 @@ function planErase(
   return plan;
 }
 
-/** Returns the largest part of `rect` beside `obstacle`, if that keeps most of it. */
-function trimRect(rect: Rect, { bounds: obstacle }: PageObject): Rect {
+/** Returns the largest part of `rect` beside the line of `textRun`, if that keeps most of it. */
+function trimRect(page: OpenPage, rect: Rect, textRun: PageObject): Rect {
+  const obstacle = textRun.bounds;
   if (!intersectRects(rect, obstacle)) return rect;
   const right = obstacle.x + obstacle.w;
   const top = obstacle.y + obstacle.h;
@@ -51,7 +53,8 @@ function trimRect(rect: Rect, { bounds: obstacle }: PageObject): Rect {
     { ...rect, w: obstacle.x - rect.x },
     { ...rect, x: right, w: rect.x + rect.w - right },
   ];
-  const isHorizontal = obstacle.w >= obstacle.h;
+  const [a, b] = getObjectMatrix(page, textRun);
+  const isHorizontal = Math.abs(a) >= Math.abs(b);
   return (
     (isHorizontal ? parts.slice(0, 2) : parts.slice(2)).find(
       ({ w, h }) => w * h > (rect.w * rect.h) / 2,
@@ -75,14 +78,8 @@ function redactExcept(
   return isRedacted;
 }
 
-/**
- * Removes everything under `rects`. PDFium deletes a glyph that a rectangle
- * merely touches, so the descenders of the line above and a watermark's
- * letters are excluded. Returns false if PDFium fails.
- */
-export function eraseRects(page: OpenPage, rects: readonly Rect[]): boolean {
-  const leaves = listLeafObjects(page);
-  const plans = rects.map((rect) => planErase(page, leaves, rect));
+function applyPlans(page: OpenPage, plans: ErasePlan[]): boolean {
+  const rects = plans.map(({ rect }) => rect);
   const neighbors = plans.flatMap((plan) => plan.neighbors);
   const targets = [...new Set(plans.flatMap((plan) => plan.targets))];
   for (const target of targets) cutThinStroke(page, target, rects);
@@ -96,7 +93,12 @@ export function eraseRects(page: OpenPage, rects: readonly Rect[]): boolean {
     !slantedRoots.includes(getRootPointer(leaf));
   const trimmedRects =
     independentNeighbors.length < neighbors.length
-      ? plans.map((plan) => plan.neighbors.reduce(trimRect, plan.rect))
+      ? plans.map((plan) =>
+          plan.neighbors.reduce(
+            (rect, neighbor) => trimRect(page, rect, neighbor),
+            plan.rect,
+          ),
+        )
       : [];
   return (
     redactExcept(page, slanted.tiles, neighbors.filter(isIndependent)) &&
@@ -105,5 +107,45 @@ export function eraseRects(page: OpenPage, rects: readonly Rect[]): boolean {
       ...independentNeighbors,
       ...slanted.images,
     ])
+  );
+}
+
+/** One pass cannot both erase a text run and exclude it. Returns the plans that agree with each other, and the rectangles of the rest. */
+function splitPlans(plans: readonly ErasePlan[]): {
+  compatiblePlans: ErasePlan[];
+  deferredRects: Rect[];
+} {
+  const compatiblePlans: ErasePlan[] = [];
+  const deferredRects: Rect[] = [];
+  const targets = new Set<PageObject>();
+  const neighbors = new Set<PageObject>();
+  for (const plan of plans) {
+    if (
+      plan.targets.some((leaf) => neighbors.has(leaf)) ||
+      plan.neighbors.some((leaf) => targets.has(leaf))
+    ) {
+      deferredRects.push(plan.rect);
+      continue;
+    }
+    compatiblePlans.push(plan);
+    for (const leaf of plan.targets) targets.add(leaf);
+    for (const leaf of plan.neighbors) neighbors.add(leaf);
+  }
+  return { compatiblePlans, deferredRects };
+}
+
+/**
+ * Removes everything under `rects`. PDFium deletes a glyph that a rectangle
+ * merely touches, so the descenders of the line above and a watermark's
+ * letters are excluded. Returns false if PDFium fails.
+ */
+export function eraseRects(page: OpenPage, rects: readonly Rect[]): boolean {
+  const leaves = listLeafObjects(page);
+  const { compatiblePlans, deferredRects } = splitPlans(
+    rects.map((rect) => planErase(page, leaves, rect)),
+  );
+  return (
+    applyPlans(page, compatiblePlans) &&
+    (deferredRects.length === 0 || eraseRects(page, deferredRects))
   );
 }

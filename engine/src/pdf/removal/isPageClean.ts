@@ -12,6 +12,7 @@ import { readGlyphs, type Glyph } from "../text/readGlyphs";
 import { withTextPage } from "../text/TextPage";
 import type { PageRemoval } from "./ContentRemoval";
 import { getAreaCoverage } from "./coverage";
+import { findRuleGlyphs } from "./findRuleGlyphs";
 import { getMaxPixelSide } from "./getMaxPixelSide";
 import { measureSharpestEdge } from "./measureSharpestEdge";
 
@@ -30,6 +31,19 @@ function hasGlyphs(glyphs: readonly Glyph[], rects: readonly Rect[]): boolean {
   );
 }
 
+/** The rule beneath a replaced answer stays. */
+function hasReplacedGlyphs(
+  glyphs: readonly Glyph[],
+  rects: readonly Rect[],
+): boolean {
+  if (rects.length === 0) return false;
+  const ruleGlyphs = findRuleGlyphs(glyphs);
+  return hasGlyphs(
+    glyphs.filter((glyph) => !ruleGlyphs.has(glyph)),
+    rects,
+  );
+}
+
 /** Whether a saved page has no glyph and no graphic left under the rectangles. */
 export function isPageClean(
   document: PdfDocument,
@@ -40,7 +54,8 @@ export function isPageClean(
     const glyphs = readGlyphs(textPage, IDENTITY_MATRIX);
     const diagonalGlyphs = glyphs.filter(({ angle }) => isDiagonal(angle));
     if (
-      hasGlyphs(glyphs, [...all, ...text]) ||
+      hasGlyphs(glyphs, all) ||
+      hasReplacedGlyphs(glyphs, text) ||
       hasGlyphs(diagonalGlyphs, diagonalText)
     )
       return false;
