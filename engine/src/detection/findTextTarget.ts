@@ -75,7 +75,11 @@ export async function findTextTarget(
   if (isBox && !isInsideLetter(target.rect, cells)) return target;
   const blank = isBox ? null : target;
   const cell = findCell(cells, point, blank ? 0 : MAX_TEXT_DISTANCE);
+  const { width } = document.getPageSize(pageIndex);
   return cell
-    ? { kind: "existingText", line: await toReplaceableText(cell, cells) }
+    ? {
+        kind: "existingText",
+        line: await toReplaceableText(cell, cells, width),
+      }
     : blank;
 }

@@ -7,6 +7,7 @@ import type {
   TextLine,
   TextRun,
 } from "@sheaf/common/text/PageText";
+import { MAX_BASELINE_SHIFT } from "../pdf/text/readRuns";
 import type { InkMask } from "./InkMask";
 
 /** Underscores and dot leaders, which are written on rather than replaced. */
@@ -17,10 +18,12 @@ const MAX_WORD_GAP = 1;
 const SKIPPED_CHARACTER = /[ \p{Co}\p{Cc}\ufffd]/u;
 const ONLY_DOTS = /^[. ]+$/;
 
-/** A line of upright, visible text, or the part of one that has its own table cell, colour or weight. */
+/** A line of upright, visible text, or the part of one that has its own table cell, colour, weight, slant or baseline. */
 export interface TextCell extends TextBox {
   /** The run that styles most of its characters. */
   mainRun: TextRun;
+  /** The bounds of the cell and of the differently styled ones that adjoin it, which share this object. */
+  phraseRect: Rect;
 }
 
 interface Character {
@@ -38,18 +41,27 @@ function hasVerticalRule(mask: InkMask, gap: Rect): boolean {
   );
 }
 
-function isSameCell(
+function isSamePhrase(
   mask: InkMask,
   previous: Character,
   { rect, run }: Character,
 ): boolean {
   const x = previous.rect.x + previous.rect.w;
   const gap = { ...rect, x, w: rect.x - x };
+  const fontSize = Math.max(previous.run.fontSize, run.fontSize);
+  return gap.w <= MAX_WORD_GAP * fontSize && !hasVerticalRule(mask, gap);
+}
+
+function isSameStyle(
+  { run: first }: Character,
+  { run: second }: Character,
+): boolean {
   return (
-    previous.run.color === run.color &&
-    previous.run.isBold === run.isBold &&
-    gap.w <= MAX_WORD_GAP * run.fontSize &&
-    !hasVerticalRule(mask, gap)
+    first.color === second.color &&
+    first.isBold === second.isBold &&
+    first.isItalic === second.isItalic &&
+    Math.abs(first.origin.y - second.origin.y) <=
+      MAX_BASELINE_SHIFT * first.fontSize
   );
 }
 
@@ -81,6 +93,7 @@ function listCharacters(
 function createCell(
   pageText: StyledPageText,
   characters: readonly Character[],
+  phraseRect: Rect,
 ): TextCell {
   const textIndexes = characters.map(({ textIndex }) => textIndex);
   const [start, end] = [Math.min(...textIndexes), Math.max(...textIndexes) + 1];
@@ -89,6 +102,7 @@ function createCell(
     end,
     text: pageText.text.slice(start, end),
     rect: getBounds(characters),
+    phraseRect,
     mainRun: characters
       .map(({ run }) => run)
       .reduce((longest, run) =>
@@ -106,9 +120,14 @@ export function listTextCells(
     .filter(({ angle }) => angle === 0)
     .flatMap((line) =>
       groupConsecutive(listCharacters(pageText, line), (previous, character) =>
-        isSameCell(mask, previous, character),
+        isSamePhrase(mask, previous, character),
       ),
     )
-    .map((characters) => createCell(pageText, characters))
+    .flatMap((phrase) => {
+      const phraseRect = getBounds(phrase);
+      return groupConsecutive(phrase, isSameStyle).map((characters) =>
+        createCell(pageText, characters, phraseRect),
+      );
+    })
     .filter(({ text }) => !ONLY_DOTS.test(text));
 }

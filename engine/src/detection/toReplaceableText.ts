@@ -4,42 +4,55 @@ import type { TextRun } from "@sheaf/common/text/PageText";
 import {
   BASELINE_RATIO,
   FREE_SPACE_RATIOS,
-  TEXT_ALIGNMENTS,
   type FontFamily,
-  type TextAlignment,
   type TextStyle,
 } from "@sheaf/common/text/textStyle";
 import { layoutText } from "../text/layoutText";
-import { loadFonts } from "../text/loadFonts";
+import { loadFonts, type FontSet } from "../text/loadFonts";
+import { inferAlignment } from "./inferAlignment";
 import type { TextCell } from "./textCells";
 
 /** Kerning alone changes a width by this share, so the commoner family wins within it. */
 const MIN_WIDTH_GAIN = 0.03;
-// Lengths are in points.
-const EDGE_TOLERANCE = 0.75;
-const MAX_COLUMN_DISTANCE = 150;
-const AMOUNT_OR_RIGHT_TO_LEFT =
-  /^[-(]?\p{Sc}?[\d\s.,]*\d[.,]\d+\s?[\p{Sc}%)]?$|^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
 function listSimilarFamilies({ isMonospace, isSerif }: TextRun): FontFamily[] {
   if (isMonospace) return ["mono"];
   return isSerif ? ["serif", "caladea"] : ["sans", "carlito"];
 }
 
-/** Of the families like the original, returns the one in which the text is nearest to its printed width. */
-async function fitFontFamily(
-  { text, rect, mainRun }: TextCell,
+/** Keeps the families that have most of the cell's characters, since a sans-serif font supplies the others. */
+async function loadSimilarFamilies(
+  { text, mainRun }: TextCell,
   style: Omit<TextStyle, "fontFamily">,
-): Promise<Size & { fontFamily: FontFamily }> {
-  const candidates = await Promise.all(
+): Promise<{ fontFamily: FontFamily; fonts: FontSet }[]> {
+  const families = await Promise.all(
     listSimilarFamilies(mainRun).map(async (fontFamily) => ({
       fontFamily,
-      ...layoutText(
-        text,
-        await loadFonts({ ...style, fontFamily }, text),
-        style,
-      ),
+      fonts: await loadFonts({ ...style, fontFamily }, text),
     })),
+  );
+  const countOwnCharacters = ({
+    primaryFont,
+    fontByCharacter,
+  }: FontSet): number =>
+    [...fontByCharacter.values()].filter((font) => font === primaryFont).length;
+  const maxCount = Math.max(
+    ...families.map(({ fonts }) => countOwnCharacters(fonts)),
+  );
+  return families.filter(({ fonts }) => countOwnCharacters(fonts) === maxCount);
+}
+
+/** Of the families like the original, returns the one in which the text is nearest to its printed width. */
+async function fitFontFamily(
+  cell: TextCell,
+  style: Omit<TextStyle, "fontFamily">,
+): Promise<Size & { fontFamily: FontFamily }> {
+  const { text, rect } = cell;
+  const candidates = (await loadSimilarFamilies(cell, style)).map(
+    ({ fontFamily, fonts }) => ({
+      fontFamily,
+      ...layoutText(text, fonts, style),
+    }),
   );
   const getWidthError = ({ width }: Size): number =>
     Math.abs(width / rect.w - 1);
@@ -48,39 +61,18 @@ async function fitFontFamily(
   );
 }
 
-/** Returns the edge that `cell` shares with most of its column. The content decides a tie. */
-function inferAlignment(
-  cell: TextCell,
-  cells: readonly TextCell[],
-): TextAlignment {
-  const column = cells.filter(
-    ({ rect }) => Math.abs(rect.y - cell.rect.y) <= MAX_COLUMN_DISTANCE,
-  );
-  const countAlignedCells = (align: TextAlignment): number => {
-    const getEdge = ({ rect }: TextCell): number =>
-      rect.x + rect.w * FREE_SPACE_RATIOS[align];
-    return column.filter(
-      (other) => Math.abs(getEdge(other) - getEdge(cell)) <= EDGE_TOLERANCE,
-    ).length;
-  };
-  return TEXT_ALIGNMENTS.reduce(
-    (best, align) =>
-      countAlignedCells(align) > countAlignedCells(best) ? align : best,
-    AMOUNT_OR_RIGHT_TO_LEFT.test(cell.text) ? "right" : "left",
-  );
-}
-
 /** Describes a text box that reproduces `cell`, one of the page's `cells`, on its own baseline. */
 export async function toReplaceableText(
   cell: TextCell,
   cells: readonly TextCell[],
+  pageWidth: number,
 ): Promise<ReplaceableText> {
   const { text, mainRun, rect } = cell;
   const style = {
     fontSize: Number(mainRun.fontSize.toFixed(2)),
     bold: mainRun.isBold,
     italic: mainRun.isItalic,
-    align: inferAlignment(cell, cells),
+    align: inferAlignment(cell, cells, pageWidth),
   };
   const { fontFamily, width, height } = await fitFontFamily(cell, style);
   return {

@@ -5,8 +5,12 @@ import type { TextRun, TextStyle } from "@sheaf/common/text/PageText";
 import { readFontName } from "../objectStyles";
 import type { PositionedGlyph } from "./buildPageText";
 import { getTextStateReader, type TextState } from "./getTextStateReader";
+import type { Glyph } from "./readGlyphs";
 import { readOrigin } from "./readOrigin";
 import { INVISIBLE_RENDER_MODE, type TextPage } from "./TextPage";
+
+/** In font sizes. A superscript or subscript is shifted further. */
+export const MAX_BASELINE_SHIFT = 0.12;
 
 const FIXED_PITCH_FLAG = 1 << 0;
 const SERIF_FLAG = 1 << 1;
@@ -84,6 +88,21 @@ function continuesWord(
   );
 }
 
+/** Compares glyphs of one font and size. An accent or a descender moves only one edge of a box. */
+function isBaselineShifted(
+  previous: Glyph,
+  { rect, angle, fontSize }: Glyph,
+): boolean {
+  const topShift = rect.y - previous.rect.y;
+  const bottomShift = topShift + rect.h - previous.rect.h;
+  return (
+    angle === 0 &&
+    topShift * bottomShift > 0 &&
+    Math.min(Math.abs(topShift), Math.abs(bottomShift)) >
+      MAX_BASELINE_SHIFT * fontSize
+  );
+}
+
 export function readRuns(
   textPage: TextPage,
   text: string,
@@ -104,7 +123,9 @@ export function readRuns(
         }));
       }),
       (previous, { glyph, style }) =>
-        previous.style === style && previous.glyph.fontSize === glyph.fontSize,
+        previous.style === style &&
+        previous.glyph.fontSize === glyph.fontSize &&
+        !isBaselineShifted(previous.glyph, glyph),
     ),
   );
   return groups.map((group) => {
