@@ -1,4 +1,5 @@
-import { PDFDocument, PDFString, rgb, StandardFonts } from "pdf-lib";
+import { PDFDocument, PDFName, PDFString, rgb, StandardFonts } from "pdf-lib";
+import { setEntries } from "../support/createLinkedPdf";
 import { createPdf } from "../support/createPdf";
 import {
   createEditOp,
@@ -36,6 +37,26 @@ const FIELD_BUILDERS = {
     form.createCheckBox("field").addToPage(page, WIDGET),
   "a push button": (form, page) =>
     form.createButton("field").addToPage("Photo", page, WIDGET),
+  "a button that does not print": addScreenOnlyButton,
+  "a filled field whose background only its appearance has": (form, page) => {
+    FIELD_BUILDERS["a filled text field"](form, page);
+    form.updateFieldAppearances();
+    form
+      .getField("field")
+      .acroField.getWidgets()[0]
+      .dict.delete(PDFName.of("MK"));
+  },
+  "an empty field whose appearance is stale": (form, page) => {
+    FIELD_BUILDERS["an empty text field"](form, page);
+    const { context } = page.doc;
+    const N = context.register(
+      context.stream("/Tx BMC EMC", { BBox: [0, 0, 60, 60] }),
+    );
+    setEntries(form.getField("field").acroField.getWidgets()[0].dict, {
+      AP: { N },
+    });
+    setEntries(form.acroForm.dict, { NeedAppearances: true });
+  },
 };
 
 async function addPicture(runTool, buildField) {
@@ -47,6 +68,12 @@ async function addPicture(runTool, buildField) {
     createEditOp("image", PICTURE_RECT, { attachmentName: picture.name }),
   ];
   return (await runTool("edit", [input, picture], { editOps })).bytes;
+}
+
+function addScreenOnlyButton(form, page) {
+  const button = form.createButton("field");
+  button.addToPage("Reset", page, WIDGET);
+  button.acroField.getWidgets()[0].setFlags(0);
 }
 
 async function flattenWithPdfLib(bytes) {
@@ -70,6 +97,24 @@ for (const [name, buildField] of Object.entries(FIELD_BUILDERS)) {
     ]);
   });
 }
+
+for (const editOp of [
+  createEditOp("check", PICTURE_RECT),
+  createEditOp("whiteout", { x: 70, y: 60, w: 30, h: 30 }, { color: RED }),
+])
+  test(`a button that does not print still does not under a ${editOp.type}`, async ({
+    runTool,
+  }) => {
+    const input = await createPdf((document) =>
+      addScreenOnlyButton(document.getForm(), document.addPage([100, 100])),
+    );
+
+    const { bytes } = await runTool("edit", [input], { editOps: [editOp] });
+
+    expect(
+      getPixel(await renderPdfPage(bytes, { intent: "print" }), 25, 75),
+    ).toEqual([255, 255, 255, 255]);
+  });
 
 test("a field under a picture stays fillable", async ({ runTool }) => {
   const input = await addPicture(

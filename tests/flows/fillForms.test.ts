@@ -124,3 +124,48 @@ test("a file with no fields says so and opens with the Text tool", async ({
   await expect(phone.getText("This PDF has no fillable fields")).toBeVisible();
   await expect(phone.getControl("Text", "switch")).toBeChecked();
 });
+
+/** Opens three fields in a column, and draws a white-out over the left 50 points of the second. */
+async function openWhitedOutForm(phone, secondEntries) {
+  const editor = await openForm(phone, (form) => {
+    form.addField("Name");
+    form.addField("Code", secondEntries, { y: 200 });
+    form.addField("Town", {}, { y: 300 });
+  });
+  await editor.tapSwitch("White-out");
+  await editor.dragBetween({ x: 100, y: 180 }, { x: 200, y: 240 });
+  await editor.getObjects("White-out").waitFor();
+  await editor.tapSwitch("White-out");
+  await phone.tapControl("Start");
+  await expect(phone.getControl("Name", "textbox")).toBeFocused();
+  return editor;
+}
+
+test("Next skips a field whose value a white-out removes", async ({
+  phone,
+}) => {
+  await openWhitedOutForm(phone, { V: PDFString.of("1234") });
+
+  await phone.tapControl("Next field");
+
+  await expect(phone.getControl("Town", "textbox")).toBeFocused();
+});
+
+test("an empty field under part of a white-out is filled, and its value shows on top", async ({
+  phone,
+}) => {
+  const editor = await openWhitedOutForm(phone, {
+    DA: PDFString.of("/Helv 16 Tf 1 0 0 rg"),
+  });
+
+  await phone.tapControl("Next field");
+  await phone.fillField("Code", "\u2588\u2588");
+  await phone.tapControl("Done");
+
+  await expect
+    .poll(() => editor.readScreenPixel({ x: 157, y: 210 }))
+    .toEqual([255, 0, 0, 255]);
+  expect((await readWidgetValues(await editor.savePdf())).Code).toBe(
+    "\u2588\u2588",
+  );
+});

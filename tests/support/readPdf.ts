@@ -48,7 +48,7 @@ export async function readPageTexts(bytes, password?) {
 /** Returns the ImageData of a page at `scale` pixels per point. */
 export async function renderPdfPage(
   bytes,
-  { pageNumber = 1, scale = 1, password = undefined } = {},
+  { pageNumber = 1, scale = 1, password = undefined, intent = "display" } = {},
 ) {
   const page = await (await openPdf(bytes, password)).getPage(pageNumber);
   const viewport = page.getViewport({ scale });
@@ -56,7 +56,7 @@ export async function renderPdfPage(
     Math.round(viewport.width),
     Math.round(viewport.height),
   );
-  await page.render({ canvas, viewport }).promise;
+  await page.render({ canvas, viewport, intent }).promise;
   return canvas
     .getContext("2d")
     .getImageData(0, 0, canvas.width, canvas.height);

@@ -8,7 +8,6 @@ import { flattenAnnotations } from "../../pdf/annotations/flattenAnnotations";
 import { assertIsAppendable } from "../../pdf/objects/savePdfObjects";
 import { getOpenDocument } from "../../pdf/PdfDocument";
 import { assertSamePageSizes } from "../../pdf/removal/assertSamePageSizes";
-import { spareGrazedLetters } from "../../pdf/removal/spareGrazedLetters";
 import {
   bindOperation,
   type OperationInputs,
@@ -21,7 +20,9 @@ import { deleteAnnotations } from "./deleteAnnotations";
 import { coverSeams } from "./coverSeams";
 import { EditedDocument } from "./EditedDocument";
 import { fillForm } from "./forms/fillForm";
+import { flattenRemovedWidgets } from "./forms/flattenRemovedWidgets";
 import { flattenWidgetFrames } from "./forms/flattenWidgetFrames";
+import { narrowRemovals } from "./narrowRemovals";
 import { planStages, type Stage } from "./planStages";
 import { resolveDrawnOps } from "./resolveDrawnOps";
 
@@ -90,11 +91,17 @@ async function saveEdits(
     assertIsAppendable(await document.getObjects());
   await applyObjectEdits(document, options);
   const drawnOps = resolveDrawnOps(options.editOps, source);
-  if (!document.keepsSignature)
-    flattenWidgetFrames(await document.getObjects(), drawnOps);
+  const pdf = await document.getObjects();
+  const changedPageIndexes = await flattenRemovedWidgets(pdf, options.editOps);
+  if (!document.keepsSignature) flattenWidgetFrames(pdf, drawnOps);
   for (const stage of planStages(drawnOps)) {
-    assertSamePageSizes(await document.getObjects(), source, stage.removals);
-    const removals = spareGrazedLetters(source, stage.removals);
+    assertSamePageSizes(pdf, source, stage.removals);
+    const removals = await narrowRemovals(
+      pdf,
+      source,
+      stage.removals,
+      changedPageIndexes,
+    );
     const additions = coverSeams(source, stage.additions);
     await applyStage(document, { removals, additions }, context);
   }

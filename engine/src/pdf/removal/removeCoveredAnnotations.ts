@@ -1,7 +1,10 @@
 import type { PdfDict } from "@libpdf/core";
+import { isControlCovered } from "@sheaf/common/forms/whiteoutCoverage";
 import { toBoxRect } from "@sheaf/common/geometry/pageTransform";
+import { intersectRects } from "@sheaf/common/geometry/rects";
 import type { Rect } from "@sheaf/common/geometry/types";
 import { AppearancePainter } from "../annotations/flattenAnnotations";
+import { isFrameStamp } from "../annotations/frameStamps";
 import {
   getSubtype,
   isFlattenable,
@@ -11,23 +14,20 @@ import { removeAnnotations } from "../annotations/removeAnnotations";
 import type { ObjectModel } from "../objects/ObjectModel";
 import { readBox } from "../objects/readPageGeometry";
 import type { PageRemoval } from "./ContentRemoval";
-import { getAreaCoverage } from "./coverage";
 import { isOutside } from "./eraseOutside";
 
-/** A field or a link with a smaller overlap is kept. */
-const MIN_CONTROL_OVERLAP = 0.5;
-
-function getOverlap(first: Rect, second: Rect): number {
-  return Math.max(
-    getAreaCoverage(first, second),
-    getAreaCoverage(second, first),
-  );
-}
-
-function isCovered(subtype: string, bounds: Rect, rect: Rect): boolean {
-  const overlap = getOverlap(bounds, rect);
-  const isControl = subtype === "Widget" || subtype === "Link";
-  return isControl ? overlap >= MIN_CONTROL_OVERLAP : overlap > 0;
+function isCovered(
+  pdf: ObjectModel,
+  annotation: PdfDict,
+  bounds: Rect,
+  rect: Rect,
+): boolean {
+  const isControl =
+    ["Widget", "Link"].includes(getSubtype(pdf, annotation)) ||
+    isFrameStamp(pdf, annotation);
+  return isControl
+    ? isControlCovered(bounds, rect)
+    : intersectRects(bounds, rect) !== null;
 }
 
 /**
@@ -45,12 +45,11 @@ export function removeCoveredAnnotations(
     const painted: PdfDict[] = [];
     for (const annotation of readAnnotations(pdf, page)) {
       const box = readBox(pdf, annotation.get("Rect"));
-      const subtype = getSubtype(pdf, annotation);
-      if (!box || subtype === "Popup") continue;
+      if (!box || getSubtype(pdf, annotation) === "Popup") continue;
       const bounds = toBoxRect(box);
       if (outside.some((rect) => isOutside(bounds, rect))) {
         selected.add(annotation);
-      } else if (all.some((rect) => isCovered(subtype, bounds, rect))) {
+      } else if (all.some((rect) => isCovered(pdf, annotation, bounds, rect))) {
         selected.add(annotation);
         if (isFlattenable(pdf, annotation)) painted.push(annotation);
       }

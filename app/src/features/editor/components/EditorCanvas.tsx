@@ -18,10 +18,9 @@ import { useDrawing } from "../tools/useDrawing";
 
 function renderLayerContent(layer: PageLayer): ReactElement {
   return (
-    <>
-      <PageFields layer={layer} />
+    <PageFields layer={layer}>
       <PageObjects layer={layer} />
-    </>
+    </PageFields>
   );
 }
 

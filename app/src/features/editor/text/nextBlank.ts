@@ -5,6 +5,7 @@ import {
   type Blank,
 } from "@sheaf/common/queries/editorQueries";
 import { listPageTargets } from "../../forms/model/fieldTargets";
+import { getRemainingFields } from "../../forms/state/getRemainingFields";
 import { isDrawnOnPage, type EditorObject } from "../model/EditorObject";
 import { getObjects, setSelection } from "../state/actions";
 import type { Editor } from "../state/Editor";
@@ -26,7 +27,7 @@ async function listEmptyBlanks(
       (object) =>
         isDrawnOnPage(object, pageIndex) && object.type !== "highlight",
     ),
-    ...listPageTargets(editor.store.getState().fields, pageIndex).map(
+    ...listPageTargets(getRemainingFields(editor), pageIndex).map(
       ({ widget }) => widget,
     ),
   ];

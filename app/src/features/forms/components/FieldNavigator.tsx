@@ -7,13 +7,14 @@ import { joinCaption } from "../../../common/formatting/useFormatters";
 import { Hint } from "../../editor/components/Hint";
 import { FloatingPanel } from "../../editor/controls/FloatingBar";
 import { setSelection } from "../../editor/state/actions";
-import { useEditor, useEditorState } from "../../editor/state/Editor";
+import { useEditor } from "../../editor/state/Editor";
 import {
   useFieldLabel,
   useFieldValue,
+  useRemainingFields,
   useWidgetPreview,
 } from "../hooks/useFieldState";
-import type { FieldTarget } from "../model/fieldTargets";
+import { findFieldIndex, type FieldTarget } from "../model/fieldTargets";
 import { moveFocus } from "../state/fieldActions";
 import { activateField } from "../state/handleFieldTap";
 import { BarSummary } from "./BarSummary";
@@ -65,12 +66,12 @@ export function FieldNavigator(target: FieldTarget): ReactElement {
   const { field } = target;
   const { t } = useTranslation();
   const editor = useEditor();
-  const fields = useEditorState((state) => state.fields);
+  const fields = useRemainingFields();
   const value = useFieldValue(field);
   const characters = useWidgetPreview(target, value)?.missingCharacters.join(
     " ",
   );
-  const position = fields.indexOf(field) + 1;
+  const position = findFieldIndex(fields, field) + 1;
   const caption = joinCaption(
     t("forms.position", { position, fieldCount: fields.length }),
     field.isRequired && t("forms.required"),

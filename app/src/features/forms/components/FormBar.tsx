@@ -7,7 +7,12 @@ import { joinCaption } from "../../../common/formatting/useFormatters";
 import { Hint } from "../../editor/components/Hint";
 import { FloatingPanel } from "../../editor/controls/FloatingBar";
 import { useEditor, useEditorState } from "../../editor/state/Editor";
-import { useEditedValues, useEmptyFields } from "../hooks/useFieldState";
+import {
+  useEditedValues,
+  useEmptyFields,
+  useRemainingFields,
+} from "../hooks/useFieldState";
+import { findFieldIndex } from "../model/fieldTargets";
 import { moveFocus, setFormLock } from "../state/fieldActions";
 import { BarSummary } from "./BarSummary";
 
@@ -15,7 +20,7 @@ import { BarSummary } from "./BarSummary";
 export function FormBar(): ReactElement | null {
   const { t } = useTranslation();
   const editor = useEditor();
-  const fields = useEditorState((state) => state.fields);
+  const fields = useRemainingFields();
   const locksForm = useEditorState(({ history }) =>
     hasFormLock(history.objects),
   );
@@ -29,7 +34,9 @@ export function FormBar(): ReactElement | null {
     ({ name }) => name === lastEditedName,
   );
   const nextField =
-    emptyFields.find((field) => fields.indexOf(field) > lastEditedIndex) ??
+    emptyFields.find(
+      (field) => findFieldIndex(fields, field) > lastEditedIndex,
+    ) ??
     missingFields[0] ??
     fields[0];
   const progress = t("forms.progress", {

@@ -1,3 +1,4 @@
+import { hasFormLock } from "@sheaf/common/editor/EditOp";
 import { getEllipsePath, getRectPath } from "@sheaf/common/editor/paths";
 import type { Shape } from "@sheaf/common/editor/shapes";
 import { isWidgetChecked } from "@sheaf/common/forms/fieldValues";
@@ -8,10 +9,12 @@ import {
   getMarkShape,
   isRoundWidget,
 } from "@sheaf/common/forms/widgetShapes";
-import { memo, type ReactElement } from "react";
+import { intersectRects } from "@sheaf/common/geometry/rects";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { Path } from "react-native-svg";
 import { useAppTheme } from "../../../app/theme/theme";
 import type { PageLayer } from "../../../common/pageCanvas/pageLayers";
+import { isDrawnOnPage } from "../../editor/model/EditorObject";
 import { LayerSvg } from "../../editor/objects/LayerSvg";
 import { ShapeGraphic } from "../../editor/objects/ShapeGraphic";
 import { useEditorState } from "../../editor/state/Editor";
@@ -26,7 +29,7 @@ import {
   hasVisibleContent,
   isRedrawn,
 } from "../model/editedValues";
-import type { FieldTarget } from "../model/fieldTargets";
+import { listPageTargets, type FieldTarget } from "../model/fieldTargets";
 
 const TINT_OPACITY = 0.11;
 const REQUIRED_OUTLINE_WIDTH = 1;
@@ -58,32 +61,34 @@ function WidgetText({
   return renderShapes(preview && !isTypedIn ? preview.shapes : []);
 }
 
-const EditedWidget = memo(function EditedWidget(
+const WidgetValue = memo(function WidgetValue(
   props: EditedWidgetProps,
-): ReactElement {
+): ReactElement | null {
   const { field, widget, value } = props;
-  const { style, rect } = widget;
-  return (
-    <>
-      {(field.needsAppearance || hasVisibleContent(field)) &&
-        renderShapes(getFrameShapes(field, style, rect))}
-      {isToggleField(field) ? (
-        isWidgetChecked(widget, value) && (
-          <ShapeGraphic {...getMarkShape(style, rect)} />
-        )
-      ) : (
-        <WidgetText {...props} />
-      )}
-    </>
+  if (!isToggleField(field)) return <WidgetText {...props} />;
+  return isWidgetChecked(widget, value) ? (
+    <ShapeGraphic {...getMarkShape(widget.style, widget.rect)} />
+  ) : null;
+});
+
+const WidgetFrame = memo(function WidgetFrame({
+  field,
+  widget,
+}: FieldTarget): ReactElement[] {
+  const isShown = field.needsAppearance || hasVisibleContent(field);
+  return renderShapes(
+    isShown ? getFrameShapes(field, widget.style, widget.rect) : [],
   );
 });
 
-/** Draws the edited values of a page's fields, tints them all, and outlines the required ones that are empty. */
-export const PageFields = memo(function PageFields({
+/** Draws the edited values of a page's fields, tints them all, and outlines the required ones that are empty. `children` lie above them. */
+export function PageFields({
   layer,
+  children,
 }: {
   layer: PageLayer;
-}): ReactElement | null {
+  children: ReactNode;
+}): ReactElement {
   const { colors } = useAppTheme();
   const targets = usePageTargets(layer.pageIndex);
   const values = useEditedValues();
@@ -93,34 +98,65 @@ export const PageFields = memo(function PageFields({
       ? selection.widget
       : null,
   );
-  if (targets.length === 0) return null;
+  const fields = useEditorState((state) => state.fields);
+  const objects = useEditorState(({ history }) => history.objects);
 
-  const editedTargets = targets.filter(({ field }) => isRedrawn(values, field));
+  // A white-out removes only the part of a value that it covers, so removed widgets are drawn too.
+  const allTargets = listPageTargets(fields, layer.pageIndex);
+  const editedTargets = allTargets.filter(({ field }) =>
+    isRedrawn(values, field),
+  );
   const missingTargets = targets.filter(
-    ({ field }) => field.isRequired && emptyFields.includes(field),
+    ({ field }) =>
+      field.isRequired && emptyFields.some(({ name }) => name === field.name),
+  );
+  // Readers draw the value of a remaining field above the page.
+  const whiteouts = objects.filter(
+    (object) =>
+      object.type === "whiteout" && isDrawnOnPage(object, layer.pageIndex),
+  );
+  const raisedTargets = editedTargets.filter(
+    ({ widget }) =>
+      whiteouts.some(({ rect }) => intersectRects(rect, widget.rect)) &&
+      targets.some((target) => target.widget === widget) &&
+      !hasFormLock(objects),
+  );
+  const renderValue = ({ field, widget }: FieldTarget): ReactElement => (
+    <WidgetValue
+      key={widget.annotationIndex}
+      field={field}
+      widget={widget}
+      value={getFieldValue(values, field)}
+      isTypedIn={widget === typedWidget}
+    />
   );
   return (
-    <LayerSvg layer={layer}>
-      {editedTargets.map(({ field, widget }) => (
-        <EditedWidget
-          key={widget.annotationIndex}
-          field={field}
-          widget={widget}
-          value={getFieldValue(values, field)}
-          isTypedIn={widget === typedWidget}
-        />
-      ))}
-      <Path
-        d={getWidgetsPath(targets)}
-        fill={colors.primaryOnPaper}
-        fillOpacity={TINT_OPACITY}
-      />
-      <Path
-        d={getWidgetsPath(missingTargets)}
-        fill="none"
-        stroke={colors.guide}
-        strokeWidth={REQUIRED_OUTLINE_WIDTH}
-      />
-    </LayerSvg>
+    <>
+      {allTargets.length > 0 && (
+        <LayerSvg layer={layer}>
+          {editedTargets.map((target) => (
+            <WidgetFrame key={target.widget.annotationIndex} {...target} />
+          ))}
+          {editedTargets
+            .filter((target) => !raisedTargets.includes(target))
+            .map(renderValue)}
+          <Path
+            d={getWidgetsPath(targets)}
+            fill={colors.primaryOnPaper}
+            fillOpacity={TINT_OPACITY}
+          />
+          <Path
+            d={getWidgetsPath(missingTargets)}
+            fill="none"
+            stroke={colors.guide}
+            strokeWidth={REQUIRED_OUTLINE_WIDTH}
+          />
+        </LayerSvg>
+      )}
+      {children}
+      {raisedTargets.length > 0 && (
+        <LayerSvg layer={layer}>{raisedTargets.map(renderValue)}</LayerSvg>
+      )}
+    </>
   );
-});
+}

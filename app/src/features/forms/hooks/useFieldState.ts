@@ -16,9 +16,17 @@ import {
 } from "../model/editedValues";
 import { listPageTargets, type FieldTarget } from "../model/fieldTargets";
 import { listEmptyFields } from "../model/listEmptyFields";
+import { listRemainingFields } from "../model/listRemainingFields";
+
+/** The fields that can still be filled, in reading order. */
+export function useRemainingFields(): readonly FormField[] {
+  const fields = useEditorState((state) => state.fields);
+  const objects = useEditorState(({ history }) => history.objects);
+  return useMemo(() => listRemainingFields(fields, objects), [fields, objects]);
+}
 
 export function usePageTargets(pageIndex: number): FieldTarget[] {
-  const fields = useEditorState((state) => state.fields);
+  const fields = useRemainingFields();
   return useMemo(() => listPageTargets(fields, pageIndex), [fields, pageIndex]);
 }
 
@@ -52,7 +60,7 @@ export function useWidgetPreview(
 
 /** In reading order. */
 export function useEmptyFields(): FormField[] {
-  const fields = useEditorState((state) => state.fields);
+  const fields = useRemainingFields();
   const objects = useEditorState(({ history }) => history.objects);
   return useMemo(() => listEmptyFields(fields, objects), [fields, objects]);
 }

@@ -25,7 +25,7 @@ export function getFieldValue(
   return values.get(field.name) ?? field.value;
 }
 
-/** A field has at most one object, and none while it has the file's value. */
+/** A field has at most one object, and none while it has the file's value. It moves above earlier white-outs. */
 export function createValueChange(
   { field, widget }: FieldTarget,
   value: FieldValue,
@@ -35,6 +35,7 @@ export function createValueChange(
   const { pageIndex, rect } = widget;
   const payload = { fieldName: field.name, value };
   return {
+    removedIds: [id],
     upserts: [{ id, type: "formValue", page: pageIndex + 1, rect, payload }],
   };
 }

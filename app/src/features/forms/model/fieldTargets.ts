@@ -17,13 +17,20 @@ export function listPageTargets(
   );
 }
 
+export function findFieldIndex(
+  fields: readonly FormField[],
+  { name }: FormField,
+): number {
+  return fields.findIndex((field) => field.name === name);
+}
+
 /** Returns the first widget of the field `offset` positions from `current`, or null past either end. */
 export function findAdjacentTarget(
   fields: readonly FormField[],
   current: FormField,
   offset: number,
 ): FieldTarget | null {
-  const field = fields[fields.indexOf(current) + offset];
+  const field = fields[findFieldIndex(fields, current) + offset];
   const widget = field?.widgets[0];
   return field && widget ? { field, widget } : null;
 }

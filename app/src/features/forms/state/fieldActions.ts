@@ -16,6 +16,7 @@ import {
   getFieldValue,
 } from "../model/editedValues";
 import { findAdjacentTarget, type FieldTarget } from "../model/fieldTargets";
+import { getRemainingFields } from "./getRemainingFields";
 import { revealField } from "./revealField";
 
 function getCurrentValue(editor: Editor, field: FormField): FieldValue {
@@ -85,8 +86,7 @@ export function moveFocus(
   field: FormField,
   offset: number,
 ): void {
-  const { fields } = editor.store.getState();
-  const target = findAdjacentTarget(fields, field, offset);
+  const target = findAdjacentTarget(getRemainingFields(editor), field, offset);
   if (!target) return setSelection(editor, null);
   focusField(editor, target);
   revealField(editor.canvas, target);

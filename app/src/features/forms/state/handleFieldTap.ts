@@ -9,13 +9,14 @@ import { isSignatureLabel } from "../../signatures/model/labelPatterns";
 import { requestSignature } from "../../signatures/state/signatureActions";
 import { listPageTargets, type FieldTarget } from "../model/fieldTargets";
 import { fetchFieldLabel, focusField, toggleWidget } from "./fieldActions";
+import { getRemainingFields } from "./getRemainingFields";
 
 /** A check box is a few pixels wide on an unzoomed page, so a near miss counts. */
 export function findTappedField(
   editor: Editor,
   tap: PagePoint,
 ): FieldTarget | null {
-  const { fields, activeToolId } = editor.store.getState();
+  const { activeToolId } = editor.store.getState();
   const whiteoutRects = getObjectRects(editor, "whiteout", tap.pageIndex);
   if (whiteoutRects.some((rect) => containsPoint(rect, tap))) return null;
   const tolerance =
@@ -23,7 +24,7 @@ export function findTappedField(
       ? TOUCH_METRICS.selectionTolerance
       : TOUCH_METRICS.annotationTolerance;
   return findNearest(
-    listPageTargets(fields, tap.pageIndex),
+    listPageTargets(getRemainingFields(editor), tap.pageIndex),
     ({ widget }) => getDistanceToRect(tap, widget.rect),
     tolerance / editor.canvas.getPlacement(tap.pageIndex).scale,
   );

@@ -16,6 +16,7 @@ import {
 } from "../../forms/model/fieldTargets";
 import { listEmptyFields } from "../../forms/model/listEmptyFields";
 import { fetchFieldLabel } from "../../forms/state/fieldActions";
+import { getRemainingFields } from "../../forms/state/getRemainingFields";
 import { hasDateWord, isDateLabel } from "../model/labelPatterns";
 import { getBaselineY } from "../model/signaturePlacement";
 
@@ -47,7 +48,7 @@ export async function findDateField(
   signature: SignatureObject,
 ): Promise<(FieldTarget & { label: string }) | null> {
   const emptyFields = listEmptyFields(
-    editor.store.getState().fields,
+    getRemainingFields(editor),
     getObjects(editor),
   );
   const targets = await Promise.all(

@@ -10,6 +10,7 @@ import {
 import type { Editor } from "../../editor/state/Editor";
 import { listPageTargets } from "../../forms/model/fieldTargets";
 import { listEmptyFields } from "../../forms/model/listEmptyFields";
+import { getRemainingFields } from "../../forms/state/getRemainingFields";
 import {
   getSignatureRect,
   type SignatureTarget,
@@ -24,7 +25,7 @@ import {
 export function getDefaultTarget(editor: Editor): SignatureTarget {
   const center = editor.canvas.locateCenter();
   const emptyFields = listEmptyFields(
-    editor.store.getState().fields,
+    getRemainingFields(editor),
     getObjects(editor),
   );
   const target = listPageTargets(emptyFields, center.pageIndex).find(
