@@ -185,3 +185,26 @@ test("text shows on a field that is filled in the same save", async ({
 
   expect(await findRedRect(bytes)).not.toBeNull();
 });
+
+test("a ticked box under an addition keeps its author's mark", async ({
+  runTool,
+}) => {
+  const frame = "0.8 g 0 0 20 20 re f";
+  const input = await createFormPdf((form) => {
+    const N = {
+      Off: form.createAppearance(frame),
+      Yes: form.createAppearance(`${frame} 1 0 0 rg 2 2 4 4 re f`),
+    };
+    form.addField(
+      "agree",
+      { FT: "Btn", V: "Yes", AS: "Yes", AP: { N } },
+      { w: 20 },
+    );
+  });
+
+  const { bytes } = await runTool("edit", [input], {
+    editOps: [createEditOp("check", { x: 162, y: 100, w: 8, h: 8 })],
+  });
+
+  expect(await findRedRect(bytes)).toEqual(await findRedRect(input));
+});

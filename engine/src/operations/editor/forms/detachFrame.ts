@@ -25,6 +25,16 @@ function setAppearance(widget: PdfDict, normal: PdfRef): PdfDict {
   return widget;
 }
 
+function removePainting(operators: string): string {
+  return operators.replace(PATH_PAINTING_OPERATOR, " n");
+}
+
+function copyInState(widget: PdfDict, state: string): PdfDict {
+  const copy = new PdfDict(widget);
+  copy.set("AS", PdfName.of(state));
+  return copy;
+}
+
 function deleteCharacteristics(
   pdf: ObjectModel,
   widget: PdfDict,
@@ -54,7 +64,7 @@ function detachPathsBeforeValue(
   if (!stream) return null;
   const operators = readOperators(pdf, stream);
   const frame = FRAME_OPERATORS.exec(operators)?.[0] ?? "";
-  const unpaintedFrame = frame.replace(PATH_PAINTING_OPERATOR, " n");
+  const unpaintedFrame = removePainting(frame);
   if (unpaintedFrame === frame) return null;
   const value = unpaintedFrame + operators.slice(frame.length);
   setAppearance(widget, rewriteAppearance(pdf, stream, value));
@@ -67,14 +77,50 @@ function detachPathsBeforeValue(
   );
 }
 
+function readStateOperators(
+  pdf: ObjectModel,
+  widget: PdfDict,
+  state: string,
+): string {
+  const stream = findAppearance(pdf, copyInState(widget, state))?.stream;
+  return stream ? readOperators(pdf, stream).trim() : "";
+}
+
+/** Keeps the author's mark if it follows the frame of the off state or is a glyph, and otherwise draws one. */
+function keepOnlyMark(
+  pdf: ObjectModel,
+  field: AcroField,
+  widget: AcroWidget,
+): void {
+  const { dict, onState, style } = widget;
+  const stream = findAppearance(pdf, copyInState(dict, onState))?.stream;
+  const operators = readStateOperators(pdf, dict, onState);
+  const offOperators = readStateOperators(pdf, dict, OFF_STATE);
+  const frame =
+    offOperators && operators.startsWith(offOperators)
+      ? offOperators
+      : FRAME_OPERATORS.exec(operators)?.[0];
+  if (!stream || !frame) {
+    dict.delete("AP");
+    return drawToggle(pdf, field, {
+      ...widget,
+      style: { ...style, backgroundColor: null, borderColor: null },
+    });
+  }
+  const mark = removePainting(frame) + operators.slice(frame.length);
+  const states = PdfDict.of({
+    [onState]: rewriteAppearance(pdf, stream, mark),
+    [OFF_STATE]: rewriteAppearance(pdf, stream, ""),
+  });
+  dict.set("AP", PdfDict.of({ N: states }));
+}
+
 /** Returns a copy of a check box or radio button in its off state, or null if that draws nothing. */
 function copyOffState(pdf: ObjectModel, widget: PdfDict): PdfDict | null {
-  const copy = new PdfDict(widget);
-  copy.set("AS", PdfName.of(OFF_STATE));
-  const stream = findAppearance(pdf, copy)?.stream;
-  return stream && readOperators(pdf, stream).match(PATH_PAINTING_OPERATOR)
-    ? copy
-    : null;
+  const operators = readStateOperators(pdf, widget, OFF_STATE);
+  return removePainting(operators) === operators
+    ? null
+    : copyInState(widget, OFF_STATE);
 }
 
 /** Returns a copy of `widget` with the frame that its /MK describes, or null if it describes none. */
@@ -116,13 +162,7 @@ export function detachFrame(
     (isDrawnByReader ? drawFrame(pdf, field, widget) : null) ?? storedFrame;
   if (!frame) return null;
   deleteCharacteristics(pdf, dict, FRAME_KEYS);
-  if (isToggleField(field)) {
-    dict.delete("AP");
-    drawToggle(pdf, field, {
-      ...widget,
-      style: { ...style, backgroundColor: null, borderColor: null },
-    });
-  }
+  if (isToggleField(field)) keepOnlyMark(pdf, field, widget);
   return frame;
 }
 
