@@ -155,7 +155,7 @@ export function detachFrame(
   field: AcroField,
   widget: AcroWidget,
 ): PdfDict | null {
-  const { dict, style } = widget;
+  const { dict } = widget;
   const isDrawnByReader = field.needsAppearance || !dict.has("AP");
   const storedFrame = detachStoredFrame(pdf, field, widget);
   const frame =
