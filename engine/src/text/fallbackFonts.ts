@@ -51,6 +51,7 @@ export function listFallbackFonts(
     ...(isSignatureFont(style.fontFamily)
       ? [createFamilyFallback("caveat")]
       : []),
+    ...(style.fontFamily === "caladea" ? [createFamilyFallback("serif")] : []),
     createFamilyFallback("sans"),
     createTwoWeightFallback("arabic", /\p{scx=Arabic}/u),
     createTwoWeightFallback("devanagari", /\p{scx=Devanagari}/u),
