@@ -127,3 +127,32 @@ for (const offset of [-4, 4]) {
     expect([previousWord, nextWord].map(isCovered)).toEqual([false, false]);
   });
 }
+
+test("a name that wraps in a scanned table is removed from both lines", async ({
+  runTool,
+}) => {
+  const rows = [
+    ["Paid to", "Ada", "London", "Monday"],
+    ["account", "Lovelace", "England", "morning"],
+  ];
+  const input = await createPdf((document) =>
+    addScannedPage(document, [400, 100], (page) =>
+      rows.forEach((cells, rowIndex) =>
+        cells.forEach((text, columnIndex) =>
+          page.drawText(text, {
+            x: 20 + 90 * columnIndex,
+            y: 60 - 18 * rowIndex,
+            size: 14,
+          }),
+        ),
+      ),
+    ),
+  );
+
+  const { bytes } = await runTool("redact", [input], NAME);
+
+  const page = await renderPdfPage(bytes);
+  const [firstLineTop, secondLineTop] = [30, 49];
+  expect(getPixel(page, 111, firstLineTop)[0]).toBe(0);
+  expect(getPixel(page, 121, secondLineTop)[0]).toBe(0);
+});

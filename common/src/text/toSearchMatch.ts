@@ -11,7 +11,7 @@ export function toTextMatch(
   range: TextRange,
 ): TextMatch {
   const sliceText = (start: number, end: number): string =>
-    text.slice(Math.max(0, start), end).replace(/\n/g, " ");
+    text.slice(Math.max(0, start), end).replace(/[\t\n]/g, " ");
   const before = sliceText(range.start - BEFORE_LENGTH, range.start);
   const afterEnd = range.end + AFTER_LENGTH;
   const after = sliceText(range.end, afterEnd);

@@ -1,4 +1,3 @@
-import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
 import { getBounds } from "@sheaf/common/geometry/rects";
 import { createTextFinder, type TextFinder } from "@sheaf/common/text/findText";
 import type {
@@ -9,50 +8,44 @@ import type {
 import { getWords } from "@sheaf/common/text/textBoxes";
 import { alignLine, isStacked } from "./stackedLines";
 
-/** In font sizes. */
-const MAX_WORD_GAP = 0.7;
 /** A longer term is a sentence, and not the content of a cell. */
 const MAX_WORD_COUNT = 6;
+/** In characters: the rest of one line of a row, and the start of the next. */
+const MAX_ROW_LENGTH = 300;
 
-function isInSameCell(
-  { rect: first, fontSize }: TextLine,
-  { rect: second }: TextLine,
-): boolean {
-  const gap = Math.max(
-    second.x - first.x - first.w,
-    first.x - second.x - second.w,
-  );
-  return gap <= MAX_WORD_GAP * fontSize;
+function isCellBoundary(text: string, offset: number): boolean {
+  return "\t\n".includes(text.charAt(offset));
 }
 
-function listCells(pageText: PageText): TextLine[] {
+function listCells(text: string, pageText: PageText): TextLine[] {
   return pageText.lines.flatMap((line) =>
-    groupConsecutive(
-      getWords(pageText, line).map((word) => alignLine({ ...line, ...word })),
-      isInSameCell,
-    ).map((words) => ({
-      ...words[0],
-      end: words.at(-1)!.end,
-      rect: getBounds(words),
-    })),
+    [...text.slice(line.start, line.end).matchAll(/[^\t]+/g)].map(
+      ({ index, 0: { length } }) => {
+        const range = {
+          start: line.start + index,
+          end: line.start + index + length,
+        };
+        return alignLine({
+          ...line,
+          ...range,
+          rect: getBounds(getWords(pageText, range)),
+        });
+      },
+    ),
   );
 }
 
-/** Returns the `heads` that end a cell's line, with the `tails` that start the line below. */
-function pairStackedParts(
-  heads: TextRange[],
-  tails: TextRange[],
-  pageText: PageText,
-): TextRange[] {
-  const cells = listCells(pageText);
-  return heads.flatMap((head) => {
-    const upper = cells.find(({ end }) => end === head.end);
-    const lower =
-      upper &&
-      cells.find((cell) => cell.start > upper.end && isStacked(upper, cell));
-    const tail = tails.find(({ start }) => start === lower?.start);
-    return tail ? [head, tail] : [];
-  });
+/** Returns whether `tail` starts the line of a cell below the one that `head` ends. */
+function isContinuation(
+  head: TextRange,
+  tail: TextRange,
+  cells: readonly TextLine[],
+): boolean {
+  const upper = cells.find(({ end }) => end === head.end);
+  const lower =
+    upper &&
+    cells.find((cell) => cell.start > upper.end && isStacked(upper, cell));
+  return lower?.start === tail.start;
 }
 
 /** Also finds a term that wraps in a table cell, where each line of the row is written across all its cells. */
@@ -69,13 +62,30 @@ export function createTermFinder(term: string): TextFinder {
     if (!getPageText) return matches;
     const isUnmatched = (part: TextRange): boolean =>
       !matches.some(({ start, end }) => start < part.end && part.start < end);
-    const parts = splits.flatMap(({ findHeads, findTails }) => {
-      const heads = findHeads(text).filter(isUnmatched);
-      const tails = heads.length > 0 ? findTails(text).filter(isUnmatched) : [];
-      return tails.length > 0
-        ? pairStackedParts(heads, tails, getPageText())
-        : [];
+    const pairs = splits.flatMap(({ findHeads, findTails }) => {
+      const heads = findHeads(text).filter(
+        (head) => isCellBoundary(text, head.end) && isUnmatched(head),
+      );
+      if (heads.length === 0) return [];
+      const tails = findTails(text).filter(
+        (tail) => isCellBoundary(text, tail.start - 1) && isUnmatched(tail),
+      );
+      return heads.flatMap((head) =>
+        tails
+          .filter(
+            ({ start }) =>
+              start > head.end && start - head.end <= MAX_ROW_LENGTH,
+          )
+          .map((tail) => [head, tail] as const),
+      );
     });
-    return [...matches, ...parts];
+    if (pairs.length === 0) return matches;
+    const cells = listCells(text, getPageText());
+    return [
+      ...matches,
+      ...pairs
+        .filter(([head, tail]) => isContinuation(head, tail, cells))
+        .flat(),
+    ];
   };
 }

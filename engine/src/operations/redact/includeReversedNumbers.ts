@@ -6,7 +6,7 @@ const GROUPED_NUMBER = /(?<!\p{Nd})\+?\p{Nd}+(?:[\s-]\p{Nd}+)+\+?/gu;
 function reverseGroups(number: string): string {
   const groups = number
     .replaceAll("+", "")
-    .replaceAll("\n", " ")
+    .replace(/\s/g, " ")
     .split(/([ -])/);
   return (number.includes("+") ? "+" : "") + groups.reverse().join("");
 }

@@ -1,10 +1,33 @@
 import { getDirectionDegrees } from "@sheaf/common/geometry/angles";
-import { getBounds, inflateRect } from "@sheaf/common/geometry/rects";
+import {
+  getBounds,
+  inflateRect,
+  intersectRects,
+} from "@sheaf/common/geometry/rects";
 import type { PageText } from "@sheaf/common/text/PageText";
-import type { RecognizedParagraph } from "../../ocr/Recognition";
+import type {
+  RecognizedParagraph,
+  RecognizedWord,
+} from "../../ocr/Recognition";
+import { MAX_WORD_GAP } from "../../pdf/text/buildPageText";
 
 /** In points: OCR boxes enclose only the darkest ink, without its faint edge. */
 const INK_MARGIN = 1.5;
+
+/** A tab separates cells, as in `joinGlyphs`. */
+function joinWords(words: readonly RecognizedWord[], fontSize: number): string {
+  return words
+    .map(({ text, rect }, index) => {
+      const previous = words[index - 1];
+      if (!previous) return text;
+      const isSameCell = intersectRects(
+        inflateRect(previous.rect, MAX_WORD_GAP * fontSize),
+        rect,
+      );
+      return (isSameCell ? " " : "\t") + text;
+    })
+    .join("");
+}
 
 /** Every character gets its word's box, so a match covers whole words. */
 export function toPageText(
@@ -22,7 +45,7 @@ export function toPageText(
       characterRects.push(...text.split("").map(() => box), null);
     }
     lines.push({
-      text: words.map(({ text }) => text).join(" "),
+      text: joinWords(words, height),
       start,
       end: characterRects.length - 1,
       rect: getBounds(words),

@@ -3,11 +3,15 @@ import { normalizeAngle, toRadians } from "@sheaf/common/geometry/angles";
 import { getBounds, getRectCenter } from "@sheaf/common/geometry/rects";
 import { getMedian } from "@sheaf/common/math/getMedian";
 import type { PageText } from "@sheaf/common/text/PageText";
+import { measureGlyphDistance } from "./measureGlyphDistance";
 import type { Glyph } from "./readGlyphs";
 
 /** Limits between the centres of two neighbors on a line, in font sizes. */
 const MAX_ADVANCE = 3;
 const MAX_BASELINE_SHIFT = 0.75;
+
+/** In font sizes. A wider gap can separate table cells. */
+export const MAX_WORD_GAP = 0.7;
 
 /** Text on a curve, as on a seal, turns a little at each character. */
 const MAX_TURN_DEGREES = 20;
@@ -39,14 +43,17 @@ function isOnSameLine(previous: Glyph, glyph: Glyph): boolean {
   );
 }
 
-/** Returns the text of `buildPageText` without the cost of its positions. */
+/** Returns the text of `buildPageText` without the cost of its positions, and with a tab for each gap between cells. */
 export function joinGlyphs(glyphs: readonly Glyph[]): string {
   return glyphs
     .map((glyph, index) => {
       const previous = glyphs[index - 1];
       if (!previous) return glyph.text;
       if (!isOnSameLine(previous, glyph)) return `\n${glyph.text}`;
-      return glyph.followsSpace ? ` ${glyph.text}` : glyph.text;
+      if (!glyph.followsSpace) return glyph.text;
+      const isCellGap =
+        measureGlyphDistance(previous, glyph).gap > MAX_WORD_GAP;
+      return (isCellGap ? "\t" : " ") + glyph.text;
     })
     .join("");
 }

@@ -17,8 +17,9 @@ function toAsciiDigit(digit: string): string {
 
 /** Returns `text` with the same offsets, in the characters that the patterns expect. */
 export function toPatternText(text: string): string {
-  if (!/[^\0-\u065f]/.test(text)) return text;
-  return text
+  const spacedText = text.replaceAll("\t", " ");
+  if (!/[^\0-\u065f]/.test(text)) return spacedText;
+  return spacedText
     .replace(FULL_WIDTH_CHARACTER, (character) => character.normalize("NFKC"))
     .replace(/(?![0-9])\p{Nd}/gu, toAsciiDigit)
     .replace(ADJOINING_LETTER, ({ length }) => "|".repeat(length));
