@@ -180,3 +180,11 @@ for (const text of ["III", "II/I"]) {
     expect(centers.map(({ x }) => Math.round(x))).toEqual([10, 30, 70]);
   });
 }
+
+test("Cyrillic in Caladea falls back to the serif font", async ({
+  saveTexts,
+}) => {
+  const bytes = await saveTexts({ text: "Привет", fontFamily: "caladea" });
+
+  expect(listFontNames(bytes)).toEqual([expect.stringContaining("Tinos")]);
+});
