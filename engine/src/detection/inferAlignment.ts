@@ -4,6 +4,7 @@ import {
   TEXT_ALIGNMENTS,
   type TextAlignment,
 } from "@sheaf/common/text/textStyle";
+import { isRightToLeft } from "../structure/spans";
 import type { TextCell } from "./textCells";
 
 // In points.
@@ -17,7 +18,6 @@ const MAX_INDENT = 4;
 const MAX_TITLE_WIDTH = 0.6;
 
 const AMOUNT = /^[-(]?\p{Sc}?[\d\s.,]*\d[.,]\d+\s?[\p{Sc}%)]?$/u;
-const RIGHT_TO_LEFT = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
 function sharesEdge(first: Rect, second: Rect, align: TextAlignment): boolean {
   const offset =
@@ -87,7 +87,7 @@ export function inferAlignment(
   pageWidth: number,
 ): TextAlignment {
   const column = listColumn(rect, cells);
-  const lineStart = RIGHT_TO_LEFT.test(text) ? "right" : "left";
+  const lineStart = isRightToLeft(text) ? "right" : "left";
   const isPartOfPhrase = cellRect.w < rect.w;
   if (isPartOfPhrase || isJustified(rect, column)) return lineStart;
 

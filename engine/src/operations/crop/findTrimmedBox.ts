@@ -12,7 +12,7 @@ import { WHITE_LEVEL } from "../../grayscale/GrayImage";
 import type { Raster } from "../../messaging/Raster";
 import type { PdfDocument } from "../../pdf/PdfDocument";
 import { renderPage } from "../../pdf/rasterizePage";
-import { listAnnotationRects } from "./listAnnotationRects";
+import { listUndrawnAnnotationRects } from "./listUndrawnAnnotationRects";
 
 const RASTER_OPTIONS = { pixelsPerPoint: 2, maxPixelCount: 200_000 };
 /** A darker border is a design or a photo, and not a margin. */
@@ -75,8 +75,8 @@ export async function findTrimmedBox(
   const contentRect = findContentPixels(raster);
   if (!contentRect) return UNIT_SQUARE;
   const pixelsPerPoint = raster.width / document.getPageSize(pageIndex).width;
-  const annotationRects = listAnnotationRects(document, pageIndex).map((rect) =>
-    scaleRect(rect, pixelsPerPoint),
+  const annotationRects = listUndrawnAnnotationRects(document, pageIndex).map(
+    (rect) => scaleRect(rect, pixelsPerPoint),
   );
   const box = transformRect(
     inflateRect(

@@ -1,6 +1,5 @@
 import { groupConsecutive } from "@sheaf/common/collections/groupConsecutive";
-import { memoize } from "../../memoization/memoize";
-import { listLeafObjects, TEXT_OBJECT } from "../pageObjects";
+import { getPaintedObjects } from "../extraction/getPaintedObjects";
 import { isSameLigature } from "./isSameLigature";
 import { measureGlyphDistance } from "./measureGlyphDistance";
 import type { Glyph } from "./readGlyphs";
@@ -84,19 +83,10 @@ function findPositionOrder(line: readonly [Glyph, ...Glyph[]]): Glyph[] | null {
   return listBackwardSteps(sorted).length === 0 ? sorted : null;
 }
 
-const getPaintIndexes = memoize(
-  ({ runtime, page }: TextPage) =>
-    new Map(
-      listLeafObjects({ runtime, pointer: page }, [TEXT_OBJECT]).map(
-        ({ pointer }, index) => [pointer, index],
-      ),
-    ),
-);
-
 function getPaintIndex(textPage: TextPage, { characterIndex }: Glyph): number {
   const { runtime, pointer } = textPage;
   return (
-    getPaintIndexes(textPage).get(
+    getPaintedObjects(textPage).paintOrder.get(
       runtime.fn.FPDFText_GetTextObject(pointer, characterIndex),
     ) ?? 0
   );

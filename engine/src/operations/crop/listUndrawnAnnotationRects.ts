@@ -28,7 +28,7 @@ function mayRenderBlank(
 }
 
 /** Returns the fields and comments that a rendering of the page may lack. */
-export function listAnnotationRects(
+export function listUndrawnAnnotationRects(
   document: PdfDocument,
   pageIndex: number,
 ): Rect[] {
